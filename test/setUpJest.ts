@@ -1,0 +1,20 @@
+import { configure } from '@testing-library/react-native';
+
+// Jest has no native views, so each UI library runs on the mock that it publishes.
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual<object>('react-native-keyboard-controller/jest'),
+);
+
+// Jest performs no layout. These sizes give FlashList a viewport of nine rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const viewportLayout = { x: 0, y: 0, width: 400, height: 900 };
+  return {
+    ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => viewportLayout,
+    measureFirstChildLayout: () => viewportLayout,
+    measureItemLayout: () => ({ ...viewportLayout, height: 100 }),
+  };
+});
+
+// Under fake timers this counts simulated time, which passes much faster than WebCrypto's threads run.
+configure({ asyncUtilTimeout: 30_000 });
