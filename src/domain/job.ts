@@ -1,0 +1,77 @@
+import type { CurrencyCode } from './currency';
+import type { IsoDate } from './time';
+import type { Trade } from './trade';
+
+export const JOB_STATUS_LABELS = {
+  open: 'Open',
+  completed: 'Completed',
+  certified: 'Certified',
+} as const;
+
+export type JobStatus = keyof typeof JOB_STATUS_LABELS;
+
+/** The fields of the job form. Only `clientName` is required; omitted text is the empty string. */
+export interface JobDetails {
+  clientName: string;
+  clientPhone: string;
+  clientEmail: string;
+  title: string;
+  siteLabel: string;
+  address: string;
+  /** A claim, permit or purchase order number. */
+  reference: string;
+  trade: Trade;
+  originalPriceMinor: number | null;
+  /** Private to the contractor: never printed or sealed. */
+  notes: string;
+}
+
+export interface Job extends JobDetails {
+  id: string;
+  /** Fixed when the job is created. */
+  currency: CurrencyCode;
+  status: JobStatus;
+  completedOn: IsoDate | null;
+  isReadingPromptDismissed: boolean;
+  createdAt: string;
+  updatedAt: string;
+}
+
+/** The fields of a job that documents print and signatures cover. */
+export type JobSnapshot = Pick<
+  Job,
+  | 'id'
+  | 'title'
+  | 'clientName'
+  | 'siteLabel'
+  | 'address'
+  | 'reference'
+  | 'trade'
+  | 'currency'
+  | 'originalPriceMinor'
+>;
+
+export function createJobSnapshot(job: Job): JobSnapshot {
+  const {
+    id,
+    title,
+    clientName,
+    siteLabel,
+    address,
+    reference,
+    trade,
+    currency,
+    originalPriceMinor,
+  } = job;
+  return {
+    id,
+    title,
+    clientName,
+    siteLabel,
+    address,
+    reference,
+    trade,
+    currency,
+    originalPriceMinor,
+  };
+}

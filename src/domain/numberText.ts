@@ -1,0 +1,13 @@
+import { memoize } from 'es-toolkit';
+
+export const getDecimalSeparator = memoize((locale: string): '.' | ',' =>
+  new Intl.NumberFormat(locale).format(1.5).includes(',') ? ',' : '.',
+);
+
+/**
+ * Formats a number, or a decimal string, with the locale's decimal separator and no grouping.
+ * `parseNumber` reads the result back unambiguously.
+ */
+export function formatPlainNumber(value: number | string, locale: string): string {
+  return String(value).replace('.', getDecimalSeparator(locale));
+}

@@ -1,0 +1,30 @@
+import type { Camera } from './camera';
+import type { Codecs } from './codecs';
+import type { FileSystem } from './fileSystem';
+import type { Images } from './images';
+import type { KeyValueStore, SecureStore } from './keyValueStores';
+import type { DatePicker, FilePicker } from './pickers';
+import type { Printer } from './printer';
+import type { Location, Motion } from './sensors';
+import type { Sharing } from './sharing';
+import type { Clock, System } from './system';
+
+/** Everything the app needs from a device. Each entry point creates one and passes it in. */
+export interface Services {
+  /** WebCrypto. Pass the whole object: its methods throw when destructured. */
+  crypto: Crypto;
+  codecs: Codecs;
+  secureStore: SecureStore;
+  keyValueStore: KeyValueStore;
+  fileSystem: FileSystem;
+  camera: Camera;
+  location: Location;
+  motion: Motion;
+  images: Images;
+  printer: Printer;
+  sharing: Sharing;
+  filePicker: FilePicker;
+  DatePicker: DatePicker;
+  clock: Clock;
+  system: System;
+}

@@ -1,0 +1,26 @@
+import type { RefObject } from 'react';
+import type { View } from 'react-native';
+
+import type { Bytes } from '../domain/bytes';
+
+export interface ResizeOptions {
+  maxSidePx: number;
+  /** 0 to 1. It has little effect on iOS, where only `maxSidePx` controls the size. */
+  quality: number;
+}
+
+export interface CaptureViewOptions {
+  widthPx: number;
+  heightPx: number;
+  /** 0 to 1. */
+  quality: number;
+}
+
+export interface Images {
+  /** Returns a JPEG copy of the file at `uri`, never enlarged, with its pixels turned upright. */
+  resizeJpeg: (uri: string, options: ResizeOptions) => Promise<Bytes>;
+  /** Renders a mounted view, which must have `collapsable={false}`, to a JPEG. */
+  captureView: (viewRef: RefObject<View | null>, options: CaptureViewOptions) => Promise<Bytes>;
+  /** Empties the image library's memory and disk caches. */
+  clearCaches: () => Promise<void>;
+}

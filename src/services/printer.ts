@@ -1,0 +1,16 @@
+import type { ComponentType } from 'react';
+
+import type { Bytes } from '../domain/bytes';
+import type { PaperSize } from '../domain/paperSize';
+
+export interface HtmlPreviewProps {
+  html: string;
+  accessibilityLabel: string;
+}
+
+export interface Printer {
+  /** Renders self-contained HTML with no page margins. Leaves no file behind. */
+  printPdf: (html: string, paperSize: PaperSize) => Promise<Bytes>;
+  /** Fills its parent with a scrollable view of `html`, with scripts and navigation disabled. */
+  HtmlPreview: ComponentType<HtmlPreviewProps>;
+}

@@ -1,0 +1,29 @@
+import type { TempUnit } from '../domain/temperature';
+import type { Unsubscribe } from './sensors';
+
+export interface CurrentTime {
+  timeMs: number;
+  /** `timeMs` in ISO 8601. */
+  timeUtc: string;
+  /** Positive east of Greenwich. */
+  utcOffsetMinutes: number;
+}
+
+export interface Clock {
+  getCurrentTime: () => CurrentTime;
+}
+
+export interface LocaleInfo {
+  /** A BCP 47 language tag that `Intl` accepts. */
+  locale: string;
+  regionCode: string | null;
+  tempUnit: TempUnit;
+}
+
+export interface System {
+  getLocaleInfo: () => LocaleInfo;
+  /** Opens this app's page in system settings. */
+  openSettings: () => Promise<void>;
+  /** Reports each move to or from the background. A system prompt over the app is not one on iOS. */
+  watchForeground: (onChange: (isForeground: boolean) => void) => Unsubscribe;
+}
