@@ -1,0 +1,66 @@
+import { html, type SafeHtml } from '@remix-run/html-template';
+
+import type { CertificateItem } from '../domain/certificate';
+import type { Signature } from '../domain/signature';
+import type { CertificateDocument, DocumentOptions } from './documentInputs';
+import { renderBlockFlow } from './parts/blockFlow';
+import { formatItemTotal, renderItemTerms } from './parts/itemTerms';
+import { renderLetterhead } from './parts/letterhead';
+import { renderSealNote } from './parts/sealNote';
+import { renderSignatureBlock } from './parts/signatureBlock';
+import { renderThumbnail } from './parts/thumbnail';
+import { listJobTotalRows, renderTotals } from './parts/totals';
+import { formatCertificateReference } from './referenceText';
+
+function getSignature(itemSignatures: readonly Signature[], sealHash: string): Signature {
+  const signature = itemSignatures.find(({ seal }) => seal.sealHash === sealHash);
+  if (!signature) throw new RangeError(`itemSignatures has no signature with sealHash ${sealHash}`);
+  return signature;
+}
+
+/** The heading repeats the certificate number, because iOS prints no running footer. */
+function renderItem(
+  { content, signatureSealHash }: CertificateItem,
+  index: number,
+  document: CertificateDocument,
+  options: DocumentOptions,
+): SafeHtml {
+  const { items, certificateNumber } = document.content;
+  const [firstPhoto] = content.photos;
+  const signature = getSignature(document.itemSignatures, signatureSealHash);
+  return html`<article class="item">
+    <div class="item-heading split">
+      <h3>Item ${index + 1} of ${items.length}</h3>
+      <p class="secondary">Change order ${content.number} · Certificate ${certificateNumber}</p>
+      <p class="amount">${formatItemTotal(content, options.locale)}</p>
+    </div>
+    <div class="columns">
+      ${firstPhoto && renderThumbnail(firstPhoto, options)}
+      ${renderItemTerms(content, options.locale)}
+      ${renderSignatureBlock('client', signature.payload, options.locale)}
+    </div>
+  </article>`;
+}
+
+/** Renders page 2 onwards: each authorized item with its first photo, then the totals. */
+export function renderContinuation(
+  document: CertificateDocument,
+  options: DocumentOptions,
+): SafeHtml {
+  const { content } = document;
+  const letterhead = renderLetterhead({
+    businessName: content.business.businessName,
+    details: ['Continuation sheet', content.job.clientName],
+    title: 'Authorized Change Orders',
+    reference: formatCertificateReference(content),
+  });
+  const items =
+    content.items.length > 0
+      ? content.items.map((item, index) => renderItem(item, index, document, options))
+      : [html`<p class="notice prose">No change orders were authorized for this job.</p>`];
+  const closing = html`
+    ${renderTotals(listJobTotalRows(content.job, content.totalMinor, options.locale))}
+    ${renderSealNote([content.keyFingerprint])}
+  `;
+  return renderBlockFlow(letterhead, [...items, closing]);
+}

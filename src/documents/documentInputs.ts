@@ -1,0 +1,63 @@
+import type { CertificateContent } from '../domain/certificate';
+import type { ChangeOrder } from '../domain/changeOrder';
+import type { ChangeOrderContent, ChangeOrderSummaryContent } from '../domain/changeOrderContent';
+import type { JobRecord } from '../domain/jobRecord';
+import type { PaperSize } from '../domain/paperSize';
+import type { Business } from '../domain/profile';
+import type { Signature, SignatureInput } from '../domain/signature';
+import type { DisplayFormat } from '../domain/stampText';
+import type { IsoDate } from '../domain/time';
+
+export interface DocumentOptions extends DisplayFormat {
+  paperSize: PaperSize;
+  /** Data URIs of upright JPEGs, by photo id. A photo without an entry prints as a labelled box. */
+  photoUris: ReadonlyMap<string, string>;
+}
+
+export interface CertificateIssue {
+  issuedAtUtc: string;
+  utcOffsetMinutes: number;
+  payloadHash: string;
+  qrText: string;
+}
+
+/** The builder's preview passes null for whatever does not exist yet. */
+export interface CertificateDocument {
+  content: CertificateContent;
+  /** Must include the signature that each item's `signatureSealHash` refers to. */
+  itemSignatures: readonly Signature[];
+  contractorSignature: SignatureInput | null;
+  clientSignature: SignatureInput | null;
+  issue: CertificateIssue | null;
+}
+
+export interface ChangeOrderGroupItem {
+  /** What the client reviews or has signed. */
+  content: ChangeOrderContent;
+  /** The current record, for its status. */
+  changeOrder: ChangeOrder;
+}
+
+/** Change orders that one client signature covers, or will cover. */
+export interface ChangeOrderGroup {
+  summary: ChangeOrderSummaryContent;
+  /** May be a subset of `summary.changeOrderNumbers`. */
+  items: ChangeOrderGroupItem[];
+  /** Null prints the group for approval; otherwise it is the client's copy. */
+  clientSignature: Signature | null;
+  contractorSignature: Signature | null;
+}
+
+export interface ChangeOrderDocument {
+  /** At least one. */
+  groups: ChangeOrderGroup[];
+  createdOn: IsoDate;
+}
+
+export interface JobReportDocument {
+  business: Business;
+  record: JobRecord;
+  keyFingerprint: string;
+  createdAtUtc: string;
+  utcOffsetMinutes: number;
+}

@@ -1,0 +1,44 @@
+import { html, type SafeHtml } from '@remix-run/html-template';
+
+import type { Business } from '../../domain/profile';
+import { TRADE_LABELS } from '../../domain/trade';
+import { renderInlineList, splitLines } from './userText';
+
+/** A longer business name does not fit beside the title at full size. */
+const MAX_FULL_SIZE_NAME_LENGTH = 36;
+
+interface Letterhead {
+  businessName: string;
+  /** Printed under `businessName`. Empty strings are left out. */
+  details: string[];
+  title: string;
+  /** Printed under `title`. */
+  reference: string;
+}
+
+/** Lists the contact details of `business`, or its trade when it has none. */
+export function listBusinessDetails(business: Business): string[] {
+  const { address, phone, email, licenseNumber, trade } = business;
+  const license = licenseNumber && `License ${licenseNumber}`;
+  const details = [...splitLines(address), phone, email, license];
+  return details.some(Boolean) || trade === 'other' ? details : [TRADE_LABELS[trade]];
+}
+
+export function renderLetterhead({
+  businessName,
+  details,
+  title,
+  reference,
+}: Letterhead): SafeHtml {
+  const sizeClass = businessName.length > MAX_FULL_SIZE_NAME_LENGTH ? 'long' : '';
+  return html`<header class="letterhead">
+    <div class="split">
+      <p class="business-name ${sizeClass}"><bdi>${businessName}</bdi></p>
+      <h1>${title}</h1>
+    </div>
+    <div class="split">
+      <p class="secondary">${renderInlineList(details)}</p>
+      <p class="document-reference">${reference}</p>
+    </div>
+  </header>`;
+}

@@ -1,0 +1,54 @@
+import { html, type SafeHtml } from '@remix-run/html-template';
+
+import type { PhotoSnapshot } from '../../domain/photo';
+import { formatShortHash } from '../../domain/seal';
+import type { DocumentOptions } from '../documentInputs';
+import { calculatePageLayout, COLUMN_GAP_PX } from '../pageLayout';
+import { renderCaption, renderPhotoFrame } from './photoFrame';
+import { renderFullStamp } from './stamp';
+
+export const PHOTOS_PER_ROW = 2;
+
+export interface TitledPhoto {
+  title: string;
+  photo: PhotoSnapshot;
+}
+
+function renderHeading({ title, photo }: TitledPhoto): SafeHtml {
+  return html`<div class="photo-heading split">
+    <h3>${title}</h3>
+    <p class="secondary">Seal <span class="hash">${formatShortHash(photo.sealHash)}</span></p>
+  </div>`;
+}
+
+function renderDetails({ caption, stamp }: PhotoSnapshot, options: DocumentOptions): SafeHtml {
+  return html`<div class="photo-details">
+    ${renderCaption(caption)} ${renderFullStamp(stamp, options)}
+  </div>`;
+}
+
+/**
+ * Renders one or two photos side by side with their full stamps. Headings, frames and stamps are
+ * three sibling rows, so the frames stay level and a flex parent can shrink them alone.
+ */
+export function renderPhotoRow(
+  photos: readonly TitledPhoto[],
+  maxFrameHeightPx: number,
+  options: DocumentOptions,
+): SafeHtml {
+  const { contentWidthPx } = calculatePageLayout(options.paperSize);
+  const frameWidthPx = (contentWidthPx - COLUMN_GAP_PX) / PHOTOS_PER_ROW;
+  const fullWidthHeightsPx = photos.map(
+    ({ photo: { stamp } }) => (frameWidthPx * stamp.heightPx) / stamp.widthPx,
+  );
+  const frameHeightPx = Math.min(Math.ceil(Math.max(...fullWidthHeightsPx)), maxFrameHeightPx);
+  return html`
+    <div class="columns photo-columns">${photos.map(renderHeading)}</div>
+    <div class="columns photo-columns photo-frames" style="--frame-height: ${frameHeightPx}px">
+      ${photos.map(({ photo }) => renderPhotoFrame(photo.stamp, options))}
+    </div>
+    <div class="columns photo-columns">
+      ${photos.map(({ photo }) => renderDetails(photo, options))}
+    </div>
+  `;
+}

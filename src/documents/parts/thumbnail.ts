@@ -1,0 +1,17 @@
+import { html, type SafeHtml } from '@remix-run/html-template';
+
+import type { PhotoSnapshot } from '../../domain/photo';
+import type { DocumentOptions } from '../documentInputs';
+import { renderCaption, renderPhotoFrame } from './photoFrame';
+import { renderShortStamp } from './stamp';
+
+/** Renders a change order's photo with its caption, time and position. */
+export function renderThumbnail(
+  { stamp, caption }: PhotoSnapshot,
+  options: DocumentOptions,
+): SafeHtml {
+  return html`<figure class="thumbnail">
+    ${renderPhotoFrame(stamp, options)}
+    <figcaption>${renderCaption(caption)} ${renderShortStamp(stamp, options)}</figcaption>
+  </figure>`;
+}

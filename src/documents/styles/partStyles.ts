@@ -1,0 +1,80 @@
+/** The rules of the shared parts, in the order in which a document uses them. */
+export const PART_STYLES = `
+  .letterhead { position: relative; padding-bottom: 7px; border-bottom: 3px solid var(--text); }
+  .letterhead::after {
+    content: "";
+    position: absolute;
+    top: 100%;
+    width: 72px;
+    border-top: 3px solid var(--accent);
+  }
+  .letterhead h1, .business-name { font-size: 21px; line-height: 25px; letter-spacing: -0.3px; }
+  .letterhead h1 { flex: none; font-weight: 400; }
+  .business-name { font-weight: 700; }
+  .business-name.long { font-size: 14px; line-height: 17px; letter-spacing: 0; }
+  .letterhead .split + .split { padding-top: 3px; }
+  .document-reference { flex: none; max-width: 45%; font-weight: 700; text-align: right; }
+
+  .facts { display: flex; gap: var(--column-gap); padding: 8px 0; border-bottom: 1px solid var(--border); }
+  .facts > div { flex: 1 1 auto; min-width: 96px; }
+  .facts > .dates { flex: none; display: grid; grid-template-columns: auto auto; gap: 0 8px; align-content: start; }
+  .dates dd { text-align: right; }
+
+  .section-heading { margin-top: 20px; padding-bottom: 4px; border-bottom: 2px solid var(--text); }
+  .paragraph { padding-top: 8px; }
+  .notice { margin-top: 10px; padding: 8px 12px; border-left: 4px solid var(--text); background: var(--tint); }
+
+  .photo-columns > * { flex: 0 0 calc(50% - var(--column-gap) / 2); }
+  .photo-heading { padding: 8px 0 3px; }
+  .photo-heading > p { flex: none; }
+  .photo-frames { height: var(--frame-height); max-height: var(--frame-height); }
+  .photo-details { padding-top: 5px; }
+  .photo-frame { position: relative; background: var(--tint); }
+  .photo-frame img { position: absolute; width: 100%; height: 100%; object-fit: contain; }
+  .placeholder {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    padding: 12px;
+    border: 1px dashed var(--secondary);
+    color: var(--secondary);
+    text-align: center;
+  }
+  .caption { padding-bottom: 2px; font-style: italic; }
+  .stamp { display: flex; flex-wrap: wrap; }
+  .stamp > div { display: flex; min-width: 58%; }
+  .stamp dt { flex: none; min-width: 61px; padding-right: 4px; }
+  .stamp dd { padding-right: 6px; }
+  .stamp > .trailing { min-width: 0; }
+  .stamp > .trailing dt { min-width: 54px; }
+  .stamp > .trailing dd { padding-right: 0; }
+  .columns > .thumbnail { flex: 0 0 calc((100% - 2 * var(--column-gap)) / 3); }
+  .thumbnail .photo-frame { height: 168px; margin-bottom: 3px; }
+
+  .item { padding-top: 10px; }
+  .item-heading { margin-bottom: 6px; padding: 3px 8px; border-top: 1px solid var(--text); background: var(--tint); }
+  .item-heading h3 { flex: 1; }
+  .item-heading .amount { font-size: 13px; font-weight: 700; }
+  .item-terms:last-child { padding-right: 8px; }
+  .item-terms:first-child { padding-left: 8px; }
+  .item-description { padding-bottom: 4px; }
+  .item-effects { padding-top: 3px; border-top: 1px solid var(--border); color: var(--secondary); }
+  .item-note { padding: 0 8px 6px; }
+  .item .signature { flex: 0 0 148px; }
+  .status { flex: none; padding: 0 6px; border: 1px solid; background: #fff; font-weight: 700; }
+  .cost-row { padding: 1px 0; border-top: 1px solid var(--border); gap: 10px; }
+  .cost-row > :first-child { flex: 1 0 25%; }
+  .cost-row .amount { min-width: 60px; }
+
+  .totals { width: 50%; margin-left: auto; padding-top: 10px; }
+  .totals > div { padding: 2px 8px; font-size: 13px; line-height: 17px; }
+  .totals > :last-child { margin-top: 2px; padding: 5px 8px; border-top: 2px solid var(--text); background: var(--tint); }
+  .totals > :last-child > * { color: var(--text); font-size: 15px; font-weight: 700; }
+
+  .signature-line { height: 48px; margin-bottom: 3px; border-bottom: 1px solid var(--text); }
+  .signature-line svg { display: block; width: 141px; height: 47px; overflow: visible; }
+  .signed-at { display: inline-block; }
+  .signature-line path { fill: none; stroke: var(--text); stroke-width: 5; stroke-linecap: round; stroke-linejoin: round; }
+
+  .seal-note { margin-top: 10px; padding-top: 5px; border-top: 1px solid var(--border); }
+`;
