@@ -1,0 +1,3 @@
+import type { Services } from '../services/Services';
+
+export type CryptoServices = Pick<Services, 'crypto' | 'codecs'>;

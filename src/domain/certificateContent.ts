@@ -1,0 +1,61 @@
+import type { CertificateContent, CertificateItem, CertificateTexts } from './certificate';
+import { type ChangeOrder, filterByStatus } from './changeOrder';
+import { sumAuthorizedMinor } from './changeOrderCosts';
+import { createJobSnapshot, type Job } from './job';
+import type { JobRecord } from './jobRecord';
+import { createPhotoSnapshot } from './photo';
+import type { CompletePhotoPair } from './photoPair';
+import { createBusinessSnapshot, type Profile } from './profile';
+import { createPayloadHeader } from './seal';
+import { getSignedChangeOrder } from './signedChangeOrder';
+import { getLocalDate, type IsoDate } from './time';
+
+const COMPLETION_STATEMENT =
+  'The contractor certifies that the work at this site is complete, apart from any outstanding ' +
+  'items listed here. The client has reviewed the work and accepts it.';
+
+export interface CertificateOptions {
+  pair: CompletePhotoPair;
+  texts: CertificateTexts;
+  /** The completion date of a job that has not been marked complete. */
+  today: IsoDate;
+}
+
+/** Derived from the job rather than counted, so two phones never issue the same number. */
+function formatCertificateNumber(job: Job): string {
+  return `${job.createdAt.slice(0, 4)}-${job.id.slice(0, 8).toUpperCase()}`;
+}
+
+function buildCertificateItem(record: JobRecord, changeOrder: ChangeOrder): CertificateItem {
+  const { content, clientSignature } = getSignedChangeOrder(record, changeOrder);
+  return { content, signatureSealHash: clientSignature.seal.sealHash };
+}
+
+/** Builds the content of the job's next certificate version. */
+export function buildCertificateContent(
+  record: JobRecord,
+  { pair, texts, today }: CertificateOptions,
+  profile: Profile,
+  keyFingerprint: string,
+): CertificateContent {
+  const firstStamp = (record.photos[0] ?? pair.before).stamp;
+  return {
+    ...createPayloadHeader('certificateContent', keyFingerprint),
+    certificateNumber: formatCertificateNumber(record.job),
+    version: record.certificates.length + 1,
+    business: createBusinessSnapshot(profile),
+    job: createJobSnapshot(record.job),
+    startedOn: getLocalDate(firstStamp.capturedAtUtc, firstStamp.utcOffsetMinutes),
+    completedOn: record.job.completedOn ?? today,
+    completionStatement: COMPLETION_STATEMENT,
+    workSummary: texts.workSummary,
+    warranty: texts.warranty,
+    outstandingItems: texts.outstandingItems,
+    beforePhoto: createPhotoSnapshot(pair.before),
+    afterPhoto: createPhotoSnapshot(pair.after),
+    items: filterByStatus(record.changeOrders, 'authorized').map((changeOrder) =>
+      buildCertificateItem(record, changeOrder),
+    ),
+    totalMinor: sumAuthorizedMinor(record.changeOrders),
+  };
+}

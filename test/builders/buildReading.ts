@@ -1,0 +1,18 @@
+import { randomUUID } from 'node:crypto';
+
+import { calculateDewPointResult, type EnvReading } from '../../src/domain/reading';
+import { TIME_UTC, UTC_OFFSET_MINUTES } from './constants';
+
+export function buildReading(overrides: Partial<EnvReading> = {}): EnvReading {
+  const reading = {
+    id: randomUUID(),
+    label: '',
+    ambientC: 20,
+    rhPct: 50,
+    surfaceC: 18,
+    takenAtUtc: TIME_UTC,
+    utcOffsetMinutes: UTC_OFFSET_MINUTES,
+    ...overrides,
+  };
+  return { ...calculateDewPointResult(reading), ...reading };
+}
