@@ -1,0 +1,25 @@
+import { calculateDewPointResult, type EnvReading, type Measurements } from '../../domain/reading';
+import type { AppThunk } from '../../store/createAppStore';
+import { updateJobRecord } from '../../store/jobRecordThunks';
+
+export function saveReading(
+  jobId: string,
+  measurements: Measurements,
+  label: string,
+): AppThunk<Promise<EnvReading>> {
+  return async (dispatch, _getState, { services }) => {
+    const { timeUtc, utcOffsetMinutes } = services.clock.getCurrentTime();
+    const reading: EnvReading = {
+      ...measurements,
+      ...calculateDewPointResult(measurements),
+      id: services.crypto.randomUUID(),
+      label,
+      takenAtUtc: timeUtc,
+      utcOffsetMinutes,
+    };
+    await dispatch(
+      updateJobRecord(jobId, (record) => ({ ...record, readings: [...record.readings, reading] })),
+    );
+    return reading;
+  };
+}

@@ -1,0 +1,64 @@
+import { isEqual, zipObject } from 'es-toolkit';
+
+import { hashPayload } from '../../crypto/hash';
+import { sealSignature } from '../../crypto/signatureSeal';
+import { type ChangeOrder, filterByStatus } from '../../domain/changeOrder';
+import { buildChangeOrderReview, type ChangeOrderReview } from '../../domain/changeOrderContent';
+import { UserFacingError } from '../../domain/errors';
+import type { Signature, SignatureInput } from '../../domain/signature';
+import type { AppThunk } from '../../store/createAppStore';
+import { updateJobRecord } from '../../store/jobRecordThunks';
+import { selectProfile } from '../../store/sessionSlice';
+
+/** Authorizes the items of `review`, unless the job has changed since the client saw it. */
+export function signChangeOrders(
+  review: ChangeOrderReview,
+  input: SignatureInput,
+): AppThunk<Promise<Signature>> {
+  return async (dispatch, getState, { services, storage }) => {
+    if (input.role !== 'client')
+      throw new Error(`input.role must be client, received ${input.role}`);
+    const { signingKey } = storage.unlocked;
+    const jobId = review.summary.job.id;
+    const itemIds = new Set(review.items.map(({ changeOrderId }) => changeOrderId));
+    const contents = [review.summary, ...review.items];
+    const signedContentHashes = await Promise.all(
+      contents.map((content) => hashPayload(services, content)),
+    );
+    const signature = await sealSignature(services, signingKey, input, {
+      jobId,
+      signedContentHashes,
+    });
+
+    await dispatch(
+      updateJobRecord(jobId, (record) => {
+        const items = filterByStatus(record.changeOrders, 'pending').filter(({ id }) =>
+          itemIds.has(id),
+        );
+        const currentReview = buildChangeOrderReview(
+          record,
+          items,
+          selectProfile(getState()),
+          signingKey.keyFingerprint,
+        );
+        if (!isEqual(review, currentReview)) {
+          throw new UserFacingError(`review differs from the current record of job ${jobId}`, {
+            userMessage:
+              'These items changed after they were shown. Review them again before signing.',
+          });
+        }
+        return {
+          ...record,
+          changeOrders: record.changeOrders.map((item): ChangeOrder =>
+            itemIds.has(item.id)
+              ? { ...item, status: 'authorized', signatureId: signature.id }
+              : item,
+          ),
+          signatures: [...record.signatures, signature],
+          signedContents: { ...record.signedContents, ...zipObject(signedContentHashes, contents) },
+        };
+      }),
+    );
+    return signature;
+  };
+}

@@ -1,0 +1,36 @@
+import { LRUCache } from 'lru-cache';
+
+import type { Bytes } from '../domain/bytes';
+import type { Codecs } from '../services/codecs';
+import { readEncryptedFile } from './encryptedFiles';
+import type { StorageContext } from './StorageContext';
+
+/** About 400 thumbnails, or 20 full-screen photos. */
+const MAX_CACHED_CHARACTER_COUNT = 24_000_000;
+
+export function createJpegDataUri(codecs: Codecs, jpegBytes: Bytes): string {
+  return `data:image/jpeg;base64,${codecs.convertToText(jpegBytes, 'base64')}`;
+}
+
+/** Decrypted images as data URIs, by stored path. In memory only. */
+export class ImageCache {
+  private readonly dataUris = new LRUCache<string, string>({
+    maxSize: MAX_CACHED_CHARACTER_COUNT,
+    sizeCalculation: (dataUri) => dataUri.length,
+  });
+
+  constructor(private readonly context: StorageContext) {}
+
+  getCachedUri(path: string): string | undefined {
+    return this.dataUris.get(path);
+  }
+
+  async loadUri(path: string): Promise<string> {
+    const cachedUri = this.getCachedUri(path);
+    if (cachedUri) return cachedUri;
+    const jpegBytes = await readEncryptedFile(this.context, path);
+    const dataUri = createJpegDataUri(this.context.services.codecs, jpegBytes);
+    this.dataUris.set(path, dataUri);
+    return dataUri;
+  }
+}

@@ -1,0 +1,143 @@
+import { difference } from 'es-toolkit';
+
+import { type JobRecord, listFilePaths } from '../domain/jobRecord';
+import { createJobSummary, type JobSummary } from '../domain/jobSummary';
+import { yieldToUi } from '../services/yieldToUi';
+import { deferToNextLaunch } from './deferToNextLaunch';
+import { type PlaintextFile, writeEncryptedFile } from './encryptedFiles';
+import { cleanUpJob } from './jobCleanup';
+import { JobIndex } from './JobIndex';
+import { type JobRevision, RevisionStore } from './RevisionStore';
+import type { StorageContext } from './StorageContext';
+import { JobNotFoundError, UnreadableJobError } from './storageErrors';
+
+export interface StoredJob extends JobRevision {
+  /** True when a newer revision exists but is unreadable. */
+  isFallback: boolean;
+}
+
+export interface JobChange {
+  record: JobRecord;
+  /** The files that `record` adds. They are encrypted and written one at a time. */
+  files?: Iterable<PlaintextFile> | AsyncIterable<PlaintextFile>;
+}
+
+export interface RepairedIndex {
+  summaries: JobSummary[];
+  /** Jobs that have neither a readable record nor a summary. */
+  unreadableJobIds: string[];
+}
+
+/** Reads and writes whole jobs. Calls that write must be made inside `AppStorage.enqueueTask`. */
+export class JobRepository {
+  private readonly revisionStore: RevisionStore;
+  private readonly index: JobIndex;
+
+  constructor(private readonly context: StorageContext) {
+    this.revisionStore = new RevisionStore(context);
+    this.index = new JobIndex(context);
+  }
+
+  /** Loads the index, which can be stale until `repairIndex` has run. */
+  async loadSummaries(): Promise<JobSummary[]> {
+    await this.index.loadShards();
+    return this.index.listSummaries();
+  }
+
+  /** Reads the newest readable revision of a job. */
+  async readJob(jobId: string): Promise<StoredJob> {
+    const revisions = await this.revisionStore.listRevisions(jobId);
+    for (const revision of revisions) {
+      const jobRevision = await this.revisionStore.readRevision(jobId, revision);
+      if (jobRevision) return { ...jobRevision, isFallback: revision !== revisions[0] };
+    }
+    throw revisions.length === 0 ? new JobNotFoundError(jobId) : new UnreadableJobError(jobId);
+  }
+
+  /** Stores `change`, wholly or not at all, as the revision after `base` (null for a new job). */
+  async saveJob({ record, files = [] }: JobChange, base: JobRevision | null): Promise<StoredJob> {
+    const jobId = record.job.id;
+    const [newestRevision = 0] = await this.revisionStore.listRevisions(jobId);
+    const saved = { record, revision: newestRevision + 1, baseRevision: base?.revision ?? null };
+    try {
+      // The record is staged first, so that launch finds the files of an interrupted save.
+      await this.revisionStore.stageRevision(saved);
+      for await (const file of files) await writeEncryptedFile(this.context, file);
+      await this.revisionStore.commitRevision(jobId, saved.revision);
+    } catch (error) {
+      await this.cleanUpJob(jobId).catch(deferToNextLaunch);
+      throw error;
+    }
+    await this.finishSave(saved, base).catch(deferToNextLaunch);
+    return { ...saved, isFallback: false };
+  }
+
+  /** Deletes a job with its files and drafts. The newest revision goes last, as the atomic step. */
+  async deleteJob(jobId: string): Promise<void> {
+    const [newestRevision, ...olderRevisions] = await this.revisionStore.listRevisions(jobId);
+    for (const revision of olderRevisions) await this.revisionStore.deleteRevision(jobId, revision);
+    if (newestRevision !== undefined)
+      await this.revisionStore.withdrawRevision(jobId, newestRevision);
+    await this.cleanUpJob(jobId).catch(deferToNextLaunch);
+    await this.index.replaceSummaries([jobId], []).catch(deferToNextLaunch);
+  }
+
+  /** Finishes interrupted writes and makes the index match `records/`. */
+  async repairIndex(onProgress: (fraction: number) => void): Promise<RepairedIndex> {
+    const revisionsByJobId = await this.revisionStore.listAllRevisions();
+    const indexedRevisions = new Map(
+      this.index.listSummaries().map(({ id, revision }) => [id, revision]),
+    );
+    const deletedIds = [...indexedRevisions.keys()].filter((id) => !revisionsByJobId.has(id));
+    const staleIds = [...revisionsByJobId.keys()].filter(
+      (id) => revisionsByJobId.get(id)?.[0] !== indexedRevisions.get(id),
+    );
+
+    const stagedIds = await this.revisionStore.listStagedJobIds();
+    for (const jobId of [...stagedIds, ...staleIds.filter((id) => indexedRevisions.has(id))]) {
+      await this.cleanUpJob(jobId).catch(deferToNextLaunch);
+    }
+
+    const summaries = await this.readSummaries(staleIds, onProgress);
+    const repairedIds = summaries.map(({ id }) => id);
+    await this.index
+      .replaceSummaries([...deletedIds, ...repairedIds], summaries)
+      .catch(deferToNextLaunch);
+    return {
+      summaries: this.index.listSummaries(),
+      unreadableJobIds: difference(staleIds, repairedIds).filter((id) => !indexedRevisions.has(id)),
+    };
+  }
+
+  /** Derives summaries from the records of `jobIds`, leaving out the unreadable ones. */
+  private async readSummaries(
+    jobIds: string[],
+    onProgress: (fraction: number) => void,
+  ): Promise<JobSummary[]> {
+    const summaries: JobSummary[] = [];
+    for (const [index, jobId] of jobIds.entries()) {
+      onProgress(index / jobIds.length);
+      const storedJob = await this.readJob(jobId).catch(() => null);
+      if (storedJob) summaries.push(createJobSummary(storedJob.record, storedJob.revision));
+      await yieldToUi();
+    }
+    return summaries;
+  }
+
+  /** The index is updated last, so a stale summary tells launch that these steps did not finish. */
+  private async finishSave(
+    { record, revision }: JobRevision,
+    base: JobRevision | null,
+  ): Promise<void> {
+    const jobId = record.job.id;
+    if (base?.baseRevision) await this.revisionStore.deleteRevision(jobId, base.baseRevision);
+    if (base && difference(listFilePaths(base.record), listFilePaths(record)).length > 0) {
+      await this.cleanUpJob(jobId);
+    }
+    await this.index.replaceSummaries([jobId], [createJobSummary(record, revision)]);
+  }
+
+  private cleanUpJob(jobId: string): Promise<void> {
+    return cleanUpJob(this.context, this.revisionStore, jobId);
+  }
+}

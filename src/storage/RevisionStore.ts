@@ -1,0 +1,120 @@
+import type { JobRecord } from '../domain/jobRecord';
+import type { FileSystem } from '../services/fileSystem';
+import { readEncryptedFile, writeEncryptedFile } from './encryptedFiles';
+import {
+  getDocumentUri,
+  getRecordPath,
+  getStagingPath,
+  RECORDS_DIRECTORY,
+  STAGING_DIRECTORY,
+} from './paths';
+import type { StorageContext } from './StorageContext';
+import { NewerFormatError } from './storageErrors';
+import { parseVersionedJson, serializeVersionedJson } from './versionedJson';
+
+const RECORD_NAME_PATTERN = /^([0-9a-f-]{36})\.(\d+)$/;
+
+/** The content of one file in `records/`. */
+export interface JobRevision {
+  record: JobRecord;
+  revision: number;
+  /** The revision that this one was edited from; null for the first. */
+  baseRevision: number | null;
+}
+
+/** The files in `records/` and `staging/`. It lists `records/` once, then tracks its own changes. */
+export class RevisionStore {
+  private readonly fileSystem: FileSystem;
+  private revisionsByJobId: Map<string, number[]> | null = null;
+
+  constructor(private readonly context: StorageContext) {
+    this.fileSystem = context.services.fileSystem;
+  }
+
+  /** Maps each stored job to its revisions, newest first. */
+  async listAllRevisions(): Promise<Map<string, number[]>> {
+    const revisionsByJobId = this.revisionsByJobId ?? (await this.readDirectory());
+    this.revisionsByJobId ??= revisionsByJobId;
+    return this.revisionsByJobId;
+  }
+
+  async listRevisions(jobId: string): Promise<number[]> {
+    return (await this.listAllRevisions()).get(jobId) ?? [];
+  }
+
+  listStagedJobIds(): Promise<string[]> {
+    return this.fileSystem.listDirectory(this.getUri(STAGING_DIRECTORY));
+  }
+
+  /** Resolves null when the revision is unreadable. */
+  async readRevision(jobId: string, revision: number): Promise<JobRevision | null> {
+    try {
+      const bytes = await readEncryptedFile(this.context, getRecordPath(jobId, revision));
+      return parseVersionedJson(
+        this.context.services.codecs.convertToText(bytes, 'utf8'),
+      ) as JobRevision;
+    } catch (error) {
+      if (error instanceof NewerFormatError) throw error;
+      return null;
+    }
+  }
+
+  stageRevision(jobRevision: JobRevision): Promise<void> {
+    const jobId = jobRevision.record.job.id;
+    const path = getRecordPath(jobId, jobRevision.revision);
+    const bytes = this.context.services.codecs.convertToBytes(
+      serializeVersionedJson(jobRevision),
+      'utf8',
+    );
+    return writeEncryptedFile(this.context, { path, bytes }, getStagingPath(jobId));
+  }
+
+  /** Moves the staged record into `records/`: the atomic step of a save. */
+  async commitRevision(jobId: string, revision: number): Promise<void> {
+    await this.moveFile(getStagingPath(jobId), getRecordPath(jobId, revision));
+    (await this.listAllRevisions()).set(jobId, [revision, ...(await this.listRevisions(jobId))]);
+  }
+
+  /** Moves a revision back into `staging/`: the atomic step of a deletion. It needs no free space. */
+  async withdrawRevision(jobId: string, revision: number): Promise<void> {
+    await this.deleteStagedRecord(jobId);
+    await this.moveFile(getRecordPath(jobId, revision), getStagingPath(jobId));
+    await this.untrackRevision(jobId, revision);
+  }
+
+  async deleteRevision(jobId: string, revision: number): Promise<void> {
+    await this.fileSystem.deleteFile(this.getUri(getRecordPath(jobId, revision)));
+    await this.untrackRevision(jobId, revision);
+  }
+
+  deleteStagedRecord(jobId: string): Promise<void> {
+    return this.fileSystem.deleteFile(this.getUri(getStagingPath(jobId)));
+  }
+
+  private async readDirectory(): Promise<Map<string, number[]>> {
+    const revisionsByJobId = new Map<string, number[]>();
+    for (const name of await this.fileSystem.listDirectory(this.getUri(RECORDS_DIRECTORY))) {
+      const [, jobId, revision] = RECORD_NAME_PATTERN.exec(name) ?? [];
+      if (jobId === undefined) continue;
+      const revisions = [...(revisionsByJobId.get(jobId) ?? []), Number(revision)];
+      revisions.sort((left, right) => right - left);
+      revisionsByJobId.set(jobId, revisions);
+    }
+    return revisionsByJobId;
+  }
+
+  private async untrackRevision(jobId: string, revision: number): Promise<void> {
+    const revisionsByJobId = await this.listAllRevisions();
+    const revisions = (await this.listRevisions(jobId)).filter((other) => other !== revision);
+    if (revisions.length > 0) revisionsByJobId.set(jobId, revisions);
+    else revisionsByJobId.delete(jobId);
+  }
+
+  private moveFile(sourcePath: string, destinationPath: string): Promise<void> {
+    return this.fileSystem.moveFile(this.getUri(sourcePath), this.getUri(destinationPath));
+  }
+
+  private getUri(path: string): string {
+    return getDocumentUri(this.fileSystem, path);
+  }
+}

@@ -1,0 +1,32 @@
+import { decryptBytes, encryptBytes } from '../crypto/encryption';
+import type { Bytes } from '../domain/bytes';
+import { writeCompleteFile } from './freeSpace';
+import { getDocumentUri } from './paths';
+import type { StorageContext } from './StorageContext';
+
+export interface PlaintextFile {
+  /** Relative to the document directory. It is also the ciphertext's logical name. */
+  path: string;
+  bytes: Bytes;
+}
+
+/** Encrypts `file` and writes it to `outputPath`, which differs from its path only when staging. */
+export async function writeEncryptedFile(
+  { services, encryptionKey }: StorageContext,
+  file: PlaintextFile,
+  outputPath = file.path,
+): Promise<void> {
+  const { fileSystem } = services;
+  const ciphertext = await encryptBytes(services, encryptionKey, file.path, file.bytes);
+  await writeCompleteFile(fileSystem, getDocumentUri(fileSystem, outputPath), ciphertext);
+}
+
+/** Rejects when the file is absent, unreadable or altered. */
+export async function readEncryptedFile(
+  { services, encryptionKey }: StorageContext,
+  path: string,
+): Promise<Bytes> {
+  const { fileSystem } = services;
+  const ciphertext = await fileSystem.readFile(getDocumentUri(fileSystem, path));
+  return decryptBytes(services, encryptionKey, path, ciphertext);
+}

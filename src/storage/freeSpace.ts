@@ -1,0 +1,29 @@
+import type { Bytes } from '../domain/bytes';
+import type { FileSystem } from '../services/fileSystem';
+import { StorageFullError } from './storageErrors';
+
+/** Android counts reserved blocks as free, and the secure store fails silently on a full disk. */
+const RESERVE_BYTE_COUNT = 10_000_000;
+
+export async function assertFreeSpace(fileSystem: FileSystem, byteCount: number): Promise<void> {
+  const freeByteCount = await fileSystem.getFreeByteCount();
+  if (freeByteCount < byteCount + RESERVE_BYTE_COUNT) {
+    throw new StorageFullError(
+      `byteCount ${byteCount} exceeds the usable part of ${freeByteCount} free bytes`,
+    );
+  }
+}
+
+/** Writes a file, and rejects when there is no room or the write was truncated. */
+export async function writeCompleteFile(
+  fileSystem: FileSystem,
+  uri: string,
+  bytes: Bytes,
+): Promise<void> {
+  await assertFreeSpace(fileSystem, bytes.length);
+  await fileSystem.writeFile(uri, bytes);
+  const writtenByteCount = await fileSystem.getFileSize(uri);
+  if (writtenByteCount !== bytes.length) {
+    throw new StorageFullError(`Wrote ${writtenByteCount ?? 0} of ${bytes.length} bytes to ${uri}`);
+  }
+}

@@ -1,0 +1,57 @@
+import { difference } from 'es-toolkit';
+
+import { listFilePaths } from '../domain/jobRecord';
+import { deleteJobDrafts } from './drafts';
+import { getDocumentUri, getFilePath, getJobFilesPath } from './paths';
+import type { JobRevision, RevisionStore } from './RevisionStore';
+import type { StorageContext } from './StorageContext';
+
+async function deleteUnreferencedFiles(
+  { services: { fileSystem } }: StorageContext,
+  jobId: string,
+  jobRevisions: JobRevision[],
+): Promise<void> {
+  const referencedPaths = new Set(jobRevisions.flatMap(({ record }) => listFilePaths(record)));
+  for (const fileId of await fileSystem.listDirectory(
+    getDocumentUri(fileSystem, getJobFilesPath(jobId)),
+  )) {
+    const path = getFilePath(jobId, fileId);
+    if (!referencedPaths.has(path)) await fileSystem.deleteFile(getDocumentUri(fileSystem, path));
+  }
+}
+
+/** Lists the stored revisions that `jobRevision` was edited from, newest first. */
+function listAncestors(jobRevision: JobRevision, jobRevisions: JobRevision[]): JobRevision[] {
+  const base = jobRevisions.find(({ revision }) => revision === jobRevision.baseRevision);
+  return base ? [base, ...listAncestors(base, jobRevisions)] : [];
+}
+
+/**
+ * Deletes what a job no longer needs after a deletion, a removed photo or an interrupted save.
+ * While any revision is unreadable it deletes nothing. A revision that a save skipped because it
+ * was unreadable at the time is not an ancestor of the newest, so it keeps its files.
+ */
+export async function cleanUpJob(
+  context: StorageContext,
+  revisionStore: RevisionStore,
+  jobId: string,
+): Promise<void> {
+  const revisions = await revisionStore.listRevisions(jobId);
+  const jobRevisions = await Promise.all(
+    revisions.map((revision) => revisionStore.readRevision(jobId, revision)),
+  );
+  if (!jobRevisions.every((jobRevision) => jobRevision !== null)) return;
+
+  const [newest] = jobRevisions;
+  if (newest) {
+    const ancestors = listAncestors(newest, jobRevisions);
+    for (const { revision } of ancestors.slice(1))
+      await revisionStore.deleteRevision(jobId, revision);
+    await deleteUnreferencedFiles(context, jobId, difference(jobRevisions, ancestors));
+  } else {
+    const { fileSystem } = context.services;
+    await fileSystem.deleteDirectory(getDocumentUri(fileSystem, getJobFilesPath(jobId)));
+    await deleteJobDrafts(context, jobId);
+  }
+  await revisionStore.deleteStagedRecord(jobId);
+}

@@ -1,0 +1,39 @@
+import type { Bytes } from '../domain/bytes';
+import type { Services } from '../services/Services';
+import { deferToNextLaunch } from './deferToNextLaunch';
+import { writeCompleteFile } from './freeSpace';
+
+function getWorkDirectoryUri({ fileSystem }: Services): string {
+  return `${fileSystem.cacheDirectoryUri}work`;
+}
+
+/** Returns an unused URI in a directory that launch empties. */
+export function createTemporaryUri(services: Services, extension: string): string {
+  return `${getWorkDirectoryUri(services)}/${services.crypto.randomUUID()}.${extension}`;
+}
+
+/** Never rejects. */
+export function deleteTemporaryFile({ fileSystem }: Services, uri: string): Promise<void> {
+  return fileSystem.deleteFile(uri).catch(deferToNextLaunch);
+}
+
+/** Writes `bytes` to a file for a native module to read, and deletes it when `task` settles. */
+export async function runWithTemporaryFile<Result>(
+  services: Services,
+  file: { bytes: Bytes; extension: string },
+  task: (uri: string) => Promise<Result>,
+): Promise<Result> {
+  const uri = createTemporaryUri(services, file.extension);
+  try {
+    await writeCompleteFile(services.fileSystem, uri, file.bytes);
+    return await task(uri);
+  } finally {
+    await deleteTemporaryFile(services, uri);
+  }
+}
+
+/** Deletes the app's and the native modules' temporary files. None may be in use. */
+export async function deleteTemporaryFiles(services: Services): Promise<void> {
+  await services.fileSystem.deleteDirectory(getWorkDirectoryUri(services));
+  await services.fileSystem.deleteNativeTemporaryFiles();
+}

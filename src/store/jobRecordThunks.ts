@@ -1,0 +1,37 @@
+import type { JobRecord } from '../domain/jobRecord';
+import type { PlaintextFile } from '../storage/encryptedFiles';
+import type { AppThunk } from './createAppStore';
+import { jobLoaded, jobSaved } from './jobActions';
+import { selectLoadedJob } from './loadedJobsSlice';
+
+/** Puts a job's full record in the store and returns it. */
+export function loadJobRecord(jobId: string): AppThunk<Promise<JobRecord>> {
+  return (dispatch, getState, { storage }) =>
+    storage.enqueueTask(async () => {
+      const storedJob =
+        selectLoadedJob(getState(), jobId) ?? (await storage.unlocked.jobs.readJob(jobId));
+      dispatch(jobLoaded(storedJob));
+      return storedJob.record;
+    });
+}
+
+/**
+ * The one way to change a job. `update` receives the current record inside the write queue, and
+ * may throw to refuse the change. The result is stored with `newFiles`, then dispatched.
+ */
+export function updateJobRecord(
+  jobId: string,
+  update: (record: JobRecord) => JobRecord,
+  newFiles: readonly PlaintextFile[] = [],
+): AppThunk<Promise<JobRecord>> {
+  return (dispatch, getState, { services, storage }) =>
+    storage.enqueueTask(async () => {
+      const { jobs } = storage.unlocked;
+      const base = selectLoadedJob(getState(), jobId) ?? (await jobs.readJob(jobId));
+      const updatedRecord = update(base.record);
+      const updatedAt = services.clock.getCurrentTime().timeUtc;
+      const record = { ...updatedRecord, job: { ...updatedRecord.job, updatedAt } };
+      dispatch(jobSaved(await jobs.saveJob({ record, files: newFiles }, base)));
+      return record;
+    });
+}
