@@ -11,3 +11,9 @@ export function renderBlockFlow(heading: SafeHtml, blocks: readonly SafeHtml[]):
     ${otherBlocks.map((block) => html`<div class="unbroken">${block}</div>`)}
   `;
 }
+
+/** Renders `blocks` under the heading `title`, or nothing when `blocks` is empty. */
+export function renderSection(title: string, blocks: readonly SafeHtml[]): SafeHtml | null {
+  if (blocks.length === 0) return null;
+  return renderBlockFlow(html`<h2 class="section-heading">${title}</h2>`, blocks);
+}

@@ -43,11 +43,11 @@ export function renderPhotoRow(
   );
   const frameHeightPx = Math.min(Math.ceil(Math.max(...fullWidthHeightsPx)), maxFrameHeightPx);
   return html`
-    <div class="columns photo-columns">${photos.map(renderHeading)}</div>
-    <div class="columns photo-columns photo-frames" style="--frame-height: ${frameHeightPx}px">
+    <div class="columns half-columns">${photos.map(renderHeading)}</div>
+    <div class="columns half-columns photo-frames" style="--frame-height: ${frameHeightPx}px">
       ${photos.map(({ photo }) => renderPhotoFrame(photo.stamp, options))}
     </div>
-    <div class="columns photo-columns">
+    <div class="columns half-columns">
       ${photos.map(({ photo }) => renderDetails(photo, options))}
     </div>
   `;

@@ -31,5 +31,6 @@ export const BASE_STYLES = `
   .amount { font-variant-numeric: tabular-nums; text-align: right; white-space: nowrap; }
   .columns { display: flex; gap: var(--column-gap); }
   .columns > * { flex: 1; min-width: 0; }
+  .half-columns > * { flex: 0 0 calc(50% - var(--column-gap) / 2); }
   .split { display: flex; gap: var(--column-gap); justify-content: space-between; align-items: baseline; }
 `;

@@ -24,7 +24,6 @@ export const PART_STYLES = `
   .paragraph { padding-top: 8px; }
   .notice { margin-top: 10px; padding: 8px 12px; border-left: 4px solid var(--text); background: var(--tint); }
 
-  .photo-columns > * { flex: 0 0 calc(50% - var(--column-gap) / 2); }
   .photo-heading { padding: 8px 0 3px; }
   .photo-heading > p { flex: none; }
   .photo-frames { height: var(--frame-height); max-height: var(--frame-height); }
@@ -61,7 +60,7 @@ export const PART_STYLES = `
   .item-effects { padding-top: 3px; border-top: 1px solid var(--border); color: var(--secondary); }
   .item-note { padding: 0 8px 6px; }
   .item .signature { flex: 0 0 148px; }
-  .status { flex: none; padding: 0 6px; border: 1px solid; background: #fff; font-weight: 700; }
+  .status { margin-left: 8px; padding: 0 6px; border: 1px solid; background: #fff; font-size: 12px; }
   .cost-row { padding: 1px 0; border-top: 1px solid var(--border); gap: 10px; }
   .cost-row > :first-child { flex: 1 0 25%; }
   .cost-row .amount { min-width: 60px; }
@@ -75,6 +74,14 @@ export const PART_STYLES = `
   .signature-line svg { display: block; width: 141px; height: 47px; overflow: visible; }
   .signed-at { display: inline-block; }
   .signature-line path { fill: none; stroke: var(--text); stroke-width: 5; stroke-linecap: round; stroke-linejoin: round; }
+
+  .readings { width: 100%; border-collapse: collapse; table-layout: fixed; }
+  .readings tr > * { padding: 3px 0; border-bottom: 1px solid var(--border); vertical-align: top; }
+  .readings tr > :last-child { padding-left: 14px; }
+  .readings th { color: var(--secondary); font-weight: 400; text-align: left; }
+  .readings th.amount { width: 64px; text-align: right; }
+  .time-column { width: 152px; }
+  .warning-column { width: 124px; }
 
   .seal-note { margin-top: 10px; padding-top: 5px; border-top: 1px solid var(--border); }
 `;

@@ -1,0 +1,88 @@
+import { html, type SafeHtml } from '@remix-run/html-template';
+import { chunk, upperFirst } from 'es-toolkit';
+
+import type { IsoDate } from '../domain/time';
+import { renderGroupClosing } from './changeOrderClosing';
+import type {
+  ChangeOrderDocument,
+  ChangeOrderGroup,
+  ChangeOrderGroupItem,
+  DocumentOptions,
+} from './documentInputs';
+import { renderBlockFlow } from './parts/blockFlow';
+import { renderDocumentShell } from './parts/documentShell';
+import { renderClosure, renderStatusHeading } from './parts/itemStatus';
+import { renderItemTerms } from './parts/itemTerms';
+import { renderJobFacts } from './parts/jobFacts';
+import { listBusinessDetails, renderLetterhead } from './parts/letterhead';
+import { renderThumbnail } from './parts/thumbnail';
+import { formatChangeOrderNumbers, formatNumberRanges } from './referenceText';
+
+const THUMBNAILS_PER_ROW = 3;
+
+function listItemNumbers({ items }: ChangeOrderGroup): number[] {
+  return items.map(({ content }) => content.number);
+}
+
+function renderPurpose(group: ChangeOrderGroup): SafeHtml {
+  if (group.clientSignature) {
+    return html`<p class="notice prose">
+      <b>Client’s copy.</b> Signed by <bdi>${group.clientSignature.payload.signerName}</bdi>. Keep
+      it for your records.
+    </p>`;
+  }
+  return html`<p class="notice prose">
+    <b>For approval.</b> This change is not authorized until you sign. To approve it, sign on the
+    contractor’s phone, or sign the line under the total and return this document to the contractor.
+  </p>`;
+}
+
+/** The first photo is beside the terms, and the others are in rows under them. */
+function renderItem(
+  { content, changeOrder }: ChangeOrderGroupItem,
+  options: DocumentOptions,
+): SafeHtml {
+  const [firstThumbnail, ...otherThumbnails] = content.photos.map((photo) =>
+    renderThumbnail(photo, options),
+  );
+  const thumbnailRows = chunk(otherThumbnails, THUMBNAILS_PER_ROW).map(
+    (thumbnails) => html`<div class="columns paragraph unbroken">${thumbnails}</div>`,
+  );
+  return html`<article class="item">
+    ${renderStatusHeading(content, changeOrder, options.locale)}
+    ${renderClosure(changeOrder, options.locale)}
+    <div class="columns">${firstThumbnail} ${renderItemTerms(content, options.locale)}</div>
+    ${thumbnailRows}
+  </article>`;
+}
+
+function renderGroup(
+  group: ChangeOrderGroup,
+  createdOn: IsoDate,
+  options: DocumentOptions,
+): SafeHtml {
+  const { business, job } = group.summary;
+  const letterhead = renderLetterhead({
+    businessName: business.businessName,
+    details: listBusinessDetails(business),
+    title: group.items.length === 1 ? 'Change Order' : 'Change Orders',
+    reference: `No. ${formatNumberRanges(listItemNumbers(group))}`,
+  });
+  const jobFacts = renderJobFacts(job, [{ label: 'Prepared', date: createdOn }], options.locale);
+  return renderBlockFlow(html`${letterhead} ${jobFacts} ${renderPurpose(group)}`, [
+    ...group.items.map((item) => renderItem(item, options)),
+    renderGroupClosing(group, options.locale),
+  ]);
+}
+
+/** Renders change orders with all their photos. Each group starts a page under its own letterhead. */
+export function renderChangeOrderHtml(
+  { groups, createdOn }: ChangeOrderDocument,
+  options: DocumentOptions,
+): string {
+  return renderDocumentShell({
+    title: upperFirst(formatChangeOrderNumbers(groups.flatMap(listItemNumbers))),
+    paperSize: options.paperSize,
+    sheets: groups.map((group) => renderGroup(group, createdOn, options)),
+  });
+}

@@ -1,0 +1,53 @@
+import { html, type SafeHtml } from '@remix-run/html-template';
+import { chunk } from 'es-toolkit';
+
+import { type EnvReading, isMarginUnsafe } from '../domain/reading';
+import type { DisplayFormat } from '../domain/stampText';
+import { formatMargin, formatTemperature } from '../domain/temperature';
+import { formatLocalTime } from '../domain/time';
+import { renderSection } from './parts/blockFlow';
+
+/** WebKit does not repeat a table's header on the next page, so a long log is several tables. */
+const READINGS_PER_TABLE = 18;
+
+function renderRow(reading: EnvReading, { locale, tempUnit }: DisplayFormat): SafeHtml {
+  const margin = formatMargin(reading.marginC, tempUnit);
+  return html`<tr>
+    <td>${formatLocalTime(reading.takenAtUtc, reading.utcOffsetMinutes, locale)}</td>
+    <td><bdi>${reading.label}</bdi></td>
+    <td class="amount">${formatTemperature(reading.ambientC, tempUnit)}</td>
+    <td class="amount">${reading.rhPct}%</td>
+    <td class="amount">${formatTemperature(reading.surfaceC, tempUnit)}</td>
+    <td class="amount">${formatTemperature(reading.dewPointC, tempUnit)}</td>
+    <td class="amount">${margin}</td>
+    <td class="warning">${isMarginUnsafe(reading.marginC) ? 'Condensation risk' : ''}</td>
+  </tr>`;
+}
+
+function renderTable(readings: readonly EnvReading[], format: DisplayFormat): SafeHtml {
+  return html`<table class="readings">
+    <thead>
+      <tr>
+        <th class="time-column">Local time</th>
+        <th>Label</th>
+        <th class="amount">Air</th>
+        <th class="amount">Humidity</th>
+        <th class="amount">Surface</th>
+        <th class="amount">Dew point</th>
+        <th class="amount">Margin</th>
+        <th class="warning-column">Warning</th>
+      </tr>
+    </thead>
+    <tbody>
+      ${readings.map((reading) => renderRow(reading, format))}
+    </tbody>
+  </table>`;
+}
+
+export function renderReadingsSection(
+  readings: readonly EnvReading[],
+  format: DisplayFormat,
+): SafeHtml | null {
+  const tables = chunk(readings, READINGS_PER_TABLE).map((rows) => renderTable(rows, format));
+  return renderSection('Readings', tables);
+}
