@@ -1,0 +1,45 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { DatePicker } from './DatePicker';
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
+afterEach(() => jest.restoreAllMocks());
+
+function renderPicker(onSelect = jest.fn()) {
+  render(
+    <DatePicker
+      value="2027-01-07"
+      maxDate="2027-01-20"
+      onSelect={onSelect}
+      onDismiss={jest.fn()}
+    />,
+  );
+  return screen.root;
+}
+
+it.each([
+  { platform: 'ios', display: 'inline' },
+  { platform: 'android', display: 'default' },
+] as const)('uses the $display display on $platform', ({ platform, display }) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  expect(renderPicker()).toHaveProp('display', display);
+});
+
+it('shows value in the local time zone', () => {
+  expect(renderPicker()).toHaveProp('value', new Date(2027, 0, 7, 12));
+});
+
+it('allows the whole day of maxDate', () => {
+  expect(renderPicker()).toHaveProp('maximumDate', new Date(2027, 0, 20, 23, 59, 59));
+});
+
+it.each([0, 23])('reports the local date of a selection at hour %i', (hour) => {
+  const onSelect = jest.fn();
+
+  fireEvent(renderPicker(onSelect), 'valueChange', {}, new Date(2027, 0, 9, hour));
+
+  expect(onSelect).toHaveBeenCalledWith('2027-01-09');
+});

@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import QuickCrypto from 'react-native-quick-crypto';
+
+import type { Services } from '../services/Services';
+import { systemClock } from '../services/systemClock';
+import { camera } from './camera';
+import { codecs } from './codecs';
+import { DatePicker } from './DatePicker';
+import { filePicker } from './filePicker';
+import { fileSystem } from './fileSystem';
+import { images } from './images';
+import { location } from './location';
+import { motion } from './motion';
+import { printer } from './printer';
+import { secureStore } from './secureStore';
+import { sharing } from './sharing';
+import { system } from './system';
+
+/** Returns the services of an iPhone or Android phone. */
+export function createDeviceServices(): Services {
+  return {
+    // The package implements WebCrypto but declares its own key and algorithm types.
+    crypto: QuickCrypto as Crypto,
+    codecs,
+    secureStore,
+    keyValueStore: AsyncStorage,
+    fileSystem,
+    camera,
+    location,
+    motion,
+    images,
+    printer,
+    sharing,
+    filePicker,
+    DatePicker,
+    clock: systemClock,
+    system,
+  };
+}

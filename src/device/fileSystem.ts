@@ -1,0 +1,82 @@
+/* eslint-disable @typescript-eslint/require-await -- `async` turns a synchronous native error into a rejection. */
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+// These run off the JavaScript thread. Their counterparts in the class API block it.
+import {
+  deleteAsync,
+  getFreeDiskStorageAsync,
+  getInfoAsync,
+  readDirectoryAsync,
+} from 'expo-file-system/legacy';
+
+import type { FileSystem } from '../services/fileSystem';
+import { deleteIfPresent } from './deleteIfPresent';
+import { deleteNativeTemporaryFiles } from './temporaryFiles';
+
+function createEmptyFile(uri: string): File {
+  const file = new File(uri);
+  file.create({ intermediates: true, overwrite: true });
+  return file;
+}
+
+/** `exists` is also false when the lookup fails, so the parent's listing confirms an absence. */
+async function isAbsent(entry: File | Directory): Promise<boolean> {
+  if (entry.exists) return false;
+  const siblingNames = await listDirectory(entry.parentDirectory.uri);
+  return !siblingNames.includes(entry.name);
+}
+
+async function listDirectory(uri: string): Promise<string[]> {
+  if (await isAbsent(new Directory(uri))) return [];
+  return readDirectoryAsync(uri);
+}
+
+export const fileSystem: FileSystem = {
+  documentDirectoryUri: Paths.document.uri,
+  cacheDirectoryUri: Paths.cache.uri,
+  readFile: async (uri) => new File(uri).bytes(),
+  writeFile: async (uri, bytes) => createEmptyFile(uri).write(bytes),
+
+  async openReader(uri) {
+    const handle = new File(uri).open(FileMode.ReadOnly);
+    return {
+      readChunk: async (maxByteCount) => handle.readBytes(maxByteCount),
+      close: async () => handle.close(),
+    };
+  },
+
+  async openWriter(uri) {
+    const handle = createEmptyFile(uri).open(FileMode.WriteOnly);
+    return {
+      writeChunk: async (bytes) => handle.writeBytes(bytes),
+      close: async () => handle.close(),
+    };
+  },
+
+  async getFileSize(uri) {
+    const file = new File(uri);
+    if (await isAbsent(file)) return null;
+    // The `size` property would report a failed read as null.
+    const { size } = file.info();
+    if (typeof size !== 'number') throw new Error(`Cannot read the size of file ${uri}`);
+    return size;
+  },
+
+  async getDirectorySize(uri) {
+    if (await isAbsent(new Directory(uri))) return 0;
+    const info = await getInfoAsync(uri);
+    if (!info.exists) throw new Error(`Cannot read the size of directory ${uri}`);
+    return info.size;
+  },
+
+  async moveFile(sourceUri, destinationUri) {
+    const destination = new File(destinationUri);
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    await new File(sourceUri).move(destination);
+  },
+
+  deleteFile: async (uri) => deleteIfPresent(new File(uri)),
+  deleteDirectory: (uri) => deleteAsync(uri, { idempotent: true }),
+  listDirectory,
+  getFreeByteCount: getFreeDiskStorageAsync,
+  deleteNativeTemporaryFiles: async () => deleteNativeTemporaryFiles(),
+};

@@ -1,0 +1,79 @@
+import { getLocales, type Locale } from 'expo-localization';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import { system } from './system';
+
+jest.mock('expo-localization');
+
+describe('getLocaleInfo', () => {
+  function mockLocale(locale: Partial<Locale>) {
+    jest.mocked(getLocales).mockReturnValue([locale as Locale]);
+  }
+
+  it.each([
+    ['en-US-u-mu-celsius', 'en-US', { languageCode: 'en', languageRegionCode: 'US' }],
+    ['de_DE', 'de-DE', { languageCode: 'de', languageRegionCode: 'DE' }],
+    ['zh-Hant', 'zh-Hant', { languageCode: 'zh', languageScriptCode: 'Hant' }],
+    ['und', 'en', { languageCode: null }],
+  ])('reports language tag %s as %s', (languageTag, expected, subtags) => {
+    mockLocale({ languageTag, ...subtags });
+
+    expect(system.getLocaleInfo().locale).toBe(expected);
+  });
+
+  it("reports the region setting, not the language's region", () => {
+    mockLocale({ languageRegionCode: 'US', regionCode: 'DE' });
+
+    expect(system.getLocaleInfo().regionCode).toBe('DE');
+  });
+
+  it.each([
+    { temperatureUnit: 'fahrenheit', expected: 'F' },
+    { temperatureUnit: 'celsius', expected: 'C' },
+    { temperatureUnit: null, expected: 'C' },
+  ] as const)('reports unit $temperatureUnit as $expected', ({ temperatureUnit, expected }) => {
+    mockLocale({ temperatureUnit });
+
+    expect(system.getLocaleInfo().tempUnit).toBe(expected);
+  });
+});
+
+describe('watchForeground', () => {
+  function mockAppState() {
+    const remove = jest.fn();
+    const addEventListener = jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove });
+    const emitState = (state: AppStateStatus) => addEventListener.mock.lastCall?.[1](state);
+    return { remove, emitState };
+  }
+
+  it('reports a move to the background and back', () => {
+    const { emitState } = mockAppState();
+    const onChange = jest.fn();
+    system.watchForeground(onChange);
+
+    emitState('background');
+    emitState('active');
+
+    expect(onChange.mock.calls).toEqual([[false], [true]]);
+  });
+
+  it('ignores an iOS system prompt', () => {
+    const { emitState } = mockAppState();
+    const onChange = jest.fn();
+    system.watchForeground(onChange);
+
+    emitState('inactive');
+    emitState('active');
+
+    expect(onChange).not.toHaveBeenCalled();
+  });
+
+  it('removes its listener when unsubscribed', () => {
+    const { remove } = mockAppState();
+    const unsubscribe = system.watchForeground(jest.fn());
+
+    unsubscribe();
+
+    expect(remove).toHaveBeenCalledTimes(1);
+  });
+});

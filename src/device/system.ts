@@ -1,0 +1,32 @@
+import { compact } from 'es-toolkit';
+import { getLocales } from 'expo-localization';
+import { AppState, Linking } from 'react-native';
+
+import type { System } from '../services/system';
+
+export const system: System = {
+  getLocaleInfo() {
+    const [{ languageCode, languageScriptCode, languageRegionCode, regionCode, temperatureUnit }] =
+      getLocales();
+    return {
+      // `languageTag` is not always a plain tag: it can be "en_US" or "en-US-u-mu-celsius".
+      locale: compact([languageCode ?? 'en', languageScriptCode, languageRegionCode]).join('-'),
+      regionCode,
+      tempUnit: temperatureUnit === 'fahrenheit' ? 'F' : 'C',
+    };
+  },
+
+  openSettings: () => Linking.openSettings(),
+
+  watchForeground(onChange) {
+    let wasForeground = AppState.currentState !== 'background';
+    const subscription = AppState.addEventListener('change', (state) => {
+      // iOS reports "inactive" under a system prompt, then "active" again.
+      const isForeground = state !== 'background';
+      if (isForeground === wasForeground) return;
+      wasForeground = isForeground;
+      onChange(isForeground);
+    });
+    return () => subscription.remove();
+  },
+};
