@@ -3,6 +3,8 @@ import which from 'which';
 
 const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+export class ChromiumNotFoundError extends Error {}
+
 /** Returns the executable that CHROMIUM_PATH names or, when it is unset, the first one on PATH. */
 export function findChromiumPath(): string {
   const configuredPath = process.env.CHROMIUM_PATH;
@@ -11,7 +13,7 @@ export function findChromiumPath(): string {
     const executablePath = which.sync(command, { nothrow: true });
     if (executablePath) return executablePath;
   }
-  throw new Error(
+  throw new ChromiumNotFoundError(
     `Chromium was not found (tried ${commands.join(', ')}). ` +
       'Install it, or set CHROMIUM_PATH to its executable.',
   );

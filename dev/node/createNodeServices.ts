@@ -1,0 +1,74 @@
+import path from 'node:path';
+
+import type { Services } from '../../src/services/Services';
+import type { Composer } from '../../src/services/sharing';
+import { systemClock } from '../../src/services/systemClock';
+import { nodeCodecs } from './nodeCodecs';
+import { createNodeFileSystem } from './nodeFileSystem';
+import { createNodeKeyValueStore } from './nodeKeyValueStore';
+import { resizeJpeg } from './resizeJpeg';
+
+function createUnsupported(memberName: string): () => never {
+  return () => {
+    throw new Error(`services.${memberName} is not available in Node`);
+  };
+}
+
+function createUnavailableComposer(composerName: string): Composer {
+  return {
+    isAvailable: () => Promise.resolve(false),
+    composeMessage: createUnsupported(`sharing.${composerName}.composeMessage`),
+  };
+}
+
+/** Services for scripts, with all storage under `rootDirectory`. Those that need a phone throw. */
+export function createNodeServices(rootDirectory: string): Services {
+  return {
+    crypto,
+    codecs: nodeCodecs,
+    secureStore: createNodeKeyValueStore(path.join(rootDirectory, 'secure-store')),
+    keyValueStore: createNodeKeyValueStore(path.join(rootDirectory, 'key-value-store')),
+    fileSystem: createNodeFileSystem(rootDirectory),
+    camera: {
+      getPermission: createUnsupported('camera.getPermission'),
+      requestPermission: createUnsupported('camera.requestPermission'),
+      CameraView: createUnsupported('camera.CameraView'),
+      QrScannerView: createUnsupported('camera.QrScannerView'),
+    },
+    location: {
+      getPermission: createUnsupported('location.getPermission'),
+      requestPermission: createUnsupported('location.requestPermission'),
+      watchPosition: createUnsupported('location.watchPosition'),
+    },
+    motion: { watchMotion: createUnsupported('motion.watchMotion') },
+    images: {
+      resizeJpeg,
+      captureView: createUnsupported('images.captureView'),
+      clearCaches: createUnsupported('images.clearCaches'),
+    },
+    printer: {
+      async printPdf(html, paperSize) {
+        // Imported on first use: loading Playwright needs WebAssembly, which `--jitless` disables.
+        const { printPdf } = await import('./printPdf');
+        return printPdf(html, paperSize);
+      },
+      HtmlPreview: createUnsupported('printer.HtmlPreview'),
+    },
+    sharing: {
+      textComposer: createUnavailableComposer('textComposer'),
+      emailComposer: createUnavailableComposer('emailComposer'),
+      openShareSheet: createUnsupported('sharing.openShareSheet'),
+    },
+    filePicker: {
+      pickFile: createUnsupported('filePicker.pickFile'),
+      copyToPickedDirectory: createUnsupported('filePicker.copyToPickedDirectory'),
+    },
+    DatePicker: createUnsupported('DatePicker'),
+    clock: systemClock,
+    system: {
+      getLocaleInfo: () => ({ locale: 'en-US', regionCode: 'US', tempUnit: 'F' }),
+      openSettings: createUnsupported('system.openSettings'),
+      watchForeground: createUnsupported('system.watchForeground'),
+    },
+  };
+}
