@@ -2,8 +2,8 @@ import { defineConfig } from '@playwright/test';
 
 import baseConfig from './playwright.config';
 
-/** Differs from the port of `npm run dev`, so that both can run at once. */
-const PREVIEW_PORT = 8082;
+/** The default differs from the port of `npm run dev`, so that both can run at once. */
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8181';
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 
 /** Long enough for Metro to bundle the app with an empty cache on two cores. */

@@ -1,0 +1,35 @@
+import type { Services } from '../../src/services/Services';
+import { systemClock } from '../../src/services/systemClock';
+import { camera } from './services/camera';
+import { codecs } from './services/codecs';
+import { DatePicker } from './services/DatePicker';
+import { filePicker } from './services/filePicker';
+import { fileSystem } from './services/fileSystem';
+import { images } from './services/images';
+import { createKeyValueStore } from './services/keyValueStore';
+import { location } from './services/location';
+import { motion } from './services/motion';
+import { printer } from './services/printer';
+import { sharing } from './services/sharing';
+import { system } from './services/system';
+
+/** Browser stand-ins for the phone. */
+export function createPreviewServices(): Services {
+  return {
+    crypto,
+    codecs,
+    secureStore: createKeyValueStore('secure-store'),
+    keyValueStore: createKeyValueStore('key-value-store'),
+    fileSystem,
+    camera,
+    location,
+    motion,
+    images,
+    printer,
+    sharing,
+    filePicker,
+    DatePicker,
+    clock: systemClock,
+    system,
+  };
+}

@@ -1,0 +1,16 @@
+import type { System } from '../../../src/services/system';
+import { getDeviceState, watchDeviceState } from '../deviceState';
+
+export const system: System = {
+  getLocaleInfo() {
+    const { locale } = new Intl.NumberFormat().resolvedOptions();
+    const regionCode = new Intl.Locale(locale).region ?? null;
+    return { locale, regionCode, tempUnit: regionCode === 'US' ? 'F' : 'C' };
+  },
+  openSettings() {
+    window.alert('A phone opens its system settings here. Use the preview controls instead.');
+    return Promise.resolve();
+  },
+  watchForeground: (onChange) =>
+    watchDeviceState('appState', () => onChange(getDeviceState().appState === 'foreground')),
+};
