@@ -1,12 +1,13 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
 import type { CertificateItem } from '../domain/certificate';
+import { formatFingerprint } from '../domain/seal';
 import type { Signature } from '../domain/signature';
 import type { CertificateDocument, DocumentOptions } from './documentInputs';
 import { renderBlockFlow } from './parts/blockFlow';
 import { formatItemTotal, renderItemTerms } from './parts/itemTerms';
 import { renderLetterhead } from './parts/letterhead';
-import { renderSealNote } from './parts/sealNote';
+import { renderCaption } from './parts/photoFrame';
 import { renderSignatureBlock } from './parts/signatureBlock';
 import { renderThumbnail } from './parts/thumbnail';
 import { listJobTotalRows, renderTotals } from './parts/totals';
@@ -18,7 +19,10 @@ function getSignature(itemSignatures: readonly Signature[], sealHash: string): S
   return signature;
 }
 
-/** The heading repeats the certificate number, because iOS prints no running footer. */
+/**
+ * The heading repeats the certificate number, because iOS prints no running footer. The caption has
+ * the full width instead of the thumbnail's, so that four captioned items fit on one page.
+ */
 function renderItem(
   { content, signatureSealHash }: CertificateItem,
   index: number,
@@ -28,17 +32,18 @@ function renderItem(
   const { items, certificateNumber } = document.content;
   const [firstPhoto] = content.photos;
   const signature = getSignature(document.itemSignatures, signatureSealHash);
-  return html`<article class="item">
+  return html`<article class="item certificate-item">
     <div class="item-heading split">
       <h3>Item ${index + 1} of ${items.length}</h3>
       <p class="secondary">Change order ${content.number} · Certificate ${certificateNumber}</p>
       <p class="amount">${formatItemTotal(content, options.locale)}</p>
     </div>
     <div class="columns">
-      ${firstPhoto && renderThumbnail(firstPhoto, options)}
+      ${firstPhoto && renderThumbnail({ ...firstPhoto, caption: '' }, options)}
       ${renderItemTerms(content, options.locale)}
       ${renderSignatureBlock('client', signature.payload, options.locale)}
     </div>
+    ${firstPhoto && renderCaption(firstPhoto.caption)}
   </article>`;
 }
 
@@ -50,17 +55,20 @@ export function renderContinuation(
   const { content } = document;
   const letterhead = renderLetterhead({
     businessName: content.business.businessName,
-    details: ['Continuation sheet', content.job.clientName],
+    detailLines: [['Continuation sheet', content.job.clientName]],
     title: 'Authorized Change Orders',
     reference: formatCertificateReference(content),
   });
   const items =
     content.items.length > 0
       ? content.items.map((item, index) => renderItem(item, index, document, options))
-      : [html`<p class="notice prose">No change orders were authorized for this job.</p>`];
-  const closing = html`
+      : [html`<p class="notice prose">This job has no authorized change orders.</p>`];
+  const closing = html`<div class="columns certificate-closing">
+    <dl>
+      <dt>Key fingerprint</dt>
+      <dd class="hash">${formatFingerprint(content.keyFingerprint)}</dd>
+    </dl>
     ${renderTotals(listJobTotalRows(content.job, content.totalMinor, options.locale))}
-    ${renderSealNote([content.keyFingerprint])}
-  `;
-  return renderBlockFlow(letterhead, [...items, closing]);
+  </div>`;
+  return renderBlockFlow(letterhead, items, closing);
 }

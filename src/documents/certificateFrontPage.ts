@@ -1,4 +1,5 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
+import { compact } from 'es-toolkit';
 
 import type { CertificateContent, CertificateTexts } from '../domain/certificate';
 import { formatMoney } from '../domain/money';
@@ -69,7 +70,7 @@ function renderVerification(issue: CertificateIssue | null): SafeHtml {
     </p>`;
   }
   return html`${renderQrCode(issue.qrText)}
-    <p class="secondary">Scan with Verify in the app</p>`;
+    <p class="secondary">Verify in the Before After app</p>`;
 }
 
 function renderAttestation(document: CertificateDocument, locale: string): SafeHtml {
@@ -94,7 +95,7 @@ export function renderFrontPage(document: CertificateDocument, options: Document
   const { content, issue } = document;
   const letterhead = renderLetterhead({
     businessName: content.business.businessName,
-    details: listBusinessDetails(content.business),
+    detailLines: listBusinessDetails(content.business),
     title: 'Certificate of Completion',
     reference: formatCertificateReference(content),
   });
@@ -107,10 +108,20 @@ export function renderFrontPage(document: CertificateDocument, options: Document
     { title: 'Before', photo: content.beforePhoto },
     { title: 'After', photo: content.afterPhoto },
   ];
+  const statement = html`<p class="statement">${content.completionStatement}</p>`;
+  const sections = compact([
+    renderJobFacts(content.job, dates, options.locale),
+    statement,
+    renderPhotoRow(photos, MAX_PHOTO_HEIGHT_PX, options),
+    renderTexts(content),
+    renderAttestation(document, options.locale),
+  ]);
   return html`<div class="front-page full-height">
-    ${letterhead} ${renderJobFacts(content.job, dates, options.locale)}
-    <p class="paragraph prose">${content.completionStatement}</p>
-    ${renderPhotoRow(photos, MAX_PHOTO_HEIGHT_PX, options)} ${renderTexts(content)}
-    ${renderAttestation(document, options.locale)}
+    ${letterhead}
+    ${sections.map(
+      (section) =>
+        html`<div class="spacer"></div>
+          ${section}`,
+    )}
   </div>`;
 }

@@ -6,6 +6,7 @@ import { sumTotalsMinor } from '../domain/changeOrderCosts';
 import { listSummaryRows } from '../domain/changeOrderText';
 import { formatMoney } from '../domain/money';
 import type { ChangeOrderGroup } from './documentInputs';
+import { renderSectionHeading } from './parts/blockFlow';
 import { renderSealNote } from './parts/sealNote';
 import { renderSignatureBlock } from './parts/signatureBlock';
 import { renderTotals } from './parts/totals';
@@ -66,8 +67,7 @@ function renderSignatures(
 export function renderGroupClosing(group: ChangeOrderGroup, locale: string): SafeHtml {
   return html`
     ${renderTotals(listSummaryRows(group.summary, locale))} ${renderOmissionNotice(group)}
-    ${renderVoidNotice(group, locale)}
-    <h2 class="section-heading">Authorization</h2>
+    ${renderVoidNotice(group, locale)} ${renderSectionHeading('Authorization')}
     ${renderConsent(group)} ${renderSignatures(group, locale)}
     ${renderSealNote([group.summary.keyFingerprint])}
   `;

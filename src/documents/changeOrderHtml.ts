@@ -64,15 +64,16 @@ function renderGroup(
   const { business, job } = group.summary;
   const letterhead = renderLetterhead({
     businessName: business.businessName,
-    details: listBusinessDetails(business),
+    detailLines: listBusinessDetails(business),
     title: group.items.length === 1 ? 'Change Order' : 'Change Orders',
     reference: `No. ${formatNumberRanges(listItemNumbers(group))}`,
   });
   const jobFacts = renderJobFacts(job, [{ label: 'Prepared', date: createdOn }], options.locale);
-  return renderBlockFlow(html`${letterhead} ${jobFacts} ${renderPurpose(group)}`, [
-    ...group.items.map((item) => renderItem(item, options)),
+  return renderBlockFlow(
+    html`${letterhead} ${jobFacts} ${renderPurpose(group)}`,
+    group.items.map((item) => renderItem(item, options)),
     renderGroupClosing(group, options.locale),
-  ]);
+  );
 }
 
 /** Renders change orders with all their photos. Each group starts a page under its own letterhead. */

@@ -7,9 +7,10 @@ import { formatCount } from '../domain/countText';
 import { getById, type JobRecord } from '../domain/jobRecord';
 import { formatMoney } from '../domain/money';
 import type { JobReportDocument } from './documentInputs';
-import { renderSection } from './parts/blockFlow';
+import { renderBlockFlow, renderSectionHeading } from './parts/blockFlow';
 import { renderApprovalNote, renderClosure, renderStatusHeading } from './parts/itemStatus';
 import { renderItemTerms } from './parts/itemTerms';
+import { renderSealNote } from './parts/sealNote';
 import { renderSignatureBlock } from './parts/signatureBlock';
 import { listJobTotalRows, renderTotals } from './parts/totals';
 
@@ -40,18 +41,6 @@ function renderItem(
   </article>`;
 }
 
-/** Renders every change order, whatever its status. Their photos are in the photo sections. */
-export function renderChangeOrderSection(
-  document: JobReportDocument,
-  locale: string,
-): SafeHtml | null {
-  const items = document.record.changeOrders.map((changeOrder) =>
-    renderItem(changeOrder, document, locale),
-  );
-  const emptyText = html`<p class="paragraph prose">This job has no change orders.</p>`;
-  return renderSection('Change orders', items.length > 0 ? items : [emptyText]);
-}
-
 function renderPendingNotice({ job, changeOrders }: JobRecord, locale: string): SafeHtml | null {
   const pendingChangeOrders = filterByStatus(changeOrders, 'pending');
   if (pendingChangeOrders.length === 0) return null;
@@ -62,7 +51,25 @@ function renderPendingNotice({ job, changeOrders }: JobRecord, locale: string): 
   </p>`;
 }
 
-export function renderJobTotals(record: JobRecord, locale: string): SafeHtml {
-  const rows = listJobTotalRows(record.job, sumAuthorizedMinor(record.changeOrders), locale);
-  return html`${renderTotals(rows)} ${renderPendingNotice(record, locale)}`;
+/** A restored job can hold photos and signatures that another phone's key sealed. */
+function listKeyFingerprints({ record, keyFingerprint }: JobReportDocument): string[] {
+  return [
+    keyFingerprint,
+    ...record.photos.map(({ stamp }) => stamp.keyFingerprint),
+    ...record.signatures.map(({ payload }) => payload.keyFingerprint),
+  ];
+}
+
+/** Renders every change order, whatever its status, then the totals and the key fingerprints. */
+export function renderChangeOrderSection(document: JobReportDocument, locale: string): SafeHtml {
+  const { record } = document;
+  const items =
+    record.changeOrders.length > 0
+      ? record.changeOrders.map((changeOrder) => renderItem(changeOrder, document, locale))
+      : [html`<p class="paragraph prose">This job has no change orders.</p>`];
+  const closing = html`
+    ${renderTotals(listJobTotalRows(record.job, sumAuthorizedMinor(record.changeOrders), locale))}
+    ${renderPendingNotice(record, locale)} ${renderSealNote(listKeyFingerprints(document))}
+  `;
+  return renderBlockFlow(renderSectionHeading('Change orders'), items, closing);
 }

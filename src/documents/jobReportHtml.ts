@@ -1,15 +1,18 @@
-import { html } from '@remix-run/html-template';
+import { html, type SafeHtml } from '@remix-run/html-template';
 
+import { sumAuthorizedMinor } from '../domain/changeOrderCosts';
 import { createJobSnapshot, JOB_STATUS_LABELS } from '../domain/job';
+import type { JobRecord } from '../domain/jobRecord';
+import { formatMoney } from '../domain/money';
 import { formatLocalTime, getLocalDate } from '../domain/time';
 import type { DocumentOptions, JobReportDocument } from './documentInputs';
-import { renderChangeOrderSection, renderJobTotals } from './jobReportChangeOrders';
+import { renderChangeOrderSection } from './jobReportChangeOrders';
 import { renderPhotoSections } from './jobReportPhotos';
 import { renderReadingsSection } from './jobReportReadings';
 import { renderDocumentShell } from './parts/documentShell';
 import { type DateFact, renderJobFacts } from './parts/jobFacts';
 import { listBusinessDetails, renderLetterhead } from './parts/letterhead';
-import { renderSealNote } from './parts/sealNote';
+import { AUTHORIZED_TOTAL_LABEL } from './parts/totals';
 
 function listDates({ record, createdAtUtc, utcOffsetMinutes }: JobReportDocument): DateFact[] {
   const firstStamp = record.photos[0]?.stamp;
@@ -23,13 +26,21 @@ function listDates({ record, createdAtUtc, utcOffsetMinutes }: JobReportDocument
   ];
 }
 
-/** A restored job can hold photos and signatures that another phone's key sealed. */
-function listKeyFingerprints({ record, keyFingerprint }: JobReportDocument): string[] {
-  return [
-    keyFingerprint,
-    ...record.photos.map(({ stamp }) => stamp.keyFingerprint),
-    ...record.signatures.map(({ payload }) => payload.keyFingerprint),
-  ];
+function renderOverview(
+  { job, photos, readings, changeOrders }: JobRecord,
+  locale: string,
+): SafeHtml {
+  const renderFigure = (label: string, value: number | string): SafeHtml =>
+    html`<div>
+      <dt>${label}</dt>
+      <dd>${value}</dd>
+    </div>`;
+  const authorizedTotal = formatMoney(sumAuthorizedMinor(changeOrders), job.currency, locale);
+  return html`<dl class="overview split">
+    ${renderFigure('Photos', photos.length)} ${renderFigure('Readings', readings.length)}
+    ${renderFigure('Change orders', changeOrders.length)}
+    ${renderFigure(AUTHORIZED_TOTAL_LABEL, authorizedTotal)}
+  </dl>`;
 }
 
 /** Renders every photo, reading and change order of a job. It never prints the job's notes. */
@@ -38,17 +49,14 @@ export function renderJobReportHtml(document: JobReportDocument, options: Docume
   const { locale, paperSize } = options;
   const letterhead = renderLetterhead({
     businessName: business.businessName,
-    details: listBusinessDetails(business),
+    detailLines: listBusinessDetails(business),
     title: 'Job Report',
     reference: `Status: ${JOB_STATUS_LABELS[record.job.status]}`,
   });
   const sheet = html`
     ${letterhead} ${renderJobFacts(createJobSnapshot(record.job), listDates(document), locale)}
-    ${renderPhotoSections(record, options)} ${renderReadingsSection(record.readings, options)}
-    ${renderChangeOrderSection(document, locale)}
-    <div class="unbroken">
-      ${renderJobTotals(record, locale)} ${renderSealNote(listKeyFingerprints(document))}
-    </div>
+    ${renderOverview(record, locale)} ${renderPhotoSections(record, options)}
+    ${renderReadingsSection(record.readings, options)} ${renderChangeOrderSection(document, locale)}
   `;
   return renderDocumentShell({
     title: `Job Report, ${formatLocalTime(createdAtUtc, utcOffsetMinutes, locale)}`,

@@ -9,8 +9,8 @@ import { renderSection } from './parts/blockFlow';
 import { PHOTOS_PER_ROW, renderPhotoRow, type TitledPhoto } from './parts/photoRow';
 import { formatChangeOrderNumbers } from './referenceText';
 
-/** Two rows of this height fit on the first page, under the letterhead. */
-const MAX_PHOTO_HEIGHT_PX = 264;
+/** Two rows of this height fit on a page. */
+const MAX_PHOTO_HEIGHT_PX = 300;
 
 function createTitledPhoto(title: string, photo: Photo): TitledPhoto {
   return { title, photo: createPhotoSnapshot(photo) };

@@ -1,19 +1,29 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
+function renderUnbroken(content: SafeHtml): SafeHtml {
+  return html`<div class="unbroken">${content}</div>`;
+}
+
 /**
- * Renders `blocks` so that pages break between them, and never between `heading` and the first.
- * A block that is taller than a page still flows onto the next.
+ * Renders `blocks` so that pages break between them. `heading` stays with the first block and
+ * `closing` with the last. Whatever is taller than a page still flows onto the next.
  */
-export function renderBlockFlow(heading: SafeHtml, blocks: readonly SafeHtml[]): SafeHtml {
+export function renderBlockFlow(
+  heading: SafeHtml,
+  blocks: readonly SafeHtml[],
+  closing?: SafeHtml,
+): SafeHtml {
   const [firstBlock, ...otherBlocks] = blocks;
-  return html`
-    <div class="unbroken">${heading} ${firstBlock}</div>
-    ${otherBlocks.map((block) => html`<div class="unbroken">${block}</div>`)}
-  `;
+  const unbrokenBlocks = [html`${heading} ${firstBlock}`, ...otherBlocks].map(renderUnbroken);
+  const ending = html`${unbrokenBlocks.at(-1)} ${closing && renderUnbroken(closing)}`;
+  return html`${unbrokenBlocks.slice(0, -1)} ${renderUnbroken(ending)}`;
+}
+
+export function renderSectionHeading(title: string): SafeHtml {
+  return html`<h2 class="section-heading">${title}</h2>`;
 }
 
 /** Renders `blocks` under the heading `title`, or nothing when `blocks` is empty. */
 export function renderSection(title: string, blocks: readonly SafeHtml[]): SafeHtml | null {
-  if (blocks.length === 0) return null;
-  return renderBlockFlow(html`<h2 class="section-heading">${title}</h2>`, blocks);
+  return blocks.length > 0 ? renderBlockFlow(renderSectionHeading(title), blocks) : null;
 }

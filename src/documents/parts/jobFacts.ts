@@ -16,7 +16,8 @@ export interface DateFact {
 function renderFact(label: string, texts: string[]): SafeHtml | null {
   const [mainText, ...otherTexts] = compact(texts);
   if (mainText === undefined) return null;
-  return html`<div>
+  // Widths in proportion to the length of the texts keep the columns about equally tall.
+  return html`<div style="flex-basis: ${texts.join('').length}ch">
     <dt>${label}</dt>
     <dd>
       <b><bdi>${mainText}</bdi></b>

@@ -10,23 +10,23 @@ const MAX_FULL_SIZE_NAME_LENGTH = 36;
 interface Letterhead {
   businessName: string;
   /** Printed under `businessName`. Empty strings are left out. */
-  details: string[];
+  detailLines: string[][];
   title: string;
   /** Printed under `title`. */
   reference: string;
 }
 
 /** Lists the contact details of `business`, or its trade when it has none. */
-export function listBusinessDetails(business: Business): string[] {
+export function listBusinessDetails(business: Business): string[][] {
   const { address, phone, email, licenseNumber, trade } = business;
   const license = licenseNumber && `License ${licenseNumber}`;
-  const details = [...splitLines(address), phone, email, license];
-  return details.some(Boolean) || trade === 'other' ? details : [TRADE_LABELS[trade]];
+  const lines = [splitLines(address), [phone, email, license]];
+  return lines.flat().some(Boolean) || trade === 'other' ? lines : [[TRADE_LABELS[trade]]];
 }
 
 export function renderLetterhead({
   businessName,
-  details,
+  detailLines,
   title,
   reference,
 }: Letterhead): SafeHtml {
@@ -36,9 +36,9 @@ export function renderLetterhead({
       <p class="business-name ${sizeClass}"><bdi>${businessName}</bdi></p>
       <h1>${title}</h1>
     </div>
-    <div class="split">
-      <p class="secondary">${renderInlineList(details)}</p>
+    <div class="letterhead-details">
       <p class="document-reference">${reference}</p>
+      ${detailLines.map((line) => html`<p class="secondary">${renderInlineList(line)}</p>`)}
     </div>
   </header>`;
 }

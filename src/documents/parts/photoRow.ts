@@ -21,15 +21,9 @@ function renderHeading({ title, photo }: TitledPhoto): SafeHtml {
   </div>`;
 }
 
-function renderDetails({ caption, stamp }: PhotoSnapshot, options: DocumentOptions): SafeHtml {
-  return html`<div class="photo-details">
-    ${renderCaption(caption)} ${renderFullStamp(stamp, options)}
-  </div>`;
-}
-
 /**
- * Renders one or two photos side by side with their full stamps. Headings, frames and stamps are
- * three sibling rows, so the frames stay level and a flex parent can shrink them alone.
+ * Renders one or two photos side by side with their full stamps. Headings, frames, captions and
+ * stamps are sibling rows, so each stays level and a flex parent can shrink the frames alone.
  */
 export function renderPhotoRow(
   photos: readonly TitledPhoto[],
@@ -47,8 +41,11 @@ export function renderPhotoRow(
     <div class="columns half-columns photo-frames" style="--frame-height: ${frameHeightPx}px">
       ${photos.map(({ photo }) => renderPhotoFrame(photo.stamp, options))}
     </div>
+    <div class="columns half-columns photo-captions">
+      ${photos.map(({ photo }) => html`<div>${renderCaption(photo.caption)}</div>`)}
+    </div>
     <div class="columns half-columns">
-      ${photos.map(({ photo }) => renderDetails(photo, options))}
+      ${photos.map(({ photo }) => renderFullStamp(photo.stamp, options))}
     </div>
   `;
 }

@@ -21,7 +21,12 @@ export function renderSignatureBlock(
   const signedAt = formatLocalTime(signature.signedAtUtc, signature.utcOffsetMinutes, locale);
   return html`<div class="signature">
     <div class="signature-line">
-      <svg viewBox="0 0 ${width} ${height}" role="img" aria-label="${ROLE_LABELS[role]} signature">
+      <svg
+        viewBox="0 0 ${width} ${height}"
+        preserveAspectRatio="xMinYMax"
+        role="img"
+        aria-label="${ROLE_LABELS[role]} signature"
+      >
         <path d="${signature.strokesSvg}" />
       </svg>
     </div>

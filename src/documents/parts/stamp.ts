@@ -3,14 +3,14 @@ import { html, type SafeHtml } from '@remix-run/html-template';
 import type { PhotoStamp } from '../../domain/photo';
 import { type DisplayFormat, listStampRows } from '../../domain/stampText';
 
-/** Rows that share a line with the row before them when both fit. */
+/** Rows that share a line with the row before them when both fit. A warning never does. */
 const TRAILING_ROW_LABELS = ['Accuracy', 'Tilt', 'Surface', 'Margin'];
 const SHORT_STAMP_LABELS = ['Local time', 'GPS'];
 
 export function renderFullStamp(stamp: PhotoStamp, format: DisplayFormat): SafeHtml {
   const rows = listStampRows(stamp, format).map(
     ({ label, value, isWarning }) =>
-      html`<div class="${TRAILING_ROW_LABELS.includes(label) ? 'trailing' : ''}">
+      html`<div class="${TRAILING_ROW_LABELS.includes(label) && !isWarning ? 'trailing' : ''}">
         <dt>${label}</dt>
         <dd class="${isWarning ? 'warning' : ''}">${value}</dd>
       </div>`,

@@ -5,13 +5,13 @@ import type { DocumentOptions } from '../documentInputs';
 import { renderCaption, renderPhotoFrame } from './photoFrame';
 import { renderShortStamp } from './stamp';
 
-/** Renders a change order's photo with its caption, time and position. */
+/** Renders a change order's photo with its time, position and caption. */
 export function renderThumbnail(
   { stamp, caption }: PhotoSnapshot,
   options: DocumentOptions,
 ): SafeHtml {
   return html`<figure class="thumbnail">
     ${renderPhotoFrame(stamp, options)}
-    <figcaption>${renderCaption(caption)} ${renderShortStamp(stamp, options)}</figcaption>
+    <figcaption>${renderShortStamp(stamp, options)} ${renderCaption(caption)}</figcaption>
   </figure>`;
 }

@@ -10,7 +10,7 @@ export const BASE_STYLES = `
     --text: #14171a;
     --secondary: #454c54;
     --border: #b4bac1;
-    --tint: #f1f2f4;
+    --tint: #eceef0;
     --accent: #ffd000;
     --danger: #b3120f;
     --column-gap: ${COLUMN_GAP_PX}px;

@@ -4,19 +4,25 @@
  */
 export const CERTIFICATE_STYLES = `
   .front-page { display: flex; flex-direction: column; }
-  .front-page > .photo-frames { flex: 1 0 96px; min-height: 0; }
+  .front-page > .photo-frames { flex: 30 0 80px; min-height: 0; }
+  .spacer { flex: 1; max-height: 20px; }
+  .letterhead + .spacer { max-height: 4px; }
+  .statement { padding-top: 6px; font-size: 14px; line-height: 19px; }
   .certificate-texts { margin-top: 7px; padding: 7px 0 0; border-top: 1px solid var(--border); border-bottom: 0; }
+  .certificate-texts > div { min-width: 150px; }
   .certificate-texts dt { color: var(--text); font-weight: 700; }
 
   .attestation { margin-top: auto; padding-top: 8px; }
   .attestation > .columns { gap: 8px; border-top: 2px solid var(--text); padding-top: 2px; }
   .attestation-text { display: flex; flex-direction: column; justify-content: space-between; gap: 5px; }
+  .attestation .signature { --signature-height: 56px; }
   .seal-facts { display: grid; grid-template-columns: auto 1fr; gap: 0 12px; align-items: baseline; padding: 4px 8px; background: var(--tint); }
   .seal-facts dd { text-align: right; }
   .seal-facts .total { color: var(--text); font-size: 14px; line-height: 18px; font-weight: 700; }
   .columns > .verification { flex: 0 0 45mm; text-align: center; }
   .qr-code { display: flex; width: 45mm; height: 45mm; }
 
-  .certificate-items .thumbnail { flex-basis: 144px; }
-  .certificate-items .photo-frame { height: 108px; }
+  .certificate-item .thumbnail { flex-basis: 144px; }
+  .certificate-item { padding-top: 8px; }
+  .certificate-closing { align-items: flex-end; }
 `;

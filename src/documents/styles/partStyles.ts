@@ -11,14 +11,17 @@ export const PART_STYLES = `
   .letterhead h1, .business-name { font-size: 21px; line-height: 25px; letter-spacing: -0.3px; }
   .letterhead h1 { flex: none; font-weight: 400; }
   .business-name { font-weight: 700; }
-  .business-name.long { font-size: 14px; line-height: 17px; letter-spacing: 0; }
-  .letterhead .split + .split { padding-top: 3px; }
-  .document-reference { flex: none; max-width: 45%; font-weight: 700; text-align: right; }
+  .business-name.long { font-size: 15px; line-height: 17px; }
+  .letterhead-details { display: flow-root; padding-top: 3px; }
+  .document-reference { float: right; max-width: 45%; padding-left: var(--column-gap); font-weight: 700; text-align: right; }
 
-  .facts { display: flex; gap: var(--column-gap); padding: 8px 0; border-bottom: 1px solid var(--border); }
+  .facts { display: flex; gap: var(--column-gap); padding: 9px 0; border-bottom: 1px solid var(--border); }
   .facts > div { flex: 1 1 auto; min-width: 96px; }
   .facts > .dates { flex: none; display: grid; grid-template-columns: auto auto; gap: 0 8px; align-content: start; }
   .dates dd { text-align: right; }
+
+  .overview { margin-top: 16px; padding: 8px 12px; background: var(--tint); }
+  .overview dd { font-size: 17px; line-height: 22px; font-weight: 700; }
 
   .section-heading { margin-top: 20px; padding-bottom: 4px; border-bottom: 2px solid var(--text); }
   .paragraph { padding-top: 8px; }
@@ -27,7 +30,7 @@ export const PART_STYLES = `
   .photo-heading { padding: 8px 0 3px; }
   .photo-heading > p { flex: none; }
   .photo-frames { height: var(--frame-height); max-height: var(--frame-height); }
-  .photo-details { padding-top: 5px; }
+  .photo-captions { padding-top: 5px; }
   .photo-frame { position: relative; background: var(--tint); }
   .photo-frame img { position: absolute; width: 100%; height: 100%; object-fit: contain; }
   .placeholder {
@@ -39,19 +42,19 @@ export const PART_STYLES = `
     color: var(--secondary);
     text-align: center;
   }
-  .caption { padding-bottom: 2px; font-style: italic; }
-  .stamp { display: flex; flex-wrap: wrap; }
-  .stamp > div { display: flex; min-width: 58%; }
-  .stamp dt { flex: none; min-width: 61px; padding-right: 4px; }
+  .caption { padding-bottom: 2px; font-style: italic; font-synthesis: none; }
+  .stamp { display: flex; flex-wrap: wrap; align-content: flex-start; }
+  .stamp > div { display: flex; min-width: 57%; }
+  .stamp dt { flex: none; min-width: 63px; padding-right: 4px; }
   .stamp dd { padding-right: 6px; }
   .stamp > .trailing { min-width: 0; }
-  .stamp > .trailing dt { min-width: 54px; }
+  .stamp > .trailing dt { min-width: 57px; }
   .stamp > .trailing dd { padding-right: 0; }
   .columns > .thumbnail { flex: 0 0 calc((100% - 2 * var(--column-gap)) / 3); }
-  .thumbnail .photo-frame { height: 168px; margin-bottom: 3px; }
+  .thumbnail .photo-frame { aspect-ratio: 4 / 3; margin-bottom: 3px; }
 
-  .item { padding-top: 10px; }
-  .item-heading { margin-bottom: 6px; padding: 3px 8px; border-top: 1px solid var(--text); background: var(--tint); }
+  .item { padding-top: 12px; }
+  .item-heading { margin-bottom: 6px; padding: 3px 8px; background: var(--tint); }
   .item-heading h3 { flex: 1; }
   .item-heading .amount { font-size: 13px; font-weight: 700; }
   .item-terms:last-child { padding-right: 8px; }
@@ -70,8 +73,9 @@ export const PART_STYLES = `
   .totals > :last-child { margin-top: 2px; padding: 5px 8px; border-top: 2px solid var(--text); background: var(--tint); }
   .totals > :last-child > * { color: var(--text); font-size: 15px; font-weight: 700; }
 
-  .signature-line { height: 48px; margin-bottom: 3px; border-bottom: 1px solid var(--text); }
-  .signature-line svg { display: block; width: 141px; height: 47px; overflow: visible; }
+  .signature { --signature-height: 48px; }
+  .signature-line { height: var(--signature-height); margin-bottom: 3px; border-bottom: 1px solid var(--text); }
+  .signature-line svg { display: block; width: 100%; height: 100%; overflow: visible; }
   .signed-at { display: inline-block; }
   .signature-line path { fill: none; stroke: var(--text); stroke-width: 5; stroke-linecap: round; stroke-linejoin: round; }
 
@@ -83,5 +87,5 @@ export const PART_STYLES = `
   .time-column { width: 152px; }
   .warning-column { width: 124px; }
 
-  .seal-note { margin-top: 10px; padding-top: 5px; border-top: 1px solid var(--border); }
+  .seal-note { margin-top: 20px; padding-top: 5px; border-top: 1px solid var(--border); }
 `;

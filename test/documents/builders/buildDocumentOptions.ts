@@ -1,0 +1,11 @@
+import type { DocumentOptions } from '../../../src/documents/documentInputs';
+
+export function buildDocumentOptions(overrides: Partial<DocumentOptions> = {}): DocumentOptions {
+  return {
+    locale: 'en-US',
+    tempUnit: 'C',
+    paperSize: 'letter',
+    photoUris: new Map(),
+    ...overrides,
+  };
+}
