@@ -1,0 +1,66 @@
+/** Exports the iOS and Android bundles, and fails if either contains development-only code. */
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+const PLATFORMS = ['ios', 'android'] as const;
+type Platform = (typeof PLATFORMS)[number];
+
+// In a source map, "/" is the project root.
+const ENTRY_SOURCE = '/index.tsx';
+const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test|bench)\//;
+
+interface ExportMetadata {
+  fileMetadata: Record<Platform, { bundle: string }>;
+}
+
+function readJson(filePath: string): unknown {
+  return JSON.parse(readFileSync(filePath, 'utf8'));
+}
+
+function exportBundles(outputDirectory: string): void {
+  execFileSync(
+    process.execPath,
+    [
+      require.resolve('expo/bin/cli'),
+      'export',
+      ...PLATFORMS.map((platform) => `--platform=${platform}`),
+      `--output-dir=${outputDirectory}`,
+      '--source-maps',
+      // The Hermes compiler has no Linux Arm build.
+      '--no-bytecode',
+    ],
+    { stdio: 'inherit', env: { ...process.env, EXPO_OFFLINE: '1' } },
+  );
+}
+
+function listBundleSources(outputDirectory: string, platform: Platform): string[] {
+  const { fileMetadata } = readJson(path.join(outputDirectory, 'metadata.json')) as ExportMetadata;
+  const sourceMapPath = path.join(outputDirectory, `${fileMetadata[platform].bundle}.map`);
+  const { sources } = readJson(sourceMapPath) as { sources: string[] };
+  return sources;
+}
+
+function checkBundleSources(platform: Platform, sources: string[]): void {
+  // Detects a change of path format, after which the pattern would never match.
+  if (!sources.includes(ENTRY_SOURCE)) {
+    throw new Error(`The ${platform} source map does not list ${ENTRY_SOURCE}`);
+  }
+  const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
+  if (developmentSources.length > 0) {
+    throw new Error(`The ${platform} bundle contains ${developmentSources.join(', ')}`);
+  }
+}
+
+const outputDirectory = mkdtempSync(path.join(tmpdir(), 'phone-bundles-'));
+try {
+  exportBundles(outputDirectory);
+  for (const platform of PLATFORMS) {
+    const sources = listBundleSources(outputDirectory, platform);
+    checkBundleSources(platform, sources);
+    console.log(`${platform}: ${sources.length} modules, none from dev/, test/ or bench/`);
+  }
+} finally {
+  rmSync(outputDirectory, { recursive: true, force: true });
+}
