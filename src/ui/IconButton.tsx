@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon, type IconComponent } from './Icon';
+import type { ColorName } from './theme';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: IconComponent;
+  accessibilityLabel: string;
+  onPress: () => void;
+  color?: ColorName;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  accessibilityLabel,
+  onPress,
+  color,
+  isDisabled = false,
+}: IconButtonProps): ReactNode {
+  return (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <Icon icon={icon} color={isDisabled ? 'outline' : color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ button: { alignItems: 'center' } });

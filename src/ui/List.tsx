@@ -1,0 +1,53 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from './theme';
+
+// FlashList otherwise holds the scroll position on the first row, hiding an item added above it.
+const VISIBLE_POSITION_OPTIONS = { disabled: true };
+
+interface ListProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  /** Rows are recycled, so a row must derive everything from its item. */
+  renderItem: (item: Item) => ReactNode;
+  /** Rows are recycled only among items of the same type. */
+  getItemType?: (item: Item) => string;
+  header?: ReactNode;
+  emptyState?: ReactElement;
+  gap?: keyof typeof spacing;
+}
+
+/** A virtualized list for a `Screen` with `isScrollable={false}`. */
+export function List<Item>({
+  items,
+  getKey,
+  renderItem,
+  getItemType,
+  header,
+  emptyState,
+  gap = 'md',
+}: ListProps<Item>): ReactNode {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      getItemType={getItemType}
+      renderItem={({ item }) => (
+        <View style={{ paddingBottom: spacing[gap] }}>{renderItem(item)}</View>
+      )}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListEmptyComponent={emptyState}
+      contentContainerStyle={styles.content}
+      maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg },
+  header: { gap: spacing.md, paddingBottom: spacing.lg },
+});

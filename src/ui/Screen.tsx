@@ -1,0 +1,74 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { borderWidths, colors, spacing } from './theme';
+
+/** Room below the text cursor for the rest of its field and one line of error text. */
+const FIELD_CLEARANCE = 48;
+
+interface ScreenProps {
+  /** A `Header`. A tab omits it, because its layout has one. */
+  header?: ReactNode;
+  /** The main actions. They stay above the home indicator and the keyboard. */
+  footer?: ReactNode;
+  /** False for a child that scrolls itself or fills the screen; it then gets no padding. */
+  isScrollable?: boolean;
+  isDark?: boolean;
+  children: ReactNode;
+}
+
+/** Owns the safe areas, scrolling and keyboard avoidance of every screen. */
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  isDark = false,
+  children,
+}: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const surfaceStyle = isDark ? styles.dark : styles.light;
+  return (
+    <View style={[styles.flexible, surfaceStyle, { paddingBottom: insets.bottom }]}>
+      {header}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          style={styles.flexible}
+          contentContainerStyle={styles.content}
+          bottomOffset={footerHeight + FIELD_CLEARANCE}
+          keyboardDismissMode="interactive"
+          keyboardShouldPersistTaps="handled"
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.flexible}>{children}</View>
+      )}
+      {!!footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            style={[styles.footer, surfaceStyle]}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  light: { backgroundColor: colors.surface, borderColor: colors.divider },
+  dark: { backgroundColor: colors.surfaceCamera, borderColor: colors.surfaceDarkRaised },
+  content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: borderWidths.thin,
+  },
+});
