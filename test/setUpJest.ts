@@ -16,5 +16,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// Under fake timers this counts simulated time, which passes much faster than WebCrypto's threads run.
-configure({ asyncUtilTimeout: 30_000 });
+// The first render in a file also loads its modules, which is slow on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });

@@ -1,5 +1,5 @@
 import type { CertificatePayload } from '../domain/certificate';
-import { type QrSummary, serializeQr, shortenClientName } from '../domain/certificateQr';
+import { serializeQr, shortenClientName } from '../domain/certificateQr';
 import type { CryptoServices } from './CryptoServices';
 import type { SigningKey } from './keys';
 import { createSeal } from './seal';

@@ -75,3 +75,12 @@ export function createJobSnapshot(job: Job): JobSnapshot {
     originalPriceMinor,
   };
 }
+
+/** Describes a job below its client's name: "Roof replacement · Main house". */
+export function formatJobSubtitle({
+  title,
+  siteLabel,
+  address,
+}: Pick<Job, 'title' | 'siteLabel' | 'address'>): string {
+  return [title, siteLabel || address].filter((part) => part !== '').join(' · ');
+}

@@ -7,7 +7,7 @@ import {
   transformScale,
   type Dinero,
 } from 'dinero.js/bigint';
-import { memoize } from 'es-toolkit';
+import { escapeRegExp, memoize } from 'es-toolkit';
 
 import { type CurrencyCode, getMinorDigitCount } from './currency';
 
@@ -84,4 +84,18 @@ export function formatMoney(
 ): string {
   const amount = Number(formatDecimalAmount(amountMinor, currencyCode));
   return getMoneyFormat({ currencyCode, locale }).format(amount);
+}
+
+/**
+ * Matches the ways to type a currency beside an amount: "CAD", "CA$" or "$". Another currency's
+ * symbol does not match, so "€85" is never read as 85 dollars.
+ */
+export function createCurrencyPattern(currencyCode: CurrencyCode, locale: string): RegExp {
+  const symbols = [locale, 'en-US'].map((symbolLocale) =>
+    formatMoney(0, currencyCode, symbolLocale)
+      .normalize('NFKC')
+      .replace(/\p{Nd}(?:.\p{Nd}+)?|[\s\p{Cf}]/gu, ''),
+  );
+  const signs = symbols.join('').match(/\p{Sc}/gu) ?? [];
+  return new RegExp([currencyCode, ...symbols, ...signs].map(escapeRegExp).join('|'), 'gi');
 }

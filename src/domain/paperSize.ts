@@ -11,3 +11,5 @@ const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' 
 export function getRegionPaperSize(regionCode: string | null): PaperSize {
   return regionCode === null || LETTER_REGION_CODES.includes(regionCode) ? 'letter' : 'a4';
 }
+
+export const PAPER_SIZE_LABELS: Record<PaperSize, string> = { letter: 'Letter', a4: 'A4' };

@@ -61,7 +61,7 @@ function listPoseRows({ headingDeg, headingAxis, pitchDeg, rollDeg }: StampPose)
   return [headingRow, { label: 'Tilt', value: tilt + roll }];
 }
 
-function listReadingRows(reading: EnvReading | null, tempUnit: TempUnit): StampRow[] {
+export function listReadingRows(reading: EnvReading | null, tempUnit: TempUnit): StampRow[] {
   if (!reading) return [{ label: 'Reading', value: 'no current reading' }];
   const margin = formatMargin(reading.marginC, tempUnit);
   return [

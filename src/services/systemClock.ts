@@ -1,3 +1,4 @@
+import { getLocalDate, type IsoDate } from '../domain/time';
 import type { Clock } from './system';
 
 /** The JavaScript runtime's clock and time zone. */
@@ -11,3 +12,8 @@ export const systemClock: Clock = {
     };
   },
 };
+
+export function getToday(clock: Clock): IsoDate {
+  const { timeUtc, utcOffsetMinutes } = clock.getCurrentTime();
+  return getLocalDate(timeUtc, utcOffsetMinutes);
+}

@@ -21,12 +21,8 @@ export class ImageCache {
 
   constructor(private readonly context: StorageContext) {}
 
-  getCachedUri(path: string): string | undefined {
-    return this.dataUris.get(path);
-  }
-
   async loadUri(path: string): Promise<string> {
-    const cachedUri = this.getCachedUri(path);
+    const cachedUri = this.dataUris.get(path);
     if (cachedUri) return cachedUri;
     const jpegBytes = await readEncryptedFile(this.context, path);
     const dataUri = createJpegDataUri(this.context.services.codecs, jpegBytes);

@@ -110,8 +110,14 @@ export class RevisionStore {
     else revisionsByJobId.delete(jobId);
   }
 
-  private moveFile(sourcePath: string, destinationPath: string): Promise<void> {
-    return this.fileSystem.moveFile(this.getUri(sourcePath), this.getUri(destinationPath));
+  private async moveFile(sourcePath: string, destinationPath: string): Promise<void> {
+    try {
+      await this.fileSystem.moveFile(this.getUri(sourcePath), this.getUri(destinationPath));
+    } catch (error) {
+      // The move may have taken effect, so the directory is listed again before any cleanup.
+      this.revisionsByJobId = null;
+      throw error;
+    }
   }
 
   private getUri(path: string): string {

@@ -1,0 +1,2 @@
+export { RootLayout as default } from '../features/launch/RootLayout';
+export { RecoveryScreen as ErrorBoundary } from '../features/launch/RecoveryScreen';

@@ -1,0 +1,1 @@
+export { JobTabsLayout as default } from '../../../../features/jobs/JobTabsLayout';

@@ -1,0 +1,1 @@
+export { PhotosTab as default } from '../../../../features/photos/PhotosTab';

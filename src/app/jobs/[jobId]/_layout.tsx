@@ -1,0 +1,1 @@
+export { JobLayout as default } from '../../../features/jobs/JobLayout';

@@ -1,0 +1,1 @@
+export { ReadingLogScreen as default } from '../../../../features/readings/ReadingLogScreen';

@@ -1,0 +1,43 @@
+import { type ReactNode, useState } from 'react';
+
+import { formatDate, type IsoDate } from '../../domain/time';
+import { useServices } from '../../services/ServicesContext';
+import { getToday } from '../../services/systemClock';
+import { Field, type FieldProps } from '../../ui/Field';
+import { PickerButton } from '../../ui/PickerButton';
+import { useLocale } from '../locale/localeHooks';
+
+interface DateFieldProps extends FieldProps {
+  value: IsoDate;
+  onChange: (date: IsoDate) => void;
+}
+
+/** Picks today or an earlier date with the platform's picker. */
+export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): ReactNode {
+  const { DatePicker, clock } = useServices();
+  const locale = useLocale();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectDate(date: IsoDate): void {
+    setIsOpen(false);
+    onChange(date);
+  }
+
+  return (
+    <Field {...fieldProps}>
+      <PickerButton
+        label={fieldProps.label}
+        valueText={formatDate(value, locale)}
+        onPress={() => setIsOpen(!isOpen)}
+      />
+      {isOpen && (
+        <DatePicker
+          value={value}
+          maxDate={getToday(clock)}
+          onSelect={selectDate}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+
+import { Button } from '../../ui/Button';
+import { Header } from '../../ui/Header';
+import { ErrorNotice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { useAsyncAction } from '../async/useAsyncAction';
+import { navigateBack } from '../navigation/routes';
+import { useDiscardGuard } from '../navigation/useDiscardGuard';
+
+interface FormScreenProps<Input extends FieldValues, Output, Result> {
+  title: string;
+  form: UseFormReturn<Input, unknown, Output>;
+  saveLabel?: string;
+  onSave: (values: Output) => Promise<Result>;
+  /** Navigates away. The default goes back. */
+  onSaved?: (result: Result) => void;
+  children: ReactNode;
+}
+
+/** A form with one Save button. It keeps its input after a failed save and asks before discarding it. */
+export function FormScreen<Input extends FieldValues, Output, Result>({
+  title,
+  form,
+  saveLabel = 'Save',
+  onSave,
+  onSaved = navigateBack,
+  children,
+}: FormScreenProps<Input, Output, Result>): ReactNode {
+  const { isDirty } = useFormState({ control: form.control });
+  const { discardDialog, allowLeaving } = useDiscardGuard(isDirty);
+  const save = useAsyncAction(
+    form.handleSubmit(async (values) => {
+      const result = await onSave(values);
+      allowLeaving();
+      onSaved(result);
+    }),
+  );
+
+  return (
+    <Screen
+      header={<Header title={title} onBack={navigateBack} />}
+      footer={
+        <>
+          <ErrorNotice message={save.errorMessage} />
+          <Button
+            variant="primary"
+            label={saveLabel}
+            isPending={save.isPending}
+            onPress={save.runAction}
+          />
+        </>
+      }
+    >
+      {children}
+      {discardDialog}
+    </Screen>
+  );
+}

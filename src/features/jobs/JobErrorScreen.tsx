@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import FileX from 'lucide-react-native/icons/file-x';
+import { type ReactNode, useState } from 'react';
+
+import { getUserMessage } from '../../domain/errors';
+import { UnreadableJobError } from '../../storage/storageErrors';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Header } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { navigateBack } from '../navigation/routes';
+import { DeleteJobDialog } from './DeleteJobDialog';
+
+interface JobErrorScreenProps {
+  jobId: string;
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function JobErrorScreen({ jobId, error, onRetry }: JobErrorScreenProps): ReactNode {
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  return (
+    <Screen
+      header={<Header title="Job" onBack={navigateBack} />}
+      footer={<Button variant="primary" label="Try again" onPress={onRetry} />}
+    >
+      <EmptyState
+        icon={FileX}
+        title="This job did not open"
+        message={getUserMessage(error, "The phone's storage could not be read.")}
+      />
+      {error instanceof UnreadableJobError && (
+        <>
+          <Button label="Restore a backup" onPress={() => router.replace('/restore')} />
+          <Button
+            variant="tertiary"
+            label="Delete job"
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
+        </>
+      )}
+      {isConfirmingDeletion && (
+        <DeleteJobDialog
+          jobId={jobId}
+          record={null}
+          onCancel={() => setIsConfirmingDeletion(false)}
+        />
+      )}
+    </Screen>
+  );
+}

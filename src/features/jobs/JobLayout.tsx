@@ -1,0 +1,37 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
+
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { loadJobRecord } from '../../store/jobRecordThunks';
+import { selectLoadedJob } from '../../store/loadedJobsSlice';
+import { Header } from '../../ui/Header';
+import { LoadingState } from '../../ui/LoadingState';
+import { Screen } from '../../ui/Screen';
+import { useAsyncValue } from '../async/useAsyncValue';
+import { navigateBack } from '../navigation/routes';
+import { STACK_OPTIONS } from '../navigation/stackOptions';
+import { JobErrorScreen } from './JobErrorScreen';
+import { JobRecordContext } from './JobRecordContext';
+
+/** Loads the job once for all of its screens. */
+export function JobLayout(): ReactNode {
+  const { jobId } = useLocalSearchParams<{ jobId: string }>();
+  const dispatch = useAppDispatch();
+  const load = useAsyncValue(useCallback(() => dispatch(loadJobRecord(jobId)), [dispatch, jobId]));
+  const record = useAppSelector((state) => selectLoadedJob(state, jobId)?.record);
+
+  if (record) {
+    return (
+      <JobRecordContext key={jobId} value={record}>
+        <Stack screenOptions={STACK_OPTIONS} />
+      </JobRecordContext>
+    );
+  }
+  if (load.status === 'failed')
+    return <JobErrorScreen jobId={jobId} error={load.error} onRetry={load.retryLoad} />;
+  return (
+    <Screen header={<Header title="Job" onBack={navigateBack} />}>
+      <LoadingState message="Opening the job…" />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { formatCount } from '../../domain/countText';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIndexRepair, selectUnreadableJobIds } from '../../store/jobListSlice';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { launchApp } from '../launch/launchThunks';
+import { getJobUrl } from '../navigation/routes';
+
+/** Says when the list may be missing jobs. */
+export function JobListNotices(): ReactNode {
+  const dispatch = useAppDispatch();
+  const indexRepair = useAppSelector(selectIndexRepair);
+  const unreadableJobIds = useAppSelector(selectUnreadableJobIds);
+  const [firstUnreadableJobId] = unreadableJobIds;
+  return (
+    <>
+      {indexRepair.status === 'running' && indexRepair.fraction > 0 && (
+        <ProgressBar label="Rebuilding the job list" fraction={indexRepair.fraction} />
+      )}
+      {indexRepair.status === 'failed' && (
+        <Notice
+          tone="danger"
+          message="The phone's storage could not be read, so this list may be incomplete."
+        >
+          <Button label="Try again" onPress={() => void dispatch(launchApp())} />
+        </Notice>
+      )}
+      {firstUnreadableJobId !== undefined && (
+        <Notice
+          tone="danger"
+          title={`${formatCount(unreadableJobIds.length, 'job')} could not be read`}
+          message="Nothing was deleted, and your other jobs are not affected."
+        >
+          <Button
+            label="See what to do"
+            onPress={() => router.navigate(getJobUrl(firstUnreadableJobId))}
+          />
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+import { router } from 'expo-router';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import Plus from 'lucide-react-native/icons/plus';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Settings from 'lucide-react-native/icons/settings';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+
+import { JOB_STATUS_LABELS } from '../../domain/job';
+import { filterJobs, type JobFilter } from '../../domain/jobSearch';
+import { useAppSelector } from '../../store/hooks';
+import { selectIndexRepair, selectJobSummaries } from '../../store/jobListSlice';
+import { Button } from '../../ui/Button';
+import { ChoiceGroup, listOptions } from '../../ui/ChoiceGroup';
+import { EmptyState } from '../../ui/EmptyState';
+import { Header } from '../../ui/Header';
+import { IconButton } from '../../ui/IconButton';
+import { List } from '../../ui/List';
+import { LoadingState } from '../../ui/LoadingState';
+import { Screen } from '../../ui/Screen';
+import { SearchField } from '../../ui/SearchField';
+import { useLocale } from '../locale/localeHooks';
+import { JobCard } from './JobCard';
+import { JobListNotices } from './JobListNotices';
+
+const STATUS_OPTIONS = listOptions({ all: 'All', ...JOB_STATUS_LABELS });
+
+function EmptyJobList({ hasJobs }: { hasJobs: boolean }): ReactNode {
+  const indexRepair = useAppSelector(selectIndexRepair);
+  if (indexRepair.status === 'running') return <LoadingState message="Looking for your jobs…" />;
+  if (hasJobs)
+    return (
+      <EmptyState
+        icon={SearchX}
+        title="No matching jobs"
+        message="Try fewer words, or choose All."
+      />
+    );
+  return (
+    <EmptyState
+      icon={HardHat}
+      title="No jobs yet"
+      message="Start a job with just the client's name, then take the Before photo."
+    />
+  );
+}
+
+export function JobListScreen(): ReactNode {
+  const summaries = useAppSelector(selectJobSummaries);
+  const locale = useLocale();
+  const [filter, setFilter] = useState<JobFilter>({ query: '', status: 'all' });
+  const deferredFilter = useDeferredValue(filter);
+  const matchingSummaries = useMemo(
+    () => filterJobs(summaries, deferredFilter),
+    [summaries, deferredFilter],
+  );
+  const hasJobs = summaries.length > 0;
+
+  const headerActions = (
+    <>
+      <IconButton
+        icon={ScanQrCode}
+        color="textOnDark"
+        accessibilityLabel="Verify a certificate"
+        onPress={() => router.navigate('/verify')}
+      />
+      <IconButton
+        icon={Settings}
+        color="textOnDark"
+        accessibilityLabel="Settings"
+        onPress={() => router.navigate('/settings')}
+      />
+    </>
+  );
+  const listHeader = (
+    <>
+      <JobListNotices />
+      {hasJobs && (
+        <>
+          <SearchField
+            label="Search client or site"
+            value={filter.query}
+            onChangeText={(query) => setFilter({ ...filter, query })}
+          />
+          <ChoiceGroup
+            accessibilityLabel="Status"
+            options={STATUS_OPTIONS}
+            value={filter.status}
+            onChange={(status) => setFilter({ ...filter, status })}
+          />
+        </>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<Header title="Jobs" actions={headerActions} />}
+      footer={
+        <Button
+          variant="primary"
+          icon={Plus}
+          label="New Job"
+          onPress={() => router.navigate('/jobs/new')}
+        />
+      }
+    >
+      <List
+        items={matchingSummaries}
+        getKey={({ id }) => id}
+        renderItem={(summary) => <JobCard summary={summary} locale={locale} />}
+        header={listHeader}
+        emptyState={<EmptyJobList hasJobs={hasJobs} />}
+      />
+    </Screen>
+  );
+}

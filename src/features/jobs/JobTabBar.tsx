@@ -1,0 +1,50 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '../../ui/Text';
+import { borderWidths, colors, MAX_BAR_FONT_SCALE } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+
+export function JobTabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
+  return (
+    <View role="tablist" style={styles.bar}>
+      {state.routes.map((route, index) => {
+        const title = descriptors[route.key]?.options.title ?? route.name;
+        const isSelected = index === state.index;
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            accessibilityLabel={title}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(route.name, route.params)}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+          >
+            <Text
+              variant="bodyStrong"
+              color={isSelected ? 'primary' : 'textOnDark'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
+              {title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', backgroundColor: colors.surfaceDark },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    borderBottomWidth: borderWidths.accent,
+    borderColor: colors.surfaceDark,
+  },
+  selectedTab: { borderColor: colors.primary },
+});

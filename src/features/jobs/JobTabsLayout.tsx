@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactNode } from 'react';
+
+import { formatJobSubtitle } from '../../domain/job';
+import { useAppSelector } from '../../store/hooks';
+import { selectLoadedJob } from '../../store/loadedJobsSlice';
+import { Header } from '../../ui/Header';
+import { IconButton } from '../../ui/IconButton';
+import { Notice } from '../../ui/Notice';
+import { Column } from '../../ui/Stacks';
+import { getJobUrl, navigateBack } from '../navigation/routes';
+import { LatestReadingBar } from '../readings/LatestReadingBar';
+import { useJobRecord } from './JobRecordContext';
+import { JobTabBar } from './JobTabBar';
+
+export function JobTabsLayout(): ReactNode {
+  const { job } = useJobRecord();
+  const isFallback = useAppSelector((state) => selectLoadedJob(state, job.id)?.isFallback);
+  return (
+    <Column isFlexible>
+      <Header
+        title={job.clientName}
+        subtitle={formatJobSubtitle(job)}
+        onBack={navigateBack}
+        actions={
+          <IconButton
+            icon={Ellipsis}
+            color="textOnDark"
+            accessibilityLabel="Job details"
+            onPress={() => router.navigate(getJobUrl(job.id, 'details'))}
+          />
+        }
+      />
+      {isFallback && (
+        <Notice
+          tone="danger"
+          message="The last change to this job could not be read. This is the version before it."
+        />
+      )}
+      <LatestReadingBar />
+      <Tabs
+        backBehavior="none"
+        tabBar={(props) => <JobTabBar {...props} />}
+        screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
+      >
+        <Tabs.Screen name="index" options={{ title: 'Photos' }} />
+        <Tabs.Screen name="unexpected" options={{ title: 'Unexpected' }} />
+        <Tabs.Screen name="completion" options={{ title: 'Certificate' }} />
+      </Tabs>
+    </Column>
+  );
+}

@@ -1,0 +1,59 @@
+import { object, type ObjectSchema } from 'yup';
+
+import type { CurrencyCode } from '../../domain/currency';
+import type { Job, JobDetails } from '../../domain/job';
+import { MAX_TEXT_LENGTHS } from '../../domain/limits';
+import type { Trade } from '../../domain/trade';
+import { createMoneySchema, formatMoneyInput } from '../forms/numberSchemas';
+import { createTextSchema, emailSchema, phoneSchema } from '../forms/textSchemas';
+import { tradeSchema } from '../settings/profileFields';
+
+export type JobFormInput = Record<keyof JobDetails, string>;
+
+export function createJobSchema(
+  currencyCode: CurrencyCode,
+  locale: string,
+): ObjectSchema<JobDetails> {
+  return object({
+    clientName: createTextSchema(MAX_TEXT_LENGTHS.name).required("Enter the client's name."),
+    clientPhone: phoneSchema,
+    clientEmail: emailSchema,
+    title: createTextSchema(MAX_TEXT_LENGTHS.title),
+    siteLabel: createTextSchema(MAX_TEXT_LENGTHS.title),
+    address: createTextSchema(MAX_TEXT_LENGTHS.address),
+    reference: createTextSchema(MAX_TEXT_LENGTHS.reference),
+    trade: tradeSchema,
+    originalPriceMinor: createMoneySchema(currencyCode, locale),
+    notes: createTextSchema(MAX_TEXT_LENGTHS.notes),
+  });
+}
+
+export function createEmptyJobInput(trade: Trade): JobFormInput {
+  return {
+    clientName: '',
+    clientPhone: '',
+    clientEmail: '',
+    title: '',
+    siteLabel: '',
+    address: '',
+    reference: '',
+    trade,
+    originalPriceMinor: '',
+    notes: '',
+  };
+}
+
+export function convertJobToInput(job: Job, locale: string): JobFormInput {
+  return {
+    clientName: job.clientName,
+    clientPhone: job.clientPhone,
+    clientEmail: job.clientEmail,
+    title: job.title,
+    siteLabel: job.siteLabel,
+    address: job.address,
+    reference: job.reference,
+    trade: job.trade,
+    originalPriceMinor: formatMoneyInput(job.originalPriceMinor, job.currency, locale),
+    notes: job.notes,
+  };
+}

@@ -1,0 +1,40 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { type ReactNode, useState } from 'react';
+
+import { useAppDispatch } from '../../store/hooks';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Header } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { DeleteAllDataDialog } from './DeleteAllDataDialog';
+import { launchApp } from './launchThunks';
+
+interface LaunchErrorScreenProps {
+  title: string;
+  message: string;
+}
+
+export function LaunchErrorScreen({ title, message }: LaunchErrorScreenProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  return (
+    <Screen
+      header={<Header title="Before After" />}
+      footer={
+        <>
+          <Button variant="primary" label="Try again" onPress={() => void dispatch(launchApp())} />
+          <Button
+            variant="tertiary"
+            label="Delete all data"
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
+        </>
+      }
+    >
+      <EmptyState icon={KeyRound} title={title} message={message} />
+      {isConfirmingDeletion && (
+        <DeleteAllDataDialog onCancel={() => setIsConfirmingDeletion(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { Stack } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSession } from '../../store/sessionSlice';
+import { Header } from '../../ui/Header';
+import { LoadingState } from '../../ui/LoadingState';
+import { Screen } from '../../ui/Screen';
+import { STACK_OPTIONS } from '../navigation/stackOptions';
+import { useSharedFileExpiry } from '../sharing/useSharedFileExpiry';
+import { LaunchErrorScreen } from './LaunchErrorScreen';
+import { launchApp } from './launchThunks';
+
+const KEY_MISSING_MESSAGE =
+  'Jobs are stored on this phone, but the key that unlocks them is gone. This can happen after ' +
+  'moving to a new phone. Delete the locked data, then restore your backup file from Setup.';
+
+export function RootLayout(): ReactNode {
+  const dispatch = useAppDispatch();
+  const session = useAppSelector(selectSession);
+  useSharedFileExpiry();
+  useEffect(() => {
+    void dispatch(launchApp());
+  }, [dispatch]);
+
+  if (session.status === 'loading') {
+    return (
+      <Screen header={<Header title="Before After" />}>
+        <LoadingState message="Opening…" />
+      </Screen>
+    );
+  }
+  if (session.status === 'failed') {
+    return (
+      <LaunchErrorScreen title="Your jobs could not be opened" message={session.userMessage} />
+    );
+  }
+  if (session.status === 'keyMissing') {
+    return (
+      <LaunchErrorScreen title="The key to your jobs is missing" message={KEY_MISSING_MESSAGE} />
+    );
+  }
+  return (
+    <Stack screenOptions={STACK_OPTIONS}>
+      <Stack.Protected guard={session.status === 'ready'}>
+        <Stack.Screen name="index" />
+        <Stack.Screen name="jobs/new" />
+        <Stack.Screen name="jobs/[jobId]" />
+        <Stack.Screen name="settings" />
+      </Stack.Protected>
+      <Stack.Protected guard={session.status === 'needsSetup'}>
+        <Stack.Screen name="setup" />
+      </Stack.Protected>
+      <Stack.Protected guard={session.status === 'needsPermissions'}>
+        <Stack.Screen name="permissions" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactNode, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
+
+interface DiscardGuard {
+  /** Render this anywhere in the screen. */
+  discardDialog: ReactNode;
+  /** Call after a successful save, before navigating away. */
+  allowLeaving: () => void;
+}
+
+/** Asks before the Back button, Android Back or the iOS back gesture discards unsaved input. */
+export function useDiscardGuard(
+  hasUnsavedInput: boolean,
+  message = 'What you entered here has not been saved.',
+): DiscardGuard {
+  const navigation = useNavigation();
+  const isLeavingAllowedRef = useRef(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasUnsavedInput, ({ data }) => {
+    if (isLeavingAllowedRef.current) {
+      navigation.dispatch(data.action);
+    } else {
+      Keyboard.dismiss();
+      setBlockedAction(data.action);
+    }
+  });
+
+  function allowLeaving(): void {
+    isLeavingAllowedRef.current = true;
+  }
+
+  function discardInput(action: NavigationAction): void {
+    setBlockedAction(null);
+    navigation.dispatch(action);
+  }
+
+  const discardDialog = blockedAction && (
+    <ConfirmDialog
+      title="Discard changes?"
+      message={message}
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={() => discardInput(blockedAction)}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+  return { discardDialog, allowLeaving };
+}

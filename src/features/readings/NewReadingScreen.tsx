@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { useAppDispatch } from '../../store/hooks';
+import { FormTextField } from '../forms/FormFields';
+import { FormScreen } from '../forms/FormScreen';
+import { useSchemaForm } from '../forms/useSchemaForm';
+import { useJobRecord } from '../jobs/JobRecordContext';
+import { useDisplayFormat } from '../locale/localeHooks';
+import { DewPointPanel } from './DewPointPanel';
+import { createReadingSchema } from './readingSchema';
+import { saveReading } from './readingThunks';
+import { TemperatureField } from './TemperatureField';
+
+export function NewReadingScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const { job } = useJobRecord();
+  const { locale, tempUnit } = useDisplayFormat();
+  const schema = createReadingSchema(tempUnit, locale);
+  const form = useSchemaForm(schema, { ambientC: '', rhPct: '', surfaceC: '', label: '' });
+  const unlabelledInput = { ...useWatch({ control: form.control }), label: '' };
+  const measurements = schema.isValidSync(unlabelledInput) ? schema.cast(unlabelledInput) : null;
+
+  return (
+    <FormScreen
+      title="New reading"
+      form={form}
+      saveLabel="Save reading"
+      onSave={({ label, ...values }) => dispatch(saveReading(job.id, values, label))}
+    >
+      <TemperatureField form={form} name="ambientC" label="Air temperature" />
+      <FormTextField
+        control={form.control}
+        name="rhPct"
+        label="Relative humidity (%)"
+        content="decimal"
+      />
+      <TemperatureField form={form} name="surfaceC" label="Surface temperature" />
+      <DewPointPanel measurements={measurements} tempUnit={tempUnit} />
+      <FormTextField
+        control={form.control}
+        name="label"
+        label="Label (optional)"
+        hint="For example, Primer or Topcoat."
+        content="sentence"
+        isLast
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+
+import { Button } from '../../ui/Button';
+import { FormTextField } from '../forms/FormFields';
+import { useDisplayFormat } from '../locale/localeHooks';
+import type { ReadingFormInput, ReadingFormOutput } from './readingSchema';
+
+const MINUS_SIGN_PATTERN = /^[-−–]/;
+
+interface TemperatureFieldProps {
+  form: UseFormReturn<ReadingFormInput, unknown, ReadingFormOutput>;
+  name: 'ambientC' | 'surfaceC';
+  label: string;
+}
+
+/** Has a sign button, because the iOS decimal keypad has no minus key. */
+export function TemperatureField({ form, name, label }: TemperatureFieldProps): ReactNode {
+  const { tempUnit } = useDisplayFormat();
+
+  function toggleSign(): void {
+    const text = form.getValues(name).trim();
+    const toggledText = MINUS_SIGN_PATTERN.test(text) ? text.slice(1) : `-${text}`;
+    form.setValue(name, toggledText, {
+      shouldDirty: true,
+      shouldValidate: form.formState.isSubmitted,
+    });
+  }
+
+  return (
+    <FormTextField
+      control={form.control}
+      name={name}
+      label={`${label} (°${tempUnit})`}
+      content="decimal"
+      accessory={
+        <Button
+          variant="tertiary"
+          label="+ / −"
+          accessibilityLabel={`${label}: change sign`}
+          onPress={toggleSign}
+        />
+      }
+    />
+  );
+}

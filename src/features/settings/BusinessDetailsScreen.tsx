@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { object } from 'yup';
+
+import { MAX_TEXT_LENGTHS } from '../../domain/limits';
+import { createBusinessSnapshot } from '../../domain/profile';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectProfile } from '../../store/sessionSlice';
+import { updateSettings } from '../../store/settingsThunks';
+import { Text } from '../../ui/Text';
+import { FormSelectField, FormTextField } from '../forms/FormFields';
+import { FormScreen } from '../forms/FormScreen';
+import { createTextSchema, emailSchema, phoneSchema } from '../forms/textSchemas';
+import { useSchemaForm } from '../forms/useSchemaForm';
+import { businessNameSchema, TRADE_OPTIONS, tradeSchema } from './profileFields';
+
+const businessSchema = object({
+  businessName: businessNameSchema,
+  trade: tradeSchema,
+  phone: phoneSchema,
+  email: emailSchema,
+  address: createTextSchema(MAX_TEXT_LENGTHS.address),
+  licenseNumber: createTextSchema(MAX_TEXT_LENGTHS.reference),
+});
+
+export function BusinessDetailsScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const profile = useAppSelector(selectProfile);
+  const form = useSchemaForm(businessSchema, createBusinessSnapshot(profile));
+  const { control } = form;
+  return (
+    <FormScreen
+      title="Business details"
+      form={form}
+      onSave={(business) => dispatch(updateSettings({ profile: { ...profile, ...business } }))}
+    >
+      <Text color="textSecondary">
+        These head every new document. Signed documents keep the details they had.
+      </Text>
+      <FormTextField control={control} name="businessName" label="Business name" content="name" />
+      <FormSelectField control={control} name="trade" label="Trade" options={TRADE_OPTIONS} />
+      <FormTextField control={control} name="phone" label="Phone (optional)" content="phone" />
+      <FormTextField control={control} name="email" label="E-mail (optional)" content="email" />
+      <FormTextField control={control} name="address" label="Address (optional)" content="name" />
+      <FormTextField
+        control={control}
+        name="licenseNumber"
+        label="License number (optional)"
+        content="code"
+        isLast
+      />
+    </FormScreen>
+  );
+}

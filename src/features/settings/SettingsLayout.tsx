@@ -1,0 +1,8 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { STACK_OPTIONS } from '../navigation/stackOptions';
+
+export function SettingsLayout(): ReactNode {
+  return <Stack screenOptions={STACK_OPTIONS} />;
+}

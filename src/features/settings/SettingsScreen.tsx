@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+
+import { formatMoney } from '../../domain/money';
+import { PAPER_SIZE_LABELS } from '../../domain/paperSize';
+import type { Profile } from '../../domain/profile';
+import { formatFingerprint } from '../../domain/seal';
+import { useAppSelector } from '../../store/hooks';
+import { selectKeyFingerprint, selectProfile } from '../../store/sessionSlice';
+import { Header } from '../../ui/Header';
+import { NavigationRow } from '../../ui/NavigationRow';
+import { Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { DeleteAllDataDialog } from '../launch/DeleteAllDataDialog';
+import { useLocale } from '../locale/localeHooks';
+import { navigateBack } from '../navigation/routes';
+
+function describePreferences(
+  { currency, defaultRate, tempUnit, paperSize }: Profile,
+  locale: string,
+): string {
+  const rate =
+    defaultRate === null
+      ? 'No default rate'
+      : `${formatMoney(defaultRate, currency, locale)} an hour`;
+  return `${rate} · ${currency} · °${tempUnit} · ${PAPER_SIZE_LABELS[paperSize]}`;
+}
+
+export function SettingsScreen(): ReactNode {
+  const profile = useAppSelector(selectProfile);
+  const keyFingerprint = useAppSelector(selectKeyFingerprint);
+  const locale = useLocale();
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  return (
+    <Screen header={<Header title="Settings" onBack={navigateBack} />}>
+      <Section title="Business">
+        <NavigationRow
+          icon={BriefcaseBusiness}
+          label="Business details"
+          detail={profile.businessName}
+          onPress={() => router.navigate('/settings/business')}
+        />
+        <NavigationRow
+          icon={Ruler}
+          label="Rate and units"
+          detail={describePreferences(profile, locale)}
+          onPress={() => router.navigate('/settings/preferences')}
+        />
+      </Section>
+      <Section title="Your key fingerprint" gap="sm">
+        <Text selectable variant="code">
+          {formatFingerprint(keyFingerprint)}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          It is printed on every document. Give it to anyone who needs to check that a certificate
+          is yours.
+        </Text>
+      </Section>
+      <Section title="This phone">
+        <NavigationRow
+          icon={Trash}
+          color="danger"
+          label="Delete all data"
+          onPress={() => setIsConfirmingDeletion(true)}
+        />
+      </Section>
+      {isConfirmingDeletion && (
+        <DeleteAllDataDialog onCancel={() => setIsConfirmingDeletion(false)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import Camera from 'lucide-react-native/icons/camera';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+
+import { useServices } from '../../services/ServicesContext';
+import { useAppDispatch } from '../../store/hooks';
+import { permissionsReviewed } from '../../store/sessionSlice';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Header } from '../../ui/Header';
+import { Icon } from '../../ui/Icon';
+import { ErrorNotice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Row } from '../../ui/Stacks';
+import { Text } from '../../ui/Text';
+import { useAsyncAction } from '../async/useAsyncAction';
+
+const PERMISSIONS = [
+  {
+    icon: Camera,
+    title: 'Camera',
+    reason: 'To take your Before and After photos, and to scan the QR on a certificate.',
+  },
+  {
+    icon: MapPin,
+    title: 'Location',
+    reason:
+      'To stamp each photo with where it was taken. It is used only while a job is open, and photos still work without it.',
+  },
+];
+
+export function PermissionsScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const { camera, location } = useServices();
+  const request = useAsyncAction(async () => {
+    await camera.requestPermission();
+    await location.requestPermission();
+    dispatch(permissionsReviewed());
+  }, 'The phone did not show its permission prompt. You can allow access when you take a photo.');
+
+  return (
+    <Screen
+      header={<Header title="Two permissions" />}
+      footer={
+        <>
+          <ErrorNotice message={request.errorMessage} />
+          <Button
+            variant="primary"
+            label="Choose permissions"
+            isPending={request.isPending}
+            onPress={request.runAction}
+          />
+          <Button
+            variant="tertiary"
+            label="Not now"
+            onPress={() => dispatch(permissionsReviewed())}
+          />
+        </>
+      }
+    >
+      <Text>Your phone will ask about each of these next.</Text>
+      {PERMISSIONS.map(({ icon, title, reason }) => (
+        <Card key={title}>
+          <Row>
+            <Icon icon={icon} />
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+          </Row>
+          <Text color="textSecondary">{reason}</Text>
+        </Card>
+      ))}
+    </Screen>
+  );
+}

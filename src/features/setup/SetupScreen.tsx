@@ -1,0 +1,122 @@
+import { router } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import type { ReactNode } from 'react';
+import { object } from 'yup';
+
+import { DEFAULT_CURRENCY } from '../../domain/currency';
+import { getRegionPaperSize } from '../../domain/paperSize';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectJobSummaries } from '../../store/jobListSlice';
+import { Button } from '../../ui/Button';
+import { Header } from '../../ui/Header';
+import { NavigationRow } from '../../ui/NavigationRow';
+import { ErrorNotice, Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Column } from '../../ui/Stacks';
+import { Text } from '../../ui/Text';
+import { useAsyncAction } from '../async/useAsyncAction';
+import { FormSelectField, FormTextField } from '../forms/FormFields';
+import { useSchemaForm } from '../forms/useSchemaForm';
+import { useLocaleInfo } from '../locale/localeHooks';
+import {
+  businessNameSchema,
+  CURRENCY_OPTIONS,
+  currencySchema,
+  TRADE_OPTIONS,
+  tradeSchema,
+} from '../settings/profileFields';
+import { completeSetup } from './setupThunks';
+
+const setupSchema = object({
+  businessName: businessNameSchema,
+  trade: tradeSchema,
+  currency: currencySchema,
+});
+
+const OPTIONAL_PROFILE_DEFAULTS = {
+  phone: '',
+  email: '',
+  address: '',
+  licenseNumber: '',
+  defaultRate: null,
+};
+
+export function SetupScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const hasJobs = useAppSelector(selectJobSummaries).length > 0;
+  const { regionCode, tempUnit } = useLocaleInfo();
+  const { control, handleSubmit } = useSchemaForm(setupSchema, {
+    businessName: '',
+    trade: 'general',
+    currency: DEFAULT_CURRENCY,
+  });
+  const setup = useAsyncAction(
+    handleSubmit((values) => {
+      const paperSize = getRegionPaperSize(regionCode);
+      return dispatch(
+        completeSetup({ ...OPTIONAL_PROFILE_DEFAULTS, ...values, tempUnit, paperSize }),
+      );
+    }),
+  );
+
+  return (
+    <Screen
+      header={<Header title="Set up your business" />}
+      footer={
+        <>
+          <ErrorNotice message={setup.errorMessage} />
+          <Button
+            variant="primary"
+            label="Continue"
+            isPending={setup.isPending}
+            onPress={setup.runAction}
+          />
+        </>
+      }
+    >
+      {hasJobs ? (
+        <Notice
+          tone="info"
+          title="Your jobs are safe"
+          message="The phone lost your business details. Enter them again to carry on."
+        />
+      ) : (
+        <Column gap="xs">
+          <Text variant="title">Prove the work. Get paid for the extras.</Text>
+          <Text color="textSecondary">
+            No account and no signal needed. Everything stays encrypted on this phone.
+          </Text>
+        </Column>
+      )}
+      <FormTextField
+        control={control}
+        name="businessName"
+        label="Business name"
+        content="name"
+        isLast
+      />
+      <FormSelectField control={control} name="trade" label="Trade" options={TRADE_OPTIONS} />
+      <FormSelectField
+        control={control}
+        name="currency"
+        label="Currency"
+        options={CURRENCY_OPTIONS}
+      />
+      <Column>
+        <NavigationRow
+          icon={ArchiveRestore}
+          label="Restore a backup"
+          detail="Bring your jobs from another phone"
+          onPress={() => router.navigate('/restore')}
+        />
+        <NavigationRow
+          icon={ScanQrCode}
+          label="Verify a certificate"
+          detail="No setup needed"
+          onPress={() => router.navigate('/verify')}
+        />
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { useEffect } from 'react';
+
+import { useServices } from '../../services/ServicesContext';
+import { deferToNextLaunch } from '../../storage/deferToNextLaunch';
+import { deleteExpiredSharedFiles } from '../../storage/sharedFiles';
+
+const CHECK_INTERVAL_MS = 60_000;
+
+/** Deletes expired shared files while the app stays open, which can be for days. */
+export function useSharedFileExpiry(): void {
+  const services = useServices();
+  useEffect(() => {
+    const intervalId = setInterval(() => {
+      deleteExpiredSharedFiles(services).catch(deferToNextLaunch);
+    }, CHECK_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [services]);
+}

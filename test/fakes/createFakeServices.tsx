@@ -1,0 +1,107 @@
+import { webcrypto } from 'node:crypto';
+import { View } from 'react-native';
+
+import { nodeCodecs } from '../../dev/node/nodeCodecs';
+import type { MotionSample, PositionFix } from '../../src/domain/sensorSamples';
+import type { Images } from '../../src/services/images';
+import type { DatePickerProps, FilePicker } from '../../src/services/pickers';
+import type { HtmlPreviewProps, Printer } from '../../src/services/printer';
+import type { Services } from '../../src/services/Services';
+import type { Composer, Sharing } from '../../src/services/sharing';
+import type { System } from '../../src/services/system';
+import { createFakeCamera } from './fakeCamera';
+import { createFakeClock } from './fakeClock';
+import { FakeEventSource } from './FakeEventSource';
+import { FakeFileSystem } from './FakeFileSystem';
+import { createFakeJpeg } from './fakeJpeg';
+import { FakeKeyValueStore } from './FakeKeyValueStore';
+import { createFakePermission } from './fakePermission';
+
+/** Where `copyToPickedDirectory` puts its copies. It is outside the app's directories. */
+export const PICKED_DIRECTORY_URI = 'file:///picked/';
+
+/** `jest.fn`, typed from the service call that it stands in for. */
+function createMock<Call extends (...args: never[]) => unknown>(
+  implementation: (...args: Parameters<Call>) => ReturnType<Call>,
+) {
+  return jest.fn(implementation);
+}
+
+function createFakeComposer() {
+  return {
+    isAvailable: createMock<Composer['isAvailable']>(() => Promise.resolve(true)),
+    composeMessage: createMock<Composer['composeMessage']>(() => Promise.resolve('unknown')),
+  };
+}
+
+function HtmlPreview(props: HtmlPreviewProps) {
+  return <View testID="html-preview" {...props} />;
+}
+
+function DatePicker(props: DatePickerProps) {
+  return <View testID="date-picker" {...props} />;
+}
+
+/** One phone, in memory. Cryptography is real. */
+export function createFakeServices() {
+  const fileSystem = new FakeFileSystem();
+  const fixes = new FakeEventSource<PositionFix>();
+  const samples = new FakeEventSource<MotionSample>();
+  const foregroundChanges = new FakeEventSource<boolean>();
+  const services = {
+    crypto: webcrypto as Crypto,
+    codecs: nodeCodecs,
+    secureStore: new FakeKeyValueStore(),
+    keyValueStore: new FakeKeyValueStore(),
+    fileSystem,
+    camera: createFakeCamera(fileSystem),
+    location: { ...createFakePermission(), watchPosition: fixes.addListener, fixes },
+    motion: { watchMotion: samples.addListener, samples },
+    images: {
+      resizeJpeg: createMock<Images['resizeJpeg']>(async (uri) => {
+        await fileSystem.readFile(uri);
+        return createFakeJpeg();
+      }),
+      captureView: createMock<Images['captureView']>(() => Promise.resolve(createFakeJpeg())),
+      clearCaches: createMock<Images['clearCaches']>(() => Promise.resolve()),
+    },
+    printer: {
+      printPdf: createMock<Printer['printPdf']>((html) =>
+        Promise.resolve(nodeCodecs.convertToBytes(`%PDF-1.4\n${html}`, 'utf8')),
+      ),
+      HtmlPreview,
+    },
+    sharing: {
+      textComposer: createFakeComposer(),
+      emailComposer: createFakeComposer(),
+      openShareSheet: createMock<Sharing['openShareSheet']>(() => Promise.resolve()),
+    },
+    filePicker: {
+      pickFile: createMock<FilePicker['pickFile']>(() => Promise.resolve(null)),
+      copyToPickedDirectory: createMock<FilePicker['copyToPickedDirectory']>(
+        async ({ uri, fileName }) => {
+          await fileSystem.writeFile(
+            PICKED_DIRECTORY_URI + fileName,
+            await fileSystem.readFile(uri),
+          );
+          return 'copied';
+        },
+      ),
+    },
+    DatePicker,
+    clock: createFakeClock(),
+    system: {
+      getLocaleInfo: createMock<System['getLocaleInfo']>(() => ({
+        locale: 'en-US',
+        regionCode: 'US',
+        tempUnit: 'C',
+      })),
+      openSettings: createMock<System['openSettings']>(() => Promise.resolve()),
+      watchForeground: foregroundChanges.addListener,
+      foregroundChanges,
+    },
+  };
+  return services satisfies Services;
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;

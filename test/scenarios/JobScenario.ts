@@ -1,0 +1,162 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Bytes } from '../../src/domain/bytes';
+import type { Certificate, CertificateTexts } from '../../src/domain/certificate';
+import { buildCertificateContent } from '../../src/domain/certificateContent';
+import {
+  type ChangeOrder,
+  type ChangeOrderTerms,
+  filterByStatus,
+} from '../../src/domain/changeOrder';
+import { buildChangeOrderReview } from '../../src/domain/changeOrderContent';
+import type { JobDetails } from '../../src/domain/job';
+import type { JobRecord } from '../../src/domain/jobRecord';
+import type { Photo, PhotoKind, ShutterValues } from '../../src/domain/photo';
+import { isPairComplete, listPhotoPairs } from '../../src/domain/photoPair';
+import type { EnvReading, Measurements } from '../../src/domain/reading';
+import type { Signature, SignatureInput } from '../../src/domain/signature';
+import { keepPhoto, preparePhoto } from '../../src/features/capture/captureThunks';
+import { issueCertificate } from '../../src/features/certificates/issueCertificate';
+import { createChangeOrder } from '../../src/features/changeOrders/changeOrderThunks';
+import { createJob } from '../../src/features/jobs/jobThunks';
+import { saveReading } from '../../src/features/readings/readingThunks';
+import { signChangeOrders } from '../../src/features/signing/signingThunks';
+import type { Services } from '../../src/services/Services';
+import { getToday } from '../../src/services/systemClock';
+import type { AppStore } from '../../src/store/createAppStore';
+import { loadJobRecord } from '../../src/store/jobRecordThunks';
+import { selectKeyFingerprint, selectProfile } from '../../src/store/sessionSlice';
+import { buildTerms } from '../builders/buildChangeOrder';
+import { buildJobDetails } from '../builders/buildJob';
+import { buildShutterValues } from '../builders/buildPhoto';
+import { buildSignatureInput } from '../builders/buildSignature';
+import { createFakeJpeg } from '../fakes/fakeJpeg';
+import { setUpStore } from './launchStore';
+
+export interface PhotoOptions extends Partial<ShutterValues> {
+  kind?: PhotoKind;
+  pairId?: string | null;
+  image?: { bytes: Bytes; widthPx: number; heightPx: number };
+}
+
+/** Builds a stored job, with real seals, through the app's own thunks. */
+export class JobScenario {
+  constructor(
+    readonly services: Services,
+    readonly store: AppStore,
+    readonly id: string,
+  ) {}
+
+  loadRecord(): Promise<JobRecord> {
+    return this.store.dispatch(loadJobRecord(this.id));
+  }
+
+  addReading(measurements: Partial<Measurements> = {}, label = ''): Promise<EnvReading> {
+    return this.store.dispatch(
+      saveReading(this.id, { ambientC: 20, rhPct: 50, surfaceC: 18, ...measurements }, label),
+    );
+  }
+
+  async addPhoto({
+    kind = 'progress',
+    pairId = kind === 'before' ? randomUUID() : null,
+    image = { bytes: createFakeJpeg(), widthPx: 3024, heightPx: 4032 },
+    ...shutterOverrides
+  }: PhotoOptions = {}): Promise<Photo> {
+    const { fileSystem, clock } = this.services;
+    const { timeUtc } = clock.getCurrentTime();
+    const uri = `${fileSystem.cacheDirectoryUri}Camera/${randomUUID()}.jpg`;
+    await fileSystem.writeFile(uri, image.bytes);
+    const unsavedPhoto = await this.store.dispatch(
+      preparePhoto(
+        { jobId: this.id, kind, pairId },
+        { uri, widthPx: image.widthPx, heightPx: image.heightPx },
+        buildShutterValues({
+          capturedAtUtc: timeUtc,
+          locationFixedAtUtc: timeUtc,
+          ...shutterOverrides,
+        }),
+      ),
+    );
+    await this.store.dispatch(keepPhoto(unsavedPhoto));
+    return unsavedPhoto.photo;
+  }
+
+  async addPhotoPair(): Promise<{ pairId: string; before: Photo; after: Photo }> {
+    const pairId = randomUUID();
+    const before = await this.addPhoto({ kind: 'before', pairId });
+    return { pairId, before, after: await this.addPhoto({ kind: 'after', pairId }) };
+  }
+
+  /** By default a pending item of 207.50. */
+  addChangeOrder(
+    terms: Partial<ChangeOrderTerms> = {},
+    photoIds: string[] = [],
+  ): Promise<ChangeOrder> {
+    return this.store.dispatch(createChangeOrder(this.id, { terms: buildTerms(terms), photoIds }));
+  }
+
+  /** Authorizes every pending item with one client signature. */
+  async signPendingChangeOrders(input: Partial<SignatureInput> = {}): Promise<Signature> {
+    const record = await this.loadRecord();
+    const state = this.store.getState();
+    const items = filterByStatus(record.changeOrders, 'pending');
+    const review = buildChangeOrderReview(
+      record,
+      items,
+      selectProfile(state),
+      selectKeyFingerprint(state),
+    );
+    return this.store.dispatch(signChangeOrders(review, this.buildCurrentSignature(input)));
+  }
+
+  /** Issues the next version with the job's first complete pair. */
+  async issueCertificate(textOverrides: Partial<CertificateTexts> = {}): Promise<Certificate> {
+    const record = await this.loadRecord();
+    const state = this.store.getState();
+    const pair = listPhotoPairs(record.photos).find(isPairComplete);
+    if (!pair) throw new Error(`Job ${this.id} has no complete photo pair`);
+    const texts = { workSummary: '', warranty: '', outstandingItems: '', ...textOverrides };
+    const options = { pair, texts, today: getToday(this.services.clock) };
+    return this.store.dispatch(
+      issueCertificate({
+        content: buildCertificateContent(
+          record,
+          options,
+          selectProfile(state),
+          selectKeyFingerprint(state),
+        ),
+        contractorSignature: this.buildCurrentSignature({
+          role: 'contractor',
+          signerName: 'Sam Ortega',
+        }),
+        clientSignature: this.buildCurrentSignature({}),
+      }),
+    );
+  }
+
+  private buildCurrentSignature(overrides: Partial<SignatureInput>): SignatureInput {
+    return buildSignatureInput({
+      signedAtUtc: this.services.clock.getCurrentTime().timeUtc,
+      ...overrides,
+    });
+  }
+}
+
+/** Adds a job to an app that is already set up. */
+export async function saveJob(
+  services: Services,
+  store: AppStore,
+  details: Partial<JobDetails> = {},
+): Promise<JobScenario> {
+  const job = await store.dispatch(createJob(buildJobDetails(details)));
+  return new JobScenario(services, store, job.id);
+}
+
+/** Completes Setup on a new install and adds one job. */
+export async function saveFirstJob(
+  services: Services,
+  details: Partial<JobDetails> = {},
+): Promise<JobScenario> {
+  return saveJob(services, await setUpStore(services), details);
+}

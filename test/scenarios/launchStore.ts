@@ -1,0 +1,23 @@
+import type { Profile } from '../../src/domain/profile';
+import { launchApp } from '../../src/features/launch/launchThunks';
+import { completeSetup } from '../../src/features/setup/setupThunks';
+import type { Services } from '../../src/services/Services';
+import { type AppStore, createAppStore } from '../../src/store/createAppStore';
+import { buildProfile } from '../builders/buildProfile';
+
+/** Starts the app without its screens. A second call on the same `services` is a relaunch. */
+export async function launchStore(services: Services): Promise<AppStore> {
+  const store = createAppStore(services);
+  await store.dispatch(launchApp());
+  return store;
+}
+
+/** Launches a new install and completes Setup. */
+export async function setUpStore(
+  services: Services,
+  profile: Partial<Profile> = {},
+): Promise<AppStore> {
+  const store = await launchStore(services);
+  await store.dispatch(completeSetup(buildProfile(profile)));
+  return store;
+}
