@@ -1,5 +1,5 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
-import { chunk, upperFirst } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 
 import type { IsoDate } from '../domain/time';
 import { renderGroupClosing } from './changeOrderClosing';
@@ -16,12 +16,16 @@ import { renderItemTerms } from './parts/itemTerms';
 import { renderJobFacts } from './parts/jobFacts';
 import { listBusinessDetails, renderLetterhead } from './parts/letterhead';
 import { renderThumbnail } from './parts/thumbnail';
-import { formatChangeOrderNumbers, formatNumberRanges } from './referenceText';
+import { formatNumberRanges } from './referenceText';
 
 const THUMBNAILS_PER_ROW = 3;
 
 function listItemNumbers({ items }: ChangeOrderGroup): number[] {
   return items.map(({ content }) => content.number);
+}
+
+function formatTitle(numbers: readonly number[]): string {
+  return numbers.length === 1 ? 'Change Order' : 'Change Orders';
 }
 
 function renderPurpose(group: ChangeOrderGroup): SafeHtml {
@@ -62,11 +66,12 @@ function renderGroup(
   options: DocumentOptions,
 ): SafeHtml {
   const { business, job } = group.summary;
+  const numbers = listItemNumbers(group);
   const letterhead = renderLetterhead({
     businessName: business.businessName,
     detailLines: listBusinessDetails(business),
-    title: group.items.length === 1 ? 'Change Order' : 'Change Orders',
-    reference: `No. ${formatNumberRanges(listItemNumbers(group))}`,
+    title: formatTitle(numbers),
+    reference: `No. ${formatNumberRanges(numbers)}`,
   });
   const jobFacts = renderJobFacts(job, [{ label: 'Prepared', date: createdOn }], options.locale);
   return renderBlockFlow(
@@ -81,8 +86,9 @@ export function renderChangeOrderHtml(
   { groups, createdOn }: ChangeOrderDocument,
   options: DocumentOptions,
 ): string {
+  const numbers = groups.flatMap(listItemNumbers);
   return renderDocumentShell({
-    title: upperFirst(formatChangeOrderNumbers(groups.flatMap(listItemNumbers))),
+    title: `${formatTitle(numbers)} No. ${formatNumberRanges(numbers)}`,
     paperSize: options.paperSize,
     sheets: groups.map((group) => renderGroup(group, createdOn, options)),
   });

@@ -16,6 +16,7 @@ export const BASE_STYLES = `
     --column-gap: ${COLUMN_GAP_PX}px;
     color: var(--text);
     font: 12px/15px "Helvetica Neue", Roboto, Arial, sans-serif;
+    font-variant-ligatures: no-common-ligatures;
     overflow-wrap: anywhere;
     -webkit-text-size-adjust: none;
     text-size-adjust: none;

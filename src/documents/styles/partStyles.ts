@@ -16,7 +16,7 @@ export const PART_STYLES = `
   .document-reference { float: right; max-width: 45%; padding-left: var(--column-gap); font-weight: 700; text-align: right; }
 
   .facts { display: flex; gap: var(--column-gap); padding: 9px 0; border-bottom: 1px solid var(--border); }
-  .facts > div { flex: 1 1 auto; min-width: 96px; }
+  .facts > div { flex: 1 1 auto; min-width: 110px; }
   .facts > .dates { flex: none; display: grid; grid-template-columns: auto auto; gap: 0 8px; align-content: start; }
   .dates dd { text-align: right; }
 

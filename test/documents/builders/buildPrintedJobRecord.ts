@@ -32,7 +32,9 @@ export function buildPrintedJobRecord(
   itemCount: number,
   terms: ChangeOrderTerms = ORDINARY_TERMS,
 ): JobRecord {
-  const photos = range(itemCount).map(() => buildPhoto({ kind: 'unexpected', ...LANDSCAPE }));
+  const photos = range(itemCount).map(() =>
+    buildPhoto({ kind: 'unexpected', caption: 'Soft decking beside the chimney', ...LANDSCAPE }),
+  );
   return buildJobRecord({
     job: buildJob({
       title: 'Roof replacement',

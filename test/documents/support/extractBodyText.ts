@@ -1,0 +1,8 @@
+/** Returns the text of the body of `html`, with each tag and sequence of white space as one space. */
+export function extractBodyText(html: string): string {
+  return html
+    .slice(html.indexOf('<body'))
+    .replace(/<\/?bdi\s*>/g, '')
+    .replace(/<[^>]*>/g, ' ')
+    .replace(/\s+/g, ' ');
+}

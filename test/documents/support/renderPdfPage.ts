@@ -1,0 +1,27 @@
+import { openPdf } from './openPdf';
+
+const POINTS_PER_INCH = 72;
+
+/** PDF.js declares its canvas factory as `Object`. */
+interface CanvasFactory {
+  create: (
+    width: number,
+    height: number,
+  ) => { canvas: HTMLCanvasElement; context: CanvasRenderingContext2D };
+}
+
+/** Renders one page as RGBA pixels. `pageNumber` counts from 1. */
+export function renderPdfPage(
+  pdfBytes: Uint8Array,
+  pageNumber: number,
+  dpi: number,
+): Promise<ImageData> {
+  return openPdf(pdfBytes, async (pdf) => {
+    const page = await pdf.getPage(pageNumber);
+    const viewport = page.getViewport({ scale: dpi / POINTS_PER_INCH });
+    const canvasFactory = pdf.canvasFactory as CanvasFactory;
+    const { canvas, context } = canvasFactory.create(viewport.width, viewport.height);
+    await page.render({ canvas, viewport }).promise;
+    return context.getImageData(0, 0, canvas.width, canvas.height);
+  });
+}
