@@ -1,0 +1,39 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { Point } from '../../src/domain/signatureStrokes';
+import { enterText, pressButton } from '../userActions';
+
+const PAD_PAGE_POSITION = { x: 16, y: 240 };
+
+/** A responder event for one finger at `point`, which is relative to the pad. */
+export function buildTouchEvent({ x, y }: Point, identifier = '0') {
+  const touch = {
+    identifier,
+    locationX: x,
+    locationY: y,
+    pageX: PAD_PAGE_POSITION.x + x,
+    pageY: PAD_PAGE_POSITION.y + y,
+  };
+  return { nativeEvent: { ...touch, touches: [touch], changedTouches: [touch] } };
+}
+
+/** Touches the open pad at `start`, moves through `points` and releases. */
+export async function drawStroke(start: Point, ...points: Point[]) {
+  const pad = await screen.findByLabelText('Signature pad');
+  fireEvent(pad, 'responderGrant', buildTouchEvent(start));
+  for (const point of points) fireEvent(pad, 'responderMove', buildTouchEvent(point));
+  fireEvent(pad, 'responderRelease');
+  // The form validates a changed value asynchronously.
+  await act(() => Promise.resolve());
+}
+
+export function drawSignature() {
+  return drawStroke({ x: 20, y: 120 }, { x: 80, y: 40 }, { x: 140, y: 120 }, { x: 260, y: 40 });
+}
+
+/** Signs the open pad as `signerName` and presses Accept. */
+export async function signOnPad(signerName: string) {
+  await drawSignature();
+  await enterText("Signer's name", signerName);
+  await pressButton('Accept');
+}
