@@ -1,0 +1,52 @@
+import { compact } from 'es-toolkit';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type Photo, PHOTO_KIND_LABELS } from '../../domain/photo';
+import { formatCaptureDate, formatCaptureTime } from '../../domain/photoText';
+import { Text } from '../../ui/Text';
+import { colors, radii, spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useLocale } from '../locale/localeHooks';
+import { getPhotoUrl } from './photoRoutes';
+import { PhotoTag } from './PhotoTag';
+import { StoredImage } from './StoredImage';
+
+/** A square thumbnail that opens the viewer. It shares the width of a `Row` with its siblings. */
+export function PhotoTile({ photo }: { photo: Photo }): ReactNode {
+  const locale = useLocale();
+  const { stamp, caption } = photo;
+  const kindLabel = PHOTO_KIND_LABELS[stamp.kind];
+  const isPaired = stamp.pairId !== null;
+  const spokenParts = [`${kindLabel} photo`, caption, formatCaptureTime(stamp, locale)];
+  return (
+    <Touchable
+      accessibilityLabel={compact(spokenParts).join(', ')}
+      onPress={() => router.navigate(getPhotoUrl(photo))}
+      style={styles.tile}
+    >
+      <View style={styles.frame}>
+        <StoredImage
+          path={photo.thumbnailFilePath}
+          accessibilityLabel={`${kindLabel} thumbnail`}
+          style={StyleSheet.absoluteFill}
+        />
+        {isPaired && <PhotoTag label={kindLabel} />}
+      </View>
+      <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        {isPaired || !caption ? formatCaptureDate(stamp, locale) : caption}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, alignSelf: 'flex-start', gap: spacing.xs },
+  frame: {
+    aspectRatio: 1,
+    overflow: 'hidden',
+    borderRadius: radii.sm,
+    backgroundColor: colors.surfaceMuted,
+  },
+});

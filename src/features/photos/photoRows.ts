@@ -1,0 +1,39 @@
+import { chunk } from 'es-toolkit';
+
+import { type Photo, PHOTO_KIND_LABELS } from '../../domain/photo';
+import { listPhotoPairs, type PhotoPair } from '../../domain/photoPair';
+
+export const GRID_COLUMN_COUNT = 3;
+const GRID_KINDS = ['progress', 'unexpected'] as const;
+
+export type PhotoRow = { key: string } & (
+  | { type: 'heading'; title: string }
+  | { type: 'pair'; pair: PhotoPair; pairNumber: number }
+  | { type: 'grid'; photos: Photo[] }
+);
+
+/** Splits `photos` into grid rows, newest first. */
+export function listGridRows(photos: readonly Photo[]): PhotoRow[] {
+  return chunk(photos.toReversed(), GRID_COLUMN_COUNT).map((rowPhotos) => ({
+    type: 'grid',
+    key: rowPhotos.map(({ id }) => id).join(),
+    photos: rowPhotos,
+  }));
+}
+
+/** Lists the rows of the Photos tab: the pairs, then a grid for each other kind, newest first. */
+export function listPhotoRows(photos: readonly Photo[]): PhotoRow[] {
+  const pairRows = listPhotoPairs(photos).map((pair, index): PhotoRow => ({
+    type: 'pair',
+    key: pair.id,
+    pair,
+    pairNumber: index + 1,
+  }));
+  const sectionRows = GRID_KINDS.flatMap((kind): PhotoRow[] => {
+    const kindPhotos = photos.filter(({ stamp }) => stamp.kind === kind);
+    if (kindPhotos.length === 0) return [];
+    const title = `${PHOTO_KIND_LABELS[kind]} (${kindPhotos.length})`;
+    return [{ type: 'heading', key: kind, title }, ...listGridRows(kindPhotos)];
+  });
+  return [...pairRows.toReversed(), ...sectionRows];
+}
