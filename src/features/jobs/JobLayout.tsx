@@ -8,12 +8,13 @@ import { Header } from '../../ui/Header';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
 import { useAsyncValue } from '../async/useAsyncValue';
+import { PositionProvider } from '../capture/PositionProvider';
 import { navigateBack } from '../navigation/routes';
 import { STACK_OPTIONS } from '../navigation/stackOptions';
 import { JobErrorScreen } from './JobErrorScreen';
 import { JobRecordContext } from './JobRecordContext';
 
-/** Loads the job once for all of its screens. */
+/** Loads the job once for all of its screens, and starts GPS before the camera needs it. */
 export function JobLayout(): ReactNode {
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   const dispatch = useAppDispatch();
@@ -23,7 +24,9 @@ export function JobLayout(): ReactNode {
   if (record) {
     return (
       <JobRecordContext key={jobId} value={record}>
-        <Stack screenOptions={STACK_OPTIONS} />
+        <PositionProvider>
+          <Stack screenOptions={STACK_OPTIONS} />
+        </PositionProvider>
       </JobRecordContext>
     );
   }

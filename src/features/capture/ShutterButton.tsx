@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import type { ShutterValues } from '../../domain/photo';
+import { createShutterValues } from '../../domain/shutterValues';
+import { useServices } from '../../services/ServicesContext';
+import { borderWidths, colors, spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useJobRecord } from '../jobs/JobRecordContext';
+import { usePoseEstimate } from './PoseProvider';
+import { usePosition } from './PositionProvider';
+
+const SHUTTER_DIAMETER = 80;
+
+interface ShutterButtonProps {
+  zoom: number;
+  /** The camera is starting or capturing. */
+  isBusy: boolean;
+  onPress: (shutterValues: ShutterValues) => void;
+}
+
+/** Reads the clock and sensors at the press, because the camera may take seconds to respond. */
+export function ShutterButton({ zoom, isBusy, onPress }: ShutterButtonProps): ReactNode {
+  const { clock } = useServices();
+  const { readings } = useJobRecord();
+  const { fix } = usePosition();
+  const poseEstimate = usePoseEstimate();
+  return (
+    <Touchable
+      accessibilityLabel="Take photo"
+      aria-busy={isBusy}
+      disabled={isBusy}
+      onPress={() =>
+        onPress(
+          createShutterValues({ ...clock.getCurrentTime(), fix, poseEstimate, zoom, readings }),
+        )
+      }
+      style={styles.ring}
+    >
+      <View style={[styles.disc, isBusy && styles.busy]}>
+        {isBusy && <ActivityIndicator color={colors.textOnDark} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: {
+    width: SHUTTER_DIAMETER,
+    height: SHUTTER_DIAMETER,
+    padding: spacing.xs,
+    borderWidth: borderWidths.accent,
+    borderColor: colors.textOnDark,
+    borderRadius: SHUTTER_DIAMETER / 2,
+  },
+  disc: {
+    flex: 1,
+    justifyContent: 'center',
+    borderRadius: SHUTTER_DIAMETER / 2,
+    backgroundColor: colors.primary,
+  },
+  busy: { backgroundColor: colors.surfaceDarkRaised },
+});
