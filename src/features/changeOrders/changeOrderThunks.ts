@@ -1,26 +1,65 @@
-import type { ChangeOrder } from '../../domain/changeOrder';
-import { calculateCosts } from '../../domain/changeOrderCosts';
-import { getById } from '../../domain/jobRecord';
+import type { ApprovalNote, ChangeOrder } from '../../domain/changeOrder';
+import {
+  calculateCostsWithinLimit,
+  formatTotalLimitMessage,
+  PHOTO_LIMIT_MESSAGE,
+} from '../../domain/changeOrderLimits';
+import { listStoredPhotos } from '../../domain/changeOrderPhotos';
+import {
+  applyApprovalNote,
+  applyClosure,
+  applyRevision,
+  type ChangeOrderRevision,
+  type ClosedStatus,
+} from '../../domain/changeOrderTransitions';
+import { UserFacingError } from '../../domain/errors';
+import { getById, type JobRecord, replaceById } from '../../domain/jobRecord';
+import { MAX_CHANGE_ORDER_PHOTO_COUNT } from '../../domain/limits';
+import type { Services } from '../../services/Services';
 import type { AppThunk } from '../../store/createAppStore';
 import { updateJobRecord } from '../../store/jobRecordThunks';
 
 export type ChangeOrderInput = Pick<ChangeOrder, 'terms' | 'photoIds'>;
 
-/** Adds a pending item with the job's next number. */
+/** Calculates the total, drops the ids of absent photos, and throws beyond the limits of either. */
+function buildRevision(
+  { system }: Services,
+  record: JobRecord,
+  input: ChangeOrderInput,
+): ChangeOrderRevision {
+  const costs = calculateCostsWithinLimit(input.terms, record.job.currency);
+  if (!costs) {
+    throw new UserFacingError('The total of input.terms exceeds MAX_AMOUNT_MINOR', {
+      userMessage: formatTotalLimitMessage(record.job.currency, system.getLocaleInfo().locale),
+    });
+  }
+  const photoIds = listStoredPhotos(record, input.photoIds).map(({ id }) => id);
+  if (photoIds.length > MAX_CHANGE_ORDER_PHOTO_COUNT) {
+    throw new UserFacingError(`input.photoIds has too many photos: ${photoIds.length}`, {
+      userMessage: PHOTO_LIMIT_MESSAGE,
+    });
+  }
+  return { terms: input.terms, photoIds, totalMinor: costs.totalMinor };
+}
+
+/** Adds a pending item with the job's next number. An `input.id` that is stored already is refused. */
 export function createChangeOrder(
   jobId: string,
-  { terms, photoIds }: ChangeOrderInput,
+  input: ChangeOrderInput & { id?: string },
 ): AppThunk<Promise<ChangeOrder>> {
   return async (dispatch, _getState, { services }) => {
-    const id = services.crypto.randomUUID();
+    const id = input.id ?? services.crypto.randomUUID();
     const savedRecord = await dispatch(
       updateJobRecord(jobId, (record) => {
+        if (record.changeOrders.some((changeOrder) => changeOrder.id === id)) {
+          throw new UserFacingError(`Change order ${id} is already stored`, {
+            userMessage: 'This item is already saved. Find it on the Unexpected tab.',
+          });
+        }
         const changeOrder: ChangeOrder = {
+          ...buildRevision(services, record, input),
           id,
           number: record.changeOrders.length + 1,
-          terms,
-          photoIds,
-          totalMinor: calculateCosts(terms, record.job.currency).totalMinor,
           status: 'pending',
           signatureId: null,
           contractorSignatureId: null,
@@ -33,4 +72,53 @@ export function createChangeOrder(
     );
     return getById(savedRecord.changeOrders, id);
   };
+}
+
+function updateChangeOrder(
+  jobId: string,
+  changeOrderId: string,
+  update: (changeOrder: ChangeOrder, record: JobRecord, services: Services) => ChangeOrder,
+): AppThunk {
+  return async (dispatch, _getState, { services }) => {
+    await dispatch(
+      updateJobRecord(jobId, (record) => {
+        const changeOrder = update(getById(record.changeOrders, changeOrderId), record, services);
+        return { ...record, changeOrders: replaceById(record.changeOrders, changeOrder) };
+      }),
+    );
+  };
+}
+
+export function editChangeOrder(
+  jobId: string,
+  changeOrderId: string,
+  input: ChangeOrderInput,
+): AppThunk {
+  return updateChangeOrder(jobId, changeOrderId, (changeOrder, record, services) =>
+    applyRevision(changeOrder, buildRevision(services, record, input)),
+  );
+}
+
+/** A null `approvalNote` removes the note. */
+export function saveApprovalNote(
+  jobId: string,
+  changeOrderId: string,
+  approvalNote: ApprovalNote | null,
+): AppThunk {
+  return updateChangeOrder(jobId, changeOrderId, (changeOrder) =>
+    applyApprovalNote(changeOrder, approvalNote),
+  );
+}
+
+/** Declines or voids an item. `reason` may be empty only for a decline. */
+export function closeChangeOrder(
+  jobId: string,
+  changeOrderId: string,
+  status: ClosedStatus,
+  reason: string,
+): AppThunk {
+  return updateChangeOrder(jobId, changeOrderId, (changeOrder, _record, { clock }) => {
+    const { timeUtc, utcOffsetMinutes } = clock.getCurrentTime();
+    return applyClosure(changeOrder, status, { reason, closedAtUtc: timeUtc, utcOffsetMinutes });
+  });
 }

@@ -1,49 +1,44 @@
-import { useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { Alert } from 'react-native';
 
 import { useServices } from '../../services/ServicesContext';
 import type { DraftId } from '../../storage/drafts';
 import { useAppDispatch } from '../../store/hooks';
 import { discardDraft, saveDraft } from './draftThunks';
-import { DraftWriter } from './DraftWriter';
+import { type DraftStatus, DraftWriter } from './DraftWriter';
 
-const WRITE_FAILURE_MESSAGE =
-  'Your latest changes could not be kept as a draft. Check that the phone has free storage.';
+const WRITE_FAILURE_MESSAGE = 'The draft could not be saved. Check the free storage on this phone.';
 
 export interface DraftAutosave {
-  /** Set while the latest write has failed. Show it, and ask before leaving the form. */
+  status: DraftStatus;
+  /** Set while the status is "failed". The screen must show it. */
   errorMessage: string | null;
+  flushDraft: () => Promise<DraftStatus>;
   /** Stops saving for good and deletes the draft. Call it after the form's own save. */
   deleteDraft: () => Promise<void>;
 }
 
 /**
- * Saves the values of `form` as a draft while they change, and at once when its screen loses
- * focus or the app goes to the background.
+ * Saves the values of a form as a draft while they change, and at once when its screen loses
+ * focus or the app goes to the background. `draftId` must not change while the form is mounted.
  */
 export function useDraftAutosave<Values extends FieldValues>(
-  { jobId, formName }: DraftId,
-  { subscribe }: Pick<UseFormReturn<Values>, 'subscribe'>,
+  draftId: DraftId,
+  { subscribe, getValues }: Pick<UseFormReturn<Values>, 'subscribe' | 'getValues'>,
 ): DraftAutosave {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const { system } = useServices();
-  const [hasWriteFailed, setHasWriteFailed] = useState(false);
-
-  const writer = useMemo(() => {
-    function reportFailure(): void {
-      setHasWriteFailed(true);
-      if (!navigation.isFocused()) Alert.alert('Draft not saved', WRITE_FAILURE_MESSAGE);
-    }
-    return new DraftWriter((values) => {
-      dispatch(saveDraft({ jobId, formName }, values)).then(
-        () => setHasWriteFailed(false),
-        reportFailure,
-      );
-    });
-  }, [dispatch, navigation, jobId, formName]);
+  const [status, setStatus] = useState<DraftStatus>('saved');
+  const [writer] = useState(
+    () =>
+      new DraftWriter({
+        initialValues: getValues(),
+        writeValues: (values) => dispatch(saveDraft(draftId, values)),
+        onStatusChange: setStatus,
+      }),
+  );
+  const startFlush = useCallback(() => void writer.flushWrite(), [writer]);
 
   useEffect(
     () =>
@@ -53,13 +48,19 @@ export function useDraftAutosave<Values extends FieldValues>(
       }),
     [subscribe, writer],
   );
-  useEffect(() => system.watchForeground(() => writer.flushWrite()), [system, writer]);
-  useFocusEffect(useCallback(() => () => writer.flushWrite(), [writer]));
+  useEffect(() => system.watchForeground(startFlush), [system, startFlush]);
+  // `startFlush` is the cleanup function, which runs on blur and on unmount.
+  useFocusEffect(useCallback(() => startFlush, [startFlush]));
 
   function deleteDraft(): Promise<void> {
     writer.stopWriting();
-    return dispatch(discardDraft({ jobId, formName }));
+    return dispatch(discardDraft(draftId));
   }
 
-  return { errorMessage: hasWriteFailed ? WRITE_FAILURE_MESSAGE : null, deleteDraft };
+  return {
+    status,
+    errorMessage: status === 'failed' ? WRITE_FAILURE_MESSAGE : null,
+    flushDraft: () => writer.flushWrite(),
+    deleteDraft,
+  };
 }

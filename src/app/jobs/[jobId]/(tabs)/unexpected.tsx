@@ -1,0 +1,1 @@
+export { UnexpectedTab as default } from '../../../../features/changeOrders/tab/UnexpectedTab';

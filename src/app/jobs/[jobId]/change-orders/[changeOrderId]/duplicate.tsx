@@ -1,0 +1,1 @@
+export { DuplicateItemScreen as default } from '../../../../../features/changeOrders/form/DuplicateItemScreen';

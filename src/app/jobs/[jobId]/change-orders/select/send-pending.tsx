@@ -1,0 +1,1 @@
+export { SendPendingSelectionScreen as default } from '../../../../../features/changeOrders/tab/ItemSelectionScreens';

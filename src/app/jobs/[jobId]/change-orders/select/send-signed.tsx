@@ -1,0 +1,1 @@
+export { SendSignedSelectionScreen as default } from '../../../../../features/changeOrders/tab/ItemSelectionScreens';

@@ -1,0 +1,1 @@
+export { SignSelectionScreen as default } from '../../../../../features/changeOrders/tab/ItemSelectionScreens';

@@ -1,0 +1,29 @@
+import { sumBy } from 'es-toolkit';
+
+import { calculateCosts, type ChangeOrderCosts, type CostTerms } from './changeOrderCosts';
+import type { CurrencyCode } from './currency';
+import { MAX_AMOUNT_MINOR, MAX_CHANGE_ORDER_PHOTO_COUNT } from './limits';
+import { formatMoney } from './money';
+
+export const MAX_TAX_RATE_PCT = 100;
+
+export const PHOTO_LIMIT_MESSAGE = `An item holds at most ${MAX_CHANGE_ORDER_PHOTO_COUNT} photos.`;
+
+export function formatTotalLimitMessage(currencyCode: CurrencyCode, locale: string): string {
+  return `The total can be at most ${formatMoney(MAX_AMOUNT_MINOR, currencyCode, locale)}.`;
+}
+
+/** Returns null when the magnitude of the total exceeds `MAX_AMOUNT_MINOR`. */
+export function calculateCostsWithinLimit(
+  terms: CostTerms,
+  currencyCode: CurrencyCode,
+): ChangeOrderCosts | null {
+  // `calculateCosts` throws beyond 2^53, so a floating-point estimate excludes that range first.
+  const estimatedSubtotalMinor =
+    terms.laborHours * terms.rateMinor +
+    sumBy(terms.materials, ({ qty, unitCostMinor }) => qty * unitCostMinor);
+  if (estimatedSubtotalMinor > 2 * MAX_AMOUNT_MINOR) return null;
+
+  const costs = calculateCosts(terms, currencyCode);
+  return Math.abs(costs.totalMinor) > MAX_AMOUNT_MINOR ? null : costs;
+}

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import type { Photo } from '../../domain/photo';
+import { colors, radii } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { getJobUrl } from '../navigation/routes';
+import { StoredImage } from '../photos/StoredImage';
+
+interface ItemPhotoProps {
+  photo: Photo;
+  /** Counts from 1 within the item. */
+  photoNumber: number;
+  /** Must give the photo its size. */
+  style: StyleProp<ViewStyle>;
+}
+
+/** A thumbnail that opens the photo viewer. */
+export function ItemPhoto({ photo, photoNumber, style }: ItemPhotoProps): ReactNode {
+  return (
+    <Touchable
+      accessibilityLabel={`View photo ${photoNumber}`}
+      onPress={() => router.navigate(getJobUrl(photo.stamp.jobId, `photos/${photo.id}`))}
+      style={style}
+    >
+      <StoredImage
+        path={photo.thumbnailFilePath}
+        accessibilityLabel={`Photo ${photoNumber}`}
+        style={styles.image}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { flex: 1, borderRadius: radii.md, backgroundColor: colors.surfaceMuted },
+});

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { useServices } from '../../../services/ServicesContext';
+import { useAppDispatch } from '../../../store/hooks';
+import { Header } from '../../../ui/Header';
+import { Screen } from '../../../ui/Screen';
+import { Text } from '../../../ui/Text';
+import { DraftLoadScreen } from '../../drafts/DraftLoadScreen';
+import { useStoredDraft } from '../../drafts/useStoredDraft';
+import { useJobRecord } from '../../jobs/JobRecordContext';
+import { useLocale } from '../../locale/localeHooks';
+import { navigateBack } from '../../navigation/routes';
+import { createChangeOrder } from '../changeOrderThunks';
+import { getItemUrl, getNewItemUrl } from '../changeOrderUrls';
+import { ItemDraftCard } from '../ItemDraftCard';
+import { getNewItemDraftId, isUnfinishedItem } from '../itemDrafts';
+import { type ChangeOrderProps, withChangeOrder } from '../withChangeOrder';
+import { ItemForm } from './ItemForm';
+import { convertItemToInput, type ItemFormInput } from './itemFormInput';
+
+const TITLE = 'Duplicate item';
+
+/** Starts a new item with the terms of `source`. Its photos show other damage, so none are copied. */
+function DuplicateItem({ changeOrder: source }: ChangeOrderProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { crypto } = useServices();
+  const record = useJobRecord();
+  const locale = useLocale();
+  const [newId] = useState(() => crypto.randomUUID());
+  const [isDraftDiscarded, setIsDraftDiscarded] = useState(false);
+  const { job } = record;
+  const draftId = getNewItemDraftId(job.id);
+  const load = useStoredDraft<ItemFormInput>(draftId);
+
+  if (load.status !== 'loaded') return <DraftLoadScreen title={TITLE} load={load} />;
+  if (load.value && isUnfinishedItem(record, load.value) && !isDraftDiscarded) {
+    return (
+      <Screen header={<Header title={TITLE} onBack={navigateBack} />}>
+        <Text>Another item is not saved yet. Resume it, or discard it to make the duplicate.</Text>
+        <ItemDraftCard
+          title="Unfinished item"
+          draftId={draftId}
+          draft={load.value}
+          onResume={() => router.replace(getNewItemUrl(job.id))}
+          onDiscarded={() => setIsDraftDiscarded(true)}
+        />
+      </Screen>
+    );
+  }
+  const duplicate = { id: newId, photoIds: [], terms: source.terms };
+  return (
+    <ItemForm
+      title={TITLE}
+      subtitle={`From change order ${source.number}`}
+      draftId={draftId}
+      initialInput={convertItemToInput(duplicate, job.currency, locale)}
+      onSave={(id, input) => dispatch(createChangeOrder(job.id, { ...input, id }))}
+      onSavedAsPending={(id) => router.replace(getItemUrl(job.id, id))}
+    />
+  );
+}
+
+export const DuplicateItemScreen = withChangeOrder(DuplicateItem);

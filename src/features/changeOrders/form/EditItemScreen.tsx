@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { useAppDispatch } from '../../../store/hooks';
+import { Notice } from '../../../ui/Notice';
+import { DraftLoadScreen } from '../../drafts/DraftLoadScreen';
+import { useStoredDraft } from '../../drafts/useStoredDraft';
+import { useJobRecord } from '../../jobs/JobRecordContext';
+import { useLocale } from '../../locale/localeHooks';
+import { editChangeOrder } from '../changeOrderThunks';
+import { getEditDraftId } from '../itemDrafts';
+import { type ChangeOrderProps, withChangeOrder } from '../withChangeOrder';
+import { ItemForm } from './ItemForm';
+import { convertItemToInput, type ItemFormInput } from './itemFormInput';
+
+function EditItem({ changeOrder }: ChangeOrderProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { job } = useJobRecord();
+  const locale = useLocale();
+  const draftId = getEditDraftId(job.id, changeOrder.id);
+  const load = useStoredDraft<ItemFormInput>(draftId);
+  const title = `Edit change order ${changeOrder.number}`;
+
+  if (load.status !== 'loaded') return <DraftLoadScreen title={title} load={load} />;
+  return (
+    <ItemForm
+      title={title}
+      subtitle={load.value ? 'Continuing your draft' : undefined}
+      draftId={draftId}
+      initialInput={load.value ?? convertItemToInput(changeOrder, job.currency, locale)}
+      notice={
+        changeOrder.approvalNote && (
+          <Notice
+            tone="warning"
+            message="The noted approval is for these terms. Changing them removes the note."
+          />
+        )
+      }
+      onSave={(id, input) => dispatch(editChangeOrder(job.id, id, input))}
+    />
+  );
+}
+
+export const EditItemScreen = withChangeOrder(EditItem);

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { FormTextField } from '../../forms/FormFields';
+import { useJobRecord } from '../../jobs/JobRecordContext';
+import { FieldPair } from './FieldPair';
+import type { ItemFieldsProps } from './useItemForm';
+
+export function WorkFields({ control }: ItemFieldsProps): ReactNode {
+  const { job } = useJobRecord();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="What you found, and what you will do"
+        content="paragraph"
+      />
+      <FieldPair>
+        <FormTextField control={control} name="laborHours" label="Labor hours" content="decimal" />
+        <FormTextField
+          control={control}
+          name="rateMinor"
+          label={`Hourly rate (${job.currency})`}
+          content="decimal"
+        />
+      </FieldPair>
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import type { ChangeOrder, ChangeOrderTerms, MaterialLine, Tax } from '../../../domain/changeOrder';
+import type { CurrencyCode } from '../../../domain/currency';
+import { formatPlainNumber } from '../../../domain/numberText';
+import type { Profile } from '../../../domain/profile';
+import { formatMoneyInput } from '../../forms/numberSchemas';
+
+export type TaxBase = Tax['base'] | 'none';
+export type ScheduleDirection = 'none' | 'later' | 'earlier';
+type MaterialLineInput = Record<keyof MaterialLine, string>;
+
+/** The item form as typed. A draft stores exactly this. */
+export interface ItemFormInput {
+  /** The id of the item, chosen before it is saved so that a draft is never saved twice. */
+  id: string;
+  /** May include the ids of cancelled captures and deleted photos. */
+  photoIds: string[];
+  description: string;
+  kind: ChangeOrderTerms['kind'];
+  laborHours: string;
+  rateMinor: string;
+  materials: MaterialLineInput[];
+  taxBase: TaxBase;
+  taxRatePct: string;
+  scheduleDirection: ScheduleDirection;
+  scheduleDays: string;
+  paymentChange: string;
+}
+
+export const BLANK_MATERIAL_LINE: MaterialLineInput = { name: '', qty: '', unitCostMinor: '' };
+
+/** The default rate is in the profile's currency, so a job in another currency does not get it. */
+export function createEmptyItemInput(
+  id: string,
+  profile: Profile,
+  currencyCode: CurrencyCode,
+  locale: string,
+): ItemFormInput {
+  const rateMinor = profile.currency === currencyCode ? profile.defaultRate : null;
+  return {
+    id,
+    photoIds: [],
+    description: '',
+    kind: 'charge',
+    laborHours: '',
+    rateMinor: formatMoneyInput(rateMinor, currencyCode, locale),
+    materials: [BLANK_MATERIAL_LINE],
+    taxBase: 'none',
+    taxRatePct: '',
+    scheduleDirection: 'none',
+    scheduleDays: '',
+    paymentChange: '',
+  };
+}
+
+function getScheduleDirection(scheduleChangeDays: number): ScheduleDirection {
+  if (scheduleChangeDays === 0) return 'none';
+  return scheduleChangeDays > 0 ? 'later' : 'earlier';
+}
+
+export function convertItemToInput(
+  { id, photoIds, terms }: Pick<ChangeOrder, 'id' | 'photoIds' | 'terms'>,
+  currencyCode: CurrencyCode,
+  locale: string,
+): ItemFormInput {
+  const formatNonZero = (value: number): string =>
+    value === 0 ? '' : formatPlainNumber(value, locale);
+  const hasRate = terms.laborHours > 0 || terms.rateMinor > 0;
+  const materials = terms.materials.map(({ name, qty, unitCostMinor }) => ({
+    name,
+    qty: formatPlainNumber(qty, locale),
+    unitCostMinor: formatMoneyInput(unitCostMinor, currencyCode, locale),
+  }));
+  return {
+    id,
+    photoIds,
+    description: terms.description,
+    kind: terms.kind,
+    laborHours: formatNonZero(terms.laborHours),
+    rateMinor: formatMoneyInput(hasRate ? terms.rateMinor : null, currencyCode, locale),
+    materials: materials.length > 0 ? materials : [BLANK_MATERIAL_LINE],
+    taxBase: terms.tax?.base ?? 'none',
+    taxRatePct: terms.tax ? formatPlainNumber(terms.tax.ratePct, locale) : '',
+    scheduleDirection: getScheduleDirection(terms.scheduleChangeDays),
+    scheduleDays: formatNonZero(Math.abs(terms.scheduleChangeDays)),
+    paymentChange: terms.paymentChange,
+  };
+}
+
+export function hasOptionalTerms(input: ItemFormInput): boolean {
+  return (
+    input.kind === 'credit' ||
+    input.taxBase !== 'none' ||
+    input.scheduleDirection !== 'none' ||
+    input.paymentChange !== ''
+  );
+}

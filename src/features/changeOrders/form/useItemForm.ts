@@ -1,0 +1,36 @@
+import { useEffect, useMemo } from 'react';
+import type { Control, UseFormReturn } from 'react-hook-form';
+
+import { useSchemaForm } from '../../forms/useSchemaForm';
+import { useJobRecord } from '../../jobs/JobRecordContext';
+import { useLocale } from '../../locale/localeHooks';
+import type { ItemFormInput } from './itemFormInput';
+import { createItemSchema, type ItemFormOutput } from './itemSchema';
+
+export interface ItemFieldsProps {
+  control: Control<ItemFormInput, unknown, ItemFormOutput>;
+}
+
+export function useItemForm(
+  initialInput: ItemFormInput,
+): UseFormReturn<ItemFormInput, unknown, ItemFormOutput> {
+  const { currency } = useJobRecord().job;
+  const locale = useLocale();
+  const schema = useMemo(() => createItemSchema(currency, locale), [currency, locale]);
+  const form = useSchemaForm(schema, initialInput);
+  const { subscribe, trigger } = form;
+
+  // react-hook-form revalidates only the changed field, but here one field can resolve the error
+  // of another: clearing the hours makes the rate optional.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ isSubmitted, type }) => {
+          if (isSubmitted && type === 'change') void trigger();
+        },
+      }),
+    [subscribe, trigger],
+  );
+  return form;
+}

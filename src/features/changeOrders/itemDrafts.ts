@@ -1,0 +1,31 @@
+import { listStoredPhotos } from '../../domain/changeOrderPhotos';
+import type { JobRecord } from '../../domain/jobRecord';
+import type { DraftId } from '../../storage/drafts';
+import type { ItemFormInput } from './form/itemFormInput';
+
+/** A job has one draft of a new or duplicated item. */
+export function getNewItemDraftId(jobId: string): DraftId {
+  return { jobId, formName: 'change-orders/new' };
+}
+
+/** Each item has its own draft of edits. */
+export function getEditDraftId(jobId: string, changeOrderId: string): DraftId {
+  return { jobId, formName: `change-orders/${changeOrderId}` };
+}
+
+/** False for a blank draft, and for one that outlived the save of its item. */
+export function isUnfinishedItem(record: JobRecord, draft: ItemFormInput): boolean {
+  if (record.changeOrders.some(({ id }) => id === draft.id)) return false;
+  const typedTexts = [
+    draft.description,
+    draft.laborHours,
+    ...draft.materials.flatMap(({ name, qty, unitCostMinor }) => [name, qty, unitCostMinor]),
+    draft.taxRatePct,
+    draft.scheduleDays,
+    draft.paymentChange,
+  ];
+  return (
+    typedTexts.some((text) => text.trim() !== '') ||
+    listStoredPhotos(record, draft.photoIds).length > 0
+  );
+}

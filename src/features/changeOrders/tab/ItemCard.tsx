@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CHANGE_ORDER_STATUS_LABELS } from '../../../domain/changeOrder';
+import { listStoredPhotos } from '../../../domain/changeOrderPhotos';
+import { TouchableCard } from '../../../ui/Card';
+import { Icon } from '../../../ui/Icon';
+import { Column, Row } from '../../../ui/Stacks';
+import { StatusChip } from '../../../ui/StatusChip';
+import { Text } from '../../../ui/Text';
+import { colors, radii, sizes } from '../../../ui/theme';
+import { useJobRecord } from '../../jobs/JobRecordContext';
+import { StoredImage } from '../../photos/StoredImage';
+import { getItemUrl } from '../changeOrderUrls';
+import { ItemStatusChip } from '../ItemStatusChip';
+import { useAmountFormatter } from '../useAmountFormatter';
+import type { ChangeOrderProps } from '../withChangeOrder';
+import { compact } from 'es-toolkit';
+
+export function ItemCard({ changeOrder }: ChangeOrderProps): ReactNode {
+  const record = useJobRecord();
+  const formatAmount = useAmountFormatter();
+  const { id, number, status, terms, approvalNote, closure } = changeOrder;
+  const [photo] = listStoredPhotos(record, changeOrder.photoIds);
+  const amount = formatAmount(changeOrder.totalMinor);
+  const tags = compact([
+    terms.kind === 'credit' && 'Credit',
+    status === 'pending' && approvalNote && 'Approval noted',
+  ]);
+  const spokenParts = [
+    `Change order ${number}`,
+    CHANGE_ORDER_STATUS_LABELS[status],
+    ...tags,
+    amount,
+    terms.description,
+  ];
+
+  return (
+    <TouchableCard
+      accessibilityLabel={spokenParts.join(', ')}
+      onPress={() => router.navigate(getItemUrl(record.job.id, id))}
+    >
+      <Row gap="md">
+        {photo ? (
+          <StoredImage
+            path={photo.thumbnailFilePath}
+            accessibilityLabel="First photo"
+            style={styles.thumbnail}
+          />
+        ) : (
+          <View style={[styles.thumbnail, styles.centered]}>
+            <Icon icon={FileText} color="outline" />
+          </View>
+        )}
+        <Column gap="xs" isFlexible>
+          <Row canWrap isJustified>
+            <Text variant="heading">#{number}</Text>
+            <Text variant="heading" style={closure && styles.struckOut}>
+              {amount}
+            </Text>
+          </Row>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {terms.description}
+          </Text>
+          <Row gap="xs" canWrap>
+            <ItemStatusChip status={status} />
+            {tags.map((tag) => (
+              <StatusChip key={tag} tone="info" label={tag} />
+            ))}
+          </Row>
+        </Column>
+      </Row>
+    </TouchableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: {
+    width: sizes.thumbnail,
+    height: sizes.thumbnail,
+    alignSelf: 'flex-start',
+    borderRadius: radii.sm,
+    backgroundColor: colors.surfaceMuted,
+  },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  struckOut: { textDecorationLine: 'line-through' },
+});

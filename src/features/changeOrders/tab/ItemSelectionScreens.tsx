@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { type ReactNode, useState } from 'react';
+
+import { filterByStatus } from '../../../domain/changeOrder';
+import { sumTotalsMinor } from '../../../domain/changeOrderCosts';
+import { formatCount } from '../../../domain/countText';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { Header } from '../../../ui/Header';
+import { List } from '../../../ui/List';
+import { Screen } from '../../../ui/Screen';
+import { SelectionRow } from '../../../ui/SelectionRow';
+import { useJobRecord } from '../../jobs/JobRecordContext';
+import { navigateBack } from '../../navigation/routes';
+import { AmountTable } from '../AmountTable';
+import { useAmountFormatter } from '../useAmountFormatter';
+import {
+  type BatchAction,
+  SEND_PENDING_ACTION,
+  SEND_SIGNED_ACTION,
+  SIGN_ACTION,
+} from './batchActions';
+import { xor } from 'es-toolkit';
+import truncate from 'es-toolkit/compat/truncate';
+
+const DESCRIPTION_EXCERPT = { length: 70, omission: '…' };
+
+/** Lists the items that `action` applies to, all selected at first. */
+function ItemSelection({ action }: { action: BatchAction }): ReactNode {
+  const { job, changeOrders } = useJobRecord();
+  const formatAmount = useAmountFormatter();
+  const [excludedIds, setExcludedIds] = useState<ReadonlySet<string>>(new Set());
+  const items = filterByStatus(changeOrders, action.status);
+  const selectedItems = items.filter(({ id }) => !excludedIds.has(id));
+  const selectedIds = selectedItems.map(({ id }) => id);
+  const areAllSelected = selectedItems.length === items.length;
+
+  function toggleAll(): void {
+    setExcludedIds(new Set(areAllSelected ? selectedIds : []));
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<Header title={action.title} subtitle="Choose the items" onBack={navigateBack} />}
+      footer={
+        <>
+          <AmountTable
+            rows={[]}
+            totalRow={{ label: 'Total', amount: formatAmount(sumTotalsMinor(selectedItems)) }}
+          />
+          <Button
+            variant="primary"
+            label={`${action.verb} ${formatCount(selectedIds.length, 'item')}`}
+            isDisabled={selectedIds.length === 0}
+            onPress={() => router.replace(action.getUrl(job.id, selectedIds))}
+          />
+        </>
+      }
+    >
+      <List
+        items={items}
+        getKey={({ id }) => id}
+        header={
+          items.length > 0 && (
+            <SelectionRow
+              role="checkbox"
+              label="All items"
+              isSelected={areAllSelected}
+              onPress={toggleAll}
+            />
+          )
+        }
+        emptyState={
+          <EmptyState icon={ListChecks} title="Nothing to choose" message="Go back to the job." />
+        }
+        renderItem={({ id, number, totalMinor, terms }) => (
+          <SelectionRow
+            role="checkbox"
+            label={`#${number} · ${formatAmount(totalMinor)}`}
+            detail={truncate(terms.description, DESCRIPTION_EXCERPT)}
+            isSelected={!excludedIds.has(id)}
+            onPress={() => setExcludedIds(new Set(xor([...excludedIds], [id])))}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+export function SignSelectionScreen(): ReactNode {
+  return <ItemSelection action={SIGN_ACTION} />;
+}
+
+export function SendPendingSelectionScreen(): ReactNode {
+  return <ItemSelection action={SEND_PENDING_ACTION} />;
+}
+
+export function SendSignedSelectionScreen(): ReactNode {
+  return <ItemSelection action={SEND_SIGNED_ACTION} />;
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { List } from '../../../ui/List';
+import { Screen } from '../../../ui/Screen';
+import { useJobRecord } from '../../jobs/JobRecordContext';
+import { getNewItemUrl } from '../changeOrderUrls';
+import { ItemCard } from './ItemCard';
+import { JobTotals } from './JobTotals';
+import { PendingItemsNotice } from './PendingItemsNotice';
+import { UnfinishedItem } from './UnfinishedItem';
+
+export function UnexpectedTab(): ReactNode {
+  const { job, changeOrders } = useJobRecord();
+  return (
+    <Screen
+      isScrollable={false}
+      footer={
+        <Button
+          variant="primary"
+          label="+ UNEXPECTED"
+          onPress={() => router.navigate(getNewItemUrl(job.id))}
+        />
+      }
+    >
+      <List
+        items={changeOrders.toReversed()}
+        getKey={({ id }) => id}
+        renderItem={(changeOrder) => <ItemCard changeOrder={changeOrder} />}
+        header={
+          <>
+            <UnfinishedItem />
+            {changeOrders.length > 0 && <JobTotals />}
+            <PendingItemsNotice />
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon={FilePlus}
+            title="No unexpected items"
+            message="Found damage, or asked for extra work? Photograph it, price it and have the client sign before you start."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+
+import { type ChangeOrderStatus, filterByStatus } from '../../../domain/changeOrder';
+import type { JobRecord } from '../../../domain/jobRecord';
+import { getJobUrl } from '../../navigation/routes';
+import { getSendUrl, getSignUrl } from '../changeOrderUrls';
+
+/** Something that is done to several items at once. */
+export interface BatchAction {
+  title: string;
+  verb: string;
+  /** The status of the items that it applies to. */
+  status: ChangeOrderStatus;
+  /** The route at which the items are chosen. */
+  selectionPath: string;
+  getUrl: (jobId: string, changeOrderIds: readonly string[]) => string;
+}
+
+export const SIGN_ACTION: BatchAction = {
+  title: 'Get signature',
+  verb: 'Sign',
+  status: 'pending',
+  selectionPath: 'change-orders/select/sign',
+  getUrl: getSignUrl,
+};
+
+export const SEND_PENDING_ACTION: BatchAction = {
+  title: 'Send for approval',
+  verb: 'Send',
+  status: 'pending',
+  selectionPath: 'change-orders/select/send-pending',
+  getUrl: getSendUrl,
+};
+
+export const SEND_SIGNED_ACTION: BatchAction = {
+  title: 'Send signed copy',
+  verb: 'Send',
+  status: 'authorized',
+  selectionPath: 'change-orders/select/send-signed',
+  getUrl: getSendUrl,
+};
+
+/** Opens the selection of `action`, or skips it when only one item qualifies. */
+export function startBatchAction({ job, changeOrders }: JobRecord, action: BatchAction): void {
+  const ids = filterByStatus(changeOrders, action.status).map(({ id }) => id);
+  router.navigate(
+    ids.length === 1 ? action.getUrl(job.id, ids) : getJobUrl(job.id, action.selectionPath),
+  );
+}

@@ -1,0 +1,21 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ComponentType, ReactNode } from 'react';
+
+import type { ChangeOrder } from '../../domain/changeOrder';
+import { useJobRecord } from '../jobs/JobRecordContext';
+import { getJobUrl } from '../navigation/routes';
+
+export interface ChangeOrderProps {
+  changeOrder: ChangeOrder;
+}
+
+/** Creates a screen for the item that the URL names. An unknown id leads to the Unexpected tab. */
+export function withChangeOrder(Content: ComponentType<ChangeOrderProps>): () => ReactNode {
+  return function ChangeOrderRoute() {
+    const { changeOrderId } = useLocalSearchParams<{ changeOrderId: string }>();
+    const { job, changeOrders } = useJobRecord();
+    const changeOrder = changeOrders.find(({ id }) => id === changeOrderId);
+    if (!changeOrder) return <Redirect href={getJobUrl(job.id, 'unexpected')} />;
+    return <Content key={changeOrder.id} changeOrder={changeOrder} />;
+  };
+}

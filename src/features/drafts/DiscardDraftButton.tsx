@@ -1,0 +1,42 @@
+import { type ReactNode, useState } from 'react';
+
+import type { DraftId } from '../../storage/drafts';
+import { useAppDispatch } from '../../store/hooks';
+import { Button } from '../../ui/Button';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { useAsyncAction } from '../async/useAsyncAction';
+import { discardDraft } from './draftThunks';
+
+interface DiscardDraftButtonProps {
+  draftId: DraftId;
+  onDiscarded: () => void;
+}
+
+/** Deletes the draft of a closed form, after a confirmation. */
+export function DiscardDraftButton({ draftId, onDiscarded }: DiscardDraftButtonProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deletion = useAsyncAction(async () => {
+    await dispatch(discardDraft(draftId));
+    setIsConfirming(false);
+    onDiscarded();
+  }, 'The draft could not be discarded. Try again.');
+
+  return (
+    <>
+      <Button variant="tertiary" label="Discard" canGrow onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Discard this draft?"
+          message="What you typed is deleted. Photos that you took stay in the job."
+          confirmLabel="Discard draft"
+          cancelLabel="Keep draft"
+          onConfirm={deletion.runAction}
+          onCancel={() => setIsConfirming(false)}
+          isPending={deletion.isPending}
+          errorMessage={deletion.errorMessage}
+        />
+      )}
+    </>
+  );
+}
