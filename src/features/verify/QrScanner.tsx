@@ -1,0 +1,53 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '../../services/ServicesContext';
+import { Button } from '../../ui/Button';
+import { Column } from '../../ui/Stacks';
+import { Text } from '../../ui/Text';
+import { borderWidths, colors, radii, spacing } from '../../ui/theme';
+import { CameraMessage } from '../camera/CameraMessage';
+
+const TARGET_SIZE = 240;
+
+/** The viewfinder with an aiming frame. Mount it inside a `CameraGate`. */
+export function QrScanner({ onScan }: { onScan: (text: string) => void }): ReactNode {
+  const { QrScannerView } = useServices().camera;
+  const [hasMountError, setHasMountError] = useState(false);
+
+  if (hasMountError) {
+    return (
+      <CameraMessage
+        title="The camera did not start"
+        message="Close any other app that is using the camera, then try again."
+      >
+        <Button variant="primary" label="Try again" onPress={() => setHasMountError(false)} />
+      </CameraMessage>
+    );
+  }
+  return (
+    <>
+      <Column isFlexible>
+        <QrScannerView onScan={onScan} onMountError={() => setHasMountError(true)} />
+        <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+          <View style={styles.target} />
+        </View>
+      </Column>
+      <Text variant="heading" color="textOnDark" style={styles.instruction}>
+        Point at the QR code on page 1 of the certificate
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  target: {
+    width: TARGET_SIZE,
+    height: TARGET_SIZE,
+    borderWidth: borderWidths.accent,
+    borderColor: colors.primary,
+    borderRadius: radii.md,
+  },
+  instruction: { padding: spacing.xl, textAlign: 'center' },
+});

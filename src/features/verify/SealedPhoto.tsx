@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { type Photo, PHOTO_KIND_LABELS } from '../../domain/photo';
+import { formatLocalTime } from '../../domain/time';
+import { Column } from '../../ui/Stacks';
+import { Text } from '../../ui/Text';
+import { colors, radii } from '../../ui/theme';
+import { useLocale } from '../locale/localeHooks';
+import { StoredImage } from '../photos/StoredImage';
+
+/** One photo of the page 1 pair, uncropped. */
+export function SealedPhoto({ photo }: { photo: Photo }): ReactNode {
+  const locale = useLocale();
+  const { kind, widthPx, heightPx, capturedAtUtc, utcOffsetMinutes } = photo.stamp;
+  return (
+    <Column isFlexible gap="xs">
+      <Text variant="overline">{PHOTO_KIND_LABELS[kind]}</Text>
+      <StoredImage
+        path={photo.thumbnailFilePath}
+        accessibilityLabel={`Sealed ${PHOTO_KIND_LABELS[kind]} photo`}
+        contentFit="contain"
+        style={[styles.image, { aspectRatio: widthPx / heightPx }]}
+      />
+      <Text variant="caption" color="textSecondary">
+        {formatLocalTime(capturedAtUtc, utcOffsetMinutes, locale)}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { borderRadius: radii.sm, backgroundColor: colors.surfaceMuted },
+});

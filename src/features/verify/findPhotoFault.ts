@@ -1,0 +1,28 @@
+import { verifySeal } from '../../crypto/seal';
+import { readEncryptedFile } from '../../storage/encryptedFiles';
+import type { StorageContext } from '../../storage/StorageContext';
+import { reportProgress, type TaskMonitor } from '../printing/TaskMonitor';
+import type { PhotoFault, StoredCertificate } from './Verification';
+
+/** Checks each photo that a certificate names against its stored original, one at a time. */
+export async function findPhotoFault(
+  context: StorageContext,
+  { record, certificate }: StoredCertificate,
+  monitor: TaskMonitor,
+): Promise<PhotoFault | null> {
+  const { beforePhoto, afterPhoto, items } = certificate.payload.content;
+  const snapshots = [beforePhoto, afterPhoto, ...items.flatMap(({ content }) => content.photos)];
+  const photosById = new Map(record.photos.map((photo) => [photo.id, photo]));
+
+  for (const [index, { stamp, sealHash }] of snapshots.entries()) {
+    await reportProgress(monitor, index / snapshots.length);
+    const photo = photosById.get(stamp.photoId);
+    if (!photo) return 'photoUnreadable';
+    const imageBytes = await readEncryptedFile(context, photo.filePath).catch(() => null);
+    if (!imageBytes) return 'photoUnreadable';
+    // The stamp and hash are the certificate's, so a different photo with a valid seal fails.
+    const seal = { ...photo.seal, sealHash };
+    if (!(await verifySeal(context.services, seal, stamp, imageBytes))) return 'photoCorrupt';
+  }
+  return null;
+}

@@ -1,0 +1,58 @@
+import { formatCertificateReference } from '../../documents/referenceText';
+import type { Certificate } from '../../domain/certificate';
+import type { CertificateQr } from '../../domain/certificateQr';
+import { formatJobSubtitle } from '../../domain/job';
+import { formatMoney } from '../../domain/money';
+import { formatFingerprint, formatShortHash } from '../../domain/seal';
+import { formatDate, formatLocalTime, formatUtcTime } from '../../domain/time';
+import type { Detail } from '../../ui/DetailList';
+import type { StoredCertificate } from './Verification';
+
+export function listSealDetails(keyFingerprint: string, payloadHash: string): Detail[] {
+  return [
+    { label: 'Key fingerprint', value: formatFingerprint(keyFingerprint), isCode: true },
+    { label: 'Seal', value: formatShortHash(payloadHash), isCode: true },
+  ];
+}
+
+/** Lists what a QR states about itself. */
+export function listQrDetails(qr: CertificateQr, locale: string): Detail[] {
+  return [
+    ...listSealDetails(qr.keyFingerprint, qr.payloadHash),
+    { label: 'Client', value: qr.clientName },
+    { label: 'Issued', value: formatUtcTime(qr.issuedAtUtc) },
+    { label: 'Authorized changes', value: formatMoney(qr.totalMinor, qr.currency, locale) },
+  ];
+}
+
+/** Lists the sealed values that are printed beside the QR. */
+export function listSummaryDetails({ payload }: Certificate, locale: string): Detail[] {
+  const { content, issuedAtUtc, utcOffsetMinutes } = payload;
+  const { job, totalMinor } = content;
+  return [
+    { label: 'Client', value: job.clientName },
+    { label: 'Issued', value: formatLocalTime(issuedAtUtc, utcOffsetMinutes, locale) },
+    { label: 'Authorized changes', value: formatMoney(totalMinor, job.currency, locale) },
+  ];
+}
+
+/** Lists the rest of the sealed text of page 1. */
+export function listContentDetails(
+  { record, certificate: { payload } }: StoredCertificate,
+  locale: string,
+): Detail[] {
+  const { content } = payload;
+  const getSignerName = (sealHash: string): string =>
+    record.signatures.find(({ seal }) => seal.sealHash === sealHash)?.payload.signerName ?? '';
+  return [
+    { label: 'Certificate', value: formatCertificateReference(content) },
+    { label: 'Business', value: content.business.businessName },
+    { label: 'Job', value: formatJobSubtitle(content.job) },
+    { label: 'Completed', value: formatDate(content.completedOn, locale) },
+    { label: 'Work summary', value: content.workSummary },
+    { label: 'Warranty', value: content.warranty },
+    { label: 'Outstanding items', value: content.outstandingItems },
+    { label: 'Contractor signature', value: getSignerName(payload.contractorSignatureSealHash) },
+    { label: 'Client signature', value: getSignerName(payload.clientSignatureSealHash) },
+  ].filter(({ value }) => value !== '');
+}
