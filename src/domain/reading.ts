@@ -1,4 +1,5 @@
 import { calculateDewPointC } from './dewPoint';
+import { roundOffFloatError } from './temperature';
 
 export const MIN_TEMPERATURE_C = -40;
 export const MAX_TEMPERATURE_C = 70;
@@ -31,7 +32,7 @@ export function calculateDewPointResult({
   surfaceC,
 }: Measurements): DewPointResult {
   const dewPointC = calculateDewPointC(ambientC, rhPct);
-  return { dewPointC, marginC: surfaceC - dewPointC };
+  return { dewPointC, marginC: roundOffFloatError(surfaceC - dewPointC) };
 }
 
 export function isMarginUnsafe(marginC: number): boolean {

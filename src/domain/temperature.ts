@@ -6,7 +6,7 @@ const FAHRENHEIT_PER_CELSIUS = 1.8;
 const FAHRENHEIT_OFFSET = 32;
 
 /** Removes floating-point error, which is far smaller than any typed digit. */
-function roundOffFloatError(value: number): number {
+export function roundOffFloatError(value: number): number {
   return round(value, 9);
 }
 

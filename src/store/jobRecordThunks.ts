@@ -1,5 +1,6 @@
 import type { JobRecord } from '../domain/jobRecord';
 import type { PlaintextFile } from '../storage/encryptedFiles';
+import { UnreadableJobError } from '../storage/storageErrors';
 import type { AppThunk } from './createAppStore';
 import { jobLoaded, jobSaved } from './jobActions';
 import { selectLoadedJob } from './loadedJobsSlice';
@@ -8,8 +9,9 @@ import { selectLoadedJob } from './loadedJobsSlice';
 export function loadJobRecord(jobId: string): AppThunk<Promise<JobRecord>> {
   return (dispatch, getState, { storage }) =>
     storage.enqueueTask(async () => {
-      const storedJob =
-        selectLoadedJob(getState(), jobId) ?? (await storage.unlocked.jobs.readJob(jobId));
+      const loadedJob = selectLoadedJob(getState(), jobId);
+      const isCurrent = loadedJob !== undefined && !loadedJob.isFallback;
+      const storedJob = isCurrent ? loadedJob : await storage.unlocked.jobs.readJob(jobId);
       dispatch(jobLoaded(storedJob));
       return storedJob.record;
     });
@@ -27,7 +29,10 @@ export function updateJobRecord(
   return (dispatch, getState, { services, storage }) =>
     storage.enqueueTask(async () => {
       const { jobs } = storage.unlocked;
-      const base = selectLoadedJob(getState(), jobId) ?? (await jobs.readJob(jobId));
+      const loadedJob = selectLoadedJob(getState(), jobId);
+      const base = loadedJob ?? (await jobs.readJob(jobId));
+      // Only a loaded job has told the user that it shows an older revision.
+      if (base.isFallback && !loadedJob) throw new UnreadableJobError(jobId);
       const updatedRecord = update(base.record);
       const updatedAt = services.clock.getCurrentTime().timeUtc;
       const record = { ...updatedRecord, job: { ...updatedRecord.job, updatedAt } };

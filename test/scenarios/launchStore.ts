@@ -2,6 +2,7 @@ import type { Profile } from '../../src/domain/profile';
 import { launchApp } from '../../src/features/launch/launchThunks';
 import { completeSetup } from '../../src/features/setup/setupThunks';
 import type { Services } from '../../src/services/Services';
+import type { UnlockedStorage } from '../../src/storage/AppStorage';
 import { type AppStore, createAppStore } from '../../src/store/createAppStore';
 import { buildProfile } from '../builders/buildProfile';
 
@@ -20,4 +21,8 @@ export async function setUpStore(
   const store = await launchStore(services);
   await store.dispatch(completeSetup(buildProfile(profile)));
   return store;
+}
+
+export function getUnlockedStorage(store: AppStore): UnlockedStorage {
+  return store.dispatch((_dispatch, _getState, { storage }) => storage.unlocked);
 }

@@ -64,9 +64,10 @@ export function launchApp(): AppThunk {
   return (dispatch, _getState, { services, storage }) =>
     storage.enqueueTask(async () => {
       dispatch(launchStarted());
+      // This comes before any screen is shown, so that it cannot delete a photo under review.
+      await deleteTemporaryFiles(services).catch(deferToNextLaunch);
       dispatch(sessionChanged(await dispatch(loadSession())));
       await dispatch(repairIndex());
-      await deleteTemporaryFiles(services).catch(deferToNextLaunch);
       await deleteExpiredSharedFiles(services).catch(deferToNextLaunch);
     });
 }

@@ -1,0 +1,99 @@
+import { createMoneySchema, createNumberSchema, formatMoneyInput } from './numberSchemas';
+
+describe.each(['en-US', 'de-DE'])('a quantity in %s', (locale) => {
+  const schema = createNumberSchema({ locale, maxDecimalCount: 4 });
+
+  it.each([
+    ['1.5', 1.5],
+    ['1,5', 1.5],
+    ['.5', 0.5],
+    [' 85 ', 85],
+    ['85.', 85],
+    ['0,125', 0.125],
+    ['1,250,000', 1_250_000],
+    ['12,50,000', 1_250_000],
+    ['1’250.5', 1250.5],
+    ['１２．５', 12.5],
+    ['١٢٫٥', 12.5],
+    ['-5', -5],
+    ['−5', -5],
+    ['-0', 0],
+    ['  ', null],
+  ])('reads %p as %p', (text, expected) => {
+    expect(schema.validateSync(text)).toBe(expected);
+  });
+
+  it.each([
+    '1e3',
+    '1.2.3',
+    'two',
+    '-',
+    '.',
+    '0x10',
+    '1 1/2',
+    '1:30',
+    '1 5',
+    '1,25.00',
+    '--5',
+    '9'.repeat(41),
+  ])('refuses %p as not a number', (text) => {
+    expect(() => schema.validateSync(text)).toThrow('This is not a number');
+  });
+});
+
+it.each([
+  ['1,250', 'en-US', 'This could mean 1250 or 1.25.'],
+  ['1.250', 'de-DE', 'This could mean 1250 or 1,25.'],
+])('refuses the quantity %p in %s as ambiguous', (text, locale, expectedMessage) => {
+  const schema = createNumberSchema({ locale, maxDecimalCount: 4 });
+
+  expect(() => schema.validateSync(text)).toThrow(expectedMessage);
+});
+
+describe('an amount', () => {
+  it.each([
+    ['$1,250.00', 'USD', 'en-US', 125_000],
+    ['$1,250.00', 'USD', 'de-DE', 125_000],
+    ['1.250,00', 'USD', 'en-US', 125_000],
+    ['1 250,00', 'USD', 'en-US', 125_000],
+    ['1\u202f250,00\u00a0€', 'EUR', 'fr-FR', 125_000],
+    ['1,250', 'USD', 'en-US', 125_000],
+    ['1.250', 'EUR', 'de-DE', 125_000],
+    ['85 usd', 'USD', 'en-US', 8500],
+    ['$85', 'CAD', 'en-US', 8500],
+    ['19.99', 'USD', 'en-US', 1999],
+    ['0', 'USD', 'en-US', 0],
+    ['¥1,250', 'JPY', 'ja-JP', 1250],
+    ['12.505', 'KWD', 'en-US', 12_505],
+    ['9,999,999,999.99', 'USD', 'en-US', 999_999_999_999],
+  ] as const)(
+    'reads %p of %s in %s as %p minor units',
+    (text, currencyCode, locale, expectedMinor) => {
+      expect(createMoneySchema(currencyCode, locale).validateSync(text)).toBe(expectedMinor);
+    },
+  );
+
+  it.each([
+    ['12.505', 'USD', 'Use at most two decimals.'],
+    ['12.5', 'JPY', 'Use a whole number.'],
+    ['1,250', 'KWD', 'This could mean 1250 or 1.25.'],
+    ['€85', 'USD', 'This is not a number'],
+    ['-$5', 'USD', 'Enter an amount of zero or more.'],
+    ['10000000000', 'USD', 'Enter at most $9,999,999,999.99.'],
+  ] as const)('refuses %p of %s with %p', (text, currencyCode, expectedMessage) => {
+    expect(() => createMoneySchema(currencyCode, 'en-US').validateSync(text)).toThrow(
+      expectedMessage,
+    );
+  });
+
+  it.each([
+    ['USD', 'en-US'],
+    ['JPY', 'en-US'],
+    ['KWD', 'en-US'],
+    ['KWD', 'de-DE'],
+  ] as const)('reads back its initial text for %s in %s', (currencyCode, locale) => {
+    const text = formatMoneyInput(1250, currencyCode, locale);
+
+    expect(createMoneySchema(currencyCode, locale).validateSync(text)).toBe(1250);
+  });
+});

@@ -1,0 +1,38 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { renderApp } from '../../../test/renderApp';
+import { saveFirstJob } from '../../../test/scenarios/JobScenario';
+import { pressButton } from '../../../test/userActions';
+
+it('says when it shows the previous revision', async () => {
+  const services = createFakeServices();
+  const job = await saveFirstJob(services);
+  await job.addReading();
+  await services.fileSystem.corruptFile(`records/${job.id}.2`);
+
+  await renderApp({ services, url: `/jobs/${job.id}` });
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/This is the version before it/);
+});
+
+it('leads from the job list to restoring an unreadable job', async () => {
+  const services = createFakeServices();
+  const job = await saveFirstJob(services);
+  await services.fileSystem.corruptFile(`records/${job.id}.1`);
+  await services.keyValueStore.removeItem(`index/${job.id.charAt(0)}`);
+  await renderApp({ services });
+
+  await pressButton('See what to do');
+
+  expect(await screen.findByRole('button', { name: 'Restore a backup' })).toBeOnTheScreen();
+});
+
+it('says when the job does not exist', async () => {
+  const services = createFakeServices();
+  await saveFirstJob(services);
+
+  await renderApp({ services, url: '/jobs/unknown' });
+
+  expect(await screen.findByText('This job is not on this phone.')).toBeOnTheScreen();
+});

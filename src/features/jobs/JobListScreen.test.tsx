@@ -1,0 +1,60 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { renderApp } from '../../../test/renderApp';
+import { saveFirstJob, saveJob } from '../../../test/scenarios/JobScenario';
+import { enterText, pressControl } from '../../../test/userActions';
+
+it('shows the client, site, status, photo count and authorized total on a card', async () => {
+  const services = createFakeServices();
+  const job = await saveFirstJob(services, { siteLabel: 'Garage' });
+  await job.addPhotoPair();
+  await job.addChangeOrder();
+  await job.signPendingChangeOrders();
+  await job.addChangeOrder();
+
+  await renderApp({ services });
+
+  expect(
+    screen.getByRole('button', {
+      name: 'Dana Whitfield, Garage, Open, 1 pending, 2 photos, Changes $207.50',
+    }),
+  ).toBeOnTheScreen();
+});
+
+it('lists the most recently changed job first', async () => {
+  const services = createFakeServices();
+  const olderJob = await saveFirstJob(services, { clientName: 'Client A' });
+  services.clock.advanceTime(1000);
+  await saveJob(services, olderJob.store, { clientName: 'Client B' });
+  services.clock.advanceTime(1000);
+  await olderJob.addReading();
+
+  await renderApp({ services });
+
+  expect(screen.getAllByText(/^Client /).flatMap(({ children }) => children)).toEqual([
+    'Client A',
+    'Client B',
+  ]);
+});
+
+it('shows only the jobs that match the search', async () => {
+  const services = createFakeServices();
+  const job = await saveFirstJob(services, { clientName: 'Client A', siteLabel: 'Garage' });
+  await saveJob(services, job.store, { clientName: 'Client B' });
+  await renderApp({ services });
+
+  await enterText('Search client or site', 'garage');
+
+  await waitFor(() => expect(screen.getByText(/^Client /)).toHaveTextContent('Client A'));
+});
+
+it('says so when no job has the chosen status', async () => {
+  const services = createFakeServices();
+  await saveFirstJob(services);
+  await renderApp({ services });
+
+  await pressControl('radio', 'Certified');
+
+  expect(await screen.findByText('No matching jobs')).toBeOnTheScreen();
+});

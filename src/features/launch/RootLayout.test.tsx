@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { renderApp } from '../../../test/renderApp';
+import { saveFirstJob } from '../../../test/scenarios/JobScenario';
+import { setUpStore } from '../../../test/scenarios/launchStore';
+import { enterText, pressButton } from '../../../test/userActions';
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('data without its key', () => {
+  async function launchWithoutKey() {
+    const services = createFakeServices();
+    await saveFirstJob(services);
+    services.secureStore.values.clear();
+    await renderApp({ services });
+  }
+
+  it('says that the key is missing', async () => {
+    await launchWithoutKey();
+
+    expect(screen.getByText('The key to your jobs is missing')).toBeOnTheScreen();
+  });
+
+  it('refuses deletion without the typed word', async () => {
+    await launchWithoutKey();
+
+    await pressButton('Delete all data');
+    await pressButton('Delete everything');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Type the word DELETE to go on.');
+  });
+
+  it('shows Setup after deletion', async () => {
+    await launchWithoutKey();
+
+    await pressButton('Delete all data');
+    await enterText('Type DELETE to confirm', 'Delete ');
+    await pressButton('Delete everything');
+
+    expect(await screen.findByText('Set up your business')).toBeOnTheScreen();
+  });
+});
+
+it('shows Setup for a key without data', async () => {
+  const services = createFakeServices();
+  await setUpStore(services);
+  services.keyValueStore.values.clear();
+
+  await renderApp({ services });
+
+  expect(await screen.findByText('Set up your business')).toBeOnTheScreen();
+});
+
+it('opens the jobs when a failed key read is retried', async () => {
+  const services = createFakeServices();
+  await saveFirstJob(services);
+  jest.spyOn(services.secureStore, 'getItem').mockRejectedValueOnce(new Error('Device is locked'));
+  await renderApp({ services });
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Dana Whitfield')).toBeOnTheScreen();
+});
+
+it('asks only for the business details after AsyncStorage is lost', async () => {
+  const services = createFakeServices();
+  await saveFirstJob(services);
+  services.keyValueStore.values.clear();
+  await renderApp({ services });
+
+  await enterText('Business name', 'Ridgeline Roofing');
+  await pressButton('Continue');
+  await pressButton('Choose permissions');
+
+  expect(await screen.findByText('Dana Whitfield')).toBeOnTheScreen();
+});
+
+it('reopens the app from the recovery screen after a render error', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const services = createFakeServices();
+  await saveFirstJob(services);
+  await renderApp({ services });
+  const localeInfo = services.system.getLocaleInfo();
+  services.system.getLocaleInfo.mockReturnValue({ ...localeInfo, locale: 'not a language tag' });
+  await pressButton('New Job');
+  services.system.getLocaleInfo.mockReturnValue(localeInfo);
+
+  await pressButton('Reopen the app');
+
+  expect(await screen.findByText('Dana Whitfield')).toBeOnTheScreen();
+});

@@ -1,0 +1,195 @@
+import { createFakeServices, type FakeServices } from '../../test/fakes/createFakeServices';
+import { JobScenario, saveFirstJob, saveJob } from '../../test/scenarios/JobScenario';
+import { getUnlockedStorage, launchStore } from '../../test/scenarios/launchStore';
+import { readStoredRecord } from '../../test/scenarios/readStoredRecord';
+import { deleteJob } from '../features/jobs/jobThunks';
+import { selectJobSummaries, selectUnreadableJobIds } from '../store/jobListSlice';
+import { writeDraft } from './drafts';
+import { writeEncryptedFile } from './encryptedFiles';
+import { NewerFormatError, StorageFullError, UnreadableJobError } from './storageErrors';
+
+function listNames(services: FakeServices, path: string) {
+  return services.fileSystem.listDirectory(services.fileSystem.documentDirectoryUri + path);
+}
+
+async function relaunchJob(services: FakeServices, jobId: string) {
+  return new JobScenario(services, await launchStore(services), jobId);
+}
+
+describe('saving', () => {
+  it('keeps the newest two revisions', async () => {
+    const services = createFakeServices();
+    const job = await saveFirstJob(services);
+
+    await job.addReading();
+    await job.addReading();
+
+    expect(await listNames(services, 'records')).toEqual([`${job.id}.2`, `${job.id}.3`]);
+  });
+
+  it('applies concurrent changes one after the other', async () => {
+    const services = createFakeServices();
+    const job = await saveFirstJob(services);
+
+    await Promise.all([job.addReading(), job.addReading(), job.addReading()]);
+
+    expect((await readStoredRecord(services, job.id)).readings).toHaveLength(3);
+  });
+
+  it('rejects when the disk is nearly full', async () => {
+    const services = createFakeServices();
+    const job = await saveFirstJob(services);
+    services.fileSystem.freeByteCount = 1_000_000;
+
+    await expect(job.addPhoto()).rejects.toThrow(StorageFullError);
+  });
+
+  it('succeeds when only the index cannot be written', async () => {
+    const services = createFakeServices();
+    const job = await saveFirstJob(services);
+    jest.spyOn(services.keyValueStore, 'setItem').mockRejectedValue(new Error('database is full'));
+
+    await job.addPhoto();
+
+    expect(selectJobSummaries((await launchStore(services)).getState())).toMatchObject([
+      { photoCount: 1 },
+    ]);
+  });
+});
+
+describe('deleting', () => {
+  it("removes the job's records and files", async () => {
+    const services = createFakeServices();
+    const job = await saveFirstJob(services);
+    await job.addPhotoPair();
+
+    await job.store.dispatch(deleteJob(job.id));
+
+    expect(services.fileSystem.listUris('')).toEqual([]);
+  });
+
+  it("removes the job's drafts", async () => {
+    const services = createFakeServices();
+    const job = await saveFirstJob(services);
+    await writeDraft(getUnlockedStorage(job.store), { jobId: job.id, formName: 'form' }, {});
+
+    await job.store.dispatch(deleteJob(job.id));
+
+    expect(await services.keyValueStore.getItem(`drafts/${job.id}/form`)).toBeNull();
+  });
+
+  it('works on a full disk', async () => {
+    const services = createFakeServices();
+    const job = await saveFirstJob(services);
+    services.fileSystem.freeByteCount = 0;
+
+    await job.store.dispatch(deleteJob(job.id));
+
+    expect(await listNames(services, 'records')).toEqual([]);
+  });
+});
+
+describe('a corrupt newest revision', () => {
+  async function saveCorruptPhotoRevision() {
+    const services = createFakeServices();
+    const job = await saveFirstJob(services);
+    await job.addPhoto();
+    await services.fileSystem.corruptFile(`records/${job.id}.2`);
+    return { services, job: await relaunchJob(services, job.id) };
+  }
+
+  it('falls back to the previous revision', async () => {
+    const { job } = await saveCorruptPhotoRevision();
+
+    expect((await job.loadRecord()).photos).toEqual([]);
+  });
+
+  it('refuses a change until the job has been opened', async () => {
+    const { job } = await saveCorruptPhotoRevision();
+
+    await expect(job.addReading()).rejects.toThrow(UnreadableJobError);
+  });
+
+  it('stays in place through later saves', async () => {
+    const { services, job } = await saveCorruptPhotoRevision();
+    await job.loadRecord();
+
+    await job.addReading();
+    await job.addReading();
+    await job.addReading();
+
+    expect(await listNames(services, 'records')).toEqual([
+      `${job.id}.2`,
+      `${job.id}.4`,
+      `${job.id}.5`,
+    ]);
+  });
+
+  it('keeps the files that only it refers to', async () => {
+    const { services, job } = await saveCorruptPhotoRevision();
+
+    await launchStore(services);
+
+    expect(await listNames(services, `files/${job.id}`)).toHaveLength(3);
+  });
+});
+
+describe('a job with no readable revision', () => {
+  async function saveUnreadableJobAndAnother() {
+    const services = createFakeServices();
+    const job = await saveFirstJob(services);
+    await saveJob(services, job.store, { clientName: 'Other client' });
+    await services.fileSystem.corruptFile(`records/${job.id}.1`);
+    services.keyValueStore.values.clear();
+    return { services, jobId: job.id, state: (await launchStore(services)).getState() };
+  }
+
+  it('rejects as unreadable, not as absent', async () => {
+    const { services, jobId } = await saveUnreadableJobAndAnother();
+
+    await expect(readStoredRecord(services, jobId)).rejects.toThrow(UnreadableJobError);
+  });
+
+  it('is reported when the index is rebuilt', async () => {
+    const { state, jobId } = await saveUnreadableJobAndAnother();
+
+    expect(selectUnreadableJobIds(state)).toEqual([jobId]);
+  });
+
+  it('affects no other job', async () => {
+    const { state } = await saveUnreadableJobAndAnother();
+
+    expect(selectJobSummaries(state)).toMatchObject([{ clientName: 'Other client' }]);
+  });
+});
+
+it('does not fall back from a revision in a newer format', async () => {
+  const services = createFakeServices();
+  const job = await saveFirstJob(services);
+  const bytes = services.codecs.convertToBytes('{"formatVersion":2}', 'utf8');
+  await writeEncryptedFile(getUnlockedStorage(job.store), { path: `records/${job.id}.2`, bytes });
+
+  await expect(readStoredRecord(services, job.id)).rejects.toThrow(NewerFormatError);
+});
+
+describe('the index', () => {
+  it('is rebuilt from the records when a shard is corrupt', async () => {
+    const services = createFakeServices();
+    const job = await saveFirstJob(services);
+    await services.keyValueStore.setItem(`index/${job.id.charAt(0)}`, 'corrupt');
+
+    const store = await launchStore(services);
+
+    expect(selectJobSummaries(store.getState())).toMatchObject([{ id: job.id }]);
+  });
+
+  it('lets launch read no record when it is current', async () => {
+    const services = createFakeServices();
+    await saveFirstJob(services);
+    const readFileSpy = jest.spyOn(services.fileSystem, 'readFile');
+
+    await launchStore(services);
+
+    expect(readFileSpy).not.toHaveBeenCalled();
+  });
+});

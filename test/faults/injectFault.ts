@@ -1,0 +1,64 @@
+import type { Bytes } from '../../src/domain/bytes';
+import type { Services } from '../../src/services/Services';
+
+/**
+ * What happens at the faulty call, where a file write also stores only half of its bytes:
+ * - "full disk": it rejects, and so does every later write.
+ * - "short write": a file write resolves as if complete; any other call rejects once.
+ * - "killed process": it rejects, and no later call has any effect.
+ */
+export const FAULTS = ['full disk', 'short write', 'killed process'] as const;
+
+export type Fault = (typeof FAULTS)[number];
+
+const WRITE_METHOD_NAMES = ['writeFile', 'openWriter', 'setItem'];
+
+type StorageMethod = (...args: unknown[]) => Promise<unknown>;
+
+/** Wraps the three stores of `services`. Calls are counted from `armFault` on. */
+export function injectFault(services: Services, fault: Fault, faultyCallIndex: number) {
+  let isArmed = false;
+  let callCount = 0;
+
+  async function callMethod(method: StorageMethod, methodName: string, args: unknown[]) {
+    if (!isArmed) return method(...args);
+    const callIndex = callCount++;
+    if (callIndex === faultyCallIndex && methodName === 'writeFile') {
+      const [uri, bytes] = args as [string, Bytes];
+      await method(uri, bytes.subarray(0, bytes.length / 2));
+      if (fault === 'short write') return;
+    }
+    const isFaultLasting =
+      fault === 'killed process' ||
+      (fault === 'full disk' && WRITE_METHOD_NAMES.includes(methodName));
+    if (callIndex === faultyCallIndex || (callIndex > faultyCallIndex && isFaultLasting)) {
+      throw new Error(`Injected ${fault} in ${methodName}`);
+    }
+    return method(...args);
+  }
+
+  function wrapStore<Store extends object>(store: Store): Store {
+    return new Proxy(store, {
+      get(target, name) {
+        const member: unknown = Reflect.get(target, name);
+        if (typeof member !== 'function') return member;
+        return (...args: unknown[]) =>
+          callMethod(member.bind(target) as StorageMethod, String(name), args);
+      },
+    });
+  }
+
+  const faultyServices: Services = {
+    ...services,
+    fileSystem: wrapStore(services.fileSystem),
+    keyValueStore: wrapStore(services.keyValueStore),
+    secureStore: wrapStore(services.secureStore),
+  };
+  return {
+    faultyServices,
+    armFault: () => {
+      isArmed = true;
+    },
+    hasFaultOccurred: () => callCount > faultyCallIndex,
+  };
+}
