@@ -1,5 +1,4 @@
 import { hashBytes } from '../../crypto/hash';
-import type { CertificateDocument } from '../../documents/documentInputs';
 import type { Bytes } from '../../domain/bytes';
 import type { Certificate, StoredPdf } from '../../domain/certificate';
 import type { JobRecord } from '../../domain/jobRecord';
@@ -7,8 +6,20 @@ import type { Services } from '../../services/Services';
 import { getFilePath } from '../../storage/paths';
 import type { AppThunk } from '../../store/createAppStore';
 import { loadJobRecord, updateJobRecord } from '../../store/jobRecordThunks';
-import { printCertificate } from './printCertificate';
-import { sealCertificate, type SignedCertificateContent } from './sealCertificate';
+import { printDocument, type PrintedDocument } from '../printing/printDocument';
+import type { TaskMonitor } from '../printing/TaskMonitor';
+import {
+  assertContentIsCurrent,
+  assertPairIsIntact,
+  assertPhotosArePrinted,
+  assertSignerRole,
+} from './issueChecks';
+import { buildIssuedDocument, createPrintableCertificate } from './printableCertificate';
+import {
+  sealCertificate,
+  type SealedCertificate,
+  type SignedCertificateContent,
+} from './sealCertificate';
 
 async function describePdf(services: Services, jobId: string, pdfBytes: Bytes): Promise<StoredPdf> {
   return {
@@ -18,47 +29,58 @@ async function describePdf(services: Services, jobId: string, pdfBytes: Bytes): 
   };
 }
 
-/** Seals, prints and stores the job's next certificate version, and marks the job certified. */
-export function issueCertificate(signed: SignedCertificateContent): AppThunk<Promise<Certificate>> {
-  return async (dispatch, _getState, { services, storage }) => {
-    const { version, completedOn, job } = signed.content;
-    const record = await dispatch(loadJobRecord(job.id));
-    const sealed = await sealCertificate(services, storage.unlocked.signingKey, signed);
-    const { payload, seal, qrText } = sealed.certificate;
-    const certificateDocument: CertificateDocument = {
-      ...signed,
-      itemSignatures: record.signatures,
-      issue: {
-        issuedAtUtc: payload.issuedAtUtc,
-        utcOffsetMinutes: payload.utcOffsetMinutes,
-        payloadHash: seal.sealHash,
-        qrText,
-      },
-    };
-    const pdfBytes = await dispatch(printCertificate(record, certificateDocument, 'email'));
-    const textPdfBytes = await dispatch(printCertificate(record, certificateDocument, 'text'));
+function storeCertificate(
+  sealed: SealedCertificate,
+  { pdfBytes }: PrintedDocument,
+): AppThunk<Promise<Certificate>> {
+  return async (dispatch, getState, { services }) => {
+    const { content } = sealed.certificate.payload;
+    const jobId = content.job.id;
     const certificate: Certificate = {
       ...sealed.certificate,
-      pdf: await describePdf(services, job.id, pdfBytes),
-      textPdf: await describePdf(services, job.id, textPdfBytes),
+      pdf: await describePdf(services, jobId, pdfBytes.email),
+      textPdf: await describePdf(services, jobId, pdfBytes.text),
     };
 
-    function addCertificate(current: JobRecord): JobRecord {
-      if (version !== current.certificates.length + 1)
-        throw new Error(`version ${version} is already issued`);
+    function addCertificate(record: JobRecord): JobRecord {
+      // Printing runs outside the write queue, so the record can have changed meanwhile.
+      assertContentIsCurrent(getState(), record, content);
       return {
-        ...current,
-        job: { ...current.job, status: 'certified', completedOn },
-        signatures: [...current.signatures, ...sealed.signatures],
-        certificates: [...current.certificates, certificate],
+        ...record,
+        job: { ...record.job, status: 'certified', completedOn: content.completedOn },
+        signatures: [...record.signatures, ...sealed.signatures],
+        certificates: [...record.certificates, certificate],
       };
     }
     await dispatch(
-      updateJobRecord(job.id, addCertificate, [
-        { path: certificate.pdf.pdfPath, bytes: pdfBytes },
-        { path: certificate.textPdf.pdfPath, bytes: textPdfBytes },
+      updateJobRecord(jobId, addCertificate, [
+        { path: certificate.pdf.pdfPath, bytes: pdfBytes.email },
+        { path: certificate.textPdf.pdfPath, bytes: pdfBytes.text },
       ]),
     );
     return certificate;
+  };
+}
+
+/** Seals, prints and stores the job's next certificate version, and marks the job certified. */
+export function issueCertificate(
+  signed: SignedCertificateContent,
+  monitor: TaskMonitor = {},
+): AppThunk<Promise<Certificate>> {
+  return async (dispatch, getState, { services, storage }) => {
+    const { content } = signed;
+    assertSignerRole(signed.contractorSignature, 'contractor');
+    assertSignerRole(signed.clientSignature, 'client');
+    const record = await dispatch(loadJobRecord(content.job.id));
+    assertContentIsCurrent(getState(), record, content);
+    await assertPairIsIntact(storage.unlocked, record, content);
+
+    const sealed = await sealCertificate(services, storage.unlocked.signingKey, signed);
+    const signatures = [...record.signatures, ...sealed.signatures];
+    const issuedDocument = buildIssuedDocument(sealed.certificate, signatures);
+    const printable = createPrintableCertificate(record, issuedDocument);
+    const printed = await dispatch(printDocument(printable, monitor));
+    assertPhotosArePrinted(content, printed.unreadablePhotoIds);
+    return dispatch(storeCertificate(sealed, printed));
   };
 }

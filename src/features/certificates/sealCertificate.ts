@@ -15,7 +15,7 @@ export interface SignedCertificateContent {
   clientSignature: SignatureInput;
 }
 
-interface SealedCertificate {
+export interface SealedCertificate {
   certificate: Omit<Certificate, 'pdf' | 'textPdf'>;
   signatures: Signature[];
 }

@@ -1,52 +1,88 @@
+import { sumBy } from 'es-toolkit';
+
 import type { Bytes } from '../../domain/bytes';
+import { calculateBytesPerWeight } from '../../domain/pdfBudget';
 import type { Photo } from '../../domain/photo';
-import type { Images } from '../../services/images';
-import { yieldToUi } from '../../services/yieldToUi';
+import type { Services } from '../../services/Services';
 import { readEncryptedFile } from '../../storage/encryptedFiles';
-import { createJpegDataUri } from '../../storage/ImageCache';
-import { runWithTemporaryFile } from '../../storage/temporaryFiles';
-import type { AppThunk } from '../../store/createAppStore';
+import type { StorageContext } from '../../storage/StorageContext';
+import type { WeightedPhoto } from './PrintableDocument';
+import { shrinkJpeg } from './shrinkJpeg';
+import { reportProgress, type TaskMonitor } from './TaskMonitor';
 
-const JPEG_QUALITY = 0.7;
-const MIN_SIDE_PX = 120;
+/** Covers the fonts and pages of most documents. The real figure is known only after a print. */
+const ESTIMATED_OVERHEAD_BYTE_COUNT = 250_000;
 
-export interface PhotoBudget {
-  maxSidePx: number;
-  maxByteCount: number;
+/** A budget up to this size is filled from the thumbnail, which is far cheaper to decode. */
+const TYPICAL_THUMBNAIL_BYTE_COUNT = 50_000;
+
+export interface LoadedPhoto extends WeightedPhoto {
+  /** Upright. */
+  jpegBytes: Bytes;
 }
 
-/** Shrinks the image until it fits. Pixel size is the only control that works on both platforms. */
-async function resizeToBudget(
-  images: Images,
-  uri: string,
-  { maxSidePx, maxByteCount }: PhotoBudget,
-): Promise<Bytes> {
-  const bytes = await images.resizeJpeg(uri, { maxSidePx, quality: JPEG_QUALITY });
-  if (bytes.length <= maxByteCount || maxSidePx <= MIN_SIDE_PX) return bytes;
-  const scale = 0.95 * Math.sqrt(maxByteCount / bytes.length);
-  return resizeToBudget(images, uri, {
-    maxSidePx: Math.max(MIN_SIDE_PX, Math.floor(maxSidePx * scale)),
-    maxByteCount,
-  });
+export function sumWeights(photos: readonly WeightedPhoto[]): number {
+  return sumBy(photos, ({ weight }) => weight);
 }
 
-/** Decrypts and resizes photos for a document, as data URIs by photo id. */
-export function loadDocumentPhotos(
-  photos: readonly Photo[],
-  budget: PhotoBudget,
-): AppThunk<Promise<Map<string, string>>> {
-  return async (_dispatch, _getState, { services, storage }) => {
-    const photoUris = new Map<string, string>();
-    for (const photo of photos) {
-      const bytes = await readEncryptedFile(storage.unlocked, photo.displayFilePath);
-      const resizedBytes = await runWithTemporaryFile(
-        services,
-        { bytes, extension: 'jpg' },
-        (uri) => resizeToBudget(services.images, uri, budget),
-      );
-      photoUris.set(photo.id, createJpegDataUri(services.codecs, resizedBytes));
-      await yieldToUi();
-    }
-    return photoUris;
-  };
+/** Lists the stored copies of `photo` in order of preference. */
+function listSourcePaths(photo: Photo, maxByteCount: number): string[] {
+  return maxByteCount <= TYPICAL_THUMBNAIL_BYTE_COUNT
+    ? [photo.thumbnailFilePath, photo.displayFilePath, photo.filePath]
+    : [photo.displayFilePath, photo.filePath, photo.thumbnailFilePath];
+}
+
+async function loadJpeg(
+  context: StorageContext,
+  photo: Photo,
+  maxByteCount: number,
+): Promise<Bytes | null> {
+  for (const path of listSourcePaths(photo, maxByteCount)) {
+    const bytes = await readEncryptedFile(context, path).catch(() => null);
+    if (!bytes) continue;
+    // An EXIF-rotated JPEG is embedded losslessly, at ten times its size.
+    const isUpright = path !== photo.filePath;
+    if (isUpright && bytes.length <= maxByteCount) return bytes;
+    const shrunkBytes = await shrinkJpeg(context.services, bytes, maxByteCount);
+    if (shrunkBytes) return shrunkBytes;
+  }
+  return null;
+}
+
+/** Decrypts `photos` one at a time and sizes them for e-mail. One with no readable copy is left out. */
+export async function loadDocumentPhotos(
+  context: StorageContext,
+  photos: readonly WeightedPhoto[],
+  monitor: TaskMonitor,
+): Promise<LoadedPhoto[]> {
+  const bytesPerWeight = calculateBytesPerWeight(
+    sumWeights(photos),
+    ESTIMATED_OVERHEAD_BYTE_COUNT,
+    'email',
+  );
+  const loadedPhotos: LoadedPhoto[] = [];
+  for (const [index, { photo, weight }] of photos.entries()) {
+    await reportProgress(monitor, index / photos.length);
+    const jpegBytes = await loadJpeg(context, photo, weight * bytesPerWeight);
+    if (jpegBytes) loadedPhotos.push({ photo, weight, jpegBytes });
+  }
+  return loadedPhotos;
+}
+
+/** Shrinks those of `photos` that exceed their share, without reading storage again. */
+export async function shrinkDocumentPhotos(
+  services: Services,
+  photos: readonly LoadedPhoto[],
+  bytesPerWeight: number,
+  monitor: TaskMonitor,
+): Promise<LoadedPhoto[]> {
+  const shrunkPhotos: LoadedPhoto[] = [];
+  for (const [index, { photo, weight, jpegBytes }] of photos.entries()) {
+    await reportProgress(monitor, index / photos.length);
+    const maxByteCount = weight * bytesPerWeight;
+    const shrunkBytes =
+      jpegBytes.length > maxByteCount ? await shrinkJpeg(services, jpegBytes, maxByteCount) : null;
+    shrunkPhotos.push({ photo, weight, jpegBytes: shrunkBytes ?? jpegBytes });
+  }
+  return shrunkPhotos;
 }

@@ -1,0 +1,1 @@
+export { CertificateTab as default } from '../../../../features/certificates/tab/CertificateTab';

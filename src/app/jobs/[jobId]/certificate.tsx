@@ -1,0 +1,1 @@
+export { CertificateBuilderScreen as default } from '../../../features/certificates/builder/CertificateBuilderScreen';

@@ -1,0 +1,1 @@
+export { IssuedCertificateScreen as default } from '../../../../features/certificates/IssuedCertificateScreen';

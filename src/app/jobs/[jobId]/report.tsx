@@ -1,0 +1,1 @@
+export { JobReportScreen as default } from '../../../features/reports/JobReportScreen';

@@ -1,0 +1,1 @@
+export { SendChangeOrdersScreen as default } from '../../../features/reports/SendChangeOrdersScreen';

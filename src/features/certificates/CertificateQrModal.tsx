@@ -1,0 +1,67 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import QrCode from 'react-native-qrcode-svg';
+
+import { formatCertificateReference } from '../../documents/referenceText';
+import type { Certificate } from '../../domain/certificate';
+import { formatFingerprint } from '../../domain/seal';
+import { DetailList } from '../../ui/DetailList';
+import { FullScreenModal } from '../../ui/FullScreenModal';
+import { Header } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { useLocale } from '../locale/localeHooks';
+import { listCertificateDetails } from './certificateDetails';
+
+const MAX_QR_SIZE = 420;
+
+/** At least four modules for a code of 57 modules or more, which any text over 180 bytes needs. */
+const QUIET_ZONE_FRACTION = 0.071;
+
+interface CertificateQrModalProps {
+  certificate: Certificate;
+  onClose: () => void;
+}
+
+export function CertificateQrModal({ certificate, onClose }: CertificateQrModalProps): ReactNode {
+  const locale = useLocale();
+  const [size, setSize] = useState(MAX_QR_SIZE);
+  const { content } = certificate.payload;
+  const fingerprint = formatFingerprint(content.keyFingerprint);
+  return (
+    <FullScreenModal onClose={onClose}>
+      <Screen
+        header={
+          <Header title="QR code" subtitle={formatCertificateReference(content)} onBack={onClose} />
+        }
+      >
+        <View
+          accessible
+          role="img"
+          accessibilityLabel="Verification QR code"
+          style={styles.frame}
+          onLayout={({ nativeEvent }) => setSize(nativeEvent.layout.width)}
+        >
+          <QrCode value={certificate.qrText} size={size} quietZone={size * QUIET_ZONE_FRACTION} />
+        </View>
+        <Text>Scan it with Verify on any phone that has this app.</Text>
+        <DetailList
+          details={[
+            ...listCertificateDetails(content, locale),
+            { label: 'Key fingerprint', value: fingerprint, isCode: true },
+          ]}
+        />
+      </Screen>
+    </FullScreenModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_QR_SIZE,
+    aspectRatio: 1,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,92 @@
+import { useLocalSearchParams } from 'expo-router';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { type ReactNode, useMemo, useState } from 'react';
+
+import type { Certificate, StoredPdf } from '../../domain/certificate';
+import { formatDate, getLocalDate } from '../../domain/time';
+import { useAppDispatch } from '../../store/hooks';
+import { Header } from '../../ui/Header';
+import { IconButton } from '../../ui/IconButton';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { useJobRecord } from '../jobs/JobRecordContext';
+import { useLocale } from '../locale/localeHooks';
+import { navigateBack } from '../navigation/routes';
+import { DocumentView } from '../printing/DocumentView';
+import { previewDocument } from '../printing/renderDocument';
+import { useDocumentTask } from '../printing/useDocumentTask';
+import { NoDocumentScreen } from '../sharing/NoDocumentScreen';
+import { SendControls } from '../sharing/SendControls';
+import type { OutgoingPdf } from '../sharing/sendDocument';
+import { createCertificateMessage } from './certificateMessage';
+import { CertificateQrModal } from './CertificateQrModal';
+import { readIssuedPdf } from './certificateThunks';
+import { buildIssuedDocument, createPrintableCertificate } from './printableCertificate';
+
+/** Shows the sealed content, and sends the PDFs that were stored when it was issued. */
+function IssuedCertificate({ certificate }: { certificate: Certificate }): ReactNode {
+  const dispatch = useAppDispatch();
+  const record = useJobRecord();
+  const locale = useLocale();
+  const [isQrOpen, setIsQrOpen] = useState(false);
+  const printable = useMemo(
+    () => createPrintableCertificate(record, buildIssuedDocument(certificate, record.signatures)),
+    [record, certificate],
+  );
+  const preview = useDocumentTask(previewDocument, printable);
+
+  const { payload } = certificate;
+  const { version } = payload.content;
+  const latestVersion = record.certificates.length;
+  const issuedOn = formatDate(getLocalDate(payload.issuedAtUtc, payload.utcOffsetMinutes), locale);
+  const createOutgoingPdf = (storedPdf: StoredPdf): OutgoingPdf => ({
+    byteCount: storedPdf.byteCount,
+    loadBytes: () => dispatch(readIssuedPdf(storedPdf)),
+  });
+  const pdfs = {
+    text: createOutgoingPdf(certificate.textPdf),
+    email: createOutgoingPdf(certificate.pdf),
+  };
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <Header
+          title="Certificate"
+          subtitle={`Version ${version} · Issued ${issuedOn}`}
+          onBack={navigateBack}
+          actions={
+            <IconButton
+              icon={QrCode}
+              color="textOnDark"
+              accessibilityLabel="Show QR code"
+              onPress={() => setIsQrOpen(true)}
+            />
+          }
+        />
+      }
+      footer={<SendControls outgoing={{ ...createCertificateMessage(payload), pdfs }} />}
+    >
+      {version < latestVersion && (
+        <Notice tone="warning" message={`Replaced by version ${latestVersion}.`} />
+      )}
+      <DocumentView task={preview} accessibilityLabel="Issued certificate" />
+      {isQrOpen && (
+        <CertificateQrModal certificate={certificate} onClose={() => setIsQrOpen(false)} />
+      )}
+    </Screen>
+  );
+}
+
+export function IssuedCertificateScreen(): ReactNode {
+  const { certId } = useLocalSearchParams<{ certId: string }>();
+  const certificate = useJobRecord().certificates.find(({ id }) => id === certId);
+  if (certificate) return <IssuedCertificate certificate={certificate} />;
+  return (
+    <NoDocumentScreen
+      title="Certificate not found"
+      message="The job's Certificate tab lists every issued version."
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { sumBy } from 'es-toolkit';
+import truncate from 'es-toolkit/compat/truncate';
+import type { ReactNode } from 'react';
+
+import { AUTHORIZED_TOTAL_LABEL } from '../../../documents/parts/totals';
+import type { CertificateContent } from '../../../domain/certificate';
+import type { AmountRow } from '../../../domain/changeOrderText';
+import { formatCount } from '../../../domain/countText';
+import { formatMoney } from '../../../domain/money';
+import { Text } from '../../../ui/Text';
+import { AmountTable } from '../../changeOrders/AmountTable';
+import { useLocale } from '../../locale/localeHooks';
+
+/** The form is not virtualized, so further items share one row. */
+const MAX_LISTED_ITEM_COUNT = 20;
+const MAX_DESCRIPTION_LENGTH = 70;
+
+export function AuthorizedItems({ content }: { content: CertificateContent }): ReactNode {
+  const locale = useLocale();
+  const items = content.items.map((item) => item.content);
+  if (items.length === 0) return <Text color="textSecondary">No authorized change orders.</Text>;
+
+  const createRow = (label: string, amountMinor: number): AmountRow => ({
+    label,
+    amount: formatMoney(amountMinor, content.job.currency, locale),
+  });
+  const rows = items.slice(0, MAX_LISTED_ITEM_COUNT).map(({ number, terms, costs }) => {
+    const description = truncate(terms.description, { length: MAX_DESCRIPTION_LENGTH });
+    return createRow(`${number}. ${description}`, costs.totalMinor);
+  });
+  const otherItems = items.slice(MAX_LISTED_ITEM_COUNT);
+  if (otherItems.length > 0) {
+    const otherTotalMinor = sumBy(otherItems, ({ costs }) => costs.totalMinor);
+    rows.push(
+      createRow(`${formatCount(otherItems.length, 'more item')}, in Preview`, otherTotalMinor),
+    );
+  }
+  return (
+    <AmountTable rows={rows} totalRow={createRow(AUTHORIZED_TOTAL_LABEL, content.totalMinor)} />
+  );
+}

@@ -1,0 +1,79 @@
+import Eye from 'lucide-react-native/icons/eye';
+import FileBadge from 'lucide-react-native/icons/file-badge';
+import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { CertificateContent } from '../../../domain/certificate';
+import { Button } from '../../../ui/Button';
+import { FieldError } from '../../../ui/Field';
+import { Row } from '../../../ui/Stacks';
+import { Text } from '../../../ui/Text';
+import { MAX_BAR_FONT_SCALE } from '../../../ui/theme';
+import type { SignedCertificateContent } from '../sealCertificate';
+import { PreviewModal } from './PreviewModal';
+import type { SignaturesByRole } from './useCertificateSignatures';
+
+function formatMissingSignatures({ contractor, client }: SignaturesByRole): string {
+  if (contractor) return 'The client still needs to sign.';
+  if (client) return 'The contractor still needs to sign.';
+  return 'Contractor and client need to sign below.';
+}
+
+interface BuilderActionsProps {
+  content: CertificateContent;
+  signatures: SignaturesByRole;
+  wereSignaturesCleared: boolean;
+  onGenerate: (signed: SignedCertificateContent) => void;
+}
+
+/** Preview and Generate, under the reason why Generate is disabled. */
+export function BuilderActions({
+  content,
+  signatures,
+  wereSignaturesCleared,
+  onGenerate,
+}: BuilderActionsProps): ReactNode {
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
+  const { contractor: contractorSignature, client: clientSignature } = signatures;
+  const isSigned = contractorSignature !== null && clientSignature !== null;
+
+  function openPreview(): void {
+    Keyboard.dismiss();
+    setIsPreviewOpen(true);
+  }
+
+  function generateCertificate(): void {
+    if (isSigned) onGenerate({ content, contractorSignature, clientSignature });
+  }
+
+  return (
+    <>
+      {wereSignaturesCleared && (
+        <FieldError message="The certificate changed, so its signatures were cleared." />
+      )}
+      {!isSigned && (
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {formatMissingSignatures(signatures)}
+        </Text>
+      )}
+      <Row canWrap>
+        <Button icon={Eye} label="Preview" onPress={openPreview} />
+        <Button
+          canGrow
+          variant="primary"
+          icon={FileBadge}
+          label="Generate"
+          isDisabled={!isSigned}
+          onPress={generateCertificate}
+        />
+      </Row>
+      {isPreviewOpen && (
+        <PreviewModal
+          content={content}
+          signatures={signatures}
+          onClose={() => setIsPreviewOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { noop } from 'es-toolkit';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { formatCertificateReference } from '../../../documents/referenceText';
+import type { CertificateChoices } from '../../../domain/certificateChoices';
+import type { CompletePhotoPair } from '../../../domain/photoPair';
+import type { DraftId } from '../../../storage/drafts';
+import { useAppDispatch } from '../../../store/hooks';
+import { Header } from '../../../ui/Header';
+import { ErrorNotice } from '../../../ui/Notice';
+import { ProgressBar } from '../../../ui/ProgressBar';
+import { Screen } from '../../../ui/Screen';
+import { Column } from '../../../ui/Stacks';
+import { useAsyncAction } from '../../async/useAsyncAction';
+import { useDraftAutosave } from '../../drafts/useDraftAutosave';
+import { getJobUrl, navigateBack } from '../../navigation/routes';
+import { useDiscardGuard } from '../../navigation/useDiscardGuard';
+import { useTaskMonitor } from '../../printing/useTaskMonitor';
+import { issueCertificate } from '../issueCertificate';
+import type { SignedCertificateContent } from '../sealCertificate';
+import { BuilderActions } from './BuilderActions';
+import { ContentFields } from './ContentFields';
+import { SignatureSection } from './SignatureSection';
+import { useCertificateForm } from './useCertificateForm';
+import { useCertificateSignatures } from './useCertificateSignatures';
+
+const DISCARD_MESSAGE = 'The certificate has not been generated, so its signatures will be lost.';
+
+interface CertificateBuilderProps {
+  draftId: DraftId;
+  draft: CertificateChoices | null;
+  firstPair: CompletePhotoPair;
+}
+
+export function CertificateBuilder({
+  draftId,
+  draft,
+  firstPair,
+}: CertificateBuilderProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { form, pair, content } = useCertificateForm(draft, firstPair);
+  const { signatures, hasSignature, wereCleared, addSignature } = useCertificateSignatures(content);
+  const autosave = useDraftAutosave(draftId, form);
+  const { discardDialog, allowLeaving } = useDiscardGuard(
+    hasSignature || autosave.errorMessage !== null,
+    hasSignature ? DISCARD_MESSAGE : undefined,
+  );
+  const { fraction, createMonitor } = useTaskMonitor();
+  const issuing = useAsyncAction(async (signed: SignedCertificateContent) => {
+    Keyboard.dismiss();
+    const monitor = createMonitor();
+    const certificate = await dispatch(issueCertificate(signed, monitor));
+    // A draft that stays behind holds the issued choices, which a re-issue starts from anyway.
+    await autosave.deleteDraft().catch(noop);
+    if (monitor.signal.aborted) return;
+    allowLeaving();
+    router.replace(getJobUrl(draftId.jobId, `certificates/${certificate.id}`));
+  });
+
+  const footer = issuing.isPending ? (
+    <ProgressBar label="Sealing and printing…" fraction={fraction} />
+  ) : (
+    <>
+      <ErrorNotice message={issuing.errorMessage ?? autosave.errorMessage} />
+      <BuilderActions
+        content={content}
+        signatures={signatures}
+        wereSignaturesCleared={wereCleared}
+        onGenerate={issuing.runAction}
+      />
+    </>
+  );
+
+  const subtitle = formatCertificateReference(content);
+  return (
+    <Screen
+      header={<Header title="New certificate" subtitle={subtitle} onBack={navigateBack} />}
+      footer={footer}
+    >
+      <Column
+        gap="lg"
+        aria-hidden={issuing.isPending}
+        style={{ pointerEvents: issuing.isPending ? 'none' : 'auto' }}
+      >
+        <ContentFields form={form} pair={pair} content={content} />
+        <SignatureSection
+          form={form}
+          content={content}
+          signatures={signatures}
+          onSign={addSignature}
+        />
+      </Column>
+      {discardDialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import Images from 'lucide-react-native/icons/images';
+import { type ReactNode, useState } from 'react';
+
+import { listCompletePairs } from '../../../domain/certificateChoices';
+import type { CompletePhotoPair } from '../../../domain/photoPair';
+import { Button } from '../../../ui/Button';
+import { useJobRecord } from '../../jobs/JobRecordContext';
+import { PairPickerModal } from './PairPickerModal';
+import { PairThumbnails } from './PairThumbnails';
+
+interface PairFieldProps {
+  value: CompletePhotoPair;
+  onChange: (pair: CompletePhotoPair) => void;
+}
+
+export function PairField({ value, onChange }: PairFieldProps): ReactNode {
+  const record = useJobRecord();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function selectPair(pair: CompletePhotoPair): void {
+    setIsPickerOpen(false);
+    onChange(pair);
+  }
+
+  return (
+    <>
+      <PairThumbnails pair={value} />
+      {listCompletePairs(record).length > 1 && (
+        <Button icon={Images} label="Choose another pair" onPress={() => setIsPickerOpen(true)} />
+      )}
+      {isPickerOpen && (
+        <PairPickerModal
+          selectedPairId={value.id}
+          onSelect={selectPair}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { SignatureInput, SignerRole } from '../../../domain/signature';
+import { Button } from '../../../ui/Button';
+import { DetailList } from '../../../ui/DetailList';
+import { Field } from '../../../ui/Field';
+import { Section } from '../../../ui/Section';
+import { Text } from '../../../ui/Text';
+import { useJobRecord } from '../../jobs/JobRecordContext';
+import { useLocale } from '../../locale/localeHooks';
+import { CLIENT_CONSENT_TEXT, CONTRACTOR_CONSENT_TEXT } from '../../signatures/consentTexts';
+import { SignatureImage } from '../../signatures/SignatureImage';
+import { SignaturePadModal } from '../../signatures/SignaturePadModal';
+import { listCertificateDetails } from '../certificateDetails';
+import type { CertificateForm } from './useCertificateForm';
+import type { SignaturesByRole } from './useCertificateSignatures';
+
+const ROLES: SignerRole[] = ['contractor', 'client'];
+
+const ROLE_TEXTS: Record<SignerRole, { label: string; consentText: string }> = {
+  contractor: { label: 'Contractor', consentText: CONTRACTOR_CONSENT_TEXT },
+  client: { label: 'Client', consentText: CLIENT_CONSENT_TEXT },
+};
+
+interface SignatureSectionProps extends Pick<CertificateForm, 'form' | 'content'> {
+  signatures: SignaturesByRole;
+  onSign: (signature: SignatureInput) => void;
+}
+
+/** What both parties agree to, above their signatures. */
+export function SignatureSection({
+  form,
+  content,
+  signatures,
+  onSign,
+}: SignatureSectionProps): ReactNode {
+  const record = useJobRecord();
+  const locale = useLocale();
+  const [padRole, setPadRole] = useState<SignerRole | null>(null);
+  const nextRole = ROLES.find((role) => !signatures[role]);
+  const earlierSignature = record.signatures.findLast(
+    ({ payload }) => payload.role === 'contractor',
+  );
+  const defaultNames = {
+    contractor: earlierSignature?.payload.signerName ?? '',
+    client: content.job.clientName,
+  };
+
+  // Any later edit clears the signature, so signed content has always passed validation.
+  async function openPad(role: SignerRole): Promise<void> {
+    await form.handleSubmit(() => {
+      Keyboard.dismiss();
+      setPadRole(role);
+    })();
+  }
+
+  function acceptSignature(signature: SignatureInput): void {
+    onSign(signature);
+    setPadRole(null);
+  }
+
+  return (
+    <Section title="Review and sign" gap="md">
+      <Text variant="bodyLarge">{content.completionStatement}</Text>
+      <DetailList
+        details={[
+          ...listCertificateDetails(content, locale),
+          { label: 'Outstanding items', value: content.outstandingItems || 'None' },
+        ]}
+      />
+      <Text color="textSecondary">Preview shows every page that you are signing.</Text>
+      {ROLES.map((role) => (
+        <Field key={role} label={ROLE_TEXTS[role].label}>
+          {signatures[role] && <SignatureImage signature={signatures[role]} />}
+          <Button
+            variant={role === nextRole ? 'primary' : 'secondary'}
+            icon={PenLine}
+            label={signatures[role] ? `Sign again as ${role}` : `Sign as ${role}`}
+            onPress={() => void openPad(role)}
+          />
+        </Field>
+      ))}
+      {padRole && (
+        <SignaturePadModal
+          role={padRole}
+          defaultSignerName={signatures[padRole]?.signerName ?? defaultNames[padRole]}
+          consentText={ROLE_TEXTS[padRole].consentText}
+          onAccept={acceptSignature}
+          onCancel={() => setPadRole(null)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,20 @@
+import { formatCertificateReference } from '../../documents/referenceText';
+import type { CertificatePayload } from '../../domain/certificate';
+import { getLocalDate } from '../../domain/time';
+import { createDocumentMessage } from '../sharing/documentMessage';
+import type { DocumentMessage } from '../sharing/sendDocument';
+
+export function createCertificateMessage({
+  content,
+  issuedAtUtc,
+  utcOffsetMinutes,
+}: CertificatePayload): DocumentMessage {
+  const { business, job, version } = content;
+  return createDocumentMessage({
+    documentName: version === 1 ? 'certificate' : `certificate version ${version}`,
+    introduction: `Your certificate of completion (${formatCertificateReference(content)}) is attached. Please keep it for your records.`,
+    business,
+    job,
+    date: getLocalDate(issuedAtUtc, utcOffsetMinutes),
+  });
+}

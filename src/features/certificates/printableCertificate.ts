@@ -1,0 +1,42 @@
+import { renderCertificateHtml } from '../../documents/certificateHtml';
+import type { CertificateDocument } from '../../documents/documentInputs';
+import type { Certificate } from '../../domain/certificate';
+import type { JobRecord } from '../../domain/jobRecord';
+import type { Signature, SignatureInput } from '../../domain/signature';
+import {
+  listWeightedPhotos,
+  PHOTO_WEIGHTS,
+  type PrintableDocument,
+} from '../printing/PrintableDocument';
+
+/** `signatures` must include the certificate's two and those of its items. */
+export function buildIssuedDocument(
+  { payload, seal, qrText }: Pick<Certificate, 'payload' | 'seal' | 'qrText'>,
+  signatures: readonly Signature[],
+): CertificateDocument {
+  const findSignature = (sealHash: string): SignatureInput | null =>
+    signatures.find((signature) => signature.seal.sealHash === sealHash)?.payload ?? null;
+  const { content, issuedAtUtc, utcOffsetMinutes } = payload;
+  return {
+    content,
+    itemSignatures: signatures,
+    contractorSignature: findSignature(payload.contractorSignatureSealHash),
+    clientSignature: findSignature(payload.clientSignatureSealHash),
+    issue: { issuedAtUtc, utcOffsetMinutes, payloadHash: seal.sealHash, qrText },
+  };
+}
+
+export function createPrintableCertificate(
+  record: JobRecord,
+  certificateDocument: CertificateDocument,
+): PrintableDocument {
+  const { beforePhoto, afterPhoto, items } = certificateDocument.content;
+  const firstItemPhotos = items.flatMap(({ content }) => content.photos.slice(0, 1));
+  return {
+    photos: [
+      ...listWeightedPhotos(record, [beforePhoto, afterPhoto], PHOTO_WEIGHTS.certificatePair),
+      ...listWeightedPhotos(record, firstItemPhotos, PHOTO_WEIGHTS.certificateItem),
+    ],
+    renderHtml: (options) => renderCertificateHtml(certificateDocument, options),
+  };
+}

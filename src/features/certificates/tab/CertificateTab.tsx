@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FileBadge from 'lucide-react-native/icons/file-badge';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Send from 'lucide-react-native/icons/send';
+import { type ReactNode, useMemo } from 'react';
+
+import { listChangedParts, listCompletePairs } from '../../../domain/certificateChoices';
+import { useAppSelector } from '../../../store/hooks';
+import { selectProfile } from '../../../store/sessionSlice';
+import { Button } from '../../../ui/Button';
+import { NavigationRow } from '../../../ui/NavigationRow';
+import { Screen } from '../../../ui/Screen';
+import { Section } from '../../../ui/Section';
+import { useJobRecord } from '../../jobs/JobRecordContext';
+import { getJobUrl } from '../../navigation/routes';
+import { PendingItemsNotice } from '../PendingItemsNotice';
+import { CompletionCard } from './CompletionCard';
+import { IssuedVersionList } from './IssuedVersionList';
+import { JobChangedNotice } from './JobChangedNotice';
+import { MissingPairNotice } from './MissingPairNotice';
+
+export function CertificateTab(): ReactNode {
+  const record = useJobRecord();
+  const profile = useAppSelector(selectProfile);
+  const latest = record.certificates.at(-1);
+  const changedParts = useMemo(
+    () => (latest ? listChangedParts(record, latest.payload.content, profile) : []),
+    [record, latest, profile],
+  );
+  const isUpToDate = latest !== undefined && changedParts.length === 0;
+  const hasPair = listCompletePairs(record).length > 0;
+  const openRoute = (subpath: string): void => router.navigate(getJobUrl(record.job.id, subpath));
+
+  const footer = isUpToDate ? (
+    <Button
+      variant="primary"
+      icon={Send}
+      label="Send certificate"
+      onPress={() => openRoute(`certificates/${latest.id}`)}
+    />
+  ) : (
+    <Button
+      variant="primary"
+      icon={latest ? RefreshCw : FileBadge}
+      label={latest ? 'Re-issue certificate' : 'Generate certificate'}
+      isDisabled={!hasPair}
+      onPress={() => openRoute('certificate')}
+    />
+  );
+
+  return (
+    <Screen footer={footer}>
+      <CompletionCard />
+      <JobChangedNotice version={record.certificates.length} changedParts={changedParts} />
+      {!hasPair && <MissingPairNotice />}
+      <PendingItemsNotice>
+        <Button label="Review pending items" onPress={() => openRoute('unexpected')} />
+      </PendingItemsNotice>
+      {latest && <IssuedVersionList />}
+      <Section title="More">
+        <NavigationRow
+          icon={ClipboardList}
+          label="Job report"
+          detail="Every photo, reading and change order. Needs no signature."
+          onPress={() => openRoute('report')}
+        />
+        {isUpToDate && (
+          <NavigationRow
+            icon={RefreshCw}
+            label="Re-issue certificate"
+            detail="Makes the next version, with new signatures."
+            onPress={() => openRoute('certificate')}
+          />
+        )}
+      </Section>
+    </Screen>
+  );
+}

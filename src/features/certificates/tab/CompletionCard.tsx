@@ -1,0 +1,55 @@
+import Check from 'lucide-react-native/icons/check';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { type ReactNode, useState } from 'react';
+
+import { formatDate } from '../../../domain/time';
+import { useAppDispatch } from '../../../store/hooks';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { ErrorNotice } from '../../../ui/Notice';
+import { Column, Row } from '../../../ui/Stacks';
+import { Text } from '../../../ui/Text';
+import { useAsyncAction } from '../../async/useAsyncAction';
+import { useJobRecord } from '../../jobs/JobRecordContext';
+import { JobStatusChip } from '../../jobs/JobStatusChip';
+import { useLocale } from '../../locale/localeHooks';
+import { reopenJob } from '../certificateThunks';
+import { MarkCompleteDialog } from './MarkCompleteDialog';
+
+/** The job's status, with the control that changes it until a certificate is issued. */
+export function CompletionCard(): ReactNode {
+  const dispatch = useAppDispatch();
+  const { id, status, completedOn } = useJobRecord().job;
+  const locale = useLocale();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const reopening = useAsyncAction(() => dispatch(reopenJob(id)));
+  return (
+    <Card>
+      <Column gap="xs">
+        <Row canWrap isJustified>
+          <Text variant="heading">
+            {status === 'certified' ? 'Certificate issued' : 'Not issued yet'}
+          </Text>
+          <JobStatusChip status={status} />
+        </Row>
+        <Text color="textSecondary">
+          {completedOn ? `Work completed ${formatDate(completedOn, locale)}` : 'Work in progress'}
+        </Text>
+      </Column>
+      <ErrorNotice message={reopening.errorMessage} />
+      {status === 'open' && (
+        <Button icon={Check} label="Mark work complete" onPress={() => setIsDialogOpen(true)} />
+      )}
+      {status === 'completed' && (
+        <Button
+          variant="tertiary"
+          icon={Undo}
+          label="Reopen job"
+          isPending={reopening.isPending}
+          onPress={reopening.runAction}
+        />
+      )}
+      {isDialogOpen && <MarkCompleteDialog jobId={id} onClose={() => setIsDialogOpen(false)} />}
+    </Card>
+  );
+}

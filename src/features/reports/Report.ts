@@ -1,0 +1,7 @@
+import type { PrintableDocument } from '../printing/PrintableDocument';
+import type { DocumentMessage } from '../sharing/sendDocument';
+
+/** A document that is printed from the job each time it is opened, and never stored. */
+export interface Report extends PrintableDocument {
+  message: DocumentMessage;
+}

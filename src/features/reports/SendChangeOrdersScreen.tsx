@@ -1,0 +1,53 @@
+import { uniq } from 'es-toolkit';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useMemo } from 'react';
+
+import type { ChangeOrderGroup } from '../../documents/documentInputs';
+import { useServices } from '../../services/ServicesContext';
+import { getToday } from '../../services/systemClock';
+import { useAppSelector } from '../../store/hooks';
+import { selectKeyFingerprint, selectProfile } from '../../store/sessionSlice';
+import { useJobRecord } from '../jobs/JobRecordContext';
+import { NoDocumentScreen } from '../sharing/NoDocumentScreen';
+import { listChangeOrderGroups } from './changeOrderGroups';
+import { createChangeOrderReport } from './changeOrderReport';
+import { ReportScreen } from './ReportScreen';
+
+function ChangeOrderReportScreen({ groups }: { groups: ChangeOrderGroup[] }): ReactNode {
+  const record = useJobRecord();
+  const profile = useAppSelector(selectProfile);
+  const { clock } = useServices();
+  const report = useMemo(
+    () => createChangeOrderReport(record, profile, { groups, createdOn: getToday(clock) }),
+    [record, profile, groups, clock],
+  );
+  const itemCount = groups.flatMap(({ items }) => items).length;
+  const purposes = groups.map(({ clientSignature }) =>
+    clientSignature ? "Client's copy" : 'For approval',
+  );
+  return (
+    <ReportScreen
+      title={itemCount === 1 ? 'Change order' : 'Change orders'}
+      subtitle={uniq(purposes).join(' · ')}
+      report={report}
+    />
+  );
+}
+
+export function SendChangeOrdersScreen(): ReactNode {
+  const { ids = '' } = useLocalSearchParams<{ ids?: string }>();
+  const record = useJobRecord();
+  const profile = useAppSelector(selectProfile);
+  const keyFingerprint = useAppSelector(selectKeyFingerprint);
+  const groups = useMemo(
+    () => listChangeOrderGroups(record, ids.split(','), profile, keyFingerprint),
+    [record, ids, profile, keyFingerprint],
+  );
+  if (groups.length > 0) return <ChangeOrderReportScreen groups={groups} />;
+  return (
+    <NoDocumentScreen
+      title="Nothing to send"
+      message="Go back and choose an item that is pending or signed."
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import type { ChangeOrderGroup } from '../../documents/documentInputs';
+import { type ChangeOrder, filterByStatus } from '../../domain/changeOrder';
+import { buildChangeOrderReview } from '../../domain/changeOrderContent';
+import { getById, type JobRecord } from '../../domain/jobRecord';
+import type { Profile } from '../../domain/profile';
+import { getSignedChangeOrder } from '../../domain/signedChangeOrder';
+
+function listSignedGroups(
+  record: JobRecord,
+  changeOrders: readonly ChangeOrder[],
+): ChangeOrderGroup[] {
+  const groupsBySignatureId = new Map<string, ChangeOrderGroup>();
+  for (const changeOrder of changeOrders) {
+    if (changeOrder.signatureId === null) continue;
+    const { content, ...signed } = getSignedChangeOrder(record, changeOrder);
+    const group: ChangeOrderGroup = groupsBySignatureId.get(changeOrder.signatureId) ?? {
+      ...signed,
+      items: [],
+    };
+    group.items.push({ content, changeOrder });
+    group.contractorSignature ??= signed.contractorSignature;
+    groupsBySignatureId.set(changeOrder.signatureId, group);
+  }
+  return [...groupsBySignatureId.values()];
+}
+
+/**
+ * Groups the items that `changeOrderIds` names: the pending ones for approval, then the signed
+ * ones by signature, exactly as they were signed. An item that was closed unsigned is left out.
+ */
+export function listChangeOrderGroups(
+  record: JobRecord,
+  changeOrderIds: readonly string[],
+  profile: Profile,
+  keyFingerprint: string,
+): ChangeOrderGroup[] {
+  const changeOrders = record.changeOrders.filter(({ id }) => changeOrderIds.includes(id));
+  const signedGroups = listSignedGroups(record, changeOrders);
+  const pendingItems = filterByStatus(changeOrders, 'pending');
+  if (pendingItems.length === 0) return signedGroups;
+
+  const { summary, items } = buildChangeOrderReview(record, pendingItems, profile, keyFingerprint);
+  const pendingGroup: ChangeOrderGroup = {
+    summary,
+    items: items.map((content) => ({
+      content,
+      changeOrder: getById(pendingItems, content.changeOrderId),
+    })),
+    clientSignature: null,
+    contractorSignature: null,
+  };
+  return [pendingGroup, ...signedGroups];
+}

@@ -1,0 +1,49 @@
+import { compact, partition } from 'es-toolkit';
+
+import { renderChangeOrderHtml } from '../../documents/changeOrderHtml';
+import type { ChangeOrderDocument, ChangeOrderGroup } from '../../documents/documentInputs';
+import { formatChangeOrderNumbers } from '../../documents/referenceText';
+import type { JobRecord } from '../../domain/jobRecord';
+import type { Business } from '../../domain/profile';
+import { listWeightedPhotos, PHOTO_WEIGHTS } from '../printing/PrintableDocument';
+import { createDocumentMessage } from '../sharing/documentMessage';
+import type { Report } from './Report';
+
+function formatGroupNumbers(groups: readonly ChangeOrderGroup[]): string {
+  return formatChangeOrderNumbers(
+    groups.flatMap(({ items }) => items.map(({ content }) => content.number)),
+  );
+}
+
+function formatIntroduction(groups: readonly ChangeOrderGroup[]): string {
+  const [pendingGroups, signedGroups] = partition(
+    groups,
+    ({ clientSignature }) => clientSignature === null,
+  );
+  return compact([
+    pendingGroups.length > 0 &&
+      `Please review ${formatGroupNumbers(pendingGroups)}, attached for your approval.`,
+    signedGroups.length > 0 &&
+      `Your signed copy of ${formatGroupNumbers(signedGroups)} is attached.`,
+  ]).join(' ');
+}
+
+export function createChangeOrderReport(
+  record: JobRecord,
+  business: Business,
+  changeOrderDocument: ChangeOrderDocument,
+): Report {
+  const { groups, createdOn } = changeOrderDocument;
+  const snapshots = groups.flatMap(({ items }) => items.flatMap(({ content }) => content.photos));
+  return {
+    photos: listWeightedPhotos(record, snapshots, PHOTO_WEIGHTS.changeOrder),
+    renderHtml: (options) => renderChangeOrderHtml(changeOrderDocument, options),
+    message: createDocumentMessage({
+      documentName: formatGroupNumbers(groups),
+      introduction: formatIntroduction(groups),
+      business,
+      job: record.job,
+      date: createdOn,
+    }),
+  };
+}

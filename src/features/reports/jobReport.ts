@@ -1,0 +1,28 @@
+import { renderJobReportHtml } from '../../documents/jobReportHtml';
+import type { JobRecord } from '../../domain/jobRecord';
+import type { Business } from '../../domain/profile';
+import { getLocalDate } from '../../domain/time';
+import type { CurrentTime } from '../../services/system';
+import { PHOTO_WEIGHTS } from '../printing/PrintableDocument';
+import { createDocumentMessage } from '../sharing/documentMessage';
+import type { Report } from './Report';
+
+export function createJobReport(
+  record: JobRecord,
+  business: Business,
+  keyFingerprint: string,
+  { timeUtc: createdAtUtc, utcOffsetMinutes }: CurrentTime,
+): Report {
+  const reportDocument = { business, record, keyFingerprint, createdAtUtc, utcOffsetMinutes };
+  return {
+    photos: record.photos.map((photo) => ({ photo, weight: PHOTO_WEIGHTS.jobReport })),
+    renderHtml: (options) => renderJobReportHtml(reportDocument, options),
+    message: createDocumentMessage({
+      documentName: 'job report',
+      introduction: 'The attached report has the photos, readings and change orders of this job.',
+      business,
+      job: record.job,
+      date: getLocalDate(createdAtUtc, utcOffsetMinutes),
+    }),
+  };
+}

@@ -1,0 +1,32 @@
+import { compact, upperFirst } from 'es-toolkit';
+
+import { createFileName } from '../../domain/fileName';
+import type { JobSnapshot } from '../../domain/job';
+import type { Business } from '../../domain/profile';
+import type { IsoDate } from '../../domain/time';
+import type { DocumentMessage } from './sendDocument';
+
+interface MessageFacts {
+  /** In lower case: "job report". */
+  documentName: string;
+  /** One or two sentences that introduce the attachment. */
+  introduction: string;
+  business: Business;
+  job: JobSnapshot;
+  date: IsoDate;
+}
+
+export function createDocumentMessage({
+  documentName,
+  introduction,
+  business,
+  job,
+  date,
+}: MessageFacts): DocumentMessage {
+  const title = upperFirst(documentName);
+  return {
+    fileName: createFileName([title, job.clientName, date], 'pdf'),
+    subject: compact([`${title} from ${business.businessName}`, job.title]).join(': '),
+    body: `${introduction}\n\n${compact([business.businessName, business.phone]).join('\n')}`,
+  };
+}
