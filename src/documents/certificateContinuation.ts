@@ -7,7 +7,6 @@ import type { CertificateDocument, DocumentOptions } from './documentInputs';
 import { renderBlockFlow } from './parts/blockFlow';
 import { formatItemTotal, renderItemTerms } from './parts/itemTerms';
 import { renderLetterhead } from './parts/letterhead';
-import { renderCaption } from './parts/photoFrame';
 import { renderSignatureBlock } from './parts/signatureBlock';
 import { renderThumbnail } from './parts/thumbnail';
 import { listJobTotalRows, renderTotals } from './parts/totals';
@@ -43,7 +42,7 @@ function renderItem(
       ${renderItemTerms(content, options.locale)}
       ${renderSignatureBlock('client', signature.payload, options.locale)}
     </div>
-    ${firstPhoto && renderCaption(firstPhoto.caption)}
+    ${firstPhoto?.caption && html`<p class="caption">Photo: <bdi>${firstPhoto.caption}</bdi></p>`}
   </article>`;
 }
 

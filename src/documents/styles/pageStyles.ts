@@ -28,10 +28,12 @@ function quoteCssString(text: string): string {
  */
 export function createPageStyles(layout: PageLayout, footerText: string): string {
   return `
-    body { width: ${layout.contentWidthPx}px; }
+    body {
+      --page-height: ${layout.contentHeightPx - ROUNDING_ALLOWANCE_PX}px;
+      width: ${layout.contentWidthPx}px;
+    }
     .sheet + .sheet { break-before: page; }
     .unbroken { break-inside: avoid; }
-    .full-height { min-height: ${layout.contentHeightPx - ROUNDING_ALLOWANCE_PX}px; }
 
     @supports not (-webkit-touch-callout: none) {
       @page {

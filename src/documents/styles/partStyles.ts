@@ -15,10 +15,16 @@ export const PART_STYLES = `
   .letterhead-details { display: flow-root; padding-top: 3px; }
   .document-reference { float: right; max-width: 45%; padding-left: var(--column-gap); font-weight: 700; text-align: right; }
 
-  .facts { display: flex; gap: var(--column-gap); padding: 9px 0; border-bottom: 1px solid var(--border); }
+  .facts {
+    display: flex;
+    gap: var(--column-gap);
+    padding: 9px 0;
+    border: solid var(--border);
+    border-width: 0 0 1px;
+  }
   .facts > div { flex: 1 1 auto; min-width: 110px; }
-  .facts > .dates { flex: none; display: grid; grid-template-columns: auto auto; gap: 0 8px; align-content: start; }
-  .dates dd { text-align: right; }
+  .facts > .dates { flex: none; display: grid; grid: none / auto auto; align-content: start; }
+  .dates dd { padding-left: 8px; text-align: right; }
 
   .overview { margin-top: 16px; padding: 8px 12px; background: var(--tint); }
   .overview dd { font-size: 17px; line-height: 22px; font-weight: 700; }
@@ -28,6 +34,7 @@ export const PART_STYLES = `
   .notice { margin-top: 10px; padding: 8px 12px; border-left: 4px solid var(--text); background: var(--tint); }
 
   .photo-heading { padding: 8px 0 3px; }
+  .unbroken > .photo-heading { padding-top: 14px; }
   .photo-heading > p { flex: none; }
   .photo-frames { height: var(--frame-height); max-height: var(--frame-height); }
   .photo-captions { padding-top: 5px; }
@@ -73,14 +80,23 @@ export const PART_STYLES = `
   .totals > :last-child { margin-top: 2px; padding: 5px 8px; border-top: 2px solid var(--text); background: var(--tint); }
   .totals > :last-child > * { color: var(--text); font-size: 15px; font-weight: 700; }
 
-  .signature { --signature-height: 48px; }
-  .signature-line { height: var(--signature-height); margin-bottom: 3px; border-bottom: 1px solid var(--text); }
-  .signature-line svg { display: block; width: 100%; height: 100%; overflow: visible; }
+  .signature-line { position: relative; height: 48px; margin-bottom: 3px; border-bottom: 1px solid; }
+  .signature-line svg {
+    position: absolute;
+    width: 100%;
+    height: 100%;
+    overflow: visible;
+    fill: none;
+    stroke: var(--text);
+    stroke-width: 4.5;
+    stroke-linecap: round;
+    stroke-linejoin: round;
+  }
   .signed-at { display: inline-block; }
-  .signature-line path { fill: none; stroke: var(--text); stroke-width: 5; stroke-linecap: round; stroke-linejoin: round; }
 
   .readings { width: 100%; border-collapse: collapse; table-layout: fixed; }
-  .readings tr > * { padding: 3px 0; border-bottom: 1px solid var(--border); vertical-align: top; }
+  .readings tr { border-bottom: 1px solid var(--border); vertical-align: top; }
+  .readings tr > * { padding: 3px 0; }
   .readings tr > :last-child { padding-left: 14px; }
   .readings th { color: var(--secondary); font-weight: 400; text-align: left; }
   .readings th.amount { width: 64px; text-align: right; }

@@ -1,7 +1,7 @@
 import type { CertificateDocument, CertificateIssue } from '../../../src/documents/documentInputs';
 import type { CertificateContent } from '../../../src/domain/certificate';
-import type { ChangeOrderTerms } from '../../../src/domain/changeOrder';
 import { buildCertificateContent } from '../../../src/domain/certificateContent';
+import type { ChangeOrderTerms } from '../../../src/domain/changeOrder';
 import { buildChangeOrderContent } from '../../../src/domain/changeOrderContent';
 import { sumTotalsMinor } from '../../../src/domain/changeOrderCosts';
 import { buildPhoto } from '../../builders/buildPhoto';

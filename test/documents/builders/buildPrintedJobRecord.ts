@@ -1,6 +1,5 @@
 import { range } from 'es-toolkit';
 
-import type { ChangeOrderTerms } from '../../../src/domain/changeOrder';
 import type { JobRecord } from '../../../src/domain/jobRecord';
 import { buildChangeOrder, buildTerms } from '../../builders/buildChangeOrder';
 import { buildJob, buildJobRecord } from '../../builders/buildJob';
@@ -28,10 +27,7 @@ export const ORDINARY_TERMS = buildTerms({
 });
 
 /** Builds a job with every printed field, and `itemCount` pending items of one photo each. */
-export function buildPrintedJobRecord(
-  itemCount: number,
-  terms: ChangeOrderTerms = ORDINARY_TERMS,
-): JobRecord {
+export function buildPrintedJobRecord(itemCount: number, terms = ORDINARY_TERMS): JobRecord {
   const photos = range(itemCount).map(() =>
     buildPhoto({ kind: 'unexpected', caption: 'Soft decking beside the chimney', ...LANDSCAPE }),
   );

@@ -2,6 +2,9 @@ import { round } from 'es-toolkit';
 
 import type { PdfPage, PdfTextRun } from './readPdfPages';
 
+/** Half an inch, less the point that Chromium loses to rounding when it scales a page. */
+export const MIN_MARGIN_PT = 35;
+
 /** The texts of the running footer, which is inside the bottom margin. */
 const FOOTER_PATTERN =
   /^(Page \d+ of \d+$|Certificate of Completion No\.|Change Orders? No\.|Job Report, )/;

@@ -1,0 +1,99 @@
+import { expect, test } from '@playwright/test';
+import { range } from 'es-toolkit';
+
+import { renderCertificateHtml } from '../../src/documents/certificateHtml';
+import type { CertificateDocument } from '../../src/documents/documentInputs';
+import { createPhotoSnapshot } from '../../src/domain/photo';
+import { buildTerms } from '../builders/buildChangeOrder';
+import { buildPhoto } from '../builders/buildPhoto';
+import { buildCertificateDocument } from './builders/buildCertificateDocument';
+import {
+  buildFullCertificateDocument,
+  buildLongestTexts,
+} from './builders/buildFullCertificateDocument';
+import { buildPhotoUris } from './builders/buildPhotoUris';
+import { LANDSCAPE, PORTRAIT } from './builders/buildPrintedJobRecord';
+import {
+  countBlankPages,
+  joinPageTexts,
+  measureMarginPt,
+  measureMinFontSizePt,
+  MIN_MARGIN_PT,
+} from './support/pageMeasurements';
+import { IOS_LETTER_SETUP, PRINT_SETUPS } from './support/printSetups';
+import { readPdfPages } from './support/readPdfPages';
+
+const ENGLISH_TEXT = 'Removed the old shingles and installed new flashing at the north chimney. ';
+
+async function printCertificate(document: CertificateDocument, setup = IOS_LETTER_SETUP) {
+  const photoUris = await buildPhotoUris([
+    document.content.beforePhoto,
+    document.content.afterPhoto,
+  ]);
+  const html = renderCertificateHtml(document, { ...setup.options, photoUris });
+  return readPdfPages(await setup.printHtml(html));
+}
+
+for (const setup of PRINT_SETUPS) {
+  test(`page 1 fits with every text at its limit on ${setup.name}`, async () => {
+    const pages = await printCertificate(buildFullCertificateDocument(ENGLISH_TEXT), setup);
+
+    expect(pages.length).toBe(2);
+  });
+}
+
+for (const { name, sampleText } of [
+  { name: 'Japanese', sampleText: '屋根の防水工事と下地の交換を完了しました。' },
+  { name: 'Arabic', sampleText: 'تم استبدال ألواح السقف التالفة وتركيب عزل جديد. ' },
+  { name: 'one unbroken word', sampleText: 'W' },
+  { name: 'one character a line', sampleText: 'a\n' },
+]) {
+  test(`page 1 fits the longest optional texts in ${name}`, async () => {
+    const { workSummary, warranty, outstandingItems } = buildLongestTexts(sampleText);
+
+    const pages = await printCertificate(
+      buildCertificateDocument({ workSummary, warranty, outstandingItems }),
+    );
+
+    expect(pages.length).toBe(2);
+    expect(measureMinFontSizePt(pages)).toBeGreaterThanOrEqual(9);
+  });
+}
+
+for (const { name, beforeSize, afterSize } of [
+  { name: 'portrait', beforeSize: PORTRAIT, afterSize: PORTRAIT },
+  { name: 'mixed', beforeSize: LANDSCAPE, afterSize: PORTRAIT },
+]) {
+  test(`page 1 fits a ${name} pair`, async () => {
+    const document = buildCertificateDocument({
+      beforePhoto: createPhotoSnapshot(buildPhoto(beforeSize)),
+      afterPhoto: createPhotoSnapshot(buildPhoto(afterSize)),
+    });
+
+    const pages = await printCertificate(document);
+
+    expect(pages.length).toBe(2);
+  });
+}
+
+test('page 1 flows onto another sheet, inside the margins, when it cannot fit', async () => {
+  const pages = await printCertificate(buildFullCertificateDocument('W'));
+
+  expect(pages.length).toBe(3);
+  expect(pages[1]?.text).toContain('Certificate seal');
+  expect(measureMarginPt(pages)).toBeGreaterThanOrEqual(MIN_MARGIN_PT);
+  expect(measureMinFontSizePt(pages)).toBeGreaterThanOrEqual(9);
+});
+
+test('items that are taller than a sheet flow on, inside the margins', async () => {
+  const terms = buildTerms({
+    description: buildLongestTexts(ENGLISH_TEXT).description,
+    materials: range(50).map(() => ({ name: 'Rafter', qty: 1, unitCostMinor: 100 })),
+  });
+
+  const pages = await printCertificate(buildCertificateDocument({ itemCount: 2, terms }));
+
+  expect(joinPageTexts(pages).match(/Rafter/g)).toHaveLength(100);
+  expect(measureMarginPt(pages)).toBeGreaterThanOrEqual(MIN_MARGIN_PT);
+  expect(countBlankPages(pages)).toBe(0);
+});

@@ -1,0 +1,74 @@
+import { expect, test } from '@playwright/test';
+
+import { renderCertificateHtml } from '../../src/documents/certificateHtml';
+import { buildCertificateDocument, LARGEST_QR_TEXT } from './builders/buildCertificateDocument';
+import { decodePdfQrCode } from './support/decodePdfQrCode';
+import {
+  countBlankPages,
+  countMatchesByPage,
+  joinPageTexts,
+  measureMarginPt,
+  measureMinFontSizePt,
+  MIN_MARGIN_PT,
+} from './support/pageMeasurements';
+import { PRINT_SETUPS } from './support/printSetups';
+import { type PdfPage, readPdfPages } from './support/readPdfPages';
+
+/** A sheet holds at least four ordinary items, and page 1 holds none. */
+const CASES = [
+  { itemCount: 0, expectedTotal: '$0.00', maxPageCount: 2 },
+  { itemCount: 1, expectedTotal: '$207.50', maxPageCount: 2 },
+  { itemCount: 4, expectedTotal: '$830.00', maxPageCount: 2 },
+  { itemCount: 14, expectedTotal: '$2,905.00', maxPageCount: 5 },
+  { itemCount: 60, expectedTotal: '$12,450.00', maxPageCount: 16 },
+];
+
+for (const { name, options, printHtml } of PRINT_SETUPS) {
+  for (const { itemCount, expectedTotal, maxPageCount } of CASES) {
+    test.describe(`a certificate with ${itemCount} items on ${name}`, () => {
+      let pages: PdfPage[];
+
+      test.beforeAll(async () => {
+        const html = renderCertificateHtml(buildCertificateDocument({ itemCount }), options);
+        pages = await readPdfPages(await printHtml(html));
+      });
+
+      test(`has at most ${maxPageCount} pages, none of them blank`, () => {
+        expect(pages.length).toBeLessThanOrEqual(maxPageCount);
+        expect(countBlankPages(pages)).toBe(0);
+      });
+
+      test('starts the continuation sheet on page 2', () => {
+        expect(pages[1]?.text).toContain('Continuation sheet');
+      });
+
+      test('states the total on the first and last pages', () => {
+        expect(pages[0]?.text).toContain(`Authorized changes ${expectedTotal}`);
+        expect(pages.at(-1)?.text).toContain(`Authorized changes ${expectedTotal}`);
+      });
+
+      test('prints every item whole on one page', () => {
+        const headingPattern = /Item \d+ of \d+/g;
+        const headingCounts = countMatchesByPage(pages, headingPattern);
+
+        expect([...joinPageTexts(pages).matchAll(headingPattern)]).toHaveLength(itemCount);
+        expect(countMatchesByPage(pages, /Morgan Reyes/g)).toEqual(headingCounts);
+        expect(countMatchesByPage(pages, /Soft decking/g)).toEqual(headingCounts);
+      });
+
+      test('keeps text of 9 pt or more inside the margins', () => {
+        expect(measureMinFontSizePt(pages)).toBeGreaterThanOrEqual(9);
+        expect(measureMarginPt(pages)).toBeGreaterThanOrEqual(MIN_MARGIN_PT);
+      });
+    });
+  }
+
+  test(`a 45 mm QR code of 550 bytes decodes at 100 dpi on ${name}`, async () => {
+    const pdfBytes = await printHtml(renderCertificateHtml(buildCertificateDocument(), options));
+
+    const qrCode = await decodePdfQrCode(pdfBytes);
+
+    expect(qrCode.text).toBe(LARGEST_QR_TEXT);
+    expect(qrCode.widthMm).toBeCloseTo(45, 0);
+  });
+}

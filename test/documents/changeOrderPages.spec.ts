@@ -1,0 +1,59 @@
+import { expect, test } from '@playwright/test';
+import { sum } from 'es-toolkit';
+
+import { renderChangeOrderHtml } from '../../src/documents/changeOrderHtml';
+import type { ChangeOrderGroup } from '../../src/documents/documentInputs';
+import { buildSignature } from '../builders/buildSignature';
+import { buildChangeOrderGroup } from './builders/buildChangeOrderGroup';
+import { buildPrintedJobRecord } from './builders/buildPrintedJobRecord';
+import {
+  countMatchesByPage,
+  measureMarginPt,
+  measureMinFontSizePt,
+  MIN_MARGIN_PT,
+} from './support/pageMeasurements';
+import { IOS_LETTER_SETUP, PRINT_SETUPS } from './support/printSetups';
+import { type PdfPage, readPdfPages } from './support/readPdfPages';
+
+async function printGroups(groups: ChangeOrderGroup[], { options, printHtml } = IOS_LETTER_SETUP) {
+  const html = renderChangeOrderHtml({ groups, createdOn: '2027-03-01' }, options);
+  return readPdfPages(await printHtml(html));
+}
+
+test('each group of one item fills one page of its own', async () => {
+  const record = buildPrintedJobRecord(1);
+  const signedGroup = buildChangeOrderGroup(record, { clientSignature: buildSignature() });
+
+  const pages = await printGroups([signedGroup, buildChangeOrderGroup(record)]);
+
+  expect(countMatchesByPage(pages, /Client’s copy/g)).toEqual([1, 0]);
+  expect(countMatchesByPage(pages, /For approval/g)).toEqual([0, 1]);
+});
+
+for (const setup of PRINT_SETUPS) {
+  test.describe(`14 change orders on ${setup.name}`, () => {
+    let pages: PdfPage[];
+
+    test.beforeAll(async () => {
+      pages = await printGroups([buildChangeOrderGroup(buildPrintedJobRecord(14))], setup);
+    });
+
+    test('prints every item whole on one page', () => {
+      const headingCounts = countMatchesByPage(pages, /Change order \d+ Pending/g);
+
+      expect(sum(headingCounts)).toBe(14);
+      expect(countMatchesByPage(pages, /Soft decking/g)).toEqual(headingCounts);
+    });
+
+    test('keeps the signature lines with the total and the last item', () => {
+      expect(pages.at(-1)?.text).toContain('Change order 14 Pending');
+      expect(pages.at(-1)?.text).toContain('This change $2,905.00');
+      expect(pages.at(-1)?.text).toContain('Client signature, name and date');
+    });
+
+    test('keeps text of 9 pt or more inside the margins', () => {
+      expect(measureMinFontSizePt(pages)).toBeGreaterThanOrEqual(9);
+      expect(measureMarginPt(pages)).toBeGreaterThanOrEqual(MIN_MARGIN_PT);
+    });
+  });
+}
