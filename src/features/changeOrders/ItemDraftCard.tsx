@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 
 import type { DraftId } from '../../storage/drafts';
@@ -8,7 +9,6 @@ import { StatusChip } from '../../ui/StatusChip';
 import { Text } from '../../ui/Text';
 import { DiscardDraftButton } from '../drafts/DiscardDraftButton';
 import type { ItemFormInput } from './form/itemFormInput';
-import Pencil from 'lucide-react-native/icons/pencil';
 
 interface ItemDraftCardProps {
   title: string;

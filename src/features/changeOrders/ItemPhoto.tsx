@@ -5,7 +5,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import type { Photo } from '../../domain/photo';
 import { colors, radii } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { getJobUrl } from '../navigation/routes';
+import { getPhotoUrl } from '../photos/photoRoutes';
 import { StoredImage } from '../photos/StoredImage';
 
 interface ItemPhotoProps {
@@ -21,7 +21,7 @@ export function ItemPhoto({ photo, photoNumber, style }: ItemPhotoProps): ReactN
   return (
     <Touchable
       accessibilityLabel={`View photo ${photoNumber}`}
-      onPress={() => router.navigate(getJobUrl(photo.stamp.jobId, `photos/${photo.id}`))}
+      onPress={() => router.navigate(getPhotoUrl(photo))}
       style={style}
     >
       <StoredImage

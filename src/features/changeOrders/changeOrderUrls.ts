@@ -19,3 +19,7 @@ export function getSignUrl(jobId: string, changeOrderIds: readonly string[]): st
 export function getSendUrl(jobId: string, changeOrderIds: readonly string[]): string {
   return getJobUrl(jobId, `send-change-orders?ids=${changeOrderIds.join(',')}`);
 }
+
+export function getCountersignUrl(jobId: string, clientSignatureId: string): string {
+  return getJobUrl(jobId, `countersign?signatureId=${clientSignatureId}`);
+}

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
@@ -14,17 +15,16 @@ import { colors, radii, sizes } from '../../../ui/theme';
 import { useJobRecord } from '../../jobs/JobRecordContext';
 import { StoredImage } from '../../photos/StoredImage';
 import { getItemUrl } from '../changeOrderUrls';
+import { ItemAmount } from '../ItemAmount';
 import { ItemStatusChip } from '../ItemStatusChip';
 import { useAmountFormatter } from '../useAmountFormatter';
 import type { ChangeOrderProps } from '../withChangeOrder';
-import { compact } from 'es-toolkit';
 
 export function ItemCard({ changeOrder }: ChangeOrderProps): ReactNode {
   const record = useJobRecord();
   const formatAmount = useAmountFormatter();
-  const { id, number, status, terms, approvalNote, closure } = changeOrder;
+  const { id, number, status, terms, approvalNote } = changeOrder;
   const [photo] = listStoredPhotos(record, changeOrder.photoIds);
-  const amount = formatAmount(changeOrder.totalMinor);
   const tags = compact([
     terms.kind === 'credit' && 'Credit',
     status === 'pending' && approvalNote && 'Approval noted',
@@ -33,7 +33,7 @@ export function ItemCard({ changeOrder }: ChangeOrderProps): ReactNode {
     `Change order ${number}`,
     CHANGE_ORDER_STATUS_LABELS[status],
     ...tags,
-    amount,
+    formatAmount(changeOrder.totalMinor),
     terms.description,
   ];
 
@@ -57,9 +57,7 @@ export function ItemCard({ changeOrder }: ChangeOrderProps): ReactNode {
         <Column gap="xs" isFlexible>
           <Row canWrap isJustified>
             <Text variant="heading">#{number}</Text>
-            <Text variant="heading" style={closure && styles.struckOut}>
-              {amount}
-            </Text>
+            <ItemAmount changeOrder={changeOrder} variant="heading" />
           </Row>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {terms.description}
@@ -85,5 +83,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceMuted,
   },
   centered: { alignItems: 'center', justifyContent: 'center' },
-  struckOut: { textDecorationLine: 'line-through' },
 });

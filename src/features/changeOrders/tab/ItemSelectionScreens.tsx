@@ -1,3 +1,5 @@
+import { xor } from 'es-toolkit';
+import truncate from 'es-toolkit/compat/truncate';
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useState } from 'react';
@@ -21,8 +23,6 @@ import {
   SEND_SIGNED_ACTION,
   SIGN_ACTION,
 } from './batchActions';
-import { xor } from 'es-toolkit';
-import truncate from 'es-toolkit/compat/truncate';
 
 const DESCRIPTION_EXCERPT = { length: 70, omission: '…' };
 

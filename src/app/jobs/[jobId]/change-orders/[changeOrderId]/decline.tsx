@@ -1,0 +1,1 @@
+export { DeclineItemScreen as default } from '../../../../../features/changeOrders/detail/ClosureScreens';

@@ -1,0 +1,1 @@
+export { VoidItemScreen as default } from '../../../../../features/changeOrders/detail/ClosureScreens';

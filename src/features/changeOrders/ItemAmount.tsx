@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Text } from '../../ui/Text';
+import type { TextVariant } from '../../ui/theme';
+import { useAmountFormatter } from './useAmountFormatter';
+import type { ChangeOrderProps } from './withChangeOrder';
+
+/** The total of an item, struck out once it is declined or voided. */
+export function ItemAmount({
+  changeOrder,
+  variant,
+}: ChangeOrderProps & { variant: TextVariant }): ReactNode {
+  const formatAmount = useAmountFormatter();
+  return (
+    <Text variant={variant} style={changeOrder.closure && styles.struckOut}>
+      {formatAmount(changeOrder.totalMinor)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ struckOut: { textDecorationLine: 'line-through' } });

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { object } from 'yup';
+
+import { type ClosedStatus, VOID_REASON_MESSAGE } from '../../../domain/changeOrderTransitions';
+import { MAX_TEXT_LENGTHS } from '../../../domain/limits';
+import { useAppDispatch } from '../../../store/hooks';
+import { Notice } from '../../../ui/Notice';
+import { Text } from '../../../ui/Text';
+import { FormTextField } from '../../forms/FormFields';
+import { FormScreen } from '../../forms/FormScreen';
+import { createTextSchema } from '../../forms/textSchemas';
+import { useSchemaForm } from '../../forms/useSchemaForm';
+import { useJobRecord } from '../../jobs/JobRecordContext';
+import { closeChangeOrder } from '../changeOrderThunks';
+import { useAmountFormatter } from '../useAmountFormatter';
+import { type ChangeOrderProps, withChangeOrder } from '../withChangeOrder';
+
+const reasonSchema = createTextSchema(MAX_TEXT_LENGTHS.reason);
+
+const CLOSURE_FORMS = {
+  declined: {
+    verb: 'Decline',
+    reasonLabel: 'Reason (optional)',
+    schema: object({ reason: reasonSchema }),
+  },
+  voided: {
+    verb: 'Void',
+    reasonLabel: 'Reason',
+    schema: object({ reason: reasonSchema.required(VOID_REASON_MESSAGE) }),
+  },
+};
+
+interface ClosureFormProps extends ChangeOrderProps {
+  status: ClosedStatus;
+}
+
+function ClosureForm({ changeOrder, status }: ClosureFormProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { job } = useJobRecord();
+  const formatAmount = useAmountFormatter();
+  const { verb, reasonLabel, schema } = CLOSURE_FORMS[status];
+  const form = useSchemaForm(schema, { reason: '' });
+
+  return (
+    <FormScreen
+      title={`${verb} change order ${changeOrder.number}`}
+      form={form}
+      saveLabel={`${verb} item`}
+      onSave={({ reason }) => dispatch(closeChangeOrder(job.id, changeOrder.id, status, reason))}
+    >
+      <Text variant="bodyStrong" numberOfLines={3}>
+        {changeOrder.terms.description}
+      </Text>
+      <Notice
+        tone="warning"
+        title="This cannot be undone"
+        message={`The item stays on record, and its ${formatAmount(changeOrder.totalMinor)} is left out of the total.`}
+      />
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label={reasonLabel}
+        hint="It prints on the job report."
+        content="paragraph"
+      />
+    </FormScreen>
+  );
+}
+
+export const DeclineItemScreen = withChangeOrder((props) => (
+  <ClosureForm {...props} status="declined" />
+));
+
+export const VoidItemScreen = withChangeOrder((props) => (
+  <ClosureForm {...props} status="voided" />
+));

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+
+import { buildChangeOrderContent } from '../../../domain/changeOrderContent';
+import { listSummaryRows } from '../../../domain/changeOrderText';
+import { formatShortHash } from '../../../domain/seal';
+import type { Signature } from '../../../domain/signature';
+import { getSignedChangeOrder, type SignedChangeOrder } from '../../../domain/signedChangeOrder';
+import { useAppSelector } from '../../../store/hooks';
+import { selectKeyFingerprint } from '../../../store/sessionSlice';
+import { DetailList } from '../../../ui/DetailList';
+import { Section } from '../../../ui/Section';
+import { Text } from '../../../ui/Text';
+import { useJobRecord } from '../../jobs/JobRecordContext';
+import { useLocale } from '../../locale/localeHooks';
+import { SignatureImage } from '../../signatures/SignatureImage';
+import { AmountTable } from '../AmountTable';
+import type { ChangeOrderProps } from '../withChangeOrder';
+import { ItemTerms } from './ItemTerms';
+
+function SignedTotals({ summary }: Pick<SignedChangeOrder, 'summary'>): ReactNode {
+  const rows = listSummaryRows(summary, useLocale());
+  const totalRow = rows.at(-1);
+  const numbers = summary.changeOrderNumbers;
+  return (
+    <Section title="Totals at signing" gap="sm">
+      {numbers.length > 1 && (
+        <Text variant="caption" color="textSecondary">
+          One signature covers change orders {numbers.join(', ')}.
+        </Text>
+      )}
+      {totalRow && <AmountTable rows={rows.slice(0, -1)} totalRow={totalRow} />}
+    </Section>
+  );
+}
+
+interface SignatureSectionProps {
+  title: string;
+  signature: Signature;
+}
+
+function SignatureSection({ title, signature }: SignatureSectionProps): ReactNode {
+  const sealText = formatShortHash(signature.seal.sealHash);
+  return (
+    <Section title={title} gap="sm">
+      <SignatureImage signature={signature.payload} />
+      <Text variant="caption" color="textSecondary">
+        {signature.payload.consentText}
+      </Text>
+      <DetailList details={[{ label: 'Seal', value: sealText, isCode: true }]} />
+    </Section>
+  );
+}
+
+/** The current terms of an unsigned item, or exactly what the client signed. */
+export function ItemContent({ changeOrder }: ChangeOrderProps): ReactNode {
+  const record = useJobRecord();
+  const keyFingerprint = useAppSelector(selectKeyFingerprint);
+  if (changeOrder.signatureId === null)
+    return <ItemTerms content={buildChangeOrderContent(record, changeOrder, keyFingerprint)} />;
+
+  const signed = getSignedChangeOrder(record, changeOrder);
+  return (
+    <>
+      <ItemTerms content={signed.content} />
+      <SignedTotals summary={signed.summary} />
+      <SignatureSection title="Client signature" signature={signed.clientSignature} />
+      {signed.contractorSignature && (
+        <SignatureSection title="Contractor signature" signature={signed.contractorSignature} />
+      )}
+    </>
+  );
+}

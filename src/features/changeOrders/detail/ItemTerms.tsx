@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ChangeOrderContent } from '../../../domain/changeOrderContent';
+import { listStoredPhotos } from '../../../domain/changeOrderPhotos';
+import {
+  formatPaymentEffect,
+  formatScheduleEffect,
+  listCostRows,
+} from '../../../domain/changeOrderText';
+import { Section } from '../../../ui/Section';
+import { Row } from '../../../ui/Stacks';
+import { Text } from '../../../ui/Text';
+import { useJobRecord } from '../../jobs/JobRecordContext';
+import { useLocale } from '../../locale/localeHooks';
+import { AmountTable } from '../AmountTable';
+import { ItemPhoto } from '../ItemPhoto';
+import { useAmountFormatter } from '../useAmountFormatter';
+
+const PHOTO_HEIGHT = 160;
+
+/** The photos, scope, price and effects of an item. */
+export function ItemTerms({ content }: { content: ChangeOrderContent }): ReactNode {
+  const record = useJobRecord();
+  const locale = useLocale();
+  const formatAmount = useAmountFormatter();
+  const { terms, costs } = content;
+  const photoIds = content.photos.map(({ stamp }) => stamp.photoId);
+  const photos = listStoredPhotos(record, photoIds);
+
+  return (
+    <>
+      {photos.length > 0 && (
+        <Row canWrap>
+          {photos.map((photo, index) => (
+            <ItemPhoto key={photo.id} photo={photo} photoNumber={index + 1} style={styles.photo} />
+          ))}
+        </Row>
+      )}
+      <Text>{terms.description}</Text>
+      <Section title="Price" gap="sm">
+        <AmountTable
+          rows={listCostRows(content, locale)}
+          totalRow={{
+            label: terms.kind === 'credit' ? 'Total credit' : 'Total',
+            amount: formatAmount(costs.totalMinor),
+          }}
+        />
+      </Section>
+      <Section title="Schedule and payments" gap="sm">
+        <Text>{formatScheduleEffect(terms.scheduleChangeDays)}</Text>
+        <Text>{formatPaymentEffect(terms.paymentChange)}</Text>
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { flexGrow: 1, flexBasis: '40%', height: PHOTO_HEIGHT },
+});
