@@ -8,8 +8,8 @@ import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stacks';
 import { useJobRecord } from '../jobs/JobRecordContext';
 import { getJobUrl } from '../navigation/routes';
-import { PhotoList } from './PhotoList';
-import { listPhotoRows } from './photoRows';
+import { PhotoList } from './list/PhotoList';
+import { listPhotoRows } from './list/photoRows';
 
 export function PhotosTab(): ReactNode {
   const { job, photos } = useJobRecord();

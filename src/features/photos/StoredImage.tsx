@@ -1,13 +1,11 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useAppDispatch } from '../../store/hooks';
-import { loadImageUri } from '../../store/imageThunks';
 import { Icon } from '../../ui/Icon';
 import { colors } from '../../ui/theme';
 import { UncachedImage, type UncachedImageProps } from '../../ui/UncachedImage';
-import { useAsyncValue } from '../async/useAsyncValue';
+import { useImageUri } from './useImageUri';
 
 interface StoredImageProps extends Omit<UncachedImageProps, 'uri' | 'style'> {
   /** A photo's `thumbnailFilePath` or `displayFilePath`. */
@@ -18,8 +16,7 @@ interface StoredImageProps extends Omit<UncachedImageProps, 'uri' | 'style'> {
 
 /** Decrypts and shows a stored JPEG, or a marker when it is unreadable. */
 export function StoredImage({ path, style, ...imageProps }: StoredImageProps): ReactNode {
-  const dispatch = useAppDispatch();
-  const image = useAsyncValue(useCallback(() => dispatch(loadImageUri(path)), [dispatch, path]));
+  const image = useImageUri(path);
   return (
     <View style={[styles.frame, style]}>
       {image.status === 'loaded' && (

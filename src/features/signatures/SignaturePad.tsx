@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
-import { type GestureResponderEvent, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 
 import {
@@ -13,17 +13,12 @@ import {
 } from '../../domain/signatureStrokes';
 import { Text } from '../../ui/Text';
 import { borderWidths, colors, radii, spacing } from '../../ui/theme';
+import { useDragHandlers } from '../../ui/useDragHandlers';
 import { StrokesPath } from './StrokesPath';
 
 const STROKE_WIDTH = 3;
 const MIN_PAD_HEIGHT = 160;
 const UNMEASURED_SIZE = { width: Infinity, height: Infinity };
-
-interface ActiveTouch {
-  /** The page position of the pad when the touch began. */
-  origin: Point;
-  stroke: Stroke;
-}
 
 interface SignaturePadProps {
   strokes: readonly Stroke[];
@@ -37,31 +32,34 @@ export function SignaturePad({ strokes, onChange, isInvalid }: SignaturePadProps
   const [size, setSize] = useState(UNMEASURED_SIZE);
   const [activeStroke, setActiveStroke] = useState<Stroke>([]);
   // Several touch events can arrive between two renders.
-  const touchRef = useRef<ActiveTouch>({ origin: { x: 0, y: 0 }, stroke: [] });
+  const activeStrokeRef = useRef<Stroke>([]);
   const scale = useMemo(() => calculateDisplayScale(strokes, size), [strokes, size]);
   const pathData = useMemo(() => formatStrokesPath(strokes), [strokes]);
 
-  // During a move, Android reports locationX relative to whichever view is under the finger.
-  function extendStroke({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
-    const { origin, stroke } = touchRef.current;
-    touchRef.current.stroke = appendPoint(stroke, {
-      x: clamp(pageX - origin.x, 0, size.width) / scale,
-      y: clamp(pageY - origin.y, 0, size.height) / scale,
+  function extendStroke({ x, y }: Point): void {
+    activeStrokeRef.current = appendPoint(activeStrokeRef.current, {
+      x: clamp(x, 0, size.width) / scale,
+      y: clamp(y, 0, size.height) / scale,
     });
-    setActiveStroke(touchRef.current.stroke);
+    setActiveStroke(activeStrokeRef.current);
   }
 
-  function beginStroke(event: GestureResponderEvent): void {
-    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
-    touchRef.current = { origin: { x: pageX - locationX, y: pageY - locationY }, stroke: [] };
-    extendStroke(event);
+  function beginStroke(point: Point): void {
     Keyboard.dismiss();
+    activeStrokeRef.current = [];
+    extendStroke(point);
   }
 
   function endStroke(): void {
-    onChange([...strokes, touchRef.current.stroke]);
+    if (strokes.length < MAX_STROKE_COUNT) onChange([...strokes, activeStrokeRef.current]);
     setActiveStroke([]);
   }
+
+  const dragHandlers = useDragHandlers({
+    onStart: beginStroke,
+    onMove: extendStroke,
+    onEnd: endStroke,
+  });
 
   return (
     <View
@@ -70,12 +68,7 @@ export function SignaturePad({ strokes, onChange, isInvalid }: SignaturePadProps
       accessibilityHint="Double-tap and hold, then draw your signature."
       style={[styles.pad, isInvalid && styles.invalid]}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-      onStartShouldSetResponder={() => strokes.length < MAX_STROKE_COUNT}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={beginStroke}
-      onResponderMove={extendStroke}
-      onResponderRelease={endStroke}
-      onResponderTerminate={endStroke}
+      {...dragHandlers}
     >
       <View style={styles.content}>
         <View style={styles.baseline}>

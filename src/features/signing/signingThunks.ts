@@ -5,10 +5,18 @@ import { sealSignature } from '../../crypto/signatureSeal';
 import { type ChangeOrder, filterByStatus } from '../../domain/changeOrder';
 import { buildChangeOrderReview, type ChangeOrderReview } from '../../domain/changeOrderContent';
 import { UserFacingError } from '../../domain/errors';
-import type { Signature, SignatureInput } from '../../domain/signature';
+import { getById } from '../../domain/jobRecord';
+import type { Signature, SignatureInput, SignerRole } from '../../domain/signature';
+import { canCountersign, findSignedReview } from '../../domain/signedReview';
 import type { AppThunk } from '../../store/createAppStore';
-import { updateJobRecord } from '../../store/jobRecordThunks';
+import { loadJobRecord, updateJobRecord } from '../../store/jobRecordThunks';
 import { selectProfile } from '../../store/sessionSlice';
+
+function assertRole({ role }: SignatureInput, expectedRole: SignerRole): void {
+  if (role !== expectedRole) {
+    throw new Error(`input.role must be ${expectedRole}, received ${role}`);
+  }
+}
 
 /** Authorizes the items of `review`, unless the job has changed since the client saw it. */
 export function signChangeOrders(
@@ -16,8 +24,7 @@ export function signChangeOrders(
   input: SignatureInput,
 ): AppThunk<Promise<Signature>> {
   return async (dispatch, getState, { services, storage }) => {
-    if (input.role !== 'client')
-      throw new Error(`input.role must be client, received ${input.role}`);
+    assertRole(input, 'client');
     const { signingKey } = storage.unlocked;
     const jobId = review.summary.job.id;
     const itemIds = new Set(review.items.map(({ changeOrderId }) => changeOrderId));
@@ -56,6 +63,44 @@ export function signChangeOrders(
           ),
           signatures: [...record.signatures, signature],
           signedContents: { ...record.signedContents, ...zipObject(signedContentHashes, contents) },
+        };
+      }),
+    );
+    return signature;
+  };
+}
+
+/** Seals the contractor's signature to the hashes that the client signed. No status changes. */
+export function countersignChangeOrders(
+  jobId: string,
+  clientSignatureId: string,
+  input: SignatureInput,
+): AppThunk<Promise<Signature>> {
+  return async (dispatch, _getState, { services, storage }) => {
+    assertRole(input, 'contractor');
+    const { signatures } = await dispatch(loadJobRecord(jobId));
+    const { signedContentHashes } = getById(signatures, clientSignatureId).payload;
+    const signature = await sealSignature(services, storage.unlocked.signingKey, input, {
+      jobId,
+      signedContentHashes,
+    });
+
+    await dispatch(
+      updateJobRecord(jobId, (record) => {
+        const signedReview = findSignedReview(record, clientSignatureId);
+        if (!signedReview || !canCountersign(signedReview)) {
+          throw new UserFacingError(`Signature ${clientSignatureId} cannot be countersigned`, {
+            userMessage: 'These items are already countersigned, or are no longer authorized.',
+          });
+        }
+        return {
+          ...record,
+          changeOrders: record.changeOrders.map((item) =>
+            item.signatureId === clientSignatureId
+              ? { ...item, contractorSignatureId: signature.id }
+              : item,
+          ),
+          signatures: [...record.signatures, signature],
         };
       }),
     );

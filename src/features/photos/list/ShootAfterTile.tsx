@@ -2,10 +2,10 @@ import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
-import { borderWidths, colors, MAX_BAR_FONT_SCALE, radii, spacing } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { Icon } from '../../../ui/Icon';
+import { Text } from '../../../ui/Text';
+import { borderWidths, colors, MAX_BAR_FONT_SCALE, radii, spacing } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
 
 /** A button in the position of a pair's missing After thumbnail. */
 export function ShootAfterTile({ onPress }: { onPress: () => void }): ReactNode {

@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 
-import type { Photo } from '../../domain/photo';
-import { List } from '../../ui/List';
-import { Section } from '../../ui/Section';
-import { Column, Row } from '../../ui/Stacks';
+import type { Photo } from '../../../domain/photo';
+import { List } from '../../../ui/List';
+import { Section } from '../../../ui/Section';
+import { Column, Row } from '../../../ui/Stacks';
 import { PairCard } from './PairCard';
 import { GRID_COLUMN_COUNT, type PhotoRow } from './photoRows';
 import { PhotoTile } from './PhotoTile';

@@ -3,15 +3,15 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Photo, PHOTO_KIND_LABELS } from '../../domain/photo';
-import { formatCaptureDate, formatCaptureTime } from '../../domain/photoText';
-import { Text } from '../../ui/Text';
-import { colors, radii, spacing } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
-import { useLocale } from '../locale/localeHooks';
-import { getPhotoUrl } from './photoRoutes';
-import { PhotoTag } from './PhotoTag';
-import { StoredImage } from './StoredImage';
+import { type Photo, PHOTO_KIND_LABELS } from '../../../domain/photo';
+import { formatCaptureDate, formatCaptureTime } from '../../../domain/photoText';
+import { Text } from '../../../ui/Text';
+import { colors, radii, spacing } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+import { useLocale } from '../../locale/localeHooks';
+import { getPhotoUrl } from '../photoRoutes';
+import { PhotoTag } from '../PhotoTag';
+import { StoredImage } from '../StoredImage';
 
 /** A square thumbnail that opens the viewer. It shares the width of a `Row` with its siblings. */
 export function PhotoTile({ photo }: { photo: Photo }): ReactNode {

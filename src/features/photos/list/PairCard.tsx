@@ -5,15 +5,15 @@ import Images from 'lucide-react-native/icons/images';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 
-import { formatCount } from '../../domain/countText';
-import type { PhotoPair } from '../../domain/photoPair';
-import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
-import { IconButton } from '../../ui/IconButton';
-import { Row } from '../../ui/Stacks';
-import { Text } from '../../ui/Text';
-import { getJobUrl } from '../navigation/routes';
-import { getPairUrl } from './photoRoutes';
+import { formatCount } from '../../../domain/countText';
+import type { PhotoPair } from '../../../domain/photoPair';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { IconButton } from '../../../ui/IconButton';
+import { Row } from '../../../ui/Stacks';
+import { Text } from '../../../ui/Text';
+import { getJobUrl } from '../../navigation/routes';
+import { getPairUrl } from '../photoRoutes';
 import { PhotoTile } from './PhotoTile';
 import { ShootAfterTile } from './ShootAfterTile';
 

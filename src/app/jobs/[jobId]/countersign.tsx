@@ -1,0 +1,1 @@
+export { CountersignScreen as default } from '../../../features/signing/CountersignScreen';

@@ -1,0 +1,1 @@
+export { EarlierAftersScreen as default } from '../../../../../features/photos/list/EarlierAftersScreen';

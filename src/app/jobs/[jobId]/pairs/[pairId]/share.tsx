@@ -1,0 +1,1 @@
+export { CollageScreen as default } from '../../../../../features/photos/collage/CollageScreen';

@@ -1,0 +1,1 @@
+export { CaptionScreen as default } from '../../../../../features/photos/viewer/CaptionScreen';

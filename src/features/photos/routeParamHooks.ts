@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import type { Photo } from '../../domain/photo';
+import { type CompletePhotoPair, isPairComplete, listPhotoPairs } from '../../domain/photoPair';
+import { useJobRecord } from '../jobs/JobRecordContext';
+
+/** Returns the photo that the route's `photoId` names, if the job has it. */
+export function useRoutePhoto(): Photo | undefined {
+  const { photoId } = useLocalSearchParams<{ photoId: string }>();
+  return useJobRecord().photos.find(({ id }) => id === photoId);
+}
+
+/** Returns the pair that the route's `pairId` names, if the job has both of its photos. */
+export function useRoutePair(): CompletePhotoPair | undefined {
+  const { pairId } = useLocalSearchParams<{ pairId: string }>();
+  const { photos } = useJobRecord();
+  return listPhotoPairs(photos.filter(({ stamp }) => stamp.pairId === pairId)).find(isPairComplete);
+}

@@ -1,0 +1,66 @@
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+
+import { formatChangeOrderNumbers } from '../../../documents/referenceText';
+import type { JobRecord } from '../../../domain/jobRecord';
+import type { Photo } from '../../../domain/photo';
+import { findDeletionRestriction } from '../../../domain/photoDeletion';
+import { listPhotoPairs } from '../../../domain/photoPair';
+import { useAppDispatch } from '../../../store/hooks';
+import { Button } from '../../../ui/Button';
+import { ConfirmDialog } from '../../../ui/ConfirmDialog';
+import { Dialog } from '../../../ui/Dialog';
+import { Text } from '../../../ui/Text';
+import { useAsyncAction } from '../../async/useAsyncAction';
+import { useJobRecord } from '../../jobs/JobRecordContext';
+import { navigateBack } from '../../navigation/routes';
+import { deletePhoto } from '../photoThunks';
+
+interface DeletePhotoDialogProps {
+  photo: Photo;
+  onCancel: () => void;
+}
+
+function describeDeletion({ photos, changeOrders }: JobRecord, photoId: string): string {
+  const pair = listPhotoPairs(photos).find(({ after }) => after?.id === photoId);
+  const changeOrderNumbers = changeOrders
+    .filter(({ photoIds }) => photoIds.includes(photoId))
+    .map(({ number }) => number);
+  return compact([
+    'This permanently deletes the photo and its stamp.',
+    pair && pair.earlierAfters.length > 0 && 'The previous After photo takes its place.',
+    changeOrderNumbers.length > 0 &&
+      `It is also removed from ${formatChangeOrderNumbers(changeOrderNumbers)}.`,
+  ]).join(' ');
+}
+
+/** Asks before deleting a photo, or says why it cannot be deleted. */
+export function DeletePhotoDialog({ photo, onCancel }: DeletePhotoDialogProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const record = useJobRecord();
+  const deletion = useAsyncAction(async () => {
+    await dispatch(deletePhoto(record.job.id, photo.id));
+    navigateBack();
+  }, 'The photo could not be deleted. Try again.');
+
+  const restriction = findDeletionRestriction(record, photo);
+  if (restriction !== null) {
+    return (
+      <Dialog title="This photo cannot be deleted" onClose={onCancel}>
+        <Text>{restriction}</Text>
+        <Button label="Close" onPress={onCancel} />
+      </Dialog>
+    );
+  }
+  return (
+    <ConfirmDialog
+      title="Delete this photo?"
+      message={describeDeletion(record, photo.id)}
+      confirmLabel="Delete permanently"
+      onConfirm={deletion.runAction}
+      onCancel={onCancel}
+      isPending={deletion.isPending}
+      errorMessage={deletion.errorMessage}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import PenLine from 'lucide-react-native/icons/pen-line';
+import type { ReactNode } from 'react';
+
+import type { ChangeOrderReview } from '../../domain/changeOrderContent';
+import { formatCount } from '../../domain/countText';
+import { formatMoney } from '../../domain/money';
+import { Button } from '../../ui/Button';
+import { Header } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { Row } from '../../ui/Stacks';
+import { Text } from '../../ui/Text';
+import { MAX_BAR_FONT_SCALE } from '../../ui/theme';
+import { useLocale } from '../locale/localeHooks';
+import { navigateBack } from '../navigation/routes';
+import { CLIENT_CONSENT_TEXT } from '../signatures/consentTexts';
+import { ReviewList } from './ReviewList';
+
+interface ClientReviewScreenProps {
+  review: ChangeOrderReview;
+  onSign: () => void;
+}
+
+export function ClientReviewScreen({ review, onSign }: ClientReviewScreenProps): ReactNode {
+  const locale = useLocale();
+  const { thisChangeMinor, job } = review.summary;
+  return (
+    <Screen
+      isScrollable={false}
+      header={<Header title="Review and sign" onBack={navigateBack} />}
+      footer={
+        <>
+          <Row accessible canWrap isJustified>
+            <Text variant="bodyLarge" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              {formatCount(review.items.length, 'change')}
+            </Text>
+            <Text variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              {thisChangeMinor > 0 && '+'}
+              {formatMoney(thisChangeMinor, job.currency, locale)}
+            </Text>
+          </Row>
+          <Row canWrap>
+            <Button label="Sign later" onPress={navigateBack} />
+            <Button variant="primary" icon={PenLine} label="Sign" canGrow onPress={onSign} />
+          </Row>
+        </>
+      }
+    >
+      <ReviewList
+        review={review}
+        closing={<Text variant="bodyLarge">{CLIENT_CONSENT_TEXT}</Text>}
+      />
+    </Screen>
+  );
+}

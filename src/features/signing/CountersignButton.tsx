@@ -1,0 +1,47 @@
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { type ReactNode, useState } from 'react';
+
+import { useAppDispatch } from '../../store/hooks';
+import { Button } from '../../ui/Button';
+import { useJobRecord } from '../jobs/JobRecordContext';
+import { CONTRACTOR_CONSENT_TEXT } from '../signatures/consentTexts';
+import { SignaturePadModal } from '../signatures/SignaturePadModal';
+import { countersignChangeOrders } from './signingThunks';
+
+interface CountersignButtonProps {
+  clientSignatureId: string;
+  variant: 'primary' | 'secondary';
+}
+
+/** Opens the contractor's pad and stores the countersignature. */
+export function CountersignButton({
+  clientSignatureId,
+  variant,
+}: CountersignButtonProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { job, signatures } = useJobRecord();
+  const [isPadOpen, setIsPadOpen] = useState(false);
+  const previousSignature = signatures.findLast(({ payload }) => payload.role === 'contractor');
+  return (
+    <>
+      <Button
+        variant={variant}
+        icon={PenLine}
+        label="Countersign"
+        onPress={() => setIsPadOpen(true)}
+      />
+      {isPadOpen && (
+        <SignaturePadModal
+          role="contractor"
+          defaultSignerName={previousSignature?.payload.signerName ?? ''}
+          consentText={CONTRACTOR_CONSENT_TEXT}
+          onAccept={async (input) => {
+            await dispatch(countersignChangeOrders(job.id, clientSignatureId, input));
+            setIsPadOpen(false);
+          }}
+          onCancel={() => setIsPadOpen(false)}
+        />
+      )}
+    </>
+  );
+}

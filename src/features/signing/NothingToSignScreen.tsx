@@ -1,0 +1,17 @@
+import FileX from 'lucide-react-native/icons/file-x';
+import type { ReactNode } from 'react';
+
+import { MessageScreen } from '../../ui/MessageScreen';
+import { navigateBack } from '../navigation/routes';
+
+export function NothingToSignScreen(): ReactNode {
+  return (
+    <MessageScreen
+      headerTitle="Signature"
+      icon={FileX}
+      title="Nothing to sign here"
+      message="An item is already signed, closed or not in this job. Go back and choose the items again."
+      onBack={navigateBack}
+    />
+  );
+}

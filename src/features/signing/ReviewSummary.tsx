@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { formatChangeOrderNumbers } from '../../documents/referenceText';
+import type { ChangeOrderSummaryContent } from '../../domain/changeOrderContent';
+import { listSummaryRows } from '../../domain/changeOrderText';
+import { formatMoney } from '../../domain/money';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { AmountTable } from '../changeOrders/AmountTable';
+import { useLocale } from '../locale/localeHooks';
+
+export function ReviewSummary({ summary }: { summary: ChangeOrderSummaryContent }): ReactNode {
+  const locale = useLocale();
+  const { job, changeOrderNumbers, earlierChangesMinor } = summary;
+  const rows = listSummaryRows(summary, locale);
+  const totalRow = rows.at(-1);
+  // earlierChangesMinor is always sealed, but it has a summary row only beside an original price.
+  const hasUnlistedChanges = job.originalPriceMinor === null && earlierChangesMinor !== 0;
+  return (
+    <Section title={`Summary of ${formatChangeOrderNumbers(changeOrderNumbers)}`} gap="md">
+      {totalRow && <AmountTable isLarge rows={rows.slice(0, -1)} totalRow={totalRow} />}
+      {hasUnlistedChanges && (
+        <Text variant="bodyLarge">
+          Earlier changes, already signed: {formatMoney(earlierChangesMinor, job.currency, locale)}
+        </Text>
+      )}
+    </Section>
+  );
+}

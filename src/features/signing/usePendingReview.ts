@@ -1,0 +1,17 @@
+import { filterByStatus } from '../../domain/changeOrder';
+import { buildChangeOrderReview, type ChangeOrderReview } from '../../domain/changeOrderContent';
+import { useAppSelector } from '../../store/hooks';
+import { selectKeyFingerprint, selectProfile } from '../../store/sessionSlice';
+import { useJobRecord } from '../jobs/JobRecordContext';
+
+/** Returns the current review of `changeOrderIds`, or null unless each names a pending item. */
+export function usePendingReview(changeOrderIds: ReadonlySet<string>): ChangeOrderReview | null {
+  const record = useJobRecord();
+  const profile = useAppSelector(selectProfile);
+  const keyFingerprint = useAppSelector(selectKeyFingerprint);
+  const items = filterByStatus(record.changeOrders, 'pending').filter(({ id }) =>
+    changeOrderIds.has(id),
+  );
+  if (items.length === 0 || items.length < changeOrderIds.size) return null;
+  return buildChangeOrderReview(record, items, profile, keyFingerprint);
+}
