@@ -19,6 +19,7 @@ import { List } from '../../ui/List';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
+import { BackupReminder } from '../backup/BackupReminder';
 import { useLocale } from '../locale/localeHooks';
 import { JobCard } from './JobCard';
 import { JobListNotices } from './JobListNotices';
@@ -75,6 +76,7 @@ export function JobListScreen(): ReactNode {
   const listHeader = (
     <>
       <JobListNotices />
+      <BackupReminder />
       {hasJobs && (
         <>
           <SearchField

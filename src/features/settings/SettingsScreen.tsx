@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Trash from 'lucide-react-native/icons/trash';
@@ -10,11 +11,13 @@ import type { Profile } from '../../domain/profile';
 import { formatFingerprint } from '../../domain/seal';
 import { useAppSelector } from '../../store/hooks';
 import { selectKeyFingerprint, selectProfile } from '../../store/sessionSlice';
+import { Button } from '../../ui/Button';
 import { Header } from '../../ui/Header';
 import { NavigationRow } from '../../ui/NavigationRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
+import { BackupSection } from '../backup/BackupSection';
 import { DeleteAllDataDialog } from '../launch/DeleteAllDataDialog';
 import { useLocale } from '../locale/localeHooks';
 import { navigateBack } from '../navigation/routes';
@@ -36,7 +39,17 @@ export function SettingsScreen(): ReactNode {
   const locale = useLocale();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   return (
-    <Screen header={<Header title="Settings" onBack={navigateBack} />}>
+    <Screen
+      header={<Header title="Settings" onBack={navigateBack} />}
+      footer={
+        <Button
+          variant="primary"
+          icon={Archive}
+          label="Back up"
+          onPress={() => router.navigate('/settings/backup')}
+        />
+      }
+    >
       <Section title="Business">
         <NavigationRow
           icon={BriefcaseBusiness}
@@ -51,6 +64,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => router.navigate('/settings/preferences')}
         />
       </Section>
+      <BackupSection />
       <Section title="Your key fingerprint" gap="sm">
         <Text selectable variant="code">
           {formatFingerprint(keyFingerprint)}

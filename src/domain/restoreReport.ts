@@ -1,0 +1,43 @@
+import { compact } from 'es-toolkit';
+
+import type { ReportItem } from './backupReport';
+import { formatCount } from './countText';
+
+/**
+ * What a restore does with one record. "kept" and "keptOlder" leave the phone's readable record in
+ * place; "keptOlder" means that the backup's copy was changed later.
+ */
+export type RecordOutcome = 'added' | 'repaired' | 'kept' | 'keptOlder';
+
+export interface RestoredJob {
+  id: string;
+  clientName: string;
+  outcome: RecordOutcome;
+  repairedFileCount: number;
+}
+
+export interface RestoreReport {
+  backupCreatedAtUtc: string;
+  jobs: RestoredJob[];
+  /** Records and files that were already unreadable when the backup was made. */
+  omittedEntryCount: number;
+}
+
+const OUTCOME_DESCRIPTIONS: Partial<Record<RecordOutcome, string>> = {
+  repaired: 'Could not be read, so it is now as it was in the backup.',
+  keptOlder: 'The backup has a newer copy. To use it, delete this job and restore again.',
+};
+
+/** Names the jobs that were repaired, or that the user may want to replace. */
+export function describeRestoredJobs(jobs: readonly RestoredJob[]): ReportItem[] {
+  return jobs
+    .map(({ id, clientName, outcome, repairedFileCount }) => ({
+      id,
+      jobName: clientName,
+      description: compact([
+        OUTCOME_DESCRIPTIONS[outcome],
+        repairedFileCount > 0 && `${formatCount(repairedFileCount, 'file')} repaired.`,
+      ]).join(' '),
+    }))
+    .filter(({ description }) => description !== '');
+}

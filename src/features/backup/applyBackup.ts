@@ -1,0 +1,72 @@
+import { isSubset, noop, sumBy } from 'es-toolkit';
+
+import type { RestoreReport } from '../../domain/restoreReport';
+import type { ProgressMonitor } from '../../storage/backup/progressMonitor';
+import { assertRequiredSpace } from '../../storage/backup/requiredSpace';
+import { restoreJobs } from '../../storage/backup/restoreJobs';
+import type { ValidatedBackup } from '../../storage/backup/validateBackup';
+import { writeSettings } from '../../storage/settings';
+import { hasJobData } from '../../storage/storedData';
+import type { AppThunk, RootState } from '../../store/createAppStore';
+import { jobLoaded } from '../../store/jobActions';
+import { indexRepaired, indexRepairFailed, selectJobSummaries } from '../../store/jobListSlice';
+import { selectLoadedJob } from '../../store/loadedJobsSlice';
+import { selectSession, sessionChanged } from '../../store/sessionSlice';
+
+function selectJobIds(state: RootState): string[] {
+  return selectJobSummaries(state).map(({ id }) => id);
+}
+
+/** A repair replaces files that are already stored, so only the added jobs need space. */
+function calculateAddedByteCount({ jobSizes }: ValidatedBackup, state: RootState): number {
+  const storedJobIds = new Set(selectJobIds(state));
+  return sumBy(jobSizes, ({ jobId, byteCount }) => (storedJobIds.has(jobId) ? 0 : byteCount));
+}
+
+/** Updates the store once: an action for each job would cost time in proportion to the list. */
+function reloadJobs(jobIds: readonly string[]): AppThunk {
+  return async (dispatch, getState, { storage }) => {
+    const { jobs } = storage.unlocked;
+    const fallbackJobIds = jobIds.filter((jobId) => selectLoadedJob(getState(), jobId)?.isFallback);
+    try {
+      for (const jobId of fallbackJobIds) dispatch(jobLoaded(await jobs.readJob(jobId)));
+      dispatch(indexRepaired(await jobs.repairIndex(noop)));
+    } catch {
+      dispatch(indexRepairFailed());
+    }
+  };
+}
+
+/** Ends Setup with the business details of the backup. */
+function adoptSettings({ manifest, settings: { profile } }: ValidatedBackup): AppThunk {
+  return async (dispatch, getState, { storage }) => {
+    const hasEveryJob = isSubset(manifest.jobIds, selectJobIds(getState()));
+    const settings = { profile, lastBackupAtUtc: hasEveryJob ? manifest.createdAtUtc : null };
+    await writeSettings(storage.unlocked, settings);
+    const { keyFingerprint } = storage.unlocked.signingKey;
+    dispatch(sessionChanged({ status: 'needsPermissions', settings, keyFingerprint }));
+  };
+}
+
+/**
+ * Writes a validated backup to this phone. During Setup the signing key is stored first and the
+ * settings last, so an interrupted restore relaunches into Setup with the backup's key in place.
+ */
+export function applyBackup(
+  backup: ValidatedBackup,
+  monitor?: ProgressMonitor,
+): AppThunk<Promise<RestoreReport>> {
+  const { manifest, signingKey, omittedEntryCount } = backup;
+  return (dispatch, getState, { services, storage }) =>
+    storage.enqueueTask(async () => {
+      const byteCount = calculateAddedByteCount(backup, getState());
+      await assertRequiredSpace(services.fileSystem, byteCount, 'Free some space and try again.');
+      const isSetup = selectSession(getState()).status === 'needsSetup';
+      if (isSetup && !(await hasJobData(services))) await storage.createKeys(signingKey);
+      const jobs = await restoreJobs(storage.unlocked, backup, monitor).finally(() =>
+        dispatch(reloadJobs(manifest.jobIds)),
+      );
+      if (isSetup) await dispatch(adoptSettings(backup));
+      return { backupCreatedAtUtc: manifest.createdAtUtc, jobs, omittedEntryCount };
+    });
+}

@@ -1,0 +1,30 @@
+import { type JobRecord, listFilePaths } from '../../domain/jobRecord';
+import { getJobFilesPath } from '../paths';
+import { isEncryptedEntryName } from './backupFormat';
+
+function listJobIds({
+  job,
+  photos,
+  signatures,
+  signedContents,
+  certificates,
+}: JobRecord): string[] {
+  return [
+    job.id,
+    ...photos.map(({ stamp }) => stamp.jobId),
+    ...signatures.map(({ payload }) => payload.jobId),
+    ...Object.values(signedContents).map((content) =>
+      content.type === 'changeOrder' ? content.jobId : content.job.id,
+    ),
+    ...certificates.map(({ payload }) => payload.content.job.id),
+  ];
+}
+
+/** Whether `record` names no other job, and no file outside the directory of job `jobId`. */
+export function belongsToJob(record: JobRecord, jobId: string): boolean {
+  const pathPrefix = `${getJobFilesPath(jobId)}/`;
+  return (
+    listJobIds(record).every((id) => id === jobId) &&
+    listFilePaths(record).every((path) => path.startsWith(pathPrefix) && isEncryptedEntryName(path))
+  );
+}

@@ -1,0 +1,51 @@
+import { number, object, type ObjectSchema } from 'yup';
+
+import type { SigningKeyMaterial } from '../../../crypto/keys';
+import { KDF_ALGORITHM, MIN_ITERATION_COUNT } from '../../../crypto/passphraseKey';
+import type { Settings } from '../../../domain/profile';
+import {
+  BACKUP_FORMAT_VERSION,
+  type BackupHeader,
+  type BackupManifest,
+  UUID_PATTERN,
+} from '../backupFormat';
+import {
+  createEnumSchema,
+  createListSchema,
+  currencySchema,
+  dateSchema,
+  integerSchema,
+  textSchema,
+} from './fieldSchemas';
+import { businessSchema } from './partySchemas';
+
+export const formatVersionSchema = object({ formatVersion: integerSchema }).defined();
+
+export const headerSchema: ObjectSchema<BackupHeader> = object({
+  formatVersion: number<typeof BACKUP_FORMAT_VERSION>().defined().oneOf([BACKUP_FORMAT_VERSION]),
+  kdf: object({
+    algorithm: createEnumSchema([KDF_ALGORITHM]),
+    iterationCount: integerSchema.min(MIN_ITERATION_COUNT),
+    salt: textSchema.matches(/^[0-9a-f]{32}$/),
+  }).defined(),
+}).defined();
+
+export const manifestSchema: ObjectSchema<BackupManifest> = object({
+  createdAtUtc: dateSchema,
+  jobIds: createListSchema(textSchema.matches(UUID_PATTERN)),
+}).defined();
+
+export const signingKeySchema: ObjectSchema<SigningKeyMaterial> = object({
+  privateKey: textSchema,
+  publicKey: textSchema,
+}).defined();
+
+export const settingsSchema: ObjectSchema<Settings> = object({
+  profile: businessSchema.shape({
+    currency: currencySchema,
+    defaultRate: integerSchema.nullable(),
+    tempUnit: createEnumSchema(['C', 'F']),
+    paperSize: createEnumSchema(['letter', 'a4']),
+  }),
+  lastBackupAtUtc: dateSchema.nullable(),
+}).defined();
