@@ -1,0 +1,77 @@
+import { sum } from 'es-toolkit';
+
+import {
+  APPROVAL_METHOD_LABELS,
+  type ApprovalNote,
+  CHANGE_ORDER_STATUS_LABELS,
+  type ChangeOrder,
+} from '../../../domain/changeOrder';
+import { calculateCosts, type ChangeOrderCosts } from '../../../domain/changeOrderCosts';
+import { formatCsv } from '../../../domain/csv';
+import type { JobRecord } from '../../../domain/jobRecord';
+import { formatDecimalAmount } from '../../../domain/money';
+import type { Signature } from '../../../domain/signature';
+import { getContentPath, getPhotoBasePath, getSignatureBasePath } from './archivePaths';
+
+interface ChangeOrderRow extends ChangeOrder {
+  costs: ChangeOrderCosts;
+  photoPaths: string[];
+  signature: Signature | undefined;
+  contentPath: string | undefined;
+}
+
+function listRows(record: JobRecord): ChangeOrderRow[] {
+  const photoPaths = new Map(
+    record.photos.map((photo, index) => [photo.id, `${getPhotoBasePath(photo, index)}.jpg`]),
+  );
+  const contentPaths = new Map<string, string>();
+  for (const [hash, content] of Object.entries(record.signedContents)) {
+    if (content.type === 'changeOrder')
+      contentPaths.set(content.changeOrderId, getContentPath(hash));
+  }
+  const signatures = new Map(record.signatures.map((signature) => [signature.id, signature]));
+  return record.changeOrders.map((changeOrder) => ({
+    ...changeOrder,
+    costs: calculateCosts(changeOrder.terms, record.job.currency),
+    photoPaths: changeOrder.photoIds.flatMap((id) => photoPaths.get(id) ?? []),
+    signature: signatures.get(changeOrder.signatureId ?? ''),
+    contentPath: contentPaths.get(changeOrder.id),
+  }));
+}
+
+function formatApprovalNote({ approverName, method, approvedOn }: ApprovalNote): string {
+  return `${approverName}, ${APPROVAL_METHOD_LABELS[method]}, ${approvedOn}`;
+}
+
+export function formatChangeOrdersCsv(record: JobRecord): string {
+  const { currency } = record.job;
+  const formatAmount = (amountMinor: number): string => formatDecimalAmount(amountMinor, currency);
+  return formatCsv(listRows(record), {
+    Number: ({ number }) => number,
+    Status: ({ status }) => CHANGE_ORDER_STATUS_LABELS[status],
+    Description: ({ terms }) => terms.description,
+    Currency: () => currency,
+    Labor: ({ costs }) => formatAmount(costs.laborMinor),
+    Materials: ({ costs }) => formatAmount(sum(costs.materialLinesMinor)),
+    Tax: ({ costs }) => formatAmount(costs.taxMinor),
+    Total: ({ totalMinor }) => formatAmount(totalMinor),
+    'Labor hours': ({ terms }) => terms.laborHours,
+    'Hourly rate': ({ terms }) => formatAmount(terms.rateMinor),
+    'Material lines': ({ terms }) =>
+      terms.materials
+        .map(({ name, qty, unitCostMinor }) => `${qty} × ${name} at ${formatAmount(unitCostMinor)}`)
+        .join(', '),
+    'Schedule change (days)': ({ terms }) => terms.scheduleChangeDays,
+    'Payment change': ({ terms }) => terms.paymentChange,
+    'Created (UTC)': ({ createdAt }) => createdAt,
+    'Signed by': ({ signature }) => signature?.payload.signerName,
+    'Signed (UTC)': ({ signature }) => signature?.payload.signedAtUtc,
+    'Unsigned approval': ({ approvalNote }) => approvalNote && formatApprovalNote(approvalNote),
+    'Declined or voided (UTC)': ({ closure }) => closure?.closedAtUtc,
+    Reason: ({ closure }) => closure?.reason,
+    Photos: ({ photoPaths }) => photoPaths.join(' '),
+    'Signature file': ({ signature }) =>
+      signature && `${getSignatureBasePath(record, signature)}.json`,
+    'Signed content file': ({ contentPath }) => contentPath,
+  });
+}

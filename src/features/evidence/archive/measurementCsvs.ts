@@ -1,0 +1,51 @@
+import { round } from 'es-toolkit';
+
+import { formatCsv } from '../../../domain/csv';
+import type { JobRecord } from '../../../domain/jobRecord';
+import { PHOTO_KIND_LABELS } from '../../../domain/photo';
+import { listPhotoPairs } from '../../../domain/photoPair';
+import { isMarginUnsafe } from '../../../domain/reading';
+import { getPhotoBasePath } from './archivePaths';
+
+const DECIMAL_COUNT = 2;
+
+/** The sealed JSON has the unrounded value. */
+function roundMeasurement(value: number | null | undefined): number | null {
+  return typeof value === 'number' ? round(value, DECIMAL_COUNT) : null;
+}
+
+export function formatPhotosCsv({ photos }: JobRecord): string {
+  const pairNumbers = new Map(listPhotoPairs(photos).map(({ id }, index) => [id, index + 1]));
+  return formatCsv(photos, {
+    File: (photo, index) => `${getPhotoBasePath(photo, index)}.jpg`,
+    Kind: ({ stamp }) => PHOTO_KIND_LABELS[stamp.kind],
+    Pair: ({ stamp }) => stamp.pairId && pairNumbers.get(stamp.pairId),
+    'Caption (not sealed)': ({ caption }) => caption,
+    'Taken (UTC)': ({ stamp }) => stamp.capturedAtUtc,
+    'UTC offset (minutes)': ({ stamp }) => stamp.utcOffsetMinutes,
+    Latitude: ({ stamp }) => stamp.lat,
+    Longitude: ({ stamp }) => stamp.lng,
+    'Accuracy (m)': ({ stamp }) => roundMeasurement(stamp.accuracyM),
+    'Mock location': ({ stamp }) => stamp.isLocationMocked,
+    'Magnetic heading (°)': ({ stamp }) => roundMeasurement(stamp.headingDeg),
+    'Air (°C)': ({ stamp }) => roundMeasurement(stamp.reading?.ambientC),
+    'Relative humidity (%)': ({ stamp }) => stamp.reading?.rhPct,
+    'Dew point margin (°C)': ({ stamp }) => roundMeasurement(stamp.reading?.marginC),
+    'Seal hash': ({ seal }) => seal.sealHash,
+    'Key fingerprint': ({ stamp }) => stamp.keyFingerprint,
+  });
+}
+
+export function formatReadingsCsv({ readings }: JobRecord): string {
+  return formatCsv(readings, {
+    'Taken (UTC)': ({ takenAtUtc }) => takenAtUtc,
+    'UTC offset (minutes)': ({ utcOffsetMinutes }) => utcOffsetMinutes,
+    Label: ({ label }) => label,
+    'Air (°C)': ({ ambientC }) => roundMeasurement(ambientC),
+    'Relative humidity (%)': ({ rhPct }) => rhPct,
+    'Surface (°C)': ({ surfaceC }) => roundMeasurement(surfaceC),
+    'Dew point (°C)': ({ dewPointC }) => roundMeasurement(dewPointC),
+    'Dew point margin (°C)': ({ marginC }) => roundMeasurement(marginC),
+    'Condensation risk': ({ marginC }) => isMarginUnsafe(marginC),
+  });
+}

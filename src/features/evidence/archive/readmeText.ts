@@ -1,0 +1,97 @@
+import { compact, uniq } from 'es-toolkit';
+
+import type { JobRecord } from '../../../domain/jobRecord';
+import { formatFingerprint } from '../../../domain/seal';
+import { formatUtcTime } from '../../../domain/time';
+import { CHECK_STEPS, type CheckStep } from './checkSteps';
+import { FAULT_DESCRIPTIONS, type FileFault } from './FileFault';
+
+export interface ArchiveSubject {
+  record: JobRecord;
+  businessName: string;
+  exportedAtUtc: string;
+}
+
+const CONTENTS_TEXT = `
+- photos/ has the original photos (.jpg), each with its stamp of time,
+  position, heading and reading (.json) and its seal (.sig).
+- records/ has the signatures and certificates (.json), each with its seal
+  (.sig). A signature holds a name, the drawn strokes, a time and a consent.
+- content/ has what each signer was shown, in files named by their SHA-256.
+  Amounts there are in the currency's smallest unit, such as cents.
+- documents/ has each certificate PDF as issued, and its small copy for texting.
+- keys/ has the public key of each phone that sealed something here.
+- photos.csv, readings.csv and change-orders.csv open in a spreadsheet.
+
+A folder is absent when the job has nothing for it.`;
+
+const SHOWN_TEXT = `
+- Each photo and its stamp are unchanged since a key in keys/ sealed them.
+- So is each signature, with the prices, photos and wording that it covers.
+- So is each certificate, with the two signatures on it.`;
+
+const NOT_SHOWN_TEXT = `
+- Whose key it is. Anyone can make a key and seal files with it. Compare each
+  fingerprint above with one that you got another way, such as on a document
+  that the client received at the time.
+- That times and positions are true. They are the phone's own report, and the
+  holder of a key can seal new content at any time. Readings were typed in.
+- Who drew a signature, or that a photo shows the site named here.
+- That nothing is missing. A photo or record that no other file refers to could
+  have been left out.
+- That this file, the tables or the PDFs are unchanged. They carry no seal.
+  Where they differ from photos/, records/ or content/, rely on those.`;
+
+const CHECKING_TEXT = `
+You need sha256sum and OpenSSL 3.0 or later, but not the app. Use a terminal on
+Linux, or Git Bash on Windows. On macOS, first install coreutils and openssl
+from Homebrew. Unzip this archive, open the terminal in its folder, and paste
+each block of commands. Every result should say OK, and none FAILED.`;
+
+function formatSection(title: string, body: string): string {
+  return `${title}\n${'='.repeat(title.length)}\n\n${body.trim()}\n`;
+}
+
+function formatFacts({ record, businessName, exportedAtUtc }: ArchiveSubject): string {
+  const { job, photos, signatures, certificates } = record;
+  const keyFingerprints = uniq([
+    ...photos.map(({ stamp }) => stamp.keyFingerprint),
+    ...[...signatures, ...certificates].map(({ payload }) => payload.keyFingerprint),
+  ]);
+  const facts = [
+    { label: 'Business', value: businessName },
+    { label: 'Client', value: job.clientName },
+    { label: 'Job', value: job.title },
+    { label: 'Site', value: job.siteLabel },
+    { label: 'Address', value: job.address },
+    { label: 'Reference', value: job.reference },
+    { label: 'Exported', value: formatUtcTime(exportedAtUtc) },
+    ...keyFingerprints.map(formatFingerprint).map((value) => ({ label: 'Key fingerprint', value })),
+  ].filter(({ value }) => value !== '');
+  // Users' text stays on its own line, so that it cannot pass for a fingerprint or a command.
+  return facts
+    .map(({ label, value }) => `${label}: ${value.replace(/[\s\p{Cc}]+/gu, ' ')}`)
+    .join('\n');
+}
+
+function formatFaults(faults: readonly FileFault[]): string {
+  const lines = faults.map(({ path, reason }) => `- ${path}: ${FAULT_DESCRIPTIONS[reason]}`);
+  return `${lines.join('\n')}\n\nA check below that depends on one of these files says FAILED.`;
+}
+
+function formatStep({ title, explanation, command }: CheckStep, index: number): string {
+  const indentedCommand = command.trim().replace(/^/gm, '    ');
+  return `${index + 1}. ${title}.\n${explanation.trim()}\n\n${indentedCommand}`;
+}
+
+export function formatReadme(subject: ArchiveSubject, faults: readonly FileFault[]): string {
+  const steps = CHECK_STEPS.filter(({ isApplicable }) => isApplicable(subject.record));
+  return compact([
+    formatSection('Evidence for one job', formatFacts(subject)),
+    faults.length > 0 && formatSection('Damaged files', formatFaults(faults)),
+    formatSection('What is here', CONTENTS_TEXT),
+    formatSection('What it shows when every check passes', SHOWN_TEXT),
+    formatSection('What it does not show', NOT_SHOWN_TEXT),
+    formatSection('How to check it', [CHECKING_TEXT, ...steps.map(formatStep)].join('\n\n')),
+  ]).join('\n');
+}

@@ -1,0 +1,126 @@
+import { encodeCanonicalJson, hashBytes, hashPayload } from '../../../crypto/hash';
+import { calculateKeyFingerprint } from '../../../crypto/keys';
+import { verifySeal } from '../../../crypto/seal';
+import type { Bytes } from '../../../domain/bytes';
+import type { StoredPdf } from '../../../domain/certificate';
+import type { JobRecord } from '../../../domain/jobRecord';
+import type { Photo } from '../../../domain/photo';
+import type { PayloadHeader, Seal } from '../../../domain/seal';
+import type { Services } from '../../../services/Services';
+import { readEncryptedFile } from '../../../storage/encryptedFiles';
+import type { StorageContext } from '../../../storage/StorageContext';
+import {
+  getCertificateName,
+  getContentPath,
+  getPhotoBasePath,
+  getSignatureBasePath,
+} from './archivePaths';
+
+/** The 12 DER bytes before a raw Ed25519 key (RFC 8410). They end on a base64 boundary. */
+const SPKI_PREFIX_BASE64 = 'MCowBQYDK2VwAyEA';
+
+export interface SealedFile {
+  path: string;
+  /** Null when the stored file is unreadable. */
+  bytes: Bytes | null;
+  /** The bytes differ from what their seal or hash covers. */
+  isMismatch?: boolean;
+}
+
+interface SealedPayload {
+  payload: PayloadHeader<string>;
+  seal: Seal;
+}
+
+function buildSealFiles(
+  services: Services,
+  basePath: string,
+  sealed: SealedPayload,
+): [SealedFile, SealedFile] {
+  const signatureBytes = services.codecs.convertToBytes(sealed.seal.signature, 'base64');
+  return [
+    { path: `${basePath}.json`, bytes: encodeCanonicalJson(services, sealed.payload) },
+    { path: `${basePath}.sig`, bytes: signatureBytes },
+  ];
+}
+
+async function loadPhotoFiles(
+  context: StorageContext,
+  basePath: string,
+  { stamp, seal, filePath }: Photo,
+): Promise<SealedFile[]> {
+  const { services } = context;
+  const bytes = await readEncryptedFile(context, filePath).catch(() => null);
+  const isMismatch = bytes !== null && !(await verifySeal(services, seal, stamp, bytes));
+  return [
+    { path: `${basePath}.jpg`, bytes, isMismatch },
+    ...buildSealFiles(services, basePath, { payload: stamp, seal }),
+  ];
+}
+
+async function loadPdfFile(
+  context: StorageContext,
+  name: string,
+  pdf: StoredPdf,
+): Promise<SealedFile> {
+  const bytes = await readEncryptedFile(context, pdf.pdfPath).catch(() => null);
+  const isMismatch = bytes !== null && (await hashBytes(context.services, bytes)) !== pdf.pdfHash;
+  return { path: `documents/${name}.pdf`, bytes, isMismatch };
+}
+
+async function buildRecordFiles(
+  services: Services,
+  basePath: string,
+  sealed: SealedPayload,
+): Promise<SealedFile[]> {
+  const [jsonFile, signatureFile] = buildSealFiles(services, basePath, sealed);
+  const isMismatch = !(await verifySeal(services, sealed.seal, sealed.payload));
+  return [{ ...jsonFile, isMismatch }, signatureFile];
+}
+
+async function buildContentFile(
+  services: Services,
+  contentHash: string,
+  content: object,
+): Promise<SealedFile> {
+  const bytes = encodeCanonicalJson(services, content);
+  const isMismatch = (await hashBytes(services, bytes)) !== contentHash;
+  return { path: getContentPath(contentHash), bytes, isMismatch };
+}
+
+async function buildKeyFile(services: Services, publicKey: string): Promise<SealedFile> {
+  // react-native-quick-crypto exports an imported raw key as X25519, so exportKey is not used.
+  const pem = `-----BEGIN PUBLIC KEY-----\n${SPKI_PREFIX_BASE64}${publicKey}\n-----END PUBLIC KEY-----\n`;
+  return {
+    path: `keys/${await calculateKeyFingerprint(services, publicKey)}.pem`,
+    bytes: services.codecs.convertToBytes(pem, 'utf8'),
+  };
+}
+
+/** Yields the files of the archive's directories. It holds one photo or PDF in memory at a time. */
+export async function* generateSealedFiles(
+  context: StorageContext,
+  record: JobRecord,
+): AsyncGenerator<SealedFile> {
+  const { services } = context;
+  const { photos, signatures, signedContents, certificates } = record;
+  for (const [index, photo] of photos.entries()) {
+    yield* await loadPhotoFiles(context, getPhotoBasePath(photo, index), photo);
+  }
+  for (const signature of signatures) {
+    yield* await buildRecordFiles(services, getSignatureBasePath(record, signature), signature);
+  }
+  for (const [contentHash, content] of Object.entries(signedContents)) {
+    yield await buildContentFile(services, contentHash, content);
+  }
+  for (const certificate of certificates) {
+    const name = getCertificateName(certificate);
+    const { content } = certificate.payload;
+    yield* await buildRecordFiles(services, `records/${name}`, certificate);
+    yield await buildContentFile(services, await hashPayload(services, content), content);
+    yield await loadPdfFile(context, name, certificate.pdf);
+    yield await loadPdfFile(context, `${name}-small`, certificate.textPdf);
+  }
+  const publicKeys = [...photos, ...signatures, ...certificates].map(({ seal }) => seal.publicKey);
+  for (const publicKey of new Set(publicKeys)) yield await buildKeyFile(services, publicKey);
+}
