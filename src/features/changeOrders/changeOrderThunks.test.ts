@@ -1,0 +1,187 @@
+import { buildTerms } from '../../../test/builders/buildChangeOrder';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
+import { readStoredRecord } from '../../../test/scenarios/readStoredRecord';
+import type { ApprovalNote } from '../../domain/changeOrder';
+import type { ClosedStatus } from '../../domain/changeOrderTransitions';
+import { MAX_AMOUNT_MINOR } from '../../domain/limits';
+import {
+  closeChangeOrder,
+  createChangeOrder,
+  editChangeOrder,
+  saveApprovalNote,
+} from './changeOrderThunks';
+
+const NOTE: ApprovalNote = { approverName: 'Dana', method: 'phone', approvedOn: '2027-03-01' };
+const THREE_HOUR_INPUT = { terms: buildTerms({ laborHours: 3 }), photoIds: [] };
+
+async function savePendingItem() {
+  const job = await saveFirstJob(createFakeServices());
+  const { id } = await job.addChangeOrder();
+  return { job, id };
+}
+
+async function saveAuthorizedItem() {
+  const { job, id } = await savePendingItem();
+  return { job, id, signature: await job.signPendingChangeOrders() };
+}
+
+async function saveClosedItem(status: ClosedStatus) {
+  const { job, id } = await savePendingItem();
+  await job.store.dispatch(closeChangeOrder(job.id, id, status, 'Not needed'));
+  return { job, id };
+}
+
+async function readFirstItem(job: JobScenario) {
+  return (await readStoredRecord(job.services, job.id)).changeOrders[0];
+}
+
+const CLOSED_ITEMS = [
+  { status: 'declined', saveItem: () => saveClosedItem('declined') },
+  { status: 'voided', saveItem: () => saveClosedItem('voided') },
+];
+const SETTLED_ITEMS = [{ status: 'authorized', saveItem: saveAuthorizedItem }, ...CLOSED_ITEMS];
+
+describe('createChangeOrder', () => {
+  it('does not reuse the number of a voided item', async () => {
+    const { job } = await saveClosedItem('voided');
+
+    expect(await job.addChangeOrder()).toMatchObject({ number: 2 });
+  });
+
+  it('drops the ids of photos that are not stored', async () => {
+    const job = await saveFirstJob(createFakeServices());
+    const photo = await job.addPhoto({ kind: 'unexpected' });
+
+    const item = await job.addChangeOrder({}, ['cancelled', photo.id]);
+
+    expect(item.photoIds).toEqual([photo.id]);
+  });
+
+  it('refuses an id that is already stored', async () => {
+    const { job, id } = await savePendingItem();
+
+    const creation = job.store.dispatch(createChangeOrder(job.id, { ...THREE_HOUR_INPUT, id }));
+
+    await expect(creation).rejects.toThrow('is already stored');
+  });
+
+  it('refuses a total above the limit', async () => {
+    const job = await saveFirstJob(createFakeServices());
+
+    await expect(job.addChangeOrder({ rateMinor: MAX_AMOUNT_MINOR })).rejects.toMatchObject({
+      userMessage: 'The total can be at most $9,999,999,999.99.',
+    });
+  });
+
+  it('refuses nine photos', async () => {
+    const job = await saveFirstJob(createFakeServices());
+    const photos = await Promise.all(Array.from({ length: 9 }, () => job.addPhoto()));
+    const photoIds = photos.map(({ id }) => id);
+
+    await expect(job.addChangeOrder({}, photoIds)).rejects.toMatchObject({
+      userMessage: 'An item holds at most 8 photos.',
+    });
+  });
+});
+
+describe('editChangeOrder', () => {
+  it('recalculates the total', async () => {
+    const { job, id } = await savePendingItem();
+
+    await job.store.dispatch(editChangeOrder(job.id, id, THREE_HOUR_INPUT));
+
+    expect(await readFirstItem(job)).toMatchObject({ number: 1, totalMinor: 29_250 });
+  });
+
+  it('removes the approval note when the terms change', async () => {
+    const { job, id } = await savePendingItem();
+    await job.store.dispatch(saveApprovalNote(job.id, id, NOTE));
+
+    await job.store.dispatch(editChangeOrder(job.id, id, THREE_HOUR_INPUT));
+
+    expect(await readFirstItem(job)).toMatchObject({ approvalNote: null });
+  });
+
+  it('keeps the approval note when only a photo is added', async () => {
+    const { job, id } = await savePendingItem();
+    await job.store.dispatch(saveApprovalNote(job.id, id, NOTE));
+    const input = { terms: buildTerms(), photoIds: [(await job.addPhoto()).id] };
+
+    await job.store.dispatch(editChangeOrder(job.id, id, input));
+
+    expect(await readFirstItem(job)).toMatchObject({ approvalNote: NOTE });
+  });
+
+  it.each(SETTLED_ITEMS)('refuses an item that is $status', async ({ saveItem }) => {
+    const { job, id } = await saveItem();
+
+    const edit = job.store.dispatch(editChangeOrder(job.id, id, THREE_HOUR_INPUT));
+
+    await expect(edit).rejects.toThrow('must be pending');
+  });
+});
+
+describe('saveApprovalNote', () => {
+  it('leaves the item pending', async () => {
+    const { job, id } = await savePendingItem();
+
+    await job.store.dispatch(saveApprovalNote(job.id, id, NOTE));
+
+    expect(await readFirstItem(job)).toMatchObject({ status: 'pending', approvalNote: NOTE });
+  });
+
+  it.each(SETTLED_ITEMS)('refuses an item that is $status', async ({ saveItem }) => {
+    const { job, id } = await saveItem();
+
+    const save = job.store.dispatch(saveApprovalNote(job.id, id, NOTE));
+
+    await expect(save).rejects.toThrow('must be pending');
+  });
+});
+
+describe('closeChangeOrder', () => {
+  it('declines a pending item without a reason', async () => {
+    const { job, id } = await savePendingItem();
+
+    await job.store.dispatch(closeChangeOrder(job.id, id, 'declined', ''));
+
+    expect(await readFirstItem(job)).toMatchObject({ status: 'declined' });
+  });
+
+  it('keeps a voided item on record with its signature, reason and time', async () => {
+    const { job, id, signature } = await saveAuthorizedItem();
+
+    await job.store.dispatch(closeChangeOrder(job.id, id, 'voided', 'Counted twice'));
+
+    expect(await readFirstItem(job)).toMatchObject({
+      status: 'voided',
+      signatureId: signature.id,
+      closure: { reason: 'Counted twice', closedAtUtc: '2027-03-01T15:00:00.000Z' },
+    });
+  });
+
+  it('refuses to void with a blank reason', async () => {
+    const { job, id } = await saveAuthorizedItem();
+
+    const closure = job.store.dispatch(closeChangeOrder(job.id, id, 'voided', ' '));
+
+    await expect(closure).rejects.toThrow('closure.reason is required');
+  });
+
+  it.each(SETTLED_ITEMS)('refuses to decline an item that is $status', async ({ saveItem }) => {
+    const { job, id } = await saveItem();
+
+    const closure = job.store.dispatch(closeChangeOrder(job.id, id, 'declined', ''));
+
+    await expect(closure).rejects.toThrow('must be pending');
+  });
+
+  it.each(CLOSED_ITEMS)('refuses to void an item that is $status', async ({ saveItem }) => {
+    const { job, id } = await saveItem();
+
+    const closure = job.store.dispatch(closeChangeOrder(job.id, id, 'voided', 'Mistake'));
+
+    await expect(closure).rejects.toThrow('must be pending or authorized');
+  });
+});

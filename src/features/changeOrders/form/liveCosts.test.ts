@@ -1,0 +1,35 @@
+import { buildItemFormInput } from '../../../../test/builders/buildItemFormInput';
+import type { ItemFormInput } from './itemFormInput';
+import { calculateLiveCosts } from './liveCosts';
+
+const MAX_AMOUNT_TEXT = '9999999999.99';
+const MAX_TOTAL_INPUT = { laborHours: '1', rateMinor: MAX_AMOUNT_TEXT, materials: [] };
+
+function calculateUsdCosts(overrides: Partial<ItemFormInput>) {
+  return calculateLiveCosts(buildItemFormInput(overrides), 'USD', 'en-US');
+}
+
+it.each<[string, Partial<ItemFormInput>, number]>([
+  ['a form without a description', { description: '' }, 20_750],
+  ['hours without a rate', { rateMinor: '' }, 3750],
+  ['a half-filled line', { materials: [{ name: '', qty: '3', unitCostMinor: '' }] }, 17_000],
+  ['tax on materials', { taxBase: 'materials', taxRatePct: '8.875' }, 21_083],
+  ['tax on everything', { taxBase: 'all', taxRatePct: '8.875' }, 22_592],
+  ['a credit', { kind: 'credit' }, -20_750],
+  ['the largest item', MAX_TOTAL_INPUT, 999_999_999_999],
+])('totals %s', (_name, input, totalMinor) => {
+  expect(calculateUsdCosts(input)).toMatchObject({ costs: { totalMinor } });
+});
+
+it('has no total while a number is invalid', () => {
+  expect(calculateUsdCosts({ laborHours: 'two' })).toEqual({ status: 'invalidNumber' });
+});
+
+it.each<[string, Partial<ItemFormInput>]>([
+  ['a charge', { rateMinor: MAX_AMOUNT_TEXT }],
+  ['a credit', { kind: 'credit', laborHours: '1', rateMinor: MAX_AMOUNT_TEXT }],
+  ['tax on the largest item', { ...MAX_TOTAL_INPUT, taxBase: 'all', taxRatePct: '1' }],
+  ['a product beyond 2^53', { laborHours: '10000', rateMinor: MAX_AMOUNT_TEXT }],
+])('reports that %s exceeds the limit', (_name, input) => {
+  expect(calculateUsdCosts(input)).toEqual({ status: 'tooLarge' });
+});

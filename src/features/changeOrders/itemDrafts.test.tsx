@@ -1,0 +1,155 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildItemFormInput } from '../../../test/builders/buildItemFormInput';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { openItem, openNewItemForm, openUnexpectedTab } from '../../../test/flows/changeOrders';
+import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
+import { enterText, pressButton } from '../../../test/userActions';
+import { saveDraft } from '../drafts/draftThunks';
+import { getNewItemDraftId } from './itemDrafts';
+
+async function listDraftKeys({ services }: JobScenario) {
+  return (await services.keyValueStore.getAllKeys()).filter((key) => key.startsWith('drafts/'));
+}
+
+async function saveJobWithItemAndDraft() {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addChangeOrder();
+  const draft = buildItemFormInput({ description: 'Cracked rafter' });
+  await job.store.dispatch(saveDraft(getNewItemDraftId(job.id), draft));
+  return job;
+}
+
+async function openFormWithFailingDrafts() {
+  const services = createFakeServices();
+  await openNewItemForm(await saveFirstJob(services));
+  jest.spyOn(services.keyValueStore, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
+}
+
+it('restores the input after the process is killed in the background', async () => {
+  const services = createFakeServices();
+  const job = await saveFirstJob(services);
+  await openNewItemForm(job);
+  await enterText('Description', 'Cracked rafter');
+  await services.system.foregroundChanges.emitEvent(false);
+  await waitFor(async () => expect(await listDraftKeys(job)).toHaveLength(1));
+
+  screen.unmount();
+  await openUnexpectedTab(job);
+  await pressButton('Resume');
+
+  expect(await screen.findByLabelText('Description')).toHaveDisplayValue('Cracked rafter');
+});
+
+it('shows the draft on the tab after Back', async () => {
+  await openNewItemForm(await saveFirstJob(createFakeServices()));
+  await enterText('Description', 'Cracked rafter');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Cracked rafter')).toBeOnTheScreen();
+});
+
+it('leaves no draft after a save', async () => {
+  const job = await saveJobWithItemAndDraft();
+  await openNewItemForm(job);
+  await enterText('Description', 'Two cracked rafters');
+
+  await pressButton('Save as pending');
+  await screen.findByText('2 pending: $415.00');
+
+  expect(await listDraftKeys(job)).toEqual([]);
+});
+
+it('ignores a draft whose item is already saved', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  const { id } = await job.addChangeOrder();
+  await job.store.dispatch(saveDraft(getNewItemDraftId(job.id), buildItemFormInput({ id })));
+
+  await openNewItemForm(job);
+
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue('');
+});
+
+it('starts an empty form after the draft is discarded', async () => {
+  await openUnexpectedTab(await saveJobWithItemAndDraft());
+
+  await pressButton('Discard');
+  await pressButton('Discard draft');
+  await pressButton('+ UNEXPECTED');
+
+  expect(await screen.findByLabelText('Description')).toHaveDisplayValue('');
+});
+
+it('offers to resume the draft before Duplicate would replace it', async () => {
+  await openItem(await saveJobWithItemAndDraft());
+
+  await pressButton('Duplicate');
+  await pressButton('Resume');
+
+  expect(await screen.findByLabelText('Description')).toHaveDisplayValue('Cracked rafter');
+});
+
+it('continues with the duplicate once the draft is discarded', async () => {
+  await openItem(await saveJobWithItemAndDraft());
+  await pressButton('Duplicate');
+
+  await pressButton('Discard');
+  await pressButton('Discard draft');
+
+  expect(await screen.findByDisplayValue('Replace rotten roof sheathing')).toBeOnTheScreen();
+});
+
+it('keeps the draft of a new item while another item is edited', async () => {
+  await openItem(await saveJobWithItemAndDraft());
+  await pressButton('Edit');
+  await enterText('Labor hours', '3');
+  await pressButton('Save as pending');
+  await screen.findByText('3 h × $85.00');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Cracked rafter')).toBeOnTheScreen();
+});
+
+it('resumes unsaved edits from the item', async () => {
+  await openItem(await saveJobWithItemAndDraft());
+  await pressButton('Edit');
+  await enterText('Labor hours', '3');
+  await pressButton('Back');
+
+  await pressButton('Resume');
+
+  expect(await screen.findByLabelText('Labor hours')).toHaveDisplayValue('3');
+});
+
+it('stays on the form and shows the failure when the draft cannot be written', async () => {
+  await openFormWithFailingDrafts();
+
+  await enterText('Description', 'Cracked rafter');
+  await pressButton('Back');
+
+  expect(await screen.findByText(/^The draft could not be saved/)).toBeOnTheScreen();
+});
+
+it('asks before leaving after a failed draft write', async () => {
+  await openFormWithFailingDrafts();
+  await enterText('Description', 'Cracked rafter');
+  await screen.findByText(/^The draft could not be saved/);
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
+});
+
+it('opens the draft on a retry after a failed read', async () => {
+  const job = await saveJobWithItemAndDraft();
+  await openUnexpectedTab(job);
+  await screen.findByText('Cracked rafter');
+  jest.spyOn(job.services.keyValueStore, 'getItem').mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+  await pressButton('Resume');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByLabelText('Description')).toHaveDisplayValue('Cracked rafter');
+});

@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../../../test/fakes/createFakeServices';
+import { openUnexpectedTab } from '../../../../test/flows/changeOrders';
+import { renderApp } from '../../../../test/renderApp';
+import { saveFirstJob } from '../../../../test/scenarios/JobScenario';
+import { pressButton, pressControl } from '../../../../test/userActions';
+import { closeChangeOrder } from '../changeOrderThunks';
+
+/** A price of 12,000.00, 14 signed items of 207.50 with one voided, and a signed credit of 37.50. */
+async function saveRoofingJob() {
+  const job = await saveFirstJob(createFakeServices(), { originalPriceMinor: 1_200_000 });
+  const firstItem = await job.addChangeOrder();
+  await Promise.all(Array.from({ length: 13 }, () => job.addChangeOrder(firstItem.terms)));
+  await job.signPendingChangeOrders();
+  await job.store.dispatch(closeChangeOrder(job.id, firstItem.id, 'voided', 'Counted twice'));
+  await job.addChangeOrder({ kind: 'credit', laborHours: 0 });
+  await job.signPendingChangeOrders();
+  return job;
+}
+
+async function saveJobWithTwoPendingItems() {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addChangeOrder({ description: 'North slope' });
+  await job.addChangeOrder({ description: 'South slope' });
+  return job;
+}
+
+it("shows the roofing job's authorized changes on its card", async () => {
+  await renderApp(await saveRoofingJob());
+
+  expect(await screen.findByText('Changes $2,660.00')).toBeOnTheScreen();
+});
+
+it("shows the roofing job's totals", async () => {
+  await openUnexpectedTab(await saveRoofingJob());
+
+  expect(screen.root).toHaveTextContent(
+    /Original price\$12,000\.00Authorized changes\$2,660\.00New total\$14,660\.00/,
+  );
+});
+
+it('shows no new total for a job without a price', async () => {
+  await openUnexpectedTab(await saveJobWithTwoPendingItems());
+
+  expect(screen.queryByText('New total')).not.toBeOnTheScreen();
+});
+
+it('preselects every pending item for signing', async () => {
+  await openUnexpectedTab(await saveJobWithTwoPendingItems());
+
+  await pressButton('Sign');
+
+  expect(await screen.findByRole('button', { name: 'Sign 2 items' })).toBeEnabled();
+});
+
+it('shows the client only the selected items', async () => {
+  await openUnexpectedTab(await saveJobWithTwoPendingItems());
+  await pressButton('Sign');
+
+  await pressControl('checkbox', '#1 · $207.50');
+  await pressButton('Sign 1 item');
+
+  expect(await screen.findByText(/slope$/)).toHaveTextContent('South slope');
+});
+
+it('disables sending while no item is selected', async () => {
+  await openUnexpectedTab(await saveJobWithTwoPendingItems());
+  await pressButton('Send for approval');
+
+  await pressControl('checkbox', 'All items');
+
+  expect(screen.getByRole('button', { name: 'Send 0 items' })).toBeDisabled();
+});
+
+it('skips the selection when one item is pending', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addChangeOrder();
+  await openUnexpectedTab(job);
+
+  await pressButton('Sign');
+
+  expect(await screen.findByText('No change to the completion date.')).toBeOnTheScreen();
+});
+
+it('leaves the voided item out of the signed copy', async () => {
+  await openUnexpectedTab(await saveRoofingJob());
+
+  await pressButton('Send signed copy');
+
+  expect(await screen.findByRole('button', { name: 'Send 14 items' })).toBeOnTheScreen();
+});
