@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
+import { renderApp } from '../renderApp';
+import type { JobScenario } from '../scenarios/JobScenario';
 import { pressButton } from '../userActions';
 import { signOnPad } from './signing';
+
+export async function openCertificateTab({ services, id }: JobScenario) {
+  await renderApp({ services, url: `/jobs/${id}/completion` });
+  await screen.findByRole('button', { name: 'Job report' });
+}
 
 export async function signAsContractor() {
   await pressButton('Sign as contractor');

@@ -73,7 +73,7 @@ export function issueCertificate(
     assertSignerRole(signed.clientSignature, 'client');
     const record = await dispatch(loadJobRecord(content.job.id));
     assertContentIsCurrent(getState(), record, content);
-    await assertPairIsIntact(storage.unlocked, record, content);
+    await dispatch(assertPairIsIntact(record, content));
 
     const sealed = await sealCertificate(services, storage.unlocked.signingKey, signed);
     const signatures = [...record.signatures, ...sealed.signatures];

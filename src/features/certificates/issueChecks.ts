@@ -1,16 +1,14 @@
 import { isEqual } from 'es-toolkit';
 
-import { verifySeal } from '../../crypto/seal';
 import type { CertificateContent } from '../../domain/certificate';
 import { rebuildContent } from '../../domain/certificateChoices';
 import { UserFacingError } from '../../domain/errors';
 import { getById, type JobRecord } from '../../domain/jobRecord';
 import { PHOTO_KIND_LABELS } from '../../domain/photo';
 import type { SignatureInput, SignerRole } from '../../domain/signature';
-import { readEncryptedFile } from '../../storage/encryptedFiles';
-import type { StorageContext } from '../../storage/StorageContext';
-import type { RootState } from '../../store/createAppStore';
+import type { AppThunk, RootState } from '../../store/createAppStore';
 import { selectKeyFingerprint, selectProfile } from '../../store/sessionSlice';
+import { checkPhotoSeal } from '../photos/photoThunks';
 
 export function assertSignerRole({ role }: SignatureInput, expectedRole: SignerRole): void {
   if (role !== expectedRole) {
@@ -38,20 +36,20 @@ export function assertContentIsCurrent(
 }
 
 /** Rejects unless the stored originals of both page 1 photos match their seals. */
-export async function assertPairIsIntact(
-  context: StorageContext,
+export function assertPairIsIntact(
   record: JobRecord,
   { beforePhoto, afterPhoto }: CertificateContent,
-): Promise<void> {
-  for (const { stamp } of [beforePhoto, afterPhoto]) {
-    const { seal, filePath } = getById(record.photos, stamp.photoId);
-    const imageBytes = await readEncryptedFile(context, filePath).catch(() => null);
-    if (imageBytes && (await verifySeal(context.services, seal, stamp, imageBytes))) continue;
-    const problem = imageBytes ? 'no longer matches its seal' : 'could not be read';
-    throw new UserFacingError(`The original of photo ${stamp.photoId} failed verification`, {
-      userMessage: `The original ${PHOTO_KIND_LABELS[stamp.kind]} photo ${problem}. Choose another pair, or restore a backup.`,
-    });
-  }
+): AppThunk {
+  return async (dispatch) => {
+    for (const { stamp } of [beforePhoto, afterPhoto]) {
+      const sealStatus = await dispatch(checkPhotoSeal(getById(record.photos, stamp.photoId)));
+      if (sealStatus === 'intact') continue;
+      const problem = sealStatus === 'altered' ? 'no longer matches its seal' : 'could not be read';
+      throw new UserFacingError(`The original of photo ${stamp.photoId} is ${sealStatus}`, {
+        userMessage: `The original ${PHOTO_KIND_LABELS[stamp.kind]} photo ${problem}. Choose another pair, or restore a backup.`,
+      });
+    }
+  };
 }
 
 /** Throws when any photo printed as a labelled box, because an issued PDF is never reprinted. */

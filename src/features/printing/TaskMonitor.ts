@@ -1,5 +1,3 @@
-import { AbortError } from 'es-toolkit';
-
 import { yieldToUi } from '../../services/yieldToUi';
 
 /** Lets a screen follow and stop a long task. */
@@ -15,7 +13,7 @@ export async function reportProgress(
   fraction: number,
 ): Promise<void> {
   await yieldToUi();
-  if (signal?.aborted) throw new AbortError();
+  if (signal?.aborted) throw new Error(`signal was aborted at fraction ${fraction}`);
   onProgress?.(fraction);
 }
 

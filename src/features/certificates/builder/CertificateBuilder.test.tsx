@@ -3,11 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import {
   findPreviewHtml,
+  openCertificateTab,
   signAndGenerate,
   signAsClient,
   signAsContractor,
 } from '../../../../test/flows/certificates';
-import { renderApp } from '../../../../test/renderApp';
 import { type JobScenario, saveFirstJob } from '../../../../test/scenarios/JobScenario';
 import { readStoredRecord } from '../../../../test/scenarios/readStoredRecord';
 import { enterText, pickDate, pressButton, pressControl } from '../../../../test/userActions';
@@ -19,8 +19,8 @@ async function saveJobWithPair() {
   return { services, job };
 }
 
-async function openBuilder({ services, id }: JobScenario) {
-  await renderApp({ services, url: `/jobs/${id}/completion` });
+async function openBuilder(job: JobScenario) {
+  await openCertificateTab(job);
   await pressButton(/^(Generate|Re-issue) certificate$/);
   await screen.findByRole('button', { name: 'Preview' });
 }

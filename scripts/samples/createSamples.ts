@@ -1,0 +1,95 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { createNodeServices } from '../../dev/node/createNodeServices';
+import { printPdf } from '../../dev/node/printPdf';
+import type { Bytes } from '../../src/domain/bytes';
+import type { Certificate } from '../../src/domain/certificate';
+import { readIssuedPdf } from '../../src/features/certificates/certificateThunks';
+import { printDocument } from '../../src/features/printing/printDocument';
+import { listChangeOrderGroups } from '../../src/features/reports/changeOrderGroups';
+import { createChangeOrderReport } from '../../src/features/reports/changeOrderReport';
+import { createJobReport } from '../../src/features/reports/jobReport';
+import { getToday } from '../../src/services/systemClock';
+import { selectKeyFingerprint, selectProfile } from '../../src/store/sessionSlice';
+import { createFakeClock } from '../../test/fakes/fakeClock';
+import { type JobScenario, saveJob } from '../../test/scenarios/JobScenario';
+import { setUpStore } from '../../test/scenarios/launchStore';
+import type { PhotoSource } from './photoSources';
+import { PENDING_ITEM, SAMPLE_ITEMS, SAMPLE_JOB, SAMPLE_PROFILE } from './sampleContent';
+import { SampleJob } from './SampleJob';
+
+export type SampleFileName =
+  | 'certificate.pdf'
+  | 'certificate-14-items.pdf'
+  | 'certificate-14-items-text.pdf'
+  | 'change-order.pdf'
+  | 'job-report.pdf';
+
+export interface Samples {
+  files: Record<SampleFileName, Bytes>;
+  /** The stored records of the one-item and the 14-item certificate. */
+  shortCertificate: Certificate;
+  longCertificate: Certificate;
+}
+
+async function printChangeOrder(scenario: JobScenario, changeOrderId: string): Promise<Bytes> {
+  const { store, services } = scenario;
+  const record = await scenario.loadRecord();
+  const profile = selectProfile(store.getState());
+  const keyFingerprint = selectKeyFingerprint(store.getState());
+  const report = createChangeOrderReport(record, profile, {
+    groups: listChangeOrderGroups(record, [changeOrderId], profile, keyFingerprint),
+    createdOn: getToday(services.clock),
+  });
+  return (await store.dispatch(printDocument(report))).pdfBytes.email;
+}
+
+async function printJobReport(scenario: JobScenario): Promise<Bytes> {
+  const { store, services } = scenario;
+  const report = createJobReport(
+    await scenario.loadRecord(),
+    selectProfile(store.getState()),
+    selectKeyFingerprint(store.getState()),
+    services.clock.getCurrentTime(),
+  );
+  return (await store.dispatch(printDocument(report))).pdfBytes.email;
+}
+
+async function runSampleJobs(storageDirectory: string, takePhoto: PhotoSource): Promise<Samples> {
+  const clock = createFakeClock();
+  const nodeServices = createNodeServices(storageDirectory);
+  // Playwright's test runner cannot load the default printer, which is imported dynamically.
+  const services = { ...nodeServices, clock, printer: { ...nodeServices.printer, printPdf } };
+  const store = await setUpStore(services, SAMPLE_PROFILE);
+  const startJob = async (): Promise<SampleJob> =>
+    new SampleJob(await saveJob(services, store, SAMPLE_JOB), takePhoto, clock.advanceTime);
+
+  const shortJob = await startJob();
+  const shortCertificate = await shortJob.recordWork(SAMPLE_ITEMS.slice(0, 1));
+  const pendingItem = await shortJob.addItem(PENDING_ITEM);
+  const shortJobFiles = {
+    'certificate.pdf': await store.dispatch(readIssuedPdf(shortCertificate.pdf)),
+    'change-order.pdf': await printChangeOrder(shortJob.scenario, pendingItem.id),
+    'job-report.pdf': await printJobReport(shortJob.scenario),
+  };
+
+  const longJob = await startJob();
+  const longCertificate = await longJob.recordWork(SAMPLE_ITEMS);
+  const longJobFiles = {
+    'certificate-14-items.pdf': await store.dispatch(readIssuedPdf(longCertificate.pdf)),
+    'certificate-14-items-text.pdf': await store.dispatch(readIssuedPdf(longCertificate.textPdf)),
+  };
+  return { files: { ...shortJobFiles, ...longJobFiles }, shortCertificate, longCertificate };
+}
+
+/** Does two jobs through the app's own thunks, in temporary storage, and returns their documents. */
+export async function createSamples(takePhoto: PhotoSource): Promise<Samples> {
+  const storageDirectory = await mkdtemp(path.join(tmpdir(), 'samples-'));
+  try {
+    return await runSampleJobs(storageDirectory, takePhoto);
+  } finally {
+    await rm(storageDirectory, { recursive: true, force: true });
+  }
+}

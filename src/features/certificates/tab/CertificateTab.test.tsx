@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../../../test/fakes/createFakeServices';
+import { findPreviewHtml, openCertificateTab } from '../../../../test/flows/certificates';
+import { saveFirstJob } from '../../../../test/scenarios/JobScenario';
+import { readStoredRecord } from '../../../../test/scenarios/readStoredRecord';
+import { pickDate, pressButton } from '../../../../test/userActions';
+import { updateJob } from '../../jobs/jobThunks';
+import { markWorkComplete } from '../certificateThunks';
+
+it('offers the missing After photo while Generate certificate is disabled', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addPhoto({ kind: 'before' });
+
+  await openCertificateTab(job);
+
+  expect(screen.getByRole('button', { name: 'Generate certificate' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Take the After photo' })).toBeEnabled();
+});
+
+it('marks the work complete on the picked date', async () => {
+  await openCertificateTab(await saveFirstJob(createFakeServices()));
+
+  await pressButton('Mark work complete');
+  await pickDate('Completion date', '2027-02-26');
+  await pressButton('Mark complete');
+
+  expect(await screen.findByText('Work completed Feb 26, 2027')).toBeOnTheScreen();
+});
+
+it('reopens a completed job', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.store.dispatch(markWorkComplete(job.id, '2027-02-26'));
+  await openCertificateTab(job);
+
+  await pressButton('Reopen job');
+  await screen.findByText('Work in progress');
+
+  const record = await readStoredRecord(job.services, job.id);
+  expect(record.job).toMatchObject({ status: 'open', completedOn: null });
+});
+
+it('leads from the pending warning to the Unexpected tab', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addChangeOrder();
+  await openCertificateTab(job);
+
+  await pressButton('Review pending items');
+
+  expect(await screen.findByRole('tab', { name: 'Unexpected', selected: true })).toBeOnTheScreen();
+});
+
+it('says when the job has changed since the latest version', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addPhotoPair();
+  await job.issueCertificate();
+  await job.store.dispatch(updateJob(job.id, { address: '418 Alder Lane' }));
+
+  await openCertificateTab(job);
+
+  expect(screen.getByText('The job has changed since version 1')).toBeOnTheScreen();
+});
+
+it('opens an earlier version', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addPhotoPair();
+  await job.issueCertificate({ warranty: 'One year' });
+  await job.issueCertificate({ warranty: 'Two years' });
+  await openCertificateTab(job);
+
+  await pressButton('Version 1 (replaced)');
+
+  expect(await findPreviewHtml()).toContain('One year');
+});

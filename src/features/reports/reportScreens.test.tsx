@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { findPreviewHtml, openCertificateTab } from '../../../test/flows/certificates';
+import { renderApp } from '../../../test/renderApp';
+import { saveFirstJob } from '../../../test/scenarios/JobScenario';
+import { pressButton } from '../../../test/userActions';
+
+describe('the job report', () => {
+  it('can be sent although a photo is unreadable', async () => {
+    const services = createFakeServices();
+    const job = await saveFirstJob(services);
+    await job.addPhoto();
+    await services.fileSystem.deleteDirectory(`${services.fileSystem.documentDirectoryUri}files`);
+    await openCertificateTab(job);
+
+    await pressButton('Job report');
+
+    expect(await screen.findByText(/^1 photo could not be read/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'E-mail' })).toBeEnabled();
+  });
+
+  it('prints again after a failure', async () => {
+    const services = createFakeServices();
+    services.printer.printPdf.mockRejectedValueOnce(new Error('Timed out'));
+    await openCertificateTab(await saveFirstJob(services));
+    await pressButton('Job report');
+
+    await pressButton('Try again');
+
+    expect(await findPreviewHtml()).toContain('Job Report');
+  });
+});
+
+describe('sending change orders', () => {
+  it('tells the client which items need approval and which are copies', async () => {
+    const services = createFakeServices();
+    const job = await saveFirstJob(services);
+    const signedItem = await job.addChangeOrder();
+    await job.signPendingChangeOrders();
+    const pendingItem = await job.addChangeOrder();
+    const url = `/jobs/${job.id}/send-change-orders?ids=${signedItem.id},${pendingItem.id}`;
+    await renderApp({ services, url });
+
+    await pressButton('Text');
+    await screen.findByText(/^Check your messages/);
+
+    expect(services.sharing.textComposer.composeMessage.mock.lastCall?.[0].body).toBe(
+      'Please review change order 2, attached for your approval. ' +
+        'Your signed copy of change order 1 is attached.\n\nRidgeline Roofing',
+    );
+  });
+
+  it('says that there is nothing to send for an unknown id', async () => {
+    const services = createFakeServices();
+    const job = await saveFirstJob(services);
+
+    await renderApp({ services, url: `/jobs/${job.id}/send-change-orders?ids=unknown` });
+
+    expect(await screen.findByText('Nothing to send')).toBeOnTheScreen();
+  });
+});
