@@ -1,15 +1,9 @@
 import { without } from 'es-toolkit';
 
-import { formatCount } from './countText';
 import { UserFacingError } from './errors';
 import { getById, type JobRecord } from './jobRecord';
 import type { Photo, PhotoSnapshot } from './photo';
-
-function countAfterPhotos(photos: readonly Photo[], before: Photo): number {
-  return photos.filter(
-    ({ stamp }) => stamp.kind === 'after' && stamp.pairId === before.stamp.pairId,
-  ).length;
-}
+import { isPairComplete, listPhotoPairs } from './photoPair';
 
 /** Returns the on-screen reason why `photo` cannot be deleted, or null when it can. */
 export function findDeletionRestriction(record: JobRecord, photo: Photo): string | null {
@@ -29,9 +23,9 @@ export function findDeletionRestriction(record: JobRecord, photo: Photo): string
     return `The client signed change order ${signedItem.number} with this photo, so it stays on record.`;
   }
 
-  const afterCount = photo.stamp.kind === 'before' ? countAfterPhotos(record.photos, photo) : 0;
-  if (afterCount > 0) {
-    return `An After photo needs its Before. Delete this pair's ${formatCount(afterCount, 'After photo')} first.`;
+  const pair = listPhotoPairs(record.photos).find(({ before }) => before.id === photo.id);
+  if (pair && isPairComplete(pair)) {
+    return 'An After photo needs its Before. Delete every After photo of this pair first.';
   }
   return null;
 }

@@ -1,21 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Point } from '../../src/domain/signatureStrokes';
+import { buildTouchEvent } from '../builders/buildTouchEvent';
 import { enterText, pressButton } from '../userActions';
-
-const PAD_PAGE_POSITION = { x: 16, y: 240 };
-
-/** A responder event for one finger at `point`, which is relative to the pad. */
-export function buildTouchEvent({ x, y }: Point, identifier = '0') {
-  const touch = {
-    identifier,
-    locationX: x,
-    locationY: y,
-    pageX: PAD_PAGE_POSITION.x + x,
-    pageY: PAD_PAGE_POSITION.y + y,
-  };
-  return { nativeEvent: { ...touch, touches: [touch], changedTouches: [touch] } };
-}
 
 /** Touches the open pad at `start`, moves through `points` and releases. */
 export async function drawStroke(start: Point, ...points: Point[]) {

@@ -1,19 +1,18 @@
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stacks';
 import { useJobRecord } from '../jobs/JobRecordContext';
 import { getJobUrl } from '../navigation/routes';
-import { PhotoList } from './list/PhotoList';
-import { listPhotoRows } from './list/photoRows';
+import { JobPhotoList } from './list/JobPhotoList';
 
 export function PhotosTab(): ReactNode {
   const { job, photos } = useJobRecord();
-  const rows = useMemo(() => listPhotoRows(photos), [photos]);
+  // A new key returns the list to its top, where a new pair or photo count appears.
+  const listKey = photos.findLast(({ stamp }) => stamp.kind !== 'after')?.id;
   return (
     <Screen
       isScrollable={false}
@@ -34,16 +33,7 @@ export function PhotosTab(): ReactNode {
         </Row>
       }
     >
-      <PhotoList
-        rows={rows}
-        emptyState={
-          <EmptyState
-            icon={Camera}
-            title="No photos yet"
-            message="Take the Before photo before you touch anything."
-          />
-        }
-      />
+      <JobPhotoList key={listKey} photos={photos} />
     </Screen>
   );
 }

@@ -72,9 +72,11 @@ export function SignaturePad({ strokes, onChange, isInvalid }: SignaturePadProps
     >
       <View style={styles.content}>
         <View style={styles.baseline}>
-          <Text variant="caption" color="textSecondary" selectable={false}>
-            Sign here with your finger
-          </Text>
+          {strokes.length === 0 && (
+            <Text variant="caption" color="textSecondary" selectable={false}>
+              Sign here with your finger
+            </Text>
+          )}
         </View>
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
           <G transform={`scale(${scale})`}>

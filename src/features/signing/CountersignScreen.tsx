@@ -20,15 +20,7 @@ import { SignedScreen } from './SignedScreen';
 export function CountersignScreen(): ReactNode {
   const { signatureId = '' } = useLocalSearchParams<{ signatureId?: string }>();
   const signedReview = findSignedReview(useJobRecord(), signatureId);
-  if (signedReview?.contractorSignature) {
-    return (
-      <SignedScreen
-        signedReview={signedReview}
-        title="Countersigned"
-        message="Both signatures are on record"
-      />
-    );
-  }
+  if (signedReview?.contractorSignature) return <SignedScreen signedReview={signedReview} />;
   if (!signedReview || !canCountersign(signedReview)) return <NothingToSignScreen />;
 
   const { review, changeOrders, clientSignature } = signedReview;

@@ -24,15 +24,7 @@ export function SignScreen(): ReactNode {
   const [signatureId, setSignatureId] = useState<string | null>(null);
 
   const signedReview = signatureId === null ? null : findSignedReview(record, signatureId);
-  if (signedReview) {
-    return (
-      <SignedScreen
-        signedReview={signedReview}
-        title="Thank you"
-        message={`Please return the phone to ${signedReview.review.summary.business.businessName}`}
-      />
-    );
-  }
+  if (signedReview) return <SignedScreen signedReview={signedReview} />;
 
   const review = reviewToSign ?? pendingReview;
   if (!review) return <NothingToSignScreen />;

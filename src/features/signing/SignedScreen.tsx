@@ -16,25 +16,31 @@ import { Column, Row } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
 import { colors, radii, spacing } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { getJobUrl, navigateBack } from '../navigation/routes';
+import { getSendUrl } from '../changeOrders/changeOrderUrls';
+import { navigateBack } from '../navigation/routes';
 import { SignatureImage } from '../signatures/SignatureImage';
 import { CountersignButton } from './CountersignButton';
 
-interface SignedScreenProps {
-  signedReview: SignedReview;
+function getBannerTexts({ review, contractorSignature }: SignedReview): {
   title: string;
   message: string;
+} {
+  const { businessName } = review.summary.business;
+  return contractorSignature
+    ? { title: 'Countersigned', message: 'Both signatures are on record' }
+    : { title: 'Thank you', message: `Please return the phone to ${businessName}` };
 }
 
 /** Confirms a signature and offers the contractor's next steps. */
-export function SignedScreen({ signedReview, title, message }: SignedScreenProps): ReactNode {
+export function SignedScreen({ signedReview }: { signedReview: SignedReview }): ReactNode {
   const { review, changeOrders, clientSignature, contractorSignature } = signedReview;
   const { job, changeOrderNumbers } = review.summary;
+  const { title, message } = getBannerTexts(signedReview);
   useAnnouncement(`${title}. ${message}`);
 
   function openSendScreen(): void {
-    const ids = changeOrders.map(({ id }) => id).join(',');
-    router.replace(getJobUrl(job.id, `send-change-orders?ids=${ids}`));
+    const ids = changeOrders.map(({ id }) => id);
+    router.replace(getSendUrl(job.id, ids));
   }
 
   return (
@@ -45,7 +51,12 @@ export function SignedScreen({ signedReview, title, message }: SignedScreenProps
           subtitle={upperFirst(formatChangeOrderNumbers(changeOrderNumbers))}
         />
       }
-      footer={<Button variant="primary" label="Done" onPress={navigateBack} />}
+      footer={
+        <>
+          <Button icon={Send} label="Send client's copy" onPress={openSendScreen} />
+          <Button variant="primary" label="Done" onPress={navigateBack} />
+        </>
+      }
     >
       <Column gap="xs" style={styles.banner}>
         <Row>
@@ -58,12 +69,11 @@ export function SignedScreen({ signedReview, title, message }: SignedScreenProps
       </Column>
       <SignatureImage signature={clientSignature.payload} />
       {contractorSignature && <SignatureImage signature={contractorSignature.payload} />}
-      <Section title="For the contractor" gap="sm">
-        {canCountersign(signedReview) && (
+      {canCountersign(signedReview) && (
+        <Section title="For the contractor" gap="md">
           <CountersignButton variant="secondary" clientSignatureId={clientSignature.id} />
-        )}
-        <Button icon={Send} label="Send client's copy" onPress={openSendScreen} />
-      </Section>
+        </Section>
+      )}
     </Screen>
   );
 }

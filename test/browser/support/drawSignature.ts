@@ -38,8 +38,9 @@ function listWordPoints({ startX, letterHeights }: Word) {
 /** Draws two cursive words on the open signature pad with the mouse. Each role has its own. */
 export async function drawSignature(page: Page, role: keyof typeof WORDS_BY_ROLE = 'client') {
   const pad = page.getByLabel('Signature pad');
-  // Waits until the modal has stopped sliding in.
+  // `hover` waits until the modal has stopped sliding in, and scrolls a narrow window meanwhile.
   await pad.hover();
+  await page.evaluate(() => window.scrollTo(0, 0));
   const box = await pad.boundingBox();
   if (!box) throw new Error('The signature pad has no bounding box');
 

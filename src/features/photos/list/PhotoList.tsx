@@ -33,17 +33,18 @@ function renderRow(row: PhotoRow): ReactNode {
 
 interface PhotoListProps {
   rows: readonly PhotoRow[];
+  header?: ReactNode;
   emptyState: ReactElement;
 }
 
-export function PhotoList({ rows, emptyState }: PhotoListProps): ReactNode {
+export function PhotoList({ rows, ...listProps }: PhotoListProps): ReactNode {
   return (
     <List
       items={rows}
       getKey={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={renderRow}
-      emptyState={emptyState}
+      {...listProps}
     />
   );
 }

@@ -6,11 +6,28 @@ import { listPhotoPairs, type PhotoPair } from '../../../domain/photoPair';
 export const GRID_COLUMN_COUNT = 3;
 const GRID_KINDS = ['progress', 'unexpected'] as const;
 
+export type GridKind = (typeof GRID_KINDS)[number];
+
+interface GridSection {
+  kind: GridKind;
+  title: string;
+  photos: Photo[];
+}
+
 export type PhotoRow = { key: string } & (
   | { type: 'heading'; title: string }
   | { type: 'pair'; pair: PhotoPair; pairNumber: number }
   | { type: 'grid'; photos: Photo[] }
 );
+
+/** Groups the photos that belong to no pair by kind, leaving out a kind with none. */
+export function listGridSections(photos: readonly Photo[]): GridSection[] {
+  return GRID_KINDS.flatMap((kind) => {
+    const kindPhotos = photos.filter(({ stamp }) => stamp.kind === kind);
+    if (kindPhotos.length === 0) return [];
+    return { kind, title: `${PHOTO_KIND_LABELS[kind]} (${kindPhotos.length})`, photos: kindPhotos };
+  });
+}
 
 /** Splits `photos` into grid rows, newest first. */
 export function listGridRows(photos: readonly Photo[]): PhotoRow[] {
@@ -29,11 +46,9 @@ export function listPhotoRows(photos: readonly Photo[]): PhotoRow[] {
     pair,
     pairNumber: index + 1,
   }));
-  const sectionRows = GRID_KINDS.flatMap((kind): PhotoRow[] => {
-    const kindPhotos = photos.filter(({ stamp }) => stamp.kind === kind);
-    if (kindPhotos.length === 0) return [];
-    const title = `${PHOTO_KIND_LABELS[kind]} (${kindPhotos.length})`;
-    return [{ type: 'heading', key: kind, title }, ...listGridRows(kindPhotos)];
-  });
+  const sectionRows = listGridSections(photos).flatMap((section): PhotoRow[] => [
+    { type: 'heading', key: section.kind, title: section.title },
+    ...listGridRows(section.photos),
+  ]);
   return [...pairRows.toReversed(), ...sectionRows];
 }

@@ -20,10 +20,12 @@ export function ZoomablePhoto({ photo }: { photo: Photo }): ReactNode {
             accessibilityLabel={`${PHOTO_KIND_LABELS[photo.stamp.kind]} photo`}
             contentFit="contain"
             allowDownscaling={false}
-            style={size}
+            style={[size, styles.image]}
           />
         </ResumableZoom>
       )}
     </AspectFitFrame>
   );
 }
+
+const styles = StyleSheet.create({ image: { pointerEvents: 'none' } });

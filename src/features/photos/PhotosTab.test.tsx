@@ -1,0 +1,87 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildPhoto } from '../../../test/builders/buildPhoto';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { takeAndKeepPhoto } from '../../../test/flows/capture';
+import { renderApp } from '../../../test/renderApp';
+import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
+import { pressButton, pressControl } from '../../../test/userActions';
+import { updateJobRecord } from '../../store/jobRecordThunks';
+import { getJobUrl } from '../navigation/routes';
+
+function openPhotosTab({ services, id }: JobScenario) {
+  return renderApp({ services, url: getJobUrl(id) });
+}
+
+it.each([
+  ['Add Before', /^Before photo/],
+  ['Add Progress', /^Progress photo/],
+])('shows the photo taken through %s', async (buttonName, expectedName) => {
+  const job = await saveFirstJob(createFakeServices());
+  await openPhotosTab(job);
+
+  await pressButton(buttonName);
+  await takeAndKeepPhoto();
+
+  expect(await screen.findByRole('button', { name: expectedName })).toBeOnTheScreen();
+});
+
+it('completes a pair through Shoot After', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addPhoto({ kind: 'before' });
+  await openPhotosTab(job);
+
+  await pressButton('Shoot After');
+  await takeAndKeepPhoto();
+
+  expect(await screen.findByRole('button', { name: 'Compare' })).toBeOnTheScreen();
+});
+
+it('shows only progress photos under the Progress filter', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addPhotoPair();
+  await job.addPhoto({ kind: 'progress' });
+  await openPhotosTab(job);
+
+  await pressControl('radio', 'Progress (1)');
+
+  expect(screen.getByRole('button', { name: / photo, / })).toHaveAccessibleName(/^Progress/);
+});
+
+it('offers Shoot After on every pair, and Compare only on a complete one', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addPhotoPair();
+  await job.addPhoto({ kind: 'before' });
+
+  await openPhotosTab(job);
+
+  expect(await screen.findAllByRole('button', { name: 'Shoot After' })).toHaveLength(2);
+  expect(screen.getAllByRole('button', { name: 'Compare' })).toHaveLength(1);
+});
+
+it('keeps the earlier After photo reachable after a reshoot', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  const { pairId } = await job.addPhotoPair();
+  await job.addPhoto({ kind: 'after', pairId, capturedAtUtc: '2027-03-05T15:00:00.000Z' });
+  await openPhotosTab(job);
+
+  await pressButton('1 earlier After photo');
+  await pressButton(/^After photo, Mar 1, 2027/);
+
+  expect(await screen.findByText('2027-03-01 15:00:00 UTC')).toBeOnTheScreen();
+});
+
+it('reads only the thumbnails near the viewport in a job with 1,000 photos', async () => {
+  const services = createFakeServices();
+  const job = await saveFirstJob(services);
+  const photos = Array.from({ length: 1000 }, () => buildPhoto({ jobId: job.id }));
+  await job.store.dispatch(updateJobRecord(job.id, (record) => ({ ...record, photos })));
+  const readFile = jest.spyOn(services.fileSystem, 'readFile');
+
+  await openPhotosTab(job);
+  await screen.findAllByLabelText(/^Progress photo/);
+
+  const imageReads = readFile.mock.calls.filter(([uri]) => uri.includes('/files/'));
+  expect(imageReads.length).toBeGreaterThan(0);
+  expect(imageReads.length).toBeLessThan(60);
+});

@@ -1,0 +1,98 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../../../test/fakes/createFakeServices';
+import { renderApp } from '../../../../test/renderApp';
+import { type JobScenario, saveFirstJob } from '../../../../test/scenarios/JobScenario';
+import { enterText, pressButton } from '../../../../test/userActions';
+import { getJobUrl } from '../../navigation/routes';
+
+async function saveJobWithProgressPhoto() {
+  const services = createFakeServices();
+  const job = await saveFirstJob(services);
+  return { services, job, photo: await job.addPhoto({ kind: 'progress' }) };
+}
+
+async function openProgressPhoto({ services, id }: JobScenario) {
+  await renderApp({ services, url: getJobUrl(id) });
+  await pressButton(/^Progress photo/);
+}
+
+it('shows the stamp with an intact seal', async () => {
+  const { job } = await saveJobWithProgressPhoto();
+
+  await openProgressPhoto(job);
+
+  expect(await screen.findByText('Seal intact')).toBeOnTheScreen();
+  expect(screen.getByText('40.712776, -74.005974')).toBeOnTheScreen();
+});
+
+it('warns when the original is corrupt', async () => {
+  const { services, job, photo } = await saveJobWithProgressPhoto();
+  await services.fileSystem.corruptFile(photo.filePath);
+
+  await openProgressPhoto(job);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^Original unreadable/);
+});
+
+it('hides the stamp while the photo is enlarged', async () => {
+  const { job } = await saveJobWithProgressPhoto();
+  await openProgressPhoto(job);
+
+  await pressButton('Enlarge photo');
+
+  expect(screen.queryByText('40.712776, -74.005974')).not.toBeOnTheScreen();
+});
+
+it('shows a caption after it is saved', async () => {
+  const { job } = await saveJobWithProgressPhoto();
+  await openProgressPhoto(job);
+
+  await pressButton('Add caption');
+  await enterText('Caption', 'Membrane before tile');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Edit caption' })).toHaveTextContent(
+    /Membrane before tile/,
+  );
+});
+
+it('returns to the tab without the photo after a confirmed deletion', async () => {
+  const { job } = await saveJobWithProgressPhoto();
+  await openProgressPhoto(job);
+
+  await pressButton('Delete photo');
+  await pressButton('Delete permanently');
+
+  expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
+});
+
+it('names the unsigned change order that a deletion affects', async () => {
+  const { job, photo } = await saveJobWithProgressPhoto();
+  await job.addChangeOrder({}, [photo.id]);
+  await openProgressPhoto(job);
+
+  await pressButton('Delete photo');
+
+  expect(screen.getByText(/It is also removed from change order 1\./)).toBeOnTheScreen();
+});
+
+it('says why a signed photo cannot be deleted', async () => {
+  const { job, photo } = await saveJobWithProgressPhoto();
+  await job.addChangeOrder({}, [photo.id]);
+  await job.signPendingChangeOrders();
+  await openProgressPhoto(job);
+
+  await pressButton('Delete photo');
+
+  expect(screen.getByText(/^The client signed change order 1/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Delete permanently' })).not.toBeOnTheScreen();
+});
+
+it('explains an unknown photoId', async () => {
+  const { services, id } = await saveFirstJob(createFakeServices());
+
+  await renderApp({ services, url: getJobUrl(id, 'photos/unknown') });
+
+  expect(await screen.findByText('This photo is no longer in the job')).toBeOnTheScreen();
+});
