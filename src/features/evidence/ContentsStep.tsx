@@ -39,7 +39,10 @@ export function ContentsStep({ onCreate }: { onCreate: () => void }): ReactNode 
       header={<EvidenceHeader />}
       footer={<Button variant="primary" icon={FileArchive} label="Create ZIP" onPress={onCreate} />}
     >
-      <Text>One ZIP file that a lawyer or adjuster can check without this app.</Text>
+      <Text>
+        One ZIP file that a lawyer or adjuster can check without this app. Your private notes are
+        left out.
+      </Text>
       <Notice
         tone="warning"
         title="It is not encrypted"
@@ -53,9 +56,7 @@ export function ContentsStep({ onCreate }: { onCreate: () => void }): ReactNode 
           ]}
         />
       </Section>
-      <Text color="textSecondary">
-        It also has the seals and the steps to check them. Your private notes are left out.
-      </Text>
+      <Text color="textSecondary">It also has the seals and the steps to check them.</Text>
     </Screen>
   );
 }

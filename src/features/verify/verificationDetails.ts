@@ -1,3 +1,4 @@
+import { AUTHORIZED_TOTAL_LABEL, listJobTotalRows } from '../../documents/parts/totals';
 import { formatCertificateReference } from '../../documents/referenceText';
 import type { Certificate } from '../../domain/certificate';
 import type { CertificateQr } from '../../domain/certificateQr';
@@ -11,7 +12,7 @@ import type { StoredCertificate } from './Verification';
 export function listSealDetails(keyFingerprint: string, payloadHash: string): Detail[] {
   return [
     { label: 'Key fingerprint', value: formatFingerprint(keyFingerprint), isCode: true },
-    { label: 'Seal', value: formatShortHash(payloadHash), isCode: true },
+    { label: 'Certificate seal', value: formatShortHash(payloadHash), isCode: true },
   ];
 }
 
@@ -21,22 +22,25 @@ export function listQrDetails(qr: CertificateQr, locale: string): Detail[] {
     ...listSealDetails(qr.keyFingerprint, qr.payloadHash),
     { label: 'Client', value: qr.clientName },
     { label: 'Issued', value: formatUtcTime(qr.issuedAtUtc) },
-    { label: 'Authorized changes', value: formatMoney(qr.totalMinor, qr.currency, locale) },
+    { label: AUTHORIZED_TOTAL_LABEL, value: formatMoney(qr.totalMinor, qr.currency, locale) },
   ];
 }
 
-/** Lists the sealed values that are printed beside the QR. */
+/** Lists the sealed client, issue time and totals. */
 export function listSummaryDetails({ payload }: Certificate, locale: string): Detail[] {
   const { content, issuedAtUtc, utcOffsetMinutes } = payload;
   const { job, totalMinor } = content;
   return [
     { label: 'Client', value: job.clientName },
     { label: 'Issued', value: formatLocalTime(issuedAtUtc, utcOffsetMinutes, locale) },
-    { label: 'Authorized changes', value: formatMoney(totalMinor, job.currency, locale) },
+    ...listJobTotalRows(job, totalMinor, locale).map(({ label, amount }) => ({
+      label,
+      value: amount,
+    })),
   ];
 }
 
-/** Lists the rest of the sealed text of page 1. */
+/** Lists the other sealed facts of page 1. */
 export function listContentDetails(
   { record, certificate: { payload } }: StoredCertificate,
   locale: string,
