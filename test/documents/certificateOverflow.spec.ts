@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { type Browser, expect, test } from '@playwright/test';
 import { range } from 'es-toolkit';
 
 import { renderCertificateHtml } from '../../src/documents/certificateHtml';
@@ -25,18 +25,26 @@ import { readPdfPages } from './support/readPdfPages';
 
 const ENGLISH_TEXT = 'Removed the old shingles and installed new flashing at the north chimney. ';
 
-async function printCertificate(document: CertificateDocument, setup = IOS_LETTER_SETUP) {
+async function printCertificate(
+  browser: Browser,
+  document: CertificateDocument,
+  setup = IOS_LETTER_SETUP,
+) {
   const photoUris = await buildPhotoUris([
     document.content.beforePhoto,
     document.content.afterPhoto,
   ]);
   const html = renderCertificateHtml(document, { ...setup.options, photoUris });
-  return readPdfPages(await setup.printHtml(html));
+  return readPdfPages(await setup.printHtml(browser, html));
 }
 
 for (const setup of PRINT_SETUPS) {
-  test(`page 1 fits with every text at its limit on ${setup.name}`, async () => {
-    const pages = await printCertificate(buildFullCertificateDocument(ENGLISH_TEXT), setup);
+  test(`page 1 fits with every text at its limit on ${setup.name}`, async ({ browser }) => {
+    const pages = await printCertificate(
+      browser,
+      buildFullCertificateDocument(ENGLISH_TEXT),
+      setup,
+    );
 
     expect(pages.length).toBe(2);
   });
@@ -48,10 +56,11 @@ for (const { name, sampleText } of [
   { name: 'one unbroken word', sampleText: 'W' },
   { name: 'one character a line', sampleText: 'a\n' },
 ]) {
-  test(`page 1 fits the longest optional texts in ${name}`, async () => {
+  test(`page 1 fits the longest optional texts in ${name}`, async ({ browser }) => {
     const { workSummary, warranty, outstandingItems } = buildLongestTexts(sampleText);
 
     const pages = await printCertificate(
+      browser,
       buildCertificateDocument({ workSummary, warranty, outstandingItems }),
     );
 
@@ -64,20 +73,22 @@ for (const { name, beforeSize, afterSize } of [
   { name: 'portrait', beforeSize: PORTRAIT, afterSize: PORTRAIT },
   { name: 'mixed', beforeSize: LANDSCAPE, afterSize: PORTRAIT },
 ]) {
-  test(`page 1 fits a ${name} pair`, async () => {
+  test(`page 1 fits a ${name} pair`, async ({ browser }) => {
     const document = buildCertificateDocument({
       beforePhoto: createPhotoSnapshot(buildPhoto(beforeSize)),
       afterPhoto: createPhotoSnapshot(buildPhoto(afterSize)),
     });
 
-    const pages = await printCertificate(document);
+    const pages = await printCertificate(browser, document);
 
     expect(pages.length).toBe(2);
   });
 }
 
-test('page 1 flows onto another sheet, inside the margins, when it cannot fit', async () => {
-  const pages = await printCertificate(buildFullCertificateDocument('W'));
+test('page 1 flows onto another sheet, inside the margins, when it cannot fit', async ({
+  browser,
+}) => {
+  const pages = await printCertificate(browser, buildFullCertificateDocument('W'));
 
   expect(pages.length).toBe(3);
   expect(pages[1]?.text).toContain('Certificate seal');
@@ -85,13 +96,13 @@ test('page 1 flows onto another sheet, inside the margins, when it cannot fit', 
   expect(measureMinFontSizePt(pages)).toBeGreaterThanOrEqual(9);
 });
 
-test('items that are taller than a sheet flow on, inside the margins', async () => {
+test('items that are taller than a sheet flow on, inside the margins', async ({ browser }) => {
   const terms = buildTerms({
     description: buildLongestTexts(ENGLISH_TEXT).description,
     materials: range(50).map(() => ({ name: 'Rafter', qty: 1, unitCostMinor: 100 })),
   });
 
-  const pages = await printCertificate(buildCertificateDocument({ itemCount: 2, terms }));
+  const pages = await printCertificate(browser, buildCertificateDocument({ itemCount: 2, terms }));
 
   expect(joinPageTexts(pages).match(/Rafter/g)).toHaveLength(100);
   expect(measureMarginPt(pages)).toBeGreaterThanOrEqual(MIN_MARGIN_PT);

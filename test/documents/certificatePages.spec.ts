@@ -28,9 +28,9 @@ for (const { name, options, printHtml } of PRINT_SETUPS) {
     test.describe(`a certificate with ${itemCount} items on ${name}`, () => {
       let pages: PdfPage[];
 
-      test.beforeAll(async () => {
+      test.beforeAll(async ({ browser }) => {
         const html = renderCertificateHtml(buildCertificateDocument({ itemCount }), options);
-        pages = await readPdfPages(await printHtml(html));
+        pages = await readPdfPages(await printHtml(browser, html));
       });
 
       test(`has at most ${maxPageCount} pages, none of them blank`, () => {
@@ -63,8 +63,11 @@ for (const { name, options, printHtml } of PRINT_SETUPS) {
     });
   }
 
-  test(`a 45 mm QR code of 550 bytes decodes at 100 dpi on ${name}`, async () => {
-    const pdfBytes = await printHtml(renderCertificateHtml(buildCertificateDocument(), options));
+  test(`a 45 mm QR code of 550 bytes decodes at 100 dpi on ${name}`, async ({ browser }) => {
+    const pdfBytes = await printHtml(
+      browser,
+      renderCertificateHtml(buildCertificateDocument(), options),
+    );
 
     const qrCode = await decodePdfQrCode(pdfBytes);
 

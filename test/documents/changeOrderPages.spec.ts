@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { type Browser, expect, test } from '@playwright/test';
 import { sum } from 'es-toolkit';
 
 import { renderChangeOrderHtml } from '../../src/documents/changeOrderHtml';
@@ -15,16 +15,20 @@ import {
 import { IOS_LETTER_SETUP, PRINT_SETUPS } from './support/printSetups';
 import { type PdfPage, readPdfPages } from './support/readPdfPages';
 
-async function printGroups(groups: ChangeOrderGroup[], { options, printHtml } = IOS_LETTER_SETUP) {
+async function printGroups(
+  browser: Browser,
+  groups: ChangeOrderGroup[],
+  { options, printHtml } = IOS_LETTER_SETUP,
+) {
   const html = renderChangeOrderHtml({ groups, createdOn: '2027-03-01' }, options);
-  return readPdfPages(await printHtml(html));
+  return readPdfPages(await printHtml(browser, html));
 }
 
-test('each group of one item fills one page of its own', async () => {
+test('each group of one item fills one page of its own', async ({ browser }) => {
   const record = buildPrintedJobRecord(1);
   const signedGroup = buildChangeOrderGroup(record, { clientSignature: buildSignature() });
 
-  const pages = await printGroups([signedGroup, buildChangeOrderGroup(record)]);
+  const pages = await printGroups(browser, [signedGroup, buildChangeOrderGroup(record)]);
 
   expect(countMatchesByPage(pages, /Client’s copy/g)).toEqual([1, 0]);
   expect(countMatchesByPage(pages, /For approval/g)).toEqual([0, 1]);
@@ -34,8 +38,8 @@ for (const setup of PRINT_SETUPS) {
   test.describe(`14 change orders on ${setup.name}`, () => {
     let pages: PdfPage[];
 
-    test.beforeAll(async () => {
-      pages = await printGroups([buildChangeOrderGroup(buildPrintedJobRecord(14))], setup);
+    test.beforeAll(async ({ browser }) => {
+      pages = await printGroups(browser, [buildChangeOrderGroup(buildPrintedJobRecord(14))], setup);
     });
 
     test('prints every item whole on one page', () => {

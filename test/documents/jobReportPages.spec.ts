@@ -19,10 +19,10 @@ for (const { name, options, printHtml } of PRINT_SETUPS) {
   test.describe(`a job report with 14 items and 60 readings on ${name}`, () => {
     let pages: PdfPage[];
 
-    test.beforeAll(async () => {
+    test.beforeAll(async ({ browser }) => {
       const readings = range(60).map(() => buildReading({ label: 'Primer', surfaceC: 10 }));
       const document = buildJobReportDocument({ ...buildPrintedJobRecord(14), readings });
-      pages = await readPdfPages(await printHtml(renderJobReportHtml(document, options)));
+      pages = await readPdfPages(await printHtml(browser, renderJobReportHtml(document, options)));
     });
 
     test('prints every photo on the same page as its stamp', () => {

@@ -1,4 +1,6 @@
-import { IOS_PRINT_SCALE, printPdf } from '../../../dev/node/printPdf';
+import type { Browser } from '@playwright/test';
+
+import { IOS_PRINT_SCALE } from '../../../dev/node/printPdf';
 import type { DocumentOptions } from '../../../src/documents/documentInputs';
 import type { PaperSize } from '../../../src/domain/paperSize';
 import { buildDocumentOptions } from '../builders/buildDocumentOptions';
@@ -6,14 +8,21 @@ import { buildDocumentOptions } from '../builders/buildDocumentOptions';
 export interface PrintSetup {
   name: string;
   options: DocumentOptions;
-  printHtml: (html: string) => Promise<Uint8Array>;
+  /** Prints as `printPdf` does, without the cost of launching a browser for each document. */
+  printHtml: (browser: Browser, html: string) => Promise<Uint8Array>;
 }
 
 function createPrintSetup(name: string, paperSize: PaperSize, scale: number): PrintSetup {
   return {
     name,
     options: buildDocumentOptions({ paperSize }),
-    printHtml: (html) => printPdf(html, paperSize, { scale }),
+    async printHtml(browser, html) {
+      const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+      await page.setContent(html);
+      const pdfBytes = await page.pdf({ format: paperSize, scale });
+      await page.close();
+      return pdfBytes;
+    },
   };
 }
 
