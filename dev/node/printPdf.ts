@@ -13,7 +13,7 @@ export interface PrintOptions {
   scale?: number;
 }
 
-/** Prints self-contained HTML as the phones do: no page margins, no scripts and no network. */
+/** Prints self-contained HTML as Android does, with scripts and network off. */
 export async function printPdf(
   html: string,
   paperSize: PaperSize,

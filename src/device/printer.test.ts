@@ -40,7 +40,17 @@ it.each([
 ] as const)('prints $paperSize at a fixed text zoom', async ({ paperSize, width, height }) => {
   await printer.printPdf('<p>', paperSize);
 
-  expect(printToFileAsync).toHaveBeenCalledWith({ html: '<p>', width, height, textZoom: 100 });
+  expect(printToFileAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ html: '<p>', width, height, textZoom: 100 }),
+  );
+});
+
+it('passes half-inch margins for iOS', async () => {
+  await printer.printPdf('<p>', 'letter');
+
+  expect(printToFileAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ margins: { top: 36, right: 36, bottom: 36, left: 36 } }),
+  );
 });
 
 it('deletes the file of a completed print', async () => {

@@ -3,7 +3,7 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
 import type { Bytes } from '../domain/bytes';
-import { PAPER_DIMENSIONS, type PaperSize } from '../domain/paperSize';
+import { PAGE_MARGIN_PT, PAPER_DIMENSIONS, type PaperSize } from '../domain/paperSize';
 import type { Printer } from '../services/printer';
 import { deleteIfPresent } from './deleteIfPresent';
 import { HtmlPreview } from './HtmlPreview';
@@ -17,8 +17,20 @@ const printMutex = new Mutex();
 
 async function renderPdf(html: string, paperSize: PaperSize): Promise<Bytes> {
   const { widthPt, heightPt } = PAPER_DIMENSIONS[paperSize];
-  // Without `textZoom`, Android applies the system font scale to the document.
-  const { uri } = await printToFileAsync({ html, width: widthPt, height: heightPt, textZoom: 100 });
+  const { uri } = await printToFileAsync({
+    html,
+    width: widthPt,
+    height: heightPt,
+    // iOS only. Android takes its margins from the document's `@page` rule.
+    margins: {
+      top: PAGE_MARGIN_PT,
+      right: PAGE_MARGIN_PT,
+      bottom: PAGE_MARGIN_PT,
+      left: PAGE_MARGIN_PT,
+    },
+    // Without it, Android applies the system font scale to the document.
+    textZoom: 100,
+  });
   const file = new File(uri);
   try {
     return await file.bytes();

@@ -1,7 +1,5 @@
-import { PAPER_DIMENSIONS, type PaperSize } from '../domain/paperSize';
+import { PAGE_MARGIN_PT, PAPER_DIMENSIONS, type PaperSize } from '../domain/paperSize';
 
-/** The margin on each side of every sheet. The iOS printer must apply the same value natively. */
-const PAGE_MARGIN_PT = 36;
 const PX_PER_PT = 96 / 72;
 
 export const COLUMN_GAP_PX = 16;

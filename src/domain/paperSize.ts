@@ -5,6 +5,9 @@ export const PAPER_DIMENSIONS: Record<PaperSize, { widthPt: number; heightPt: nu
   a4: { widthPt: 595, heightPt: 842 },
 };
 
+/** The margin on each side of every sheet. */
+export const PAGE_MARGIN_PT = 36;
+
 const LETTER_REGION_CODES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 
 /** Returns the usual paper size of an ISO 3166 region. */

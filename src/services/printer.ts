@@ -9,7 +9,7 @@ export interface HtmlPreviewProps {
 }
 
 export interface Printer {
-  /** Renders self-contained HTML with no page margins. Leaves no file behind. */
+  /** Renders self-contained HTML whose `@page` rule sets `PAGE_MARGIN_PT`. Leaves no file behind. */
   printPdf: (html: string, paperSize: PaperSize) => Promise<Bytes>;
   /** Fills its parent with a scrollable view of `html`, with scripts and navigation disabled. */
   HtmlPreview: ComponentType<HtmlPreviewProps>;
