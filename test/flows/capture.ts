@@ -1,12 +1,56 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 
 import { calculateDeviceRotation, type Pose } from '../../dev/preview/deviceRotation';
 import type { PositionFix } from '../../src/domain/sensorSamples';
-import type { FakeServices } from '../fakes/createFakeServices';
+import { getJobUrl } from '../../src/features/navigation/routes';
+import type { CapturedImage } from '../../src/services/camera';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { createFakeJpeg } from '../fakes/fakeJpeg';
+import { renderApp } from '../renderApp';
+import { type PhotoOptions, saveFirstJob } from '../scenarios/JobScenario';
 import { pressButton } from '../userActions';
 
 /** Two seconds of samples, after which the smoothed pose equals the reported one. */
 const SETTLING_SAMPLE_COUNT = 20;
+
+/** Launches the app on a new job and presses Add Before. */
+export async function openBeforeCamera(services = createFakeServices()) {
+  const job = await saveFirstJob(services);
+  await renderApp({ services, url: getJobUrl(job.id) });
+  await pressButton('Add Before');
+  return { services, job };
+}
+
+/** Launches the app on the After camera of a new job's Before photo. */
+export async function openAfterCamera(
+  beforeOptions: PhotoOptions = {},
+  services = createFakeServices(),
+) {
+  const job = await saveFirstJob(services);
+  const pairId = services.crypto.randomUUID();
+  await job.addPhoto({ kind: 'before', pairId, ...beforeOptions });
+  await renderApp({ services, url: getJobUrl(job.id, `capture?kind=after&pairId=${pairId}`) });
+  await screen.findByRole('img', { name: 'Before photo overlay' });
+  return { services, job, pairId };
+}
+
+/** Lists the plaintext files that the camera has written. */
+export function listCameraFiles({ fileSystem }: FakeServices) {
+  return fileSystem.listUris(`${fileSystem.cacheDirectoryUri}Camera/`);
+}
+
+/** Leaves the next capture pending until the returned function is called. */
+export function delayNextPicture({ camera, fileSystem }: FakeServices) {
+  const uri = `${fileSystem.cacheDirectoryUri}Camera/delayed.jpg`;
+  let resolveImage: (image: CapturedImage) => void;
+  camera.takePicture.mockReturnValueOnce(new Promise((resolve) => (resolveImage = resolve)));
+  return () =>
+    act(async () => {
+      await fileSystem.writeFile(uri, createFakeJpeg());
+      resolveImage({ uri, widthPx: 3024, heightPx: 4032 });
+    });
+}
 
 /** Holds the phone still. The default pose is that of `buildShutterValues`. */
 export async function aimPhone(services: FakeServices, pose: Partial<Pose> = {}) {
@@ -28,16 +72,35 @@ export function reportFix(services: FakeServices, overrides: Partial<PositionFix
   });
 }
 
-/** Presses the shutter and waits for the review. */
+/** Delivers both presses before React can render the button as disabled. */
+export async function pressButtonTwice(name: string) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+/** A discard guard that mounts or unmounts updates each parent navigator, one render at a time. */
+function waitForNavigators() {
+  return act(() => delay(0));
+}
+
+export async function waitForReview() {
+  await screen.findByText('Retake');
+  await waitForNavigators();
+}
+
 export async function takePhoto() {
   await pressButton('Take photo');
-  await screen.findByRole('button', { name: 'Keep' });
+  await waitForReview();
 }
 
 /** Presses Keep and waits until the review has closed. */
 export async function keepReviewedPhoto() {
   await pressButton('Keep');
-  await waitFor(() => expect(screen.queryAllByRole('button', { name: 'Retake' }).length).toBe(0));
+  await waitFor(() => expect(screen.queryByText('Retake')).not.toBeOnTheScreen());
+  await waitForNavigators();
 }
 
 export async function takeAndKeepPhoto() {

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import type { Photo, ShutterValues } from '../../domain/photo';
 import type { CameraHandle } from '../../services/camera';
 import { useServices } from '../../services/ServicesContext';
+import { createJpegDataUri } from '../../storage/ImageCache';
 import { deleteTemporaryFile } from '../../storage/temporaryFiles';
 import { useAppDispatch } from '../../store/hooks';
 import { type AsyncAction, useAsyncAction } from '../async/useAsyncAction';
@@ -69,7 +70,7 @@ export function usePhotoCapture(
     () =>
       unsavedPhoto && {
         photo: unsavedPhoto.photo,
-        imageDataUri: `data:image/jpeg;base64,${services.codecs.convertToText(unsavedPhoto.imageBytes, 'base64')}`,
+        imageDataUri: createJpegDataUri(services.codecs, unsavedPhoto.imageBytes),
         savePhoto: () => dispatch(keepPhoto(unsavedPhoto)),
         discardPhoto: () => setUnsavedPhoto(null),
       },

@@ -1,0 +1,108 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  delayNextPicture,
+  listCameraFiles,
+  openBeforeCamera,
+  pressButtonTwice,
+  takePhoto,
+  waitForReview,
+} from '../../../test/flows/capture';
+import { pressButton } from '../../../test/userActions';
+
+afterEach(() => jest.useRealTimers());
+
+it('takes one picture on a double tap', async () => {
+  const { services } = await openBeforeCamera();
+
+  await pressButtonTwice('Take photo');
+
+  await waitForReview();
+  expect(services.camera.takePicture).toHaveBeenCalledTimes(1);
+});
+
+it('reports a capture that has not settled after 15 s', async () => {
+  // React stops rendering in later tests if a task that it queued is dropped with the fake timers.
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+  const { services } = await openBeforeCamera();
+  delayNextPicture(services);
+
+  await pressButton('Take photo');
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/The photo was not taken/);
+});
+
+it('takes a photo after a failed capture', async () => {
+  const { services } = await openBeforeCamera();
+  services.camera.takePicture.mockRejectedValueOnce(new Error('Capture failed'));
+  await pressButton('Take photo');
+  await screen.findByRole('alert');
+
+  await takePhoto();
+
+  expect(screen.getByRole('heading', { name: 'Review Before photo' })).toBeOnTheScreen();
+});
+
+it('deletes a picture that arrives after the user has left', async () => {
+  const { services } = await openBeforeCamera();
+  const deliverPicture = delayNextPicture(services);
+  await pressButton('Take photo');
+  await pressButton('Back');
+
+  await deliverPicture();
+
+  await waitFor(() => expect(listCameraFiles(services)).toEqual([]));
+});
+
+it('reviews a picture that arrived while the app was in the background', async () => {
+  const { services } = await openBeforeCamera();
+  const deliverPicture = delayNextPicture(services);
+  await pressButton('Take photo');
+
+  await services.system.foregroundChanges.emitEvent(false);
+  await deliverPicture();
+  await services.system.foregroundChanges.emitEvent(true);
+
+  await waitForReview();
+  expect(screen.getByRole('button', { name: 'Keep' })).toBeEnabled();
+});
+
+it('stops the camera and motion sensors in the background', async () => {
+  const { services } = await openBeforeCamera();
+  await screen.findByTestId('camera-view');
+
+  await services.system.foregroundChanges.emitEvent(false);
+
+  expect(screen.queryByTestId('camera-view')).not.toBeOnTheScreen();
+  expect(services.motion.samples.listenerCount).toBe(0);
+});
+
+it('stops the camera and motion sensors during review', async () => {
+  const { services } = await openBeforeCamera();
+
+  await takePhoto();
+
+  expect(screen.queryByTestId('camera-view')).not.toBeOnTheScreen();
+  expect(services.motion.samples.listenerCount).toBe(0);
+});
+
+it('explains a camera that fails to mount', async () => {
+  await openBeforeCamera();
+
+  fireEvent(await screen.findByTestId('camera-view'), 'mountError');
+
+  expect(screen.getByText('The camera did not start')).toBeOnTheScreen();
+});
+
+it('restarts a failed camera on Try again', async () => {
+  await openBeforeCamera();
+  fireEvent(await screen.findByTestId('camera-view'), 'mountError');
+
+  await pressButton('Try again');
+
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+});

@@ -1,0 +1,49 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { openBeforeCamera, takePhoto } from '../../../test/flows/capture';
+import { readStoredRecord } from '../../../test/scenarios/readStoredRecord';
+import { enterText, pressButton } from '../../../test/userActions';
+
+async function addReadingFromCamera() {
+  await pressButton('Add reading');
+  await enterText(/^Air temperature \(/, '20');
+  await enterText(/^Relative humidity/, '50');
+  await enterText(/^Surface temperature \(/, '18');
+  await pressButton('Save reading');
+  await screen.findByRole('button', { name: 'Take photo' });
+}
+
+it('stamps the photo with a reading that was added from the prompt', async () => {
+  await openBeforeCamera();
+  await addReadingFromCamera();
+
+  await takePhoto();
+
+  expect(screen.getByText('20.0 °C, 50% RH')).toBeOnTheScreen();
+});
+
+it('is hidden while the reading is current', async () => {
+  await openBeforeCamera();
+
+  await addReadingFromCamera();
+
+  expect(screen.queryByText('No current reading')).not.toBeOnTheScreen();
+});
+
+it('returns when the reading is 60 minutes old', async () => {
+  const { services } = await openBeforeCamera();
+  await addReadingFromCamera();
+
+  services.clock.advanceTime(3_600_000);
+
+  expect(await screen.findByText('No current reading')).toBeOnTheScreen();
+});
+
+it('stores its dismissal with the job', async () => {
+  const { services, job } = await openBeforeCamera();
+
+  await pressButton('Stop asking for readings on this job');
+
+  await waitFor(() => expect(screen.queryByText('No current reading')).not.toBeOnTheScreen());
+  expect((await readStoredRecord(services, job.id)).job.isReadingPromptDismissed).toBe(true);
+});
