@@ -1,12 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildItemFormInput } from '../../../test/builders/buildItemFormInput';
+import { buildJobRecord } from '../../../test/builders/buildJob';
+import { buildPhoto } from '../../../test/builders/buildPhoto';
+import { buildProfile } from '../../../test/builders/buildProfile';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { openItem, openNewItemForm, openUnexpectedTab } from '../../../test/flows/changeOrders';
 import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { enterText, pressButton } from '../../../test/userActions';
 import { saveDraft } from '../drafts/draftThunks';
-import { getNewItemDraftId } from './itemDrafts';
+import { createEmptyItemInput } from './form/itemFormInput';
+import { getNewItemDraftId, isUnfinishedItem } from './itemDrafts';
 
 async function listDraftKeys({ services }: JobScenario) {
   return (await services.keyValueStore.getAllKeys()).filter((key) => key.startsWith('drafts/'));
@@ -25,6 +29,19 @@ async function openFormWithFailingDrafts() {
   await openNewItemForm(await saveFirstJob(services));
   jest.spyOn(services.keyValueStore, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
 }
+
+it.each([
+  { photoId: 'kept', expected: true },
+  { photoId: 'cancelled', expected: false },
+])(
+  'counts a draft with only a $photoId photo as unfinished: $expected',
+  ({ photoId, expected }) => {
+    const record = buildJobRecord({ photos: [{ ...buildPhoto(), id: 'kept' }] });
+    const emptyInput = createEmptyItemInput('item', buildProfile(), 'USD', 'en-US');
+
+    expect(isUnfinishedItem(record, { ...emptyInput, photoIds: [photoId] })).toBe(expected);
+  },
+);
 
 it('restores the input after the process is killed in the background', async () => {
   const services = createFakeServices();

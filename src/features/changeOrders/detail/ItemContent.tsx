@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { formatChangeOrderNumbers } from '../../../documents/referenceText';
 import { buildChangeOrderContent } from '../../../domain/changeOrderContent';
 import { listSummaryRows } from '../../../domain/changeOrderText';
 import { formatShortHash } from '../../../domain/seal';
@@ -25,7 +26,7 @@ function SignedTotals({ summary }: Pick<SignedChangeOrder, 'summary'>): ReactNod
     <Section title="Totals at signing" gap="sm">
       {numbers.length > 1 && (
         <Text variant="caption" color="textSecondary">
-          One signature covers change orders {numbers.join(', ')}.
+          One signature covers {formatChangeOrderNumbers(numbers)}.
         </Text>
       )}
       {totalRow && <AmountTable rows={rows.slice(0, -1)} totalRow={totalRow} />}

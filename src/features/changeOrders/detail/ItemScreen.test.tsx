@@ -106,6 +106,14 @@ it('offers no Edit for a signed item', async () => {
   expect(screen.queryByRole('button', { name: 'Edit' })).not.toBeOnTheScreen();
 });
 
+it('opens what the client signed for a countersignature', async () => {
+  await openItem(await saveJobWithSignedItem());
+
+  await pressButton('Countersign');
+
+  expect(await screen.findByRole('heading', { name: 'What the client signed' })).toBeOnTheScreen();
+});
+
 it('shows the signed total after the original price has changed', async () => {
   const job = await saveJobWithSignedItem();
   await job.store.dispatch(updateJob(job.id, { originalPriceMinor: 500_000 }));

@@ -40,8 +40,8 @@ export function UnexpectedTab(): ReactNode {
         emptyState={
           <EmptyState
             icon={FilePlus}
-            title="No unexpected items"
-            message="Found damage, or asked for extra work? Photograph it, price it and have the client sign before you start."
+            title="No change orders yet"
+            message="Hidden damage, or a request for more work? Photograph it, price it and have the client sign before you start."
           />
         }
       />
