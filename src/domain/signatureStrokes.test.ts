@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { inRange, range } from 'es-toolkit';
 import fc from 'fast-check';
 
 import {
@@ -65,6 +65,15 @@ describe('normalizeStrokes', () => {
     expect(formatStrokesPath(normalizeStrokes([stroke]))).toBe(expectedPath);
   });
 
+  it.each([
+    ['keeps a tap 40 dp', 160, 2],
+    ['drops a tap 41 dp', 159, 1],
+  ])('%s above the writing', (_name, tapY, expectedStrokeCount) => {
+    const strokes = [buildStroke([10, 200], [200, 220]), buildStroke([100, tapY])];
+
+    expect(normalizeStrokes(strokes)).toHaveLength(expectedStrokeCount);
+  });
+
   it('reduces 8,000 points to 800 and the last one', () => {
     const stroke = range(8000).map((index) => ({ x: index % 300, y: index % 170 }));
 
@@ -79,7 +88,8 @@ describe('normalizeStrokes', () => {
       fc.property(signature, (strokes) => {
         const points = normalizeStrokes(strokes).flat();
 
-        expect(points.filter(({ x, y }) => x > 0 && x < 600 && y > 0 && y < 200)).toEqual(points);
+        expect(points.filter(({ x }) => !inRange(x, 600))).toEqual([]);
+        expect(points.filter(({ y }) => !inRange(y, 200))).toEqual([]);
       }),
       { seed: 1 },
     );

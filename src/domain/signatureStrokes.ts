@@ -17,6 +17,9 @@ const MAX_POINT_COUNT = 800;
 const MIN_POINT_DISTANCE_DP = 2;
 const MIN_STROKE_EXTENT_DP = 20;
 const MIN_SIGNATURE_LENGTH_DP = 60;
+const MAX_TAP_LENGTH_DP = 6;
+/** A tap that is farther than this from the writing is not part of the signature. */
+const MAX_TAP_DISTANCE_DP = 40;
 /** Keeps the line's own width inside the view box. */
 const VIEW_BOX_PADDING = 8;
 
@@ -92,6 +95,15 @@ export function formatStrokesPath(strokes: readonly Stroke[]): string {
   return strokes.flatMap((stroke) => stroke.map(formatPathCommand)).join('');
 }
 
+/** A stray tap would enlarge the bounds, and so shrink the normalized signature. */
+function removeStrayTaps(strokes: readonly Stroke[]): Stroke[] {
+  const writing = strokes.filter((stroke) => calculateLength(stroke) > MAX_TAP_LENGTH_DP);
+  const { left, top, right, bottom } = calculateBounds(writing.flat());
+  const isNearWriting = ({ x, y }: Point): boolean =>
+    Math.max(left - x, x - right, top - y, y - bottom) <= MAX_TAP_DISTANCE_DP;
+  return strokes.filter((stroke) => stroke.some(isNearWriting));
+}
+
 function downsampleStrokes(strokes: readonly Stroke[]): Stroke[] {
   const step = Math.ceil(sumBy(strokes, ({ length }) => length) / MAX_POINT_COUNT);
   return strokes.map((stroke) =>
@@ -102,12 +114,13 @@ function downsampleStrokes(strokes: readonly Stroke[]): Stroke[] {
 /** Centers and uniformly scales `strokes`, which must pass `isSignature`, to `SIGNATURE_VIEW_BOX`. */
 export function normalizeStrokes(strokes: readonly Stroke[]): Stroke[] {
   const { width, height } = SIGNATURE_VIEW_BOX;
-  const { left, top, right, bottom } = calculateBounds(strokes.flat());
+  const keptStrokes = removeStrayTaps(strokes);
+  const { left, top, right, bottom } = calculateBounds(keptStrokes.flat());
   const scale = Math.min(
     (width - 2 * VIEW_BOX_PADDING) / (right - left),
     (height - 2 * VIEW_BOX_PADDING) / (bottom - top),
   );
-  return downsampleStrokes(strokes).map((stroke) =>
+  return downsampleStrokes(keptStrokes).map((stroke) =>
     stroke.map(({ x, y }) => ({
       x: width / 2 + (x - (left + right) / 2) * scale,
       y: height / 2 + (y - (top + bottom) / 2) * scale,

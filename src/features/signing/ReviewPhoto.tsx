@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { getById } from '../../domain/jobRecord';
 import type { Photo, PhotoSnapshot } from '../../domain/photo';
 import { calculateAspectRatio } from '../../domain/photoGeometry';
 import { formatCaptureTime } from '../../domain/photoText';
@@ -8,7 +9,6 @@ import { Column } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
 import { colors, radii } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { getById } from '../../domain/jobRecord';
 import { useJobRecord } from '../jobs/JobRecordContext';
 import { useLocale } from '../locale/localeHooks';
 import { PhotoTag } from '../photos/PhotoTag';
