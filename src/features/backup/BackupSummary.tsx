@@ -14,6 +14,11 @@ const STATUS_NOTICES = {
     title: 'Checked, but not saved yet',
     message: 'Choose a folder that will outlast this phone, such as one on a USB drive.',
   },
+  saving: {
+    tone: 'info',
+    title: 'Saving the backup',
+    message: 'Keep the app open. A large file can take a few minutes to copy.',
+  },
   saved: {
     tone: 'success',
     title: 'Backup saved',

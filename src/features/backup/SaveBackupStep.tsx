@@ -38,7 +38,7 @@ export function SaveBackupStep({ backup }: { backup: ExportedBackup }): ReactNod
   }
   return (
     <ActionScreen title="Back up" actionLabel="Save to a folder" action={save} isScrollable={false}>
-      <BackupSummary backup={backup} status="unsaved" />
+      <BackupSummary backup={backup} status={save.isPending ? 'saving' : 'unsaved'} />
       {discardDialog}
     </ActionScreen>
   );

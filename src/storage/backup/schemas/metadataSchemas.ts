@@ -24,7 +24,7 @@ export const formatVersionSchema = object({ formatVersion: integerSchema }).defi
 export const headerSchema: ObjectSchema<BackupHeader> = object({
   formatVersion: number<typeof BACKUP_FORMAT_VERSION>().defined().oneOf([BACKUP_FORMAT_VERSION]),
   kdf: object({
-    algorithm: createEnumSchema([KDF_ALGORITHM]),
+    algorithm: createEnumSchema<typeof KDF_ALGORITHM>([KDF_ALGORITHM]),
     iterationCount: integerSchema.min(MIN_ITERATION_COUNT),
     salt: textSchema.matches(/^[0-9a-f]{32}$/),
   }).defined(),
