@@ -6,6 +6,7 @@ import { readStoredRecord } from '../../../test/scenarios/readStoredRecord';
 import { loadImageUri } from '../../store/imageThunks';
 import { selectJobSummaries } from '../../store/jobListSlice';
 import { selectKeyFingerprint, selectSession, selectSettings } from '../../store/sessionSlice';
+import { verifyQrText } from '../verify/verifyQrText';
 
 async function launchPhone(services = createFakeServices()) {
   return { services, store: await launchStore(services) };
@@ -51,6 +52,20 @@ describe('on a new phone', () => {
     await restoreBackupBytes(phone, await createBackupBytes(job));
 
     expect(await readStoredRecord(phone.services, job.id)).toEqual(await job.loadRecord());
+  });
+
+  it('verifies a restored certificate as its own', async () => {
+    const job = await saveFirstJob(createFakeServices());
+    await job.addPhotoPair();
+    const { qrText } = await job.issueCertificate();
+    const phone = await launchPhone();
+
+    await restoreBackupBytes(phone, await createBackupBytes(job));
+
+    expect(await phone.store.dispatch(verifyQrText(qrText))).toMatchObject({
+      status: 'matched',
+      isRestored: false,
+    });
   });
 
   it("restores a photo's bytes", async () => {
