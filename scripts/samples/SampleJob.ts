@@ -2,6 +2,7 @@ import type { SceneName } from '../../dev/scenes/drawScene';
 import type { Certificate } from '../../src/domain/certificate';
 import { buildChosenContent } from '../../src/domain/certificateChoices';
 import type { ChangeOrder } from '../../src/domain/changeOrder';
+import { getById } from '../../src/domain/jobRecord';
 import type { Photo } from '../../src/domain/photo';
 import type { CompletePhotoPair } from '../../src/domain/photoPair';
 import { findCurrentReading } from '../../src/domain/reading';
@@ -87,6 +88,6 @@ export class SampleJob {
       image: await this.takePhoto(sceneName),
     });
     await scenario.store.dispatch(saveCaption(scenario.id, photo.id, caption));
-    return photo;
+    return getById((await scenario.loadRecord()).photos, photo.id);
   }
 }

@@ -12,7 +12,7 @@ import { decodePdfQrCode } from './support/decodePdfQrCode';
 import { joinPageTexts } from './support/pageMeasurements';
 import { readPdfPages } from './support/readPdfPages';
 
-/** Coarse noise, which survives downscaling and so compresses worse than any real photo. */
+/** Coarse noise, which survives downscaling and so compresses poorly at every size. */
 async function createNoisyImage(): Promise<SampleImage> {
   const size = { widthPx: 1536, heightPx: 2048 };
   const noise = { type: 'gaussian', mean: 128, sigma: 80 } as const;

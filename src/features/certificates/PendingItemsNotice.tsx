@@ -19,7 +19,7 @@ export function PendingItemsNotice({ children }: { children?: ReactNode }): Reac
     <Notice
       tone="warning"
       title={`${formatCount(pendingItems.length, 'pending item')} not included`}
-      message={`${amount} stays off the certificate until the client signs for it.`}
+      message={`${amount} stays off the certificate until the client signs.`}
     >
       {children}
     </Notice>

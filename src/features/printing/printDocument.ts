@@ -72,6 +72,7 @@ function fitCopyToLimit(
     const overheadByteCount = pdfBytes.length - sumBy(photos, ({ jpegBytes }) => jpegBytes.length);
     const bytesPerWeight = calculateBytesPerWeight(totalWeight, overheadByteCount, channel);
     const shrunkPhotos = await shrinkDocumentPhotos(services, photos, bytesPerWeight, monitor);
+    await reportProgress(monitor, 1);
     return dispatch(printCopy(printable, shrunkPhotos));
   };
 }

@@ -35,11 +35,14 @@ export function RecipientRow({ channel, recipient, byteCount }: RecipientRowProp
       <Text selectable variant="caption" style={styles.recipient} {...textProps}>
         {isTooLarge ? 'Too large to text. Use e-mail.' : recipient || noRecipientText}
       </Text>
-      <Text variant="captionStrong" {...textProps}>
+      <Text variant="captionStrong" style={styles.size} {...textProps}>
         {formatByteCount(byteCount)}
       </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ recipient: { flex: 1 } });
+const styles = StyleSheet.create({
+  recipient: { flex: 1, minWidth: 0 },
+  size: { flexShrink: 0 },
+});

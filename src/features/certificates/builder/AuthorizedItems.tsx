@@ -13,7 +13,7 @@ import { useLocale } from '../../locale/localeHooks';
 
 /** The form is not virtualized, so further items share one row. */
 const MAX_LISTED_ITEM_COUNT = 20;
-const MAX_DESCRIPTION_LENGTH = 70;
+const TRUNCATION_OPTIONS = { length: 70, separator: ' ', omission: '…' };
 
 export function AuthorizedItems({ content }: { content: CertificateContent }): ReactNode {
   const locale = useLocale();
@@ -25,7 +25,7 @@ export function AuthorizedItems({ content }: { content: CertificateContent }): R
     amount: formatMoney(amountMinor, content.job.currency, locale),
   });
   const rows = items.slice(0, MAX_LISTED_ITEM_COUNT).map(({ number, terms, costs }) => {
-    const description = truncate(terms.description, { length: MAX_DESCRIPTION_LENGTH });
+    const description = truncate(terms.description, TRUNCATION_OPTIONS);
     return createRow(`${number}. ${description}`, costs.totalMinor);
   });
   const otherItems = items.slice(MAX_LISTED_ITEM_COUNT);

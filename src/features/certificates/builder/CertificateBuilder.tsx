@@ -53,7 +53,7 @@ export function CertificateBuilder({
     const monitor = createMonitor();
     const certificate = await dispatch(issueCertificate(signed, monitor));
     // A draft that stays behind holds the issued choices, which a re-issue starts from anyway.
-    await autosave.deleteDraft().catch(noop);
+    autosave.deleteDraft().catch(noop);
     if (monitor.signal.aborted) return;
     allowLeaving();
     router.replace(getJobUrl(draftId.jobId, `certificates/${certificate.id}`));

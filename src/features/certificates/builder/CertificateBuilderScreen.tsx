@@ -1,14 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { type CertificateChoices, listCompletePairs } from '../../../domain/certificateChoices';
-import { Button } from '../../../ui/Button';
-import { Header } from '../../../ui/Header';
-import { LoadingState } from '../../../ui/LoadingState';
-import { Notice } from '../../../ui/Notice';
-import { Screen } from '../../../ui/Screen';
+import { DraftLoadScreen } from '../../drafts/DraftLoadScreen';
 import { useStoredDraft } from '../../drafts/useStoredDraft';
 import { useJobRecord } from '../../jobs/JobRecordContext';
-import { navigateBack } from '../../navigation/routes';
 import { NoDocumentScreen } from '../../sharing/NoDocumentScreen';
 import { CertificateBuilder } from './CertificateBuilder';
 
@@ -27,18 +22,6 @@ export function CertificateBuilderScreen(): ReactNode {
       />
     );
   }
-  if (draft.status === 'loaded') {
-    return <CertificateBuilder draftId={draftId} draft={draft.value} firstPair={firstPair} />;
-  }
-  return (
-    <Screen header={<Header title="New certificate" onBack={navigateBack} />}>
-      {draft.status === 'loading' ? (
-        <LoadingState message="Opening…" />
-      ) : (
-        <Notice tone="danger" message="Your draft of this certificate could not be read.">
-          <Button label="Try again" onPress={draft.retryLoad} />
-        </Notice>
-      )}
-    </Screen>
-  );
+  if (draft.status !== 'loaded') return <DraftLoadScreen title="New certificate" load={draft} />;
+  return <CertificateBuilder draftId={draftId} draft={draft.value} firstPair={firstPair} />;
 }

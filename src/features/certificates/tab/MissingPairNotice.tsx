@@ -26,6 +26,7 @@ export function MissingPairNotice(): ReactNode {
   return (
     <Notice tone="info" message={message}>
       <Button
+        variant="primary"
         icon={Camera}
         label={label}
         onPress={() => router.navigate(getJobUrl(job.id, subpath))}
