@@ -46,7 +46,7 @@ function compareAngles(
 export function calculateAlignment(
   livePose: StampPose,
   beforePose: StampPose,
-  previous: Alignment = UNKNOWN_ALIGNMENT,
+  previous = UNKNOWN_ALIGNMENT,
 ): Alignment {
   return {
     heading: compareAngles(livePose.headingDeg, beforePose.headingDeg, previous.heading),

@@ -6,6 +6,10 @@ import { calculateCameraPose, convertToPose } from './cameraPose';
 
 const UPRIGHT = { x: 0, y: 1, z: 0 };
 
+function calculateErrorDeg(actualDeg: number | null, expectedDeg: number) {
+  return calculateAngleDeltaDeg(actualDeg ?? NaN, expectedDeg);
+}
+
 describe('calculateCameraPose', () => {
   it.each([
     { alpha: -1.5708, beta: 0.7854, gamma: 0, pitchDeg: -45, rollDeg: 0 },
@@ -36,12 +40,9 @@ describe('calculateCameraPose', () => {
           'camera',
         );
 
-        expect(calculateAngleDeltaDeg(headingDeg ?? NaN, expectedPose.headingDeg)).toBeCloseTo(
-          0,
-          1,
-        );
+        expect(calculateErrorDeg(headingDeg, expectedPose.headingDeg)).toBeCloseTo(0, 1);
         expect(pitchDeg).toBeCloseTo(expectedPose.pitchDeg, 1);
-        expect(calculateAngleDeltaDeg(rollDeg ?? NaN, expectedPose.rollDeg)).toBeCloseTo(0, 1);
+        expect(calculateErrorDeg(rollDeg, expectedPose.rollDeg)).toBeCloseTo(0, 1);
       }),
       { seed: 1, numRuns: 1000 },
     );

@@ -14,6 +14,11 @@ import { pressButton } from '../userActions';
 /** Two seconds of samples, after which the smoothed pose equals the reported one. */
 const SETTLING_SAMPLE_COUNT = 20;
 
+/** Sensor subscriptions and discard guards start in effects, after their screen can be queried. */
+function flushEffects() {
+  return act(() => delay(0));
+}
+
 /** Launches the app on a new job and presses Add Before. */
 export async function openBeforeCamera(services = createFakeServices()) {
   const job = await saveFirstJob(services);
@@ -55,14 +60,16 @@ export function delayNextPicture({ camera, fileSystem }: FakeServices) {
 /** Holds the phone still. The default pose is that of `buildShutterValues`. */
 export async function aimPhone(services: FakeServices, pose: Partial<Pose> = {}) {
   const rotation = calculateDeviceRotation({ headingDeg: 90, pitchDeg: -10, rollDeg: 0, ...pose });
+  await flushEffects();
   for (let index = 0; index < SETTLING_SAMPLE_COUNT; index++) {
     await services.motion.samples.emitEvent({ source: 'rotation', rotation });
   }
 }
 
 /** Reports a fix of ±5 m, measured now. */
-export function reportFix(services: FakeServices, overrides: Partial<PositionFix> = {}) {
-  return services.location.fixes.emitEvent({
+export async function reportFix(services: FakeServices, overrides: Partial<PositionFix> = {}) {
+  await flushEffects();
+  await services.location.fixes.emitEvent({
     lat: 39.761842,
     lng: -105.011237,
     accuracyM: 5,
@@ -81,14 +88,9 @@ export async function pressButtonTwice(name: string) {
   });
 }
 
-/** A discard guard that mounts or unmounts updates each parent navigator, one render at a time. */
-function waitForNavigators() {
-  return act(() => delay(0));
-}
-
 export async function waitForReview() {
   await screen.findByText('Retake');
-  await waitForNavigators();
+  await flushEffects();
 }
 
 export async function takePhoto() {
@@ -100,7 +102,7 @@ export async function takePhoto() {
 export async function keepReviewedPhoto() {
   await pressButton('Keep');
   await waitFor(() => expect(screen.queryByText('Retake')).not.toBeOnTheScreen());
-  await waitForNavigators();
+  await flushEffects();
 }
 
 export async function takeAndKeepPhoto() {

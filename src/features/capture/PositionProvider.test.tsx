@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { openBeforeCamera, reportFix } from '../../../test/flows/capture';
@@ -25,6 +25,7 @@ it('gives the camera a fix that arrived before it was opened', async () => {
 
 it('stops watching when the job is closed', async () => {
   const services = await openJobFromList();
+  await waitFor(() => expect(services.location.fixes.listenerCount).toBe(1));
 
   await pressButton('Back');
 
@@ -33,6 +34,7 @@ it('stops watching when the job is closed', async () => {
 
 it('stops watching in the background', async () => {
   const services = await openJobFromList();
+  await waitFor(() => expect(services.location.fixes.listenerCount).toBe(1));
 
   await services.system.foregroundChanges.emitEvent(false);
 
