@@ -7,6 +7,7 @@ const DEVICE_PACKAGES = [
   '@react-native-community/datetimepicker',
   'expo-camera',
   'expo-file-system',
+  'expo-keep-awake',
   'expo-linking',
   'expo-localization',
   'expo-location',

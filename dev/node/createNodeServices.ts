@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { noop } from 'es-toolkit';
 
 import type { Services } from '../../src/services/Services';
 import type { Composer } from '../../src/services/sharing';
@@ -67,6 +68,7 @@ export function createNodeServices(rootDirectory: string): Services {
     clock: systemClock,
     system: {
       getLocaleInfo: () => ({ locale: 'en-US', regionCode: 'US', tempUnit: 'F' }),
+      keepScreenAwake: () => noop,
       openSettings: createUnsupported('system.openSettings'),
       watchForeground: createUnsupported('system.watchForeground'),
     },

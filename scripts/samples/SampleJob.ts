@@ -1,6 +1,6 @@
 import type { SceneName } from '../../dev/scenes/drawScene';
 import type { Certificate } from '../../src/domain/certificate';
-import { buildChosenContent } from '../../src/domain/certificateChoices';
+import { buildCertificateContent } from '../../src/domain/certificateContent';
 import type { ChangeOrder } from '../../src/domain/changeOrder';
 import { getById } from '../../src/domain/jobRecord';
 import type { Photo } from '../../src/domain/photo';
@@ -62,7 +62,7 @@ export class SampleJob {
   private async certifyWork(pair: CompletePhotoPair): Promise<Certificate> {
     const { store, services } = this.scenario;
     const signedAtUtc = services.clock.getCurrentTime().timeUtc;
-    const content = buildChosenContent(
+    const content = buildCertificateContent(
       await this.scenario.loadRecord(),
       { pair, texts: SAMPLE_TEXTS, completedOn: getToday(services.clock) },
       selectProfile(store.getState()),

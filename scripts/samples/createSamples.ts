@@ -7,6 +7,7 @@ import { printPdf } from '../../dev/node/printPdf';
 import type { Bytes } from '../../src/domain/bytes';
 import type { Certificate } from '../../src/domain/certificate';
 import { readIssuedPdf } from '../../src/features/certificates/certificateThunks';
+import { exportEvidence } from '../../src/features/evidence/evidenceThunks';
 import { printDocument } from '../../src/features/printing/printDocument';
 import { listChangeOrderGroups } from '../../src/features/reports/changeOrderGroups';
 import { createChangeOrderReport } from '../../src/features/reports/changeOrderReport';
@@ -25,7 +26,8 @@ export type SampleFileName =
   | 'certificate-14-items.pdf'
   | 'certificate-14-items-text.pdf'
   | 'change-order.pdf'
-  | 'job-report.pdf';
+  | 'job-report.pdf'
+  | 'evidence.zip';
 
 export interface Samples {
   files: Record<SampleFileName, Bytes>;
@@ -69,10 +71,12 @@ async function runSampleJobs(storageDirectory: string, takePhoto: PhotoSource): 
   const shortJob = await startJob();
   const shortCertificate = await shortJob.recordWork(SAMPLE_ITEMS.slice(0, 1));
   const pendingItem = await shortJob.addItem(PENDING_ITEM);
+  const evidenceZip = await store.dispatch(exportEvidence(shortJob.scenario.id));
   const shortJobFiles = {
     'certificate.pdf': await store.dispatch(readIssuedPdf(shortCertificate.pdf)),
     'change-order.pdf': await printChangeOrder(shortJob.scenario, pendingItem.id),
     'job-report.pdf': await printJobReport(shortJob.scenario),
+    'evidence.zip': await services.fileSystem.readFile(evidenceZip.uri),
   };
 
   const longJob = await startJob();

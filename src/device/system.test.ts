@@ -1,9 +1,25 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales, type Locale } from 'expo-localization';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { system } from './system';
 
 jest.mock('expo-localization');
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(() => Promise.resolve()),
+  deactivateKeepAwake: jest.fn(() => Promise.resolve()),
+}));
+
+it('releases only its own wake lock', () => {
+  const releaseFirstLock = system.keepScreenAwake();
+  system.keepScreenAwake();
+
+  releaseFirstLock();
+
+  const [firstArguments, secondArguments] = jest.mocked(activateKeepAwakeAsync).mock.calls;
+  expect(jest.mocked(deactivateKeepAwake).mock.calls).toEqual([firstArguments]);
+  expect(secondArguments).not.toEqual(firstArguments);
+});
 
 describe('getLocaleInfo', () => {
   function mockLocale(locale: Partial<Locale>) {

@@ -1,4 +1,6 @@
-import { compact } from 'es-toolkit';
+import { noop, compact } from 'es-toolkit';
+import uniqueId from 'es-toolkit/compat/uniqueId';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { AppState, Linking } from 'react-native';
 
@@ -14,6 +16,13 @@ export const system: System = {
       regionCode,
       tempUnit: temperatureUnit === 'fahrenheit' ? 'F' : 'C',
     };
+  },
+
+  keepScreenAwake() {
+    // Android rejects both calls while no activity is attached, and then there is no screen to hold.
+    const tag = uniqueId('task');
+    activateKeepAwakeAsync(tag).catch(noop);
+    return () => void deactivateKeepAwake(tag).catch(noop);
   },
 
   openSettings: () => Linking.openSettings(),

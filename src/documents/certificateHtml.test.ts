@@ -26,7 +26,7 @@ function buildDocumentFromRecord(record: JobRecord) {
   const options = {
     pair: { id: 'pair', before: buildPhoto(), after: buildPhoto(), earlierAfters: [] },
     texts: { workSummary: '', warranty: '', outstandingItems: '' },
-    today: '2027-03-01',
+    completedOn: '2027-03-01',
   };
   return buildCertificateDocument(
     buildCertificateContent(record, options, buildProfile(), KEY_FINGERPRINT),

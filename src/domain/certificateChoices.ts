@@ -15,12 +15,6 @@ export interface CertificateChoices extends CertificateTexts {
   completedOn: IsoDate;
 }
 
-interface ContentOptions {
-  pair: CompletePhotoPair;
-  texts: CertificateTexts;
-  completedOn: IsoDate;
-}
-
 export type CertificatePart = 'jobDetails' | 'photos' | 'items';
 
 const PART_FIELDS: { part: CertificatePart; fields: (keyof CertificateContent)[] }[] = [
@@ -52,17 +46,6 @@ export function getInitialChoices({ certificates }: JobRecord): CertificateChoic
   };
 }
 
-/** Builds the next version's content. `completedOn` overrides the job's own completion date. */
-export function buildChosenContent(
-  record: JobRecord,
-  { pair, texts, completedOn }: ContentOptions,
-  profile: Profile,
-  keyFingerprint: string,
-): CertificateContent {
-  const options = { pair, texts, today: completedOn };
-  return { ...buildCertificateContent(record, options, profile, keyFingerprint), completedOn };
-}
-
 /** Applies the choices in `content` to the current record. Returns null when its pair is gone. */
 export function rebuildContent(
   record: JobRecord,
@@ -73,7 +56,7 @@ export function rebuildContent(
   const pair = findCompletePair(record, content.beforePhoto.stamp.pairId);
   if (!pair) return null;
   const options = { pair, texts: content, completedOn: content.completedOn };
-  return buildChosenContent(record, options, profile, keyFingerprint);
+  return buildCertificateContent(record, options, profile, keyFingerprint);
 }
 
 /**

@@ -17,8 +17,7 @@ const COMPLETION_STATEMENT =
 export interface CertificateOptions {
   pair: CompletePhotoPair;
   texts: CertificateTexts;
-  /** The completion date of a job that has not been marked complete. */
-  today: IsoDate;
+  completedOn: IsoDate;
 }
 
 /** Derived from the job rather than counted, so two phones never issue the same number. */
@@ -34,7 +33,7 @@ function buildCertificateItem(record: JobRecord, changeOrder: ChangeOrder): Cert
 /** Builds the content of the job's next certificate version. */
 export function buildCertificateContent(
   record: JobRecord,
-  { pair, texts, today }: CertificateOptions,
+  { pair, texts, completedOn }: CertificateOptions,
   profile: Profile,
   keyFingerprint: string,
 ): CertificateContent {
@@ -46,7 +45,7 @@ export function buildCertificateContent(
     business: createBusinessSnapshot(profile),
     job: createJobSnapshot(record.job),
     startedOn: getLocalDate(firstStamp.capturedAtUtc, firstStamp.utcOffsetMinutes),
-    completedOn: record.job.completedOn ?? today,
+    completedOn,
     completionStatement: COMPLETION_STATEMENT,
     workSummary: texts.workSummary,
     warranty: texts.warranty,

@@ -1,7 +1,7 @@
 import type { CurrencyCode } from './currency';
 
 /** The most that still scans reliably when printed at 45 mm. */
-const MAX_QR_BYTE_COUNT = 550;
+export const MAX_QR_BYTE_COUNT = 550;
 const SIGNATURE_BASE64_LENGTH = 88;
 
 export interface QrSummary {

@@ -5,8 +5,6 @@ import type { CurrencyCode } from './currency';
 import { MAX_AMOUNT_MINOR, MAX_CHANGE_ORDER_PHOTO_COUNT } from './limits';
 import { formatMoney } from './money';
 
-export const MAX_TAX_RATE_PCT = 100;
-
 export const PHOTO_LIMIT_MESSAGE = `An item holds at most ${MAX_CHANGE_ORDER_PHOTO_COUNT} photos.`;
 
 export function formatTotalLimitMessage(currencyCode: CurrencyCode, locale: string): string {

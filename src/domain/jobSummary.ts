@@ -16,7 +16,8 @@ export interface JobSummary extends Pick<
   authorizedTotalMinor: number;
   /** The thumbnail of the most recent photo. */
   coverFilePath: string | null;
-  certificateIds: string[];
+  /** What Verify looks a scanned QR up by. */
+  certificates: { id: string; payloadHash: string }[];
   signatureTimesMs: number[];
 }
 
@@ -37,7 +38,10 @@ export function createJobSummary(record: JobRecord, revision: number): JobSummar
     pendingCount: filterByStatus(record.changeOrders, 'pending').length,
     authorizedTotalMinor: sumAuthorizedMinor(record.changeOrders),
     coverFilePath: record.photos.at(-1)?.thumbnailFilePath ?? null,
-    certificateIds: record.certificates.map((certificate) => certificate.id),
+    certificates: record.certificates.map((certificate) => ({
+      id: certificate.id,
+      payloadHash: certificate.seal.sealHash,
+    })),
     signatureTimesMs: record.signatures.map(({ payload }) => Date.parse(payload.signedAtUtc)),
   };
 }

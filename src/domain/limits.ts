@@ -25,3 +25,4 @@ export const MAX_MATERIAL_QUANTITY = 1_000_000;
 export const MAX_MATERIAL_LINE_COUNT = 50;
 export const MAX_CHANGE_ORDER_PHOTO_COUNT = 8;
 export const MAX_SCHEDULE_CHANGE_DAYS = 999;
+export const MAX_TAX_RATE_PCT = 100;

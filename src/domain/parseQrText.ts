@@ -1,13 +1,12 @@
 import { attempt, isPlainObject } from 'es-toolkit';
 import { number, object, type ObjectSchema, string } from 'yup';
 
-import { type CertificateQr, serializeQr } from './certificateQr';
+import { type CertificateQr, MAX_QR_BYTE_COUNT, serializeQr } from './certificateQr';
 import { CURRENCY_CODES } from './currency';
 import { SEAL_FORMAT_VERSION } from './seal';
 
 /** The capacity of the largest QR code, in bytes. It bounds every later format too. */
 const MAX_SCANNED_TEXT_LENGTH = 2953;
-const MAX_CURRENT_FORMAT_LENGTH = 550;
 
 /** Any two of these mark a QR as a certificate's, so that one removed field counts as an edit. */
 const IDENTIFYING_FIELDS = ['certId', 'payloadHash', 'keyFingerprint'];
@@ -60,7 +59,7 @@ export function parseQrText(text: string): ParsedQr {
   if (Number.isInteger(formatVersion) && Number(formatVersion) > SEAL_FORMAT_VERSION) {
     return { status: 'newerFormat', certId: typeof certId === 'string' ? certId : '' };
   }
-  if (text.length > MAX_CURRENT_FORMAT_LENGTH || !qrSchema.isValidSync(json)) {
+  if (text.length > MAX_QR_BYTE_COUNT || !qrSchema.isValidSync(json)) {
     return { status: 'malformed' };
   }
   // JSON.parse drops the first of two equal keys, which another reader might show instead.

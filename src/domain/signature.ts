@@ -29,3 +29,7 @@ export interface Signature {
   payload: SignaturePayload;
   seal: Seal;
 }
+
+export function assertSignerRole({ role }: SignatureInput, expectedRole: SignerRole): void {
+  if (role !== expectedRole) throw new Error(`role must be ${expectedRole}, received ${role}`);
+}

@@ -22,6 +22,8 @@ export interface LocaleInfo {
 
 export interface System {
   getLocaleInfo: () => LocaleInfo;
+  /** Prevents the screen from locking, which would suspend the app. Returns the release function. */
+  keepScreenAwake: () => () => void;
   /** Opens this app's page in system settings. */
   openSettings: () => Promise<void>;
   /** Reports each move to or from the background. A system prompt over the app is not one on iOS. */

@@ -31,6 +31,11 @@ export class JobIndex {
     return [...this.shards.values()].flat();
   }
 
+  /** Maps each indexed job to the revision that its summary was derived from. */
+  listRevisions(): Map<string, number> {
+    return new Map(this.listSummaries().map(({ id, revision }) => [id, revision]));
+  }
+
   /** Removes the summaries of `jobIds`, adds `summaries`, and then writes the changed shards. */
   async replaceSummaries(
     jobIds: readonly string[],

@@ -20,6 +20,8 @@ export interface JobChange {
   record: JobRecord;
   /** The files that `record` adds. They are encrypted and written one at a time. */
   files?: Iterable<PlaintextFile> | AsyncIterable<PlaintextFile>;
+  /** For many new jobs in a row. The caller then runs `repairIndex` once. */
+  isIndexDeferred?: boolean;
 }
 
 export interface RepairedIndex {
@@ -55,7 +57,8 @@ export class JobRepository {
   }
 
   /** Stores `change`, wholly or not at all, as the revision after `base` (null for a new job). */
-  async saveJob({ record, files = [] }: JobChange, base: JobRevision | null): Promise<StoredJob> {
+  async saveJob(change: JobChange, base: JobRevision | null): Promise<StoredJob> {
+    const { record, files = [], isIndexDeferred = false } = change;
     const jobId = record.job.id;
     const [newestRevision = 0] = await this.revisionStore.listRevisions(jobId);
     const saved = { record, revision: newestRevision + 1, baseRevision: base?.revision ?? null };
@@ -68,7 +71,7 @@ export class JobRepository {
       await this.cleanUpJob(jobId).catch(deferToNextLaunch);
       throw error;
     }
-    await this.finishSave(saved, base).catch(deferToNextLaunch);
+    if (!isIndexDeferred) await this.finishSave(saved, base).catch(deferToNextLaunch);
     return { ...saved, isFallback: false };
   }
 
@@ -82,16 +85,21 @@ export class JobRepository {
     await this.index.replaceSummaries([jobId], []).catch(deferToNextLaunch);
   }
 
+  /** Lists the stored jobs whose newest revision the index does not reflect. It decrypts nothing. */
+  async listStaleJobIds(): Promise<string[]> {
+    const revisionsByJobId = await this.revisionStore.listAllRevisions();
+    const indexedRevisions = this.index.listRevisions();
+    return [...revisionsByJobId.keys()].filter(
+      (id) => revisionsByJobId.get(id)?.[0] !== indexedRevisions.get(id),
+    );
+  }
+
   /** Finishes interrupted writes and makes the index match `records/`. */
   async repairIndex(onProgress: (fraction: number) => void): Promise<RepairedIndex> {
     const revisionsByJobId = await this.revisionStore.listAllRevisions();
-    const indexedRevisions = new Map(
-      this.index.listSummaries().map(({ id, revision }) => [id, revision]),
-    );
+    const indexedRevisions = this.index.listRevisions();
     const deletedIds = [...indexedRevisions.keys()].filter((id) => !revisionsByJobId.has(id));
-    const staleIds = [...revisionsByJobId.keys()].filter(
-      (id) => revisionsByJobId.get(id)?.[0] !== indexedRevisions.get(id),
-    );
+    const staleIds = await this.listStaleJobIds();
 
     const stagedIds = await this.revisionStore.listStagedJobIds();
     for (const jobId of [...stagedIds, ...staleIds.filter((id) => indexedRevisions.has(id))]) {

@@ -1,4 +1,5 @@
 import { webcrypto } from 'node:crypto';
+import { noop } from 'es-toolkit';
 import { View } from 'react-native';
 
 import { nodeCodecs } from '../../dev/node/nodeCodecs';
@@ -96,6 +97,7 @@ export function createFakeServices() {
         regionCode: 'US',
         tempUnit: 'C',
       })),
+      keepScreenAwake: () => noop,
       openSettings: createMock<System['openSettings']>(() => Promise.resolve()),
       watchForeground: foregroundChanges.addListener,
       foregroundChanges,

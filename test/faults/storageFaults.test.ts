@@ -1,9 +1,11 @@
 import { deleteJob } from '../../src/features/jobs/jobThunks';
 import { deleteAllData } from '../../src/features/launch/launchThunks';
+import { deletePhoto } from '../../src/features/photos/photoThunks';
 import { completeSetup } from '../../src/features/setup/setupThunks';
-import { updateJobRecord } from '../../src/store/jobRecordThunks';
 import { buildProfile } from '../builders/buildProfile';
+import { createBackupBytes, restoreBackupBytes } from '../scenarios/backups';
 import { JobScenario, saveFirstJob, saveJob } from '../scenarios/JobScenario';
+import { saveSealedJob } from '../scenarios/saveSealedJob';
 import { FAULTS } from './injectFault';
 import { type OperationSetup, runFaultSweep } from './runFaultSweep';
 
@@ -27,14 +29,18 @@ const OPERATION_SETUPS: Record<string, OperationSetup> = {
   ),
   'saving a change': createJobOperationSetup((job) => job.addReading()),
   'keeping a photo': createJobOperationSetup((job) => job.addPhoto()),
-  'deleting a photo': createJobOperationSetup((job) =>
-    job.store.dispatch(
-      updateJobRecord(job.id, (record) => ({ ...record, photos: record.photos.slice(0, 1) })),
-    ),
-  ),
+  'deleting a photo': createJobOperationSetup(async (job) => {
+    const { photos } = await job.loadRecord();
+    await job.store.dispatch(deletePhoto(job.id, String(photos.at(-1)?.id)));
+  }),
   signing: createJobOperationSetup((job) => job.signPendingChangeOrders()),
   issuing: createJobOperationSetup((job) => job.issueCertificate()),
   'deleting a job': createJobOperationSetup((job) => job.store.dispatch(deleteJob(job.id))),
+  'restoring a job': async (oldServices) => {
+    const backupBytes = await createBackupBytes(await saveSealedJob());
+    await saveFirstJob(oldServices, { clientName: 'Other client' });
+    return (store, services) => restoreBackupBytes({ services, store }, backupBytes);
+  },
   'deleting all data': createJobOperationSetup((job) => job.store.dispatch(deleteAllData())),
 };
 

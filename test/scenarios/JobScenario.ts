@@ -117,7 +117,11 @@ export class JobScenario {
     const pair = listPhotoPairs(record.photos).find(isPairComplete);
     if (!pair) throw new Error(`Job ${this.id} has no complete photo pair`);
     const texts = { workSummary: '', warranty: '', outstandingItems: '', ...textOverrides };
-    const options = { pair, texts, today: getToday(this.services.clock) };
+    const options = {
+      pair,
+      texts,
+      completedOn: record.job.completedOn ?? getToday(this.services.clock),
+    };
     return this.store.dispatch(
       issueCertificate({
         content: buildCertificateContent(

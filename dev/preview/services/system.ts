@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { System } from '../../../src/services/system';
 import { getDeviceState, watchDeviceState } from '../deviceState';
 
@@ -7,6 +8,7 @@ export const system: System = {
     const regionCode = new Intl.Locale(locale).region ?? null;
     return { locale, regionCode, tempUnit: regionCode === 'US' ? 'F' : 'C' };
   },
+  keepScreenAwake: () => noop,
   openSettings() {
     window.alert('A phone opens its system settings here. Use the preview controls instead.');
     return Promise.resolve();

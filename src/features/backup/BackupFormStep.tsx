@@ -6,17 +6,17 @@ import { useServices } from '../../services/ServicesContext';
 import { getToday } from '../../services/systemClock';
 import { useAppDispatch } from '../../store/hooks';
 import { Notice } from '../../ui/Notice';
+import { ActionScreen } from '../async/ActionScreen';
 import { useAsyncAction } from '../async/useAsyncAction';
 import { useSchemaForm } from '../forms/useSchemaForm';
 import { useDiscardGuard } from '../navigation/useDiscardGuard';
-import { ActionScreen } from './ActionScreen';
 import { type BackupInput, backupSchema } from './backupSchema';
 import { BackupScopeFields } from './BackupScopeFields';
 import { type ExportedBackup, prepareBackup } from './backupThunks';
 import { PassphraseField } from './PassphraseField';
 import { ProgressScreen } from './ProgressScreen';
+import { useBackupMonitor } from './useBackupMonitor';
 import { useLastBackupDate } from './useLastBackupDate';
-import { useProgressMonitor } from './useProgressMonitor';
 
 const FAILURE_MESSAGE =
   'The backup could not be made. Check that the phone has free storage, then try again.';
@@ -36,7 +36,7 @@ export function BackupFormStep({ onExported }: BackupFormStepProps): ReactNode {
   const { control, handleSubmit } = useSchemaForm(backupSchema, useDefaultInput());
   const { isDirty } = useFormState({ control });
   const { discardDialog } = useDiscardGuard(isDirty, 'No backup has been made yet.');
-  const { stage, fraction, runTask, cancelTask } = useProgressMonitor();
+  const { stage, fraction, runTask, cancelTask } = useBackupMonitor();
   const creation = useAsyncAction(
     handleSubmit(({ scope, fromDate, toDate, passphrase }) => {
       const request = { passphrase, range: scope === 'range' ? { fromDate, toDate } : null };

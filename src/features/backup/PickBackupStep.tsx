@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 
 import { useAppDispatch } from '../../store/hooks';
 import { EmptyState } from '../../ui/EmptyState';
+import { ActionScreen } from '../async/ActionScreen';
 import { useAsyncAction } from '../async/useAsyncAction';
-import { ActionScreen } from './ActionScreen';
 import { pickBackup } from './restoreThunks';
 
 const FAILURE_MESSAGE =

@@ -1,13 +1,13 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 
-import type { BackupStage } from '../../storage/backup/progressMonitor';
+import type { BackupStage } from '../../storage/backup/BackupMonitor';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
-import { ProgressBar } from '../../ui/ProgressBar';
 import { Screen } from '../../ui/Screen';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { TaskProgressBar } from '../async/TaskProgressBar';
 
 const STAGE_LABELS: Record<BackupStage, string> = {
   preparing: 'Getting ready',
@@ -38,7 +38,7 @@ export function ProgressScreen({
       header={<Header title={title} />}
       footer={
         <>
-          <ProgressBar label={STAGE_LABELS[stage]} fraction={fraction} />
+          <TaskProgressBar label={STAGE_LABELS[stage]} fraction={fraction} />
           <Button label="Cancel" isDisabled={stage === 'restoring'} onPress={onCancel} />
         </>
       }

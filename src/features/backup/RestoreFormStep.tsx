@@ -7,13 +7,13 @@ import type { RestoreReport } from '../../domain/restoreReport';
 import { useAppDispatch } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
+import { ActionScreen } from '../async/ActionScreen';
 import { useAsyncAction } from '../async/useAsyncAction';
 import { useSchemaForm } from '../forms/useSchemaForm';
-import { ActionScreen } from './ActionScreen';
 import { PassphraseField } from './PassphraseField';
 import { ProgressScreen } from './ProgressScreen';
 import { restoreBackup } from './restoreThunks';
-import { useProgressMonitor } from './useProgressMonitor';
+import { useBackupMonitor } from './useBackupMonitor';
 
 const TITLE = 'Restore a backup';
 const FAILURE_MESSAGE =
@@ -34,7 +34,7 @@ export function RestoreFormStep({
 }: RestoreFormStepProps): ReactNode {
   const dispatch = useAppDispatch();
   const { control, handleSubmit } = useSchemaForm(restoreSchema, { passphrase: '' });
-  const { stage, fraction, runTask, cancelTask } = useProgressMonitor();
+  const { stage, fraction, runTask, cancelTask } = useBackupMonitor();
   const restore = useAsyncAction(
     handleSubmit(({ passphrase }) =>
       runTask((monitor) => dispatch(restoreBackup(uri, passphrase, monitor)).then(onRestored)),

@@ -4,10 +4,10 @@ import { useAppDispatch } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
+import { ActionScreen } from '../async/ActionScreen';
 import { useAsyncAction } from '../async/useAsyncAction';
 import { navigateBack } from '../navigation/routes';
 import { useDiscardGuard } from '../navigation/useDiscardGuard';
-import { ActionScreen } from './ActionScreen';
 import { BackupSummary } from './BackupSummary';
 import { type ExportedBackup, saveBackup } from './backupThunks';
 

@@ -1,7 +1,7 @@
 import { isSubset, noop, sumBy } from 'es-toolkit';
 
 import type { RestoreReport } from '../../domain/restoreReport';
-import type { ProgressMonitor } from '../../storage/backup/progressMonitor';
+import type { BackupMonitor } from '../../storage/backup/BackupMonitor';
 import { assertRequiredSpace } from '../../storage/backup/requiredSpace';
 import { restoreJobs } from '../../storage/backup/restoreJobs';
 import type { ValidatedBackup } from '../../storage/backup/validateBackup';
@@ -54,7 +54,7 @@ function adoptSettings({ manifest, settings: { profile } }: ValidatedBackup): Ap
  */
 export function applyBackup(
   backup: ValidatedBackup,
-  monitor?: ProgressMonitor,
+  monitor?: BackupMonitor,
 ): AppThunk<Promise<RestoreReport>> {
   const { manifest, signingKey, omittedEntryCount } = backup;
   return (dispatch, getState, { services, storage }) =>

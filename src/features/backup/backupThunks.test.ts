@@ -8,8 +8,9 @@ import {
 import { type JobScenario, saveFirstJob, saveJob } from '../../../test/scenarios/JobScenario';
 import { launchStore } from '../../../test/scenarios/launchStore';
 import type { DateRange } from '../../domain/backupCoverage';
-import { CancelledError, ReadBackError } from '../../storage/backup/backupErrors';
-import type { BackupStage } from '../../storage/backup/progressMonitor';
+import { CancelledError } from '../../services/TaskMonitor';
+import { ReadBackError } from '../../storage/backup/backupErrors';
+import type { BackupStage } from '../../storage/backup/BackupMonitor';
 import { selectSettings } from '../../store/sessionSlice';
 import { updateJob } from '../jobs/jobThunks';
 import { exportBackup, prepareBackup, saveBackup } from './backupThunks';
@@ -37,10 +38,10 @@ function getLastBackupTime({ store }: JobScenario) {
 
 function createCancellingMonitor(cancelledStage: BackupStage) {
   const controller = new AbortController();
-  function onProgress(stage: BackupStage) {
+  function onStage(stage: BackupStage) {
     if (stage === cancelledStage) controller.abort();
   }
-  return { signal: controller.signal, onProgress };
+  return { signal: controller.signal, onStage };
 }
 
 describe('exportBackup', () => {

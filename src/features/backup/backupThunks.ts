@@ -8,8 +8,8 @@ import {
   createBackupFile,
   deleteBackupFile,
 } from '../../storage/backup/backupFile';
+import type { BackupMonitor } from '../../storage/backup/BackupMonitor';
 import { planBackup } from '../../storage/backup/planBackup';
-import type { ProgressMonitor } from '../../storage/backup/progressMonitor';
 import { assertRequiredSpace } from '../../storage/backup/requiredSpace';
 import { validateBackup } from '../../storage/backup/validateBackup';
 import { writeBackup } from '../../storage/backup/writeBackup';
@@ -40,7 +40,7 @@ export interface ExportedBackup {
 export function exportBackup(
   key: PassphraseKey,
   range: DateRange | null,
-  monitor?: ProgressMonitor,
+  monitor?: BackupMonitor,
 ): AppThunk<Promise<ExportedBackup>> {
   return (_dispatch, getState, { services, storage }) =>
     storage.enqueueTask(async () => {
@@ -68,7 +68,7 @@ export function exportBackup(
 /** Derives a key, writes a backup and validates it as a restore would. A failure leaves no file. */
 export function prepareBackup(
   { passphrase, range }: BackupRequest,
-  monitor?: ProgressMonitor,
+  monitor?: BackupMonitor,
 ): AppThunk<Promise<ExportedBackup>> {
   return async (dispatch, _getState, { services }) => {
     const key = await createPassphraseKey(services, passphrase);

@@ -1,6 +1,6 @@
 import type { RestoreReport } from '../../domain/restoreReport';
+import type { BackupMonitor } from '../../storage/backup/BackupMonitor';
 import { openBackup } from '../../storage/backup/openBackup';
-import type { ProgressMonitor } from '../../storage/backup/progressMonitor';
 import { readBackupHeader } from '../../storage/backup/readBackupHeader';
 import { validateBackup } from '../../storage/backup/validateBackup';
 import { deleteTemporaryFile } from '../../storage/temporaryFiles';
@@ -32,7 +32,7 @@ export function pickBackup(): AppThunk<Promise<string | null>> {
 export function restoreBackup(
   uri: string,
   passphrase: string,
-  monitor?: ProgressMonitor,
+  monitor?: BackupMonitor,
 ): AppThunk<Promise<RestoreReport>> {
   return async (dispatch, _getState, { services }) => {
     const openedBackup = await openBackup(services, uri, passphrase);

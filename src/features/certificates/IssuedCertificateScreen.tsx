@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import FileX from 'lucide-react-native/icons/file-x';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { type ReactNode, useMemo, useState } from 'react';
 
@@ -7,6 +8,7 @@ import { formatDate, getLocalDate } from '../../domain/time';
 import { useAppDispatch } from '../../store/hooks';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
+import { MessageScreen } from '../../ui/MessageScreen';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useJobRecord } from '../jobs/JobRecordContext';
@@ -15,7 +17,6 @@ import { navigateBack } from '../navigation/routes';
 import { DocumentView } from '../printing/DocumentView';
 import { previewDocument } from '../printing/renderDocument';
 import { useDocumentTask } from '../printing/useDocumentTask';
-import { NoDocumentScreen } from '../sharing/NoDocumentScreen';
 import { SendControls } from '../sharing/SendControls';
 import type { OutgoingPdf } from '../sharing/sendDocument';
 import { createCertificateMessage } from './certificateMessage';
@@ -84,7 +85,10 @@ export function IssuedCertificateScreen(): ReactNode {
   const certificate = useJobRecord().certificates.find(({ id }) => id === certId);
   if (certificate) return <IssuedCertificate certificate={certificate} />;
   return (
-    <NoDocumentScreen
+    <MessageScreen
+      headerTitle="Certificate"
+      icon={FileX}
+      onBack={navigateBack}
       title="Certificate not found"
       message="The job's Certificate tab lists every issued version."
     />

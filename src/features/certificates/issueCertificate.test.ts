@@ -4,7 +4,7 @@ import { createFakeJpeg } from '../../../test/fakes/fakeJpeg';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { readStoredRecord } from '../../../test/scenarios/readStoredRecord';
 import { hashBytes } from '../../crypto/hash';
-import { buildChosenContent } from '../../domain/certificateChoices';
+import { buildCertificateContent } from '../../domain/certificateContent';
 import { writeEncryptedFile } from '../../storage/encryptedFiles';
 import { selectKeyFingerprint, selectProfile } from '../../store/sessionSlice';
 import { updateJob } from '../jobs/jobThunks';
@@ -20,7 +20,7 @@ async function prepareIssue() {
   await job.addChangeOrder({}, [itemPhoto.id]);
   await job.signPendingChangeOrders();
   const { store } = job;
-  const content = buildChosenContent(
+  const content = buildCertificateContent(
     await job.loadRecord(),
     {
       pair: { id: pairId, before, after, earlierAfters: [] },
@@ -75,7 +75,7 @@ it.each([
     issueCertificate({ ...signed, [field]: buildSignatureInput({ role }) }),
   );
 
-  await expect(issue).rejects.toThrow(`${field}.role must be`);
+  await expect(issue).rejects.toThrow('role must be');
 });
 
 it('refuses content whose total differs from the record', async () => {

@@ -2,18 +2,14 @@ import { hashBytes } from '../../crypto/hash';
 import type { Bytes } from '../../domain/bytes';
 import type { Certificate, StoredPdf } from '../../domain/certificate';
 import type { JobRecord } from '../../domain/jobRecord';
+import { assertSignerRole } from '../../domain/signature';
 import type { Services } from '../../services/Services';
+import type { TaskMonitor } from '../../services/TaskMonitor';
 import { getFilePath } from '../../storage/paths';
 import type { AppThunk } from '../../store/createAppStore';
 import { loadJobRecord, updateJobRecord } from '../../store/jobRecordThunks';
 import { printDocument, type PrintedDocument } from '../printing/printDocument';
-import type { TaskMonitor } from '../printing/TaskMonitor';
-import {
-  assertContentIsCurrent,
-  assertPairIsIntact,
-  assertPhotosArePrinted,
-  assertSignerRole,
-} from './issueChecks';
+import { assertContentIsCurrent, assertPairIsIntact, assertPhotosArePrinted } from './issueChecks';
 import { buildIssuedDocument, createPrintableCertificate } from './printableCertificate';
 import {
   sealCertificate,

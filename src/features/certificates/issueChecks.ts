@@ -5,16 +5,9 @@ import { rebuildContent } from '../../domain/certificateChoices';
 import { UserFacingError } from '../../domain/errors';
 import { getById, type JobRecord } from '../../domain/jobRecord';
 import { PHOTO_KIND_LABELS } from '../../domain/photo';
-import type { SignatureInput, SignerRole } from '../../domain/signature';
 import type { AppThunk, RootState } from '../../store/createAppStore';
 import { selectKeyFingerprint, selectProfile } from '../../store/sessionSlice';
 import { checkPhotoSeal } from '../photos/photoThunks';
-
-export function assertSignerRole({ role }: SignatureInput, expectedRole: SignerRole): void {
-  if (role !== expectedRole) {
-    throw new Error(`${expectedRole}Signature.role must be ${expectedRole}, received ${role}`);
-  }
-}
 
 /** Throws unless `content` is what its choices give for `record`, as the next version. */
 export function assertContentIsCurrent(

@@ -156,7 +156,7 @@ it('asks before leaving after a failed draft write', async () => {
 
   await pressButton('Back');
 
-  expect(screen.getByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Leave without saving?' })).toBeOnTheScreen();
 });
 
 it('opens the draft on a retry after a failed read', async () => {

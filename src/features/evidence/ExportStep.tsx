@@ -6,11 +6,11 @@ import { useAppDispatch } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
-import { ProgressBar } from '../../ui/ProgressBar';
 import { Screen } from '../../ui/Screen';
+import { TaskProgressBar } from '../async/TaskProgressBar';
 import { useAsyncValue } from '../async/useAsyncValue';
+import { useTaskMonitor } from '../async/useTaskMonitor';
 import { useJobRecord } from '../jobs/JobRecordContext';
-import { useTaskMonitor } from '../printing/useTaskMonitor';
 import { DeliveryStep } from './DeliveryStep';
 import { EvidenceHeader } from './EvidenceHeader';
 import { exportEvidence } from './evidenceThunks';
@@ -51,7 +51,7 @@ export function ExportStep({ onClose }: { onClose: () => void }): ReactNode {
         title="Keep this screen open"
         message="A job with hundreds of photos takes a few minutes."
       />
-      <ProgressBar label="Creating the ZIP" fraction={fraction} />
+      <TaskProgressBar label="Creating the ZIP" fraction={fraction} />
     </Screen>
   );
 }

@@ -2,13 +2,13 @@ import { createFileName } from '../../domain/fileName';
 import type { Services } from '../../services/Services';
 import type { Attachment } from '../../services/sharing';
 import { getToday } from '../../services/systemClock';
+import { reportProgress, type TaskMonitor } from '../../services/TaskMonitor';
 import { assertFreeSpace } from '../../storage/freeSpace';
 import { createSharedFileUri, SHARED_FILE_LIFETIME_MS } from '../../storage/sharedFiles';
 import { createTemporaryUri, deleteTemporaryFile } from '../../storage/temporaryFiles';
 import type { AppThunk } from '../../store/createAppStore';
 import { loadJobRecord } from '../../store/jobRecordThunks';
 import { selectProfile } from '../../store/sessionSlice';
-import { reportProgress, type TaskMonitor } from '../printing/TaskMonitor';
 import { estimateArchiveByteCount, generateArchiveFiles } from './archive/archiveFiles';
 import type { FileFault } from './archive/FileFault';
 import { writeZipFile } from './archive/writeZipFile';
@@ -58,7 +58,7 @@ export function exportEvidence(
     const temporaryUri = createTemporaryUri(services, 'zip');
     try {
       const byteCount = await writeZipFile(fileSystem, temporaryUri, files, (writtenByteCount) =>
-        reportProgress(monitor, Math.min(writtenByteCount / estimatedByteCount, 1)),
+        reportProgress(monitor, writtenByteCount / estimatedByteCount),
       );
       const location = await moveToSharedDirectory(services, temporaryUri, fileName);
       return { ...location, fileName, mimeType: 'application/zip', byteCount, faults };

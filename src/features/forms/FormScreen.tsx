@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { ActionScreen } from '../async/ActionScreen';
 
-import { Button } from '../../ui/Button';
-import { Header } from '../../ui/Header';
-import { ErrorNotice } from '../../ui/Notice';
-import { Screen } from '../../ui/Screen';
 import { useAsyncAction } from '../async/useAsyncAction';
 import { navigateBack } from '../navigation/routes';
 import { useDiscardGuard } from '../navigation/useDiscardGuard';
@@ -39,22 +36,9 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
   );
 
   return (
-    <Screen
-      header={<Header title={title} onBack={navigateBack} />}
-      footer={
-        <>
-          <ErrorNotice message={save.errorMessage} />
-          <Button
-            variant="primary"
-            label={saveLabel}
-            isPending={save.isPending}
-            onPress={save.runAction}
-          />
-        </>
-      }
-    >
+    <ActionScreen title={title} actionLabel={saveLabel} action={save}>
       {children}
       {discardDialog}
-    </Screen>
+    </ActionScreen>
   );
 }

@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIndexRepair, selectUnreadableJobIds } from '../../store/jobListSlice';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
-import { ProgressBar } from '../../ui/ProgressBar';
+import { TaskProgressBar } from '../async/TaskProgressBar';
 import { launchApp } from '../launch/launchThunks';
 import { getJobUrl } from '../navigation/routes';
 
@@ -19,7 +19,7 @@ export function JobListNotices(): ReactNode {
   return (
     <>
       {indexRepair.status === 'running' && indexRepair.fraction > 0 && (
-        <ProgressBar label="Rebuilding the job list" fraction={indexRepair.fraction} />
+        <TaskProgressBar label="Rebuilding the job list" fraction={indexRepair.fraction} />
       )}
       {indexRepair.status === 'failed' && (
         <Notice

@@ -54,12 +54,12 @@ it('keeps the input after a failed save', async () => {
   expect(screen.getByLabelText('Client name')).toHaveDisplayValue('Dana Whitfield');
 });
 
-it('keeps the input when Back is answered with Keep editing', async () => {
+it('keeps the input when Back is answered with Stay here', async () => {
   await openNewJob();
   await enterText('Client name', 'Dana Whitfield');
 
   await pressButton('Back');
-  await pressButton('Keep editing');
+  await pressButton('Stay here');
 
   expect(screen.getByLabelText('Client name')).toHaveDisplayValue('Dana Whitfield');
 });

@@ -45,16 +45,16 @@ function repairIndex(): AppThunk {
       dispatch(indexRepaired({ summaries: [], unreadableJobIds: [] }));
       return;
     }
-    const reportProgress = throttle(
+    const dispatchProgress = throttle(
       (fraction: number) => dispatch(indexRepairProgressed(fraction)),
       PROGRESS_INTERVAL_MS,
     );
     try {
-      dispatch(indexRepaired(await storage.unlocked.jobs.repairIndex(reportProgress)));
+      dispatch(indexRepaired(await storage.unlocked.jobs.repairIndex(dispatchProgress)));
     } catch {
       dispatch(indexRepairFailed());
     } finally {
-      reportProgress.cancel();
+      dispatchProgress.cancel();
     }
   };
 }

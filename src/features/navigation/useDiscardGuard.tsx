@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useActionRetry } from './useActionRetry';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -17,13 +17,13 @@ export function useDiscardGuard(
   hasUnsavedInput: boolean,
   message = 'What you entered here has not been saved.',
 ): DiscardGuard {
-  const navigation = useNavigation();
+  const retryAction = useActionRetry();
   const isLeavingAllowedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasUnsavedInput, ({ data }) => {
     if (isLeavingAllowedRef.current) {
-      navigation.dispatch(data.action);
+      retryAction(data.action);
     } else {
       Keyboard.dismiss();
       setBlockedAction(data.action);
@@ -36,15 +36,15 @@ export function useDiscardGuard(
 
   function discardInput(action: NavigationAction): void {
     setBlockedAction(null);
-    navigation.dispatch(action);
+    retryAction(action);
   }
 
   const discardDialog = blockedAction && (
     <ConfirmDialog
-      title="Discard changes?"
+      title="Leave without saving?"
       message={message}
       confirmLabel="Discard"
-      cancelLabel="Keep editing"
+      cancelLabel="Stay here"
       onConfirm={() => discardInput(blockedAction)}
       onCancel={() => setBlockedAction(null)}
     />

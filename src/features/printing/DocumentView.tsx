@@ -6,8 +6,8 @@ import { getUserMessage } from '../../domain/errors';
 import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { ProgressBar } from '../../ui/ProgressBar';
 import { spacing } from '../../ui/theme';
+import { TaskProgressBar } from '../async/TaskProgressBar';
 import type { DocumentTask } from './useDocumentTask';
 
 interface DocumentViewProps {
@@ -24,7 +24,7 @@ export function DocumentView({ task, accessibilityLabel }: DocumentViewProps): R
   return (
     <ScrollView contentContainerStyle={styles.content}>
       {task.status === 'loading' ? (
-        <ProgressBar label="Preparing the pages…" fraction={task.fraction} />
+        <TaskProgressBar label="Preparing the pages…" fraction={task.fraction} />
       ) : (
         <>
           <EmptyState

@@ -4,11 +4,11 @@ import type { Bytes } from '../../domain/bytes';
 import { calculateBytesPerWeight } from '../../domain/pdfBudget';
 import type { Photo } from '../../domain/photo';
 import type { Services } from '../../services/Services';
+import { reportProgress, type TaskMonitor } from '../../services/TaskMonitor';
 import { readEncryptedFile } from '../../storage/encryptedFiles';
 import type { StorageContext } from '../../storage/StorageContext';
 import type { WeightedPhoto } from './PrintableDocument';
 import { shrinkJpeg } from './shrinkJpeg';
-import { reportProgress, type TaskMonitor } from './TaskMonitor';
 
 /** Covers the fonts and pages of most documents. The real figure is known only after a print. */
 const ESTIMATED_OVERHEAD_BYTE_COUNT = 250_000;

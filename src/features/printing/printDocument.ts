@@ -8,6 +8,7 @@ import {
   type Channel,
   isWithinLimit,
 } from '../../domain/pdfBudget';
+import { createStageMonitor, reportProgress, type TaskMonitor } from '../../services/TaskMonitor';
 import type { AppThunk } from '../../store/createAppStore';
 import { selectProfile } from '../../store/sessionSlice';
 import {
@@ -18,7 +19,6 @@ import {
 } from './documentPhotos';
 import type { PrintableDocument } from './PrintableDocument';
 import { renderDocument } from './renderDocument';
-import { createStageMonitor, reportProgress, type TaskMonitor } from './TaskMonitor';
 
 const PRINT_FAILURE_MESSAGE =
   'The phone could not create the PDF. Close other apps, then try again.';

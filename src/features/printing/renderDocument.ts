@@ -1,9 +1,9 @@
+import type { TaskMonitor } from '../../services/TaskMonitor';
 import { createJpegDataUri } from '../../storage/ImageCache';
 import type { AppThunk } from '../../store/createAppStore';
 import { selectProfile } from '../../store/sessionSlice';
 import { loadDocumentPhotos, type LoadedPhoto } from './documentPhotos';
 import type { PrintableDocument } from './PrintableDocument';
-import type { TaskMonitor } from './TaskMonitor';
 
 /** Renders HTML with `photos`, in the phone's locale and the profile's units and paper size. */
 export function renderDocument(

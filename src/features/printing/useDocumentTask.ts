@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 
+import type { TaskMonitor } from '../../services/TaskMonitor';
 import type { AppThunk } from '../../store/createAppStore';
 import { useAppDispatch } from '../../store/hooks';
 import { type AsyncValue, useAsyncValue } from '../async/useAsyncValue';
+import { useTaskMonitor } from '../async/useTaskMonitor';
 import type { PrintableDocument } from './PrintableDocument';
-import type { TaskMonitor } from './TaskMonitor';
-import { useTaskMonitor } from './useTaskMonitor';
 
 export type DocumentTask<Value> = AsyncValue<Value> & { fraction: number };
 

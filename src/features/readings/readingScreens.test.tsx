@@ -44,3 +44,15 @@ it('lists the readings newest first', async () => {
   const labels = await screen.findAllByText(/coat$/);
   expect(labels.flatMap(({ children }) => children)).toEqual(['Top coat', 'Base coat']);
 });
+
+it('leaves a form that a link opened directly after Discard', async () => {
+  const services = createFakeServices();
+  const job = await saveFirstJob(services);
+  await renderApp({ services, url: `/jobs/${job.id}/readings/new` });
+  await enterText('Air temperature (°C)', '20');
+
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  expect(await screen.findByRole('heading', { name: 'Jobs' })).toBeOnTheScreen();
+});

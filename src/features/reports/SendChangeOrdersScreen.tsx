@@ -1,5 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { useLocalSearchParams } from 'expo-router';
+import FileX from 'lucide-react-native/icons/file-x';
 import { type ReactNode, useMemo } from 'react';
 
 import type { ChangeOrderGroup } from '../../documents/documentInputs';
@@ -7,8 +8,9 @@ import { useServices } from '../../services/ServicesContext';
 import { getToday } from '../../services/systemClock';
 import { useAppSelector } from '../../store/hooks';
 import { selectKeyFingerprint, selectProfile } from '../../store/sessionSlice';
+import { MessageScreen } from '../../ui/MessageScreen';
 import { useJobRecord } from '../jobs/JobRecordContext';
-import { NoDocumentScreen } from '../sharing/NoDocumentScreen';
+import { navigateBack } from '../navigation/routes';
 import { listChangeOrderGroups } from './changeOrderGroups';
 import { createChangeOrderReport } from './changeOrderReport';
 import { ReportScreen } from './ReportScreen';
@@ -45,7 +47,10 @@ export function SendChangeOrdersScreen(): ReactNode {
   );
   if (groups.length > 0) return <ChangeOrderReportScreen groups={groups} />;
   return (
-    <NoDocumentScreen
+    <MessageScreen
+      headerTitle="Change orders"
+      icon={FileX}
+      onBack={navigateBack}
       title="Nothing to send"
       message="Go back and choose an item that is pending or signed."
     />

@@ -7,12 +7,10 @@ import { useAppDispatch } from '../../store/hooks';
 import { permissionsReviewed } from '../../store/sessionSlice';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Header } from '../../ui/Header';
 import { Icon } from '../../ui/Icon';
-import { ErrorNotice } from '../../ui/Notice';
-import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
+import { ActionScreen } from '../async/ActionScreen';
 import { useAsyncAction } from '../async/useAsyncAction';
 
 const PERMISSIONS = [
@@ -39,23 +37,17 @@ export function PermissionsScreen(): ReactNode {
   }, 'The phone did not show its permission prompt. You can allow access when you take a photo.');
 
   return (
-    <Screen
-      header={<Header title="Two permissions" />}
-      footer={
-        <>
-          <ErrorNotice message={request.errorMessage} />
-          <Button
-            variant="primary"
-            label="Choose permissions"
-            isPending={request.isPending}
-            onPress={request.runAction}
-          />
-          <Button
-            variant="tertiary"
-            label="Not now"
-            onPress={() => dispatch(permissionsReviewed())}
-          />
-        </>
+    <ActionScreen
+      title="Two permissions"
+      actionLabel="Choose permissions"
+      action={request}
+      canGoBack={false}
+      secondaryAction={
+        <Button
+          variant="tertiary"
+          label="Not now"
+          onPress={() => dispatch(permissionsReviewed())}
+        />
       }
     >
       <Text>Your phone will ask about each of these next.</Text>
@@ -70,6 +62,6 @@ export function PermissionsScreen(): ReactNode {
           <Text color="textSecondary">{reason}</Text>
         </Card>
       ))}
-    </Screen>
+    </ActionScreen>
   );
 }

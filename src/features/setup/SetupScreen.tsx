@@ -8,13 +8,11 @@ import { DEFAULT_CURRENCY } from '../../domain/currency';
 import { getRegionPaperSize } from '../../domain/paperSize';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectJobSummaries } from '../../store/jobListSlice';
-import { Button } from '../../ui/Button';
-import { Header } from '../../ui/Header';
 import { NavigationRow } from '../../ui/NavigationRow';
-import { ErrorNotice, Notice } from '../../ui/Notice';
-import { Screen } from '../../ui/Screen';
+import { Notice } from '../../ui/Notice';
 import { Column } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
+import { ActionScreen } from '../async/ActionScreen';
 import { useAsyncAction } from '../async/useAsyncAction';
 import { FormSelectField, FormTextField } from '../forms/FormFields';
 import { useSchemaForm } from '../forms/useSchemaForm';
@@ -61,25 +59,17 @@ export function SetupScreen(): ReactNode {
   );
 
   return (
-    <Screen
-      header={<Header title="Set up your business" />}
-      footer={
-        <>
-          <ErrorNotice message={setup.errorMessage} />
-          <Button
-            variant="primary"
-            label="Continue"
-            isPending={setup.isPending}
-            onPress={setup.runAction}
-          />
-        </>
-      }
+    <ActionScreen
+      title="Set up your business"
+      actionLabel="Continue"
+      action={setup}
+      canGoBack={false}
     >
       {hasJobs ? (
         <Notice
           tone="info"
-          title="Your jobs are safe"
-          message="The phone lost your business details. Enter them again to carry on."
+          title="Jobs are already on this phone"
+          message="Enter your business details again to open them. If a restore was interrupted, restore the backup again instead."
         />
       ) : (
         <Column gap="xs">
@@ -117,6 +107,6 @@ export function SetupScreen(): ReactNode {
           onPress={() => router.navigate('/verify')}
         />
       </Column>
-    </Screen>
+    </ActionScreen>
   );
 }

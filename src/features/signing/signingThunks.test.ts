@@ -84,7 +84,7 @@ describe('signChangeOrders', () => {
     const { job, review } = await saveReviewedJob();
 
     await expect(job.store.dispatch(signChangeOrders(review, CONTRACTOR_INPUT))).rejects.toThrow(
-      'input.role must be client, received contractor',
+      'role must be client, received contractor',
     );
   });
 });

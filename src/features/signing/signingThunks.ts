@@ -6,17 +6,11 @@ import { type ChangeOrder, filterByStatus } from '../../domain/changeOrder';
 import { buildChangeOrderReview, type ChangeOrderReview } from '../../domain/changeOrderContent';
 import { UserFacingError } from '../../domain/errors';
 import { getById } from '../../domain/jobRecord';
-import type { Signature, SignatureInput, SignerRole } from '../../domain/signature';
+import { assertSignerRole, type Signature, type SignatureInput } from '../../domain/signature';
 import { canCountersign, findSignedReview } from '../../domain/signedReview';
 import type { AppThunk } from '../../store/createAppStore';
 import { loadJobRecord, updateJobRecord } from '../../store/jobRecordThunks';
 import { selectProfile } from '../../store/sessionSlice';
-
-function assertRole({ role }: SignatureInput, expectedRole: SignerRole): void {
-  if (role !== expectedRole) {
-    throw new Error(`input.role must be ${expectedRole}, received ${role}`);
-  }
-}
 
 /** Authorizes the items of `review`, unless the job has changed since the client saw it. */
 export function signChangeOrders(
@@ -24,7 +18,7 @@ export function signChangeOrders(
   input: SignatureInput,
 ): AppThunk<Promise<Signature>> {
   return async (dispatch, getState, { services, storage }) => {
-    assertRole(input, 'client');
+    assertSignerRole(input, 'client');
     const { signingKey } = storage.unlocked;
     const jobId = review.summary.job.id;
     const itemIds = new Set(review.items.map(({ changeOrderId }) => changeOrderId));
@@ -77,7 +71,7 @@ export function countersignChangeOrders(
   input: SignatureInput,
 ): AppThunk<Promise<Signature>> {
   return async (dispatch, _getState, { services, storage }) => {
-    assertRole(input, 'contractor');
+    assertSignerRole(input, 'contractor');
     const { signatures } = await dispatch(loadJobRecord(jobId));
     const { signedContentHashes } = getById(signatures, clientSignatureId).payload;
     const signature = await sealSignature(services, storage.unlocked.signingKey, input, {

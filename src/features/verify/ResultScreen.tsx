@@ -5,10 +5,10 @@ import { getUserMessage } from '../../domain/errors';
 import { useAppDispatch } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
-import { ProgressBar } from '../../ui/ProgressBar';
 import { Screen } from '../../ui/Screen';
+import { TaskProgressBar } from '../async/TaskProgressBar';
 import { useAsyncValue } from '../async/useAsyncValue';
-import { useTaskMonitor } from '../printing/useTaskMonitor';
+import { useTaskMonitor } from '../async/useTaskMonitor';
 import { MatchedResult } from './MatchedResult';
 import { UnmatchedResult } from './UnmatchedResult';
 import { verifyQrText } from './verifyQrText';
@@ -34,7 +34,7 @@ export function ResultScreen({ header, qrText, onScanAnother }: ResultScreenProp
   if (check.status === 'loading') {
     return (
       <Screen header={header} footer={<Button label="Cancel" onPress={onScanAnother} />}>
-        <ProgressBar label="Checking the seals" fraction={fraction} />
+        <TaskProgressBar label="Checking the seals" fraction={fraction} />
       </Screen>
     );
   }

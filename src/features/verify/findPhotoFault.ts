@@ -1,7 +1,7 @@
 import { verifySeal } from '../../crypto/seal';
+import { reportProgress, type TaskMonitor } from '../../services/TaskMonitor';
 import { readEncryptedFile } from '../../storage/encryptedFiles';
 import type { StorageContext } from '../../storage/StorageContext';
-import { reportProgress, type TaskMonitor } from '../printing/TaskMonitor';
 import type { PhotoFault, StoredCertificate } from './Verification';
 
 /** Checks each photo that a certificate names against its stored original, one at a time. */

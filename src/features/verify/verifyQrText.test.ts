@@ -28,6 +28,7 @@ const QR_EDITS: Partial<QrSummary>[] = [
   { issuedAtUtc: '2020-01-01T00:00:00.000Z' },
   { payloadHash: '0'.repeat(64) },
   { certId: OTHER_CERT_ID },
+  { certId: OTHER_CERT_ID, clientName: 'Another client' },
 ];
 
 function editQr({ qrText }: Certificate, changes: Partial<CertificateQr>): CertificateQr {

@@ -1,14 +1,10 @@
 import { verifyCertificate, verifyQrSignature } from '../../crypto/verifyCertificate';
 import { type CertificateQr, serializeQr } from '../../domain/certificateQr';
 import { parseQrText } from '../../domain/parseQrText';
+import type { TaskMonitor } from '../../services/TaskMonitor';
 import type { AppThunk } from '../../store/createAppStore';
 import { selectIndexRepair, selectUnreadableJobIds } from '../../store/jobListSlice';
-import type { TaskMonitor } from '../printing/TaskMonitor';
-import {
-  checkIndexIsComplete,
-  findCertificateByHash,
-  findCertificateById,
-} from './certificateLookup';
+import { findCertificate } from './certificateLookup';
 import { findPhotoFault } from './findPhotoFault';
 import type { StoredCertificate, Verification } from './Verification';
 
@@ -38,18 +34,15 @@ function compareWithStored(
   };
 }
 
-/** Classifies a validly signed QR whose `certId` no job summary lists. */
-function classifyUnindexedQr(qr: CertificateQr, monitor: TaskMonitor): VerificationThunk {
-  return async (dispatch, getState, { storage }) => {
+/** Classifies a validly signed QR that no job summary lists. */
+function classifyUnindexedQr(qr: CertificateQr): VerificationThunk {
+  return async (_dispatch, getState, { storage }) => {
     const ownKey = storage.isUnlocked ? storage.unlocked.signingKey : null;
     if (qr.publicKey === ownKey?.publicKey) {
-      return (await dispatch(checkIndexIsComplete()))
+      return (await storage.unlocked.jobs.listStaleJobIds()).length === 0
         ? { status: 'deleted', qr }
         : { status: 'inconclusive', reason: 'indexIncomplete', qr };
     }
-
-    const source = await dispatch(findCertificateByHash(qr));
-    if (source) return dispatch(compareWithStored(qr, source, monitor));
     return {
       status: 'foreign',
       qr,
@@ -69,21 +62,21 @@ export function verifyQrText(text: string, monitor: TaskMonitor = {}): Verificat
     if (parsedQr.status === 'malformed') return { status: 'altered', original: null };
     if (parsedQr.status === 'newerFormat') {
       // No certificate that this release can read has a newer format.
-      const { status } = await dispatch(findCertificateById(parsedQr.certId));
+      const { status } = await dispatch(findCertificate({ certId: parsedQr.certId }));
       return status === 'found' ? { status: 'altered', original: null } : { status: 'newerFormat' };
     }
 
     const { qr } = parsedQr;
     if (!(await verifyQrSignature(services, qr))) return { status: 'altered', original: null };
 
-    const lookup = await dispatch(findCertificateById(qr.certId));
+    const lookup = await dispatch(findCertificate(qr));
     switch (lookup.status) {
       case 'found':
         return dispatch(compareWithStored(qr, lookup, monitor));
       case 'unreadable':
         return { status: 'inconclusive', reason: 'recordUnreadable', qr };
       case 'notIndexed':
-        return dispatch(classifyUnindexedQr(qr, monitor));
+        return dispatch(classifyUnindexedQr(qr));
     }
   };
 }

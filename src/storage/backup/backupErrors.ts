@@ -27,8 +27,6 @@ export class InvalidBackupError extends UserFacingError {
   }
 }
 
-export class CancelledError extends Error {}
-
 export class ReadBackError extends UserFacingError {
   constructor(cause: unknown) {
     super('The written backup failed validation', {

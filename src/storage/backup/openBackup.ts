@@ -1,8 +1,8 @@
 import { derivePassphraseKey, type PassphraseKey } from '../../crypto/passphraseKey';
 import type { Services } from '../../services/Services';
 import { InvalidBackupError } from './backupErrors';
+import { type BackupStage, type BackupMonitor, reportStageProgress } from './BackupMonitor';
 import { BackupReader } from './BackupReader';
-import { type BackupStage, type ProgressMonitor, reportProgress } from './progressMonitor';
 import { readBackupHeader } from './readBackupHeader';
 import { runWithTarReader } from './TarReader';
 
@@ -16,13 +16,13 @@ export interface OpenedBackup {
 export async function runWithBackupReader<Result>(
   services: Services,
   { uri, key }: OpenedBackup,
-  { stage, monitor }: { stage: BackupStage; monitor?: ProgressMonitor },
+  { stage, monitor }: { stage: BackupStage; monitor?: BackupMonitor },
   task: (reader: BackupReader) => Promise<Result>,
 ): Promise<Result> {
   const totalByteCount = await services.fileSystem.getFileSize(uri);
   if (totalByteCount === null) throw new InvalidBackupError('readFailed', `${uri} is absent`);
   const onEntryRead = (readByteCount: number): Promise<void> =>
-    reportProgress(monitor, stage, readByteCount / totalByteCount);
+    reportStageProgress(monitor, stage, readByteCount / totalByteCount);
   return runWithTarReader(services.fileSystem, uri, (tarReader) =>
     task(new BackupReader(services, key, tarReader, onEntryRead)),
   );

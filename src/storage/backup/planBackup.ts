@@ -5,7 +5,7 @@ import type { JobSummary } from '../../domain/jobSummary';
 import type { FileSystem } from '../../services/fileSystem';
 import type { UnlockedStorage } from '../AppStorage';
 import { getDocumentUri, getJobFilesPath, getRecordPath } from '../paths';
-import { type ProgressMonitor, reportProgress } from './progressMonitor';
+import { type BackupMonitor, reportStageProgress } from './BackupMonitor';
 
 /** A tar header, and the most padding that an entry can need. */
 const ENTRY_OVERHEAD_BYTE_COUNT = 1024;
@@ -24,11 +24,10 @@ export interface BackupPlan {
 
 async function estimateJobSize(
   fileSystem: FileSystem,
-  { id, revision, photoCount, certificateIds }: JobSummary,
+  { id, revision, photoCount, certificates }: JobSummary,
 ): Promise<number> {
   const recordUri = getDocumentUri(fileSystem, getRecordPath(id, revision));
-  const entryCount =
-    1 + photoCount * FILES_PER_PHOTO + certificateIds.length * FILES_PER_CERTIFICATE;
+  const entryCount = 1 + photoCount * FILES_PER_PHOTO + certificates.length * FILES_PER_CERTIFICATE;
   return (
     ((await fileSystem.getFileSize(recordUri)) ?? 0) +
     (await fileSystem.getDirectorySize(getDocumentUri(fileSystem, getJobFilesPath(id)))) +
@@ -40,7 +39,7 @@ async function estimateJobSize(
 export async function planBackup(
   { services: { fileSystem, clock }, jobs }: UnlockedStorage,
   range: DateRange | null,
-  monitor?: ProgressMonitor,
+  monitor?: BackupMonitor,
 ): Promise<BackupPlan> {
   // The job list can be incomplete after a failed launch, so the index is compared with the records.
   const { summaries, unreadableJobIds } = await jobs.repairIndex(noop);
@@ -51,7 +50,7 @@ export async function planBackup(
   );
   let estimatedByteCount = METADATA_BYTE_COUNT;
   for (const [index, summary] of includedJobs.entries()) {
-    await reportProgress(monitor, 'preparing', index / includedJobs.length);
+    await reportStageProgress(monitor, 'preparing', index / includedJobs.length);
     estimatedByteCount += await estimateJobSize(fileSystem, summary);
   }
   return { includedJobs, excludedJobs, unreadableJobIds, estimatedByteCount };

@@ -72,7 +72,7 @@ export async function restoreJob(
   const { id, clientName } = record.job;
   const storedJob = await findStoredJob(storage, id);
   if (storedJob === 'absent') {
-    await storage.jobs.saveJob({ record, files }, null);
+    await storage.jobs.saveJob({ record, files, isIndexDeferred: true }, null);
     return { id, clientName, outcome: 'added', repairedFileCount: 0 };
   }
   if (storedJob === 'unreadable' || (storedJob.isFallback && isNewer(record, storedJob.record))) {

@@ -2,9 +2,9 @@ import type { RestoredJob } from '../../domain/restoreReport';
 import type { UnlockedStorage } from '../AppStorage';
 import { NewerFormatError } from '../storageErrors';
 import { RestoreInterruptedError } from './backupErrors';
+import type { BackupMonitor } from './BackupMonitor';
 import type { BackupReader } from './BackupReader';
 import { runWithBackupReader } from './openBackup';
-import type { ProgressMonitor } from './progressMonitor';
 import { restoreJob } from './restoreJob';
 import type { ValidatedBackup } from './validateBackup';
 
@@ -29,7 +29,7 @@ async function restoreEachJob(
 export async function restoreJobs(
   storage: UnlockedStorage,
   backup: ValidatedBackup,
-  monitor?: ProgressMonitor,
+  monitor?: BackupMonitor,
 ): Promise<RestoredJob[]> {
   try {
     return await runWithBackupReader(

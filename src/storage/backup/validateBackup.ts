@@ -3,8 +3,8 @@ import { createSeal, verifySeal } from '../../crypto/seal';
 import type { Services } from '../../services/Services';
 import { InvalidBackupError } from './backupErrors';
 import type { BackupMetadata } from './backupFormat';
+import { type BackupMonitor, reportStageProgress } from './BackupMonitor';
 import { type OpenedBackup, runWithBackupReader } from './openBackup';
-import { type ProgressMonitor, reportProgress } from './progressMonitor';
 
 export interface ValidatedBackup extends OpenedBackup, BackupMetadata {
   /** The size of each job's record and files. */
@@ -24,7 +24,7 @@ async function isKeyPair(services: Services, keyMaterial: SigningKeyMaterial): P
 export function validateBackup(
   services: Services,
   backup: OpenedBackup,
-  monitor?: ProgressMonitor,
+  monitor?: BackupMonitor,
 ): Promise<ValidatedBackup> {
   return runWithBackupReader(services, backup, { stage: 'validating', monitor }, async (reader) => {
     const metadata = await reader.readMetadata();
@@ -39,7 +39,7 @@ export function validateBackup(
       jobSizes.push({ jobId, byteCount: reader.readByteCount - previousByteCount });
     }
     await reader.assertEnd();
-    await reportProgress(monitor, 'validating', 1);
+    await reportStageProgress(monitor, 'validating', 1);
     return { ...backup, ...metadata, jobSizes, omittedEntryCount: reader.omittedEntryCount };
   });
 }

@@ -12,9 +12,9 @@ import {
   type BackupManifest,
   ENTRY_NAMES,
 } from './backupFormat';
+import { type BackupMonitor, reportStageProgress } from './BackupMonitor';
 import { encodeJsonEntry } from './jsonEntries';
 import type { BackupPlan } from './planBackup';
-import { type ProgressMonitor, reportProgress } from './progressMonitor';
 import { readJobEntries } from './readJobEntries';
 import { type TarEntry, writeTarFile } from './writeTarFile';
 
@@ -40,7 +40,7 @@ async function readSigningKey(services: Services): Promise<SigningKeyMaterial> {
 export async function writeBackup(
   storage: UnlockedStorage,
   { uri, key, plan, settings, createdAtUtc }: BackupOptions,
-  monitor?: ProgressMonitor,
+  monitor?: BackupMonitor,
 ): Promise<ReportItem[]> {
   const { services } = storage;
   const { codecs, fileSystem } = services;
@@ -65,7 +65,7 @@ export async function writeBackup(
     for await (const { name, bytes } of readPlaintextEntries()) {
       yield { name, bytes: await encryptBytes(services, key.encryptionKey, name, bytes) };
       writtenByteCount += bytes.length;
-      await reportProgress(monitor, 'writing', writtenByteCount / plan.estimatedByteCount);
+      await reportStageProgress(monitor, 'writing', writtenByteCount / plan.estimatedByteCount);
     }
   }
 

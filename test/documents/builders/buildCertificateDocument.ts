@@ -51,7 +51,7 @@ export function buildCertificateDocument({
     content: {
       ...buildCertificateContent(
         record,
-        { pair, texts, today: '2027-03-01' },
+        { pair, texts, completedOn: '2027-03-01' },
         PRINTED_PROFILE,
         KEY_FINGERPRINT,
       ),

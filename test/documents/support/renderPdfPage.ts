@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { openPdf } from './openPdf';
 
 const POINTS_PER_INCH = 72;
@@ -24,4 +25,15 @@ export function renderPdfPage(
     await page.render({ canvas, viewport }).promise;
     return context.getImageData(0, 0, canvas.width, canvas.height);
   });
+}
+
+export async function renderPdfPageAsPng(
+  pdfBytes: Uint8Array,
+  pageNumber: number,
+  dpi = 200,
+): Promise<Buffer> {
+  const { data, width, height } = await renderPdfPage(pdfBytes, pageNumber, dpi);
+  return sharp(data, { raw: { width, height, channels: 4 } })
+    .png()
+    .toBuffer();
 }

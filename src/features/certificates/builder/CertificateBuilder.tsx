@@ -10,14 +10,14 @@ import type { DraftId } from '../../../storage/drafts';
 import { useAppDispatch } from '../../../store/hooks';
 import { Header } from '../../../ui/Header';
 import { ErrorNotice } from '../../../ui/Notice';
-import { ProgressBar } from '../../../ui/ProgressBar';
 import { Screen } from '../../../ui/Screen';
 import { Column } from '../../../ui/Stacks';
+import { TaskProgressBar } from '../../async/TaskProgressBar';
 import { useAsyncAction } from '../../async/useAsyncAction';
+import { useTaskMonitor } from '../../async/useTaskMonitor';
 import { useDraftAutosave } from '../../drafts/useDraftAutosave';
+import { useDraftGuard } from '../../drafts/useDraftGuard';
 import { getJobUrl, navigateBack } from '../../navigation/routes';
-import { useDiscardGuard } from '../../navigation/useDiscardGuard';
-import { useTaskMonitor } from '../../printing/useTaskMonitor';
 import { issueCertificate } from '../issueCertificate';
 import type { SignedCertificateContent } from '../sealCertificate';
 import { BuilderActions } from './BuilderActions';
@@ -43,8 +43,8 @@ export function CertificateBuilder({
   const { form, pair, content } = useCertificateForm(draft, firstPair);
   const { signatures, hasSignature, wereCleared, addSignature } = useCertificateSignatures(content);
   const autosave = useDraftAutosave(draftId, form);
-  const { discardDialog, allowLeaving } = useDiscardGuard(
-    hasSignature || autosave.errorMessage !== null,
+  const { discardDialog, allowLeaving } = useDraftGuard(
+    autosave,
     hasSignature ? DISCARD_MESSAGE : undefined,
   );
   const { fraction, createMonitor } = useTaskMonitor();
@@ -60,7 +60,7 @@ export function CertificateBuilder({
   });
 
   const footer = issuing.isPending ? (
-    <ProgressBar label="Sealing and printing…" fraction={fraction} />
+    <TaskProgressBar label="Sealing and printing…" fraction={fraction} />
   ) : (
     <>
       <ErrorNotice message={issuing.errorMessage ?? autosave.errorMessage} />

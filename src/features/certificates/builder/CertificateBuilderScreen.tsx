@@ -1,10 +1,12 @@
+import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 
 import { type CertificateChoices, listCompletePairs } from '../../../domain/certificateChoices';
+import { MessageScreen } from '../../../ui/MessageScreen';
 import { DraftLoadScreen } from '../../drafts/DraftLoadScreen';
 import { useStoredDraft } from '../../drafts/useStoredDraft';
 import { useJobRecord } from '../../jobs/JobRecordContext';
-import { NoDocumentScreen } from '../../sharing/NoDocumentScreen';
+import { navigateBack } from '../../navigation/routes';
 import { CertificateBuilder } from './CertificateBuilder';
 
 /** Mounts the builder once the job has a pair and the draft has loaded. */
@@ -16,7 +18,10 @@ export function CertificateBuilderScreen(): ReactNode {
 
   if (!firstPair) {
     return (
-      <NoDocumentScreen
+      <MessageScreen
+        headerTitle="New certificate"
+        icon={FileX}
+        onBack={navigateBack}
         title="No Before and After pair yet"
         message="Take both photos on the job's Photos tab, then generate the certificate."
       />

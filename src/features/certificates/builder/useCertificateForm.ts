@@ -4,11 +4,11 @@ import { object, type ObjectSchema, string } from 'yup';
 
 import type { CertificateContent } from '../../../domain/certificate';
 import {
-  buildChosenContent,
   type CertificateChoices,
   findCompletePair,
   getInitialChoices,
 } from '../../../domain/certificateChoices';
+import { buildCertificateContent } from '../../../domain/certificateContent';
 import { MAX_TEXT_LENGTHS } from '../../../domain/limits';
 import type { CompletePhotoPair } from '../../../domain/photoPair';
 import { useServices } from '../../../services/ServicesContext';
@@ -52,6 +52,10 @@ export function useCertificateForm(
     const { pairId, completedOn, ...texts } = choicesSchema.cast(values);
     const pair = findCompletePair(record, pairId) ?? firstPair;
     const options = { pair, texts, completedOn: completedOn || (record.job.completedOn ?? today) };
-    return { form, pair, content: buildChosenContent(record, options, profile, keyFingerprint) };
+    return {
+      form,
+      pair,
+      content: buildCertificateContent(record, options, profile, keyFingerprint),
+    };
   }, [form, values, record, firstPair, today, profile, keyFingerprint]);
 }

@@ -1,11 +1,11 @@
 import type { NumberSchema } from 'yup';
 
-import { MAX_TAX_RATE_PCT } from '../../../domain/changeOrderLimits';
 import type { CurrencyCode } from '../../../domain/currency';
 import {
   MAX_LABOR_HOURS,
   MAX_MATERIAL_QUANTITY,
   MAX_SCHEDULE_CHANGE_DAYS,
+  MAX_TAX_RATE_PCT,
 } from '../../../domain/limits';
 import { MAX_QUANTITY_DECIMALS } from '../../../domain/money';
 import { createMoneySchema, createNumberSchema } from '../../forms/numberSchemas';

@@ -1,13 +1,14 @@
 import { round } from 'es-toolkit';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import type { TaskMonitor } from './TaskMonitor';
+import type { TaskMonitor } from '../../services/TaskMonitor';
 
 interface TaskProgress {
   /** Of the latest task, 0 to 1. */
   fraction: number;
   /** Aborts the previous task. Its identity is stable. */
   createMonitor: () => Required<TaskMonitor>;
+  cancelTask: () => void;
 }
 
 /** Follows one task at a time, and aborts it when the component unmounts. */
@@ -26,5 +27,5 @@ export function useTaskMonitor(): TaskProgress {
       onProgress: (exactFraction) => setFraction(round(exactFraction, 2)),
     };
   }, []);
-  return { fraction, createMonitor };
+  return { fraction, createMonitor, cancelTask: () => controllerRef.current?.abort() };
 }

@@ -1,4 +1,4 @@
-import { yieldToUi } from '../../services/yieldToUi';
+import { yieldToUi } from './yieldToUi';
 
 /** Lets a screen follow and stop a long task. */
 export interface TaskMonitor {
@@ -7,14 +7,16 @@ export interface TaskMonitor {
   signal?: AbortSignal;
 }
 
-/** Call before each step of a task. Rejects once `signal` is aborted. */
+export class CancelledError extends Error {}
+
+/** Call before each step of a task. It lets the UI run, and rejects once `signal` is aborted. */
 export async function reportProgress(
   { onProgress, signal }: TaskMonitor,
   fraction: number,
 ): Promise<void> {
+  onProgress?.(Math.min(fraction, 1));
   await yieldToUi();
-  if (signal?.aborted) throw new Error(`signal was aborted at fraction ${fraction}`);
-  onProgress?.(fraction);
+  if (signal?.aborted) throw new CancelledError(`signal was aborted at fraction ${fraction}`);
 }
 
 /** Returns a monitor for the stage of a task that spans `startFraction` to `endFraction`. */

@@ -4,33 +4,39 @@ import { Button } from '../../ui/Button';
 import { Header } from '../../ui/Header';
 import { ErrorNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import type { AsyncAction } from '../async/useAsyncAction';
 import { navigateBack } from '../navigation/routes';
+import type { AsyncAction } from './useAsyncAction';
 
 interface ActionScreenProps {
   title: string;
   actionLabel: string;
   action: AsyncAction;
+  /** A button below the main one. */
+  secondaryAction?: ReactNode;
+  canGoBack?: boolean;
   isScrollable?: boolean;
   children: ReactNode;
 }
 
-/** A step of a backup or a restore. Its one button runs `action`, whose failure shows above it. */
+/** A screen whose main button runs `action`. A failure shows above the button. */
 export function ActionScreen({
   title,
   actionLabel,
   action: { errorMessage, isPending, runAction },
+  secondaryAction,
+  canGoBack = true,
   ...screenProps
 }: ActionScreenProps): ReactNode {
   const footer = (
     <>
       <ErrorNotice message={errorMessage} />
       <Button variant="primary" label={actionLabel} isPending={isPending} onPress={runAction} />
+      {secondaryAction}
     </>
   );
   return (
     <Screen
-      header={<Header title={title} onBack={navigateBack} />}
+      header={<Header title={title} onBack={canGoBack ? navigateBack : undefined} />}
       footer={footer}
       {...screenProps}
     />

@@ -1,0 +1,112 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { drawSignature } from './drawSignature';
+import type { PreviewControls } from './PreviewControls';
+
+/** The steps of one bathroom job, in order. Each starts on the screen where the previous one ends. */
+export class JobSteps {
+  constructor(
+    private readonly page: Page,
+    private readonly phone: Locator,
+    private readonly controls: PreviewControls,
+  ) {}
+
+  async pressButton(name: string) {
+    await this.phone.getByRole('button', { name, exact: true }).click();
+  }
+
+  async openTab(name: string) {
+    await this.phone.getByRole('tab', { name }).click();
+  }
+
+  async fillFields(textByLabel: Record<string, string>) {
+    for (const [name, text] of Object.entries(textByLabel)) {
+      await this.phone.getByRole('textbox', { name, exact: true }).fill(text);
+    }
+  }
+
+  async completeSetup() {
+    await this.page.goto('/');
+    await this.fillFields({ 'Business name': 'Ridgeline Remodeling' });
+    await this.pressButton('Continue');
+    await this.pressButton('Choose permissions');
+  }
+
+  async createJob() {
+    await this.pressButton('New Job');
+    await this.fillFields({
+      'Client name': 'Dana Whitfield',
+      'Job title': 'Bathroom remodel',
+      'Site address': '418 Alder Street',
+      'Client phone': '(303) 555-0142',
+      'Client e-mail': 'dana@example.com',
+      'Original price (USD)': '8,400',
+    });
+    await this.pressButton('Save');
+  }
+
+  async logReading() {
+    await this.pressButton('Update reading');
+    await this.fillFields({
+      'Air temperature (°F)': '68',
+      'Relative humidity (%)': '45',
+      'Surface temperature (°F)': '66',
+    });
+    await this.pressButton('Save reading');
+  }
+
+  async keepPhoto() {
+    await this.pressButton('Take photo');
+    await this.pressButton('Keep');
+  }
+
+  async shootBefore() {
+    await this.controls.selectScene('before');
+    await this.pressButton('Add Before');
+    await this.keepPhoto();
+  }
+
+  async enterUnexpectedItem() {
+    await this.openTab('Unexpected');
+    await this.pressButton('+ UNEXPECTED');
+    await this.controls.selectScene('damaged');
+    await this.pressButton('Add photo');
+    await this.keepPhoto();
+    await this.fillFields({
+      Description: 'Replace rotten studs behind the tub',
+      'Labor hours': '2',
+      'Hourly rate (USD)': '85',
+      'Material 1': '2×4 stud',
+      Quantity: '3',
+      'Unit cost (USD)': '12.50',
+    });
+    await this.pressButton('Get signature');
+  }
+
+  async signItem() {
+    await this.pressButton('Sign');
+    await drawSignature(this.page);
+    await this.pressButton('Accept');
+    await this.pressButton('Done');
+  }
+
+  async openAfterCamera() {
+    await this.openTab('Photos');
+    await this.controls.selectScene('finished');
+    await this.pressButton('Shoot After');
+  }
+
+  async issueCertificate() {
+    await this.openTab('Certificate');
+    await this.pressButton('Generate certificate');
+    await this.fillFields({ Warranty: 'Two years on workmanship.' });
+    await this.pressButton('Sign as contractor');
+    await this.fillFields({ "Signer's name": 'Sam Ortega' });
+    await drawSignature(this.page, 'contractor');
+    await this.pressButton('Accept');
+    await this.pressButton('Sign as client');
+    await drawSignature(this.page);
+    await this.pressButton('Accept');
+    await this.pressButton('Generate');
+  }
+}

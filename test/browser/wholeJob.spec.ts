@@ -1,0 +1,50 @@
+import { readFile } from 'node:fs/promises';
+import { expect } from '@playwright/test';
+
+import { decodePdfQrCode } from '../documents/support/decodePdfQrCode';
+import { readPdfPages } from '../documents/support/readPdfPages';
+import { renderPdfPageAsPng } from '../documents/support/renderPdfPage';
+import { test } from './support/fixtures';
+
+test('a job goes from Setup to a two-page certificate that verifies', async ({
+  page,
+  phone,
+  controls,
+  job,
+}) => {
+  await test.step('set up and create the job', async () => {
+    await job.completeSetup();
+    await job.createJob();
+    await job.logReading();
+  });
+  await test.step('photograph the work, with one signed unexpected item', async () => {
+    await job.shootBefore();
+    await job.enterUnexpectedItem();
+    await job.signItem();
+    await job.openAfterCamera();
+    await job.keepPhoto();
+  });
+  await test.step('issue the certificate', () => job.issueCertificate());
+
+  const download = page.waitForEvent('download');
+  await job.pressButton('E-mail');
+  const pdfBytes = await readFile(await (await download).path());
+
+  const pages = await readPdfPages(pdfBytes);
+  expect(pages.map(({ text }) => text)).toEqual([
+    expect.stringMatching(/Certificate of Completion.*Dana Whitfield/),
+    expect.stringMatching(/Replace rotten studs.*\$207\.50/),
+  ]);
+  const { text: qrText } = await decodePdfQrCode(pdfBytes);
+  expect(JSON.parse(qrText)).toMatchObject({ clientName: 'Dana Whitfield', totalMinor: 20_750 });
+
+  // Loading the page again is a restart.
+  await page.goto('/');
+  await job.pressButton('Verify a certificate');
+  await controls.scanImage({
+    name: 'page.png',
+    mimeType: 'image/png',
+    buffer: await renderPdfPageAsPng(pdfBytes, 1),
+  });
+  await expect(phone.getByText('Verified — matches record on this device')).toBeVisible();
+});
