@@ -53,9 +53,10 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     documentDirectoryUri: pathToFileURL(path.join(rootDirectory, 'documents/')).href,
     cacheDirectoryUri: pathToFileURL(path.join(rootDirectory, 'cache/')).href,
     readFile: async (uri) => viewAsBytes(await fs.promises.readFile(fileURLToPath(uri))),
-    async writeFile(uri, bytes) {
-      createParentDirectory(uri);
-      fs.writeFileSync(fileURLToPath(uri), bytes);
+    async writeFile(uri, ...parts) {
+      const writer = await openWriter(uri);
+      for (const part of parts) await writer.writeChunk(part);
+      await writer.close();
     },
     openReader,
     openWriter,

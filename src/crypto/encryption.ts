@@ -9,16 +9,13 @@ const TAG_BYTE_COUNT = 16;
 /** The length of a ciphertext minus the length of its plaintext. */
 export const ENCRYPTION_OVERHEAD_BYTE_COUNT = HEADER_BYTE_COUNT + TAG_BYTE_COUNT;
 
-/**
- * Returns a version byte, a random nonce, then the AES-256-GCM output. `logicalName` is the
- * associated data, so the result cannot be passed off as another file or value.
- */
-export async function encryptBytes(
+/** Returns the result of `encryptBytes` in two parts, which spares a file writer one copy. */
+export async function encryptToParts(
   { crypto, codecs }: CryptoServices,
   key: CryptoKey,
   logicalName: string,
   plaintext: Bytes,
-): Promise<Bytes> {
+): Promise<[header: Bytes, body: Bytes]> {
   const iv = crypto.getRandomValues(new Uint8Array(NONCE_BYTE_COUNT));
   const additionalData = codecs.convertToBytes(logicalName, 'utf8');
   const output = await crypto.subtle.encrypt(
@@ -26,7 +23,15 @@ export async function encryptBytes(
     key,
     plaintext,
   );
-  return concatBytes([Uint8Array.of(CIPHERTEXT_FORMAT_VERSION), iv, new Uint8Array(output)]);
+  return [Uint8Array.of(CIPHERTEXT_FORMAT_VERSION, ...iv), new Uint8Array(output)];
+}
+
+/**
+ * Returns a version byte, a random nonce, then the AES-256-GCM output. `logicalName` is the
+ * associated data, so the result cannot be passed off as another file or value.
+ */
+export async function encryptBytes(services: CryptoServices, key: CryptoKey, logicalName: string, plaintext: Bytes): Promise<Bytes> {
+  return concatBytes(await encryptToParts(services, key, logicalName, plaintext));
 }
 
 /**

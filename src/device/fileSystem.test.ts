@@ -25,6 +25,12 @@ describe('readFile and writeFile', () => {
     await expect(fileSystem.readFile(OTHER_FILE_URI)).resolves.toEqual(Uint8Array.of(1, 2));
   });
 
+  it('writes its parts in order', async () => {
+    await fileSystem.writeFile(FILE_URI, Uint8Array.of(1), Uint8Array.of(2, 3));
+
+    await expect(fileSystem.readFile(FILE_URI)).resolves.toEqual(Uint8Array.of(1, 2, 3));
+  });
+
   it('replaces an existing file', async () => {
     await fileSystem.writeFile(FILE_URI, Uint8Array.of(1, 2));
 

@@ -1,5 +1,5 @@
 /* eslint-disable @typescript-eslint/require-await -- `async` turns a synchronous native error into a rejection. */
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system';
 // These run off the JavaScript thread. Their counterparts in the class API block it.
 import {
   deleteAsync,
@@ -12,10 +12,11 @@ import type { FileSystem } from '../services/fileSystem';
 import { deleteIfPresent } from './deleteIfPresent';
 import { deleteNativeTemporaryFiles } from './temporaryFiles';
 
-function createEmptyFile(uri: string): File {
+/** iOS cannot open an absent file for writing. */
+function openEmptyFile(uri: string): FileHandle {
   const file = new File(uri);
   file.create({ intermediates: true, overwrite: true });
-  return file;
+  return file.open(FileMode.WriteOnly);
 }
 
 /** `exists` is also false when the lookup fails, so the parent's listing confirms an absence. */
@@ -34,7 +35,15 @@ export const fileSystem: FileSystem = {
   documentDirectoryUri: Paths.document.uri,
   cacheDirectoryUri: Paths.cache.uri,
   readFile: async (uri) => new File(uri).bytes(),
-  writeFile: async (uri, bytes) => createEmptyFile(uri).write(bytes),
+
+  async writeFile(uri, ...parts) {
+    const handle = openEmptyFile(uri);
+    try {
+      for (const part of parts) handle.writeBytes(part);
+    } finally {
+      handle.close();
+    }
+  },
 
   async openReader(uri) {
     const handle = new File(uri).open(FileMode.ReadOnly);
@@ -45,7 +54,7 @@ export const fileSystem: FileSystem = {
   },
 
   async openWriter(uri) {
-    const handle = createEmptyFile(uri).open(FileMode.WriteOnly);
+    const handle = openEmptyFile(uri);
     return {
       writeChunk: async (bytes) => handle.writeBytes(bytes),
       close: async () => handle.close(),

@@ -19,8 +19,8 @@ export interface FileSystem {
   cacheDirectoryUri: string;
   /** Rejects when the file is absent. */
   readFile: (uri: string) => Promise<Bytes>;
-  /** Replaces any existing file. Not atomic, and a full disk may truncate it without an error. */
-  writeFile: (uri: string, bytes: Bytes) => Promise<void>;
+  /** Replaces any existing file with `parts`, in order. Not atomic: a full disk may truncate it. */
+  writeFile: (uri: string, ...parts: Bytes[]) => Promise<void>;
   openReader: (uri: string) => Promise<FileReader>;
   /** Creates or truncates the file. */
   openWriter: (uri: string) => Promise<FileWriter>;

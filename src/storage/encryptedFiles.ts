@@ -1,4 +1,4 @@
-import { decryptBytes, encryptBytes } from '../crypto/encryption';
+import { decryptBytes, encryptToParts } from '../crypto/encryption';
 import type { Bytes } from '../domain/bytes';
 import { writeCompleteFile } from './freeSpace';
 import { getDocumentUri } from './paths';
@@ -17,8 +17,8 @@ export async function writeEncryptedFile(
   outputPath = file.path,
 ): Promise<void> {
   const { fileSystem } = services;
-  const ciphertext = await encryptBytes(services, encryptionKey, file.path, file.bytes);
-  await writeCompleteFile(fileSystem, getDocumentUri(fileSystem, outputPath), ciphertext);
+  const parts = await encryptToParts(services, encryptionKey, file.path, file.bytes);
+  await writeCompleteFile(fileSystem, getDocumentUri(fileSystem, outputPath), ...parts);
 }
 
 /** Rejects when the file is absent, unreadable or altered. */

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import type { Bytes } from '../domain/bytes';
 import type { FileSystem } from '../services/fileSystem';
 import { StorageFullError } from './storageErrors';
@@ -18,12 +20,13 @@ export async function assertFreeSpace(fileSystem: FileSystem, byteCount: number)
 export async function writeCompleteFile(
   fileSystem: FileSystem,
   uri: string,
-  bytes: Bytes,
+  ...parts: Bytes[]
 ): Promise<void> {
-  await assertFreeSpace(fileSystem, bytes.length);
-  await fileSystem.writeFile(uri, bytes);
+  const byteCount = sumBy(parts, (part) => part.length);
+  await assertFreeSpace(fileSystem, byteCount);
+  await fileSystem.writeFile(uri, ...parts);
   const writtenByteCount = await fileSystem.getFileSize(uri);
-  if (writtenByteCount !== bytes.length) {
-    throw new StorageFullError(`Wrote ${writtenByteCount ?? 0} of ${bytes.length} bytes to ${uri}`);
+  if (writtenByteCount !== byteCount) {
+    throw new StorageFullError(`Wrote ${writtenByteCount ?? 0} of ${byteCount} bytes to ${uri}`);
   }
 }

@@ -29,8 +29,8 @@ export class FakeFileSystem implements FileSystem {
       : Promise.reject(new Error(`${uri} does not exist`));
   }
 
-  writeFile(uri: string, bytes: Bytes): Promise<void> {
-    this.files.set(uri, new Uint8Array(bytes));
+  writeFile(uri: string, ...parts: Bytes[]): Promise<void> {
+    this.files.set(uri, concatBytes(parts));
     return Promise.resolve();
   }
 

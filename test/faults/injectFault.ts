@@ -1,4 +1,4 @@
-import type { Bytes } from '../../src/domain/bytes';
+import { type Bytes, concatBytes } from '../../src/domain/bytes';
 import type { Services } from '../../src/services/Services';
 
 /**
@@ -24,7 +24,8 @@ export function injectFault(services: Services, fault: Fault, faultyCallIndex: n
     if (!isArmed) return method(...args);
     const callIndex = callCount++;
     if (callIndex === faultyCallIndex && methodName === 'writeFile') {
-      const [uri, bytes] = args as [string, Bytes];
+      const [uri, ...parts] = args as [string, ...Bytes[]];
+const bytes = concatBytes(parts);
       await method(uri, bytes.subarray(0, bytes.length / 2));
       if (fault === 'short write') return;
     }

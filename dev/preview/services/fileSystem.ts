@@ -78,7 +78,7 @@ export const fileSystem: FileSystem = {
     const blob = await readBlob(uri);
     return new Uint8Array(await blob.arrayBuffer());
   },
-  writeFile: (uri, bytes) => set(uri, new Blob([bytes]), store),
+  writeFile: (uri, ...parts) => set(uri, new Blob(parts), store),
   openReader,
   openWriter,
   getFileSize: async (uri) => (await get<Blob>(uri, store))?.size ?? null,

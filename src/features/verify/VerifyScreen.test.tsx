@@ -145,7 +145,7 @@ it('finishes a failed check on Try again', async () => {
   const { services, store, job, certificate } = await saveSealedJob();
   await store.dispatch(deleteJob(job.id));
   await openVerify(services);
-  jest.spyOn(services.fileSystem, 'listDirectory').mockRejectedValueOnce(new Error('EIO'));
+  jest.spyOn(services.crypto.subtle, 'digest').mockRejectedValueOnce(new Error('Out of memory'));
   await scanQr(certificate.qrText);
 
   await pressButton('Try again');
