@@ -64,7 +64,7 @@ const config: ExpoConfig = {
       : [...UNUSED_ANDROID_PERMISSIONS, 'android.permission.INTERNET'],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     [
       'expo-camera',
       {

@@ -14,5 +14,9 @@ export function createNodeKeyValueStore(directory: string): KeyValueStore {
     setItem: (key, value) => writeFile(getPath(key), value),
     removeItem: (key) => rm(getPath(key), { force: true }),
     getAllKeys: async () => (await readdir(directory)).map(decodeURIComponent),
+    async clear() {
+      await rm(directory, { recursive: true });
+      mkdirSync(directory);
+    },
   };
 }

@@ -7,13 +7,13 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 afterEach(() => jest.restoreAllMocks());
 
-function renderPicker(onSelect = jest.fn()) {
+function renderPicker(onSelect = jest.fn(), onDismiss = jest.fn()) {
   render(
     <DatePicker
       value="2027-01-07"
       maxDate="2027-01-20"
       onSelect={onSelect}
-      onDismiss={jest.fn()}
+      onDismiss={onDismiss}
     />,
   );
   return screen.root;
@@ -43,3 +43,18 @@ it.each([0, 23])('reports the local date of a selection at hour %i', (hour) => {
 
   expect(onSelect).toHaveBeenCalledWith('2027-01-09');
 });
+
+it.each([
+  { platform: 'ios', expectedCount: 0 },
+  { platform: 'android', expectedCount: 1 },
+] as const)(
+  'calls onDismiss $expectedCount times for a selection on $platform',
+  ({ platform, expectedCount }) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    const onDismiss = jest.fn();
+
+    fireEvent(renderPicker(jest.fn(), onDismiss), 'valueChange', {}, new Date(2027, 0, 9));
+
+    expect(onDismiss).toHaveBeenCalledTimes(expectedCount);
+  },
+);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { WebView } from 'react-native-webview';
 
 import type { HtmlPreviewProps } from '../services/printer';
@@ -6,9 +6,19 @@ import type { HtmlPreviewProps } from '../services/printer';
 /** The URL under which iOS loads `source.html`. Android does not ask before that load. */
 const INLINE_HTML_URL = 'about:blank';
 
+/** Ends the loop when the document itself exhausts the web process's memory. */
+const MAX_REMOUNT_COUNT = 3;
+
 export function HtmlPreview({ html, accessibilityLabel }: HtmlPreviewProps): ReactElement {
+  // The OS can terminate the web process, which leaves the view blank until it is mounted again.
+  const [terminationCount, setTerminationCount] = useState(0);
+  const remountWebView = (): void =>
+    setTerminationCount(Math.min(terminationCount + 1, MAX_REMOUNT_COUNT));
   return (
     <WebView
+      key={terminationCount}
+      onContentProcessDidTerminate={remountWebView}
+      onRenderProcessGone={remountWebView}
       source={{ html }}
       accessibilityLabel={accessibilityLabel}
       javaScriptEnabled={false}

@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { createRef } from 'react';
-import { PixelRatio, Platform, type View } from 'react-native';
+import { Image as NativeImage, PixelRatio, Platform, type View } from 'react-native';
 import { Image as ImageCompressor } from 'react-native-compressor';
 import { captureRef } from 'react-native-view-shot';
 
@@ -28,22 +28,33 @@ describe('resizeJpeg', () => {
 
   beforeEach(() => {
     compress.mockReset().mockResolvedValue(JPEG_BASE64);
+    jest
+      .spyOn(NativeImage, 'getSize')
+      .mockImplementation(jest.fn().mockResolvedValue({ width: 1200, height: 1600 }));
   });
 
-  it('requests base64 output with both sides limited', async () => {
-    const { uri } = createJpegFile();
+  it.each([
+    { platform: 'android', maxSidePx: 2048, expectedMethod: 'auto', expectedSidePx: 2048 },
+    { platform: 'ios', maxSidePx: 560, expectedMethod: 'manual', expectedSidePx: 560 },
+    { platform: 'ios', maxSidePx: 2048, expectedMethod: 'manual', expectedSidePx: 1600 },
+  ] as const)(
+    'limits a 1600 px image to $expectedSidePx px for $maxSidePx on $platform',
+    async ({ platform, maxSidePx, expectedMethod, expectedSidePx }) => {
+      jest.replaceProperty(Platform, 'OS', platform);
+      const { uri } = createJpegFile();
 
-    await images.resizeJpeg(uri, options);
+      await images.resizeJpeg(uri, { maxSidePx, quality: 0.7 });
 
-    expect(compress).toHaveBeenCalledWith(uri, {
-      compressionMethod: 'auto',
-      maxWidth: 2048,
-      maxHeight: 2048,
-      quality: 0.7,
-      output: 'jpg',
-      returnableOutputType: 'base64',
-    });
-  });
+      expect(compress).toHaveBeenCalledWith(uri, {
+        compressionMethod: expectedMethod,
+        maxWidth: expectedSidePx,
+        maxHeight: expectedSidePx,
+        quality: 0.7,
+        output: 'jpg',
+        returnableOutputType: 'base64',
+      });
+    },
+  );
 
   it("decodes Android's line-wrapped base64", async () => {
     compress.mockResolvedValue('/9j/\n4AAQ\n');

@@ -1,12 +1,19 @@
+import { delay } from 'es-toolkit';
 import { File } from 'expo-file-system';
 import { Image as ExpoImage } from 'expo-image';
-import { PixelRatio, Platform } from 'react-native';
+import { Image as NativeImage, PixelRatio, Platform } from 'react-native';
 import { Image as ImageCompressor } from 'react-native-compressor';
 import { captureRef } from 'react-native-view-shot';
 
 import type { Bytes } from '../domain/bytes';
 import type { Images } from '../services/images';
 import { codecs } from './codecs';
+
+interface ScalingOptions {
+  compressionMethod: 'auto' | 'manual';
+  maxWidth: number;
+  maxHeight: number;
+}
 
 /** The compressor wraps its lines on Android, which the codec skips, and returns "" on failure. */
 function decodeBase64Jpeg(base64: string): Bytes {
@@ -17,16 +24,28 @@ function decodeBase64Jpeg(base64: string): Bytes {
   return bytes;
 }
 
+/**
+ * On iOS the "auto" method never releases its graphics context, which leaks each output bitmap.
+ * The "manual" method enlarges a small image, so its limit is at most the image's own size.
+ */
+async function getScalingOptions(uri: string, maxSidePx: number): Promise<ScalingOptions> {
+  if (Platform.OS !== 'ios')
+    return { compressionMethod: 'auto', maxWidth: maxSidePx, maxHeight: maxSidePx };
+  const { width, height } = await NativeImage.getSize(uri);
+  const sidePx = Math.min(maxSidePx, Math.max(width, height));
+  return { compressionMethod: 'manual', maxWidth: sidePx, maxHeight: sidePx };
+}
+
 /** Both libraries are asked for base64, the only output for which they write no plaintext file. */
 export const images: Images = {
   async resizeJpeg(uri, { maxSidePx, quality }) {
     // On iOS, unreadable input raises an Objective-C exception that terminates the app.
     if (!new File(uri).size) throw new Error(`Image file ${uri} is absent or empty`);
+    const scalingOptions = await getScalingOptions(uri, maxSidePx);
+    // On iOS, compress blocks the JavaScript thread, so pending renders go first.
+    await delay(0);
     const base64 = await ImageCompressor.compress(uri, {
-      // The "manual" method enlarges small images.
-      compressionMethod: 'auto',
-      maxWidth: maxSidePx,
-      maxHeight: maxSidePx,
+      ...scalingOptions,
       quality,
       output: 'jpg',
       returnableOutputType: 'base64',

@@ -29,3 +29,11 @@ describe('isBackupOverdue', () => {
     expect(isBackupOverdue([{ signatureTimesMs: [] }], null, Date.parse('2030-01-01'))).toBe(false);
   });
 });
+
+it('ignores a last backup date that is in the future', () => {
+  const summaries = [{ signatureTimesMs: [Date.parse('2027-01-01')] }];
+
+  expect(isBackupOverdue(summaries, '2028-01-01T00:00:00.000Z', Date.parse('2027-03-01'))).toBe(
+    true,
+  );
+});

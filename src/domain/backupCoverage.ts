@@ -28,10 +28,13 @@ export function isBackupOverdue(
   lastBackupAtUtc: string | null,
   timeMs: number,
 ): boolean {
+  // A date in the future comes from a wrong clock, and would cover every later signature.
+  const isDateValid = lastBackupAtUtc !== null && Date.parse(lastBackupAtUtc) <= timeMs;
+  const coveredUntilUtc = isDateValid ? lastBackupAtUtc : null;
   return summaries.some(({ signatureTimesMs }) =>
     signatureTimesMs.some(
       (signedAtMs) =>
-        timeMs - signedAtMs >= REMINDER_DELAY_MS && isAfterLastBackup(signedAtMs, lastBackupAtUtc),
+        timeMs - signedAtMs >= REMINDER_DELAY_MS && isAfterLastBackup(signedAtMs, coveredUntilUtc),
     ),
   );
 }

@@ -1,8 +1,10 @@
 import type { ChangeOrderContent } from './changeOrderContent';
 import type { JobSnapshot } from './job';
+import type { PaperSize } from './paperSize';
 import type { PhotoSnapshot } from './photo';
 import type { Business } from './profile';
 import type { PayloadHeader, Seal } from './seal';
+import type { DisplayFormat } from './stampText';
 import type { IsoDate } from './time';
 
 /** The optional texts of page 1. Omitted text is the empty string. */
@@ -47,6 +49,11 @@ export interface CertificatePayload extends PayloadHeader<'certificate'> {
   utcOffsetMinutes: number;
 }
 
+/** The settings that decide how sealed values are printed. */
+export interface PrintFormat extends DisplayFormat {
+  paperSize: PaperSize;
+}
+
 export interface StoredPdf {
   pdfPath: string;
   /** SHA-256 of the PDF bytes, in hex. */
@@ -61,6 +68,7 @@ export interface Certificate {
   seal: Seal;
   /** The exact text of the printed QR. */
   qrText: string;
+  printFormat: PrintFormat;
   pdf: StoredPdf;
   /** The same content with smaller photos, for a text message. */
   textPdf: StoredPdf;

@@ -3,7 +3,7 @@ import { type ChangeOrder, filterByStatus } from './changeOrder';
 import { sumAuthorizedMinor } from './changeOrderCosts';
 import { createJobSnapshot, type Job } from './job';
 import type { JobRecord } from './jobRecord';
-import { createPhotoSnapshot } from './photo';
+import { createPhotoSnapshot, type Photo } from './photo';
 import type { CompletePhotoPair } from './photoPair';
 import { createBusinessSnapshot, type Profile } from './profile';
 import { createPayloadHeader } from './seal';
@@ -30,6 +30,12 @@ function buildCertificateItem(record: JobRecord, changeOrder: ChangeOrder): Cert
   return { content, signatureSealHash: clientSignature.seal.sealHash };
 }
 
+/** The date of a job's first photo, unless that was taken after the work was complete. */
+export function getStartDate({ stamp }: Photo, completedOn: IsoDate | null): IsoDate {
+  const capturedOn = getLocalDate(stamp.capturedAtUtc, stamp.utcOffsetMinutes);
+  return completedOn !== null && completedOn < capturedOn ? completedOn : capturedOn;
+}
+
 /** Builds the content of the job's next certificate version. */
 export function buildCertificateContent(
   record: JobRecord,
@@ -37,14 +43,13 @@ export function buildCertificateContent(
   profile: Profile,
   keyFingerprint: string,
 ): CertificateContent {
-  const firstStamp = (record.photos[0] ?? pair.before).stamp;
   return {
     ...createPayloadHeader('certificateContent', keyFingerprint),
     certificateNumber: formatCertificateNumber(record.job),
     version: record.certificates.length + 1,
     business: createBusinessSnapshot(profile),
     job: createJobSnapshot(record.job),
-    startedOn: getLocalDate(firstStamp.capturedAtUtc, firstStamp.utcOffsetMinutes),
+    startedOn: getStartDate(record.photos[0] ?? pair.before, completedOn),
     completedOn,
     completionStatement: COMPLETION_STATEMENT,
     workSummary: texts.workSummary,

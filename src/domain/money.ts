@@ -97,5 +97,9 @@ export function createCurrencyPattern(currencyCode: CurrencyCode, locale: string
       .replace(/\p{Nd}(?:.\p{Nd}+)?|[\s\p{Cf}]/gu, ''),
   );
   const signs = symbols.join('').match(/\p{Sc}/gu) ?? [];
-  return new RegExp([currencyCode, ...symbols, ...signs].map(escapeRegExp).join('|'), 'gi');
+  const symbol = `(?:${[currencyCode, ...symbols, ...signs].map(escapeRegExp).join('|')})`;
+  // Not between digits, as in "12€50". Not where a point could end the symbol, as in "Q.50".
+  const leadingSymbol = String.raw`(?<!\d.*)${symbol}(?!(?<=[a-z/])\.\d)`;
+  const trailingSymbol = String.raw`${symbol}(?!.*\d)`;
+  return new RegExp(`${leadingSymbol}|${trailingSymbol}`, 'gi');
 }

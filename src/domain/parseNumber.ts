@@ -1,4 +1,5 @@
-import { getDecimalSeparator } from './numberText';
+import { getDecimalSeparator, isGroupSeparator } from './numberText';
+import { normalizeTypedText } from './typedText';
 
 const MAX_TEXT_LENGTH = 40;
 const GROUP_DIGIT_COUNT = 3;
@@ -20,15 +21,8 @@ export type ParsedNumber =
   | { status: 'empty' | 'notANumber' | 'tooManyDecimals' }
   | { status: 'ambiguous'; groupedValue: number; decimalValue: number };
 
-/** Converts the digits, signs and separators of other scripts and keyboards to ASCII. */
 function normalizeCharacters(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/[\u200e\u200f\u061c]/g, '')
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/[−–—]/g, '-')
-    .replace(/[’٬]/g, "'")
-    .replace(/٫/g, '.');
+  return normalizeTypedText(text).replace(/[’٬]/g, "'").replace(/٫/g, '.');
 }
 
 /** The decimal separator is the last point or comma, unless that character occurs twice. */
@@ -52,7 +46,8 @@ function parseMagnitude(
   const value = sign * Number(`0${integerText.replace(/\D/g, '')}.${decimalText}`) + 0;
   if (AMBIGUOUS_PATTERN.test(text) && !text.includes(getDecimalSeparator(locale))) {
     const groupedValue = sign * Number(integerText + decimalText);
-    return maxDecimalCount < GROUP_DIGIT_COUNT
+    const separator = text.charAt(integerText.length);
+    return maxDecimalCount < GROUP_DIGIT_COUNT && isGroupSeparator(separator, locale)
       ? { status: 'valid', value: groupedValue }
       : { status: 'ambiguous', groupedValue, decimalValue: value };
   }

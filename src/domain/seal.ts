@@ -30,6 +30,11 @@ export function formatFingerprint(keyFingerprint: string): string {
   return keyFingerprint.toUpperCase().replace(/(.{4})(?=.)/g, '$1 ');
 }
 
+/** Formats a fingerprint as two lines of four groups, which fit the narrowest phone. */
+export function formatFingerprintLines(keyFingerprint: string): string {
+  return [keyFingerprint.slice(0, 16), keyFingerprint.slice(16)].map(formatFingerprint).join('\n');
+}
+
 /** Formats the first 16 digits of a hash. */
 export function formatShortHash(hash: string): string {
   return formatFingerprint(hash.slice(0, 16));

@@ -10,6 +10,10 @@ export function roundOffFloatError(value: number): number {
   return round(value, 9);
 }
 
+export function roundDown(value: number, decimalCount: number): number {
+  return Math.floor(roundOffFloatError(value * 10 ** decimalCount)) / 10 ** decimalCount;
+}
+
 export function convertToCelsius(value: number, unit: TempUnit): number {
   return unit === 'C'
     ? value
@@ -35,5 +39,5 @@ export function formatTemperature(valueC: number, unit: TempUnit): string {
  */
 export function formatMargin(marginC: number, unit: TempUnit): string {
   const margin = unit === 'C' ? marginC : marginC * FAHRENHEIT_PER_CELSIUS;
-  return formatDegrees(Math.floor(roundOffFloatError(margin * 10)) / 10, unit);
+  return formatDegrees(roundDown(margin, 1), unit);
 }

@@ -8,4 +8,6 @@ export interface SecureStore {
 /** AsyncStorage. The platform may lose its contents, and Android cannot read a value over 2 MB. */
 export interface KeyValueStore extends SecureStore {
   getAllKeys: () => Promise<readonly string[]>;
+  /** The only call that succeeds on iOS when the store's manifest is unreadable. */
+  clear: () => Promise<void>;
 }

@@ -17,6 +17,7 @@ export interface DatePickerProps {
   value: IsoDate;
   maxDate: IsoDate;
   onSelect: (date: IsoDate) => void;
+  /** Android's dialog has closed, with or without a selection. The inline iOS picker never closes itself. */
   onDismiss: () => void;
 }
 

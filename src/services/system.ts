@@ -11,6 +11,8 @@ export interface CurrentTime {
 
 export interface Clock {
   getCurrentTime: () => CurrentTime;
+  /** The offset at `timeMs`, which daylight saving can make differ from the current one. */
+  getUtcOffsetMinutes: (timeMs: number) => number;
 }
 
 export interface LocaleInfo {

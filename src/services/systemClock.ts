@@ -1,16 +1,22 @@
-import { getLocalDate, type IsoDate } from '../domain/time';
+import { formatIsoTime, getLocalDate, type IsoDate } from '../domain/time';
 import type { Clock } from './system';
+
+function getUtcOffsetMinutes(timeMs: number): number {
+  // Unary minus would give negative zero in UTC.
+  return 0 - new Date(timeMs).getTimezoneOffset();
+}
 
 /** The JavaScript runtime's clock and time zone. */
 export const systemClock: Clock = {
   getCurrentTime() {
-    const now = new Date();
+    const timeMs = Date.now();
     return {
-      timeMs: now.getTime(),
-      timeUtc: now.toISOString(),
-      utcOffsetMinutes: 0 - now.getTimezoneOffset(),
+      timeMs,
+      timeUtc: formatIsoTime(timeMs),
+      utcOffsetMinutes: getUtcOffsetMinutes(timeMs),
     };
   },
+  getUtcOffsetMinutes,
 };
 
 export function getToday(clock: Clock): IsoDate {

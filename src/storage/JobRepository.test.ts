@@ -27,6 +27,35 @@ describe('saving', () => {
     expect(await listNames(services, 'records')).toEqual([`${job.id}.2`, `${job.id}.3`]);
   });
 
+  it('deletes a revision that an earlier save failed to delete', async () => {
+    const services = createFakeServices();
+    const job = await saveFirstJob(services);
+    await job.addReading();
+    jest.spyOn(services.fileSystem, 'deleteFile').mockRejectedValueOnce(new Error('EIO'));
+    await job.addReading();
+
+    await job.addReading();
+
+    expect(await listNames(services, 'records')).toEqual([`${job.id}.3`, `${job.id}.4`]);
+  });
+
+  it('builds on a revision that was unreadable only while the job was opened', async () => {
+    const services = createFakeServices();
+    const savedJob = await saveFirstJob(services);
+    await savedJob.addPhoto();
+    const job = await relaunchJob(services, savedJob.id);
+    const error = new Error('EIO');
+    jest
+      .spyOn(services.fileSystem, 'readFile')
+      .mockRejectedValueOnce(error)
+      .mockRejectedValueOnce(error);
+    await job.loadRecord();
+
+    await job.addReading();
+
+    expect((await readStoredRecord(services, job.id)).photos).toHaveLength(1);
+  });
+
   it('applies concurrent changes one after the other', async () => {
     const services = createFakeServices();
     const job = await saveFirstJob(services);

@@ -138,10 +138,12 @@ export class JobRepository {
     base: JobRevision | null,
   ): Promise<void> {
     const jobId = record.job.id;
+    const hasRemovedFiles =
+      base !== null && difference(listFilePaths(base.record), listFilePaths(record)).length > 0;
+    // A save finds its own revision, its base and that one's base. Any other is a leftover.
+    const hasLeftoverRevision = (await this.revisionStore.listRevisions(jobId)).length > 3;
+    if (hasRemovedFiles || hasLeftoverRevision) await this.cleanUpJob(jobId);
     if (base?.baseRevision) await this.revisionStore.deleteRevision(jobId, base.baseRevision);
-    if (base && difference(listFilePaths(base.record), listFilePaths(record)).length > 0) {
-      await this.cleanUpJob(jobId);
-    }
     await this.index.replaceSummaries([jobId], [createJobSummary(record, revision)]);
   }
 

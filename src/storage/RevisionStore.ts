@@ -1,5 +1,3 @@
-import { retry } from 'es-toolkit';
-
 import type { JobRecord } from '../domain/jobRecord';
 import type { FileSystem } from '../services/fileSystem';
 import { readEncryptedFile, writeEncryptedFile } from './encryptedFiles';
@@ -15,9 +13,6 @@ import { NewerFormatError } from './storageErrors';
 import { parseVersionedJson, serializeVersionedJson } from './versionedJson';
 
 const RECORD_NAME_PATTERN = /^([0-9a-f-]{36})\.(\d+)$/;
-
-/** One transient I/O error must not make the app fall back to an older revision. */
-const READ_RETRY_COUNT = 1;
 
 /** The content of one file in `records/`. */
 export interface JobRevision {
@@ -54,8 +49,7 @@ export class RevisionStore {
   /** Resolves null when the revision is unreadable. */
   async readRevision(jobId: string, revision: number): Promise<JobRevision | null> {
     try {
-      const path = getRecordPath(jobId, revision);
-      const bytes = await retry(() => readEncryptedFile(this.context, path), READ_RETRY_COUNT);
+      const bytes = await readEncryptedFile(this.context, getRecordPath(jobId, revision));
       return parseVersionedJson(
         this.context.services.codecs.convertToText(bytes, 'utf8'),
       ) as JobRevision;

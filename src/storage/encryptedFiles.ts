@@ -1,8 +1,13 @@
+import { retry } from 'es-toolkit';
+
 import { decryptBytes, encryptToParts } from '../crypto/encryption';
 import type { Bytes } from '../domain/bytes';
 import { writeCompleteFile } from './freeSpace';
 import { getDocumentUri } from './paths';
 import type { StorageContext } from './StorageContext';
+
+/** One transient I/O error must not make a record or a photo count as damaged. */
+const READ_RETRY_COUNT = 1;
 
 export interface PlaintextFile {
   /** Relative to the document directory. It is also the ciphertext's logical name. */
@@ -27,6 +32,7 @@ export async function readEncryptedFile(
   path: string,
 ): Promise<Bytes> {
   const { fileSystem } = services;
-  const ciphertext = await fileSystem.readFile(getDocumentUri(fileSystem, path));
+  const uri = getDocumentUri(fileSystem, path);
+  const ciphertext = await retry(() => fileSystem.readFile(uri), READ_RETRY_COUNT);
   return decryptBytes(services, encryptionKey, path, ciphertext);
 }

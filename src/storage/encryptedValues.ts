@@ -2,6 +2,9 @@ import { decryptBytes, encryptBytes } from '../crypto/encryption';
 import type { StorageContext } from './StorageContext';
 import { parseVersionedJson, serializeVersionedJson } from './versionedJson';
 
+/** Android stores a larger value, but cannot read it back. */
+const MAX_VALUE_LENGTH = 2_000_000;
+
 export async function writeEncryptedValue(
   { services, encryptionKey }: StorageContext,
   key: string,
@@ -10,7 +13,11 @@ export async function writeEncryptedValue(
   const { codecs, keyValueStore } = services;
   const plaintext = codecs.convertToBytes(serializeVersionedJson(value), 'utf8');
   const ciphertext = await encryptBytes(services, encryptionKey, key, plaintext);
-  await keyValueStore.setItem(key, codecs.convertToText(ciphertext, 'base64'));
+  const storedText = codecs.convertToText(ciphertext, 'base64');
+  if (storedText.length > MAX_VALUE_LENGTH) {
+    throw new RangeError(`The value of key ${key} has ${storedText.length} characters`);
+  }
+  await keyValueStore.setItem(key, storedText);
 }
 
 /**

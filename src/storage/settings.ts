@@ -1,11 +1,16 @@
 import type { Settings } from '../domain/profile';
 import { readEncryptedValue, writeEncryptedValue } from './encryptedValues';
 import type { StorageContext } from './StorageContext';
+import { NewerFormatError, SettingsReadError } from './storageErrors';
 
 const SETTINGS_KEY = 'settings';
 
 export async function readSettings(context: StorageContext): Promise<Settings | null> {
-  return (await readEncryptedValue(context, SETTINGS_KEY)) as Settings | null;
+  try {
+    return (await readEncryptedValue(context, SETTINGS_KEY)) as Settings | null;
+  } catch (error) {
+    throw error instanceof NewerFormatError ? error : new SettingsReadError(error);
+  }
 }
 
 export function writeSettings(context: StorageContext, settings: Settings): Promise<void> {

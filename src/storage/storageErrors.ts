@@ -42,3 +42,9 @@ export class JobNotFoundError extends UserFacingError {
     super(`Job ${jobId} has no record`, { userMessage: 'This job is not on this phone.' });
   }
 }
+
+export class SettingsReadError extends Error {
+  constructor(cause: unknown) {
+    super('Reading the settings from the key-value store failed', { cause });
+  }
+}

@@ -19,9 +19,7 @@ export async function deleteStoredData(services: Services): Promise<void> {
   for (const directory of [RECORDS_DIRECTORY, FILES_DIRECTORY, STAGING_DIRECTORY]) {
     await fileSystem.deleteDirectory(getDocumentUri(fileSystem, directory));
   }
-  for (const key of await keyValueStore.getAllKeys()) {
-    await keyValueStore.removeItem(key);
-  }
+  await keyValueStore.clear();
   await deleteTemporaryFiles(services);
   await deleteAllSharedFiles(services);
   await images.clearCaches();

@@ -1,17 +1,24 @@
 import type { JobRecord } from '../domain/jobRecord';
 import type { PlaintextFile } from '../storage/encryptedFiles';
+import type { StoredJob } from '../storage/JobRepository';
 import { UnreadableJobError } from '../storage/storageErrors';
 import type { AppThunk } from './createAppStore';
 import { jobLoaded, jobSaved } from './jobActions';
 import { selectLoadedJob } from './loadedJobsSlice';
 
+/** A loaded fallback is read again, because its newer revision may have become readable. */
+function getNewestJob(jobId: string): AppThunk<Promise<StoredJob>> {
+  return async (_dispatch, getState, { storage }) => {
+    const loadedJob = selectLoadedJob(getState(), jobId);
+    return loadedJob && !loadedJob.isFallback ? loadedJob : storage.unlocked.jobs.readJob(jobId);
+  };
+}
+
 /** Puts a job's full record in the store and returns it. */
 export function loadJobRecord(jobId: string): AppThunk<Promise<JobRecord>> {
   return (dispatch, getState, { storage }) =>
     storage.enqueueTask(async () => {
-      const loadedJob = selectLoadedJob(getState(), jobId);
-      const isCurrent = loadedJob !== undefined && !loadedJob.isFallback;
-      const storedJob = isCurrent ? loadedJob : await storage.unlocked.jobs.readJob(jobId);
+      const storedJob = await dispatch(getNewestJob(jobId));
       dispatch(jobLoaded(storedJob));
       return storedJob.record;
     });
@@ -29,10 +36,10 @@ export function updateJobRecord(
   return (dispatch, getState, { services, storage }) =>
     storage.enqueueTask(async () => {
       const { jobs } = storage.unlocked;
-      const loadedJob = selectLoadedJob(getState(), jobId);
-      const base = loadedJob ?? (await jobs.readJob(jobId));
+      const base = await dispatch(getNewestJob(jobId));
       // Only a loaded job has told the user that it shows an older revision.
-      if (base.isFallback && !loadedJob) throw new UnreadableJobError(jobId);
+      if (base.isFallback && !selectLoadedJob(getState(), jobId))
+        throw new UnreadableJobError(jobId);
       const updatedRecord = update(base.record);
       const updatedAt = services.clock.getCurrentTime().timeUtc;
       const record = { ...updatedRecord, job: { ...updatedRecord.job, updatedAt } };

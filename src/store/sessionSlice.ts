@@ -12,6 +12,8 @@ interface ReadySession {
 export type Session =
   | { status: 'loading' }
   | { status: 'failed'; userMessage: string }
+  /** The keys and the job files are intact, but the key-value store rejects reads. */
+  | { status: 'settingsUnreadable' }
   /** Job data is stored, but its key is not. */
   | { status: 'keyMissing' }
   /** A new install, or lost settings. Keys and jobs may exist. */

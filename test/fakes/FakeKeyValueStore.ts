@@ -17,6 +17,11 @@ export class FakeKeyValueStore implements KeyValueStore {
     return Promise.resolve();
   }
 
+  clear(): Promise<void> {
+    this.values.clear();
+    return Promise.resolve();
+  }
+
   getAllKeys(): Promise<string[]> {
     return Promise.resolve([...this.values.keys()]);
   }

@@ -10,6 +10,7 @@ export function createFakeClock() {
       timeUtc: formatIsoTime(timeMs),
       utcOffsetMinutes: UTC_OFFSET_MINUTES,
     }),
+    getUtcOffsetMinutes: () => UTC_OFFSET_MINUTES,
     advanceTime: (durationMs: number) => {
       timeMs += durationMs;
     },

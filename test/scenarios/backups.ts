@@ -1,6 +1,7 @@
 import { once } from 'es-toolkit';
 
 import { createPassphraseKey } from '../../src/crypto/passphraseKey';
+import type { DateRange } from '../../src/domain/backupCoverage';
 import type { Bytes } from '../../src/domain/bytes';
 import { applyBackup } from '../../src/features/backup/applyBackup';
 import { exportBackup } from '../../src/features/backup/backupThunks';
@@ -20,9 +21,12 @@ interface RunningApp {
 /** The key of `PASSPHRASE`. Deriving it is slow by design, so a test file does so once. */
 export const getBackupKey = once(() => createPassphraseKey(createFakeServices(), PASSPHRASE));
 
-/** Resolves the content of a backup of all jobs. */
-export async function createBackupBytes({ services, store }: RunningApp) {
-  const { file } = await store.dispatch(exportBackup(await getBackupKey(), null));
+/** Resolves the content of a backup, by default of all jobs. */
+export async function createBackupBytes(
+  { services, store }: RunningApp,
+  range: DateRange | null = null,
+) {
+  const { file } = await store.dispatch(exportBackup(await getBackupKey(), range));
   const bytes = await services.fileSystem.readFile(file.uri);
   await deleteBackupFile(services, file);
   return bytes;

@@ -1,4 +1,4 @@
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { clear, createStore, del, get, keys, set } from 'idb-keyval';
 
 import type { KeyValueStore } from '../../../src/services/keyValueStores';
 
@@ -10,5 +10,6 @@ export function createKeyValueStore(databaseName: string): KeyValueStore {
     setItem: (key, value) => set(key, value, store),
     removeItem: (key) => del(key, store),
     getAllKeys: () => keys<string>(store),
+    clear: () => clear(store),
   };
 }

@@ -40,7 +40,8 @@ function reloadJobs(jobIds: readonly string[]): AppThunk {
 /** Ends Setup with the business details of the backup. */
 function adoptSettings({ manifest, settings: { profile } }: ValidatedBackup): AppThunk {
   return async (dispatch, getState, { storage }) => {
-    const hasEveryJob = isSubset(manifest.jobIds, selectJobIds(getState()));
+    const hasEveryJob =
+      manifest.range === null && isSubset(manifest.jobIds, selectJobIds(getState()));
     const settings = { profile, lastBackupAtUtc: hasEveryJob ? manifest.createdAtUtc : null };
     await writeSettings(storage.unlocked, settings);
     const { keyFingerprint } = storage.unlocked.signingKey;
@@ -67,6 +68,11 @@ export function applyBackup(
         dispatch(reloadJobs(manifest.jobIds)),
       );
       if (isSetup) await dispatch(adoptSettings(backup));
-      return { backupCreatedAtUtc: manifest.createdAtUtc, jobs, omittedEntryCount };
+      return {
+        backupCreatedAtUtc: manifest.createdAtUtc,
+        range: manifest.range,
+        jobs,
+        omittedEntryCount,
+      };
     });
 }

@@ -155,3 +155,27 @@ it('adds no job when only the last entry of the backup is missing', async () => 
   await expect(job.store.dispatch(restore)).rejects.toMatchObject({ reason: 'missingEntry' });
   expect(services.fileSystem.listUris('file:///documents/')).toHaveLength(1);
 });
+
+it('reports a kept job that lacks signed work of the backup', async () => {
+  const { job, relaunchWithCorruptRevision } = await setUpJob();
+  await job.addChangeOrder();
+  await job.signPendingChangeOrders();
+  const backup = await createBackupBytes(job);
+  const relaunchedJob = await relaunchWithCorruptRevision(3);
+  await relaunchedJob.loadRecord();
+  await relaunchedJob.addReading();
+
+  const { jobs } = await restoreBackupBytes(relaunchedJob, backup);
+
+  expect(jobs).toMatchObject([{ outcome: 'keptDiverged' }]);
+});
+
+it('repairs a job whose readable revision equals the backup', async () => {
+  const { job, renameJob, relaunchWithCorruptRevision } = await setUpJob();
+  const backup = await createBackupBytes(job);
+  await renameJob('Second');
+
+  const { jobs } = await restoreBackupBytes(await relaunchWithCorruptRevision(2), backup);
+
+  expect(jobs).toMatchObject([{ outcome: 'repaired' }]);
+});

@@ -186,3 +186,13 @@ describe('on a phone with jobs and lost settings', () => {
     expect(selectSettings(state).lastBackupAtUtc).toBeNull();
   });
 });
+
+it('sets no last backup date from a backup of a date range', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  const backup = await createBackupBytes(job, { fromDate: '2027-03-01', toDate: '2027-03-01' });
+  const phone = await launchPhone();
+
+  await restoreBackupBytes(phone, backup);
+
+  expect(selectSettings(phone.store.getState()).lastBackupAtUtc).toBeNull();
+});

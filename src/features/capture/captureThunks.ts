@@ -102,10 +102,9 @@ function addPhoto(record: JobRecord, photo: Photo): JobRecord {
 /** Stores the photo and deletes the camera's file. After a failure the file stays, for a retry. */
 export function keepPhoto({ photo, imageUri, imageBytes }: UnsavedPhoto): AppThunk {
   return async (dispatch, _getState, { services }) => {
-    const [displayBytes, thumbnailBytes] = await Promise.all([
-      services.images.resizeJpeg(imageUri, DISPLAY_COPY_OPTIONS),
-      services.images.resizeJpeg(imageUri, THUMBNAIL_OPTIONS),
-    ]);
+    // In sequence, because each call decodes the photo at full size.
+    const displayBytes = await services.images.resizeJpeg(imageUri, DISPLAY_COPY_OPTIONS);
+    const thumbnailBytes = await services.images.resizeJpeg(imageUri, THUMBNAIL_OPTIONS);
     await dispatch(
       updateJobRecord(photo.stamp.jobId, (record) => addPhoto(record, photo), [
         { path: photo.filePath, bytes: imageBytes },

@@ -9,7 +9,12 @@ import { getFilePath } from '../../storage/paths';
 import type { AppThunk } from '../../store/createAppStore';
 import { loadJobRecord, updateJobRecord } from '../../store/jobRecordThunks';
 import { printDocument, type PrintedDocument } from '../printing/printDocument';
-import { assertContentIsCurrent, assertPairIsIntact, assertPhotosArePrinted } from './issueChecks';
+import { getPrintFormat } from '../printing/renderDocument';
+import {
+  assertContentIsCurrent,
+  assertPhotosAreIntact,
+  assertPhotosArePrinted,
+} from './issueChecks';
 import { buildIssuedDocument, createPrintableCertificate } from './printableCertificate';
 import {
   sealCertificate,
@@ -34,6 +39,7 @@ function storeCertificate(
     const jobId = content.job.id;
     const certificate: Certificate = {
       ...sealed.certificate,
+      printFormat: dispatch(getPrintFormat()),
       pdf: await describePdf(services, jobId, pdfBytes.email),
       textPdf: await describePdf(services, jobId, pdfBytes.text),
     };
@@ -69,14 +75,14 @@ export function issueCertificate(
     assertSignerRole(signed.clientSignature, 'client');
     const record = await dispatch(loadJobRecord(content.job.id));
     assertContentIsCurrent(getState(), record, content);
-    await dispatch(assertPairIsIntact(record, content));
+    await dispatch(assertPhotosAreIntact(record, content));
 
     const sealed = await sealCertificate(services, storage.unlocked.signingKey, signed);
     const signatures = [...record.signatures, ...sealed.signatures];
     const issuedDocument = buildIssuedDocument(sealed.certificate, signatures);
     const printable = createPrintableCertificate(record, issuedDocument);
     const printed = await dispatch(printDocument(printable, monitor));
-    assertPhotosArePrinted(content, printed.unreadablePhotoIds);
+    assertPhotosArePrinted(printed.unreadablePhotoIds);
     return dispatch(storeCertificate(sealed, printed));
   };
 }

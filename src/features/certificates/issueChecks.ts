@@ -5,6 +5,7 @@ import { rebuildContent } from '../../domain/certificateChoices';
 import { UserFacingError } from '../../domain/errors';
 import { getById, type JobRecord } from '../../domain/jobRecord';
 import { PHOTO_KIND_LABELS } from '../../domain/photo';
+import { yieldToUi } from '../../services/yieldToUi';
 import type { AppThunk, RootState } from '../../store/createAppStore';
 import { selectKeyFingerprint, selectProfile } from '../../store/sessionSlice';
 import { checkPhotoSeal } from '../photos/photoThunks';
@@ -28,35 +29,42 @@ export function assertContentIsCurrent(
   }
 }
 
-/** Rejects unless the stored originals of both page 1 photos match their seals. */
-export function assertPairIsIntact(
+/** Rejects unless every original that Verify will check matches its seal. */
+export function assertPhotosAreIntact(
   record: JobRecord,
-  { beforePhoto, afterPhoto }: CertificateContent,
+  { beforePhoto, afterPhoto, items }: CertificateContent,
 ): AppThunk {
+  const checks = [
+    ...[beforePhoto, afterPhoto].map(({ stamp }) => ({
+      photoId: stamp.photoId,
+      subject: `The original ${PHOTO_KIND_LABELS[stamp.kind]} photo`,
+      advice: 'Choose another pair, or restore a backup.',
+    })),
+    ...items.flatMap(({ content }) =>
+      content.photos.map(({ stamp }) => ({
+        photoId: stamp.photoId,
+        subject: `The photo of change order ${content.number}`,
+        advice: 'Restore a backup, or void that item and add it again.',
+      })),
+    ),
+  ];
   return async (dispatch) => {
-    for (const { stamp } of [beforePhoto, afterPhoto]) {
-      const sealStatus = await dispatch(checkPhotoSeal(getById(record.photos, stamp.photoId)));
+    for (const { photoId, subject, advice } of checks) {
+      await yieldToUi();
+      const sealStatus = await dispatch(checkPhotoSeal(getById(record.photos, photoId)));
       if (sealStatus === 'intact') continue;
       const problem = sealStatus === 'altered' ? 'no longer matches its seal' : 'could not be read';
-      throw new UserFacingError(`The original of photo ${stamp.photoId} is ${sealStatus}`, {
-        userMessage: `The original ${PHOTO_KIND_LABELS[stamp.kind]} photo ${problem}. Choose another pair, or restore a backup.`,
+      throw new UserFacingError(`The original of photo ${photoId} is ${sealStatus}`, {
+        userMessage: `${subject} ${problem}. ${advice}`,
       });
     }
   };
 }
 
 /** Throws when any photo printed as a labelled box, because an issued PDF is never reprinted. */
-export function assertPhotosArePrinted(
-  { items }: CertificateContent,
-  unreadablePhotoIds: readonly string[],
-): void {
+export function assertPhotosArePrinted(unreadablePhotoIds: readonly string[]): void {
   if (unreadablePhotoIds.length === 0) return;
-  const affectedItem = items.find(({ content }) =>
-    content.photos.some(({ stamp }) => unreadablePhotoIds.includes(stamp.photoId)),
-  );
   throw new UserFacingError(`Photos ${unreadablePhotoIds.join(', ')} have no decodable copy`, {
-    userMessage: affectedItem
-      ? `The photo of change order ${affectedItem.content.number} could not be read. Restore a backup, or void that item and add it again.`
-      : 'The phone could not resize the Before and After photos. Close other apps, then try again.',
+    userMessage: 'The phone could not resize the photos. Close other apps, then try again.',
   });
 }

@@ -16,7 +16,7 @@ export interface SignedCertificateContent {
 }
 
 export interface SealedCertificate {
-  certificate: Omit<Certificate, 'pdf' | 'textPdf'>;
+  certificate: Omit<Certificate, 'printFormat' | 'pdf' | 'textPdf'>;
   signatures: Signature[];
 }
 

@@ -13,14 +13,13 @@ export function getEditDraftId(jobId: string, changeOrderId: string): DraftId {
   return { jobId, formName: `change-orders/${changeOrderId}` };
 }
 
-/** False for a blank draft, and for one that outlived the save of its item. */
+/** False for a draft of prefilled values only, and for one that outlived the save of its item. */
 export function isUnfinishedItem(record: JobRecord, draft: ItemFormInput): boolean {
   if (record.changeOrders.some(({ id }) => id === draft.id)) return false;
   const typedTexts = [
     draft.description,
     draft.laborHours,
     ...draft.materials.flatMap(({ name, qty, unitCostMinor }) => [name, qty, unitCostMinor]),
-    draft.taxRatePct,
     draft.scheduleDays,
     draft.paymentChange,
   ];

@@ -1,5 +1,6 @@
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
+import { launchStore } from '../../../test/scenarios/launchStore';
 import { deleteExpiredSharedFiles } from '../../storage/sharedFiles';
 import { StorageFullError } from '../../storage/storageErrors';
 import { exportEvidence, renewEvidenceZip } from './evidenceThunks';
@@ -22,6 +23,16 @@ describe('exportEvidence', () => {
       fileName: 'Evidence_Jose-Munoz_2027-03-01.zip',
       mimeType: 'application/zip',
     });
+  });
+
+  it('reports that an older revision was exported', async () => {
+    const { services, jobId } = await saveJobWithPhoto();
+    await services.fileSystem.corruptFile(`records/${jobId}.2`);
+    const store = await launchStore(services);
+
+    const { faults } = await store.dispatch(exportEvidence(jobId));
+
+    expect(faults).toEqual([{ path: 'records/', reason: 'olderRevision' }]);
   });
 
   it('leaves only the ZIP in the cache', async () => {

@@ -8,6 +8,7 @@ import { createSharedFileUri, SHARED_FILE_LIFETIME_MS } from '../../storage/shar
 import { createTemporaryUri, deleteTemporaryFile } from '../../storage/temporaryFiles';
 import type { AppThunk } from '../../store/createAppStore';
 import { loadJobRecord } from '../../store/jobRecordThunks';
+import { selectLoadedJob } from '../../store/loadedJobsSlice';
 import { selectProfile } from '../../store/sessionSlice';
 import { estimateArchiveByteCount, generateArchiveFiles } from './archive/archiveFiles';
 import type { FileFault } from './archive/FileFault';
@@ -50,7 +51,8 @@ export function exportEvidence(
 
     const { businessName } = selectProfile(getState());
     const subject = { record, businessName, exportedAtUtc: clock.getCurrentTime().timeUtc };
-    const faults: FileFault[] = [];
+    const isFallback = selectLoadedJob(getState(), jobId)?.isFallback;
+    const faults: FileFault[] = isFallback ? [{ path: 'records/', reason: 'olderRevision' }] : [];
     const files = generateArchiveFiles(storage.unlocked, subject, faults);
     const fileName = createFileName(['Evidence', record.job.clientName, getToday(clock)], 'zip');
 

@@ -59,6 +59,8 @@ describe('an amount', () => {
     ['1\u202f250,00\u00a0€', 'EUR', 'fr-FR', 125_000],
     ['1,250', 'USD', 'en-US', 125_000],
     ['1.250', 'EUR', 'de-DE', 125_000],
+    ['$.50', 'USD', 'en-US', 50],
+    ['\u202a$85\u200b', 'USD', 'en-US', 8500],
     ['85 usd', 'USD', 'en-US', 8500],
     ['$85', 'CAD', 'en-US', 8500],
     ['19.99', 'USD', 'en-US', 1999],
@@ -97,3 +99,17 @@ describe('an amount', () => {
     expect(createMoneySchema(currencyCode, locale).validateSync(text)).toBe(1250);
   });
 });
+
+it.each([
+  ['12€50', 'EUR', 'fr-FR', 'This is not a number'],
+  ['Q.50', 'GTQ', 'es-GT', 'This is not a number'],
+  ['S/.50', 'PEN', 'es-PE', 'This is not a number'],
+  ['3.499', 'CAD', 'fr-CA', 'This could mean 3499 or 3,499.'],
+] as const)(
+  'does not guess at the amount %p of %s in %s',
+  (text, currencyCode, locale, expectedMessage) => {
+    expect(() => createMoneySchema(currencyCode, locale).validateSync(text)).toThrow(
+      expectedMessage,
+    );
+  },
+);

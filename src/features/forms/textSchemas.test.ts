@@ -25,9 +25,16 @@ it('trims an e-mail address', () => {
   expect(emailSchema.validateSync(' Dana+roof@example.com ')).toBe('Dana+roof@example.com');
 });
 
-it.each(['dana', 'dana@example', 'a@example.com, b@example.com'])(
+it.each(['dana', 'mailto:a@example.com', 'dana@example', 'a@example.com, b@example.com'])(
   'refuses the e-mail address %p',
   (text) => {
     expect(() => emailSchema.validateSync(text)).toThrow('Enter one e-mail address');
+  },
+);
+
+it.each(['\u200b', '\u200e\u200f', '\u3164', '\u00ad'])(
+  'reads the invisible text %j as empty',
+  (text) => {
+    expect(createTextSchema(80).validateSync(text)).toBe('');
   },
 );

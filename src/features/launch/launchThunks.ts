@@ -4,6 +4,7 @@ import { getUserMessage } from '../../domain/errors';
 import { deferToNextLaunch } from '../../storage/deferToNextLaunch';
 import { readSettings } from '../../storage/settings';
 import { deleteExpiredSharedFiles } from '../../storage/sharedFiles';
+import { SettingsReadError } from '../../storage/storageErrors';
 import { deleteTemporaryFiles } from '../../storage/temporaryFiles';
 import type { AppThunk } from '../../store/createAppStore';
 import {
@@ -34,6 +35,7 @@ function loadSession(): AppThunk<Promise<Session>> {
       if (!settings) return { status: 'needsSetup' };
       return { status: 'ready', settings, keyFingerprint: signingKey.keyFingerprint };
     } catch (error) {
+      if (error instanceof SettingsReadError) return { status: 'settingsUnreadable' };
       return { status: 'failed', userMessage: getUserMessage(error, READ_FAILURE_MESSAGE) };
     }
   };
@@ -76,6 +78,14 @@ export function launchApp(): AppThunk {
 export function deleteAllData(): AppThunk {
   return async (dispatch, _getState, { storage }) => {
     await storage.enqueueTask(() => storage.destroyKeys());
+    await dispatch(launchApp());
+  };
+}
+
+/** Discards the settings, drafts and index. Jobs are untouched, and launch rebuilds their index. */
+export function resetSettings(): AppThunk {
+  return async (dispatch, _getState, { services, storage }) => {
+    await storage.enqueueTask(() => services.keyValueStore.clear());
     await dispatch(launchApp());
   };
 }

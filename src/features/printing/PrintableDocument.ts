@@ -1,4 +1,5 @@
 import type { DocumentOptions } from '../../documents/documentInputs';
+import type { PrintFormat } from '../../domain/certificate';
 import type { JobRecord } from '../../domain/jobRecord';
 import type { Photo, PhotoSnapshot } from '../../domain/photo';
 
@@ -20,6 +21,8 @@ export interface WeightedPhoto {
 export interface PrintableDocument {
   /** Exactly the photos that `renderHtml` shows, each once. */
   photos: WeightedPhoto[];
+  /** By default the current settings. An issued certificate keeps its own. */
+  printFormat?: PrintFormat;
   renderHtml: (options: DocumentOptions) => string;
 }
 

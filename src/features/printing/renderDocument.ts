@@ -1,3 +1,4 @@
+import type { PrintFormat } from '../../domain/certificate';
 import type { TaskMonitor } from '../../services/TaskMonitor';
 import { createJpegDataUri } from '../../storage/ImageCache';
 import type { AppThunk } from '../../store/createAppStore';
@@ -5,21 +6,27 @@ import { selectProfile } from '../../store/sessionSlice';
 import { loadDocumentPhotos, type LoadedPhoto } from './documentPhotos';
 import type { PrintableDocument } from './PrintableDocument';
 
-/** Renders HTML with `photos`, in the phone's locale and the profile's units and paper size. */
+/** Returns the phone's locale with the profile's units and paper size. */
+export function getPrintFormat(): AppThunk<PrintFormat> {
+  return (_dispatch, getState, { services }) => {
+    const { tempUnit, paperSize } = selectProfile(getState());
+    return { locale: services.system.getLocaleInfo().locale, tempUnit, paperSize };
+  };
+}
+
 export function renderDocument(
   printable: PrintableDocument,
   photos: readonly LoadedPhoto[],
 ): AppThunk<string> {
-  return (_dispatch, getState, { services }) => {
-    const { tempUnit, paperSize } = selectProfile(getState());
-    const { locale } = services.system.getLocaleInfo();
+  return (dispatch, _getState, { services }) => {
+    const printFormat = printable.printFormat ?? dispatch(getPrintFormat());
     const photoUris = new Map(
       photos.map(({ photo, jpegBytes }) => [
         photo.id,
         createJpegDataUri(services.codecs, jpegBytes),
       ]),
     );
-    return printable.renderHtml({ locale, tempUnit, paperSize, photoUris });
+    return printable.renderHtml({ ...printFormat, photoUris });
   };
 }
 

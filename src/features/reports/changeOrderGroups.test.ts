@@ -54,3 +54,18 @@ it('leaves out a declined item', async () => {
 
   expect(await listGroups(job, [item])).toEqual([]);
 });
+
+it('adds a voided item that the same signature covers', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  const item = await job.addChangeOrder();
+  const voidedItem = await job.addChangeOrder();
+  await job.signPendingChangeOrders();
+  await job.store.dispatch(closeChangeOrder(job.id, voidedItem.id, 'voided', 'Not needed'));
+
+  const [group] = await listGroups(job, [item]);
+
+  expect(group?.items.map(({ changeOrder }) => changeOrder.status)).toEqual([
+    'authorized',
+    'voided',
+  ]);
+});

@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+
 import type { ChangeOrderGroup } from '../../documents/documentInputs';
 import { type ChangeOrder, filterByStatus } from '../../domain/changeOrder';
 import { buildChangeOrderReview } from '../../domain/changeOrderContent';
@@ -34,7 +36,14 @@ export function listChangeOrderGroups(
   profile: Profile,
   keyFingerprint: string,
 ): ChangeOrderGroup[] {
-  const changeOrders = record.changeOrders.filter(({ id }) => changeOrderIds.includes(id));
+  const selectedItems = record.changeOrders.filter(({ id }) => changeOrderIds.includes(id));
+  const signatureIds = compact(selectedItems.map(({ signatureId }) => signatureId));
+  // A signature's totals include its voided items, so a copy must always show those.
+  const changeOrders = record.changeOrders.filter(
+    ({ id, status, signatureId }) =>
+      changeOrderIds.includes(id) ||
+      (status === 'voided' && signatureIds.includes(signatureId ?? '')),
+  );
   const signedGroups = listSignedGroups(record, changeOrders);
   const pendingItems = filterByStatus(changeOrders, 'pending');
   if (pendingItems.length === 0) return signedGroups;

@@ -63,3 +63,13 @@ it('opens the share sheet when the composer rejects', async () => {
   expect(await store.dispatch(sendDocument(OUTGOING, 'text', ''))).toBe('shareSheet');
   expect(sharing.openShareSheet).toHaveBeenCalledTimes(1);
 });
+
+it('texts a phone number without its extension', async () => {
+  const { store, sharing } = setUpSending();
+
+  await store.dispatch(sendDocument(OUTGOING, 'text', '(555) 010-4477 ext. 12'));
+
+  expect(sharing.textComposer.composeMessage).toHaveBeenCalledWith(
+    expect.objectContaining({ recipient: '(555) 010-4477' }),
+  );
+});

@@ -1,5 +1,6 @@
 import type { Bytes } from '../../domain/bytes';
 import type { Channel } from '../../domain/pdfBudget';
+import { removePhoneExtension } from '../../domain/typedText';
 import type { Attachment, Composer, ComposeResult, Message } from '../../services/sharing';
 import type { AppThunk } from '../../store/createAppStore';
 import { writeAttachment } from './attachmentThunks';
@@ -48,7 +49,12 @@ export function sendDocument(
   return async (dispatch, _getState, { services: { sharing } }) => {
     const attachment = await dispatch(attachPdf(outgoing, channel));
     const composer = channel === 'text' ? sharing.textComposer : sharing.emailComposer;
-    const message = { recipient, subject: outgoing.subject, body: outgoing.body, attachment };
+    const message = {
+      recipient: channel === 'text' ? removePhoneExtension(recipient) : recipient,
+      subject: outgoing.subject,
+      body: outgoing.body,
+      attachment,
+    };
     const result = await composeIfAvailable(composer, message).catch(() => null);
     if (result) return result;
     await sharing.openShareSheet(attachment);

@@ -4,14 +4,14 @@ import type { Certificate } from '../../domain/certificate';
 import type { CertificateQr } from '../../domain/certificateQr';
 import { formatJobSubtitle } from '../../domain/job';
 import { formatMoney } from '../../domain/money';
-import { formatFingerprint, formatShortHash } from '../../domain/seal';
+import { formatFingerprintLines, formatShortHash } from '../../domain/seal';
 import { formatDate, formatLocalTime, formatUtcTime } from '../../domain/time';
 import type { Detail } from '../../ui/DetailList';
 import type { StoredCertificate } from './Verification';
 
 export function listSealDetails(keyFingerprint: string, payloadHash: string): Detail[] {
   return [
-    { label: 'Key fingerprint', value: formatFingerprint(keyFingerprint), isCode: true },
+    { label: 'Key fingerprint', value: formatFingerprintLines(keyFingerprint), isCode: true },
     { label: 'Certificate seal', value: formatShortHash(payloadHash), isCode: true },
   ];
 }

@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 
 import type { SigningKeyMaterial } from '../../crypto/keys';
 import type { KdfParameters } from '../../crypto/passphraseKey';
+import type { DateRange } from '../../domain/backupCoverage';
 import { type JobRecord, listFilePaths } from '../../domain/jobRecord';
 import type { Settings } from '../../domain/profile';
 
@@ -34,6 +35,8 @@ export interface BackupHeader {
 
 export interface BackupManifest {
   createdAtUtc: string;
+  /** Null for a backup of all jobs. */
+  range: DateRange | null;
   /** In the order of their entries. */
   jobIds: string[];
 }

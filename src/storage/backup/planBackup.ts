@@ -15,6 +15,7 @@ const FILES_PER_PHOTO = 3;
 const FILES_PER_CERTIFICATE = 2;
 
 export interface BackupPlan {
+  range: DateRange | null;
   includedJobs: JobSummary[];
   excludedJobs: JobSummary[];
   /** Jobs without a summary, whose date is therefore unknown. */
@@ -43,15 +44,15 @@ export async function planBackup(
 ): Promise<BackupPlan> {
   // The job list can be incomplete after a failed launch, so the index is compared with the records.
   const { summaries, unreadableJobIds } = await jobs.repairIndex(noop);
-  const { utcOffsetMinutes } = clock.getCurrentTime();
   const [includedJobs, excludedJobs] = partition(
     summaries,
-    ({ updatedAtMs }) => range === null || isInDateRange(updatedAtMs, range, utcOffsetMinutes),
+    ({ updatedAtMs }) =>
+      range === null || isInDateRange(updatedAtMs, range, clock.getUtcOffsetMinutes(updatedAtMs)),
   );
   let estimatedByteCount = METADATA_BYTE_COUNT;
   for (const [index, summary] of includedJobs.entries()) {
     await reportStageProgress(monitor, 'preparing', index / includedJobs.length);
     estimatedByteCount += await estimateJobSize(fileSystem, summary);
   }
-  return { includedJobs, excludedJobs, unreadableJobIds, estimatedByteCount };
+  return { range, includedJobs, excludedJobs, unreadableJobIds, estimatedByteCount };
 }

@@ -1,6 +1,8 @@
+import { differenceBy } from 'es-toolkit';
+
 import { encryptBytes } from '../../crypto/encryption';
 import { type JobRecord, listFilePaths } from '../../domain/jobRecord';
-import type { RestoredJob } from '../../domain/restoreReport';
+import type { RecordOutcome, RestoredJob } from '../../domain/restoreReport';
 import type { UnlockedStorage } from '../AppStorage';
 import { type PlaintextFile, readEncryptedFile } from '../encryptedFiles';
 import type { StoredJob } from '../JobRepository';
@@ -64,6 +66,16 @@ function isNewer(record: JobRecord, otherRecord: JobRecord): boolean {
   return Date.parse(record.job.updatedAt) > Date.parse(otherRecord.job.updatedAt);
 }
 
+function classifyKeptRecord(storedRecord: JobRecord, backupRecord: JobRecord): RecordOutcome {
+  if (isNewer(backupRecord, storedRecord)) return 'keptOlder';
+  const missingSignatures = differenceBy(
+    backupRecord.signatures,
+    storedRecord.signatures,
+    ({ id }) => id,
+  );
+  return missingSignatures.length > 0 ? 'keptDiverged' : 'kept';
+}
+
 /** Adds or repairs one job, and consumes all of `files`. A readable newest revision is kept. */
 export async function restoreJob(
   storage: UnlockedStorage,
@@ -75,7 +87,7 @@ export async function restoreJob(
     await storage.jobs.saveJob({ record, files, isIndexDeferred: true }, null);
     return { id, clientName, outcome: 'added', repairedFileCount: 0 };
   }
-  if (storedJob === 'unreadable' || (storedJob.isFallback && isNewer(record, storedJob.record))) {
+  if (storedJob === 'unreadable' || (storedJob.isFallback && !isNewer(storedJob.record, record))) {
     const repairedFileCount = await repairFiles(storage, record, files);
     await storage.jobs.saveJob({ record }, storedJob === 'unreadable' ? null : storedJob);
     return { id, clientName, outcome: 'repaired', repairedFileCount };
@@ -83,7 +95,7 @@ export async function restoreJob(
   return {
     id,
     clientName: storedJob.record.job.clientName,
-    outcome: isNewer(record, storedJob.record) ? 'keptOlder' : 'kept',
+    outcome: classifyKeptRecord(storedJob.record, record),
     repairedFileCount: await repairFiles(storage, storedJob.record, files),
   };
 }

@@ -45,7 +45,11 @@ export async function writeBackup(
   const { services } = storage;
   const { codecs, fileSystem } = services;
   const header: BackupHeader = { formatVersion: BACKUP_FORMAT_VERSION, kdf: key.kdf };
-  const manifest: BackupManifest = { createdAtUtc, jobIds: plan.includedJobs.map(({ id }) => id) };
+  const manifest: BackupManifest = {
+    createdAtUtc,
+    range: plan.range,
+    jobIds: plan.includedJobs.map(({ id }) => id),
+  };
   const signingKey = await readSigningKey(services);
   const omittedItems = plan.unreadableJobIds.map((jobId) => describeUnreadableJob(jobId));
 

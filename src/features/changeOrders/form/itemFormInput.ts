@@ -1,5 +1,6 @@
 import type { ChangeOrder, ChangeOrderTerms, MaterialLine, Tax } from '../../../domain/changeOrder';
 import type { CurrencyCode } from '../../../domain/currency';
+import type { JobRecord } from '../../../domain/jobRecord';
 import { formatPlainNumber } from '../../../domain/numberText';
 import type { Profile } from '../../../domain/profile';
 import { formatMoneyInput } from '../../forms/numberSchemas';
@@ -28,24 +29,39 @@ export interface ItemFormInput {
 
 export const BLANK_MATERIAL_LINE: MaterialLineInput = { name: '', qty: '', unitCostMinor: '' };
 
+function convertTaxToInput(
+  tax: Tax | null,
+  locale: string,
+): Pick<ItemFormInput, 'taxBase' | 'taxRatePct'> {
+  return tax
+    ? { taxBase: tax.base, taxRatePct: formatPlainNumber(tax.ratePct, locale) }
+    : { taxBase: 'none', taxRatePct: '' };
+}
+
 /** The default rate is in the profile's currency, so a job in another currency does not get it. */
+function findInitialRateMinor({ job, changeOrders }: JobRecord, profile: Profile): number | null {
+  const lastLaborItem = changeOrders.findLast(({ terms }) => terms.laborHours > 0);
+  if (lastLaborItem) return lastLaborItem.terms.rateMinor;
+  return profile.currency === job.currency ? profile.defaultRate : null;
+}
+
+/** Prefills the hourly rate and the tax that the job last used. */
 export function createEmptyItemInput(
   id: string,
+  record: JobRecord,
   profile: Profile,
-  currencyCode: CurrencyCode,
   locale: string,
 ): ItemFormInput {
-  const rateMinor = profile.currency === currencyCode ? profile.defaultRate : null;
+  const rateMinor = findInitialRateMinor(record, profile);
   return {
     id,
     photoIds: [],
     description: '',
     kind: 'charge',
     laborHours: '',
-    rateMinor: formatMoneyInput(rateMinor, currencyCode, locale),
+    rateMinor: formatMoneyInput(rateMinor, record.job.currency, locale),
     materials: [BLANK_MATERIAL_LINE],
-    taxBase: 'none',
-    taxRatePct: '',
+    ...convertTaxToInput(record.changeOrders.at(-1)?.terms.tax ?? null, locale),
     scheduleDirection: 'none',
     scheduleDays: '',
     paymentChange: '',
@@ -78,8 +94,7 @@ export function convertItemToInput(
     laborHours: formatNonZero(terms.laborHours),
     rateMinor: formatMoneyInput(hasRate ? terms.rateMinor : null, currencyCode, locale),
     materials: materials.length > 0 ? materials : [BLANK_MATERIAL_LINE],
-    taxBase: terms.tax?.base ?? 'none',
-    taxRatePct: terms.tax ? formatPlainNumber(terms.tax.ratePct, locale) : '',
+    ...convertTaxToInput(terms.tax, locale),
     scheduleDirection: getScheduleDirection(terms.scheduleChangeDays),
     scheduleDays: formatNonZero(Math.abs(terms.scheduleChangeDays)),
     paymentChange: terms.paymentChange,

@@ -5,6 +5,7 @@ import type { JobRecord } from '../../../domain/jobRecord';
 import { PHOTO_KIND_LABELS } from '../../../domain/photo';
 import { listPhotoPairs } from '../../../domain/photoPair';
 import { isMarginUnsafe } from '../../../domain/reading';
+import { roundDown } from '../../../domain/temperature';
 import { getPhotoBasePath } from './archivePaths';
 
 const DECIMAL_COUNT = 2;
@@ -30,7 +31,8 @@ export function formatPhotosCsv({ photos }: JobRecord): string {
     'Magnetic heading (°)': ({ stamp }) => roundMeasurement(stamp.headingDeg),
     'Air (°C)': ({ stamp }) => roundMeasurement(stamp.reading?.ambientC),
     'Relative humidity (%)': ({ stamp }) => stamp.reading?.rhPct,
-    'Dew point margin (°C)': ({ stamp }) => roundMeasurement(stamp.reading?.marginC),
+    'Dew point margin (°C)': ({ stamp }) =>
+      stamp.reading && roundDown(stamp.reading.marginC, DECIMAL_COUNT),
     'Seal hash': ({ seal }) => seal.sealHash,
     'Key fingerprint': ({ stamp }) => stamp.keyFingerprint,
   });
@@ -45,7 +47,7 @@ export function formatReadingsCsv({ readings }: JobRecord): string {
     'Relative humidity (%)': ({ rhPct }) => rhPct,
     'Surface (°C)': ({ surfaceC }) => roundMeasurement(surfaceC),
     'Dew point (°C)': ({ dewPointC }) => roundMeasurement(dewPointC),
-    'Dew point margin (°C)': ({ marginC }) => roundMeasurement(marginC),
+    'Dew point margin (°C)': ({ marginC }) => roundDown(marginC, DECIMAL_COUNT),
     'Condensation risk': ({ marginC }) => isMarginUnsafe(marginC),
   });
 }

@@ -1,30 +1,34 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { buf as calculateCrc32 } from 'crc-32';
+import { Zip, type ZipInputFile } from 'fflate';
 
 import { concatBytes } from '../../../domain/bytes';
 import type { FileSystem } from '../../../services/fileSystem';
 import type { PlaintextFile } from '../../../storage/encryptedFiles';
 import { StorageFullError } from '../../../storage/storageErrors';
 
-/** fflate computes CRC-32 in JavaScript, so a whole photo at once would block the UI. */
+/** CRC-32 is computed in JavaScript, so a whole photo at once would block the UI. */
 const SLICE_BYTE_COUNT = 256 * 1024;
 
 /** Yields an uncompressed ZIP of `files`. Beyond 4 GiB or 65,535 files, fflate writes ZIP64. */
 async function* generateZipChunks(files: AsyncIterable<PlaintextFile>): AsyncGenerator<Uint8Array> {
   const pendingChunks: Uint8Array[] = [];
-  // For ZipPassThrough entries fflate calls back synchronously, so a throw reaches the caller.
+  // fflate calls back synchronously, so a throw reaches the caller.
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     pendingChunks.push(chunk);
   });
 
   for await (const { path, bytes } of files) {
-    const entry = new ZipPassThrough(path);
+    // Without a JIT, the crc-32 package is nearly twice as fast as fflate's ZipPassThrough.
+    const entry: ZipInputFile = { filename: path, size: bytes.length, crc: 0, compression: 0 };
     zip.add(entry);
     for (let offset = 0; offset < bytes.length; offset += SLICE_BYTE_COUNT) {
-      entry.push(bytes.subarray(offset, offset + SLICE_BYTE_COUNT));
+      const slice = bytes.subarray(offset, offset + SLICE_BYTE_COUNT);
+      entry.crc = calculateCrc32(slice, entry.crc);
+      entry.ondata?.(null, slice, false);
       yield concatBytes(pendingChunks.splice(0));
     }
-    entry.push(new Uint8Array(), true);
+    entry.ondata?.(null, new Uint8Array(), true);
   }
   zip.end();
   yield concatBytes(pendingChunks);

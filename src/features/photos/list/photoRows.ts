@@ -16,7 +16,7 @@ interface GridSection {
 
 export type PhotoRow = { key: string } & (
   | { type: 'heading'; title: string }
-  | { type: 'pair'; pair: PhotoPair; pairNumber: number }
+  | { type: 'pair'; pair: PhotoPair; pairNumber: number; isNextToShoot: boolean }
   | { type: 'grid'; photos: Photo[] }
 );
 
@@ -40,11 +40,14 @@ export function listGridRows(photos: readonly Photo[]): PhotoRow[] {
 
 /** Lists the rows of the Photos tab: the pairs, then a grid for each other kind, newest first. */
 export function listPhotoRows(photos: readonly Photo[]): PhotoRow[] {
-  const pairRows = listPhotoPairs(photos).map((pair, index): PhotoRow => ({
+  const pairs = listPhotoPairs(photos);
+  const nextPair = pairs.findLast(({ after }) => !after);
+  const pairRows = pairs.map((pair, index): PhotoRow => ({
     type: 'pair',
     key: pair.id,
     pair,
     pairNumber: index + 1,
+    isNextToShoot: pair === nextPair,
   }));
   const sectionRows = listGridSections(photos).flatMap((section): PhotoRow[] => [
     { type: 'heading', key: section.kind, title: section.title },

@@ -56,6 +56,11 @@ export const certificateSchema: ObjectSchema<Certificate> = object({
   }).defined(),
   seal: sealSchema,
   qrText: textSchema,
+  printFormat: object({
+    locale: textSchema,
+    tempUnit: createEnumSchema(['C', 'F']),
+    paperSize: createEnumSchema(['letter', 'a4']),
+  }).defined(),
   pdf: storedPdfSchema,
   textPdf: storedPdfSchema,
 }).defined();

@@ -32,6 +32,7 @@ export const headerSchema: ObjectSchema<BackupHeader> = object({
 
 export const manifestSchema: ObjectSchema<BackupManifest> = object({
   createdAtUtc: dateSchema,
+  range: object({ fromDate: dateSchema, toDate: dateSchema }).nullable().defined(),
   jobIds: createListSchema(textSchema.matches(UUID_PATTERN)),
 }).defined();
 

@@ -1,0 +1,120 @@
+/**
+ * The fixtures were written in format version 1, and every later release must open them. Never
+ * regenerate them. Their keys protect nothing else.
+ */
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { screen } from '@testing-library/react-native';
+
+import { listFilePaths } from '../../src/domain/jobRecord';
+import { restoreBackup } from '../../src/features/backup/restoreThunks';
+import { verifyQrText } from '../../src/features/verify/verifyQrText';
+import { readEncryptedFile } from '../../src/storage/encryptedFiles';
+import { selectJobSummaries } from '../../src/store/jobListSlice';
+import { selectProfile } from '../../src/store/sessionSlice';
+import { createFakeServices } from '../fakes/createFakeServices';
+import expectedRecord from '../fixtures/version1/expected-record.json';
+import { renderApp } from '../renderApp';
+import { writePickedFile } from '../scenarios/backups';
+import { getUnlockedStorage, launchStore } from '../scenarios/launchStore';
+import { readStoredRecord } from '../scenarios/readStoredRecord';
+
+const FIXTURE_DIRECTORY = path.join(__dirname, '../fixtures/version1');
+const FIXTURE_PASSPHRASE = 'copper flashing on the ridge';
+
+function listFixtureFiles(subdirectory: string) {
+  const directory = path.join(FIXTURE_DIRECTORY, 'store', subdirectory);
+  return readdirSync(directory, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.join(entry.parentPath, entry.name))
+    .map((filePath) => ({
+      name: decodeURIComponent(path.relative(directory, filePath).replaceAll(path.sep, '/')),
+      content: readFileSync(filePath),
+    }));
+}
+
+async function installStore() {
+  const services = createFakeServices();
+  const { fileSystem, keyValueStore, secureStore } = services;
+  for (const { name, content } of listFixtureFiles('documents')) {
+    await fileSystem.writeFile(fileSystem.documentDirectoryUri + name, content);
+  }
+  for (const { name, content } of listFixtureFiles('key-value-store')) {
+    await keyValueStore.setItem(name, content.toString());
+  }
+  for (const { name, content } of listFixtureFiles('secure-store')) {
+    await secureStore.setItem(name, content.toString());
+  }
+  return services;
+}
+
+async function installBackup() {
+  const services = createFakeServices();
+  const store = await launchStore(services);
+  const uri = await writePickedFile(
+    services,
+    readFileSync(path.join(FIXTURE_DIRECTORY, 'backup.tar')),
+  );
+  await store.dispatch(restoreBackup(uri, FIXTURE_PASSPHRASE));
+  return services;
+}
+
+describe.each([
+  ['store', installStore],
+  ['backup', installBackup],
+])('the version 1 %s', (_name, installFixture) => {
+  it('has its business details', async () => {
+    const store = await launchStore(await installFixture());
+
+    expect(selectProfile(store.getState())).toMatchObject({
+      businessName: 'Ridgeline Remodeling',
+      defaultRate: 8500,
+    });
+  });
+
+  it('lists both jobs', async () => {
+    const store = await launchStore(await installFixture());
+
+    expect(selectJobSummaries(store.getState())).toMatchObject([
+      { clientName: 'José Muñoz', authorizedTotalMinor: 21_083 },
+      { clientName: '山田太郎' },
+    ]);
+  });
+
+  it('has the whole record', async () => {
+    const services = await installFixture();
+
+    expect(await readStoredRecord(services, expectedRecord.job.id)).toMatchObject(expectedRecord);
+  });
+
+  it('has all 11 photo and PDF files', async () => {
+    const services = await installFixture();
+    const storage = getUnlockedStorage(await launchStore(services));
+    const filePaths = listFilePaths(await readStoredRecord(services, expectedRecord.job.id));
+
+    const files = await Promise.all(
+      filePaths.map((filePath) => readEncryptedFile(storage, filePath)),
+    );
+
+    expect(files).toHaveLength(11);
+  });
+
+  it('verifies its certificate under the same key', async () => {
+    const store = await launchStore(await installFixture());
+
+    const verification = await store.dispatch(
+      verifyQrText(String(expectedRecord.certificates[0]?.qrText)),
+    );
+
+    expect(verification).toMatchObject({ status: 'matched', isRestored: false });
+  });
+});
+
+it('resumes the draft in the version 1 store', async () => {
+  await renderApp({
+    services: await installStore(),
+    url: `/jobs/${expectedRecord.job.id}/change-orders/new`,
+  });
+
+  expect(await screen.findByLabelText('Description')).toHaveDisplayValue('Replace the exhaust fan');
+});
