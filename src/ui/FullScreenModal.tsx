@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { MaxFontScaleContext } from './MaxFontScaleContext';
+
 interface FullScreenModalProps {
   /** Called by Android's Back button. */
   onClose: () => void;
@@ -19,7 +21,10 @@ export function FullScreenModal({ onClose, children }: FullScreenModalProps): Re
       onRequestClose={onClose}
     >
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+      <GestureHandlerRootView>
+        {/* A modal that a footer opens would otherwise inherit the footer's limit. */}
+        <MaxFontScaleContext value={undefined}>{children}</MaxFontScaleContext>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { borderWidths, colors, spacing } from './theme';
+import { MaxFontScaleContext } from './MaxFontScaleContext';
+import { borderWidths, colors, MAX_BAR_FONT_SCALE, spacing } from './theme';
 
 /** Room below the text cursor for the rest of its field and one line of error text. */
 const FIELD_CLEARANCE = 48;
@@ -52,7 +53,7 @@ export function Screen({
             style={[styles.footer, surfaceStyle]}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
-            {footer}
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{footer}</MaxFontScaleContext>
           </View>
         </KeyboardStickyView>
       )}

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
+import { MaxFontScaleContext } from './MaxFontScaleContext';
 import { type ColorName, colors, type TextVariant, typography } from './theme';
 
 interface TextProps extends NativeTextProps {
@@ -11,6 +12,7 @@ interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactNode {
   return (
     <NativeText
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
       style={[styles.text, typography[variant], { color: colors[color] }, style]}
       {...props}
     />

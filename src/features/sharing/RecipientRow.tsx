@@ -8,11 +8,10 @@ import { type Channel, isWithinLimit } from '../../domain/pdfBudget';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
-import { MAX_BAR_FONT_SCALE } from '../../ui/theme';
 
 const CHANNEL_DETAILS = {
-  text: { icon: MessageSquareText, noRecipientText: 'No phone number for this client' },
-  email: { icon: Mail, noRecipientText: 'No e-mail for this client' },
+  text: { icon: MessageSquareText, noRecipientText: 'Type the number when you send' },
+  email: { icon: Mail, noRecipientText: 'Type the address when you send' },
 };
 
 interface RecipientRowProps {
@@ -25,17 +24,14 @@ interface RecipientRowProps {
 export function RecipientRow({ channel, recipient, byteCount }: RecipientRowProps): ReactNode {
   const { icon, noRecipientText } = CHANNEL_DETAILS[channel];
   const isTooLarge = channel === 'text' && !isWithinLimit(byteCount, channel);
-  const textProps = {
-    color: isTooLarge ? 'danger' : 'text',
-    maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
-  } as const;
+  const color = isTooLarge ? 'danger' : 'text';
   return (
     <Row>
-      <Icon icon={icon} size="iconSmall" color={textProps.color} />
-      <Text selectable variant="caption" style={styles.recipient} {...textProps}>
+      <Icon icon={icon} size="iconSmall" color={color} />
+      <Text selectable variant="caption" style={styles.recipient} color={color}>
         {isTooLarge ? 'Too large to text. Use e-mail.' : recipient || noRecipientText}
       </Text>
-      <Text variant="captionStrong" style={styles.size} {...textProps}>
+      <Text variant="captionStrong" style={styles.size} color={color}>
         {formatByteCount(byteCount)}
       </Text>
     </Row>

@@ -71,6 +71,7 @@ export function SignaturePadModal({
         <Button
           icon={Eraser}
           label="Clear"
+          canGrow
           isDisabled={acceptance.isPending}
           onPress={() => form.setValue('strokes', [])}
         />

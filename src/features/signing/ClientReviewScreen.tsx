@@ -9,7 +9,6 @@ import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
-import { MAX_BAR_FONT_SCALE } from '../../ui/theme';
 import { useLocale } from '../locale/localeHooks';
 import { navigateBack } from '../navigation/routes';
 import { CLIENT_CONSENT_TEXT } from '../signatures/consentTexts';
@@ -30,16 +29,14 @@ export function ClientReviewScreen({ review, onSign }: ClientReviewScreenProps):
       footer={
         <>
           <Row accessible canWrap isJustified>
-            <Text variant="bodyLarge" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-              {formatCount(review.items.length, 'change')}
-            </Text>
-            <Text variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            <Text variant="bodyLarge">{formatCount(review.items.length, 'change')}</Text>
+            <Text variant="title">
               {thisChangeMinor > 0 && '+'}
               {formatMoney(thisChangeMinor, job.currency, locale)}
             </Text>
           </Row>
           <Row canWrap>
-            <Button label="Sign later" onPress={navigateBack} />
+            <Button label="Sign later" canGrow onPress={navigateBack} />
             <Button variant="primary" icon={PenLine} label="Sign" canGrow onPress={onSign} />
           </Row>
         </>

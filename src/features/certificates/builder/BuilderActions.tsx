@@ -8,7 +8,6 @@ import { Button } from '../../../ui/Button';
 import { FieldError } from '../../../ui/Field';
 import { Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
-import { MAX_BAR_FONT_SCALE } from '../../../ui/theme';
 import type { SignedCertificateContent } from '../sealCertificate';
 import { PreviewModal } from './PreviewModal';
 import type { SignaturesByRole } from './useCertificateSignatures';
@@ -52,12 +51,12 @@ export function BuilderActions({
         <FieldError message="The certificate changed, so its signatures were cleared." />
       )}
       {!isSigned && (
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <Text variant="caption" color="textSecondary">
           {formatMissingSignatures(signatures)}
         </Text>
       )}
       <Row canWrap>
-        <Button icon={Eye} label="Preview" onPress={openPreview} />
+        <Button canGrow icon={Eye} label="Preview" onPress={openPreview} />
         <Button
           canGrow
           variant="primary"

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { takeAndKeepPhoto } from '../../../../test/flows/capture';
@@ -17,6 +18,23 @@ it('shows the total while typing', async () => {
   await openFilledForm();
 
   expect(screen.getByText('$207.50')).toBeOnTheScreen();
+});
+
+describe('while the keyboard is visible', () => {
+  beforeEach(() => {
+    jest.mocked(useKeyboardState).mockReturnValue(true);
+  });
+  afterEach(() => {
+    jest.mocked(useKeyboardState).mockReturnValue(false);
+  });
+
+  it('reduces the footer to the total and Get signature', async () => {
+    await openFilledForm();
+
+    expect(screen.getByText('$207.50')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Get signature' })).toBeEnabled();
+    expect(screen.queryByRole('button', { name: 'Save as pending' })).toBeNull();
+  });
 });
 
 it('takes a removed material out of the total', async () => {

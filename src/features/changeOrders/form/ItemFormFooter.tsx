@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { formatTotalLimitMessage } from '../../../domain/changeOrderLimits';
 import type { AmountRow } from '../../../domain/changeOrderText';
 import { Button } from '../../../ui/Button';
 import { FieldError } from '../../../ui/Field';
-import { Row } from '../../../ui/Stacks';
+import { Column, Row } from '../../../ui/Stacks';
+import { Text } from '../../../ui/Text';
 import { useJobRecord } from '../../jobs/JobRecordContext';
 import { useLocale } from '../../locale/localeHooks';
 import { AmountTable } from '../AmountTable';
@@ -32,7 +34,7 @@ function createTotalRow(
   };
 }
 
-/** The live total and the two ways to save. */
+/** The live total and the two ways to save. It shrinks to one row while the keyboard is visible. */
 export function ItemFormFooter({
   control,
   isSaving,
@@ -46,14 +48,38 @@ export function ItemFormFooter({
     control,
     compute: (input) => calculateLiveCosts(input, currency, locale),
   });
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const isTooLarge = liveCosts.status === 'tooLarge';
+  const totalRow = createTotalRow(liveCosts, formatAmount);
+  const signatureButton = (
+    <Button
+      variant="primary"
+      label="Get signature"
+      canGrow
+      isDisabled={isTooLarge || isSaving}
+      onPress={onGetSignature}
+    />
+  );
 
+  if (isKeyboardVisible && !isTooLarge) {
+    return (
+      <Row gap="md" canWrap>
+        <Column accessible>
+          <Text variant="overline" color="textSecondary">
+            {totalRow.label}
+          </Text>
+          <Text variant="heading">{totalRow.amount}</Text>
+        </Column>
+        {signatureButton}
+      </Row>
+    );
+  }
   return (
     <>
       {isTooLarge ? (
         <FieldError message={formatTotalLimitMessage(currency, locale)} />
       ) : (
-        <AmountTable rows={[]} totalRow={createTotalRow(liveCosts, formatAmount)} />
+        <AmountTable rows={[]} totalRow={totalRow} />
       )}
       <Row canWrap>
         <Button
@@ -62,13 +88,7 @@ export function ItemFormFooter({
           isDisabled={isTooLarge || isSaving}
           onPress={onSaveAsPending}
         />
-        <Button
-          variant="primary"
-          label="Get signature"
-          canGrow
-          isDisabled={isTooLarge || isSaving}
-          onPress={onGetSignature}
-        />
+        {signatureButton}
       </Row>
     </>
   );
