@@ -37,11 +37,18 @@ it.each([
   'counts a draft with only a $photoId photo as unfinished: $expected',
   ({ photoId, expected }) => {
     const record = buildJobRecord({ photos: [{ ...buildPhoto(), id: 'kept' }] });
-    const emptyInput = createEmptyItemInput('item', buildProfile(), 'USD', 'en-US');
+    const emptyInput = createEmptyItemInput('item', record, buildProfile(), 'en-US');
 
     expect(isUnfinishedItem(record, { ...emptyInput, photoIds: [photoId] })).toBe(expected);
   },
 );
+
+it('does not count a draft with only a tax rate as unfinished', () => {
+  const record = buildJobRecord();
+  const emptyInput = createEmptyItemInput('item', record, buildProfile(), 'en-US');
+
+  expect(isUnfinishedItem(record, { ...emptyInput, taxBase: 'all', taxRatePct: '8' })).toBe(false);
+});
 
 it('restores the input after the process is killed in the background', async () => {
   const services = createFakeServices();

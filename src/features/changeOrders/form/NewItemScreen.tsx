@@ -33,7 +33,7 @@ export function NewItemScreen(): ReactNode {
       title={TITLE}
       subtitle={draft ? 'Continuing your draft' : undefined}
       draftId={draftId}
-      initialInput={draft ?? createEmptyItemInput(newId, profile, job.currency, locale)}
+      initialInput={draft ?? createEmptyItemInput(newId, record, profile, locale)}
       onSave={(id, input) => dispatch(createChangeOrder(job.id, { ...input, id }))}
     />
   );
