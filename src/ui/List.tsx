@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,9 +30,14 @@ export function List<Item>({
   emptyState,
   gap = 'md',
 }: ListProps<Item>): ReactNode {
+  // FlashList measures at each render, and gets zero sizes while its screen has `display: none`.
+  // A render on focus measures the rows again before they are drawn.
+  const isFocused = useIsFocused();
+
   return (
     <FlashList
       data={items}
+      extraData={isFocused}
       keyExtractor={getKey}
       getItemType={getItemType}
       renderItem={({ item }) => (
