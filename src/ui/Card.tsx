@@ -16,7 +16,7 @@ interface TouchableCardProps {
 }
 
 export function TouchableCard(props: TouchableCardProps): ReactNode {
-  return <Touchable style={styles.card} {...props} />;
+  return <Touchable style={[styles.card, styles.touchable]} {...props} />;
 }
 
 const styles = StyleSheet.create({
@@ -28,4 +28,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     backgroundColor: colors.surface,
   },
+  touchable: { borderColor: colors.text },
 });

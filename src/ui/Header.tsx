@@ -10,6 +10,7 @@ import { colors, MAX_BAR_FONT_SCALE, sizes, spacing } from './theme';
 
 interface HeaderProps {
   title: string;
+  maxTitleLineCount?: number;
   subtitle?: string;
   /** Shows a Back button. */
   onBack?: () => void;
@@ -18,7 +19,13 @@ interface HeaderProps {
 }
 
 /** The dark bar at the top of a screen. It extends under the status bar. */
-export function Header({ title, subtitle, onBack, actions }: HeaderProps): ReactNode {
+export function Header({
+  title,
+  maxTitleLineCount = 2,
+  subtitle,
+  onBack,
+  actions,
+}: HeaderProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
@@ -36,7 +43,7 @@ export function Header({ title, subtitle, onBack, actions }: HeaderProps): React
             role="heading"
             variant="title"
             color="textOnDark"
-            numberOfLines={2}
+            numberOfLines={maxTitleLineCount}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}

@@ -7,7 +7,7 @@ import { inputStyles } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Stacks';
-import { colors, typography } from './theme';
+import { colors, MAX_BAR_FONT_SCALE, typography } from './theme';
 
 interface SearchFieldProps {
   label: string;
@@ -27,6 +27,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         value={value}
         onChangeText={onChangeText}
         style={styles.input}

@@ -55,6 +55,7 @@ export const sizes = {
   icon: 24,
   iconLarge: 40,
   thumbnail: 72,
+  cover: 96,
 } as const;
 
 export const PRESSED_OPACITY = 0.6;

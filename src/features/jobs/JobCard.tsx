@@ -1,20 +1,18 @@
 import { router } from 'expo-router';
-import Camera from 'lucide-react-native/icons/camera';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatCount } from '../../domain/countText';
 import { formatJobSubtitle, JOB_STATUS_LABELS } from '../../domain/job';
 import type { JobSummary } from '../../domain/jobSummary';
 import { formatMoney } from '../../domain/money';
-import { TouchableCard } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Stacks';
 import { StatusChip } from '../../ui/StatusChip';
 import { Text } from '../../ui/Text';
-import { colors, radii, sizes } from '../../ui/theme';
+import { borderWidths, colors, MAX_BAR_FONT_SCALE, radii, spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 import { getJobUrl } from '../navigation/routes';
-import { StoredImage } from '../photos/StoredImage';
+import { JobCover } from './JobCover';
 import { JobStatusChip } from './JobStatusChip';
 
 interface JobCardProps {
@@ -23,6 +21,7 @@ interface JobCardProps {
 }
 
 export const JobCard = memo(function JobCard({ summary, locale }: JobCardProps): ReactNode {
+  const isStacked = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE;
   const subtitle = formatJobSubtitle(summary);
   const photoCountText = formatCount(summary.photoCount, 'photo');
   const totalText = `Changes ${formatMoney(summary.authorizedTotalMinor, summary.currency, locale)}`;
@@ -37,23 +36,14 @@ export const JobCard = memo(function JobCard({ summary, locale }: JobCardProps):
   ];
 
   return (
-    <TouchableCard
+    <Touchable
       accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
       onPress={() => router.navigate(getJobUrl(summary.id))}
+      style={[styles.card, isStacked && styles.stacked]}
     >
-      <Row gap="md">
-        <View style={styles.cover}>
-          {summary.coverFilePath ? (
-            <StoredImage
-              path={summary.coverFilePath}
-              accessibilityLabel="Latest photo"
-              style={StyleSheet.absoluteFill}
-            />
-          ) : (
-            <Icon icon={Camera} color="outline" />
-          )}
-        </View>
-        <Column gap="xs" isFlexible>
+      <JobCover filePath={summary.coverFilePath} label={photoCountText} isStacked={isStacked} />
+      <Column gap="sm" isFlexible={!isStacked} style={styles.details}>
+        <Column>
           <Text variant="heading" numberOfLines={2}>
             {summary.clientName}
           </Text>
@@ -62,29 +52,27 @@ export const JobCard = memo(function JobCard({ summary, locale }: JobCardProps):
               {subtitle}
             </Text>
           )}
-          <Row gap="xs" canWrap>
-            <JobStatusChip status={summary.status} />
-            {!!pendingText && <StatusChip tone="warning" label={pendingText} />}
-          </Row>
         </Column>
-      </Row>
-      <Row canWrap isJustified>
-        <Text color="textSecondary">{photoCountText}</Text>
-        <Text variant="bodyStrong">{totalText}</Text>
-      </Row>
-    </TouchableCard>
+        <Row gap="xs" canWrap>
+          <JobStatusChip status={summary.status} />
+          {!!pendingText && <StatusChip tone="warning" label={pendingText} />}
+        </Row>
+        <Text variant={summary.authorizedTotalMinor === 0 ? 'caption' : 'bodyStrong'}>
+          {totalText}
+        </Text>
+      </Column>
+    </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  cover: {
-    width: sizes.thumbnail,
-    height: sizes.thumbnail,
-    alignSelf: 'flex-start',
-    alignItems: 'center',
-    justifyContent: 'center',
+  card: {
+    flexDirection: 'row',
     overflow: 'hidden',
-    borderRadius: radii.sm,
-    backgroundColor: colors.surfaceMuted,
+    borderWidth: borderWidths.thick,
+    borderColor: colors.text,
+    borderRadius: radii.md,
   },
+  stacked: { flexDirection: 'column' },
+  details: { padding: spacing.md },
 });

@@ -11,9 +11,10 @@ import type { JobFormInput } from './jobSchema';
 interface JobFieldsProps {
   control: Control<JobFormInput, unknown, JobDetails>;
   currencyCode: CurrencyCode;
+  isNewJob?: boolean;
 }
 
-export function JobFields({ control, currencyCode }: JobFieldsProps): ReactNode {
+export function JobFields({ control, currencyCode, isNewJob = false }: JobFieldsProps): ReactNode {
   return (
     <>
       <FormTextField
@@ -21,7 +22,8 @@ export function JobFields({ control, currencyCode }: JobFieldsProps): ReactNode 
         name="clientName"
         label="Client name"
         content="name"
-        hint="All you need to start. The rest can wait."
+        autoFocus={isNewJob}
+        hint={isNewJob ? 'All you need to start. The rest can wait.' : undefined}
       />
       <Section title="Job (optional)" gap="lg">
         <FormTextField control={control} name="title" label="Job title" content="sentence" />

@@ -58,3 +58,12 @@ it('says so when no job has the chosen status', async () => {
 
   expect(await screen.findByText('No matching jobs')).toBeOnTheScreen();
 });
+
+it('shows the business name in the header', async () => {
+  const services = createFakeServices();
+  await saveFirstJob(services);
+
+  await renderApp({ services });
+
+  expect(await screen.findByText('Ridgeline Roofing')).toBeOnTheScreen();
+});

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import HardHat from 'lucide-react-native/icons/hard-hat';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -10,6 +9,7 @@ import { JOB_STATUS_LABELS } from '../../domain/job';
 import { filterJobs, type JobFilter } from '../../domain/jobSearch';
 import { useAppSelector } from '../../store/hooks';
 import { selectIndexRepair, selectJobSummaries } from '../../store/jobListSlice';
+import { selectProfile } from '../../store/sessionSlice';
 import { Button } from '../../ui/Button';
 import { ChoiceGroup, listOptions } from '../../ui/ChoiceGroup';
 import { EmptyState } from '../../ui/EmptyState';
@@ -21,6 +21,7 @@ import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { BackupReminder } from '../backup/BackupReminder';
 import { useLocale } from '../locale/localeHooks';
+import { FirstJobGuide } from './FirstJobGuide';
 import { JobCard } from './JobCard';
 import { JobListNotices } from './JobListNotices';
 
@@ -37,17 +38,12 @@ function EmptyJobList({ hasJobs }: { hasJobs: boolean }): ReactNode {
         message="Try fewer words, or choose All."
       />
     );
-  return (
-    <EmptyState
-      icon={HardHat}
-      title="No jobs yet"
-      message="Start a job with just the client's name, then take the Before photo."
-    />
-  );
+  return <FirstJobGuide />;
 }
 
 export function JobListScreen(): ReactNode {
   const summaries = useAppSelector(selectJobSummaries);
+  const { businessName } = useAppSelector(selectProfile);
   const locale = useLocale();
   const [filter, setFilter] = useState<JobFilter>({ query: '', status: 'all' });
   const deferredFilter = useDeferredValue(filter);
@@ -98,7 +94,7 @@ export function JobListScreen(): ReactNode {
   return (
     <Screen
       isScrollable={false}
-      header={<Header title="Jobs" actions={headerActions} />}
+      header={<Header title="Jobs" subtitle={businessName} actions={headerActions} />}
       footer={
         <Button
           variant="primary"

@@ -22,6 +22,7 @@ export function JobTabsLayout(): ReactNode {
     <Column isFlexible>
       <Header
         title={job.clientName}
+        maxTitleLineCount={1}
         subtitle={formatJobSubtitle(job)}
         onBack={navigateBack}
         actions={

@@ -73,3 +73,9 @@ it('saves nothing when Back is answered with Discard', async () => {
 
   expect(await screen.findByText('No jobs yet')).toBeOnTheScreen();
 });
+
+it('starts with the cursor in the client name', async () => {
+  await openNewJob();
+
+  expect(await screen.findByLabelText('Client name')).toHaveProp('autoFocus', true);
+});

@@ -23,7 +23,7 @@ export function NewJobScreen(): ReactNode {
       onSave={(details) => dispatch(createJob(details))}
       onSaved={(job) => router.replace(getJobUrl(job.id))}
     >
-      <JobFields control={form.control} currencyCode={currency} />
+      <JobFields control={form.control} currencyCode={currency} isNewJob />
     </FormScreen>
   );
 }

@@ -6,23 +6,21 @@ import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
 import { permissionsReviewed } from '../../store/sessionSlice';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/Stacks';
+import { type Step, StepList } from '../../ui/StepList';
 import { Text } from '../../ui/Text';
 import { ActionScreen } from '../async/ActionScreen';
 import { useAsyncAction } from '../async/useAsyncAction';
 
-const PERMISSIONS = [
+const PERMISSION_STEPS: Step[] = [
   {
     icon: Camera,
     title: 'Camera',
-    reason: 'To take your Before and After photos, and to scan the QR on a certificate.',
+    detail: 'To take your Before and After photos, and to scan the QR code on a certificate.',
   },
   {
     icon: MapPin,
     title: 'Location',
-    reason:
+    detail:
       'To stamp each photo with where it was taken. It is used only while a job is open, and photos still work without it.',
   },
 ];
@@ -51,17 +49,7 @@ export function PermissionsScreen(): ReactNode {
       }
     >
       <Text>Your phone will ask about each of these next.</Text>
-      {PERMISSIONS.map(({ icon, title, reason }) => (
-        <Card key={title}>
-          <Row>
-            <Icon icon={icon} />
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-          </Row>
-          <Text color="textSecondary">{reason}</Text>
-        </Card>
-      ))}
+      <StepList steps={PERMISSION_STEPS} />
     </ActionScreen>
   );
 }

@@ -11,7 +11,6 @@ import { selectJobSummaries } from '../../store/jobListSlice';
 import { NavigationRow } from '../../ui/NavigationRow';
 import { Notice } from '../../ui/Notice';
 import { Column } from '../../ui/Stacks';
-import { Text } from '../../ui/Text';
 import { ActionScreen } from '../async/ActionScreen';
 import { useAsyncAction } from '../async/useAsyncAction';
 import { FormSelectField, FormTextField } from '../forms/FormFields';
@@ -25,6 +24,7 @@ import {
   tradeSchema,
 } from '../settings/profileFields';
 import { completeSetup } from './setupThunks';
+import { WelcomeBanner } from './WelcomeBanner';
 
 const setupSchema = object({
   businessName: businessNameSchema,
@@ -72,12 +72,7 @@ export function SetupScreen(): ReactNode {
           message="Enter your business details again to open them. If a restore was interrupted, restore the backup again instead."
         />
       ) : (
-        <Column gap="xs">
-          <Text variant="title">Prove the work. Get paid for the extras.</Text>
-          <Text color="textSecondary">
-            No account and no signal needed. Everything stays encrypted on this phone.
-          </Text>
-        </Column>
+        <WelcomeBanner />
       )}
       <FormTextField
         control={control}

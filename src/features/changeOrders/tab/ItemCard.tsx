@@ -1,13 +1,11 @@
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
-import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CHANGE_ORDER_STATUS_LABELS } from '../../../domain/changeOrder';
 import { listStoredPhotos } from '../../../domain/changeOrderPhotos';
 import { TouchableCard } from '../../../ui/Card';
-import { Icon } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/Stacks';
 import { StatusChip } from '../../../ui/StatusChip';
 import { Text } from '../../../ui/Text';
@@ -43,16 +41,12 @@ export function ItemCard({ changeOrder }: ChangeOrderProps): ReactNode {
       onPress={() => router.navigate(getItemUrl(record.job.id, id))}
     >
       <Row gap="md">
-        {photo ? (
+        {photo && (
           <StoredImage
             path={photo.thumbnailFilePath}
             accessibilityLabel="First photo"
             style={styles.thumbnail}
           />
-        ) : (
-          <View style={[styles.thumbnail, styles.centered]}>
-            <Icon icon={FileText} color="outline" />
-          </View>
         )}
         <Column gap="xs" isFlexible>
           <Row canWrap isJustified>
@@ -82,5 +76,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
     backgroundColor: colors.surfaceMuted,
   },
-  centered: { alignItems: 'center', justifyContent: 'center' },
 });
