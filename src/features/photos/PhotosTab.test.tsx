@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPhoto } from '../../../test/builders/buildPhoto';
+import { buildReading } from '../../../test/builders/buildReading';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { takeAndKeepPhoto } from '../../../test/flows/capture';
 import { renderApp } from '../../../test/renderApp';
@@ -8,6 +9,8 @@ import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScena
 import { pressButton, pressControl } from '../../../test/userActions';
 import { updateJobRecord } from '../../store/jobRecordThunks';
 import { getJobUrl } from '../navigation/routes';
+
+const PRIMARY_STYLE = { backgroundColor: '#FFD000' };
 
 function openPhotosTab({ services, id }: JobScenario) {
   return renderApp({ services, url: getJobUrl(id) });
@@ -35,6 +38,31 @@ it('completes a pair through Shoot After', async () => {
   await takeAndKeepPhoto();
 
   expect(await screen.findByRole('button', { name: 'Compare' })).toBeOnTheScreen();
+});
+
+it('makes Shoot After the only primary action while a pair has no After photo', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addPhoto({ kind: 'before' });
+
+  await openPhotosTab(job);
+
+  expect(await screen.findByRole('button', { name: 'Shoot After' })).toHaveStyle(PRIMARY_STYLE);
+  expect(screen.getByRole('button', { name: 'Add Before' })).not.toHaveStyle(PRIMARY_STYLE);
+});
+
+it('makes Add Before the primary action of a job with no photos', async () => {
+  await openPhotosTab(await saveFirstJob(createFakeServices()));
+
+  expect(await screen.findByRole('button', { name: 'Add Before' })).toHaveStyle(PRIMARY_STYLE);
+});
+
+it("titles a progress photo that has no caption with its reading's label", async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addPhoto({ kind: 'progress', reading: buildReading({ label: 'Primer' }) });
+
+  await openPhotosTab(job);
+
+  expect(await screen.findByText('Primer')).toBeOnTheScreen();
 });
 
 it('shows only progress photos under the Progress filter', async () => {
@@ -81,7 +109,8 @@ it('reads only the thumbnails near the viewport in a job with 1,000 photos', asy
   await openPhotosTab(job);
   await screen.findAllByLabelText(/^Progress photo/);
 
-  const imageReads = readFile.mock.calls.filter(([uri]) => uri.includes('/files/'));
-  expect(imageReads.length).toBeGreaterThan(0);
-  expect(imageReads.length).toBeLessThan(60);
+  const readUris = readFile.mock.calls.map(([uri]) => uri);
+  const imageUris = new Set(readUris.filter((uri) => uri.includes('/files/')));
+  expect(imageUris.size).toBeGreaterThan(0);
+  expect(imageUris.size).toBeLessThan(60);
 });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 
+import { isPairComplete, listPhotoPairs } from '../../domain/photoPair';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stacks';
@@ -11,6 +12,7 @@ import { JobPhotoList } from './list/JobPhotoList';
 
 export function PhotosTab(): ReactNode {
   const { job, photos } = useJobRecord();
+  const arePairsComplete = listPhotoPairs(photos).every(isPairComplete);
   // A new key returns the list to its top, where a new pair or photo count appears.
   const listKey = photos.findLast(({ stamp }) => stamp.kind !== 'after')?.id;
   return (
@@ -24,7 +26,7 @@ export function PhotosTab(): ReactNode {
             onPress={() => router.navigate(getJobUrl(job.id, 'capture?kind=progress'))}
           />
           <Button
-            variant="primary"
+            variant={arePairsComplete ? 'primary' : 'secondary'}
             icon={Camera}
             label="Add Before"
             canGrow

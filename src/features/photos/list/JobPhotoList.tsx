@@ -1,9 +1,8 @@
-import Camera from 'lucide-react-native/icons/camera';
 import { type ReactNode, useState } from 'react';
 
 import type { Photo } from '../../../domain/photo';
 import { ChoiceGroup, type Option } from '../../../ui/ChoiceGroup';
-import { EmptyState } from '../../../ui/EmptyState';
+import { FirstPhotoGuide } from './FirstPhotoGuide';
 import { PhotoList } from './PhotoList';
 import { type GridKind, listGridRows, listGridSections, listPhotoRows } from './photoRows';
 
@@ -31,13 +30,7 @@ export function JobPhotoList({ photos }: { photos: readonly Photo[] }): ReactNod
           />
         )
       }
-      emptyState={
-        <EmptyState
-          icon={Camera}
-          title="No photos yet"
-          message="Take the Before photo before you touch anything."
-        />
-      }
+      emptyState={<FirstPhotoGuide />}
     />
   );
 }

@@ -21,9 +21,11 @@ interface PairCardProps {
   pair: PhotoPair;
   /** Counts from 1, in the order of the job's Before photos. */
   pairNumber: number;
+  /** True for the newest pair that has no After photo. */
+  isNextToShoot: boolean;
 }
 
-export function PairCard({ pair, pairNumber }: PairCardProps): ReactNode {
+export function PairCard({ pair, pairNumber, isNextToShoot }: PairCardProps): ReactNode {
   const { before, after, earlierAfters } = pair;
 
   function openCamera(): void {
@@ -46,7 +48,11 @@ export function PairCard({ pair, pairNumber }: PairCardProps): ReactNode {
       </Row>
       <Row>
         <PhotoTile photo={before} />
-        {after ? <PhotoTile photo={after} /> : <ShootAfterTile onPress={openCamera} />}
+        {after ? (
+          <PhotoTile photo={after} />
+        ) : (
+          <ShootAfterTile isPrimary={isNextToShoot} onPress={openCamera} />
+        )}
       </Row>
       {after && (
         <Row canWrap>

@@ -25,7 +25,9 @@ function renderRow(row: PhotoRow): ReactNode {
     case 'heading':
       return <Section title={row.title} />;
     case 'pair':
-      return <PairCard pair={row.pair} pairNumber={row.pairNumber} />;
+      return (
+        <PairCard pair={row.pair} pairNumber={row.pairNumber} isNextToShoot={row.isNextToShoot} />
+      );
     case 'grid':
       return <GridRow photos={row.photos} />;
   }

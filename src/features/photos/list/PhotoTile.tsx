@@ -19,6 +19,7 @@ export function PhotoTile({ photo }: { photo: Photo }): ReactNode {
   const { stamp, caption } = photo;
   const kindLabel = PHOTO_KIND_LABELS[stamp.kind];
   const isPaired = stamp.pairId !== null;
+  const title = isPaired ? '' : caption || stamp.reading?.label;
   const spokenParts = [`${kindLabel} photo`, caption, formatCaptureTime(stamp, locale)];
   return (
     <Touchable
@@ -34,9 +35,16 @@ export function PhotoTile({ photo }: { photo: Photo }): ReactNode {
         />
         {isPaired && <PhotoTag label={kindLabel} />}
       </View>
-      <Text variant="caption" color="textSecondary" numberOfLines={2}>
-        {isPaired || !caption ? formatCaptureDate(stamp, locale) : caption}
-      </Text>
+      <View>
+        {!!title && (
+          <Text variant="captionStrong" numberOfLines={2}>
+            {title}
+          </Text>
+        )}
+        <Text variant="caption" color="textSecondary">
+          {formatCaptureDate(stamp, locale)}
+        </Text>
+      </View>
     </Touchable>
   );
 }

@@ -7,11 +7,20 @@ import { Text } from '../../../ui/Text';
 import { borderWidths, colors, MAX_BAR_FONT_SCALE, radii, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 
+interface ShootAfterTileProps {
+  isPrimary: boolean;
+  onPress: () => void;
+}
+
 /** A button in the position of a pair's missing After thumbnail. */
-export function ShootAfterTile({ onPress }: { onPress: () => void }): ReactNode {
+export function ShootAfterTile({ isPrimary, onPress }: ShootAfterTileProps): ReactNode {
   return (
     <View style={styles.column}>
-      <Touchable accessibilityLabel="Shoot After" onPress={onPress} style={styles.tile}>
+      <Touchable
+        accessibilityLabel="Shoot After"
+        onPress={onPress}
+        style={[styles.tile, isPrimary && styles.primary]}
+      >
         <Icon icon={Camera} size="iconLarge" />
         <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
           Shoot After
@@ -33,5 +42,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
     backgroundColor: colors.surfaceMuted,
   },
+  primary: { borderStyle: 'solid', backgroundColor: colors.primary },
   label: { textAlign: 'center' },
 });

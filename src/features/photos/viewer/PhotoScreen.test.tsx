@@ -64,7 +64,7 @@ it('returns to the tab without the photo after a confirmed deletion', async () =
   await pressButton('Delete photo');
   await pressButton('Delete permanently');
 
-  expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
+  expect(await screen.findByText('Start with the Before photo')).toBeOnTheScreen();
 });
 
 it('names the unsigned change order that a deletion affects', async () => {

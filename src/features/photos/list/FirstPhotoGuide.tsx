@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { Column, Row } from '../../../ui/Stacks';
+import { Text } from '../../../ui/Text';
+import { colors, radii } from '../../../ui/theme';
+import { PhotoTag } from '../PhotoTag';
+
+/** The same house, cracked and then repaired. */
+const DRAWINGS = [
+  {
+    label: 'Before',
+    color: colors.outline,
+    pathData: 'M60 26 24 58h9v8l14-5 8 9 13-10 8 7 11-6v-3h9ZM33 71v17h54V66l-12 7-7-7-14 10-8-9Z',
+  },
+  {
+    label: 'After',
+    color: colors.text,
+    pathData: 'M60 26 24 58h9v30h10V66h13v22h31V58h9ZM65 63h13v13H65Z',
+  },
+];
+
+/** Replaces the photo list until the job's first photo exists. */
+export function FirstPhotoGuide(): ReactNode {
+  return (
+    <Column gap="lg">
+      <Row aria-hidden>
+        {DRAWINGS.map(({ label, color, pathData }) => (
+          <View key={label} style={styles.frame}>
+            <Svg width="100%" height="100%" viewBox="0 0 120 100">
+              <Path d={pathData} fill={color} fillRule="evenodd" />
+            </Svg>
+            <PhotoTag label={label} />
+          </View>
+        ))}
+      </Row>
+      <Column gap="xs">
+        <Text role="heading" variant="title">
+          Start with the Before photo
+        </Text>
+        <Text color="textSecondary">
+          Take it before you touch anything. When the work is done, the camera helps you line up the
+          After from the same spot.
+        </Text>
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    aspectRatio: 1.2,
+    overflow: 'hidden',
+    borderRadius: radii.sm,
+    backgroundColor: colors.surfaceMuted,
+  },
+});
