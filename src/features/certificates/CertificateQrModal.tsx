@@ -4,7 +4,7 @@ import QrCode from 'react-native-qrcode-svg';
 
 import { formatCertificateReference } from '../../documents/referenceText';
 import type { Certificate } from '../../domain/certificate';
-import { formatFingerprint } from '../../domain/seal';
+import { formatFingerprintLines } from '../../domain/seal';
 import { DetailList } from '../../ui/DetailList';
 import { FullScreenModal } from '../../ui/FullScreenModal';
 import { Header } from '../../ui/Header';
@@ -27,7 +27,7 @@ export function CertificateQrModal({ certificate, onClose }: CertificateQrModalP
   const locale = useLocale();
   const [size, setSize] = useState(MAX_QR_SIZE);
   const { content } = certificate.payload;
-  const fingerprint = formatFingerprint(content.keyFingerprint);
+  const fingerprint = formatFingerprintLines(content.keyFingerprint);
   return (
     <FullScreenModal onClose={onClose}>
       <Screen

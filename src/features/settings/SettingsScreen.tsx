@@ -8,7 +8,7 @@ import { type ReactNode, useState } from 'react';
 import { formatMoney } from '../../domain/money';
 import { PAPER_SIZE_LABELS } from '../../domain/paperSize';
 import type { Profile } from '../../domain/profile';
-import { formatFingerprint } from '../../domain/seal';
+import { formatFingerprintLines } from '../../domain/seal';
 import { useAppSelector } from '../../store/hooks';
 import { selectKeyFingerprint, selectProfile } from '../../store/sessionSlice';
 import { Button } from '../../ui/Button';
@@ -67,7 +67,7 @@ export function SettingsScreen(): ReactNode {
       <BackupSection />
       <Section title="Your key fingerprint" gap="sm">
         <Text selectable variant="code">
-          {formatFingerprint(keyFingerprint)}
+          {formatFingerprintLines(keyFingerprint)}
         </Text>
         <Text variant="caption" color="textSecondary">
           It is printed on every document. Give it to anyone who needs to check that a certificate

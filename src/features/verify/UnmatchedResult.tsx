@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Certificate } from '../../domain/certificate';
-import { formatFingerprint } from '../../domain/seal';
+import { formatFingerprintLines } from '../../domain/seal';
 import { DetailList } from '../../ui/DetailList';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
@@ -26,7 +26,7 @@ function OwnKeySection({ ownKeyFingerprint, hasUnreadableJobs }: ForeignVerifica
   if (ownKeyFingerprint === null) return null;
   return (
     <Section title="This phone has a different key" gap="md">
-      <Text variant="code">{formatFingerprint(ownKeyFingerprint)}</Text>
+      <Text variant="code">{formatFingerprintLines(ownKeyFingerprint)}</Text>
       {hasUnreadableJobs && (
         <Notice
           tone="warning"

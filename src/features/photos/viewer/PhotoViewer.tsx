@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { type Photo, PHOTO_KIND_LABELS } from '../../../domain/photo';
-import { formatFingerprint, formatShortHash } from '../../../domain/seal';
+import { formatFingerprintLines, formatShortHash } from '../../../domain/seal';
 import { type DisplayFormat, listStampRows } from '../../../domain/stampText';
 import { type Detail, DetailList } from '../../../ui/DetailList';
 import { Header } from '../../../ui/Header';
@@ -30,7 +30,7 @@ function listPhotoDetails({ stamp, seal }: Photo, displayFormat: DisplayFormat):
     ...listStampRows(stamp, displayFormat),
     { label: 'Size', value: `${stamp.widthPx} × ${stamp.heightPx} px` },
     { label: 'Seal', value: formatShortHash(seal.sealHash), isCode: true },
-    { label: 'Key', value: formatFingerprint(stamp.keyFingerprint), isCode: true },
+    { label: 'Key', value: formatFingerprintLines(stamp.keyFingerprint), isCode: true },
   ];
 }
 
