@@ -50,6 +50,12 @@ describe('photos', () => {
     expect(renderText({ photos })).toContain('Underlayment down Local time Mar 1, 2027, 10:00 AM');
   });
 
+  it("titles a progress photo with its reading's label", () => {
+    const photos = [buildPhoto({ kind: 'progress', reading: buildReading({ label: 'Primer' }) })];
+
+    expect(renderText({ photos })).toContain('Progress 1: Primer');
+  });
+
   it('titles an unexpected photo with the change orders that use it', () => {
     const photo = buildPhoto({ kind: 'unexpected' });
     const changeOrders = [
@@ -76,6 +82,17 @@ describe('readings', () => {
     );
   });
 
+  it('prints the readings between the pairs and the progress photos', () => {
+    const photos = [
+      buildPhoto({ kind: 'before', pairId: 'pair' }),
+      buildPhoto({ kind: 'progress' }),
+    ];
+
+    expect(renderText({ photos, readings: [buildReading()] })).toMatch(
+      /Before and after .* Readings .* Progress photos/,
+    );
+  });
+
   it('prints no warning for a safe margin', () => {
     expect(renderText({ readings: [buildReading({ surfaceC: 18 })] })).not.toContain(
       'Condensation',
@@ -92,7 +109,7 @@ describe('change orders', () => {
     [{ status: 'voided', closure: CLOSURE }, 'Voided on Mar 2, 2027, 9:30 AM. Reason: Not needed'],
     [
       { approvalNote: { approverName: 'Dana', method: 'phone', approvedOn: '2027-03-02' } },
-      'Pending $207.50 Contractor’s note: Dana approved by phone on Mar 2, 2027.',
+      "Pending $207.50 Contractor's note: Dana approved by phone on Mar 2, 2027.",
     ],
   ])('explains the status of %j', (overrides, expectedText) => {
     expect(renderText({ changeOrders: [buildChangeOrder(overrides)] })).toContain(expectedText);

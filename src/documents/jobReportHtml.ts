@@ -7,7 +7,7 @@ import { formatMoney } from '../domain/money';
 import { formatLocalTime, getLocalDate } from '../domain/time';
 import type { DocumentOptions, JobReportDocument } from './documentInputs';
 import { renderChangeOrderSection } from './jobReportChangeOrders';
-import { renderPhotoSections } from './jobReportPhotos';
+import { renderPairSection, renderUnpairedPhotoSections } from './jobReportPhotos';
 import { renderReadingsSection } from './jobReportReadings';
 import { renderDocumentShell } from './parts/documentShell';
 import { type DateFact, renderJobFacts } from './parts/jobFacts';
@@ -55,8 +55,9 @@ export function renderJobReportHtml(document: JobReportDocument, options: Docume
   });
   const sheet = html`
     ${letterhead} ${renderJobFacts(createJobSnapshot(record.job), listDates(document), locale)}
-    ${renderOverview(record, locale)} ${renderPhotoSections(record, options)}
-    ${renderReadingsSection(record.readings, options)} ${renderChangeOrderSection(document, locale)}
+    ${renderOverview(record, locale)} ${renderPairSection(record, options)}
+    ${renderReadingsSection(record.readings, options)}
+    ${renderUnpairedPhotoSections(record, options)} ${renderChangeOrderSection(document, locale)}
   `;
   return renderDocumentShell({
     title: `Job Report, ${formatLocalTime(createdAtUtc, utcOffsetMinutes, locale)}`,

@@ -6,9 +6,16 @@ import { createPhotoSnapshot, type Photo } from '../domain/photo';
 import { listPhotoPairs, type PhotoPair } from '../domain/photoPair';
 import type { DocumentOptions } from './documentInputs';
 import { renderSection } from './parts/blockFlow';
-import { PHOTOS_PER_ROW, renderPhotoRow, type TitledPhoto } from './parts/photoRow';
+import {
+  PHOTOS_PER_ROW,
+  renderPhotoRow,
+  renderSinglePhotoRow,
+  type TitledPhoto,
+} from './parts/photoRow';
 import { formatChangeOrderNumbers } from './referenceText';
 
+/** Page 1 has room for only one row of portrait photos, so the first row is taller. */
+const MAX_FIRST_PHOTO_HEIGHT_PX = 420;
 /** Two rows of this height fit on a page. */
 const MAX_PHOTO_HEIGHT_PX = 300;
 
@@ -28,7 +35,10 @@ function listPairPhotos({ before, after, earlierAfters }: PhotoPair, index: numb
 function listProgressPhotos({ photos }: JobRecord): TitledPhoto[] {
   return photos
     .filter(({ stamp }) => stamp.kind === 'progress')
-    .map((photo, index) => createTitledPhoto(`Progress ${index + 1}`, photo));
+    .map((photo, index) => {
+      const titleParts = [`Progress ${index + 1}`, photo.stamp.reading?.label];
+      return createTitledPhoto(compact(titleParts).join(': '), photo);
+    });
 }
 
 /** Titles each unexpected photo with the change orders that use it. */
@@ -45,13 +55,28 @@ function listUnexpectedPhotos({ photos, changeOrders }: JobRecord): TitledPhoto[
     });
 }
 
-/** Renders every photo of `record` once, in a section for its kind. Each pair starts a row. */
-export function renderPhotoSections(record: JobRecord, options: DocumentOptions): SafeHtml {
+function renderRow(photos: TitledPhoto[], maxHeightPx: number, options: DocumentOptions): SafeHtml {
+  const [firstPhoto, secondPhoto] = photos;
+  return firstPhoto && !secondPhoto
+    ? renderSinglePhotoRow(firstPhoto, options)
+    : renderPhotoRow(photos, maxHeightPx, options);
+}
+
+/** Renders every Before and After photo of `record`. Each pair starts a row. */
+export function renderPairSection(record: JobRecord, options: DocumentOptions): SafeHtml | null {
+  const rows = listPhotoPairs(record.photos)
+    .flatMap((pair, index) => chunk(listPairPhotos(pair, index), PHOTOS_PER_ROW))
+    .map((row, index) =>
+      renderRow(row, index === 0 ? MAX_FIRST_PHOTO_HEIGHT_PX : MAX_PHOTO_HEIGHT_PX, options),
+    );
+  return renderSection('Before and after', rows);
+}
+
+/** Renders the photos of `record` that belong to no pair, in a section for each kind. */
+export function renderUnpairedPhotoSections(record: JobRecord, options: DocumentOptions): SafeHtml {
   const renderRows = (photos: TitledPhoto[]): SafeHtml[] =>
-    chunk(photos, PHOTOS_PER_ROW).map((row) => renderPhotoRow(row, MAX_PHOTO_HEIGHT_PX, options));
-  const pairRows = listPhotoPairs(record.photos).map(listPairPhotos).flatMap(renderRows);
+    chunk(photos, PHOTOS_PER_ROW).map((row) => renderRow(row, MAX_PHOTO_HEIGHT_PX, options));
   return html`
-    ${renderSection('Before and after', pairRows)}
     ${renderSection('Progress photos', renderRows(listProgressPhotos(record)))}
     ${renderSection('Unexpected conditions', renderRows(listUnexpectedPhotos(record)))}
   `;

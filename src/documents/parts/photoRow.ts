@@ -49,3 +49,15 @@ export function renderPhotoRow(
     </div>
   `;
 }
+
+/** Renders one photo with its caption and full stamp beside it, so that it fills a row alone. */
+export function renderSinglePhotoRow(titledPhoto: TitledPhoto, options: DocumentOptions): SafeHtml {
+  const { stamp, caption } = titledPhoto.photo;
+  return html`
+    ${renderHeading(titledPhoto)}
+    <div class="columns single-photo">
+      ${renderPhotoFrame(stamp, options)}
+      <div>${renderCaption(caption)} ${renderFullStamp(stamp, options)}</div>
+    </div>
+  `;
+}

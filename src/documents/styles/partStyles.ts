@@ -37,7 +37,8 @@ export const PART_STYLES = `
   .unbroken > .photo-heading { padding-top: 14px; }
   .photo-heading > p { flex: none; }
   .photo-frames { height: var(--frame-height); max-height: var(--frame-height); }
-  .photo-captions { padding-top: 5px; }
+  .single-photo > .photo-frame { height: 216px; }
+.photo-captions { padding-top: 5px; }
   .photo-frame { position: relative; background: var(--tint); }
   .photo-frame img { position: absolute; width: 100%; height: 100%; object-fit: contain; }
   .placeholder {
