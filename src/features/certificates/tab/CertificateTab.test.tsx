@@ -14,7 +14,18 @@ it('offers the missing After photo while Generate certificate is disabled', asyn
   await openCertificateTab(job);
 
   expect(screen.getByRole('button', { name: 'Generate certificate' })).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'Take the After photo' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Shoot After' })).toBeEnabled();
+});
+
+it('shows the authorized total that the first certificate will state', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addPhotoPair();
+  await job.addChangeOrder();
+  await job.signPendingChangeOrders();
+
+  await openCertificateTab(job);
+
+  expect(screen.getByText('$207.50')).toBeOnTheScreen();
 });
 
 it('marks the work complete on the picked date', async () => {
@@ -43,7 +54,7 @@ it('leads from the pending warning to the Unexpected tab', async () => {
   await job.addChangeOrder();
   await openCertificateTab(job);
 
-  await pressButton('Review pending items');
+  await pressButton('Review change orders');
 
   expect(await screen.findByRole('tab', { name: 'Unexpected', selected: true })).toBeOnTheScreen();
 });

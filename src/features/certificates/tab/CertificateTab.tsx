@@ -15,6 +15,7 @@ import { Section } from '../../../ui/Section';
 import { useJobRecord } from '../../jobs/JobRecordContext';
 import { getJobUrl } from '../../navigation/routes';
 import { PendingItemsNotice } from '../PendingItemsNotice';
+import { CertificateOutline } from './CertificateOutline';
 import { CompletionCard } from './CompletionCard';
 import { IssuedVersionList } from './IssuedVersionList';
 import { JobChangedNotice } from './JobChangedNotice';
@@ -51,12 +52,13 @@ export function CertificateTab(): ReactNode {
 
   return (
     <Screen footer={footer}>
+      {!hasPair && <MissingPairNotice />}
       <CompletionCard />
       <JobChangedNotice version={record.certificates.length} changedParts={changedParts} />
-      {!hasPair && <MissingPairNotice />}
       <PendingItemsNotice>
-        <Button label="Review pending items" onPress={() => openRoute('unexpected')} />
+        <Button label="Review change orders" onPress={() => openRoute('unexpected')} />
       </PendingItemsNotice>
+      {hasPair && !latest && <CertificateOutline />}
       {latest && <IssuedVersionList />}
       <Section title="More">
         <NavigationRow

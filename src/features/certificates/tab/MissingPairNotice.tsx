@@ -15,12 +15,12 @@ export function MissingPairNotice(): ReactNode {
   const { message, label, subpath } = pair
     ? {
         message: 'The certificate still needs an After photo.',
-        label: 'Take the After photo',
+        label: 'Shoot After',
         subpath: `capture?kind=after&pairId=${pair.id}`,
       }
     : {
         message: 'The certificate needs a Before and an After photo.',
-        label: 'Take the Before photo',
+        label: 'Add Before',
         subpath: 'capture?kind=before',
       };
   return (
