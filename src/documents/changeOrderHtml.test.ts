@@ -66,7 +66,7 @@ describe('an item', () => {
 
 describe('a group for approval', () => {
   it.each([
-    ['way to approve', 'To approve it, sign on the contractor’s phone, or sign the line'],
+    ['way to approve', "To approve it, sign on the contractor's phone, or sign the line"],
     [
       'totals',
       'Original price $14,800.00 Earlier changes $0.00 This change $415.00 New total $15,215.00',
@@ -92,8 +92,8 @@ describe('a group for approval', () => {
 });
 
 describe('a signed group', () => {
-  it('is labelled as the client’s copy', () => {
-    expect(renderText(buildSignedGroup())).toContain('Client’s copy. Signed by Dana Whitfield.');
+  it("is labelled as the client's copy", () => {
+    expect(renderText(buildSignedGroup())).toContain("Client's copy. Signed by Dana Whitfield.");
   });
 
   it('prints the consent that was shown', () => {

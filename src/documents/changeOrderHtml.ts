@@ -31,13 +31,13 @@ function formatTitle(numbers: readonly number[]): string {
 function renderPurpose(group: ChangeOrderGroup): SafeHtml {
   if (group.clientSignature) {
     return html`<p class="notice prose">
-      <b>Client’s copy.</b> Signed by <bdi>${group.clientSignature.payload.signerName}</bdi>. Keep
+      <b>Client's copy.</b> Signed by <bdi>${group.clientSignature.payload.signerName}</bdi>. Keep
       it for your records.
     </p>`;
   }
   return html`<p class="notice prose">
     <b>For approval.</b> This change is not authorized until you sign. To approve it, sign on the
-    contractor’s phone, or sign the line under the total and return this document to the contractor.
+    contractor's phone, or sign the line under the total and return this document to the contractor.
   </p>`;
 }
 

@@ -21,7 +21,7 @@ export function describeUnreadableRevision({ job }: JobRecord): ReportItem {
 }
 
 function describePhoto({ stamp, caption }: Photo): string {
-  const name = `${PHOTO_KIND_LABELS[stamp.kind]} photo${caption && ` “${caption}”`}`;
+  const name = `${PHOTO_KIND_LABELS[stamp.kind]} photo${caption && ` "${caption}"`}`;
   return `${name}, ${formatUtcTime(stamp.capturedAtUtc)}`;
 }
 

@@ -5,7 +5,7 @@ import type { CurrencyCode } from './currency';
 import { MAX_AMOUNT_MINOR, MAX_CHANGE_ORDER_PHOTO_COUNT } from './limits';
 import { formatMoney } from './money';
 
-export const PHOTO_LIMIT_MESSAGE = `An item holds at most ${MAX_CHANGE_ORDER_PHOTO_COUNT} photos.`;
+export const PHOTO_LIMIT_MESSAGE = `A change order holds at most ${MAX_CHANGE_ORDER_PHOTO_COUNT} photos.`;
 
 export function formatTotalLimitMessage(currencyCode: CurrencyCode, locale: string): string {
   return `The total can be at most ${formatMoney(MAX_AMOUNT_MINOR, currencyCode, locale)}.`;

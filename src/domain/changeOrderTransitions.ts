@@ -9,7 +9,7 @@ import {
 } from './changeOrder';
 import { UserFacingError } from './errors';
 
-export const VOID_REASON_MESSAGE = 'Enter the reason for voiding this item.';
+export const VOID_REASON_MESSAGE = 'Enter the reason for voiding this change order.';
 
 export type ClosedStatus = Extract<ChangeOrderStatus, 'declined' | 'voided'>;
 

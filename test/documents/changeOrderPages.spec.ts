@@ -30,7 +30,7 @@ test('each group of one item fills one page of its own', async ({ browser }) => 
 
   const pages = await printGroups(browser, [signedGroup, buildChangeOrderGroup(record)]);
 
-  expect(countMatchesByPage(pages, /Client’s copy/g)).toEqual([1, 0]);
+  expect(countMatchesByPage(pages, /Client's copy/g)).toEqual([1, 0]);
   expect(countMatchesByPage(pages, /For approval/g)).toEqual([0, 1]);
 });
 

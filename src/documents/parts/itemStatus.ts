@@ -42,7 +42,7 @@ export function renderApprovalNote({ approvalNote }: ChangeOrder, locale: string
   const { approverName, method, approvedOn } = approvalNote;
   const circumstances = `by ${APPROVAL_METHOD_LABELS[method].toLowerCase()} on ${formatDate(approvedOn, locale)}`;
   return html`<p class="item-note">
-    Contractor’s note: <bdi>${approverName}</bdi> approved ${circumstances}. This note is not a
+    Contractor's note: <bdi>${approverName}</bdi> approved ${circumstances}. This note is not a
     signature.
   </p>`;
 }

@@ -8,7 +8,7 @@ import { useAsyncAction } from '../async/useAsyncAction';
 import { CameraMessage } from './CameraMessage';
 import { useForegroundPermission } from './useForegroundPermission';
 
-const SETTINGS_INSTRUCTION = 'Turn on Camera for this app in your phone’s settings.';
+const SETTINGS_INSTRUCTION = "Turn on Camera for this app in your phone's settings.";
 
 interface CameraGateProps {
   /** A sentence that says what the camera is needed for. */

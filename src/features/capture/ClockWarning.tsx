@@ -16,8 +16,8 @@ export function ClockWarning({ capturedAtUtc }: { capturedAtUtc: string }): Reac
   return (
     <Notice
       tone="warning"
-      title="Check the phone’s clock"
-      message={`It is earlier than this job’s last photo, from ${laterTime}. A kept photo’s time cannot be changed.`}
+      title="Check the phone's clock"
+      message={`It is earlier than this job's last photo, from ${laterTime}. A kept photo's time cannot be changed.`}
     />
   );
 }

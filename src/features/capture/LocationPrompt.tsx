@@ -10,7 +10,7 @@ export function LocationPrompt(): ReactNode {
   const [isDismissed, setIsDismissed] = useState(false);
   const request = useAsyncAction(
     requestPermission,
-    'Turn on Location for this app in your phone’s settings.',
+    "Turn on Location for this app in your phone's settings.",
   );
 
   const canRequest = status === 'undetermined' || status === 'denied';

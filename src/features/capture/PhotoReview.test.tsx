@@ -44,7 +44,7 @@ it('warns when the clock is earlier than the last photo of the job', async () =>
   await takePhoto();
 
   expect(
-    screen.getByText(/earlier than this job’s last photo, from Mar 2, 2027/),
+    screen.getByText(/earlier than this job's last photo, from Mar 2, 2027/),
   ).toBeOnTheScreen();
 });
 

@@ -18,7 +18,7 @@ export function PendingItemsNotice({ children }: { children?: ReactNode }): Reac
   return (
     <Notice
       tone="warning"
-      title={`${formatCount(pendingItems.length, 'pending item')} not included`}
+      title={`${formatCount(pendingItems.length, 'pending change order')} not included`}
       message={`${amount} stays off the certificate until the client signs.`}
     >
       {children}

@@ -44,7 +44,7 @@ export function assertPhotosAreIntact(
       content.photos.map(({ stamp }) => ({
         photoId: stamp.photoId,
         subject: `The photo of change order ${content.number}`,
-        advice: 'Restore a backup, or void that item and add it again.',
+        advice: 'Restore a backup, or void that change order and add it again.',
       })),
     ),
   ];

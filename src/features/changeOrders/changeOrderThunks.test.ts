@@ -80,7 +80,7 @@ describe('createChangeOrder', () => {
     const photoIds = photos.map(({ id }) => id);
 
     await expect(job.addChangeOrder({}, photoIds)).rejects.toMatchObject({
-      userMessage: 'An item holds at most 8 photos.',
+      userMessage: 'A change order holds at most 8 photos.',
     });
   });
 });

@@ -53,7 +53,7 @@ export function createChangeOrder(
       updateJobRecord(jobId, (record) => {
         if (record.changeOrders.some((changeOrder) => changeOrder.id === id)) {
           throw new UserFacingError(`Change order ${id} is already stored`, {
-            userMessage: 'This item is already saved. Find it on the Unexpected tab.',
+            userMessage: 'This change order is already saved. Find it on the Unexpected tab.',
           });
         }
         const changeOrder: ChangeOrder = {

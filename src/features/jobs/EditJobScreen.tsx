@@ -16,7 +16,7 @@ export function EditJobScreen(): ReactNode {
   const form = useSchemaForm(createJobSchema(job.currency, locale), convertJobToInput(job, locale));
   return (
     <FormScreen
-      title="Edit Job"
+      title="Edit job"
       form={form}
       onSave={(details) => dispatch(updateJob(job.id, details))}
     >

@@ -52,7 +52,7 @@ export function SendChangeOrdersScreen(): ReactNode {
       icon={FileX}
       onBack={navigateBack}
       title="Nothing to send"
-      message="Go back and choose an item that is pending or signed."
+      message="Go back and choose a change order that is pending or signed."
     />
   );
 }

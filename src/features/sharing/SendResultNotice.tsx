@@ -8,13 +8,13 @@ import type { SendResult } from './sendDocument';
 const MESSAGES: Record<Channel, Record<SendResult, string>> = {
   text: {
     sent: 'Text sent.',
-    cancelled: 'The text was cancelled.',
+    cancelled: 'The text was canceled.',
     unknown: 'Check your messages to see if it went out.',
     shareSheet: 'Texting was not available, so the share sheet opened instead.',
   },
   email: {
     sent: 'E-mail sent.',
-    cancelled: 'The e-mail was cancelled.',
+    cancelled: 'The e-mail was canceled.',
     unknown: 'Check your mail app to see if it went out.',
     shareSheet: 'E-mail was not available, so the share sheet opened instead.',
   },

@@ -10,7 +10,7 @@ export function NothingToSignScreen(): ReactNode {
       headerTitle="Signature"
       icon={FileX}
       title="Nothing to sign here"
-      message="An item is already signed, closed or not in this job. Go back and choose the items again."
+      message="A change order is already signed, closed or not in this job. Go back and choose again."
       onBack={navigateBack}
     />
   );

@@ -127,7 +127,7 @@ it('returns to the job on Done', async () => {
 it("returns to the job, not the finished flow, on Back from the client's copy", async () => {
   await openReviewOfTwoItems();
   await signAsClient();
-  await pressButton("Send client's copy");
+  await pressButton('Send signed copy');
 
   await pressButton('Back');
 

@@ -53,7 +53,7 @@ export function SignedScreen({ signedReview }: { signedReview: SignedReview }): 
       }
       footer={
         <>
-          <Button icon={Send} label="Send client's copy" onPress={openSendScreen} />
+          <Button icon={Send} label="Send signed copy" onPress={openSendScreen} />
           <Button variant="primary" label="Done" onPress={navigateBack} />
         </>
       }

@@ -45,7 +45,7 @@ export function signChangeOrders(
         if (!isEqual(review, currentReview)) {
           throw new UserFacingError(`review differs from the current record of job ${jobId}`, {
             userMessage:
-              'These items changed after they were shown. Review them again before signing.',
+              'These change orders were edited after they were shown. Review them again before signing.',
           });
         }
         return {
@@ -84,7 +84,8 @@ export function countersignChangeOrders(
         const signedReview = findSignedReview(record, clientSignatureId);
         if (!signedReview || !canCountersign(signedReview)) {
           throw new UserFacingError(`Signature ${clientSignatureId} cannot be countersigned`, {
-            userMessage: 'These items are already countersigned, or are no longer authorized.',
+            userMessage:
+              'These change orders are already countersigned, or are no longer authorized.',
           });
         }
         return {

@@ -150,7 +150,7 @@ it('finishes a failed check on Try again', async () => {
 
   await pressButton('Try again');
 
-  expect(await findHeading('Job no longer on this device')).toBeOnTheScreen();
+  expect(await findHeading('Job no longer on this phone')).toBeOnTheScreen();
 });
 
 it('reports a chosen file that is not the issued PDF', async () => {

@@ -30,14 +30,14 @@ const FIXED_VERDICTS = {
     icon: CircleQuestionMark,
     title: 'Not from this device',
     message:
-      'Anyone can make a code like this. It is the contractor’s only if the key fingerprint below is theirs. Ask to see it in Settings on their phone.',
+      "Anyone can make a code like this. It is the contractor's only if the key fingerprint below is theirs. Ask to see it in Settings on their phone.",
   },
   deleted: {
     tone: 'warning',
     icon: TriangleAlert,
-    title: 'Job no longer on this device',
+    title: 'Job no longer on this phone',
     message:
-      'This phone’s key sealed this code, but the job was deleted or has not been restored. Restore a backup to check its photos and signatures.',
+      "This phone's key sealed this code, but the job was deleted or has not been restored. Restore a backup to check its photos and signatures.",
   },
   newerFormat: {
     tone: 'neutral',
@@ -87,7 +87,7 @@ export function getVerdict(verification: Verification): Verdict {
   return {
     tone: 'warning',
     icon: TriangleAlert,
-    title: 'Cannot be checked on this device',
+    title: 'Cannot be checked on this phone',
     message: `${INCONCLUSIVE_CAUSES[verification.reason]} The fault is on this phone and says nothing about the paper. Restore a backup, then scan again.`,
   };
 }

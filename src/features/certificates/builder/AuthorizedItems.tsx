@@ -32,7 +32,10 @@ export function AuthorizedItems({ content }: { content: CertificateContent }): R
   if (otherItems.length > 0) {
     const otherTotalMinor = sumBy(otherItems, ({ costs }) => costs.totalMinor);
     rows.push(
-      createRow(`${formatCount(otherItems.length, 'more item')}, in Preview`, otherTotalMinor),
+      createRow(
+        `${formatCount(otherItems.length, 'more change order')}, in Preview`,
+        otherTotalMinor,
+      ),
     );
   }
   return (

@@ -90,7 +90,7 @@ it('lists the authorized items and counts the pending ones', async () => {
   await openBuilder(job);
 
   expect(screen.getByText('1. Rotten sheathing')).toBeOnTheScreen();
-  expect(screen.getByText('1 pending item not included')).toBeOnTheScreen();
+  expect(screen.getByText('1 pending change order not included')).toBeOnTheScreen();
 });
 
 it('previews the typed text', async () => {

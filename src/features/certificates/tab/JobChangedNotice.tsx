@@ -6,7 +6,7 @@ import { Notice } from '../../../ui/Notice';
 const PART_NAMES: Record<CertificatePart, string> = {
   jobDetails: 'job details',
   photos: 'photos',
-  items: 'authorized items',
+  items: 'authorized change orders',
 };
 
 interface JobChangedNoticeProps {

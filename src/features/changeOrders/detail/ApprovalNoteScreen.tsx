@@ -58,7 +58,7 @@ function ApprovalNoteForm({ changeOrder }: ChangeOrderProps): ReactNode {
       />
       <FormChoiceField control={form.control} name="method" label="How" options={METHOD_OPTIONS} />
       <DateField label="When" value={dateField.value} onChange={dateField.onChange} />
-      <Notice tone="neutral" message="The item stays pending until the client signs it." />
+      <Notice tone="neutral" message="The change order stays pending until the client signs it." />
     </FormScreen>
   );
 }

@@ -45,7 +45,7 @@ function ClosureForm({ changeOrder, status }: ClosureFormProps): ReactNode {
     <FormScreen
       title={`${verb} change order ${changeOrder.number}`}
       form={form}
-      saveLabel={`${verb} item`}
+      saveLabel={`${verb} change order`}
       onSave={({ reason }) => dispatch(closeChangeOrder(job.id, changeOrder.id, status, reason))}
     >
       <Text variant="bodyStrong" numberOfLines={3}>
@@ -54,7 +54,7 @@ function ClosureForm({ changeOrder, status }: ClosureFormProps): ReactNode {
       <Notice
         tone="warning"
         title="This cannot be undone"
-        message={`The item stays on record, and its ${formatAmount(changeOrder.totalMinor)} is left out of the total.`}
+        message={`It stays on record, and its ${formatAmount(changeOrder.totalMinor)} is left out of the total.`}
       />
       <FormTextField
         control={form.control}

@@ -75,7 +75,7 @@ it('shows when an item was declined', async () => {
   await openItem(await saveJobWithPendingItem());
 
   await pressButton('Decline');
-  await pressButton('Decline item');
+  await pressButton('Decline change order');
 
   expect(await screen.findByText('Declined Mar 1, 2027, 10:00 AM')).toBeOnTheScreen();
 });
@@ -84,9 +84,11 @@ it('asks for a reason before voiding', async () => {
   await openItem(await saveJobWithSignedItem());
 
   await pressButton('Void');
-  await pressButton('Void item');
+  await pressButton('Void change order');
 
-  expect(await screen.findByText('Enter the reason for voiding this item.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Enter the reason for voiding this change order.'),
+  ).toBeOnTheScreen();
 });
 
 it('still shows the signature of a voided item', async () => {
@@ -94,7 +96,7 @@ it('still shows the signature of a voided item', async () => {
 
   await pressButton('Void');
   await enterText('Reason', 'Counted twice');
-  await pressButton('Void item');
+  await pressButton('Void change order');
   await screen.findByText('Counted twice');
 
   expect(screen.getByRole('img', { name: 'Signature of Dana Whitfield' })).toBeOnTheScreen();

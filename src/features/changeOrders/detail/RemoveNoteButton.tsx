@@ -20,7 +20,7 @@ export function RemoveNoteButton({ changeOrder }: ChangeOrderProps): ReactNode {
       {isConfirming && (
         <ConfirmDialog
           title="Remove this note?"
-          message="The item will no longer show who approved it, how or when."
+          message="The change order will no longer show who approved it, how or when."
           confirmLabel="Remove"
           onConfirm={removal.runAction}
           onCancel={() => setIsConfirming(false)}

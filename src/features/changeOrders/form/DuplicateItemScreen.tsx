@@ -19,7 +19,7 @@ import { type ChangeOrderProps, withChangeOrder } from '../withChangeOrder';
 import { ItemForm } from './ItemForm';
 import { convertItemToInput, type ItemFormInput } from './itemFormInput';
 
-const TITLE = 'Duplicate item';
+const TITLE = 'Duplicate';
 
 /** Starts a new item with the terms of `source`. Its photos show other damage, so none are copied. */
 function DuplicateItem({ changeOrder: source }: ChangeOrderProps): ReactNode {
@@ -37,9 +37,11 @@ function DuplicateItem({ changeOrder: source }: ChangeOrderProps): ReactNode {
   if (load.value && isUnfinishedItem(record, load.value) && !isDraftDiscarded) {
     return (
       <Screen header={<Header title={TITLE} onBack={navigateBack} />}>
-        <Text>Another item is not saved yet. Resume it, or discard it to make the duplicate.</Text>
+        <Text>
+          Another change order is not saved yet. Resume it, or discard it to make the duplicate.
+        </Text>
         <ItemDraftCard
-          title="Unfinished item"
+          title="Draft"
           draftId={draftId}
           draft={load.value}
           onResume={() => router.replace(getNewItemUrl(job.id))}

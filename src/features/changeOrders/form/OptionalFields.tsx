@@ -58,7 +58,7 @@ export function OptionalFields({ control }: ItemFieldsProps): ReactNode {
         control={control}
         name="paymentChange"
         label="Effect on payments"
-        hint="For example, “Due with the final payment”. Leave it empty for no change."
+        hint="For example, Due with the final payment. Leave it empty for no change."
         content="sentence"
         isLast
       />

@@ -57,7 +57,10 @@ it.each<[string, Partial<ItemFormInput>]>([
   ['Enter the unit cost.', { materials: [{ ...LINE, unitCostMinor: '' }] }],
   ['Enter a quantity above zero.', { materials: [{ ...LINE, qty: '0' }] }],
   ['Enter at most 1000000.', { materials: [{ ...LINE, qty: '1000001' }] }],
-  ['An item holds at most 50 materials.', { materials: Array.from({ length: 51 }, () => LINE) }],
+  [
+    'A change order holds at most 50 materials.',
+    { materials: Array.from({ length: 51 }, () => LINE) },
+  ],
   ['Enter the tax rate.', { taxBase: 'materials' }],
   ['Enter a tax rate from 0 to 100%.', { taxBase: 'all', taxRatePct: '101' }],
   ['Enter the number of days.', { scheduleDirection: 'later' }],

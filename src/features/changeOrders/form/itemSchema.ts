@@ -7,7 +7,7 @@ import { createTextSchema } from '../../forms/textSchemas';
 import type { ItemFormInput, ScheduleDirection, TaxBase } from './itemFormInput';
 import { createItemNumberSchemas, type OptionalNumberSchema } from './itemNumberSchemas';
 
-export const MATERIAL_LIMIT_MESSAGE = `An item holds at most ${MAX_MATERIAL_LINE_COUNT} materials.`;
+export const MATERIAL_LIMIT_MESSAGE = `A change order holds at most ${MAX_MATERIAL_LINE_COUNT} materials.`;
 
 interface ParsedMaterialLine {
   name: string;

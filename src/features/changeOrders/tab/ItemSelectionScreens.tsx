@@ -43,7 +43,9 @@ function ItemSelection({ action }: { action: BatchAction }): ReactNode {
   return (
     <Screen
       isScrollable={false}
-      header={<Header title={action.title} subtitle="Choose the items" onBack={navigateBack} />}
+      header={
+        <Header title={action.title} subtitle="Choose the change orders" onBack={navigateBack} />
+      }
       footer={
         <>
           <AmountTable
@@ -52,7 +54,7 @@ function ItemSelection({ action }: { action: BatchAction }): ReactNode {
           />
           <Button
             variant="primary"
-            label={`${action.verb} ${formatCount(selectedIds.length, 'item')}`}
+            label={`${action.verb} ${formatCount(selectedIds.length, 'change order')}`}
             isDisabled={selectedIds.length === 0}
             onPress={() => router.replace(action.getUrl(job.id, selectedIds))}
           />
@@ -66,7 +68,7 @@ function ItemSelection({ action }: { action: BatchAction }): ReactNode {
           items.length > 0 && (
             <SelectionRow
               role="checkbox"
-              label="All items"
+              label="Select all"
               isSelected={areAllSelected}
               onPress={toggleAll}
             />

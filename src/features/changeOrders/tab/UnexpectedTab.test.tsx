@@ -51,7 +51,7 @@ it('preselects every pending item for signing', async () => {
 
   await pressButton('Sign');
 
-  expect(await screen.findByRole('button', { name: 'Sign 2 items' })).toBeEnabled();
+  expect(await screen.findByRole('button', { name: 'Sign 2 change orders' })).toBeEnabled();
 });
 
 it('shows the client only the selected items', async () => {
@@ -59,7 +59,7 @@ it('shows the client only the selected items', async () => {
   await pressButton('Sign');
 
   await pressControl('checkbox', '#1 · $207.50');
-  await pressButton('Sign 1 item');
+  await pressButton('Sign 1 change order');
 
   expect(await screen.findByText(/slope$/)).toHaveTextContent('South slope');
 });
@@ -68,9 +68,9 @@ it('disables sending while no item is selected', async () => {
   await openUnexpectedTab(await saveJobWithTwoPendingItems());
   await pressButton('Send for approval');
 
-  await pressControl('checkbox', 'All items');
+  await pressControl('checkbox', 'Select all');
 
-  expect(screen.getByRole('button', { name: 'Send 0 items' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Send 0 change orders' })).toBeDisabled();
 });
 
 it('skips the selection when one item is pending', async () => {
@@ -88,5 +88,5 @@ it('leaves the voided item out of the signed copy', async () => {
 
   await pressButton('Send signed copy');
 
-  expect(await screen.findByRole('button', { name: 'Send 14 items' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Send 14 change orders' })).toBeOnTheScreen();
 });

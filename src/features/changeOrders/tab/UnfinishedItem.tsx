@@ -21,7 +21,7 @@ export function UnfinishedItem(): ReactNode {
   if (!values || !isUnfinishedItem(record, values)) return null;
   return (
     <ItemDraftCard
-      title="Unfinished item"
+      title="Draft"
       draftId={draftId}
       draft={values}
       onResume={() => router.navigate(getNewItemUrl(record.job.id))}
