@@ -20,4 +20,5 @@ export async function enterText(label: string | RegExp, text: string) {
 export async function pickDate(label: string, isoDate: string) {
   await pressButton(new RegExp(`^${label}: `));
   fireEvent(screen.getByTestId('date-picker'), 'select', isoDate);
+  fireEvent(screen.getByTestId('date-picker'), 'dismiss');
 }

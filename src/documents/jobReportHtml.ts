@@ -1,4 +1,5 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
+import { getStartDate } from '../domain/certificateContent';
 
 import { sumAuthorizedMinor } from '../domain/changeOrderCosts';
 import { createJobSnapshot, JOB_STATUS_LABELS } from '../domain/job';
@@ -15,10 +16,8 @@ import { listBusinessDetails, renderLetterhead } from './parts/letterhead';
 import { AUTHORIZED_TOTAL_LABEL } from './parts/totals';
 
 function listDates({ record, createdAtUtc, utcOffsetMinutes }: JobReportDocument): DateFact[] {
-  const firstStamp = record.photos[0]?.stamp;
-  const startedOn = firstStamp
-    ? getLocalDate(firstStamp.capturedAtUtc, firstStamp.utcOffsetMinutes)
-    : null;
+  const [firstPhoto] = record.photos;
+  const startedOn = firstPhoto ? getStartDate(firstPhoto, record.job.completedOn) : null;
   return [
     { label: 'Started', date: startedOn },
     { label: 'Completed', date: record.job.completedOn },

@@ -9,6 +9,9 @@ const MIN_BYTES_PER_WEIGHT: Record<Channel, number> = { text: 4_000, email: 12_0
 /** Bounds the HTML, which an Android web view loads as one data URL of at most 20 MiB. */
 const MAX_TOTAL_PHOTO_BYTE_COUNT = 8_000_000;
 
+/** A PDF stores identical photos once, which makes its measured overhead too low. */
+const MIN_OVERHEAD_BYTE_COUNT = 40_000;
+
 /** Allows for the small change in a PDF's overhead between two prints. */
 const MARGIN_BYTE_COUNT = 10_000;
 
@@ -30,7 +33,10 @@ export function calculateBytesPerWeight(
   overheadByteCount: number,
   channel: Channel,
 ): number {
-  const availableByteCount = PDF_BYTE_LIMITS[channel] - overheadByteCount - MARGIN_BYTE_COUNT;
+  const availableByteCount =
+    PDF_BYTE_LIMITS[channel] -
+    Math.max(overheadByteCount, MIN_OVERHEAD_BYTE_COUNT) -
+    MARGIN_BYTE_COUNT;
   const photoByteCount = Math.max(availableByteCount, totalWeight * MIN_BYTES_PER_WEIGHT[channel]);
   return Math.floor(Math.min(photoByteCount, MAX_TOTAL_PHOTO_BYTE_COUNT) / totalWeight);
 }

@@ -30,7 +30,7 @@ const OUTCOME_DESCRIPTIONS: Partial<Record<RecordOutcome, string>> = {
   repaired: 'Could not be read, so it is now as it was in the backup.',
   keptOlder: 'The backup has a newer copy. To use it, delete this job and restore again.',
   keptDiverged:
-    'The backup has signed work that this job lacks. To use it, export this job’s evidence, delete the job and restore again.',
+    "The backup has signed work that this job lacks. To use it, export this job's evidence, delete the job and restore again.",
 };
 
 /** Names the jobs that were repaired, or that the user may want to replace. */

@@ -39,7 +39,6 @@ export function Screen({
           style={styles.flexible}
           contentContainerStyle={styles.content}
           bottomOffset={footerHeight + FIELD_CLEARANCE}
-          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
         >
           {children}

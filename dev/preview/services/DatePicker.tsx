@@ -5,8 +5,13 @@ import type { DatePickerProps } from '../../../src/services/pickers';
 export function DatePicker({ value, maxDate, onSelect, onDismiss }: DatePickerProps): ReactNode {
   const [date, setDate] = useState(value);
 
+  function submitDate(): void {
+    onSelect(date);
+    onDismiss();
+  }
+
   return (
-    <form className="date-picker" aria-label="Date picker" action={() => onSelect(date)}>
+    <form className="date-picker" aria-label="Date picker" action={submitDate}>
       <input
         type="date"
         aria-label="Selected date"

@@ -18,13 +18,13 @@ interface BackupFieldsProps {
 }
 
 function DateRangeFields({ control }: BackupFieldsProps): ReactNode {
-  const { utcOffsetMinutes } = useServices().clock.getCurrentTime();
+  const { clock } = useServices();
   const summaries = useAppSelector(selectJobSummaries);
   const from = useController({ control, name: 'fromDate', rules: { deps: 'toDate' } });
   const to = useController({ control, name: 'toDate' });
   const range = { fromDate: from.field.value, toDate: to.field.value };
   const includedJobCount = summaries.filter(({ updatedAtMs }) =>
-    isInDateRange(updatedAtMs, range, utcOffsetMinutes),
+    isInDateRange(updatedAtMs, range, clock.getUtcOffsetMinutes(updatedAtMs)),
   ).length;
   return (
     <>

@@ -27,7 +27,7 @@ export function PickBackupStep({ onPicked }: PickBackupStepProps): ReactNode {
       <EmptyState
         icon={ArchiveRestore}
         title="Bring your jobs back"
-        message="Missing jobs are added and damaged ones repaired. Your other jobs stay as they are."
+        message="Missing jobs are added and damaged ones repaired. Your other jobs stay as they are. With several backups, start with the newest."
       />
     </ActionScreen>
   );

@@ -9,7 +9,7 @@ import {
   type RestoredJob,
   type RestoreReport,
 } from '../../domain/restoreReport';
-import { formatLocalTime } from '../../domain/time';
+import { formatDate, formatLocalTime } from '../../domain/time';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectSession } from '../../store/sessionSlice';
@@ -31,7 +31,7 @@ function listTotals(jobs: readonly RestoredJob[]): Detail[] {
   const repairedFileCount = sumBy(jobs, (job) => job.repairedFileCount);
   return [
     { label: 'Jobs added', value: countJobs('added') },
-    { label: 'Jobs already here', value: countJobs('kept', 'keptOlder') },
+    { label: 'Jobs already here', value: countJobs('kept', 'keptOlder', 'keptDiverged') },
     { label: 'Jobs repaired', value: countJobs('repaired') },
     { label: 'Photo and PDF files repaired', value: String(repairedFileCount) },
   ];
@@ -46,9 +46,10 @@ function FinishButton(): ReactNode {
 }
 
 export function RestoreReportStep({ report }: { report: RestoreReport }): ReactNode {
-  const { backupCreatedAtUtc, jobs, omittedEntryCount } = report;
-  const { utcOffsetMinutes } = useServices().clock.getCurrentTime();
-  const backupTime = formatLocalTime(backupCreatedAtUtc, utcOffsetMinutes, useLocale());
+  const { backupCreatedAtUtc, range, jobs, omittedEntryCount } = report;
+  const locale = useLocale();
+  const utcOffsetMinutes = useServices().clock.getUtcOffsetMinutes(Date.parse(backupCreatedAtUtc));
+  const backupTime = formatLocalTime(backupCreatedAtUtc, utcOffsetMinutes, locale);
   useAnnouncement(SUCCESS_TITLE);
   return (
     <Screen
@@ -63,6 +64,13 @@ export function RestoreReportStep({ report }: { report: RestoreReport }): ReactN
           message={`From your backup of ${backupTime}.`}
         />
         <DetailList details={listTotals(jobs)} />
+        {range && (
+          <Notice
+            tone="warning"
+            title="This backup has only some jobs"
+            message={`It holds those changed from ${formatDate(range.fromDate, locale)} to ${formatDate(range.toDate, locale)}. Restore your older backups too.`}
+          />
+        )}
         {omittedEntryCount > 0 && (
           <Notice
             tone="warning"

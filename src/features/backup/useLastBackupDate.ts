@@ -6,6 +6,9 @@ import { selectSettings } from '../../store/sessionSlice';
 /** Null before the first backup. */
 export function useLastBackupDate(): IsoDate | null {
   const { lastBackupAtUtc } = useAppSelector(selectSettings);
-  const { utcOffsetMinutes } = useServices().clock.getCurrentTime();
-  return lastBackupAtUtc && getLocalDate(lastBackupAtUtc, utcOffsetMinutes);
+  const { clock } = useServices();
+  return (
+    lastBackupAtUtc &&
+    getLocalDate(lastBackupAtUtc, clock.getUtcOffsetMinutes(Date.parse(lastBackupAtUtc)))
+  );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
@@ -19,19 +18,13 @@ import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useAsyncAction } from '../async/useAsyncAction';
 import { useJobRecord } from '../jobs/JobRecordContext';
 import { useDisplayFormat } from '../locale/localeHooks';
-import { getJobUrl } from '../navigation/routes';
+import { navigateBack } from '../navigation/routes';
 import { useDiscardGuard } from '../navigation/useDiscardGuard';
 import { ClockWarning } from './ClockWarning';
 import type { PendingReview } from './usePhotoCapture';
 
 /** Leaves a warning or the start of the stamp in view below the photo. */
 const MAX_IMAGE_HEIGHT_FRACTION = 0.5;
-
-/** Goes to the previous screen, or to the photo's job when a link opened the camera directly. */
-function closeReview(jobId: string): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(getJobUrl(jobId));
-}
 
 export function PhotoReview({ review }: { review: PendingReview }): ReactNode {
   const { stamp, seal } = review.photo;
@@ -42,7 +35,7 @@ export function PhotoReview({ review }: { review: PendingReview }): ReactNode {
   const keep = useAsyncAction(async () => {
     await review.savePhoto();
     allowLeaving();
-    closeReview(job.id);
+    navigateBack();
   });
   const title = `Review ${PHOTO_KIND_LABELS[stamp.kind]} photo`;
   useAnnouncement(title);
@@ -51,7 +44,7 @@ export function PhotoReview({ review }: { review: PendingReview }): ReactNode {
   const imageHeight = Math.min(fullWidthHeight, height * MAX_IMAGE_HEIGHT_FRACTION);
   return (
     <Screen
-      header={<Header title={title} subtitle={job.clientName} onBack={() => closeReview(job.id)} />}
+      header={<Header title={title} subtitle={job.clientName} onBack={navigateBack} />}
       footer={
         <>
           <ErrorNotice message={keep.errorMessage} />

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import QrCode from 'react-native-qrcode-svg';
+import { buildProfile } from '../../../test/builders/buildProfile';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { findPreviewHtml } from '../../../test/flows/certificates';
@@ -7,6 +8,7 @@ import { renderApp } from '../../../test/renderApp';
 import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { pressButton } from '../../../test/userActions';
 import type { Certificate } from '../../domain/certificate';
+import { updateSettings } from '../../store/settingsThunks';
 import { updateJob } from '../jobs/jobThunks';
 
 async function saveCertificate(services = createFakeServices()) {
@@ -28,6 +30,16 @@ async function openVersion({ services, id }: JobScenario, certificate: Certifica
 it('shows the HTML that was printed, also after the job is edited', async () => {
   const { services, job, certificate } = await saveCertificate();
   await job.store.dispatch(updateJob(job.id, { clientName: 'Dana Reyes' }));
+
+  await openVersion(job, certificate);
+
+  expect(services.printer.printPdf).toHaveBeenCalledWith(await findPreviewHtml(), 'letter');
+});
+
+it('shows the HTML that was printed, also after the units and paper size change', async () => {
+  const { services, job, certificate } = await saveCertificate();
+  const profile = buildProfile({ tempUnit: 'F', paperSize: 'a4' });
+  await job.store.dispatch(updateSettings({ profile }));
 
   await openVersion(job, certificate);
 

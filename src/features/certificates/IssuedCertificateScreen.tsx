@@ -31,7 +31,10 @@ function IssuedCertificate({ certificate }: { certificate: Certificate }): React
   const locale = useLocale();
   const [isQrOpen, setIsQrOpen] = useState(false);
   const printable = useMemo(
-    () => createPrintableCertificate(record, buildIssuedDocument(certificate, record.signatures)),
+    () => ({
+      ...createPrintableCertificate(record, buildIssuedDocument(certificate, record.signatures)),
+      printFormat: certificate.printFormat,
+    }),
     [record, certificate],
   );
   const preview = useDocumentTask(previewDocument, printable);

@@ -45,8 +45,8 @@ export function ZipSummary({ zip }: { zip: EvidenceZip }): ReactNode {
             ]}
           />
           <Text color="textSecondary">
-            It is not encrypted, so the app deletes its copy after a few minutes. Share or save it
-            now.
+            It is not encrypted, so the app deletes its copy after a few minutes, or when you next
+            open the app. Share or save it now.
           </Text>
         </>
       }

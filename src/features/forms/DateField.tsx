@@ -18,11 +18,6 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): R
   const locale = useLocale();
   const [isOpen, setIsOpen] = useState(false);
 
-  function selectDate(date: IsoDate): void {
-    setIsOpen(false);
-    onChange(date);
-  }
-
   return (
     <Field {...fieldProps}>
       <PickerButton
@@ -34,7 +29,7 @@ export function DateField({ value, onChange, ...fieldProps }: DateFieldProps): R
         <DatePicker
           value={value}
           maxDate={getToday(clock)}
-          onSelect={selectDate}
+          onSelect={onChange}
           onDismiss={() => setIsOpen(false)}
         />
       )}

@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../test/renderApp';
 import { saveFirstJob, saveJob } from '../../../test/scenarios/JobScenario';
 import { enterText, pressControl } from '../../../test/userActions';
+import { updateJob } from './jobThunks';
 
 it('shows the client, site, status, photo count and authorized total on a card', async () => {
   const services = createFakeServices();
@@ -66,4 +67,19 @@ it('shows the business name in the header', async () => {
   await renderApp({ services });
 
   expect(await screen.findByText('Ridgeline Roofing')).toBeOnTheScreen();
+});
+
+it('re-renders only the card of a saved job', async () => {
+  const services = createFakeServices();
+  const job = await saveFirstJob(services, { clientName: 'Client A' });
+  services.clock.advanceTime(1000);
+  await saveJob(services, job.store, { clientName: 'Client B' });
+  const { store } = await renderApp({ services });
+  // React keeps an element's props object for as long as its component does not render again.
+  const otherCardProps: unknown = screen.getByText('Client B').props;
+
+  await act(() => store.dispatch(updateJob(job.id, { clientName: 'Client C' })));
+
+  expect(screen.getByText('Client C')).toBeOnTheScreen();
+  expect(screen.getByText('Client B').props).toBe(otherCardProps);
 });

@@ -1,14 +1,17 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Text } from '../../ui/Text';
 import { borderWidths, colors, MAX_BAR_FONT_SCALE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
+/** iOS has no trait for "tablist" or "tab". */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export function JobTabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
   return (
-    <View role="tablist" style={styles.bar}>
+    <View accessibilityRole={TAB_BAR_ROLE} style={styles.bar}>
       {state.routes.map((route, index) => {
         const title = descriptors[route.key]?.options.title ?? route.name;
         const isSelected = index === state.index;
@@ -24,8 +27,6 @@ export function JobTabBar({ state, descriptors, navigation }: BottomTabBarProps)
             <Text
               variant="bodyStrong"
               color={isSelected ? 'primary' : 'textOnDark'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {title}

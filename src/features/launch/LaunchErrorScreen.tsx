@@ -12,9 +12,11 @@ import { launchApp } from './launchThunks';
 interface LaunchErrorScreenProps {
   title: string;
   message: string;
+  /** A less destructive recovery than deleting all data. */
+  children?: ReactNode;
 }
 
-export function LaunchErrorScreen({ title, message }: LaunchErrorScreenProps): ReactNode {
+export function LaunchErrorScreen({ title, message, children }: LaunchErrorScreenProps): ReactNode {
   const dispatch = useAppDispatch();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   return (
@@ -32,6 +34,7 @@ export function LaunchErrorScreen({ title, message }: LaunchErrorScreenProps): R
       }
     >
       <EmptyState icon={KeyRound} title={title} message={message} />
+      {children}
       {isConfirmingDeletion && (
         <DeleteAllDataDialog onCancel={() => setIsConfirmingDeletion(false)} />
       )}

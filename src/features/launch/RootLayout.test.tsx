@@ -90,3 +90,17 @@ it('reopens the app from the recovery screen after a render error', async () => 
 
   expect(await screen.findByText('Dana Whitfield')).toBeOnTheScreen();
 });
+
+it('keeps the jobs when an AsyncStorage that rejects reads is reset', async () => {
+  const services = createFakeServices();
+  await saveFirstJob(services);
+  const getItemSpy = jest
+    .spyOn(services.keyValueStore, 'getItem')
+    .mockRejectedValue(new Error('Invalid manifest'));
+  await renderApp({ services });
+  getItemSpy.mockRestore();
+
+  await pressButton('Reset settings');
+
+  expect(await screen.findByText('Jobs are already on this phone')).toBeOnTheScreen();
+});

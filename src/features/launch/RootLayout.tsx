@@ -10,6 +10,7 @@ import { STACK_OPTIONS } from '../navigation/stackOptions';
 import { useSharedFileExpiry } from '../sharing/useSharedFileExpiry';
 import { LaunchErrorScreen } from './LaunchErrorScreen';
 import { launchApp } from './launchThunks';
+import { UnreadableSettingsScreen } from './UnreadableSettingsScreen';
 
 const KEY_MISSING_MESSAGE =
   'Jobs are stored on this phone, but the key that unlocks them is gone. This can happen after ' +
@@ -35,6 +36,7 @@ export function RootLayout(): ReactNode {
       <LaunchErrorScreen title="Your jobs could not be opened" message={session.userMessage} />
     );
   }
+  if (session.status === 'settingsUnreadable') return <UnreadableSettingsScreen />;
   if (session.status === 'keyMissing') {
     return (
       <LaunchErrorScreen title="The key to your jobs is missing" message={KEY_MISSING_MESSAGE} />

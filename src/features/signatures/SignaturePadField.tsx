@@ -23,5 +23,6 @@ export function SignaturePadField({ control }: { control: Control<SignatureValue
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  // Android's back gesture takes any touch that starts within about 30 dp of a screen edge.
+  field: { flexGrow: 1, paddingHorizontal: spacing.xxl, paddingBottom: spacing.md },
 });

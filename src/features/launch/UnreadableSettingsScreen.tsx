@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { useAppDispatch } from '../../store/hooks';
+import { Button } from '../../ui/Button';
+import { ErrorNotice } from '../../ui/Notice';
+import { useAsyncAction } from '../async/useAsyncAction';
+import { LaunchErrorScreen } from './LaunchErrorScreen';
+import { resetSettings } from './launchThunks';
+
+export function UnreadableSettingsScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const reset = useAsyncAction(
+    () => dispatch(resetSettings()),
+    'The settings could not be reset. Restart the phone, then try again.',
+  );
+  return (
+    <LaunchErrorScreen
+      title="Your settings could not be read"
+      message="If trying again does not help, reset them. You keep every job, and lose only your business details and drafts."
+    >
+      <ErrorNotice message={reset.errorMessage} />
+      <Button label="Reset settings" isPending={reset.isPending} onPress={reset.runAction} />
+    </LaunchErrorScreen>
+  );
+}
