@@ -21,7 +21,3 @@ export async function loadJpegPicture(jpegFile: File): Promise<Picture> {
   const { width, height } = await loadImage(url);
   return { name: jpegFile.name, url, widthPx: width, heightPx: height, jpegFile };
 }
-
-export function isLandscape(picture: Picture): boolean {
-  return picture.widthPx > picture.heightPx;
-}

@@ -6,6 +6,7 @@ import { getById } from '../../src/domain/jobRecord';
 import type { Photo } from '../../src/domain/photo';
 import type { CompletePhotoPair } from '../../src/domain/photoPair';
 import { findCurrentReading } from '../../src/domain/reading';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../src/domain/time';
 import { issueCertificate } from '../../src/features/certificates/issueCertificate';
 import { saveCaption } from '../../src/features/photos/photoThunks';
 import { getToday } from '../../src/services/systemClock';
@@ -20,11 +21,9 @@ import {
   type SampleItem,
 } from './sampleContent';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
-const PHOTO_INTERVAL_MS = 3.2 * MINUTE_MS;
+const PHOTO_INTERVAL_MS = 3.2 * MS_PER_MINUTE;
 
-/** Records a bathroom remodel in `scenario`, moving the clock as the work goes on. */
+/** Records a bathroom remodel in `scenario`, advancing the clock between steps. */
 export class SampleJob {
   constructor(
     readonly scenario: JobScenario,
@@ -41,11 +40,11 @@ export class SampleJob {
     for (const item of items) await this.addItem(item);
     await scenario.signPendingChangeOrders();
 
-    this.advanceTime(DAY_MS);
+    this.advanceTime(MS_PER_DAY);
     await scenario.addReading({ ambientC: 20, rhPct: 50, surfaceC: 12 }, 'Open wall');
     await this.addPhoto('damaged', 'Wall left open to dry', { kind: 'progress' });
 
-    this.advanceTime(8 * DAY_MS);
+    this.advanceTime(8 * MS_PER_DAY);
     await scenario.addReading({ ambientC: 21, rhPct: 44, surfaceC: 20 }, 'Grout sealer');
     const after = await this.addPhoto('finished', 'New tile, sealed', { kind: 'after', pairId });
     return this.certifyWork({ id: pairId, before, after, earlierAfters: [] });

@@ -2,7 +2,7 @@ import type { CryptoServices } from './CryptoServices';
 import { hashBytes } from './hash';
 
 export const ED25519 = { name: 'Ed25519' } as const;
-const AES_GCM_256 = { name: 'AES-GCM', length: 256 } as const;
+export const AES_GCM_256 = { name: 'AES-GCM', length: 256 } as const;
 const FINGERPRINT_DIGIT_COUNT = 32;
 
 /** An Ed25519 key pair in base64: the private key as PKCS #8, the public key raw. */

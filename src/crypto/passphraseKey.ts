@@ -1,5 +1,6 @@
 import { normalizePassphrase } from '../domain/passphrase';
 import type { CryptoServices } from './CryptoServices';
+import { AES_GCM_256 } from './keys';
 
 export const KDF_ALGORITHM = 'PBKDF2-HMAC-SHA256';
 export const MIN_ITERATION_COUNT = 600_000;
@@ -28,7 +29,7 @@ export async function derivePassphraseKey(
   const encryptionKey = await crypto.subtle.deriveKey(
     { name: 'PBKDF2', hash: 'SHA-256', salt, iterations: kdf.iterationCount },
     await crypto.subtle.importKey('raw', passphraseBytes, 'PBKDF2', false, ['deriveKey']),
-    { name: 'AES-GCM', length: 256 },
+    AES_GCM_256,
     false,
     ['encrypt', 'decrypt'],
   );

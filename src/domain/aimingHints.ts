@@ -1,7 +1,8 @@
 import { compact } from 'es-toolkit';
 
 import { type Alignment, ALIGNMENT_TOLERANCE_DEG, type AngleAlignment } from './alignment';
-import { isLandscape, type PhotoFraming } from './overlayRotation';
+import type { PhotoFraming } from './overlayRotation';
+import { isLandscape } from './photoGeometry';
 
 const MAX_SAME_GRIP_ROLL_DELTA_DEG = 45;
 

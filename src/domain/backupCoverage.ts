@@ -1,8 +1,6 @@
 import type { JobSummary } from './jobSummary';
-import type { IsoDate } from './time';
+import { type IsoDate, MS_PER_DAY, MS_PER_MINUTE } from './time';
 
-const MS_PER_MINUTE = 60_000;
-const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 const REMINDER_DELAY_MS = 7 * MS_PER_DAY;
 
 /** Local dates, both included. */

@@ -1,14 +1,12 @@
 import type { PhotoStamp } from './photo';
+import { isLandscape } from './photoGeometry';
 
 export type PhotoFraming = Pick<PhotoStamp, 'widthPx' | 'heightPx' | 'rollDeg'>;
 
-export function isLandscape({ widthPx, heightPx }: PhotoFraming): boolean {
-  return widthPx > heightPx;
-}
-
 /**
  * Returns the clockwise rotation that shows an upright photo as the portrait viewfinder showed it.
- * A floor or ceiling has no roll: the result then assumes the usual grip, and may be 180° off.
+ * A floor or ceiling has no roll: the result then assumes that a sideways phone had its top edge to
+ * the left, and may be wrong by 180°.
  */
 export function calculateOverlayRotationDeg(framing: PhotoFraming): number {
   const rollDeg = framing.rollDeg ?? 0;

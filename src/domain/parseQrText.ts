@@ -4,6 +4,7 @@ import { number, object, type ObjectSchema, string } from 'yup';
 import { type CertificateQr, MAX_QR_BYTE_COUNT, serializeQr } from './certificateQr';
 import { CURRENCY_CODES } from './currency';
 import { SEAL_FORMAT_VERSION } from './seal';
+import { UUID_PATTERN } from './uuid';
 
 /** The capacity of the largest QR code, in bytes. It bounds every later format too. */
 const MAX_SCANNED_TEXT_LENGTH = 2953;
@@ -14,7 +15,6 @@ const IDENTIFYING_FIELDS = ['certId', 'payloadHash', 'keyFingerprint'];
 // Decoders ignore the unused bits of the last digit, so these patterns require them to be zero.
 const BASE64_32_BYTES_PATTERN = /^[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=$/;
 const BASE64_64_BYTES_PATTERN = /^[A-Za-z0-9+/]{85}[AQgw]==$/;
-const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const HASH_PATTERN = /^[0-9a-f]{64}$/;
 const FINGERPRINT_PATTERN = /^[0-9a-f]{32}$/;
 

@@ -6,7 +6,7 @@ export function calculateAspectRatio({ widthPx, heightPx }: ImageSize): number {
   return widthPx / heightPx;
 }
 
-function isLandscape({ widthPx, heightPx }: ImageSize): boolean {
+export function isLandscape({ widthPx, heightPx }: ImageSize): boolean {
   return widthPx > heightPx;
 }
 

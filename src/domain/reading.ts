@@ -1,10 +1,11 @@
 import { calculateDewPointC } from './dewPoint';
 import { roundOffFloatError } from './temperature';
+import { MS_PER_MINUTE } from './time';
 
 export const MIN_TEMPERATURE_C = -40;
 export const MAX_TEMPERATURE_C = 70;
 export const MIN_SAFE_MARGIN_C = 3;
-const MAX_READING_AGE_MS = 60 * 60_000;
+const MAX_READING_AGE_MS = 60 * MS_PER_MINUTE;
 
 export interface Measurements {
   ambientC: number;

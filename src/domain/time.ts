@@ -3,7 +3,8 @@ import { memoize } from 'es-toolkit';
 /** A calendar date with no time zone: "2027-01-07". */
 export type IsoDate = string;
 
-const MS_PER_MINUTE = 60_000;
+export const MS_PER_MINUTE = 60_000;
+export const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 
 // Constructing a formatter costs far more than using one, so each is created once per locale.
 const getDateFormat = memoize(

@@ -1,7 +1,8 @@
+import { MS_PER_MINUTE } from '../domain/time';
 import type { Services } from '../services/Services';
 
 /** A receiving app can read a file after the composer or share sheet has closed. */
-export const SHARED_FILE_LIFETIME_MS = 10 * 60_000;
+export const SHARED_FILE_LIFETIME_MS = 10 * MS_PER_MINUTE;
 
 function getSharedDirectoryUri({ fileSystem }: Services): string {
   return `${fileSystem.cacheDirectoryUri}shared`;

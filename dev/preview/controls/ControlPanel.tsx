@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { isLandscape } from '../../../src/domain/photoGeometry';
 import { SCENE_NAMES } from '../../scenes/drawScene';
 import { getDeviceState, LOCATION_STATES, updateDeviceState, useDeviceState } from '../deviceState';
-import { createScenePicture, isLandscape, loadJpegPicture, type Picture } from '../picture';
+import { createScenePicture, loadJpegPicture, type Picture } from '../picture';
 import { decodeQr } from './decodeQr';
 import { AngleInput, FileInput, SelectInput } from './inputs';
 

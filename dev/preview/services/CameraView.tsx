@@ -1,10 +1,11 @@
 import { type ReactNode, useImperativeHandle } from 'react';
 
 import type { Bytes } from '../../../src/domain/bytes';
+import { isLandscape } from '../../../src/domain/photoGeometry';
 import type { CameraViewProps, CapturedImage } from '../../../src/services/camera';
 import { createCanvasContext, encodeJpeg, loadImage } from '../canvas';
 import { useDeviceState } from '../deviceState';
-import { isLandscape, type Picture } from '../picture';
+import { type Picture } from '../picture';
 import { writeTemporaryFile } from './fileSystem';
 
 const MAX_MAGNIFICATION = 4;

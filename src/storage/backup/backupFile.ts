@@ -1,5 +1,5 @@
 import { createFileName } from '../../domain/fileName';
-import { formatIsoTime } from '../../domain/time';
+import { formatIsoTime, MS_PER_MINUTE } from '../../domain/time';
 import type { Services } from '../../services/Services';
 import type { Attachment } from '../../services/sharing';
 import type { CurrentTime } from '../../services/system';
@@ -13,7 +13,7 @@ export interface BackupFile extends Attachment {
 
 /** The name includes the local time, because a copy never replaces an earlier backup. */
 function createBackupFileName({ timeMs, utcOffsetMinutes }: CurrentTime): string {
-  const localTime = formatIsoTime(timeMs + utcOffsetMinutes * 60_000);
+  const localTime = formatIsoTime(timeMs + utcOffsetMinutes * MS_PER_MINUTE);
   return createFileName(
     ['Before After Backup', localTime.slice(0, 10), localTime.slice(11, 19)],
     'tar',

@@ -5,6 +5,7 @@ import type { KdfParameters } from '../../crypto/passphraseKey';
 import type { DateRange } from '../../domain/backupCoverage';
 import { type JobRecord, listFilePaths } from '../../domain/jobRecord';
 import type { Settings } from '../../domain/profile';
+import { UUID_SOURCE } from '../../domain/uuid';
 
 /** `docs/backup-format.md` specifies this version. */
 export const BACKUP_FORMAT_VERSION = 1;
@@ -21,8 +22,6 @@ export const MAX_HEADER_BYTE_COUNT = 4096;
 export const MAX_ENTRY_BYTE_COUNT = 100_000_000;
 export const MAX_ITERATION_COUNT = 10_000_000;
 
-const UUID_SOURCE = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
-export const UUID_PATTERN = new RegExp(`^${UUID_SOURCE}$`);
 const ENTRY_NAME_PATTERN = new RegExp(
   `^(?:manifest|signing-key|settings|records/${UUID_SOURCE}|files/${UUID_SOURCE}/${UUID_SOURCE})$`,
 );

@@ -7,9 +7,11 @@ import {
   createListSchema,
   dateSchema,
   integerSchema,
+  paperSizeSchema,
   numberSchema,
   payloadHeaderFields,
   sealSchema,
+  tempUnitSchema,
   textSchema,
 } from './fieldSchemas';
 import { businessSchema, jobSnapshotSchema } from './partySchemas';
@@ -58,8 +60,8 @@ export const certificateSchema: ObjectSchema<Certificate> = object({
   qrText: textSchema,
   printFormat: object({
     locale: textSchema,
-    tempUnit: createEnumSchema(['C', 'F']),
-    paperSize: createEnumSchema(['letter', 'a4']),
+    tempUnit: tempUnitSchema,
+    paperSize: paperSizeSchema,
   }).defined(),
   pdf: storedPdfSchema,
   textPdf: storedPdfSchema,

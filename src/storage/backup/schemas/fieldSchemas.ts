@@ -31,6 +31,8 @@ export const numberSchema = number().defined();
 export const integerSchema = numberSchema.integer();
 export const currencySchema = createEnumSchema(CURRENCY_CODES);
 export const tradeSchema = createEnumSchema(TRADES);
+export const tempUnitSchema = createEnumSchema(['C', 'F']);
+export const paperSizeSchema = createEnumSchema(['letter', 'a4']);
 
 /** An ISO 8601 date, or date and time. */
 export const dateSchema = textSchema.test({

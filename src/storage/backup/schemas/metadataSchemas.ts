@@ -3,18 +3,16 @@ import { number, object, type ObjectSchema } from 'yup';
 import type { SigningKeyMaterial } from '../../../crypto/keys';
 import { KDF_ALGORITHM, MIN_ITERATION_COUNT } from '../../../crypto/passphraseKey';
 import type { Settings } from '../../../domain/profile';
-import {
-  BACKUP_FORMAT_VERSION,
-  type BackupHeader,
-  type BackupManifest,
-  UUID_PATTERN,
-} from '../backupFormat';
+import { UUID_PATTERN } from '../../../domain/uuid';
+import { BACKUP_FORMAT_VERSION, type BackupHeader, type BackupManifest } from '../backupFormat';
 import {
   createEnumSchema,
   createListSchema,
   currencySchema,
   dateSchema,
   integerSchema,
+  paperSizeSchema,
+  tempUnitSchema,
   textSchema,
 } from './fieldSchemas';
 import { businessSchema } from './partySchemas';
@@ -45,8 +43,8 @@ export const settingsSchema: ObjectSchema<Settings> = object({
   profile: businessSchema.shape({
     currency: currencySchema,
     defaultRate: integerSchema.nullable(),
-    tempUnit: createEnumSchema(['C', 'F']),
-    paperSize: createEnumSchema(['letter', 'a4']),
+    tempUnit: tempUnitSchema,
+    paperSize: paperSizeSchema,
   }),
   lastBackupAtUtc: dateSchema.nullable(),
 }).defined();
