@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { compact, deburr } from 'es-toolkit';
 
 const MAX_PART_LENGTH = 40;
 
@@ -14,5 +14,5 @@ export function createFileName(parts: readonly string[], extension: string): str
       .slice(0, MAX_PART_LENGTH)
       .replace(/^-|-$/g, ''),
   );
-  return `${safeParts.filter((part) => part !== '').join('_')}.${extension}`;
+  return `${compact(safeParts).join('_')}.${extension}`;
 }

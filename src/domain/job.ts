@@ -1,3 +1,4 @@
+import { compact, pick } from 'es-toolkit';
 import type { CurrencyCode } from './currency';
 import type { IsoDate } from './time';
 import type { Trade } from './trade';
@@ -37,43 +38,23 @@ export interface Job extends JobDetails {
   updatedAt: string;
 }
 
+const SNAPSHOT_FIELDS = [
+  'id',
+  'title',
+  'clientName',
+  'siteLabel',
+  'address',
+  'reference',
+  'trade',
+  'currency',
+  'originalPriceMinor',
+] as const;
+
 /** The fields of a job that documents print and signatures cover. */
-export type JobSnapshot = Pick<
-  Job,
-  | 'id'
-  | 'title'
-  | 'clientName'
-  | 'siteLabel'
-  | 'address'
-  | 'reference'
-  | 'trade'
-  | 'currency'
-  | 'originalPriceMinor'
->;
+export type JobSnapshot = Pick<Job, (typeof SNAPSHOT_FIELDS)[number]>;
 
 export function createJobSnapshot(job: Job): JobSnapshot {
-  const {
-    id,
-    title,
-    clientName,
-    siteLabel,
-    address,
-    reference,
-    trade,
-    currency,
-    originalPriceMinor,
-  } = job;
-  return {
-    id,
-    title,
-    clientName,
-    siteLabel,
-    address,
-    reference,
-    trade,
-    currency,
-    originalPriceMinor,
-  };
+  return pick(job, SNAPSHOT_FIELDS);
 }
 
 /** Describes a job below its client's name: "Roof replacement · Main house". */
@@ -82,5 +63,5 @@ export function formatJobSubtitle({
   siteLabel,
   address,
 }: Pick<Job, 'title' | 'siteLabel' | 'address'>): string {
-  return [title, siteLabel || address].filter((part) => part !== '').join(' · ');
+  return compact([title, siteLabel || address]).join(' · ');
 }

@@ -1,3 +1,4 @@
+import { sum, uniq } from 'es-toolkit';
 import { type Bytes, concatBytes } from '../../src/domain/bytes';
 import type { FileReader, FileSystem, FileWriter } from '../../src/services/fileSystem';
 
@@ -85,12 +86,12 @@ export class FakeFileSystem implements FileSystem {
     const names = this.listUris(uriPrefix).map((fileUri) =>
       fileUri.slice(uriPrefix.length).replace(/\/.*/, ''),
     );
-    return Promise.resolve([...new Set(names)]);
+    return Promise.resolve(uniq(names));
   }
 
   getDirectorySize(uri: string): Promise<number> {
     const sizes = this.listUris(uri).map((fileUri) => this.files.get(fileUri)?.length ?? 0);
-    return Promise.resolve(sizes.reduce((total, size) => total + size, 0));
+    return Promise.resolve(sum(sizes));
   }
 
   getFreeByteCount(): Promise<number> {
@@ -99,8 +100,9 @@ export class FakeFileSystem implements FileSystem {
 
   async deleteNativeTemporaryFiles(): Promise<void> {
     for (const name of await this.listDirectory(this.cacheDirectoryUri)) {
-      if (!APP_CACHE_DIRECTORY_NAMES.includes(name))
+      if (!APP_CACHE_DIRECTORY_NAMES.includes(name)) {
         await this.deleteDirectory(this.cacheDirectoryUri + name);
+      }
     }
   }
 }
