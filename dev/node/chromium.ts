@@ -6,7 +6,7 @@ const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 export class ChromiumNotFoundError extends Error {}
 
 /** Returns the executable that CHROMIUM_PATH names or, when it is unset, the first one on PATH. */
-export function findChromiumPath(): string {
+function findChromiumPath(): string {
   const configuredPath = process.env.CHROMIUM_PATH;
   const commands = configuredPath ? [configuredPath] : COMMAND_NAMES;
   for (const command of commands) {

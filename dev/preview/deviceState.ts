@@ -8,8 +8,8 @@ import { createScenePicture, type Picture } from './picture';
 export const LOCATION_STATES = ['good', 'low accuracy', 'mocked', 'no fix', 'denied'] as const;
 export type LocationState = (typeof LOCATION_STATES)[number];
 
-/** The simulated phone's situation. The controls write it and the stand-ins read it. */
-export interface DeviceState extends Pose {
+/** The simulated phone's state. The controls write it and the stand-ins read it. */
+interface DeviceState extends Pose {
   picture: Picture;
   cameraPermission: PermissionStatus;
   locationState: LocationState;

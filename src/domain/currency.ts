@@ -6,7 +6,7 @@ export type CurrencyCode = keyof typeof currencies;
 
 export const DEFAULT_CURRENCY: CurrencyCode = 'USD';
 
-export function getCurrency(currencyCode: CurrencyCode): DineroCurrency<number> {
+function getCurrency(currencyCode: CurrencyCode): DineroCurrency<number> {
   return currencies[currencyCode];
 }
 

@@ -20,7 +20,7 @@ export function convertToCelsius(value: number, unit: TempUnit): number {
     : roundOffFloatError((value - FAHRENHEIT_OFFSET) / FAHRENHEIT_PER_CELSIUS);
 }
 
-export function convertFromCelsius(valueC: number, unit: TempUnit): number {
+function convertFromCelsius(valueC: number, unit: TempUnit): number {
   return unit === 'C' ? valueC : valueC * FAHRENHEIT_PER_CELSIUS + FAHRENHEIT_OFFSET;
 }
 

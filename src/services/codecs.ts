@@ -1,6 +1,6 @@
 import type { Bytes } from '../domain/bytes';
 
-export type TextEncoding = 'utf8' | 'base64' | 'hex';
+type TextEncoding = 'utf8' | 'base64' | 'hex';
 
 /** Converts between bytes and text. Native on the phone, where a JavaScript loop is too slow. */
 export interface Codecs {

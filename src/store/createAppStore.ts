@@ -15,7 +15,7 @@ import { sessionSlice } from './sessionSlice';
 
 const rootReducer = combineSlices(sessionSlice, jobListSlice, loadedJobsSlice);
 
-export interface ThunkExtra {
+interface ThunkExtra {
   services: Services;
   storage: AppStorage;
 }

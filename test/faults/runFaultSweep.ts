@@ -5,7 +5,7 @@ import { launchStore } from '../scenarios/launchStore';
 import { describeStoredData } from './describeStoredData';
 import { type Fault, injectFault } from './injectFault';
 
-export type Operation = (store: AppStore, services: Services) => Promise<unknown>;
+type Operation = (store: AppStore, services: Services) => Promise<unknown>;
 
 /** Stores the old data in `services`, and returns the operation that turns it into the new data. */
 export type OperationSetup = (services: FakeServices) => Promise<Operation>;

@@ -11,7 +11,7 @@ import { getBackupKey } from './backups';
 
 const services = createFakeServices();
 
-export async function unpackEntries(backup: Bytes): Promise<TarEntry[]> {
+async function unpackEntries(backup: Bytes): Promise<TarEntry[]> {
   const entries = await unpackTar(backup);
   return entries.map(({ header, data = [] }) => ({
     name: header.name,

@@ -17,7 +17,7 @@ export const PRINTED_PROFILE = buildProfile({
 });
 
 /** An ordinary item: a description of two lines and three cost lines, for 207.50. */
-export const ORDINARY_TERMS = buildTerms({
+const ORDINARY_TERMS = buildTerms({
   description:
     'Replace rotten sheathing found under the north valley, and fit new underlayment over it.',
   materials: [
