@@ -7,7 +7,7 @@ async function issueQrText(clientName: string) {
   return (await job.issueCertificate()).qrText;
 }
 
-it('keeps an ordinary client name whole', async () => {
+it('does not truncate a short client name', async () => {
   expect(JSON.parse(await issueQrText('José Muñoz'))).toMatchObject({ clientName: 'José Muñoz' });
 });
 

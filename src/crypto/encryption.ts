@@ -9,7 +9,7 @@ const TAG_BYTE_COUNT = 16;
 /** The length of a ciphertext minus the length of its plaintext. */
 export const ENCRYPTION_OVERHEAD_BYTE_COUNT = HEADER_BYTE_COUNT + TAG_BYTE_COUNT;
 
-/** Returns the result of `encryptBytes` in two parts, which spares a file writer one copy. */
+/** Returns `encryptBytes` output in two parts, so that a file writer need not concatenate them. */
 export async function encryptToParts(
   { crypto, codecs }: CryptoServices,
   key: CryptoKey,
@@ -28,9 +28,14 @@ export async function encryptToParts(
 
 /**
  * Returns a version byte, a random nonce, then the AES-256-GCM output. `logicalName` is the
- * associated data, so the result cannot be passed off as another file or value.
+ * associated data, so decryption fails under any other name.
  */
-export async function encryptBytes(services: CryptoServices, key: CryptoKey, logicalName: string, plaintext: Bytes): Promise<Bytes> {
+export async function encryptBytes(
+  services: CryptoServices,
+  key: CryptoKey,
+  logicalName: string,
+  plaintext: Bytes,
+): Promise<Bytes> {
   return concatBytes(await encryptToParts(services, key, logicalName, plaintext));
 }
 

@@ -31,7 +31,7 @@ it.each([
   { url: 'about:blank', expected: true },
   { url: 'https://example.com/', expected: false },
   { url: 'tel:5550100', expected: false },
-])('answers $expected to a request to load $url', ({ url, expected }) => {
+])('returns $expected for a request to load $url', ({ url, expected }) => {
   const shouldStartLoad = renderWebView().props.onShouldStartLoadWithRequest as LoadRequestHandler;
 
   expect(shouldStartLoad({ url })).toBe(expected);

@@ -19,7 +19,7 @@ export const system: System = {
   },
 
   keepScreenAwake() {
-    // Android rejects both calls while no activity is attached, and then there is no screen to hold.
+    // Android rejects both calls while no activity is attached, and no wake lock is needed then.
     const tag = uniqueId('task');
     activateKeepAwakeAsync(tag).catch(noop);
     return () => void deactivateKeepAwake(tag).catch(noop);

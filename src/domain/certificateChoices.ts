@@ -46,7 +46,7 @@ export function getInitialChoices({ certificates }: JobRecord): CertificateChoic
   };
 }
 
-/** Applies the choices in `content` to the current record. Returns null when its pair is gone. */
+/** Applies the choices in `content` to the current record. Returns null when its pair is absent. */
 export function rebuildContent(
   record: JobRecord,
   content: CertificateContent,

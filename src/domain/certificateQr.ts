@@ -1,6 +1,6 @@
 import type { CurrencyCode } from './currency';
 
-/** The most that still scans reliably when printed at 45 mm. */
+/** The largest text that scans reliably when printed at 45 mm. */
 export const MAX_QR_BYTE_COUNT = 550;
 const SIGNATURE_BASE64_LENGTH = 88;
 
@@ -32,7 +32,7 @@ export function serializeQr(qr: CertificateQr): string {
   );
 }
 
-/** Cuts `clientName`, ending it with an ellipsis, until the signed QR fits in 550 bytes. */
+/** Truncates `clientName`, ending it with an ellipsis, until the signed QR fits in 550 bytes. */
 export function shortenClientName(summary: QrSummary): QrSummary {
   const signature = 'A'.repeat(SIGNATURE_BASE64_LENGTH);
   const codePoints = Array.from(summary.clientName);

@@ -52,7 +52,7 @@ export function applyApprovalNote(
   return { ...changeOrder, approvalNote };
 }
 
-/** Declines or voids an item for good. Its terms and signatures stay on record. */
+/** Declines or voids an item permanently. Its terms and signatures stay on record. */
 export function applyClosure(
   changeOrder: ChangeOrder,
   status: ClosedStatus,

@@ -8,7 +8,7 @@ export interface JobFilter {
   status: JobStatus | 'all';
 }
 
-const searchTexts = new WeakMap<JobSummary, string>();
+const searchTextCache = new WeakMap<JobSummary, string>();
 
 /** Ignores case, accents and apostrophes, so that "obrien" finds "O’Brien" and "munoz" "Muñoz". */
 function normalizeForSearch(text: string): string {
@@ -21,9 +21,9 @@ function normalizeForSearch(text: string): string {
 function getSearchText(summary: JobSummary): string {
   const { clientName, title, siteLabel, address, reference } = summary;
   const searchText =
-    searchTexts.get(summary) ??
+    searchTextCache.get(summary) ??
     normalizeForSearch(`${clientName} ${title} ${siteLabel} ${address} ${reference}`);
-  searchTexts.set(summary, searchText);
+  searchTextCache.set(summary, searchText);
   return searchText;
 }
 

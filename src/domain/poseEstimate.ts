@@ -13,7 +13,7 @@ import { interpolateVectors } from './vector';
 const MAX_SAMPLE_AGE_MS = 2000;
 const NEW_SAMPLE_WEIGHT = 0.4;
 
-/** What the motion samples so far say about the camera's direction. */
+/** The camera's direction, estimated from the motion samples so far. */
 export interface PoseEstimate {
   sampledAtMs: number;
   /** The pose for a stamp. A fused rotation needs no smoothing, so it carries no lag. */

@@ -95,8 +95,8 @@ export function formatStrokesPath(strokes: readonly Stroke[]): string {
   return strokes.flatMap((stroke) => stroke.map(formatPathCommand)).join('');
 }
 
-/** A stray tap would enlarge the bounds, and so shrink the normalized signature. */
-function removeStrayTaps(strokes: readonly Stroke[]): Stroke[] {
+/** An outlier would enlarge the bounds, and so shrink the normalized signature. */
+function removeOutlierTaps(strokes: readonly Stroke[]): Stroke[] {
   const writing = strokes.filter((stroke) => calculateLength(stroke) > MAX_TAP_LENGTH_DP);
   const { left, top, right, bottom } = calculateBounds(writing.flat());
   const isNearWriting = ({ x, y }: Point): boolean =>
@@ -114,7 +114,7 @@ function downsampleStrokes(strokes: readonly Stroke[]): Stroke[] {
 /** Centers and uniformly scales `strokes`, which must pass `isSignature`, to `SIGNATURE_VIEW_BOX`. */
 export function normalizeStrokes(strokes: readonly Stroke[]): Stroke[] {
   const { width, height } = SIGNATURE_VIEW_BOX;
-  const keptStrokes = removeStrayTaps(strokes);
+  const keptStrokes = removeOutlierTaps(strokes);
   const { left, top, right, bottom } = calculateBounds(keptStrokes.flat());
   const scale = Math.min(
     (width - 2 * VIEW_BOX_PADDING) / (right - left),

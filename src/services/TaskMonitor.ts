@@ -1,6 +1,6 @@
 import { yieldToUi } from './yieldToUi';
 
-/** Lets a screen follow and stop a long task. */
+/** Lets a screen observe and cancel a long task. */
 export interface TaskMonitor {
   /** `fraction` is 0 to 1. */
   onProgress?: (fraction: number) => void;

@@ -56,7 +56,7 @@ describe('saving', () => {
     expect((await readStoredRecord(services, job.id)).photos).toHaveLength(1);
   });
 
-  it('applies concurrent changes one after the other', async () => {
+  it('applies concurrent changes sequentially', async () => {
     const services = createFakeServices();
     const job = await saveFirstJob(services);
 
@@ -107,7 +107,7 @@ describe('deleting', () => {
     expect(await services.keyValueStore.getItem(`drafts/${job.id}/form`)).toBeNull();
   });
 
-  it('works on a full disk', async () => {
+  it('removes the records when the disk is full', async () => {
     const services = createFakeServices();
     const job = await saveFirstJob(services);
     services.fileSystem.freeByteCount = 0;
@@ -139,7 +139,7 @@ describe('a corrupt newest revision', () => {
     await expect(job.addReading()).rejects.toThrow(UnreadableJobError);
   });
 
-  it('stays in place through later saves', async () => {
+  it('is not deleted by later saves', async () => {
     const { services, job } = await saveCorruptPhotoRevision();
     await job.loadRecord();
 

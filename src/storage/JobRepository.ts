@@ -61,26 +61,31 @@ export class JobRepository {
     const { record, files = [], isIndexDeferred = false } = change;
     const jobId = record.job.id;
     const [newestRevision = 0] = await this.revisionStore.listRevisions(jobId);
-    const saved = { record, revision: newestRevision + 1, baseRevision: base?.revision ?? null };
+    const newRevision = {
+      record,
+      revision: newestRevision + 1,
+      baseRevision: base?.revision ?? null,
+    };
     try {
       // The record is staged first, so that launch finds the files of an interrupted save.
-      await this.revisionStore.stageRevision(saved);
+      await this.revisionStore.stageRevision(newRevision);
       for await (const file of files) await writeEncryptedFile(this.context, file);
-      await this.revisionStore.commitRevision(jobId, saved.revision);
+      await this.revisionStore.commitRevision(jobId, newRevision.revision);
     } catch (error) {
       await this.cleanUpJob(jobId).catch(deferToNextLaunch);
       throw error;
     }
-    if (!isIndexDeferred) await this.finishSave(saved, base).catch(deferToNextLaunch);
-    return { ...saved, isFallback: false };
+    if (!isIndexDeferred) await this.finishSave(newRevision, base).catch(deferToNextLaunch);
+    return { ...newRevision, isFallback: false };
   }
 
   /** Deletes a job with its files and drafts. The newest revision goes last, as the atomic step. */
   async deleteJob(jobId: string): Promise<void> {
     const [newestRevision, ...olderRevisions] = await this.revisionStore.listRevisions(jobId);
     for (const revision of olderRevisions) await this.revisionStore.deleteRevision(jobId, revision);
-    if (newestRevision !== undefined)
+    if (newestRevision !== undefined) {
       await this.revisionStore.withdrawRevision(jobId, newestRevision);
+    }
     await this.cleanUpJob(jobId).catch(deferToNextLaunch);
     await this.index.replaceSummaries([jobId], []).catch(deferToNextLaunch);
   }
@@ -140,9 +145,9 @@ export class JobRepository {
     const jobId = record.job.id;
     const hasRemovedFiles =
       base !== null && difference(listFilePaths(base.record), listFilePaths(record)).length > 0;
-    // A save finds its own revision, its base and that one's base. Any other is a leftover.
-    const hasLeftoverRevision = (await this.revisionStore.listRevisions(jobId)).length > 3;
-    if (hasRemovedFiles || hasLeftoverRevision) await this.cleanUpJob(jobId);
+    // The expected three are `revision`, `base.revision` and `base.baseRevision`.
+    const hasExtraRevision = (await this.revisionStore.listRevisions(jobId)).length > 3;
+    if (hasRemovedFiles || hasExtraRevision) await this.cleanUpJob(jobId);
     if (base?.baseRevision) await this.revisionStore.deleteRevision(jobId, base.baseRevision);
     await this.index.replaceSummaries([jobId], [createJobSummary(record, revision)]);
   }

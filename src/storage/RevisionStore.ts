@@ -34,6 +34,7 @@ export class RevisionStore {
   /** Maps each stored job to its revisions, newest first. */
   async listAllRevisions(): Promise<Map<string, number[]>> {
     const revisionsByJobId = this.revisionsByJobId ?? (await this.readDirectory());
+    // A concurrent call may have cached and updated its own listing during the await.
     this.revisionsByJobId ??= revisionsByJobId;
     return this.revisionsByJobId;
   }

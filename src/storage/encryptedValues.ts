@@ -15,13 +15,15 @@ export async function writeEncryptedValue(
   const ciphertext = await encryptBytes(services, encryptionKey, key, plaintext);
   const storedText = codecs.convertToText(ciphertext, 'base64');
   if (storedText.length > MAX_VALUE_LENGTH) {
-    throw new RangeError(`The value of key ${key} has ${storedText.length} characters`);
+    throw new RangeError(
+      `The value of key ${key} has ${storedText.length} characters, more than ${MAX_VALUE_LENGTH}`,
+    );
   }
   await keyValueStore.setItem(key, storedText);
 }
 
 /**
- * Resolves null when the value is lost for good: absent, or failing authentication. Only values
+ * Resolves null when the value is unrecoverable: absent, or failing authentication. Only values
  * that can be derived or entered again are kept here. A failed read rejects.
  */
 export async function readEncryptedValue(

@@ -16,7 +16,7 @@ export async function assertFreeSpace(fileSystem: FileSystem, byteCount: number)
   }
 }
 
-/** Writes a file, and rejects when there is no room or the write was truncated. */
+/** Writes a file, and rejects when free space is insufficient or the write was truncated. */
 export async function writeCompleteFile(
   fileSystem: FileSystem,
   uri: string,

@@ -12,9 +12,8 @@ async function deleteUnreferencedFiles(
   jobRevisions: JobRevision[],
 ): Promise<void> {
   const referencedPaths = new Set(jobRevisions.flatMap(({ record }) => listFilePaths(record)));
-  for (const fileId of await fileSystem.listDirectory(
-    getDocumentUri(fileSystem, getJobFilesPath(jobId)),
-  )) {
+  const directoryUri = getDocumentUri(fileSystem, getJobFilesPath(jobId));
+  for (const fileId of await fileSystem.listDirectory(directoryUri)) {
     const path = getFilePath(jobId, fileId);
     if (!referencedPaths.has(path)) await fileSystem.deleteFile(getDocumentUri(fileSystem, path));
   }
@@ -45,8 +44,9 @@ export async function cleanUpJob(
   const [newest] = jobRevisions;
   if (newest) {
     const ancestors = listAncestors(newest, jobRevisions);
-    for (const { revision } of ancestors.slice(1))
+    for (const { revision } of ancestors.slice(1)) {
       await revisionStore.deleteRevision(jobId, revision);
+    }
     await deleteUnreferencedFiles(context, jobId, difference(jobRevisions, ancestors));
   } else {
     const { fileSystem } = context.services;

@@ -10,7 +10,7 @@ async function measureFirstCardWidth(page: Page) {
   return width.jsonValue();
 }
 
-test('draws a job that was saved behind the list at full width at once', async ({
+test('renders a job saved while the list was hidden at full width in its first frame', async ({
   page,
   phone,
   job,

@@ -18,7 +18,7 @@ test('a job goes from Setup to a two-page certificate that verifies', async ({
     await job.logReading();
   });
   await test.step('photograph the work, with one signed unexpected item', async () => {
-    await job.shootBefore();
+    await job.takeBeforePhoto();
     await job.enterUnexpectedItem();
     await job.signItem();
     await job.openAfterCamera();

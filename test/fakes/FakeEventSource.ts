@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 
 import type { Unsubscribe } from '../../src/services/sensors';
 
-/** The test's end of a `watch…` service call. */
+/** Lets a test emit events to the listeners of a `watch…` service call. */
 export class FakeEventSource<Event> {
   private readonly listeners = new Set<(event: Event) => void>();
 

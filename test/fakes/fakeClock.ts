@@ -1,7 +1,7 @@
 import { formatIsoTime } from '../../src/domain/time';
 import { TIME_UTC, UTC_OFFSET_MINUTES } from '../builders/constants';
 
-/** Stands still at `TIME_UTC` until a test moves it. */
+/** Returns `TIME_UTC` until a test calls `advanceTime`. */
 export function createFakeClock() {
   let timeMs = Date.parse(TIME_UTC);
   return {

@@ -32,7 +32,7 @@ it('accepts a backup that another tool has unpacked and packed in the same order
   expect(await getFailureReason(bytes)).toBeNull();
 });
 
-it('refuses a file that is cut at any offset', async () => {
+it('refuses a file that is truncated at any offset', async () => {
   const bytes = await createBackup();
 
   await fc.assert(

@@ -31,7 +31,7 @@ export function validateBackup(
     if (!(await isKeyPair(services, metadata.signingKey))) {
       throw new InvalidBackupError('invalidContent', 'privateKey does not match publicKey');
     }
-    const jobSizes = [];
+    const jobSizes: ValidatedBackup['jobSizes'] = [];
     for (const jobId of metadata.manifest.jobIds) {
       const previousByteCount = reader.readByteCount;
       const record = await reader.readRecord(jobId);

@@ -60,7 +60,7 @@ export class JobSteps {
     await this.pressButton('Keep');
   }
 
-  async shootBefore() {
+  async takeBeforePhoto() {
     await this.controls.selectScene('before');
     await this.pressButton('Add Before');
     await this.keepPhoto();
