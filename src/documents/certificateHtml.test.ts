@@ -64,7 +64,7 @@ describe('page 1', () => {
     expect(renderHtml(document)).toContain('<p dir="auto">Gutter</p><p dir="auto">Trim</p>');
   });
 
-  it('runs a text of five lines together', () => {
+  it('joins a text of five lines into one', () => {
     const document = buildCertificateDocument({
       outstandingItems: 'Vent\nGutter\nTrim\nPaint\nCap',
     });
@@ -152,10 +152,11 @@ describe('the whole certificate', () => {
     expect(renderHtml(buildDocumentFromRecord(record))).not.toContain('Slow to pay');
   });
 
-  it('states the limits of a seal and makes no legal claim', () => {
-    const text = renderText(buildCertificateDocument());
+  it('states the limits of a seal', () => {
+    expect(renderText(buildCertificateDocument())).toContain('a key is not proof of identity');
+  });
 
-    expect(text).toContain('a key is not proof of identity');
-    expect(text).not.toMatch(/legal|binding/i);
+  it('makes no legal claim', () => {
+    expect(renderText(buildCertificateDocument())).not.toMatch(/legal|binding/i);
   });
 });

@@ -21,7 +21,7 @@ import {
   MIN_MARGIN_PT,
 } from './support/pageMeasurements';
 import { IOS_LETTER_SETUP, PRINT_SETUPS } from './support/printSetups';
-import { readPdfPages } from './support/readPdfPages';
+import { type PdfPage, readPdfPages } from './support/readPdfPages';
 
 const ENGLISH_TEXT = 'Removed the old shingles and installed new flashing at the north chimney. ';
 
@@ -85,26 +85,47 @@ for (const { name, beforeSize, afterSize } of [
   });
 }
 
-test('page 1 flows onto another sheet, inside the margins, when it cannot fit', async ({
-  browser,
-}) => {
-  const pages = await printCertificate(browser, buildFullCertificateDocument('W'));
+test.describe('a page 1 that cannot fit', () => {
+  let pages: PdfPage[];
 
-  expect(pages.length).toBe(3);
-  expect(pages[1]?.text).toContain('Certificate seal');
-  expect(measureMarginPt(pages)).toBeGreaterThanOrEqual(MIN_MARGIN_PT);
-  expect(measureMinFontSizePt(pages)).toBeGreaterThanOrEqual(9);
-});
-
-test('items that are taller than a sheet flow on, inside the margins', async ({ browser }) => {
-  const terms = buildTerms({
-    description: buildLongestTexts(ENGLISH_TEXT).description,
-    materials: range(50).map(() => ({ name: 'Rafter', qty: 1, unitCostMinor: 100 })),
+  test.beforeAll(async ({ browser }) => {
+    pages = await printCertificate(browser, buildFullCertificateDocument('W'));
   });
 
-  const pages = await printCertificate(browser, buildCertificateDocument({ itemCount: 2, terms }));
+  test('moves the seal onto an extra page', () => {
+    expect(pages.length).toBe(3);
+    expect(pages[1]?.text).toContain('Certificate seal');
+  });
 
-  expect(joinPageTexts(pages).match(/Rafter/g)).toHaveLength(100);
-  expect(measureMarginPt(pages)).toBeGreaterThanOrEqual(MIN_MARGIN_PT);
-  expect(countBlankPages(pages)).toBe(0);
+  test('keeps text inside the margins', () => {
+    expect(measureMarginPt(pages)).toBeGreaterThanOrEqual(MIN_MARGIN_PT);
+  });
+
+  test('prints no text smaller than 9 pt', () => {
+    expect(measureMinFontSizePt(pages)).toBeGreaterThanOrEqual(9);
+  });
+});
+
+test.describe('a certificate whose items are taller than a page', () => {
+  let pages: PdfPage[];
+
+  test.beforeAll(async ({ browser }) => {
+    const terms = buildTerms({
+      description: buildLongestTexts(ENGLISH_TEXT).description,
+      materials: range(50).map(() => ({ name: 'Rafter', qty: 1, unitCostMinor: 100 })),
+    });
+    pages = await printCertificate(browser, buildCertificateDocument({ itemCount: 2, terms }));
+  });
+
+  test('prints every material line', () => {
+    expect(joinPageTexts(pages).match(/Rafter/g)).toHaveLength(100);
+  });
+
+  test('keeps text inside the margins', () => {
+    expect(measureMarginPt(pages)).toBeGreaterThanOrEqual(MIN_MARGIN_PT);
+  });
+
+  test('has no blank page', () => {
+    expect(countBlankPages(pages)).toBe(0);
+  });
 });

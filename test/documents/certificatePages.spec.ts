@@ -33,8 +33,11 @@ for (const { name, options, printHtml } of PRINT_SETUPS) {
         pages = await readPdfPages(await printHtml(browser, html));
       });
 
-      test(`has at most ${maxPageCount} pages, none of them blank`, () => {
+      test(`has at most ${maxPageCount} pages`, () => {
         expect(pages.length).toBeLessThanOrEqual(maxPageCount);
+      });
+
+      test('has no blank page', () => {
         expect(countBlankPages(pages)).toBe(0);
       });
 
@@ -56,8 +59,11 @@ for (const { name, options, printHtml } of PRINT_SETUPS) {
         expect(countMatchesByPage(pages, /Soft decking/g)).toEqual(headingCounts);
       });
 
-      test('keeps text of 9 pt or more inside the margins', () => {
+      test('prints no text smaller than 9 pt', () => {
         expect(measureMinFontSizePt(pages)).toBeGreaterThanOrEqual(9);
+      });
+
+      test('keeps text inside the margins', () => {
         expect(measureMarginPt(pages)).toBeGreaterThanOrEqual(MIN_MARGIN_PT);
       });
     });

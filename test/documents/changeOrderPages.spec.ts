@@ -55,8 +55,11 @@ for (const setup of PRINT_SETUPS) {
       expect(pages.at(-1)?.text).toContain('Client signature, name and date');
     });
 
-    test('keeps text of 9 pt or more inside the margins', () => {
+    test('prints no text smaller than 9 pt', () => {
       expect(measureMinFontSizePt(pages)).toBeGreaterThanOrEqual(9);
+    });
+
+    test('keeps text inside the margins', () => {
       expect(measureMarginPt(pages)).toBeGreaterThanOrEqual(MIN_MARGIN_PT);
     });
   });

@@ -45,8 +45,11 @@ for (const { name, options, printHtml } of PRINT_SETUPS) {
       expect(countBlankPages(pages)).toBe(0);
     });
 
-    test('keeps text of 9 pt or more inside the margins', () => {
+    test('prints no text smaller than 9 pt', () => {
       expect(measureMinFontSizePt(pages)).toBeGreaterThanOrEqual(9);
+    });
+
+    test('keeps text inside the margins', () => {
       expect(measureMarginPt(pages)).toBeGreaterThanOrEqual(MIN_MARGIN_PT);
     });
   });
