@@ -1,6 +1,10 @@
 /** Directories of `src/`, from the highest layer to the lowest. Imports point down this list. */
 const LAYERS = ['app', 'features', 'documents', 'store', 'storage', 'crypto', 'services', 'domain'];
 
+const DEVELOPMENT_DIRECTORIES = ['./bench', './dev', './scripts', './test'];
+const PRODUCTION_FILES = ['src/**', 'index.tsx'];
+const JEST_FILES = ['**/*.test.ts', '**/*.test.tsx'];
+
 /** Packages that reach hardware or the OS. */
 const DEVICE_PACKAGES = [
   '@react-native-async-storage/async-storage',
@@ -23,6 +27,16 @@ const DEVICE_PACKAGES = [
   'react-native-view-shot',
   'react-native-webview',
 ];
+
+const DEVICE_PATTERN = {
+  group: [...DEVICE_PACKAGES, 'node:*'],
+  message: "Use Services, from useServices() or a thunk's extra argument.",
+};
+
+const FRAMEWORK_PATTERN = {
+  regex: '^@?(expo|react|reduxjs)([-/]|$)',
+  message: 'This directory holds pure functions. Use the framework in src/features.',
+};
 
 /** Exports that a project module wraps. Each message names the replacement. */
 const WRAPPED_EXPORTS = [
@@ -64,36 +78,66 @@ const zones = [
   createZone('device', ['device', 'services', 'domain']),
   createZone('ui', ['ui']),
   {
-    target: ['./src/*.tsx', './dev/**', './bench/**'],
+    target: ['./src/*.{ts,tsx}', ...DEVELOPMENT_DIRECTORIES],
     from: './src/device',
     message: 'Only the phone entry, index.tsx, imports src/device.',
   },
   {
     target: ['./src', './index.tsx'],
-    from: ['./dev', './test', './bench'],
+    from: DEVELOPMENT_DIRECTORIES,
     message: 'Production code receives stand-ins through Services.',
   },
 ];
 
 module.exports = [
   {
-    ignores: ['**/*.test.ts', '**/*.test.tsx'],
+    ignores: JEST_FILES,
     rules: { 'import/no-restricted-paths': ['error', { zones }] },
   },
   {
-    files: ['src/**'],
-    ignores: ['src/device/**', 'src/ui/{Text,UncachedImage}.tsx', '**/*.test.ts', '**/*.test.tsx'],
+    files: PRODUCTION_FILES,
+    ignores: JEST_FILES,
+    rules: { 'import/no-nodejs-modules': 'error' },
+  },
+  {
+    files: PRODUCTION_FILES,
+    ignores: ['src/device/**', ...JEST_FILES],
+    rules: {
+      'no-restricted-imports': ['error', { paths: WRAPPED_EXPORTS, patterns: [DEVICE_PATTERN] }],
+    },
+  },
+  {
+    // These two are the wrappers that WRAPPED_EXPORTS names.
+    files: ['src/ui/{Text,UncachedImage}.tsx'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEVICE_PATTERN] }] },
+  },
+  {
+    files: ['src/{documents,domain}/**'],
+    ignores: JEST_FILES,
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [DEVICE_PATTERN, FRAMEWORK_PATTERN] }],
+    },
+  },
+  {
+    files: [...JEST_FILES, 'test/**'],
     rules: {
       'no-restricted-imports': [
         'error',
         {
-          paths: WRAPPED_EXPORTS,
           patterns: [
             {
-              group: [...DEVICE_PACKAGES, 'node:*'],
-              message: "Use Services, from useServices() or a thunk's extra argument.",
+              group: ['**/device/*'],
+              message: "Use createFakeServices(). Only an adapter's own test imports it.",
             },
           ],
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.object.name="jest"][callee.property.name=/^(doMock|mock)$/][arguments.0.value=/^[.]/]',
+          message: 'Tests mock no project module. Use createFakeServices().',
         },
       ],
     },

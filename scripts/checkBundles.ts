@@ -9,7 +9,7 @@ type Platform = (typeof PLATFORMS)[number];
 
 // In a source map, "/" is the project root.
 const ENTRY_SOURCE = '/index.tsx';
-const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test|bench)\//;
+const DEVELOPMENT_SOURCE_PATTERN = /^\/(bench|dev|scripts|test)\//;
 
 interface ExportMetadata {
   fileMetadata: Record<Platform, { bundle: string }>;
@@ -59,7 +59,7 @@ try {
   for (const platform of PLATFORMS) {
     const sources = listBundleSources(outputDirectory, platform);
     checkBundleSources(platform, sources);
-    console.log(`${platform}: ${sources.length} modules, none from dev/, test/ or bench/`);
+    console.log(`${platform}: ${sources.length} modules, none of them development code`);
   }
 } finally {
   rmSync(outputDirectory, { recursive: true, force: true });
