@@ -14,8 +14,9 @@ async function pickDirectory(): Promise<Directory | null> {
   try {
     return await Directory.pickDirectoryAsync();
   } catch (error) {
-    if (error instanceof Error && 'code' in error && CANCELLATION_CODES.has(error.code))
+    if (error instanceof Error && 'code' in error && CANCELLATION_CODES.has(error.code)) {
       return null;
+    }
     throw error;
   }
 }

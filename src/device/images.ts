@@ -29,8 +29,9 @@ function decodeBase64Jpeg(base64: string): Bytes {
  * The "manual" method enlarges a small image, so its limit is at most the image's own size.
  */
 async function getScalingOptions(uri: string, maxSidePx: number): Promise<ScalingOptions> {
-  if (Platform.OS !== 'ios')
+  if (Platform.OS !== 'ios') {
     return { compressionMethod: 'auto', maxWidth: maxSidePx, maxHeight: maxSidePx };
+  }
   const { width, height } = await NativeImage.getSize(uri);
   const sidePx = Math.min(maxSidePx, Math.max(width, height));
   return { compressionMethod: 'manual', maxWidth: sidePx, maxHeight: sidePx };

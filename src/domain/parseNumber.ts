@@ -39,8 +39,9 @@ function parseMagnitude(
 ): ParsedNumber {
   const [integerText, decimalText] = splitAtDecimalSeparator(text);
   const isIntegerValid = /^\d*$/.test(integerText) || GROUPED_INTEGER_PATTERN.test(integerText);
-  if (!/\d/.test(text) || !isIntegerValid || !/^\d*$/.test(decimalText))
+  if (!/\d/.test(text) || !isIntegerValid || !/^\d*$/.test(decimalText)) {
     return { status: 'notANumber' };
+  }
 
   // Adding 0 turns the negative zero of "-0" into 0.
   const value = sign * Number(`0${integerText.replace(/\D/g, '')}.${decimalText}`) + 0;

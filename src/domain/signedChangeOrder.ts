@@ -27,8 +27,9 @@ export function getSignedChangeOrder(
   const content = contents
     .filter((candidate) => candidate?.type === 'changeOrder')
     .find(({ changeOrderId }) => changeOrderId === id);
-  if (!summary || !content)
+  if (!summary || !content) {
     throw new Error(`Signature ${signatureId} does not cover change order ${id}`);
+  }
 
   const contractorSignature =
     contractorSignatureId === null ? null : getById(record.signatures, contractorSignatureId);

@@ -38,8 +38,9 @@ export function updateJobRecord(
       const { jobs } = storage.unlocked;
       const base = await dispatch(getNewestJob(jobId));
       // Only a loaded job has told the user that it shows an older revision.
-      if (base.isFallback && !selectLoadedJob(getState(), jobId))
+      if (base.isFallback && !selectLoadedJob(getState(), jobId)) {
         throw new UnreadableJobError(jobId);
+      }
       const updatedRecord = update(base.record);
       const updatedAt = services.clock.getCurrentTime().timeUtc;
       const record = { ...updatedRecord, job: { ...updatedRecord.job, updatedAt } };
