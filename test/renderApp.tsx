@@ -6,6 +6,7 @@ import { AppProviders } from '../src/AppProviders';
 import type { Services } from '../src/services/Services';
 import { createAppStore } from '../src/store/createAppStore';
 import { selectIndexRepair } from '../src/store/jobListSlice';
+import { flushEffects } from './flushEffects';
 
 /**
  * Launches the real routes, with a new store, on what `services` has stored. Unlike `renderRouter`
@@ -19,5 +20,6 @@ export async function renderApp({ services, url = '/' }: { services: Services; u
     </AppProviders>,
   );
   await waitFor(() => expect(selectIndexRepair(store.getState()).status).not.toBe('running'));
+  await flushEffects();
   return { store };
 }

@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 // Jest has no native views, so each UI library runs on the mock that it publishes.
 jest.mock('react-native-keyboard-controller', () =>
@@ -18,3 +18,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // The first render in a file also loads its modules, which is slow on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
+
+// The automatic cleanup yields to the event loop before it unmounts, so pending effects and loads
+// would update the app outside act(). The "pure" entry point registers no hook, so this runs first.
+afterEach(cleanupAsync);

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/createFakeServices';
+import { fillReadingForm } from '../flows/readings';
+import { submitSetupScreens } from '../flows/setup';
 import { renderApp } from '../renderApp';
 import { saveFirstJob } from '../scenarios/JobScenario';
 import { setUpStore } from '../scenarios/launchStore';
@@ -9,9 +11,7 @@ import { enterText, pressButton } from '../userActions';
 it('1. shows "No jobs yet" after Setup on a fresh install', async () => {
   await renderApp({ services: createFakeServices() });
 
-  await enterText('Business name', 'Ridgeline Roofing');
-  await pressButton('Continue');
-  await pressButton('Choose permissions');
+  await submitSetupScreens();
 
   expect(await screen.findByText('No jobs yet')).toBeOnTheScreen();
 });
@@ -35,9 +35,7 @@ it('5. warns of a 2.7 °C margin at 20 °C, 50 % RH and a 12 °C surface', async
   await renderApp({ services, url: `/jobs/${job.id}` });
 
   await pressButton('Update reading');
-  await enterText('Air temperature (°C)', '20');
-  await enterText('Relative humidity (%)', '50');
-  await enterText('Surface temperature (°C)', '12');
+  await fillReadingForm({ ambientC: 20, rhPct: 50, surfaceC: 12 });
 
   expect(screen.getByText('9.3 °C')).toBeOnTheScreen();
   expect(screen.getByText('2.7 °C')).toBeOnTheScreen();

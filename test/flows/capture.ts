@@ -1,23 +1,19 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { delay } from 'es-toolkit';
 
 import { calculateDeviceRotation, type Pose } from '../../dev/preview/deviceRotation';
 import type { PositionFix } from '../../src/domain/sensorSamples';
+import { getAfterCaptureUrl } from '../../src/features/capture/captureUrls';
 import { getJobUrl } from '../../src/features/navigation/routes';
 import type { CapturedImage } from '../../src/services/camera';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { createFakeJpeg } from '../fakes/fakeJpeg';
+import { flushEffects } from '../flushEffects';
 import { renderApp } from '../renderApp';
 import { type PhotoOptions, saveFirstJob } from '../scenarios/JobScenario';
 import { pressButton } from '../userActions';
 
 /** Two seconds of samples, after which the smoothed pose equals the reported one. */
 const SETTLING_SAMPLE_COUNT = 20;
-
-/** Sensor subscriptions and discard guards start in effects, after their screen can be queried. */
-function flushEffects() {
-  return act(() => delay(0));
-}
 
 /** Launches the app on a new job and presses Add Before. */
 export async function openBeforeCamera(services = createFakeServices()) {
@@ -35,8 +31,9 @@ export async function openAfterCamera(
   const job = await saveFirstJob(services);
   const pairId = services.crypto.randomUUID();
   await job.addPhoto({ kind: 'before', pairId, ...beforeOptions });
-  await renderApp({ services, url: getJobUrl(job.id, `capture?kind=after&pairId=${pairId}`) });
+  await renderApp({ services, url: getAfterCaptureUrl(job.id, pairId) });
   await screen.findByRole('img', { name: 'Before photo overlay' });
+  await flushEffects();
   return { services, job, pairId };
 }
 

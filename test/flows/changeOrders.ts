@@ -17,10 +17,11 @@ export async function openNewItemForm(job: JobScenario) {
   await screen.findByLabelText('Description');
 }
 
-export async function openItem(job: JobScenario, itemNumber = 1) {
+/** Launches the app and opens change order 1 of `job`. */
+export async function openItem(job: JobScenario) {
   await openUnexpectedTab(job);
-  await pressButton(new RegExp(`^Change order ${itemNumber},`));
-  await screen.findByRole('heading', { name: `Change order ${itemNumber}` });
+  await pressButton(/^Change order 1,/);
+  await screen.findByRole('heading', { name: 'Change order 1' });
 }
 
 /** Enters 2 h at 85.00 plus 3 × 12.50, which is 207.50. */

@@ -7,6 +7,7 @@ import { JPEG_HEADER } from '../fakes/fakeJpeg';
 import { takeAndKeepPhoto } from '../flows/capture';
 import { signAndGenerate } from '../flows/certificates';
 import { fillItemForm } from '../flows/changeOrders';
+import { submitSetupScreens } from '../flows/setup';
 import { signOnPad } from '../flows/signing';
 import { renderApp } from '../renderApp';
 import { launchStore } from '../scenarios/launchStore';
@@ -22,9 +23,7 @@ describe('after a whole job with marker values', () => {
 
   beforeAll(async () => {
     await renderApp({ services });
-    await enterText('Business name', `${MARKER} business`);
-    await pressButton('Continue');
-    await pressButton('Choose permissions');
+    await submitSetupScreens(`${MARKER} business`);
 
     await pressButton('New Job');
     await enterText('Client name', `${MARKER} client`);

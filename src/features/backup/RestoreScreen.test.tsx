@@ -56,7 +56,7 @@ it('leaves no screen to go back to after the report in Setup', async () => {
   expect(router.canGoBack()).toBe(false);
 });
 
-it('refuses a file that is no backup before asking for a passphrase', async () => {
+it('refuses a file that is not a backup before asking for a passphrase', async () => {
   await chooseFileFromSetup(createFakeJpeg());
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/This file is not a backup/);

@@ -154,14 +154,17 @@ describe('prepareBackup', () => {
     await expect(backup).rejects.toThrow(CancelledError);
   });
 
-  it.each(['writing', 'validating'] as const)('leaves no file when %s fails', async (stage) => {
-    const { fileSystem, job } = await setUpJob();
+  it.each(['writing', 'validating'] as const)(
+    'leaves no file when cancelled while %s',
+    async (stage) => {
+      const { fileSystem, job } = await setUpJob();
 
-    const backup = job.store.dispatch(prepareBackup(REQUEST, createCancellingMonitor(stage)));
-    await backup.catch(() => null);
+      const backup = job.store.dispatch(prepareBackup(REQUEST, createCancellingMonitor(stage)));
+      await backup.catch(() => null);
 
-    expect(fileSystem.listUris('file:///cache/')).toEqual([]);
-  });
+      expect(fileSystem.listUris('file:///cache/')).toEqual([]);
+    },
+  );
 
   it('detects a write that was lost without an error', async () => {
     const { fileSystem, job } = await setUpJob();

@@ -1,14 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { openBeforeCamera, takePhoto } from '../../../test/flows/capture';
+import { fillReadingForm } from '../../../test/flows/readings';
 import { readStoredRecord } from '../../../test/scenarios/readStoredRecord';
-import { enterText, pressButton } from '../../../test/userActions';
+import { pressButton } from '../../../test/userActions';
 
 async function addReadingFromCamera() {
   await pressButton('Add reading');
-  await enterText(/^Air temperature \(/, '20');
-  await enterText(/^Relative humidity/, '50');
-  await enterText(/^Surface temperature \(/, '18');
+  await fillReadingForm({ ambientC: 20, rhPct: 50, surfaceC: 18 });
   await pressButton('Save reading');
   await screen.findByRole('button', { name: 'Take photo' });
 }

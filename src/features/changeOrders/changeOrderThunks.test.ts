@@ -40,7 +40,7 @@ const CLOSED_ITEMS = [
   { status: 'declined', saveItem: () => saveClosedItem('declined') },
   { status: 'voided', saveItem: () => saveClosedItem('voided') },
 ];
-const SETTLED_ITEMS = [{ status: 'authorized', saveItem: saveAuthorizedItem }, ...CLOSED_ITEMS];
+const NON_PENDING_ITEMS = [{ status: 'authorized', saveItem: saveAuthorizedItem }, ...CLOSED_ITEMS];
 
 describe('createChangeOrder', () => {
   it('does not reuse the number of a voided item', async () => {
@@ -113,7 +113,7 @@ describe('editChangeOrder', () => {
     expect(await readFirstItem(job)).toMatchObject({ approvalNote: NOTE });
   });
 
-  it.each(SETTLED_ITEMS)('refuses an item that is $status', async ({ saveItem }) => {
+  it.each(NON_PENDING_ITEMS)('refuses an item that is $status', async ({ saveItem }) => {
     const { job, id } = await saveItem();
 
     const edit = job.store.dispatch(editChangeOrder(job.id, id, THREE_HOUR_INPUT));
@@ -131,7 +131,7 @@ describe('saveApprovalNote', () => {
     expect(await readFirstItem(job)).toMatchObject({ status: 'pending', approvalNote: NOTE });
   });
 
-  it.each(SETTLED_ITEMS)('refuses an item that is $status', async ({ saveItem }) => {
+  it.each(NON_PENDING_ITEMS)('refuses an item that is $status', async ({ saveItem }) => {
     const { job, id } = await saveItem();
 
     const save = job.store.dispatch(saveApprovalNote(job.id, id, NOTE));
@@ -169,7 +169,7 @@ describe('closeChangeOrder', () => {
     await expect(closure).rejects.toThrow('closure.reason is required');
   });
 
-  it.each(SETTLED_ITEMS)('refuses to decline an item that is $status', async ({ saveItem }) => {
+  it.each(NON_PENDING_ITEMS)('refuses to decline an item that is $status', async ({ saveItem }) => {
     const { job, id } = await saveItem();
 
     const closure = job.store.dispatch(closeChangeOrder(job.id, id, 'declined', ''));

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildItemFormInput } from '../../../test/builders/buildItemFormInput';
 import { buildJobRecord } from '../../../test/builders/buildJob';
@@ -6,15 +6,12 @@ import { buildPhoto } from '../../../test/builders/buildPhoto';
 import { buildProfile } from '../../../test/builders/buildProfile';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { openItem, openNewItemForm, openUnexpectedTab } from '../../../test/flows/changeOrders';
-import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
+import { killAppAfterDraftWrite, listDraftKeys } from '../../../test/flows/drafts';
+import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { enterText, pressButton } from '../../../test/userActions';
 import { saveDraft } from '../drafts/draftThunks';
 import { createEmptyItemInput } from './form/itemFormInput';
 import { getNewItemDraftId, isUnfinishedItem } from './itemDrafts';
-
-async function listDraftKeys({ services }: JobScenario) {
-  return (await services.keyValueStore.getAllKeys()).filter((key) => key.startsWith('drafts/'));
-}
 
 async function saveJobWithItemAndDraft() {
   const job = await saveFirstJob(createFakeServices());
@@ -55,10 +52,7 @@ it('restores the input after the process is killed in the background', async () 
   const job = await saveFirstJob(services);
   await openNewItemForm(job);
   await enterText('Description', 'Cracked rafter');
-  await services.system.foregroundChanges.emitEvent(false);
-  await waitFor(async () => expect(await listDraftKeys(job)).toHaveLength(1));
-
-  screen.unmount();
+  await killAppAfterDraftWrite(services);
   await openUnexpectedTab(job);
   await pressButton('Resume');
 
@@ -82,7 +76,7 @@ it('leaves no draft after a save', async () => {
   await pressButton('Save as pending');
   await screen.findByText('2 pending: $415.00');
 
-  expect(await listDraftKeys(job)).toEqual([]);
+  expect(await listDraftKeys(job.services)).toEqual([]);
 });
 
 it('ignores a draft whose item is already saved', async () => {

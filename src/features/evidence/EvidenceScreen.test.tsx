@@ -95,16 +95,16 @@ it('reports a full disk', async () => {
 
 it('deletes the partial ZIP on Cancel', async () => {
   const { fileSystem } = (await openEvidence()).services;
-  const exportLock = new Mutex();
-  await exportLock.acquire();
+  const freeSpaceMutex = new Mutex();
+  await freeSpaceMutex.acquire();
   jest
     .spyOn(fileSystem, 'getFreeByteCount')
-    .mockImplementation(() => exportLock.acquire().then(() => 1e9));
+    .mockImplementation(() => freeSpaceMutex.acquire().then(() => 1e9));
   const deleteFile = jest.spyOn(fileSystem, 'deleteFile');
   await pressButton('Create ZIP');
 
   await pressButton('Cancel');
-  exportLock.release();
+  freeSpaceMutex.release();
 
   await waitFor(() => expect(deleteFile).toHaveBeenCalledWith(expect.stringMatching(/\.zip$/)));
 });

@@ -106,7 +106,7 @@ it.each([
   ['S/.50', 'PEN', 'es-PE', 'This is not a number'],
   ['3.499', 'CAD', 'fr-CA', 'This could mean 3499 or 3,499.'],
 ] as const)(
-  'does not guess at the amount %p of %s in %s',
+  'refuses the ambiguous amount %p of %s in %s',
   (text, currencyCode, locale, expectedMessage) => {
     expect(() => createMoneySchema(currencyCode, locale).validateSync(text)).toThrow(
       expectedMessage,

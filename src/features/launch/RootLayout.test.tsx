@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { submitSetupScreens } from '../../../test/flows/setup';
 import { renderApp } from '../../../test/renderApp';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { setUpStore } from '../../../test/scenarios/launchStore';
@@ -69,9 +70,7 @@ it('asks only for the business details after AsyncStorage is lost', async () => 
   services.keyValueStore.values.clear();
   await renderApp({ services });
 
-  await enterText('Business name', 'Ridgeline Roofing');
-  await pressButton('Continue');
-  await pressButton('Choose permissions');
+  await submitSetupScreens();
 
   expect(await screen.findByText('Dana Whitfield')).toBeOnTheScreen();
 });

@@ -76,15 +76,17 @@ it('shows only progress photos under the Progress filter', async () => {
   expect(screen.getByRole('button', { name: / photo, / })).toHaveAccessibleName(/^Progress/);
 });
 
-it('offers Shoot After on every pair, and Compare only on a complete one', async () => {
+it.each([
+  { name: 'Shoot After', scope: 'every pair', expectedCount: 2 },
+  { name: 'Compare', scope: 'a complete pair only', expectedCount: 1 },
+])('offers $name on $scope', async ({ name, expectedCount }) => {
   const job = await saveFirstJob(createFakeServices());
   await job.addPhotoPair();
   await job.addPhoto({ kind: 'before' });
 
   await openPhotosTab(job);
 
-  expect(await screen.findAllByRole('button', { name: 'Shoot After' })).toHaveLength(2);
-  expect(screen.getAllByRole('button', { name: 'Compare' })).toHaveLength(1);
+  expect(await screen.findAllByRole('button', { name })).toHaveLength(expectedCount);
 });
 
 it('keeps the earlier After photo reachable after a reshoot', async () => {

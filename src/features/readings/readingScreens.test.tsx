@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { fillReadingForm } from '../../../test/flows/readings';
 import { renderApp } from '../../../test/renderApp';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { enterText, pressButton } from '../../../test/userActions';
@@ -25,9 +26,7 @@ it('shows a saved reading in the job header', async () => {
   await renderApp({ services, url: `/jobs/${job.id}` });
 
   await pressButton('Update reading');
-  await enterText('Air temperature (°C)', '20');
-  await enterText('Relative humidity (%)', '50');
-  await enterText('Surface temperature (°C)', '18');
+  await fillReadingForm({ ambientC: 20, rhPct: 50, surfaceC: 18 });
   await pressButton('Save reading');
 
   expect(await screen.findByText('20.0 °C · 50% · margin 8.7 °C')).toBeOnTheScreen();

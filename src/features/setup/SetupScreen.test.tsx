@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { submitSetupScreens } from '../../../test/flows/setup';
 import { renderApp } from '../../../test/renderApp';
-import { enterText, pressButton } from '../../../test/userActions';
+import { pressButton } from '../../../test/userActions';
 import { selectProfile } from '../../store/sessionSlice';
 
 async function completeSetupScreens() {
-  await enterText('Business name', 'Ridgeline Roofing');
-  await pressButton('Continue');
-  await pressButton('Choose permissions');
+  await submitSetupScreens();
   await screen.findByText('No jobs yet');
 }
 

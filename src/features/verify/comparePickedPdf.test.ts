@@ -1,16 +1,10 @@
 import type { FakeServices } from '../../../test/fakes/createFakeServices';
 import { saveSealedJob } from '../../../test/scenarios/saveSealedJob';
 import type { Bytes } from '../../domain/bytes';
-import type { StoredPdf } from '../../domain/certificate';
-import { readEncryptedFile } from '../../storage/encryptedFiles';
-import type { AppThunk } from '../../store/createAppStore';
+import { readIssuedPdf } from '../certificates/certificateThunks';
 import { comparePickedPdf } from './comparePickedPdf';
 
 const PICKED_URI = 'file:///cache/PickedFiles/copy';
-
-function readPdf({ pdfPath }: StoredPdf): AppThunk<Promise<Bytes>> {
-  return (_dispatch, _getState, { storage }) => readEncryptedFile(storage.unlocked, pdfPath);
-}
 
 async function setPickedFile({ fileSystem, filePicker }: FakeServices, bytes: Bytes) {
   await fileSystem.writeFile(PICKED_URI, bytes);
@@ -27,14 +21,14 @@ async function setUpComparison() {
 
 it.each(['pdf', 'textPdf'] as const)('finds the issued %s identical', async (pdfName) => {
   const { services, store, certificate, comparePdf } = await setUpComparison();
-  await setPickedFile(services, await store.dispatch(readPdf(certificate[pdfName])));
+  await setPickedFile(services, await store.dispatch(readIssuedPdf(certificate[pdfName])));
 
   expect(await comparePdf()).toEqual({ status: 'identical' });
 });
 
 it('finds a PDF with one changed byte different', async () => {
   const { services, store, certificate, comparePdf } = await setUpComparison();
-  await setPickedFile(services, (await store.dispatch(readPdf(certificate.pdf))).with(20, 0));
+  await setPickedFile(services, (await store.dispatch(readIssuedPdf(certificate.pdf))).with(20, 0));
 
   expect(await comparePdf()).toEqual({ status: 'different' });
 });
@@ -42,7 +36,7 @@ it('finds a PDF with one changed byte different', async () => {
 it("names the version of the job's other PDF", async () => {
   const { services, store, job, comparePdf } = await setUpComparison();
   const { pdf } = await job.issueCertificate();
-  await setPickedFile(services, await store.dispatch(readPdf(pdf)));
+  await setPickedFile(services, await store.dispatch(readIssuedPdf(pdf)));
 
   expect(await comparePdf()).toEqual({ status: 'otherVersion', version: 2 });
 });

@@ -8,6 +8,7 @@ import {
   signAsClient,
   signAsContractor,
 } from '../../../../test/flows/certificates';
+import { killAppAfterDraftWrite } from '../../../../test/flows/drafts';
 import { type JobScenario, saveFirstJob } from '../../../../test/scenarios/JobScenario';
 import { readStoredRecord } from '../../../../test/scenarios/readStoredRecord';
 import { enterText, pickDate, pressButton, pressControl } from '../../../../test/userActions';
@@ -81,15 +82,24 @@ it('starts a re-issue from the texts of the previous version', async () => {
   expect(screen.getByLabelText('Warranty')).toHaveDisplayValue('Ten years on workmanship.');
 });
 
-it('lists the authorized items and counts the pending ones', async () => {
+it('lists an authorized item', async () => {
   const { job } = await saveJobWithPair();
   await job.addChangeOrder({ description: 'Rotten sheathing' });
   await job.signPendingChangeOrders();
-  await job.addChangeOrder({ description: 'Cracked skylight' });
 
   await openBuilder(job);
 
   expect(screen.getByText('1. Rotten sheathing')).toBeOnTheScreen();
+});
+
+it('counts only the pending items as not included', async () => {
+  const { job } = await saveJobWithPair();
+  await job.addChangeOrder();
+  await job.signPendingChangeOrders();
+  await job.addChangeOrder();
+
+  await openBuilder(job);
+
   expect(screen.getByText('1 pending change order not included')).toBeOnTheScreen();
 });
 
@@ -174,9 +184,7 @@ it('keeps typed text when the process is killed in the background', async () => 
   const { services, job } = await saveJobWithPair();
   await openBuilder(job);
   await enterText('Warranty', 'Two years');
-  await services.system.foregroundChanges.emitEvent(false);
-
-  screen.unmount();
+  await killAppAfterDraftWrite(services);
   await openBuilder(job);
 
   expect(screen.getByLabelText('Warranty')).toHaveDisplayValue('Two years');
