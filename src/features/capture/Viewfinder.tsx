@@ -4,10 +4,9 @@ import { StyleSheet } from 'react-native';
 import type { Photo, ShutterValues } from '../../domain/photo';
 import type { CameraHandle } from '../../services/camera';
 import { useServices } from '../../services/ServicesContext';
-import { Button } from '../../ui/Button';
 import { ErrorNotice } from '../../ui/Notice';
 import { Column } from '../../ui/Stacks';
-import { CameraMessage } from '../camera/CameraMessage';
+import { CameraStartError } from '../camera/CameraStartError';
 import { AimingHints } from './AimingHints';
 import { BeforeOverlay } from './BeforeOverlay';
 import { CameraControls } from './CameraControls';
@@ -38,16 +37,7 @@ export function Viewfinder({ before, capture, ...settingsProps }: ViewfinderProp
     if (cameraRef.current) capture.runAction(cameraRef.current, shutterValues);
   }
 
-  if (status === 'failed') {
-    return (
-      <CameraMessage
-        title="The camera did not start"
-        message="Close any other app that is using the camera, then try again."
-      >
-        <Button variant="primary" label="Try again" onPress={restartCamera} />
-      </CameraMessage>
-    );
-  }
+  if (status === 'failed') return <CameraStartError onRetry={restartCamera} />;
   return (
     <PoseProvider beforePose={before?.stamp}>
       <Column isFlexible>

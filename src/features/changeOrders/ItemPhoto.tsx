@@ -5,7 +5,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import type { Photo } from '../../domain/photo';
 import { colors, radii } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { getPhotoUrl } from '../photos/photoRoutes';
+import { getPhotoUrl } from '../photos/photoUrls';
 import { StoredImage } from '../photos/StoredImage';
 
 interface ItemPhotoProps {

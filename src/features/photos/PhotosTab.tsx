@@ -6,8 +6,8 @@ import { isPairComplete, listPhotoPairs } from '../../domain/photoPair';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stacks';
+import { getCaptureUrl } from '../capture/captureUrls';
 import { useJobRecord } from '../jobs/JobRecordContext';
-import { getJobUrl } from '../navigation/routes';
 import { JobPhotoList } from './list/JobPhotoList';
 
 export function PhotosTab(): ReactNode {
@@ -23,14 +23,14 @@ export function PhotosTab(): ReactNode {
           <Button
             label="Add Progress"
             canGrow
-            onPress={() => router.navigate(getJobUrl(job.id, 'capture?kind=progress'))}
+            onPress={() => router.navigate(getCaptureUrl(job.id, 'progress'))}
           />
           <Button
             variant={arePairsComplete ? 'primary' : 'secondary'}
             icon={Camera}
             label="Add Before"
             canGrow
-            onPress={() => router.navigate(getJobUrl(job.id, 'capture?kind=before'))}
+            onPress={() => router.navigate(getCaptureUrl(job.id, 'before'))}
           />
         </Row>
       }

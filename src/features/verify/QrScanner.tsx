@@ -2,11 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../services/ServicesContext';
-import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
 import { borderWidths, colors, radii, spacing } from '../../ui/theme';
-import { CameraMessage } from '../camera/CameraMessage';
+import { CameraStartError } from '../camera/CameraStartError';
 
 const TARGET_SIZE = 240;
 
@@ -15,16 +14,7 @@ export function QrScanner({ onScan }: { onScan: (text: string) => void }): React
   const { QrScannerView } = useServices().camera;
   const [hasMountError, setHasMountError] = useState(false);
 
-  if (hasMountError) {
-    return (
-      <CameraMessage
-        title="The camera did not start"
-        message="Close any other app that is using the camera, then try again."
-      >
-        <Button variant="primary" label="Try again" onPress={() => setHasMountError(false)} />
-      </CameraMessage>
-    );
-  }
+  if (hasMountError) return <CameraStartError onRetry={() => setHasMountError(false)} />;
   return (
     <>
       <Column isFlexible>

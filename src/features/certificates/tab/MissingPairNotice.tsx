@@ -5,32 +5,27 @@ import type { ReactNode } from 'react';
 import { listPhotoPairs } from '../../../domain/photoPair';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
+import { getAfterCaptureUrl, getCaptureUrl } from '../../capture/captureUrls';
 import { useJobRecord } from '../../jobs/JobRecordContext';
-import { getJobUrl } from '../../navigation/routes';
 
 /** Offers the next photo that a job without a complete pair needs. */
 export function MissingPairNotice(): ReactNode {
   const { job, photos } = useJobRecord();
   const [pair] = listPhotoPairs(photos);
-  const { message, label, subpath } = pair
+  const { message, label, url } = pair
     ? {
         message: 'The certificate still needs an After photo.',
         label: 'Shoot After',
-        subpath: `capture?kind=after&pairId=${pair.id}`,
+        url: getAfterCaptureUrl(job.id, pair.id),
       }
     : {
         message: 'The certificate needs a Before and an After photo.',
         label: 'Add Before',
-        subpath: 'capture?kind=before',
+        url: getCaptureUrl(job.id, 'before'),
       };
   return (
     <Notice tone="info" message={message}>
-      <Button
-        variant="primary"
-        icon={Camera}
-        label={label}
-        onPress={() => router.navigate(getJobUrl(job.id, subpath))}
-      />
+      <Button variant="primary" icon={Camera} label={label} onPress={() => router.navigate(url)} />
     </Notice>
   );
 }

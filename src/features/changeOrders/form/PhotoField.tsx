@@ -15,8 +15,8 @@ import { IconButton } from '../../../ui/IconButton';
 import { Notice } from '../../../ui/Notice';
 import { Column, Row } from '../../../ui/Stacks';
 import { colors, radii, sizes } from '../../../ui/theme';
+import { getUnexpectedCaptureUrl } from '../../capture/captureUrls';
 import { useJobRecord } from '../../jobs/JobRecordContext';
-import { getJobUrl } from '../../navigation/routes';
 import { ItemPhoto } from '../ItemPhoto';
 import type { ItemFieldsProps } from './useItemForm';
 
@@ -31,7 +31,7 @@ export function PhotoField({ control }: ItemFieldsProps): ReactNode {
     const photoId = crypto.randomUUID();
     field.onChange([...field.value, photoId]);
     Keyboard.dismiss();
-    router.navigate(getJobUrl(record.job.id, `capture?kind=unexpected&photoId=${photoId}`));
+    router.navigate(getUnexpectedCaptureUrl(record.job.id, photoId));
   }
 
   return (

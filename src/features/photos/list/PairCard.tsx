@@ -12,8 +12,8 @@ import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
-import { getJobUrl } from '../../navigation/routes';
-import { getPairUrl } from '../photoRoutes';
+import { getAfterCaptureUrl } from '../../capture/captureUrls';
+import { getPairUrl } from '../photoUrls';
 import { PhotoTile } from './PhotoTile';
 import { ShootAfterTile } from './ShootAfterTile';
 
@@ -29,7 +29,7 @@ export function PairCard({ pair, pairNumber, isNextToShoot }: PairCardProps): Re
   const { before, after, earlierAfters } = pair;
 
   function openCamera(): void {
-    router.navigate(getJobUrl(before.stamp.jobId, `capture?kind=after&pairId=${pair.id}`));
+    router.navigate(getAfterCaptureUrl(before.stamp.jobId, pair.id));
   }
 
   return (

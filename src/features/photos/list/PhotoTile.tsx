@@ -9,8 +9,8 @@ import { Text } from '../../../ui/Text';
 import { colors, radii, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useLocale } from '../../locale/localeHooks';
-import { getPhotoUrl } from '../photoRoutes';
 import { PhotoTag } from '../PhotoTag';
+import { getPhotoUrl } from '../photoUrls';
 import { StoredImage } from '../StoredImage';
 
 /** A square thumbnail that opens the viewer. It shares the width of a `Row` with its siblings. */
@@ -20,10 +20,10 @@ export function PhotoTile({ photo }: { photo: Photo }): ReactNode {
   const kindLabel = PHOTO_KIND_LABELS[stamp.kind];
   const isPaired = stamp.pairId !== null;
   const title = isPaired ? '' : caption || stamp.reading?.label;
-  const spokenParts = [`${kindLabel} photo`, caption, formatCaptureTime(stamp, locale)];
+  const accessibilityLabelParts = [`${kindLabel} photo`, caption, formatCaptureTime(stamp, locale)];
   return (
     <Touchable
-      accessibilityLabel={compact(spokenParts).join(', ')}
+      accessibilityLabel={compact(accessibilityLabelParts).join(', ')}
       onPress={() => router.navigate(getPhotoUrl(photo))}
       style={styles.tile}
     >

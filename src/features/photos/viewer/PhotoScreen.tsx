@@ -7,7 +7,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { NavigationRow } from '../../../ui/NavigationRow';
 import { navigateBack } from '../../navigation/routes';
 import { PhotoNotFoundScreen } from '../PhotoNotFoundScreen';
-import { getPhotoUrl } from '../photoRoutes';
+import { getPhotoUrl } from '../photoUrls';
 import { useRoutePhoto } from '../routeParamHooks';
 import { DeletePhotoDialog } from './DeletePhotoDialog';
 import { PhotoViewer } from './PhotoViewer';
