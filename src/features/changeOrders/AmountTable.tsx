@@ -7,8 +7,8 @@ import { Text } from '../../ui/Text';
 import { borderWidths, colors, spacing } from '../../ui/theme';
 
 interface AmountTableProps {
+  /** The last row is the total. */
   rows: readonly AmountRow[];
-  totalRow: AmountRow;
   /** For a client who is reading before signing. */
   isLarge?: boolean;
 }
@@ -42,17 +42,20 @@ function AmountLine({ row, isLarge, isTotal = false }: AmountLineProps): ReactNo
 }
 
 /** A price table. An amount that does not fit beside its label moves below it. */
-export function AmountTable({ rows, totalRow, isLarge = false }: AmountTableProps): ReactNode {
+export function AmountTable({ rows, isLarge = false }: AmountTableProps): ReactNode {
+  const lineRows = rows.slice(0, -1);
+  const totalRow = rows.at(-1);
+
   return (
     <Column>
-      {rows.length > 0 && (
+      {lineRows.length > 0 && (
         <Column style={styles.lines}>
-          {rows.map((row, index) => (
+          {lineRows.map((row, index) => (
             <AmountLine key={index} row={row} isLarge={isLarge} />
           ))}
         </Column>
       )}
-      <AmountLine row={totalRow} isLarge={isLarge} isTotal />
+      {totalRow && <AmountLine row={totalRow} isLarge={isLarge} isTotal />}
     </Column>
   );
 }

@@ -5,6 +5,7 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
+import { AUTHORIZED_TOTAL_LABEL } from '../../documents/parts/totals';
 import { sumAuthorizedMinor } from '../../domain/changeOrderCosts';
 import type { JobRecord } from '../../domain/jobRecord';
 import { formatMoney } from '../../domain/money';
@@ -34,7 +35,7 @@ function listJobDetails({ job, changeOrders }: JobRecord, locale: string): Detai
     { label: 'Trade', value: TRADE_LABELS[job.trade] },
     { label: 'Reference', value: job.reference },
     { label: 'Original price', value: formatAmount(job.originalPriceMinor) },
-    { label: 'Authorized changes', value: formatAmount(sumAuthorizedMinor(changeOrders)) },
+    { label: AUTHORIZED_TOTAL_LABEL, value: formatAmount(sumAuthorizedMinor(changeOrders)) },
     { label: 'Private notes', value: job.notes },
   ].filter(({ value }) => value !== '');
 }

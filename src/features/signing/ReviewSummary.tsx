@@ -12,13 +12,11 @@ import { useLocale } from '../locale/localeHooks';
 export function ReviewSummary({ summary }: { summary: ChangeOrderSummaryContent }): ReactNode {
   const locale = useLocale();
   const { job, changeOrderNumbers, earlierChangesMinor } = summary;
-  const rows = listSummaryRows(summary, locale);
-  const totalRow = rows.at(-1);
   // earlierChangesMinor is always sealed, but it has a summary row only beside an original price.
   const hasUnlistedChanges = job.originalPriceMinor === null && earlierChangesMinor !== 0;
   return (
     <Section title={`Summary of ${formatChangeOrderNumbers(changeOrderNumbers)}`} gap="md">
-      {totalRow && <AmountTable isLarge rows={rows.slice(0, -1)} totalRow={totalRow} />}
+      <AmountTable isLarge rows={listSummaryRows(summary, locale)} />
       {hasUnlistedChanges && (
         <Text variant="bodyLarge">
           Earlier changes, already signed: {formatMoney(earlierChangesMinor, job.currency, locale)}

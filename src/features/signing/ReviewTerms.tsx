@@ -30,7 +30,7 @@ export function ReviewTerms({ item }: { item: ChangeOrderContent }): ReactNode {
       <Text variant="bodyLarge" style={styles.description}>
         {terms.description}
       </Text>
-      <AmountTable isLarge rows={listCostRows(item, locale)} totalRow={totalRow} />
+      <AmountTable isLarge rows={[...listCostRows(item, locale), totalRow]} />
       <Column gap="sm" style={styles.effects}>
         <Row gap="md">
           <Icon icon={CalendarDays} />

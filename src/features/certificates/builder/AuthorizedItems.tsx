@@ -38,7 +38,5 @@ export function AuthorizedItems({ content }: { content: CertificateContent }): R
       ),
     );
   }
-  return (
-    <AmountTable rows={rows} totalRow={createRow(AUTHORIZED_TOTAL_LABEL, content.totalMinor)} />
-  );
+  return <AmountTable rows={[...rows, createRow(AUTHORIZED_TOTAL_LABEL, content.totalMinor)]} />;
 }

@@ -19,8 +19,7 @@ import type { ChangeOrderProps } from '../withChangeOrder';
 import { ItemTerms } from './ItemTerms';
 
 function SignedTotals({ summary }: Pick<SignedChangeOrder, 'summary'>): ReactNode {
-  const rows = listSummaryRows(summary, useLocale());
-  const totalRow = rows.at(-1);
+  const locale = useLocale();
   const numbers = summary.changeOrderNumbers;
   return (
     <Section title="Totals at signing" gap="sm">
@@ -29,7 +28,7 @@ function SignedTotals({ summary }: Pick<SignedChangeOrder, 'summary'>): ReactNod
           One signature covers {formatChangeOrderNumbers(numbers)}.
         </Text>
       )}
-      {totalRow && <AmountTable rows={rows.slice(0, -1)} totalRow={totalRow} />}
+      <AmountTable rows={listSummaryRows(summary, locale)} />
     </Section>
   );
 }

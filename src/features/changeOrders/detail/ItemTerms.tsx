@@ -27,6 +27,10 @@ export function ItemTerms({ content }: { content: ChangeOrderContent }): ReactNo
   const { terms, costs } = content;
   const photoIds = content.photos.map(({ stamp }) => stamp.photoId);
   const photos = listStoredPhotos(record, photoIds);
+  const totalRow = {
+    label: terms.kind === 'credit' ? 'Total credit' : 'Total',
+    amount: formatAmount(costs.totalMinor),
+  };
 
   return (
     <>
@@ -39,13 +43,7 @@ export function ItemTerms({ content }: { content: ChangeOrderContent }): ReactNo
       )}
       <Text>{terms.description}</Text>
       <Section title="Price" gap="sm">
-        <AmountTable
-          rows={listCostRows(content, locale)}
-          totalRow={{
-            label: terms.kind === 'credit' ? 'Total credit' : 'Total',
-            amount: formatAmount(costs.totalMinor),
-          }}
-        />
+        <AmountTable rows={[...listCostRows(content, locale), totalRow]} />
       </Section>
       <Section title="Schedule and payments" gap="sm">
         <Text>{formatScheduleEffect(terms.scheduleChangeDays)}</Text>

@@ -79,7 +79,7 @@ export function ItemFormFooter({
       {isTooLarge ? (
         <FieldError message={formatTotalLimitMessage(currency, locale)} />
       ) : (
-        <AmountTable rows={[]} totalRow={totalRow} />
+        <AmountTable rows={[totalRow]} />
       )}
       <Row canWrap>
         <Button

@@ -24,7 +24,7 @@ import {
   SIGN_ACTION,
 } from './batchActions';
 
-const DESCRIPTION_EXCERPT = { length: 70, omission: '…' };
+const TRUNCATION_OPTIONS = { length: 70, omission: '…' };
 
 /** Lists the items that `action` applies to, all selected at first. */
 function ItemSelection({ action }: { action: BatchAction }): ReactNode {
@@ -49,8 +49,7 @@ function ItemSelection({ action }: { action: BatchAction }): ReactNode {
       footer={
         <>
           <AmountTable
-            rows={[]}
-            totalRow={{ label: 'Total', amount: formatAmount(sumTotalsMinor(selectedItems)) }}
+            rows={[{ label: 'Total', amount: formatAmount(sumTotalsMinor(selectedItems)) }]}
           />
           <Button
             variant="primary"
@@ -81,7 +80,7 @@ function ItemSelection({ action }: { action: BatchAction }): ReactNode {
           <SelectionRow
             role="checkbox"
             label={`#${number} · ${formatAmount(totalMinor)}`}
-            detail={truncate(terms.description, DESCRIPTION_EXCERPT)}
+            detail={truncate(terms.description, TRUNCATION_OPTIONS)}
             isSelected={!excludedIds.has(id)}
             onPress={() => setExcludedIds(new Set(xor([...excludedIds], [id])))}
           />
