@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import type { DraftId } from '../../storage/drafts';
 import { useAppDispatch } from '../../store/hooks';
 import { Button } from '../../ui/Button';
-import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { ConfirmActionDialog } from '../async/ConfirmActionDialog';
 import { useAsyncAction } from '../async/useAsyncAction';
 import { discardDraft } from './draftThunks';
 
@@ -26,15 +26,13 @@ export function DiscardDraftButton({ draftId, onDiscarded }: DiscardDraftButtonP
     <>
       <Button variant="tertiary" label="Discard" canGrow onPress={() => setIsConfirming(true)} />
       {isConfirming && (
-        <ConfirmDialog
+        <ConfirmActionDialog
           title="Discard this draft?"
           message="What you typed is deleted. Photos that you took stay in the job."
           confirmLabel="Discard draft"
           cancelLabel="Keep draft"
-          onConfirm={deletion.runAction}
+          action={deletion}
           onCancel={() => setIsConfirming(false)}
-          isPending={deletion.isPending}
-          errorMessage={deletion.errorMessage}
         />
       )}
     </>

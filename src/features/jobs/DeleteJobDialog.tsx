@@ -5,8 +5,8 @@ import { formatCount } from '../../domain/countText';
 import type { JobRecord } from '../../domain/jobRecord';
 import { useAppDispatch } from '../../store/hooks';
 import { Button } from '../../ui/Button';
-import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Notice } from '../../ui/Notice';
+import { ConfirmActionDialog } from '../async/ConfirmActionDialog';
 import { useAsyncAction } from '../async/useAsyncAction';
 import { deleteJob } from './jobThunks';
 
@@ -17,7 +17,7 @@ interface DeleteJobDialogProps {
   onCancel: () => void;
 }
 
-function describeLoss(record: JobRecord | null): string {
+function describeDeletion(record: JobRecord | null): string {
   if (!record) return 'This permanently deletes the job with all its photos and documents.';
   const counts = {
     photo: record.photos.length,
@@ -47,14 +47,12 @@ export function DeleteJobDialog({ jobId, record, onCancel }: DeleteJobDialogProp
   }
 
   return (
-    <ConfirmDialog
+    <ConfirmActionDialog
       title="Delete this job?"
-      message={describeLoss(record)}
+      message={describeDeletion(record)}
       confirmLabel="Delete permanently"
-      onConfirm={deletion.runAction}
+      action={deletion}
       onCancel={onCancel}
-      isPending={deletion.isPending}
-      errorMessage={deletion.errorMessage}
     >
       {record && record.signatures.length > 0 && (
         <Notice
@@ -65,6 +63,6 @@ export function DeleteJobDialog({ jobId, record, onCancel }: DeleteJobDialogProp
           <Button variant="primary" label="Back up first" onPress={openBackup} />
         </Notice>
       )}
-    </ConfirmDialog>
+    </ConfirmActionDialog>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { object, string } from 'yup';
 
 import { useAppDispatch } from '../../store/hooks';
-import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { ConfirmActionDialog } from '../async/ConfirmActionDialog';
 import { useAsyncAction } from '../async/useAsyncAction';
 import { FormTextField } from '../forms/FormFields';
 import { useSchemaForm } from '../forms/useSchemaForm';
@@ -23,14 +23,12 @@ export function DeleteAllDataDialog({ onCancel }: { onCancel: () => void }): Rea
     'Nothing was deleted. Restart the phone, then try again.',
   );
   return (
-    <ConfirmDialog
+    <ConfirmActionDialog
       title="Delete all data?"
       message="This erases every job, photo, signature and certificate on this phone, with your business details and keys. Only a backup file can bring them back."
       confirmLabel="Delete everything"
-      onConfirm={deletion.runAction}
+      action={deletion}
       onCancel={onCancel}
-      isPending={deletion.isPending}
-      errorMessage={deletion.errorMessage}
     >
       <FormTextField
         control={form.control}
@@ -39,6 +37,6 @@ export function DeleteAllDataDialog({ onCancel }: { onCancel: () => void }): Rea
         content="code"
         isLast
       />
-    </ConfirmDialog>
+    </ConfirmActionDialog>
   );
 }

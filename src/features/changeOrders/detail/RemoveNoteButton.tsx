@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useAppDispatch } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
-import { ConfirmDialog } from '../../../ui/ConfirmDialog';
+import { ConfirmActionDialog } from '../../async/ConfirmActionDialog';
 import { useAsyncAction } from '../../async/useAsyncAction';
 import { useJobRecord } from '../../jobs/JobRecordContext';
 import { saveApprovalNote } from '../changeOrderThunks';
@@ -18,14 +18,12 @@ export function RemoveNoteButton({ changeOrder }: ChangeOrderProps): ReactNode {
     <>
       <Button label="Remove note" onPress={() => setIsConfirming(true)} />
       {isConfirming && (
-        <ConfirmDialog
+        <ConfirmActionDialog
           title="Remove this note?"
           message="The change order will no longer show who approved it, how or when."
           confirmLabel="Remove"
-          onConfirm={removal.runAction}
+          action={removal}
           onCancel={() => setIsConfirming(false)}
-          isPending={removal.isPending}
-          errorMessage={removal.errorMessage}
         />
       )}
     </>

@@ -8,9 +8,9 @@ import { findDeletionRestriction } from '../../../domain/photoDeletion';
 import { listPhotoPairs } from '../../../domain/photoPair';
 import { useAppDispatch } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
-import { ConfirmDialog } from '../../../ui/ConfirmDialog';
 import { Dialog } from '../../../ui/Dialog';
 import { Text } from '../../../ui/Text';
+import { ConfirmActionDialog } from '../../async/ConfirmActionDialog';
 import { useAsyncAction } from '../../async/useAsyncAction';
 import { useJobRecord } from '../../jobs/JobRecordContext';
 import { navigateBack } from '../../navigation/routes';
@@ -53,14 +53,12 @@ export function DeletePhotoDialog({ photo, onCancel }: DeletePhotoDialogProps): 
     );
   }
   return (
-    <ConfirmDialog
+    <ConfirmActionDialog
       title="Delete this photo?"
       message={describeDeletion(record, photo.id)}
       confirmLabel="Delete permanently"
-      onConfirm={deletion.runAction}
+      action={deletion}
       onCancel={onCancel}
-      isPending={deletion.isPending}
-      errorMessage={deletion.errorMessage}
     />
   );
 }
