@@ -5,13 +5,13 @@ import type { BackupMonitor } from '../../storage/backup/BackupMonitor';
 import { assertRequiredSpace } from '../../storage/backup/requiredSpace';
 import { restoreJobs } from '../../storage/backup/restoreJobs';
 import type { ValidatedBackup } from '../../storage/backup/validateBackup';
-import { writeSettings } from '../../storage/settings';
 import { hasJobData } from '../../storage/storedData';
 import type { AppThunk, RootState } from '../../store/createAppStore';
 import { jobLoaded } from '../../store/jobActions';
 import { indexRepaired, indexRepairFailed, selectJobSummaries } from '../../store/jobListSlice';
 import { selectLoadedJob } from '../../store/loadedJobsSlice';
-import { selectSession, sessionChanged } from '../../store/sessionSlice';
+import { selectSession } from '../../store/sessionSlice';
+import { storeInitialSettings } from '../setup/setupThunks';
 
 function selectJobIds(state: RootState): string[] {
   return selectJobSummaries(state).map(({ id }) => id);
@@ -38,14 +38,12 @@ function reloadJobs(jobIds: readonly string[]): AppThunk {
 }
 
 /** Ends Setup with the business details of the backup. */
-function adoptSettings({ manifest, settings: { profile } }: ValidatedBackup): AppThunk {
-  return async (dispatch, getState, { storage }) => {
+function restoreSettings({ manifest, settings: { profile } }: ValidatedBackup): AppThunk {
+  return async (dispatch, getState) => {
     const hasEveryJob =
       manifest.range === null && isSubset(manifest.jobIds, selectJobIds(getState()));
-    const settings = { profile, lastBackupAtUtc: hasEveryJob ? manifest.createdAtUtc : null };
-    await writeSettings(storage.unlocked, settings);
-    const { keyFingerprint } = storage.unlocked.signingKey;
-    dispatch(sessionChanged({ status: 'needsPermissions', settings, keyFingerprint }));
+    const lastBackupAtUtc = hasEveryJob ? manifest.createdAtUtc : null;
+    await dispatch(storeInitialSettings({ profile, lastBackupAtUtc }));
   };
 }
 
@@ -67,7 +65,7 @@ export function applyBackup(
       const jobs = await restoreJobs(storage.unlocked, backup, monitor).finally(() =>
         dispatch(reloadJobs(manifest.jobIds)),
       );
-      if (isSetup) await dispatch(adoptSettings(backup));
+      if (isSetup) await dispatch(restoreSettings(backup));
       return {
         backupCreatedAtUtc: manifest.createdAtUtc,
         range: manifest.range,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { formatCaptureTime } from '../../domain/photoText';
 import { findLaterPhoto } from '../../domain/shutterValues';
-import { formatLocalTime } from '../../domain/time';
 import { Notice } from '../../ui/Notice';
 import { useJobRecord } from '../jobs/JobRecordContext';
 import { useLocale } from '../locale/localeHooks';
@@ -12,7 +12,7 @@ export function ClockWarning({ capturedAtUtc }: { capturedAtUtc: string }): Reac
   const laterStamp = findLaterPhoto(useJobRecord().photos, capturedAtUtc)?.stamp;
   if (!laterStamp) return null;
 
-  const laterTime = formatLocalTime(laterStamp.capturedAtUtc, laterStamp.utcOffsetMinutes, locale);
+  const laterTime = formatCaptureTime(laterStamp, locale);
   return (
     <Notice
       tone="warning"

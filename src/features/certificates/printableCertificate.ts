@@ -8,6 +8,7 @@ import {
   PHOTO_WEIGHTS,
   type PrintableDocument,
 } from '../printing/PrintableDocument';
+import { findSignatureBySealHash } from '../signatures/signatureLookup';
 
 /** `signatures` must include the certificate's two and those of its items. */
 export function buildIssuedDocument(
@@ -15,7 +16,7 @@ export function buildIssuedDocument(
   signatures: readonly Signature[],
 ): CertificateDocument {
   const findSignature = (sealHash: string): SignatureInput | null =>
-    signatures.find((signature) => signature.seal.sealHash === sealHash)?.payload ?? null;
+    findSignatureBySealHash(signatures, sealHash)?.payload ?? null;
   const { content, issuedAtUtc, utcOffsetMinutes } = payload;
   return {
     content,

@@ -5,6 +5,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { useJobRecord } from '../jobs/JobRecordContext';
 import { CONTRACTOR_CONSENT_TEXT } from '../signatures/consentTexts';
+import { getDefaultContractorName } from '../signatures/signatureLookup';
 import { SignaturePadModal } from '../signatures/SignaturePadModal';
 import { countersignChangeOrders } from './signingThunks';
 
@@ -21,7 +22,7 @@ export function CountersignButton({
   const dispatch = useAppDispatch();
   const { job, signatures } = useJobRecord();
   const [isPadOpen, setIsPadOpen] = useState(false);
-  const previousSignature = signatures.findLast(({ payload }) => payload.role === 'contractor');
+
   return (
     <>
       <Button
@@ -33,7 +34,7 @@ export function CountersignButton({
       {isPadOpen && (
         <SignaturePadModal
           role="contractor"
-          defaultSignerName={previousSignature?.payload.signerName ?? ''}
+          defaultSignerName={getDefaultContractorName(signatures)}
           consentText={CONTRACTOR_CONSENT_TEXT}
           onAccept={async (input) => {
             await dispatch(countersignChangeOrders(job.id, clientSignatureId, input));

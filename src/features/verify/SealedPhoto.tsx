@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type Photo, PHOTO_KIND_LABELS } from '../../domain/photo';
-import { formatLocalTime } from '../../domain/time';
+import { calculateAspectRatio } from '../../domain/photoGeometry';
+import { formatCaptureTime } from '../../domain/photoText';
 import { Column } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
 import { colors, radii } from '../../ui/theme';
@@ -12,18 +13,18 @@ import { StoredImage } from '../photos/StoredImage';
 /** One photo of the page 1 pair, uncropped. */
 export function SealedPhoto({ photo }: { photo: Photo }): ReactNode {
   const locale = useLocale();
-  const { kind, widthPx, heightPx, capturedAtUtc, utcOffsetMinutes } = photo.stamp;
+  const { stamp } = photo;
   return (
     <Column isFlexible gap="xs">
-      <Text variant="overline">{PHOTO_KIND_LABELS[kind]}</Text>
+      <Text variant="overline">{PHOTO_KIND_LABELS[stamp.kind]}</Text>
       <StoredImage
         path={photo.thumbnailFilePath}
-        accessibilityLabel={`Sealed ${PHOTO_KIND_LABELS[kind]} photo`}
+        accessibilityLabel={`Sealed ${PHOTO_KIND_LABELS[stamp.kind]} photo`}
         contentFit="contain"
-        style={[styles.image, { aspectRatio: widthPx / heightPx }]}
+        style={[styles.image, { aspectRatio: calculateAspectRatio(stamp) }]}
       />
       <Text variant="caption" color="textSecondary">
-        {formatLocalTime(capturedAtUtc, utcOffsetMinutes, locale)}
+        {formatCaptureTime(stamp, locale)}
       </Text>
     </Column>
   );

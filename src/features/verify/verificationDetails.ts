@@ -7,6 +7,7 @@ import { formatMoney } from '../../domain/money';
 import { formatFingerprintLines, formatShortHash } from '../../domain/seal';
 import { formatDate, formatLocalTime, formatUtcTime } from '../../domain/time';
 import type { Detail } from '../../ui/DetailList';
+import { findSignatureBySealHash } from '../signatures/signatureLookup';
 import type { StoredCertificate } from './Verification';
 
 export function listSealDetails(keyFingerprint: string, payloadHash: string): Detail[] {
@@ -40,14 +41,14 @@ export function listSummaryDetails({ payload }: Certificate, locale: string): De
   ];
 }
 
-/** Lists the other sealed facts of page 1. */
+/** Lists the other sealed values of page 1. */
 export function listContentDetails(
   { record, certificate: { payload } }: StoredCertificate,
   locale: string,
 ): Detail[] {
   const { content } = payload;
   const getSignerName = (sealHash: string): string =>
-    record.signatures.find(({ seal }) => seal.sealHash === sealHash)?.payload.signerName ?? '';
+    findSignatureBySealHash(record.signatures, sealHash)?.payload.signerName ?? '';
   return [
     { label: 'Certificate', value: formatCertificateReference(content) },
     { label: 'Business', value: content.business.businessName },

@@ -12,6 +12,7 @@ import { useJobRecord } from '../../jobs/JobRecordContext';
 import { useLocale } from '../../locale/localeHooks';
 import { CLIENT_CONSENT_TEXT, CONTRACTOR_CONSENT_TEXT } from '../../signatures/consentTexts';
 import { SignatureImage } from '../../signatures/SignatureImage';
+import { getDefaultContractorName } from '../../signatures/signatureLookup';
 import { SignaturePadModal } from '../../signatures/SignaturePadModal';
 import { listCertificateDetails } from '../certificateDetails';
 import type { CertificateForm } from './useCertificateForm';
@@ -40,11 +41,8 @@ export function SignatureSection({
   const locale = useLocale();
   const [padRole, setPadRole] = useState<SignerRole | null>(null);
   const nextRole = ROLES.find((role) => !signatures[role]);
-  const earlierSignature = record.signatures.findLast(
-    ({ payload }) => payload.role === 'contractor',
-  );
   const defaultNames = {
-    contractor: earlierSignature?.payload.signerName ?? '',
+    contractor: getDefaultContractorName(record.signatures),
     client: content.job.clientName,
   };
 
