@@ -2,16 +2,8 @@ import { type ReactNode, useState } from 'react';
 
 import type { Option } from './ChoiceGroup';
 import { Field, type FieldProps } from './Field';
-import { FullScreenModal } from './FullScreenModal';
-import { Header } from './Header';
-import { List } from './List';
+import { OptionPickerModal } from './OptionPickerModal';
 import { PickerButton } from './PickerButton';
-import { Screen } from './Screen';
-import { SearchField } from './SearchField';
-import { SelectionRow } from './SelectionRow';
-import { Text } from './Text';
-
-const MIN_SEARCHABLE_OPTION_COUNT = 20;
 
 interface SelectFieldProps<Value extends string> extends FieldProps {
   options: readonly Option<Value>[];
@@ -27,19 +19,10 @@ export function SelectField<Value extends string>({
   ...fieldProps
 }: SelectFieldProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const [query, setQuery] = useState('');
   const valueText = options.find((option) => option.value === value)?.label ?? value;
-  const matchingOptions = options.filter(({ label }) =>
-    label.toLowerCase().includes(query.trim().toLowerCase()),
-  );
-
-  function closeList(): void {
-    setIsOpen(false);
-    setQuery('');
-  }
 
   function selectOption(option: Option<Value>): void {
-    closeList();
+    setIsOpen(false);
     if (option.value !== value) onChange(option.value);
   }
 
@@ -51,32 +34,13 @@ export function SelectField<Value extends string>({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <FullScreenModal onClose={closeList}>
-          <Screen
-            header={<Header title={fieldProps.label} onBack={closeList} />}
-            isScrollable={false}
-          >
-            <List
-              items={matchingOptions}
-              getKey={(option) => option.value}
-              gap="xs"
-              header={
-                options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
-                  <SearchField label="Search" value={query} onChangeText={setQuery} />
-                )
-              }
-              emptyState={<Text>Nothing matches. Try fewer letters.</Text>}
-              renderItem={(option) => (
-                <SelectionRow
-                  role="radio"
-                  label={option.label}
-                  isSelected={option.value === value}
-                  onPress={() => selectOption(option)}
-                />
-              )}
-            />
-          </Screen>
-        </FullScreenModal>
+        <OptionPickerModal
+          title={fieldProps.label}
+          options={options}
+          value={value}
+          onSelect={selectOption}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </Field>
   );

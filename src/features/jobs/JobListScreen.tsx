@@ -1,20 +1,15 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import SearchX from 'lucide-react-native/icons/search-x';
-import Settings from 'lucide-react-native/icons/settings';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 
 import { JOB_STATUS_LABELS } from '../../domain/job';
 import { filterJobs, type JobFilter } from '../../domain/jobSearch';
 import { useAppSelector } from '../../store/hooks';
 import { selectIndexRepair, selectJobSummaries } from '../../store/jobListSlice';
-import { selectProfile } from '../../store/sessionSlice';
 import { Button } from '../../ui/Button';
 import { ChoiceGroup, listOptions } from '../../ui/ChoiceGroup';
 import { EmptyState } from '../../ui/EmptyState';
-import { Header } from '../../ui/Header';
-import { IconButton } from '../../ui/IconButton';
 import { List } from '../../ui/List';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
@@ -23,6 +18,7 @@ import { BackupReminder } from '../backup/BackupReminder';
 import { useLocale } from '../locale/localeHooks';
 import { FirstJobGuide } from './FirstJobGuide';
 import { JobCard } from './JobCard';
+import { JobListHeader } from './JobListHeader';
 import { JobListNotices } from './JobListNotices';
 
 const STATUS_OPTIONS = listOptions({ all: 'All', ...JOB_STATUS_LABELS });
@@ -43,7 +39,6 @@ function EmptyJobList({ hasJobs }: { hasJobs: boolean }): ReactNode {
 
 export function JobListScreen(): ReactNode {
   const summaries = useAppSelector(selectJobSummaries);
-  const { businessName } = useAppSelector(selectProfile);
   const locale = useLocale();
   const [filter, setFilter] = useState<JobFilter>({ query: '', status: 'all' });
   const deferredFilter = useDeferredValue(filter);
@@ -53,22 +48,6 @@ export function JobListScreen(): ReactNode {
   );
   const hasJobs = summaries.length > 0;
 
-  const headerActions = (
-    <>
-      <IconButton
-        icon={ScanQrCode}
-        color="textOnDark"
-        accessibilityLabel="Verify a certificate"
-        onPress={() => router.navigate('/verify')}
-      />
-      <IconButton
-        icon={Settings}
-        color="textOnDark"
-        accessibilityLabel="Settings"
-        onPress={() => router.navigate('/settings')}
-      />
-    </>
-  );
   const listHeader = (
     <>
       <JobListNotices />
@@ -94,7 +73,7 @@ export function JobListScreen(): ReactNode {
   return (
     <Screen
       isScrollable={false}
-      header={<Header title="Jobs" subtitle={businessName} actions={headerActions} />}
+      header={<JobListHeader />}
       footer={
         <Button
           variant="primary"

@@ -40,6 +40,25 @@ const OPTIONAL_PROFILE_DEFAULTS = {
   defaultRate: null,
 };
 
+function SetupAlternatives(): ReactNode {
+  return (
+    <Column>
+      <NavigationRow
+        icon={ArchiveRestore}
+        label="Restore a backup"
+        detail="Bring your jobs from another phone"
+        onPress={() => router.navigate('/restore')}
+      />
+      <NavigationRow
+        icon={ScanQrCode}
+        label="Verify a certificate"
+        detail="No setup needed"
+        onPress={() => router.navigate('/verify')}
+      />
+    </Column>
+  );
+}
+
 export function SetupScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const hasJobs = useAppSelector(selectJobSummaries).length > 0;
@@ -88,20 +107,7 @@ export function SetupScreen(): ReactNode {
         label="Currency"
         options={CURRENCY_OPTIONS}
       />
-      <Column>
-        <NavigationRow
-          icon={ArchiveRestore}
-          label="Restore a backup"
-          detail="Bring your jobs from another phone"
-          onPress={() => router.navigate('/restore')}
-        />
-        <NavigationRow
-          icon={ScanQrCode}
-          label="Verify a certificate"
-          detail="No setup needed"
-          onPress={() => router.navigate('/verify')}
-        />
-      </Column>
+      <SetupAlternatives />
     </ActionScreen>
   );
 }

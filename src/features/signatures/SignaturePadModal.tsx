@@ -1,23 +1,19 @@
-import Check from 'lucide-react-native/icons/check';
-import Eraser from 'lucide-react-native/icons/eraser';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 
 import type { SignatureInput, SignerRole } from '../../domain/signature';
 import { formatStrokesPath, isSignature, normalizeStrokes } from '../../domain/signatureStrokes';
 import { useServices } from '../../services/ServicesContext';
-import { Button } from '../../ui/Button';
 import { FullScreenModal } from '../../ui/FullScreenModal';
 import { Header } from '../../ui/Header';
-import { ErrorNotice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { Row } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { useAsyncAction } from '../async/useAsyncAction';
 import { FormTextField } from '../forms/FormFields';
 import { useSchemaForm } from '../forms/useSchemaForm';
 import { DiscardSignaturePrompt } from './DiscardSignaturePrompt';
+import { SignaturePadActions } from './SignaturePadActions';
 import { SignaturePadField } from './SignaturePadField';
 import { signatureSchema, type SignatureValues } from './signatureSchema';
 
@@ -65,26 +61,7 @@ export function SignaturePadModal({
   const footer = isConfirmingDiscard ? (
     <DiscardSignaturePrompt onDiscard={onCancel} onKeep={() => setIsConfirmingDiscard(false)} />
   ) : (
-    <>
-      <ErrorNotice message={acceptance.errorMessage} />
-      <Row canWrap>
-        <Button
-          icon={Eraser}
-          label="Clear"
-          canGrow
-          isDisabled={acceptance.isPending}
-          onPress={() => form.setValue('strokes', [])}
-        />
-        <Button
-          variant="primary"
-          icon={Check}
-          label="Accept"
-          canGrow
-          isPending={acceptance.isPending}
-          onPress={acceptance.runAction}
-        />
-      </Row>
-    </>
+    <SignaturePadActions acceptance={acceptance} onClear={() => form.setValue('strokes', [])} />
   );
 
   return (

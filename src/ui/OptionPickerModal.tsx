@@ -1,0 +1,60 @@
+import { type ReactNode, useState } from 'react';
+
+import type { Option } from './ChoiceGroup';
+import { FullScreenModal } from './FullScreenModal';
+import { Header } from './Header';
+import { List } from './List';
+import { Screen } from './Screen';
+import { SearchField } from './SearchField';
+import { SelectionRow } from './SelectionRow';
+import { Text } from './Text';
+
+const MIN_SEARCHABLE_OPTION_COUNT = 20;
+
+interface OptionPickerModalProps<Value extends string> {
+  title: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onSelect: (option: Option<Value>) => void;
+  onClose: () => void;
+}
+
+/** Lists `options` over the current screen, with a search field when the list is long. */
+export function OptionPickerModal<Value extends string>({
+  title,
+  options,
+  value,
+  onSelect,
+  onClose,
+}: OptionPickerModalProps<Value>): ReactNode {
+  const [query, setQuery] = useState('');
+  const matchingOptions = options.filter(({ label }) =>
+    label.toLowerCase().includes(query.trim().toLowerCase()),
+  );
+
+  return (
+    <FullScreenModal onClose={onClose}>
+      <Screen header={<Header title={title} onBack={onClose} />} isScrollable={false}>
+        <List
+          items={matchingOptions}
+          getKey={(option) => option.value}
+          gap="xs"
+          header={
+            options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
+              <SearchField label="Search" value={query} onChangeText={setQuery} />
+            )
+          }
+          emptyState={<Text>Nothing matches. Try fewer letters.</Text>}
+          renderItem={(option) => (
+            <SelectionRow
+              role="radio"
+              label={option.label}
+              isSelected={option.value === value}
+              onPress={() => onSelect(option)}
+            />
+          )}
+        />
+      </Screen>
+    </FullScreenModal>
+  );
+}
