@@ -10,7 +10,6 @@ interface IconButtonProps {
   accessibilityLabel: string;
   onPress: () => void;
   color?: ColorName;
-  isDisabled?: boolean;
 }
 
 export function IconButton({
@@ -18,16 +17,10 @@ export function IconButton({
   accessibilityLabel,
   onPress,
   color,
-  isDisabled = false,
 }: IconButtonProps): ReactNode {
   return (
-    <Touchable
-      accessibilityLabel={accessibilityLabel}
-      disabled={isDisabled}
-      onPress={onPress}
-      style={styles.button}
-    >
-      <Icon icon={icon} color={isDisabled ? 'outline' : color} />
+    <Touchable accessibilityLabel={accessibilityLabel} onPress={onPress} style={styles.button}>
+      <Icon icon={icon} color={color} />
     </Touchable>
   );
 }

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { getUserMessage } from '../../domain/errors';
 
-export const SAVE_FAILURE_MESSAGE =
+const SAVE_FAILURE_MESSAGE =
   'This could not be saved. Check that the phone has free storage, then try again.';
 
 export interface AsyncAction<Args extends unknown[] = []> {

@@ -36,7 +36,7 @@ function BackupDetails(): ReactNode {
 }
 
 export function BackupSection(): ReactNode {
-  // As a key, it has the storage measured again after a restore has added jobs.
+  // A restore changes `jobCount`, which remounts `BackupDetails` to measure the storage again.
   const jobCount = useAppSelector(selectJobSummaries).length;
   return (
     <Section title="Backup">

@@ -19,7 +19,7 @@ import { updateSettings } from '../../store/settingsThunks';
 
 const STORAGE_ADVICE = 'Free some space, or back up a shorter date range.';
 
-export interface BackupRequest {
+interface BackupRequest {
   passphrase: string;
   /** Null for all jobs. */
   range: DateRange | null;

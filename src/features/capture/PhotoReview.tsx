@@ -21,12 +21,12 @@ import { useDisplayFormat } from '../locale/localeHooks';
 import { navigateBack } from '../navigation/routes';
 import { useDiscardGuard } from '../navigation/useDiscardGuard';
 import { ClockWarning } from './ClockWarning';
-import type { PendingReview } from './usePhotoCapture';
+import type { PhotoUnderReview } from './usePhotoCapture';
 
 /** Leaves a warning or the start of the stamp in view below the photo. */
 const MAX_IMAGE_HEIGHT_FRACTION = 0.5;
 
-export function PhotoReview({ review }: { review: PendingReview }): ReactNode {
+export function PhotoReview({ review }: { review: PhotoUnderReview }): ReactNode {
   const { stamp, seal } = review.photo;
   const { job } = useJobRecord();
   const displayFormat = useDisplayFormat();

@@ -15,7 +15,7 @@ const CAPTURE_FAILURE_MESSAGE =
 
 export type CaptureAction = AsyncAction<[camera: CameraHandle, shutterValues: ShutterValues]>;
 
-export interface PendingReview {
+export interface PhotoUnderReview {
   photo: Photo;
   /** Exactly the bytes that were sealed. */
   imageDataUri: string;
@@ -27,7 +27,7 @@ interface PhotoCapture {
   capture: CaptureAction;
   failureCount: number;
   /** Null until a photo has been taken. */
-  review: PendingReview | null;
+  review: PhotoUnderReview | null;
 }
 
 /** Owns a photo from the shutter press until it is kept, and deletes its plaintext file otherwise. */

@@ -4,7 +4,7 @@ import { formatMoney } from '../../domain/money';
 import { formatDate } from '../../domain/time';
 import type { Detail } from '../../ui/DetailList';
 
-/** Lists the facts that identify a certificate to a person. */
+/** Lists the client, completion date and authorized total of a certificate. */
 export function listCertificateDetails(
   { job, completedOn, totalMinor }: CertificateContent,
   locale: string,

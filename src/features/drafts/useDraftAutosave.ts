@@ -15,7 +15,7 @@ export interface DraftAutosave {
   /** Set while the status is "failed". The screen must show it. */
   errorMessage: string | null;
   flushDraft: () => Promise<DraftStatus>;
-  /** Stops saving for good and deletes the draft. Call it after the form's own save. */
+  /** Permanently stops saving and deletes the draft. Call it after the form's own save. */
   deleteDraft: () => Promise<void>;
 }
 

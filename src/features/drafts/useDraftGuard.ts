@@ -1,23 +1,23 @@
-import { useActionRetry } from '../navigation/useActionRetry';
 import { usePreventRemove } from 'expo-router/react-navigation';
 
-import { useDiscardGuard } from '../navigation/useDiscardGuard';
+import { useActionRetry } from '../navigation/useActionRetry';
+import { type DiscardGuard, useDiscardGuard } from '../navigation/useDiscardGuard';
 import type { DraftAutosave } from './useDraftAutosave';
 
 /**
  * Keeps a form open until its draft is written. It asks before leaving after a failed write, and
- * while `lossMessage` describes input that the draft does not hold.
+ * while `discardMessage` describes input that the draft does not hold.
  */
 export function useDraftGuard(
   { status, flushDraft }: DraftAutosave,
-  lossMessage?: string,
-): ReturnType<typeof useDiscardGuard> {
+  discardMessage?: string,
+): DiscardGuard {
   const retryAction = useActionRetry();
-  const mustAsk = status === 'failed' || lossMessage !== undefined;
-  usePreventRemove(status === 'pending' && !mustAsk, ({ data }) => {
+  const needsConfirmation = status === 'failed' || discardMessage !== undefined;
+  usePreventRemove(status === 'pending' && !needsConfirmation, ({ data }) => {
     void flushDraft().then((flushedStatus) => {
       if (flushedStatus === 'saved') retryAction(data.action);
     });
   });
-  return useDiscardGuard(mustAsk, lossMessage);
+  return useDiscardGuard(needsConfirmation, discardMessage);
 }

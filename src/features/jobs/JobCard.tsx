@@ -26,7 +26,7 @@ export const JobCard = memo(function JobCard({ summary, locale }: JobCardProps):
   const photoCountText = formatCount(summary.photoCount, 'photo');
   const totalText = `Changes ${formatMoney(summary.authorizedTotalMinor, summary.currency, locale)}`;
   const pendingText = summary.pendingCount > 0 ? `${summary.pendingCount} pending` : '';
-  const spokenParts = [
+  const accessibilityLabelParts = [
     summary.clientName,
     subtitle,
     JOB_STATUS_LABELS[summary.status],
@@ -37,7 +37,7 @@ export const JobCard = memo(function JobCard({ summary, locale }: JobCardProps):
 
   return (
     <Touchable
-      accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
+      accessibilityLabel={accessibilityLabelParts.filter(Boolean).join(', ')}
       onPress={() => router.navigate(getJobUrl(summary.id))}
       style={[styles.card, isStacked && styles.stacked]}
     >

@@ -1,11 +1,11 @@
-import { useActionRetry } from './useActionRetry';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { useActionRetry } from './useActionRetry';
 
-interface DiscardGuard {
+export interface DiscardGuard {
   /** Render this anywhere in the screen. */
   discardDialog: ReactNode;
   /** Call after a successful save, before navigating away. */

@@ -4,7 +4,7 @@ import { writeCompleteFile } from '../../storage/freeSpace';
 import { createSharedFileUri } from '../../storage/sharedFiles';
 import type { AppThunk } from '../../store/createAppStore';
 
-export interface SharedFile {
+interface SharedFile {
   /** From `createFileName`. */
   fileName: string;
   mimeType: string;

@@ -6,7 +6,7 @@ import type { Business } from '../../domain/profile';
 import type { IsoDate } from '../../domain/time';
 import type { DocumentMessage } from './sendDocument';
 
-interface MessageFacts {
+interface DocumentMessageOptions {
   /** In lower case: "job report". */
   documentName: string;
   /** One or two sentences that introduce the attachment. */
@@ -22,7 +22,7 @@ export function createDocumentMessage({
   business,
   job,
   date,
-}: MessageFacts): DocumentMessage {
+}: DocumentMessageOptions): DocumentMessage {
   const title = upperFirst(documentName);
   return {
     fileName: createFileName([title, job.clientName, date], 'pdf'),

@@ -5,7 +5,7 @@ import type { Attachment, Composer, ComposeResult, Message } from '../../service
 import type { AppThunk } from '../../store/createAppStore';
 import { writeAttachment } from './attachmentThunks';
 
-/** The words that go with a PDF. */
+/** The subject, body and attachment name of a message that sends a PDF. */
 export interface DocumentMessage extends Pick<Message, 'subject' | 'body'> {
   /** From `createFileName`. */
   fileName: string;
@@ -20,7 +20,7 @@ export interface OutgoingDocument extends DocumentMessage {
   pdfs: Record<Channel, OutgoingPdf>;
 }
 
-/** "shareSheet" when the share sheet took the composer's place. It reports no outcome. */
+/** "shareSheet" when the share sheet replaced the composer. It reports no outcome. */
 export type SendResult = ComposeResult | 'shareSheet';
 
 function attachPdf(

@@ -42,10 +42,7 @@ export function ClientReviewScreen({ review, onSign }: ClientReviewScreenProps):
         </>
       }
     >
-      <ReviewList
-        review={review}
-        closing={<Text variant="bodyLarge">{CLIENT_CONSENT_TEXT}</Text>}
-      />
+      <ReviewList review={review} footer={<Text variant="bodyLarge">{CLIENT_CONSENT_TEXT}</Text>} />
     </Screen>
   );
 }

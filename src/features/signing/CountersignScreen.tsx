@@ -33,7 +33,7 @@ export function CountersignScreen(): ReactNode {
     >
       <ReviewList
         review={review}
-        closing={
+        footer={
           <Section title="Signed by the client" gap="md">
             <SignatureImage signature={clientSignature.payload} />
             {voidedNumbers.length > 0 && (

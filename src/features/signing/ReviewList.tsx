@@ -14,7 +14,7 @@ import { ReviewTerms } from './ReviewTerms';
 type ReviewRow = { key: string } & (
   | { type: 'heading' | 'terms'; item: ChangeOrderContent }
   | { type: 'photo'; snapshot: PhotoSnapshot }
-  | { type: 'summary' | 'closing' }
+  | { type: 'summary' | 'footer' }
 );
 
 function listItemRows(item: ChangeOrderContent): ReviewRow[] {
@@ -32,16 +32,16 @@ function listItemRows(item: ChangeOrderContent): ReviewRow[] {
 interface ReviewListProps {
   review: ChangeOrderReview;
   /** Shown after the summary. */
-  closing: ReactNode;
+  footer: ReactNode;
 }
 
 /** Shows a review in large type. Its photos open read-only, because the client holds the phone. */
-export function ReviewList({ review: { summary, items }, closing }: ReviewListProps): ReactNode {
+export function ReviewList({ review: { summary, items }, footer }: ReviewListProps): ReactNode {
   const [openPhoto, setOpenPhoto] = useState<Photo | null>(null);
   const rows: ReviewRow[] = [
     ...items.flatMap(listItemRows),
     { type: 'summary', key: 'summary' },
-    { type: 'closing', key: 'closing' },
+    { type: 'footer', key: 'footer' },
   ];
 
   function renderRow(row: ReviewRow): ReactNode {
@@ -54,8 +54,8 @@ export function ReviewList({ review: { summary, items }, closing }: ReviewListPr
         return <ReviewTerms item={row.item} />;
       case 'summary':
         return <ReviewSummary summary={summary} />;
-      case 'closing':
-        return closing;
+      case 'footer':
+        return footer;
     }
   }
 

@@ -9,7 +9,7 @@ import type { Tone } from '../../ui/theme';
 import type { InconclusiveVerification, MatchedVerification, Verification } from './Verification';
 
 /** How a verification is presented. */
-export interface Verdict {
+interface Verdict {
   tone: Tone;
   icon: IconComponent;
   title: string;

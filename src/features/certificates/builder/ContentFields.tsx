@@ -4,7 +4,7 @@ import { MAX_TEXT_LENGTHS } from '../../../domain/limits';
 import { Section } from '../../../ui/Section';
 import { DateField } from '../../forms/DateField';
 import { FormTextField } from '../../forms/FormFields';
-import { PendingItemsNotice } from '../PendingItemsNotice';
+import { ExcludedItemsNotice } from '../ExcludedItemsNotice';
 import { AuthorizedItems } from './AuthorizedItems';
 import { PairField } from './PairField';
 import type { CertificateForm } from './useCertificateForm';
@@ -23,7 +23,7 @@ export function ContentFields({ form, pair, content }: CertificateForm): ReactNo
       </Section>
       <Section title="Change orders on page 2" gap="md">
         <AuthorizedItems content={content} />
-        <PendingItemsNotice />
+        <ExcludedItemsNotice />
       </Section>
       <Section title="Details" gap="md">
         <DateField

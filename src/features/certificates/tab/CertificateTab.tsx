@@ -14,7 +14,7 @@ import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
 import { useJobRecord } from '../../jobs/JobRecordContext';
 import { getJobUrl } from '../../navigation/routes';
-import { PendingItemsNotice } from '../PendingItemsNotice';
+import { ExcludedItemsNotice } from '../ExcludedItemsNotice';
 import { CertificateOutline } from './CertificateOutline';
 import { CompletionCard } from './CompletionCard';
 import { IssuedVersionList } from './IssuedVersionList';
@@ -55,9 +55,9 @@ export function CertificateTab(): ReactNode {
       {!hasPair && <MissingPairNotice />}
       <CompletionCard />
       <JobChangedNotice version={record.certificates.length} changedParts={changedParts} />
-      <PendingItemsNotice>
+      <ExcludedItemsNotice>
         <Button label="Review change orders" onPress={() => openRoute('unexpected')} />
-      </PendingItemsNotice>
+      </ExcludedItemsNotice>
       {hasPair && !latest && <CertificateOutline />}
       {latest && <IssuedVersionList />}
       <Section title="More">

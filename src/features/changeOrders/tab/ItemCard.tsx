@@ -27,7 +27,7 @@ export function ItemCard({ changeOrder }: ChangeOrderProps): ReactNode {
     terms.kind === 'credit' && 'Credit',
     status === 'pending' && approvalNote && 'Approval noted',
   ]);
-  const spokenParts = [
+  const accessibilityLabelParts = [
     `Change order ${number}`,
     CHANGE_ORDER_STATUS_LABELS[status],
     ...tags,
@@ -37,7 +37,7 @@ export function ItemCard({ changeOrder }: ChangeOrderProps): ReactNode {
 
   return (
     <TouchableCard
-      accessibilityLabel={spokenParts.join(', ')}
+      accessibilityLabel={accessibilityLabelParts.join(', ')}
       onPress={() => router.navigate(getItemUrl(record.job.id, id))}
     >
       <Row gap="md">

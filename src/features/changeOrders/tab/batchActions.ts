@@ -5,7 +5,7 @@ import type { JobRecord } from '../../../domain/jobRecord';
 import { getJobUrl } from '../../navigation/routes';
 import { getSendUrl, getSignUrl } from '../changeOrderUrls';
 
-/** Something that is done to several items at once. */
+/** An operation on one or more selected items. */
 export interface BatchAction {
   title: string;
   verb: string;

@@ -52,13 +52,13 @@ function formatSection(title: string, body: string): string {
   return `${title}\n${'='.repeat(title.length)}\n\n${body.trim()}\n`;
 }
 
-function formatFacts({ record, businessName, exportedAtUtc }: ArchiveSubject): string {
+function formatMetadata({ record, businessName, exportedAtUtc }: ArchiveSubject): string {
   const { job, photos, signatures, certificates } = record;
   const keyFingerprints = uniq([
     ...photos.map(({ stamp }) => stamp.keyFingerprint),
     ...[...signatures, ...certificates].map(({ payload }) => payload.keyFingerprint),
   ]);
-  const facts = [
+  const fields = [
     { label: 'Business', value: businessName },
     { label: 'Client', value: job.clientName },
     { label: 'Job', value: job.title },
@@ -69,7 +69,7 @@ function formatFacts({ record, businessName, exportedAtUtc }: ArchiveSubject): s
     ...keyFingerprints.map(formatFingerprint).map((value) => ({ label: 'Key fingerprint', value })),
   ].filter(({ value }) => value !== '');
   // Users' text stays on its own line, so that it cannot pass for a fingerprint or a command.
-  return facts
+  return fields
     .map(({ label, value }) => `${label}: ${value.replace(/[\s\p{Cc}]+/gu, ' ')}`)
     .join('\n');
 }
@@ -87,7 +87,7 @@ function formatStep({ title, explanation, command }: CheckStep, index: number): 
 export function formatReadme(subject: ArchiveSubject, faults: readonly FileFault[]): string {
   const steps = CHECK_STEPS.filter(({ isApplicable }) => isApplicable(subject.record));
   return compact([
-    formatSection('Evidence for one job', formatFacts(subject)),
+    formatSection('Evidence for one job', formatMetadata(subject)),
     faults.length > 0 && formatSection('Damaged files', formatFaults(faults)),
     formatSection('What is here', CONTENTS_TEXT),
     formatSection('What it shows when every check passes', SHOWN_TEXT),

@@ -19,7 +19,7 @@ import {
 /** The 12 DER bytes before a raw Ed25519 key (RFC 8410). They end on a base64 boundary. */
 const SPKI_PREFIX_BASE64 = 'MCowBQYDK2VwAyEA';
 
-export interface SealedFile {
+interface SealedFile {
   path: string;
   /** Null when the stored file is unreadable. */
   bytes: Bytes | null;

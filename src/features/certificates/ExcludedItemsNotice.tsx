@@ -3,18 +3,17 @@ import type { ReactNode } from 'react';
 import { filterByStatus } from '../../domain/changeOrder';
 import { sumTotalsMinor } from '../../domain/changeOrderCosts';
 import { formatCount } from '../../domain/countText';
-import { formatMoney } from '../../domain/money';
 import { Notice } from '../../ui/Notice';
+import { useAmountFormatter } from '../changeOrders/useAmountFormatter';
 import { useJobRecord } from '../jobs/JobRecordContext';
-import { useLocale } from '../locale/localeHooks';
 
 /** Warns of the items that a certificate would leave out. Renders nothing when there are none. */
-export function PendingItemsNotice({ children }: { children?: ReactNode }): ReactNode {
-  const { job, changeOrders } = useJobRecord();
-  const locale = useLocale();
+export function ExcludedItemsNotice({ children }: { children?: ReactNode }): ReactNode {
+  const { changeOrders } = useJobRecord();
+  const formatAmount = useAmountFormatter();
   const pendingItems = filterByStatus(changeOrders, 'pending');
   if (pendingItems.length === 0) return null;
-  const amount = formatMoney(sumTotalsMinor(pendingItems), job.currency, locale);
+  const amount = formatAmount(sumTotalsMinor(pendingItems));
   return (
     <Notice
       tone="warning"
