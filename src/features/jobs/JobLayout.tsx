@@ -30,8 +30,9 @@ export function JobLayout(): ReactNode {
       </JobRecordContext>
     );
   }
-  if (load.status === 'failed')
+  if (load.status === 'failed') {
     return <JobErrorScreen jobId={jobId} error={load.error} onRetry={load.retryLoad} />;
+  }
   return (
     <Screen header={<Header title="Job" onBack={navigateBack} />}>
       <LoadingState message="Opening the job…" />

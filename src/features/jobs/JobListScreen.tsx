@@ -26,7 +26,7 @@ const STATUS_OPTIONS = listOptions({ all: 'All', ...JOB_STATUS_LABELS });
 function EmptyJobList({ hasJobs }: { hasJobs: boolean }): ReactNode {
   const indexRepair = useAppSelector(selectIndexRepair);
   if (indexRepair.status === 'running') return <LoadingState message="Looking for your jobs…" />;
-  if (hasJobs)
+  if (hasJobs) {
     return (
       <EmptyState
         icon={SearchX}
@@ -34,6 +34,7 @@ function EmptyJobList({ hasJobs }: { hasJobs: boolean }): ReactNode {
         message="Try fewer words, or choose All."
       />
     );
+  }
   return <FirstJobGuide />;
 }
 

@@ -19,10 +19,11 @@ interface DewPointPanelProps {
 }
 
 export function DewPointPanel({ measurements, tempUnit }: DewPointPanelProps): ReactNode {
-  if (!measurements)
+  if (!measurements) {
     return (
       <Notice tone="neutral" message="Enter all three values to see the dew point and margin." />
     );
+  }
 
   const { dewPointC, marginC } = calculateDewPointResult(measurements);
   const isUnsafe = isMarginUnsafe(marginC);

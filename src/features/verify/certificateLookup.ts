@@ -41,8 +41,9 @@ export function findCertificate(qr: CertificateKey): AppThunk<Promise<Certificat
           ? { status: 'found', record, certificate }
           : { status: 'unreadable' };
       } catch (error) {
-        if (error instanceof UnreadableJobError || error instanceof JobNotFoundError)
+        if (error instanceof UnreadableJobError || error instanceof JobNotFoundError) {
           return { status: 'unreadable' };
+        }
         throw error;
       }
     });

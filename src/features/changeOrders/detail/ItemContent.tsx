@@ -55,8 +55,9 @@ function SignatureSection({ title, signature }: SignatureSectionProps): ReactNod
 export function ItemContent({ changeOrder }: ChangeOrderProps): ReactNode {
   const record = useJobRecord();
   const keyFingerprint = useAppSelector(selectKeyFingerprint);
-  if (changeOrder.signatureId === null)
+  if (changeOrder.signatureId === null) {
     return <ItemTerms content={buildChangeOrderContent(record, changeOrder, keyFingerprint)} />;
+  }
 
   const signed = getSignedChangeOrder(record, changeOrder);
   return (

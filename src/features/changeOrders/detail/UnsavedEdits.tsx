@@ -16,8 +16,9 @@ export function UnsavedEdits({ changeOrder }: ChangeOrderProps): ReactNode {
   const draftId = getEditDraftId(job.id, changeOrder.id);
   const { values, hasReadFailed, reloadDraft } = useDraftPreview<ItemFormInput>(draftId);
 
-  if (hasReadFailed)
+  if (hasReadFailed) {
     return <Notice tone="danger" message="Drafts could not be read. Tap Edit to retry." />;
+  }
   if (!values) return null;
   return (
     <ItemDraftCard

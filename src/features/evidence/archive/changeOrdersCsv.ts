@@ -26,8 +26,9 @@ function listRows(record: JobRecord): ChangeOrderRow[] {
   );
   const contentPaths = new Map<string, string>();
   for (const [hash, content] of Object.entries(record.signedContents)) {
-    if (content.type === 'changeOrder')
+    if (content.type === 'changeOrder') {
       contentPaths.set(content.changeOrderId, getContentPath(hash));
+    }
   }
   const signatures = new Map(record.signatures.map((signature) => [signature.id, signature]));
   return record.changeOrders.map((changeOrder) => ({
