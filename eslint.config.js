@@ -20,6 +20,7 @@ module.exports = defineConfig([
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
+      curly: ['error', 'multi-line'],
       'no-nested-ternary': 'error',
     },
   },

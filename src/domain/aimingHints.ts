@@ -15,7 +15,7 @@ export interface AimingHint {
 }
 
 /** Whether the phone has the same edge up as it had for the Before photo. */
-export function hasSameGrip({ roll }: Alignment): boolean {
+export function isOrientationMatched({ roll }: Alignment): boolean {
   return roll !== null && Math.abs(roll.deltaDeg) <= MAX_SAME_GRIP_ROLL_DELTA_DEG;
 }
 
@@ -47,7 +47,7 @@ function findRollHint(alignment: Alignment, before: PhotoFraming): AimingHint | 
   if (roll.isAligned) return { direction: 'aligned', text: 'Level OK' };
 
   const direction = roll.deltaDeg > 0 ? 'clockwise' : 'counterclockwise';
-  if (!hasSameGrip(alignment)) {
+  if (!isOrientationMatched(alignment)) {
     const portraitText = `Turn the phone ${Math.abs(before.rollDeg) > 90 ? 'upside down' : 'upright'}`;
     return { direction, text: isLandscape(before) ? sidewaysText : portraitText };
   }

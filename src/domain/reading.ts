@@ -1,5 +1,5 @@
 import { calculateDewPointC } from './dewPoint';
-import { roundOffFloatError } from './temperature';
+import { roundOffFloatError } from './rounding';
 import { MS_PER_MINUTE } from './time';
 
 export const MIN_TEMPERATURE_C = -40;

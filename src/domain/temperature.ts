@@ -1,18 +1,10 @@
 import { round } from 'es-toolkit';
+import { roundDown, roundOffFloatError } from './rounding';
 
 export type TempUnit = 'C' | 'F';
 
 const FAHRENHEIT_PER_CELSIUS = 1.8;
 const FAHRENHEIT_OFFSET = 32;
-
-/** Removes floating-point error, which is far smaller than any typed digit. */
-export function roundOffFloatError(value: number): number {
-  return round(value, 9);
-}
-
-export function roundDown(value: number, decimalCount: number): number {
-  return Math.floor(roundOffFloatError(value * 10 ** decimalCount)) / 10 ** decimalCount;
-}
 
 export function convertToCelsius(value: number, unit: TempUnit): number {
   return unit === 'C'

@@ -1,16 +1,11 @@
 import { LRUCache } from 'lru-cache';
+import { createJpegDataUri } from '../services/dataUri';
 
-import type { Bytes } from '../domain/bytes';
-import type { Codecs } from '../services/codecs';
 import { readEncryptedFile } from './encryptedFiles';
 import type { StorageContext } from './StorageContext';
 
 /** About 400 thumbnails, or 20 full-screen photos. */
 const MAX_CACHED_CHARACTER_COUNT = 24_000_000;
-
-export function createJpegDataUri(codecs: Codecs, jpegBytes: Bytes): string {
-  return `data:image/jpeg;base64,${codecs.convertToText(jpegBytes, 'base64')}`;
-}
 
 /** Decrypted images as data URIs, by stored path. In memory only. */
 export class ImageCache {

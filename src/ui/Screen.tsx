@@ -1,6 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MaxFontScaleContext } from './MaxFontScaleContext';
@@ -16,6 +20,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False for a child that scrolls itself or fills the screen; it then gets no padding. */
   isScrollable?: boolean;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   isDark?: boolean;
   children: ReactNode;
 }
@@ -25,6 +30,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  scrollViewRef,
   isDark = false,
   children,
 }: ScreenProps): ReactNode {
@@ -36,6 +42,7 @@ export function Screen({
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           style={styles.flexible}
           contentContainerStyle={styles.content}
           bottomOffset={footerHeight + FIELD_CLEARANCE}

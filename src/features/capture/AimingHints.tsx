@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 
 import {
   type AimingHint,
-  hasSameGrip,
+  isOrientationMatched,
   type HintDirection,
   listAimingHints,
 } from '../../domain/aimingHints';
@@ -57,7 +57,9 @@ function HintChip({ direction, text }: AimingHint): ReactNode {
 /** Says how to match the Before photo. It turns with the phone for a sideways photo. */
 export function AimingHints({ beforeStamp }: { beforeStamp: PhotoStamp }): ReactNode {
   const alignment = usePoseEstimate()?.alignment ?? UNKNOWN_ALIGNMENT;
-  const rotationDeg = hasSameGrip(alignment) ? calculateOverlayRotationDeg(beforeStamp) : 0;
+  const rotationDeg = isOrientationMatched(alignment)
+    ? calculateOverlayRotationDeg(beforeStamp)
+    : 0;
   return (
     <RotatedLayer rotationDeg={rotationDeg}>
       <Column gap="xs" style={styles.hints}>

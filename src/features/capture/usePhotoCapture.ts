@@ -2,8 +2,8 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 
 import type { Photo, ShutterValues } from '../../domain/photo';
 import type { CameraHandle } from '../../services/camera';
+import { createJpegDataUri } from '../../services/dataUri';
 import { useServices } from '../../services/ServicesContext';
-import { createJpegDataUri } from '../../storage/ImageCache';
 import { deleteTemporaryFile } from '../../storage/temporaryFiles';
 import { useAppDispatch } from '../../store/hooks';
 import { type AsyncAction, useAsyncAction } from '../async/useAsyncAction';

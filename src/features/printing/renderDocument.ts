@@ -1,6 +1,6 @@
 import type { PrintFormat } from '../../domain/certificate';
+import { createJpegDataUri } from '../../services/dataUri';
 import type { TaskMonitor } from '../../services/TaskMonitor';
-import { createJpegDataUri } from '../../storage/ImageCache';
 import type { AppThunk } from '../../store/createAppStore';
 import { selectProfile } from '../../store/sessionSlice';
 import { loadDocumentPhotos, type LoadedPhoto } from './documentPhotos';

@@ -1,4 +1,4 @@
-import { formatByteCount } from '../../domain/bytes';
+import { formatByteCount } from '../../domain/byteCountText';
 import { UserFacingError } from '../../domain/errors';
 import type { FileSystem } from '../../services/fileSystem';
 import { assertFreeSpace } from '../freeSpace';

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { drawSignature } from './drawSignature';
 import type { PreviewControls } from './PreviewControls';
@@ -100,6 +100,8 @@ export class JobSteps {
     await this.openTab('Certificate');
     await this.pressButton('Generate certificate');
     await this.fillFields({ Warranty: 'Two years on workmanship.' });
+    await this.pressButton('Go to signing');
+    await expect(this.phone.getByRole('button', { name: 'Sign as client' })).toBeInViewport();
     await this.pressButton('Sign as contractor');
     await this.fillFields({ "Signer's name": 'Sam Ortega' });
     await drawSignature(this.page, 'contractor');

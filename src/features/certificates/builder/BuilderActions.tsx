@@ -1,3 +1,4 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Eye from 'lucide-react-native/icons/eye';
 import FileBadge from 'lucide-react-native/icons/file-badge';
 import { type ReactNode, useState } from 'react';
@@ -15,13 +16,14 @@ import type { SignaturesByRole } from './useCertificateSignatures';
 function formatMissingSignatures({ contractor, client }: SignaturesByRole): string {
   if (contractor) return 'The client still needs to sign.';
   if (client) return 'The contractor still needs to sign.';
-  return 'Contractor and client need to sign below.';
+  return 'Contractor and client need to sign.';
 }
 
 interface BuilderActionsProps {
   content: CertificateContent;
   signatures: SignaturesByRole;
   wereSignaturesCleared: boolean;
+  onShowSignatures: () => void;
   onGenerate: (signed: SignedCertificateContent) => void;
 }
 
@@ -30,6 +32,7 @@ export function BuilderActions({
   content,
   signatures,
   wereSignaturesCleared,
+  onShowSignatures,
   onGenerate,
 }: BuilderActionsProps): ReactNode {
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
@@ -51,9 +54,17 @@ export function BuilderActions({
         <FieldError message="The certificate changed, so its signatures were cleared." />
       )}
       {!isSigned && (
-        <Text variant="caption" color="textSecondary">
-          {formatMissingSignatures(signatures)}
-        </Text>
+        <Row isJustified>
+          <Text variant="caption" color="textSecondary">
+            {formatMissingSignatures(signatures)}
+          </Text>
+          <Button
+            variant="tertiary"
+            icon={ArrowDown}
+            label="Go to signing"
+            onPress={onShowSignatures}
+          />
+        </Row>
       )}
       <Row canWrap>
         <Button canGrow icon={Eye} label="Preview" onPress={openPreview} />

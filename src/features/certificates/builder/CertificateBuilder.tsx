@@ -1,7 +1,8 @@
 import { noop } from 'es-toolkit';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { formatCertificateReference } from '../../../documents/referenceText';
 import type { CertificateChoices } from '../../../domain/certificateChoices';
@@ -40,6 +41,7 @@ export function CertificateBuilder({
   firstPair,
 }: CertificateBuilderProps): ReactNode {
   const dispatch = useAppDispatch();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { form, pair, content } = useCertificateForm(draft, firstPair);
   const { signatures, hasSignature, wereCleared, addSignature } = useCertificateSignatures(content);
   const autosave = useDraftAutosave(draftId, form);
@@ -68,6 +70,7 @@ export function CertificateBuilder({
         content={content}
         signatures={signatures}
         wereSignaturesCleared={wereCleared}
+        onShowSignatures={() => scrollViewRef.current?.scrollToEnd()}
         onGenerate={issuing.runAction}
       />
     </>
@@ -78,6 +81,7 @@ export function CertificateBuilder({
     <Screen
       header={<Header title="New certificate" subtitle={subtitle} onBack={navigateBack} />}
       footer={footer}
+      scrollViewRef={scrollViewRef}
     >
       <Column
         gap="lg"

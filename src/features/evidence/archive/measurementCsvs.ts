@@ -5,7 +5,7 @@ import type { JobRecord } from '../../../domain/jobRecord';
 import { PHOTO_KIND_LABELS } from '../../../domain/photo';
 import { listPhotoPairs } from '../../../domain/photoPair';
 import { isMarginUnsafe } from '../../../domain/reading';
-import { roundDown } from '../../../domain/temperature';
+import { roundDown } from '../../../domain/rounding';
 import { getPhotoBasePath } from './archivePaths';
 
 const DECIMAL_COUNT = 2;

@@ -1,4 +1,4 @@
-import { formatByteCount } from './bytes';
+import { formatByteCount } from './byteCountText';
 
 it.each([
   [999_000, '999 KB'],
