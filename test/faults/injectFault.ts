@@ -25,7 +25,7 @@ export function injectFault(services: Services, fault: Fault, faultyCallIndex: n
     const callIndex = callCount++;
     if (callIndex === faultyCallIndex && methodName === 'writeFile') {
       const [uri, ...parts] = args as [string, ...Bytes[]];
-const bytes = concatBytes(parts);
+      const bytes = concatBytes(parts);
       await method(uri, bytes.subarray(0, bytes.length / 2));
       if (fault === 'short write') return;
     }
