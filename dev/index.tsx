@@ -1,6 +1,6 @@
 import '@expo/metro-runtime';
-import './preview/preview.css';
 
+import './preview/preview.css';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 

@@ -2,7 +2,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-
 import { sumBy } from 'es-toolkit';
 
 import type { FileReader, FileSystem, FileWriter } from '../../src/services/fileSystem';

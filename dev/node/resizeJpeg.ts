@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
-
 import sharp from 'sharp';
 
 import type { Bytes } from '../../src/domain/bytes';

@@ -1,6 +1,6 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
-import { getStartDate } from '../domain/certificateContent';
 
+import { getStartDate } from '../domain/certificateContent';
 import { sumAuthorizedMinor } from '../domain/changeOrderCosts';
 import { createJobSnapshot, JOB_STATUS_LABELS } from '../domain/job';
 import type { JobRecord } from '../domain/jobRecord';

@@ -1,4 +1,5 @@
 import { compact, pick } from 'es-toolkit';
+
 import type { CurrencyCode } from './currency';
 import type { IsoDate } from './time';
 import type { Trade } from './trade';

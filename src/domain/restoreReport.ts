@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
-import type { DateRange } from './backupCoverage';
 
+import type { DateRange } from './backupCoverage';
 import type { ReportItem } from './backupReport';
 import { formatCount } from './countText';
 

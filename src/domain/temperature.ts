@@ -1,4 +1,5 @@
 import { round } from 'es-toolkit';
+
 import { roundDown, roundOffFloatError } from './rounding';
 
 export type TempUnit = 'C' | 'F';

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
-import { createJpegDataUri } from '../services/dataUri';
 
+import { createJpegDataUri } from '../services/dataUri';
 import { readEncryptedFile } from './encryptedFiles';
 import type { StorageContext } from './StorageContext';
 

@@ -1,4 +1,5 @@
 import { sum, uniq } from 'es-toolkit';
+
 import { type Bytes, concatBytes } from '../../src/domain/bytes';
 import type { FileReader, FileSystem, FileWriter } from '../../src/services/fileSystem';
 

@@ -1,4 +1,5 @@
 import { noop } from 'es-toolkit';
+
 import type { System } from '../../../src/services/system';
 import { getDeviceState, watchDeviceState } from '../deviceState';
 

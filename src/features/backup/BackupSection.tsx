@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { type ReactNode, useCallback } from 'react';
-import { formatByteCount } from '../../domain/byteCountText';
 
+import { formatByteCount } from '../../domain/byteCountText';
 import { formatDate } from '../../domain/time';
 import { useServices } from '../../services/ServicesContext';
 import { measureStoredByteCount } from '../../storage/backup/storedByteCount';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { formatByteCount } from '../../domain/byteCountText';
 
+import { formatByteCount } from '../../domain/byteCountText';
 import { formatCount } from '../../domain/countText';
 import { DetailList } from '../../ui/DetailList';
 import { Notice } from '../../ui/Notice';

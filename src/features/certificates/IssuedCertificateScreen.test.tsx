@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import QrCode from 'react-native-qrcode-svg';
-import { buildProfile } from '../../../test/builders/buildProfile';
 
+import { buildProfile } from '../../../test/builders/buildProfile';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { findPreviewHtml } from '../../../test/flows/certificates';
 import { renderApp } from '../../../test/renderApp';

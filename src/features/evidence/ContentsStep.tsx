@@ -1,7 +1,7 @@
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import type { ReactNode } from 'react';
-import { formatByteCount } from '../../domain/byteCountText';
 
+import { formatByteCount } from '../../domain/byteCountText';
 import { Button } from '../../ui/Button';
 import { DetailList } from '../../ui/DetailList';
 import { EmptyState } from '../../ui/EmptyState';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
-import { ActionScreen } from '../async/ActionScreen';
 
+import { ActionScreen } from '../async/ActionScreen';
 import { useAsyncAction } from '../async/useAsyncAction';
 import { navigateBack } from '../navigation/routes';
 import { useDiscardGuard } from '../navigation/useDiscardGuard';

@@ -83,3 +83,15 @@ it('re-renders only the card of a saved job', async () => {
   expect(screen.getByText('Client C')).toBeOnTheScreen();
   expect(screen.getByText('Client B').props).toBe(otherCardProps);
 });
+
+it('does not show "No jobs yet" when the only job is unreadable', async () => {
+  const services = createFakeServices();
+  const job = await saveFirstJob(services);
+  await services.fileSystem.corruptFile(`records/${job.id}.1`);
+  await services.keyValueStore.removeItem(`index/${job.id.charAt(0)}`);
+
+  await renderApp({ services });
+  await screen.findByText('1 job could not be read');
+
+  expect(screen.queryByText('No jobs yet')).not.toBeOnTheScreen();
+});

@@ -6,7 +6,11 @@ import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { JOB_STATUS_LABELS } from '../../domain/job';
 import { filterJobs, type JobFilter } from '../../domain/jobSearch';
 import { useAppSelector } from '../../store/hooks';
-import { selectIndexRepair, selectJobSummaries } from '../../store/jobListSlice';
+import {
+  selectIndexRepair,
+  selectJobSummaries,
+  selectUnreadableJobIds,
+} from '../../store/jobListSlice';
 import { Button } from '../../ui/Button';
 import { ChoiceGroup, listOptions } from '../../ui/ChoiceGroup';
 import { EmptyState } from '../../ui/EmptyState';
@@ -25,7 +29,10 @@ const STATUS_OPTIONS = listOptions({ all: 'All', ...JOB_STATUS_LABELS });
 
 function EmptyJobList({ hasJobs }: { hasJobs: boolean }): ReactNode {
   const indexRepair = useAppSelector(selectIndexRepair);
+  const hasUnreadableJobs = useAppSelector(selectUnreadableJobIds).length > 0;
   if (indexRepair.status === 'running') return <LoadingState message="Looking for your jobs…" />;
+  // JobListNotices explains these two states, in which jobs exist or may exist.
+  if (!hasJobs && (hasUnreadableJobs || indexRepair.status === 'failed')) return null;
   if (hasJobs) {
     return (
       <EmptyState

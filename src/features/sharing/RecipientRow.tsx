@@ -2,8 +2,8 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatByteCount } from '../../domain/byteCountText';
 
+import { formatByteCount } from '../../domain/byteCountText';
 import { type Channel, isWithinLimit } from '../../domain/pdfBudget';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Stacks';

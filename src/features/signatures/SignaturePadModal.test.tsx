@@ -1,5 +1,4 @@
 import 'react-native-gesture-handler/jestSetup';
-
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';

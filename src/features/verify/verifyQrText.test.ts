@@ -1,20 +1,12 @@
-import { omit, pick } from 'es-toolkit';
-
-import { createFakeServices, type FakeServices } from '../../../test/fakes/createFakeServices';
-import { type JobScenario, saveJob } from '../../../test/scenarios/JobScenario';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { corruptAllRevisions } from '../../../test/scenarios/corruptRevisions';
+import { editQr, signWithOtherKey } from '../../../test/scenarios/editedQrs';
+import { saveJob } from '../../../test/scenarios/JobScenario';
 import { launchStore, setUpStore } from '../../../test/scenarios/launchStore';
 import { replaceSigningKey } from '../../../test/scenarios/replaceSigningKey';
-import { replaceStoredFile } from '../../../test/scenarios/replaceStoredFile';
 import { saveSealedJob } from '../../../test/scenarios/saveSealedJob';
-import { generateKeyMaterial, importSigningKey } from '../../crypto/keys';
-import { createSeal } from '../../crypto/seal';
-import type { Certificate } from '../../domain/certificate';
-import { type CertificateQr, type QrSummary, serializeQr } from '../../domain/certificateQr';
-import { getById } from '../../domain/jobRecord';
-import { getRecordPath } from '../../storage/paths';
+import { type QrSummary, serializeQr } from '../../domain/certificateQr';
 import { createAppStore } from '../../store/createAppStore';
-import { selectJobSummaries } from '../../store/jobListSlice';
-import { updateJobRecord } from '../../store/jobRecordThunks';
 import { selectKeyFingerprint } from '../../store/sessionSlice';
 import { deleteJob, updateJob } from '../jobs/jobThunks';
 import { launchApp } from '../launch/launchThunks';
@@ -30,32 +22,6 @@ const QR_EDITS: Partial<QrSummary>[] = [
   { certId: OTHER_CERT_ID },
   { certId: OTHER_CERT_ID, clientName: 'Another client' },
 ];
-
-function editQr({ qrText }: Certificate, changes: Partial<CertificateQr>): CertificateQr {
-  return { ...(JSON.parse(qrText) as CertificateQr), ...changes };
-}
-
-async function signWithOtherKey(certificate: Certificate, changes: Partial<QrSummary>) {
-  const services = createFakeServices();
-  const key = await importSigningKey(services, await generateKeyMaterial(services));
-  const qr = editQr(certificate, { ...pick(key, ['publicKey', 'keyFingerprint']), ...changes });
-  const { signature } = await createSeal(services, key, omit(qr, ['signature']));
-  return serializeQr({ ...qr, signature });
-}
-
-async function corruptRevision(
-  { fileSystem }: FakeServices,
-  job: JobScenario,
-  offsetFromNewest = 0,
-) {
-  const { revision } = getById(selectJobSummaries(job.store.getState()), job.id);
-  await fileSystem.corruptFile(getRecordPath(job.id, revision - offsetFromNewest));
-}
-
-async function corruptAllRevisions(services: FakeServices, job: JobScenario) {
-  await corruptRevision(services, job);
-  await corruptRevision(services, job, 1);
-}
 
 describe('a certificate on this phone', () => {
   it('matches its QR', async () => {
@@ -208,96 +174,5 @@ describe("another phone's certificate", () => {
       status: 'foreign',
       hasUnreadableJobs: true,
     });
-  });
-});
-
-describe('a fault on this phone', () => {
-  const CORRUPTIONS = [
-    ['the newest revision', corruptRevision],
-    ['every revision', corruptAllRevisions],
-  ] as const;
-  const PHOTO_NAMES = ['before', 'after', 'itemPhoto'] as const;
-
-  it.each(CORRUPTIONS)('is reported when %s is unreadable', async (_description, corruptRecord) => {
-    const { services, store, job, certificate } = await saveSealedJob();
-    await corruptRecord(services, job);
-
-    expect(await store.dispatch(verifyQrText(certificate.qrText))).toHaveProperty(
-      'reason',
-      'recordUnreadable',
-    );
-  });
-
-  it.each(CORRUPTIONS)(
-    'is reported when the index is lost and %s is unreadable',
-    async (_description, corruptRecord) => {
-      const { services, job, certificate } = await saveSealedJob();
-      await corruptRecord(services, job);
-      services.keyValueStore.values.clear();
-      const store = await launchStore(services);
-
-      expect(await store.dispatch(verifyQrText(certificate.qrText))).toHaveProperty(
-        'reason',
-        'indexIncomplete',
-      );
-    },
-  );
-
-  it('is reported when the revision that supersedes the certificate is unreadable', async () => {
-    const { services, store, job, certificate } = await saveSealedJob();
-    await job.issueCertificate();
-    await corruptRevision(services, job);
-
-    expect(await store.dispatch(verifyQrText(certificate.qrText))).toHaveProperty(
-      'reason',
-      'recordUnreadable',
-    );
-  });
-
-  it('is reported when the repair of a lost index has failed', async () => {
-    const { services, certificate } = await saveSealedJob();
-    services.keyValueStore.values.clear();
-    const listDirectory = jest.spyOn(services.fileSystem, 'listDirectory');
-    listDirectory.mockRejectedValue(new Error('EIO'));
-    const store = await launchStore(services);
-    listDirectory.mockRestore();
-
-    expect(await store.dispatch(verifyQrText(certificate.qrText))).toHaveProperty(
-      'reason',
-      'indexIncomplete',
-    );
-  });
-
-  it('is reported when the stored QR is the one that was edited', async () => {
-    const { store, job, certificate } = await saveSealedJob();
-    const certificates = [
-      { ...certificate, qrText: serializeQr(editQr(certificate, { totalMinor: 1 })) },
-    ];
-    await store.dispatch(updateJobRecord(job.id, (record) => ({ ...record, certificates })));
-
-    expect(await store.dispatch(verifyQrText(certificate.qrText))).toHaveProperty(
-      'reason',
-      'recordCorrupt',
-    );
-  });
-
-  it.each(PHOTO_NAMES)('is reported when the original of %s is unreadable', async (photoName) => {
-    const { services, store, photos, certificate } = await saveSealedJob();
-    await services.fileSystem.corruptFile(photos[photoName].filePath);
-
-    expect(await store.dispatch(verifyQrText(certificate.qrText))).toHaveProperty(
-      'reason',
-      'photoUnreadable',
-    );
-  });
-
-  it.each(PHOTO_NAMES)('is reported when the original of %s was replaced', async (photoName) => {
-    const { store, photos, certificate } = await saveSealedJob();
-    await store.dispatch(replaceStoredFile(photos[photoName].filePath));
-
-    expect(await store.dispatch(verifyQrText(certificate.qrText))).toHaveProperty(
-      'reason',
-      'photoCorrupt',
-    );
   });
 });

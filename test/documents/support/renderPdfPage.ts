@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+
 import { openPdf } from './openPdf';
 
 const POINTS_PER_INCH = 72;
