@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { HtmlPreview } from './HtmlPreview';
 
@@ -36,3 +36,14 @@ it.each([
 
   expect(shouldStartLoad({ url })).toBe(expected);
 });
+
+it.each(['contentProcessDidTerminate', 'renderProcessGone'])(
+  'mounts a new web view on %s',
+  (eventName) => {
+    const webView = renderWebView();
+
+    fireEvent(webView, eventName);
+
+    expect(screen.getByLabelText('Preview')).not.toBe(webView);
+  },
+);

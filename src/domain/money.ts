@@ -97,9 +97,10 @@ export function createCurrencyPattern(currencyCode: CurrencyCode, locale: string
       .replace(/\p{Nd}(?:.\p{Nd}+)?|[\s\p{Cf}]/gu, ''),
   );
   const signs = symbols.join('').match(/\p{Sc}/gu) ?? [];
-  const symbol = `(?:${[currencyCode, ...symbols, ...signs].map(escapeRegExp).join('|')})`;
-  // Not between digits, as in "12€50". Not where a point could end the symbol, as in "Q.50".
-  const leadingSymbol = String.raw`(?<!\d.*)${symbol}(?!(?<=[a-z/])\.\d)`;
-  const trailingSymbol = String.raw`${symbol}(?!.*\d)`;
-  return new RegExp(`${leadingSymbol}|${trailingSymbol}`, 'gi');
+  const name = `(?:${[currencyCode, ...symbols].map(escapeRegExp).join('|')})`;
+  const sign = `[${signs.join('')}]`;
+  // A point may not follow a name: "Q.50" could mean 50 or 0.50.
+  const prefix = String.raw`^(?:${name}(?!\.))? ?${sign}?`;
+  const suffix = `${sign}? ?${name}?$`;
+  return new RegExp(`${prefix}|${suffix}`, 'gi');
 }

@@ -66,9 +66,11 @@ export function parseNumber(text: string, format: NumberFormat): ParsedNumber {
   if (trimmedText === '') return { status: 'empty' };
   if (trimmedText.length > MAX_TEXT_LENGTH) return { status: 'notANumber' };
 
-  const signedText = normalizeCharacters(trimmedText)
+  const signedText = normalizeCharacters(trimmedText);
+  const sign = signedText.startsWith('-') ? -1 : 1;
+  const magnitudeText = signedText
+    .replace(/^[-+]\s*/, '')
     .replace(format.unitPattern ?? '', '')
     .trim();
-  const sign = signedText.startsWith('-') ? -1 : 1;
-  return parseMagnitude(signedText.replace(/^[-+]\s*/, ''), sign, format);
+  return parseMagnitude(magnitudeText, sign, format);
 }

@@ -24,6 +24,10 @@ describe('calculateBytesPerWeight', () => {
     expect(calculateBytesPerWeight(30, 130_000, 'text')).toBe(12_000);
   });
 
+  it('assumes an overhead of at least 40 KB', () => {
+    expect(calculateBytesPerWeight(30, -200_000, 'text')).toBe(15_000);
+  });
+
   it('returns the minimum when the overhead exceeds the limit', () => {
     expect(calculateBytesPerWeight(30, 600_000, 'text')).toBe(4_000);
   });

@@ -31,8 +31,6 @@ function EmptyJobList({ hasJobs }: { hasJobs: boolean }): ReactNode {
   const indexRepair = useAppSelector(selectIndexRepair);
   const hasUnreadableJobs = useAppSelector(selectUnreadableJobIds).length > 0;
   if (indexRepair.status === 'running') return <LoadingState message="Looking for your jobs…" />;
-  // JobListNotices explains these two states, in which jobs exist or may exist.
-  if (!hasJobs && (hasUnreadableJobs || indexRepair.status === 'failed')) return null;
   if (hasJobs) {
     return (
       <EmptyState
@@ -42,6 +40,8 @@ function EmptyJobList({ hasJobs }: { hasJobs: boolean }): ReactNode {
       />
     );
   }
+  // JobListNotices explains these two states, in which jobs exist or may exist.
+  if (hasUnreadableJobs || indexRepair.status === 'failed') return null;
   return <FirstJobGuide />;
 }
 
