@@ -1,5 +1,25 @@
-/** Directories of `src/`, from the highest layer to the lowest. Imports point down this list. */
-const LAYERS = ['app', 'features', 'documents', 'store', 'storage', 'crypto', 'services', 'domain'];
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
+const DATA_LAYERS = ['store', 'storage', 'crypto', 'services', 'domain'];
+const SHARED_LAYERS = ['common', 'ui', 'documents', 'imaging', ...DATA_LAYERS];
+
+/** The directories of `src/` that each one may import, besides itself. */
+const ALLOWED_IMPORTS = {
+  app: ['features'],
+  common: SHARED_LAYERS,
+  ui: ['domain/text'],
+  documents: ['domain'],
+  imaging: ['services', 'domain'],
+  store: ['imaging', 'storage', 'crypto', 'services', 'domain'],
+  storage: ['crypto', 'services', 'domain'],
+  crypto: ['services', 'domain'],
+  services: ['domain'],
+  device: ['services', 'domain'],
+  domain: [],
+};
+
+const FEATURE_NAMES = readdirSync(path.join(__dirname, '../src/features'));
 
 const DEVELOPMENT_DIRECTORIES = ['./bench', './dev', './scripts', './test'];
 const PRODUCTION_FILES = ['src/**', 'index.tsx'];
@@ -62,21 +82,14 @@ function createZone(directory, allowedDirectories) {
   return {
     target: `./src/${directory}`,
     from: './src',
-    except: allowedDirectories.map((allowedDirectory) => `./${allowedDirectory}`),
-    message: `src/${directory} may import only: ${allowedDirectories.join(', ')}.`,
+    except: [directory, ...allowedDirectories].map((allowedDirectory) => `./${allowedDirectory}`),
+    message: `src/${directory} may import only itself and: ${allowedDirectories.join(', ')}.`,
   };
 }
 
-function listLayersFrom(layer) {
-  return LAYERS.slice(LAYERS.indexOf(layer));
-}
-
 const zones = [
-  createZone('app', ['features']),
-  createZone('features', [...listLayersFrom('features'), 'ui']),
-  ...listLayersFrom('documents').map((layer) => createZone(layer, listLayersFrom(layer))),
-  createZone('device', ['device', 'services', 'domain']),
-  createZone('ui', ['ui']),
+  ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowed]) => createZone(directory, allowed)),
+  ...FEATURE_NAMES.map((featureName) => createZone(`features/${featureName}`, SHARED_LAYERS)),
   {
     target: ['./src/*.{ts,tsx}', ...DEVELOPMENT_DIRECTORIES],
     from: './src/device',
@@ -97,7 +110,10 @@ module.exports = [
   {
     files: PRODUCTION_FILES,
     ignores: JEST_FILES,
-    rules: { 'import/no-nodejs-modules': 'error' },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-nodejs-modules': 'error',
+    },
   },
   {
     files: PRODUCTION_FILES,
@@ -112,7 +128,7 @@ module.exports = [
     rules: { 'no-restricted-imports': ['error', { patterns: [DEVICE_PATTERN] }] },
   },
   {
-    files: ['src/{documents,domain}/**'],
+    files: ['src/{documents,domain,imaging}/**'],
     ignores: JEST_FILES,
     rules: {
       'no-restricted-imports': ['error', { patterns: [DEVICE_PATTERN, FRAMEWORK_PATTERN] }],

@@ -1,7 +1,7 @@
 import { chromium } from '@playwright/test';
 
 import type { Bytes } from '../../src/domain/bytes';
-import type { PaperSize } from '../../src/domain/paperSize';
+import type { PaperSize } from '../../src/domain/pdf/paperSize';
 import { getChromiumLaunchOptions } from './chromium';
 import { viewAsBytes } from './nodeCodecs';
 

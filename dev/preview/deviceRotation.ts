@@ -1,4 +1,4 @@
-import type { DeviceRotation } from '../../src/domain/sensorSamples';
+import type { DeviceRotation } from '../../src/domain/pose/sensorSamples';
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 

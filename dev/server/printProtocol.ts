@@ -1,4 +1,4 @@
-import type { PaperSize } from '../../src/domain/paperSize';
+import type { PaperSize } from '../../src/domain/pdf/paperSize';
 
 export const CHROMIUM_NOT_FOUND_STATUS = 503;
 

@@ -1,7 +1,7 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { text } from 'node:stream/consumers';
 
-import type { PaperSize } from '../../src/domain/paperSize';
+import type { PaperSize } from '../../src/domain/pdf/paperSize';
 import { ChromiumNotFoundError } from '../node/chromium';
 import { printPdf } from '../node/printPdf';
 import { CHROMIUM_NOT_FOUND_STATUS, getPrintPath } from './printProtocol';

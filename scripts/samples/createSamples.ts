@@ -4,11 +4,11 @@ import path from 'node:path';
 
 import { createNodeServices } from '../../dev/node/createNodeServices';
 import { printPdf } from '../../dev/node/printPdf';
+import { printDocument } from '../../src/common/printing/printDocument';
 import type { Bytes } from '../../src/domain/bytes';
-import type { Certificate } from '../../src/domain/certificate';
+import type { Certificate } from '../../src/domain/certificate/certificate';
 import { readIssuedPdf } from '../../src/features/certificates/certificateThunks';
 import { exportEvidence } from '../../src/features/evidence/evidenceThunks';
-import { printDocument } from '../../src/features/printing/printDocument';
 import { listChangeOrderGroups } from '../../src/features/reports/changeOrderGroups';
 import { createChangeOrderReport } from '../../src/features/reports/changeOrderReport';
 import { createJobReport } from '../../src/features/reports/jobReport';

@@ -3,7 +3,7 @@ import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { formatByteCount } from '../../src/domain/byteCountText';
+import { formatByteCount } from '../../src/domain/text/byteCountText';
 import { createSamples } from './createSamples';
 import { createJpegSource, createSceneSource } from './photoSources';
 

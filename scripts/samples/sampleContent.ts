@@ -1,9 +1,9 @@
-import type { CertificateTexts } from '../../src/domain/certificate';
-import type { JobDetails } from '../../src/domain/job';
-import type { ShutterValues } from '../../src/domain/photo';
-import type { Profile } from '../../src/domain/profile';
-import type { SignatureInput } from '../../src/domain/signature';
-import { CONTRACTOR_CONSENT_TEXT } from '../../src/features/signatures/consentTexts';
+import type { CertificateTexts } from '../../src/domain/certificate/certificate';
+import type { JobDetails } from '../../src/domain/job/job';
+import type { ShutterValues } from '../../src/domain/photo/photo';
+import type { Profile } from '../../src/domain/profile/profile';
+import { CONTRACTOR_CONSENT_TEXT } from '../../src/domain/signature/consentTexts';
+import type { SignatureInput } from '../../src/domain/signature/signature';
 
 export const SAMPLE_PROFILE: Partial<Profile> = {
   businessName: 'Ortega Tile & Bath',

@@ -1,1 +1,1 @@
-export { UnknownRouteRedirect as default } from '../features/navigation/UnknownRouteRedirect';
+export { UnknownRouteRedirect as default } from '../features/launch/UnknownRouteRedirect';

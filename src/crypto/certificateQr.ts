@@ -1,5 +1,5 @@
-import type { CertificatePayload } from '../domain/certificate';
-import { serializeQr, shortenClientName } from '../domain/certificateQr';
+import type { CertificatePayload } from '../domain/certificate/certificate';
+import { serializeQr, shortenClientName } from '../domain/certificate/certificateQr';
 import type { CryptoServices } from './CryptoServices';
 import type { SigningKey } from './keys';
 import { createSeal } from './seal';

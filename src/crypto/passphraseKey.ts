@@ -1,4 +1,4 @@
-import { normalizePassphrase } from '../domain/passphrase';
+import { normalizePassphrase } from '../domain/backup/passphrase';
 import type { CryptoServices } from './CryptoServices';
 import { AES_GCM_256 } from './keys';
 

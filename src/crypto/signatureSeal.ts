@@ -1,5 +1,5 @@
 import { createPayloadHeader } from '../domain/seal';
-import type { Signature, SignatureInput, SignaturePayload } from '../domain/signature';
+import type { Signature, SignatureInput, SignaturePayload } from '../domain/signature/signature';
 import type { CryptoServices } from './CryptoServices';
 import type { SigningKey } from './keys';
 import { createSeal } from './seal';

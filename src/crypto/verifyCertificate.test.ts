@@ -1,6 +1,6 @@
 import { buildSignatureInput } from '../../test/builders/buildSignature';
 import { saveSealedJob } from '../../test/scenarios/saveSealedJob';
-import type { Certificate, CertificatePayload } from '../domain/certificate';
+import type { Certificate, CertificatePayload } from '../domain/certificate/certificate';
 import { sealCertificate } from '../features/certificates/sealCertificate';
 import { createQrText } from './certificateQr';
 import type { CryptoServices } from './CryptoServices';

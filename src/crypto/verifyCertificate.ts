@@ -1,9 +1,9 @@
 import { groupBy } from 'es-toolkit';
 
-import type { Certificate } from '../domain/certificate';
-import type { CertificateQr } from '../domain/certificateQr';
-import { parseQrText } from '../domain/parseQrText';
-import type { Signature, SignerRole } from '../domain/signature';
+import type { Certificate } from '../domain/certificate/certificate';
+import type { CertificateQr } from '../domain/certificate/certificateQr';
+import { parseQrText } from '../domain/certificate/parseQrText';
+import type { Signature, SignerRole } from '../domain/signature/signature';
 import { yieldToUi } from '../services/yieldToUi';
 import type { CryptoServices } from './CryptoServices';
 import { hashPayload } from './hash';

@@ -6,7 +6,7 @@ import {
   watchPositionAsync,
 } from 'expo-location';
 
-import type { PositionFix } from '../domain/sensorSamples';
+import type { PositionFix } from '../domain/pose/sensorSamples';
 import type { Location } from '../services/sensors';
 import { getPermissionStatus } from './permission';
 import { type Listener, type Subscription, watchSensor } from './watchSensor';

@@ -1,7 +1,7 @@
 import { Accelerometer, DeviceMotion, type DeviceSensor, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 
-import type { MotionSample } from '../domain/sensorSamples';
+import type { MotionSample } from '../domain/pose/sensorSamples';
 import { motion } from './motion';
 
 jest.mock('expo-sensors', () => {

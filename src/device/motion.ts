@@ -6,7 +6,7 @@ import {
 } from 'expo-sensors';
 import { Platform } from 'react-native';
 
-import type { DeviceRotation, MotionSample, Vector3 } from '../domain/sensorSamples';
+import type { DeviceRotation, MotionSample, Vector3 } from '../domain/pose/sensorSamples';
 import type { Motion } from '../services/sensors';
 import { type Listener, type Subscription, watchSensor } from './watchSensor';
 

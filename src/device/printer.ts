@@ -3,7 +3,7 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
 import type { Bytes } from '../domain/bytes';
-import { PAGE_MARGIN_PT, PAPER_DIMENSIONS, type PaperSize } from '../domain/paperSize';
+import { PAGE_MARGIN_PT, PAPER_DIMENSIONS, type PaperSize } from '../domain/pdf/paperSize';
 import type { Printer } from '../services/printer';
 import { deleteIfPresent } from './deleteIfPresent';
 import { HtmlPreview } from './HtmlPreview';

@@ -1,7 +1,7 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
-import type { CertificateContent } from '../domain/certificate';
-import { formatMoney } from '../domain/money';
+import type { CertificateContent } from '../domain/certificate/certificate';
+import { formatMoney } from '../domain/money/money';
 import { formatFingerprint, formatShortHash } from '../domain/seal';
 import type { CertificateDocument, CertificateIssue } from './documentInputs';
 import { renderQrCode } from './parts/qrCode';

@@ -1,8 +1,8 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
-import type { CertificateItem } from '../domain/certificate';
+import type { CertificateItem } from '../domain/certificate/certificate';
 import { formatFingerprint } from '../domain/seal';
-import type { Signature } from '../domain/signature';
+import type { Signature } from '../domain/signature/signature';
 import type { CertificateDocument, DocumentOptions } from './documentInputs';
 import { renderBlockFlow } from './parts/blockFlow';
 import { formatItemTotal, renderItemTerms } from './parts/itemTerms';

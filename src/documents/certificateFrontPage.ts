@@ -1,7 +1,7 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { compact } from 'es-toolkit';
 
-import type { CertificateTexts } from '../domain/certificate';
+import type { CertificateTexts } from '../domain/certificate/certificate';
 import { getLocalDate } from '../domain/time';
 import { renderAttestation } from './certificateAttestation';
 import type { CertificateDocument, DocumentOptions } from './documentInputs';

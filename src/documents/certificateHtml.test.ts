@@ -9,8 +9,8 @@ import { buildDocumentOptions } from '../../test/documents/builders/buildDocumen
 import { buildFullCertificateDocument } from '../../test/documents/builders/buildFullCertificateDocument';
 import { buildPrintedJobRecord } from '../../test/documents/builders/buildPrintedJobRecord';
 import { extractBodyText } from '../../test/documents/support/extractBodyText';
-import { buildCertificateContent } from '../domain/certificateContent';
-import type { JobRecord } from '../domain/jobRecord';
+import { buildCertificateContent } from '../domain/certificate/certificateContent';
+import type { JobRecord } from '../domain/job/jobRecord';
 import { renderCertificateHtml } from './certificateHtml';
 import type { CertificateDocument } from './documentInputs';
 

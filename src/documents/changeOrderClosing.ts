@@ -1,10 +1,10 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { difference } from 'es-toolkit';
 
-import { filterByStatus } from '../domain/changeOrder';
-import { sumTotalsMinor } from '../domain/changeOrderCosts';
-import { listSummaryRows } from '../domain/changeOrderText';
-import { formatMoney } from '../domain/money';
+import { filterByStatus } from '../domain/changeOrder/changeOrder';
+import { sumTotalsMinor } from '../domain/changeOrder/changeOrderCosts';
+import { listSummaryRows } from '../domain/changeOrder/changeOrderText';
+import { formatMoney } from '../domain/money/money';
 import type { ChangeOrderGroup } from './documentInputs';
 import { renderSectionHeading } from './parts/blockFlow';
 import { renderSealNote } from './parts/sealNote';

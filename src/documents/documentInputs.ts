@@ -1,11 +1,14 @@
-import type { CertificateContent } from '../domain/certificate';
-import type { ChangeOrder } from '../domain/changeOrder';
-import type { ChangeOrderContent, ChangeOrderSummaryContent } from '../domain/changeOrderContent';
-import type { JobRecord } from '../domain/jobRecord';
-import type { PaperSize } from '../domain/paperSize';
-import type { Business } from '../domain/profile';
-import type { Signature, SignatureInput } from '../domain/signature';
-import type { DisplayFormat } from '../domain/stampText';
+import type { CertificateContent } from '../domain/certificate/certificate';
+import type { ChangeOrder } from '../domain/changeOrder/changeOrder';
+import type {
+  ChangeOrderContent,
+  ChangeOrderSummaryContent,
+} from '../domain/changeOrder/changeOrderContent';
+import type { JobRecord } from '../domain/job/jobRecord';
+import type { PaperSize } from '../domain/pdf/paperSize';
+import type { DisplayFormat } from '../domain/photo/stampText';
+import type { Business } from '../domain/profile/profile';
+import type { Signature, SignatureInput } from '../domain/signature/signature';
 import type { IsoDate } from '../domain/time';
 
 export interface DocumentOptions extends DisplayFormat {

@@ -1,11 +1,11 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
-import { type ChangeOrder, filterByStatus } from '../domain/changeOrder';
-import { buildChangeOrderContent } from '../domain/changeOrderContent';
-import { sumAuthorizedMinor, sumTotalsMinor } from '../domain/changeOrderCosts';
-import { formatCount } from '../domain/countText';
-import { getById, type JobRecord } from '../domain/jobRecord';
-import { formatMoney } from '../domain/money';
+import { type ChangeOrder, filterByStatus } from '../domain/changeOrder/changeOrder';
+import { sumAuthorizedMinor, sumTotalsMinor } from '../domain/changeOrder/changeOrderCosts';
+import { buildChangeOrderContent } from '../domain/changeOrder/changeOrderReview';
+import { getById, type JobRecord } from '../domain/job/jobRecord';
+import { formatMoney } from '../domain/money/money';
+import { formatCount } from '../domain/text/countText';
 import type { JobReportDocument } from './documentInputs';
 import { renderBlockFlow, renderSectionHeading } from './parts/blockFlow';
 import { renderApprovalNote, renderClosure, renderStatusHeading } from './parts/itemStatus';

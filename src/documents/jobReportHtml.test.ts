@@ -6,8 +6,8 @@ import { buildSignature } from '../../test/builders/buildSignature';
 import { buildDocumentOptions } from '../../test/documents/builders/buildDocumentOptions';
 import { buildJobReportDocument } from '../../test/documents/builders/buildJobReportDocument';
 import { extractBodyText } from '../../test/documents/support/extractBodyText';
-import type { ChangeOrder } from '../domain/changeOrder';
-import type { JobRecord } from '../domain/jobRecord';
+import type { ChangeOrder } from '../domain/changeOrder/changeOrder';
+import type { JobRecord } from '../domain/job/jobRecord';
 import { renderJobReportHtml } from './jobReportHtml';
 
 const CLOSURE = {

@@ -1,10 +1,10 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
-import { getStartDate } from '../domain/certificateContent';
-import { sumAuthorizedMinor } from '../domain/changeOrderCosts';
-import { createJobSnapshot, JOB_STATUS_LABELS } from '../domain/job';
-import type { JobRecord } from '../domain/jobRecord';
-import { formatMoney } from '../domain/money';
+import { getStartDate } from '../domain/certificate/certificateContent';
+import { sumAuthorizedMinor } from '../domain/changeOrder/changeOrderCosts';
+import { createJobSnapshot, JOB_STATUS_LABELS } from '../domain/job/job';
+import type { JobRecord } from '../domain/job/jobRecord';
+import { formatMoney } from '../domain/money/money';
 import { formatLocalTime, getLocalDate } from '../domain/time';
 import type { DocumentOptions, JobReportDocument } from './documentInputs';
 import { renderChangeOrderSection } from './jobReportChangeOrders';

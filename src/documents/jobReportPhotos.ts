@@ -1,9 +1,9 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { chunk, compact, upperFirst } from 'es-toolkit';
 
-import type { JobRecord } from '../domain/jobRecord';
-import { createPhotoSnapshot, type Photo } from '../domain/photo';
-import { listPhotoPairs, type PhotoPair } from '../domain/photoPair';
+import type { JobRecord } from '../domain/job/jobRecord';
+import { createPhotoSnapshot, type Photo } from '../domain/photo/photo';
+import { listPhotoPairs, type PhotoPair } from '../domain/photo/photoPair';
 import type { DocumentOptions } from './documentInputs';
 import { renderSection } from './parts/blockFlow';
 import {

@@ -1,9 +1,9 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { chunk } from 'es-toolkit';
 
-import { type EnvReading, isMarginUnsafe } from '../domain/reading';
-import type { DisplayFormat } from '../domain/stampText';
-import { formatMargin, formatTemperature } from '../domain/temperature';
+import type { DisplayFormat } from '../domain/photo/stampText';
+import { type EnvReading, isMarginUnsafe } from '../domain/reading/reading';
+import { formatMargin, formatTemperature } from '../domain/reading/temperature';
 import { formatLocalTime } from '../domain/time';
 import { renderSection } from './parts/blockFlow';
 

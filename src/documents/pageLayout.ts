@@ -1,4 +1,4 @@
-import { PAGE_MARGIN_PT, PAPER_DIMENSIONS, type PaperSize } from '../domain/paperSize';
+import { PAGE_MARGIN_PT, PAPER_DIMENSIONS, type PaperSize } from '../domain/pdf/paperSize';
 
 const PX_PER_PT = 96 / 72;
 

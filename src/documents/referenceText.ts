@@ -1,4 +1,4 @@
-import type { CertificateContent } from '../domain/certificate';
+import type { CertificateContent } from '../domain/certificate/certificate';
 
 /** "No. 2027-3F9A0C, version 2". */
 export function formatCertificateReference({

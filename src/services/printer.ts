@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Bytes } from '../domain/bytes';
-import type { PaperSize } from '../domain/paperSize';
+import type { PaperSize } from '../domain/pdf/paperSize';
 
 export interface HtmlPreviewProps {
   html: string;

@@ -1,4 +1,4 @@
-import type { MotionSample, PositionFix } from '../domain/sensorSamples';
+import type { MotionSample, PositionFix } from '../domain/pose/sensorSamples';
 import type { Permission } from './permission';
 
 export type Unsubscribe = () => void;

@@ -1,4 +1,4 @@
-import type { TempUnit } from '../domain/temperature';
+import type { TempUnit } from '../domain/reading/temperature';
 import type { Unsubscribe } from './sensors';
 
 export interface CurrentTime {

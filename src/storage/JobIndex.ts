@@ -1,4 +1,4 @@
-import type { JobSummary } from '../domain/jobSummary';
+import type { JobSummary } from '../domain/job/jobSummary';
 import { readEncryptedValue, writeEncryptedValue } from './encryptedValues';
 import type { StorageContext } from './StorageContext';
 

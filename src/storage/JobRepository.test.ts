@@ -2,8 +2,8 @@ import { createFakeServices, type FakeServices } from '../../test/fakes/createFa
 import { JobScenario, saveFirstJob, saveJob } from '../../test/scenarios/JobScenario';
 import { getUnlockedStorage, launchStore } from '../../test/scenarios/launchStore';
 import { readStoredRecord } from '../../test/scenarios/readStoredRecord';
-import { deleteJob } from '../features/jobs/jobThunks';
 import { selectJobSummaries, selectUnreadableJobIds } from '../store/jobListSlice';
+import { deleteJob } from '../store/jobThunks';
 import { writeDraft } from './drafts';
 import { writeEncryptedFile } from './encryptedFiles';
 import { NewerFormatError, StorageFullError, UnreadableJobError } from './storageErrors';

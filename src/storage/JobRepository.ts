@@ -1,7 +1,7 @@
 import { difference } from 'es-toolkit';
 
-import { type JobRecord, listFilePaths } from '../domain/jobRecord';
-import { createJobSummary, type JobSummary } from '../domain/jobSummary';
+import { type JobRecord, listFilePaths } from '../domain/job/jobRecord';
+import { createJobSummary, type JobSummary } from '../domain/job/jobSummary';
 import { yieldToUi } from '../services/yieldToUi';
 import { deferToNextLaunch } from './deferToNextLaunch';
 import { type PlaintextFile, writeEncryptedFile } from './encryptedFiles';

@@ -1,4 +1,4 @@
-import type { JobRecord } from '../domain/jobRecord';
+import type { JobRecord } from '../domain/job/jobRecord';
 import type { FileSystem } from '../services/fileSystem';
 import { readEncryptedFile, writeEncryptedFile } from './encryptedFiles';
 import {

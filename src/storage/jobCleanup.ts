@@ -1,6 +1,6 @@
 import { difference } from 'es-toolkit';
 
-import { listFilePaths } from '../domain/jobRecord';
+import { listFilePaths } from '../domain/job/jobRecord';
 import { deleteJobDrafts } from './drafts';
 import { getDocumentUri, getFilePath, getJobFilesPath } from './paths';
 import type { JobRevision, RevisionStore } from './RevisionStore';

@@ -1,4 +1,4 @@
-import type { Settings } from '../domain/profile';
+import type { Settings } from '../domain/profile/profile';
 import { readEncryptedValue, writeEncryptedValue } from './encryptedValues';
 import type { StorageContext } from './StorageContext';
 import { NewerFormatError, SettingsReadError } from './storageErrors';

@@ -1,6 +1,6 @@
 import { createSlice, current, freeze, type PayloadAction } from '@reduxjs/toolkit';
 
-import { createJobSummary, type JobSummary } from '../domain/jobSummary';
+import { createJobSummary, type JobSummary } from '../domain/job/jobSummary';
 import type { RepairedIndex } from '../storage/JobRepository';
 import { jobDeleted, jobSaved } from './jobActions';
 import { launchStarted } from './sessionSlice';

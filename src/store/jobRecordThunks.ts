@@ -1,4 +1,4 @@
-import type { JobRecord } from '../domain/jobRecord';
+import type { JobRecord } from '../domain/job/jobRecord';
 import type { PlaintextFile } from '../storage/encryptedFiles';
 import type { StoredJob } from '../storage/JobRepository';
 import { UnreadableJobError } from '../storage/storageErrors';

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Profile, Settings } from '../domain/profile';
+import type { Profile, Settings } from '../domain/profile/profile';
 
 interface ReadySession {
   /** "needsPermissions" is the step between Setup and the job list. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ChangeOrder, ChangeOrderTerms } from '../../src/domain/changeOrder';
-import { calculateCosts } from '../../src/domain/changeOrderCosts';
+import type { ChangeOrder, ChangeOrderTerms } from '../../src/domain/changeOrder/changeOrder';
+import { calculateCosts } from '../../src/domain/changeOrder/changeOrderCosts';
 import { TIME_UTC } from './constants';
 
 /** By default 2 h at 85.00 plus 3 × 12.50, which is 207.50. */

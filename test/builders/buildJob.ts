@@ -1,5 +1,5 @@
-import type { Job, JobDetails } from '../../src/domain/job';
-import { createJobRecord, type JobRecord } from '../../src/domain/jobRecord';
+import type { Job, JobDetails } from '../../src/domain/job/job';
+import { createJobRecord, type JobRecord } from '../../src/domain/job/jobRecord';
 import { JOB_ID, TIME_UTC } from './constants';
 
 export function buildJobDetails(overrides: Partial<JobDetails> = {}): JobDetails {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Photo, PhotoStamp, ShutterValues } from '../../src/domain/photo';
+import type { Photo, PhotoStamp, ShutterValues } from '../../src/domain/photo/photo';
 import { createPayloadHeader } from '../../src/domain/seal';
 import { getFilePath } from '../../src/storage/paths';
 import { buildSeal } from './buildSeal';

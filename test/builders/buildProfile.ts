@@ -1,4 +1,4 @@
-import type { Profile } from '../../src/domain/profile';
+import type { Profile } from '../../src/domain/profile/profile';
 
 export function buildProfile(overrides: Partial<Profile> = {}): Profile {
   return {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { calculateDewPointResult, type EnvReading } from '../../src/domain/reading';
+import { calculateDewPointResult, type EnvReading } from '../../src/domain/reading/reading';
 import { TIME_UTC, UTC_OFFSET_MINUTES } from './constants';
 
 export function buildReading(overrides: Partial<EnvReading> = {}): EnvReading {

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { createPayloadHeader } from '../../src/domain/seal';
-import type { Signature, SignatureInput, SignaturePayload } from '../../src/domain/signature';
+import type {
+  Signature,
+  SignatureInput,
+  SignaturePayload,
+} from '../../src/domain/signature/signature';
 import { buildSeal } from './buildSeal';
 import { JOB_ID, KEY_FINGERPRINT, TIME_UTC, UTC_OFFSET_MINUTES } from './constants';
 

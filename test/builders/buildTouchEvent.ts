@@ -1,4 +1,4 @@
-import type { Point } from '../../src/domain/signatureStrokes';
+import type { Point } from '../../src/domain/signature/signatureStrokes';
 
 const VIEW_PAGE_POSITION = { x: 16, y: 240 };
 

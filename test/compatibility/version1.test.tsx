@@ -6,7 +6,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { screen } from '@testing-library/react-native';
 
-import { listFilePaths } from '../../src/domain/jobRecord';
+import { listFilePaths } from '../../src/domain/job/jobRecord';
 import { restoreBackup } from '../../src/features/backup/restoreThunks';
 import { verifyQrText } from '../../src/features/verify/verifyQrText';
 import { readEncryptedFile } from '../../src/storage/encryptedFiles';

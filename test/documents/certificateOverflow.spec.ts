@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 
 import { renderCertificateHtml } from '../../src/documents/certificateHtml';
 import type { CertificateDocument } from '../../src/documents/documentInputs';
-import { createPhotoSnapshot } from '../../src/domain/photo';
+import { createPhotoSnapshot } from '../../src/domain/photo/photo';
 import { buildTerms } from '../builders/buildChangeOrder';
 import { buildPhoto } from '../builders/buildPhoto';
 import { buildCertificateDocument } from './builders/buildCertificateDocument';

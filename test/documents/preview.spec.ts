@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { renderCertificateHtml } from '../../src/documents/certificateHtml';
-import { createPhotoSnapshot } from '../../src/domain/photo';
+import { createPhotoSnapshot } from '../../src/domain/photo/photo';
 import { buildPhoto } from '../builders/buildPhoto';
 import { buildCertificateDocument } from './builders/buildCertificateDocument';
 import { buildDocumentOptions } from './builders/buildDocumentOptions';

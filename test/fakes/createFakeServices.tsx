@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit';
 import { View } from 'react-native';
 
 import { nodeCodecs } from '../../dev/node/nodeCodecs';
-import type { MotionSample, PositionFix } from '../../src/domain/sensorSamples';
+import type { MotionSample, PositionFix } from '../../src/domain/pose/sensorSamples';
 import type { Images } from '../../src/services/images';
 import type { DatePickerProps, FilePicker } from '../../src/services/pickers';
 import type { HtmlPreviewProps, Printer } from '../../src/services/printer';

@@ -1,7 +1,7 @@
 import { difference, sortBy } from 'es-toolkit';
 
-import { listFilePaths } from '../../src/domain/jobRecord';
-import type { JobSummary } from '../../src/domain/jobSummary';
+import { listFilePaths } from '../../src/domain/job/jobRecord';
+import type { JobSummary } from '../../src/domain/job/jobSummary';
 import type { UnlockedStorage } from '../../src/storage/AppStorage';
 import { readEncryptedFile } from '../../src/storage/encryptedFiles';
 import { getRecordPath } from '../../src/storage/paths';

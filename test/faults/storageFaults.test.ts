@@ -1,7 +1,7 @@
-import { deleteJob } from '../../src/features/jobs/jobThunks';
-import { deleteAllData } from '../../src/features/launch/launchThunks';
-import { deletePhoto } from '../../src/features/photos/photoThunks';
-import { completeSetup } from '../../src/features/setup/setupThunks';
+import { deleteJob } from '../../src/store/jobThunks';
+import { deleteAllData } from '../../src/store/launchThunks';
+import { deletePhoto } from '../../src/store/photoThunks';
+import { completeSetup } from '../../src/store/setupThunks';
 import { buildProfile } from '../builders/buildProfile';
 import { createBackupBytes, restoreBackupBytes } from '../scenarios/backups';
 import { JobScenario, saveFirstJob, saveJob } from '../scenarios/JobScenario';

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { calculateDeviceRotation, type Pose } from '../../dev/preview/deviceRotation';
-import type { PositionFix } from '../../src/domain/sensorSamples';
-import { getAfterCaptureUrl } from '../../src/features/capture/captureUrls';
-import { getJobUrl } from '../../src/features/navigation/routes';
+import { getAfterCaptureUrl } from '../../src/common/navigation/captureUrls';
+import { getJobUrl } from '../../src/common/navigation/routes';
+import type { PositionFix } from '../../src/domain/pose/sensorSamples';
 import type { CapturedImage } from '../../src/services/camera';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { createFakeJpeg } from '../fakes/fakeJpeg';

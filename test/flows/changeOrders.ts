@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getJobUrl } from '../../src/features/navigation/routes';
+import { getJobUrl } from '../../src/common/navigation/routes';
 import { renderApp } from '../renderApp';
 import type { JobScenario } from '../scenarios/JobScenario';
 import { enterText, pressButton } from '../userActions';

@@ -1,4 +1,4 @@
-import type { Measurements } from '../../src/domain/reading';
+import type { Measurements } from '../../src/domain/reading/reading';
 import { enterText } from '../userActions';
 
 export async function fillReadingForm({ ambientC, rhPct, surfaceC }: Measurements) {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import type { Point } from '../../src/domain/signatureStrokes';
+import type { Point } from '../../src/domain/signature/signatureStrokes';
 import { buildTouchEvent } from '../builders/buildTouchEvent';
 import { enterText, pressButton } from '../userActions';
 

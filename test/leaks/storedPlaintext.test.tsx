@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { deleteAllData } from '../../src/features/launch/launchThunks';
-import { writeAttachment } from '../../src/features/sharing/attachmentThunks';
+import { writeAttachment } from '../../src/store/attachmentThunks';
+import { deleteAllData } from '../../src/store/launchThunks';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { JPEG_HEADER } from '../fakes/fakeJpeg';
 import { takeAndKeepPhoto } from '../flows/capture';

@@ -1,30 +1,30 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Bytes } from '../../src/domain/bytes';
-import type { Certificate, CertificateTexts } from '../../src/domain/certificate';
-import { buildCertificateContent } from '../../src/domain/certificateContent';
+import type { Certificate, CertificateTexts } from '../../src/domain/certificate/certificate';
+import { buildCertificateContent } from '../../src/domain/certificate/certificateContent';
 import {
   type ChangeOrder,
   type ChangeOrderTerms,
   filterByStatus,
-} from '../../src/domain/changeOrder';
-import { buildChangeOrderReview } from '../../src/domain/changeOrderContent';
-import type { JobDetails } from '../../src/domain/job';
-import type { JobRecord } from '../../src/domain/jobRecord';
-import type { Photo, PhotoKind, ShutterValues } from '../../src/domain/photo';
-import { isPairComplete, listPhotoPairs } from '../../src/domain/photoPair';
-import type { EnvReading, Measurements } from '../../src/domain/reading';
-import type { Signature, SignatureInput } from '../../src/domain/signature';
+} from '../../src/domain/changeOrder/changeOrder';
+import { buildChangeOrderReview } from '../../src/domain/changeOrder/changeOrderReview';
+import type { JobDetails } from '../../src/domain/job/job';
+import type { JobRecord } from '../../src/domain/job/jobRecord';
+import type { Photo, PhotoKind, ShutterValues } from '../../src/domain/photo/photo';
+import { isPairComplete, listPhotoPairs } from '../../src/domain/photo/photoPair';
+import type { EnvReading, Measurements } from '../../src/domain/reading/reading';
+import type { Signature, SignatureInput } from '../../src/domain/signature/signature';
 import { keepPhoto, preparePhoto } from '../../src/features/capture/captureThunks';
 import { issueCertificate } from '../../src/features/certificates/issueCertificate';
 import { createChangeOrder } from '../../src/features/changeOrders/changeOrderThunks';
-import { createJob } from '../../src/features/jobs/jobThunks';
+import { signChangeOrders } from '../../src/features/changeOrders/signing/signingThunks';
 import { saveReading } from '../../src/features/readings/readingThunks';
-import { signChangeOrders } from '../../src/features/signing/signingThunks';
 import type { Services } from '../../src/services/Services';
 import { getToday } from '../../src/services/systemClock';
 import type { AppStore } from '../../src/store/createAppStore';
 import { loadJobRecord } from '../../src/store/jobRecordThunks';
+import { createJob } from '../../src/store/jobThunks';
 import { selectKeyFingerprint, selectProfile } from '../../src/store/sessionSlice';
 import { buildTerms } from '../builders/buildChangeOrder';
 import { buildJobDetails } from '../builders/buildJob';

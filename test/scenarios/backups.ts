@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit';
 
 import { createPassphraseKey } from '../../src/crypto/passphraseKey';
-import type { DateRange } from '../../src/domain/backupCoverage';
+import type { DateRange } from '../../src/domain/backup/backupCoverage';
 import type { Bytes } from '../../src/domain/bytes';
 import { applyBackup } from '../../src/features/backup/applyBackup';
 import { exportBackup } from '../../src/features/backup/backupThunks';

@@ -1,4 +1,4 @@
-import { getById } from '../../src/domain/jobRecord';
+import { getById } from '../../src/domain/job/jobRecord';
 import { getRecordPath } from '../../src/storage/paths';
 import { selectJobSummaries } from '../../src/store/jobListSlice';
 import type { FakeServices } from '../fakes/createFakeServices';

@@ -2,8 +2,12 @@ import { omit, pick } from 'es-toolkit';
 
 import { generateKeyMaterial, importSigningKey } from '../../src/crypto/keys';
 import { createSeal } from '../../src/crypto/seal';
-import type { Certificate } from '../../src/domain/certificate';
-import { type CertificateQr, type QrSummary, serializeQr } from '../../src/domain/certificateQr';
+import type { Certificate } from '../../src/domain/certificate/certificate';
+import {
+  type CertificateQr,
+  type QrSummary,
+  serializeQr,
+} from '../../src/domain/certificate/certificateQr';
 import { createFakeServices } from '../fakes/createFakeServices';
 
 export function editQr({ qrText }: Certificate, changes: Partial<CertificateQr>): CertificateQr {

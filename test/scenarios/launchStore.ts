@@ -1,9 +1,9 @@
-import type { Profile } from '../../src/domain/profile';
-import { launchApp } from '../../src/features/launch/launchThunks';
-import { completeSetup } from '../../src/features/setup/setupThunks';
+import type { Profile } from '../../src/domain/profile/profile';
 import type { Services } from '../../src/services/Services';
 import type { UnlockedStorage } from '../../src/storage/AppStorage';
 import { type AppStore, createAppStore } from '../../src/store/createAppStore';
+import { launchApp } from '../../src/store/launchThunks';
+import { completeSetup } from '../../src/store/setupThunks';
 import { buildProfile } from '../builders/buildProfile';
 
 /** Starts the app without its screens. A second call on the same `services` is a relaunch. */

@@ -1,4 +1,4 @@
-import type { JobRecord } from '../../src/domain/jobRecord';
+import type { JobRecord } from '../../src/domain/job/jobRecord';
 import type { Services } from '../../src/services/Services';
 import { AppStorage } from '../../src/storage/AppStorage';
 

@@ -1,4 +1,4 @@
-import type { JobDetails } from '../../src/domain/job';
+import type { JobDetails } from '../../src/domain/job/job';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { saveFirstJob } from './JobScenario';
 

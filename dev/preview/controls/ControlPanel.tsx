@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { isLandscape } from '../../../src/domain/photoGeometry';
+import { isLandscape } from '../../../src/domain/photo/photoGeometry';
 import { SCENE_NAMES } from '../../scenes/drawScene';
 import { getDeviceState, LOCATION_STATES, updateDeviceState, useDeviceState } from '../deviceState';
 import { createScenePicture, loadJpegPicture, type Picture } from '../picture';

@@ -1,7 +1,7 @@
 import { type ReactNode, useImperativeHandle } from 'react';
 
 import type { Bytes } from '../../../src/domain/bytes';
-import { isLandscape } from '../../../src/domain/photoGeometry';
+import { isLandscape } from '../../../src/domain/photo/photoGeometry';
 import type { CameraViewProps, CapturedImage } from '../../../src/services/camera';
 import { createCanvasContext, encodeJpeg, loadImage } from '../canvas';
 import { useDeviceState } from '../deviceState';

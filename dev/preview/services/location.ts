@@ -1,4 +1,4 @@
-import type { PositionFix } from '../../../src/domain/sensorSamples';
+import type { PositionFix } from '../../../src/domain/pose/sensorSamples';
 import type { PermissionStatus } from '../../../src/services/permission';
 import type { Location } from '../../../src/services/sensors';
 import { getDeviceState, type LocationState, watchDeviceState } from '../deviceState';

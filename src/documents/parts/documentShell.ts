@@ -1,6 +1,6 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
-import type { PaperSize } from '../../domain/paperSize';
+import type { PaperSize } from '../../domain/pdf/paperSize';
 import { calculatePageLayout } from '../pageLayout';
 import { BASE_STYLES } from '../styles/baseStyles';
 import { CERTIFICATE_STYLES } from '../styles/certificateStyles';

@@ -4,8 +4,8 @@ import {
   APPROVAL_METHOD_LABELS,
   CHANGE_ORDER_STATUS_LABELS,
   type ChangeOrder,
-} from '../../domain/changeOrder';
-import type { ChangeOrderContent } from '../../domain/changeOrderContent';
+} from '../../domain/changeOrder/changeOrder';
+import type { ChangeOrderContent } from '../../domain/changeOrder/changeOrderContent';
 import { formatDate, formatLocalTime } from '../../domain/time';
 import { formatItemTotal } from './itemTerms';
 import { renderInlineList, splitLines } from './userText';

@@ -1,13 +1,13 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
-import type { ChangeOrderContent } from '../../domain/changeOrderContent';
+import type { ChangeOrderContent } from '../../domain/changeOrder/changeOrderContent';
 import {
   type AmountRow,
   formatPaymentEffect,
   formatScheduleEffect,
   listCostRows,
-} from '../../domain/changeOrderText';
-import { formatMoney } from '../../domain/money';
+} from '../../domain/changeOrder/changeOrderText';
+import { formatMoney } from '../../domain/money/money';
 import { renderInlineList, renderParagraphs, splitLines } from './userText';
 
 /** Cost rows are blocks because WebKit breaks a page inside a table row. */

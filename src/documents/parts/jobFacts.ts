@@ -1,9 +1,9 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { compact } from 'es-toolkit';
 
-import type { JobSnapshot } from '../../domain/job';
+import type { JobSnapshot } from '../../domain/job/job';
+import { TRADE_LABELS } from '../../domain/profile/trade';
 import { formatDate, type IsoDate } from '../../domain/time';
-import { TRADE_LABELS } from '../../domain/trade';
 import { renderInlineList, splitLines } from './userText';
 
 export interface DateFact {

@@ -1,7 +1,7 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
-import type { Business } from '../../domain/profile';
-import { TRADE_LABELS } from '../../domain/trade';
+import type { Business } from '../../domain/profile/profile';
+import { TRADE_LABELS } from '../../domain/profile/trade';
 import { renderInlineList, splitLines } from './userText';
 
 /** A longer business name does not fit beside the title at full size. */

@@ -1,6 +1,6 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
-import { PHOTO_KIND_LABELS, type PhotoStamp } from '../../domain/photo';
+import { PHOTO_KIND_LABELS, type PhotoStamp } from '../../domain/photo/photo';
 import type { DocumentOptions } from '../documentInputs';
 import { renderInlineList, splitLines } from './userText';
 

@@ -1,6 +1,6 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
-import type { PhotoSnapshot } from '../../domain/photo';
+import type { PhotoSnapshot } from '../../domain/photo/photo';
 import { formatShortHash } from '../../domain/seal';
 import type { DocumentOptions } from '../documentInputs';
 import { calculatePageLayout, COLUMN_GAP_PX } from '../pageLayout';

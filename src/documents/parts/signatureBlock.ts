@@ -1,6 +1,10 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
-import { SIGNATURE_VIEW_BOX, type SignatureInput, type SignerRole } from '../../domain/signature';
+import {
+  SIGNATURE_VIEW_BOX,
+  type SignatureInput,
+  type SignerRole,
+} from '../../domain/signature/signature';
 import { formatLocalTime } from '../../domain/time';
 
 const ROLE_LABELS: Record<SignerRole, string> = { contractor: 'Contractor', client: 'Client' };

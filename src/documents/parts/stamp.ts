@@ -1,7 +1,7 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
-import type { PhotoStamp } from '../../domain/photo';
-import { type DisplayFormat, listStampRows } from '../../domain/stampText';
+import type { PhotoStamp } from '../../domain/photo/photo';
+import { type DisplayFormat, listStampRows } from '../../domain/photo/stampText';
 
 /** Rows that share a line with the row before them when both fit. A warning never does. */
 const TRAILING_ROW_LABELS = ['Accuracy', 'Tilt', 'Surface', 'Margin'];

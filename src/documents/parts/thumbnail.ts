@@ -1,6 +1,6 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
-import type { PhotoSnapshot } from '../../domain/photo';
+import type { PhotoSnapshot } from '../../domain/photo/photo';
 import type { DocumentOptions } from '../documentInputs';
 import { renderCaption, renderPhotoFrame } from './photoFrame';
 import { renderShortStamp } from './stamp';

@@ -1,8 +1,8 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
-import type { AmountRow } from '../../domain/changeOrderText';
-import type { JobSnapshot } from '../../domain/job';
-import { formatMoney } from '../../domain/money';
+import type { AmountRow } from '../../domain/changeOrder/changeOrderText';
+import type { JobSnapshot } from '../../domain/job/job';
+import { formatMoney } from '../../domain/money/money';
 
 export const AUTHORIZED_TOTAL_LABEL = 'Authorized changes';
 

@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 
-import { MIN_PASSPHRASE_LENGTH } from '../../domain/passphrase';
+import { ActionScreen } from '../../common/async/ActionScreen';
+import { useAsyncAction } from '../../common/async/useAsyncAction';
+import { useLastBackupDate } from '../../common/backup/useLastBackupDate';
+import { useSchemaForm } from '../../common/forms/useSchemaForm';
+import { useDiscardGuard } from '../../common/navigation/useDiscardGuard';
+import { MIN_PASSPHRASE_LENGTH } from '../../domain/backup/passphrase';
 import { useServices } from '../../services/ServicesContext';
 import { getToday } from '../../services/systemClock';
 import { useAppDispatch } from '../../store/hooks';
 import { Notice } from '../../ui/Notice';
-import { ActionScreen } from '../async/ActionScreen';
-import { useAsyncAction } from '../async/useAsyncAction';
-import { useSchemaForm } from '../forms/useSchemaForm';
-import { useDiscardGuard } from '../navigation/useDiscardGuard';
 import { type BackupInput, backupSchema } from './backupSchema';
 import { BackupScopeFields } from './BackupScopeFields';
 import { type ExportedBackup, prepareBackup } from './backupThunks';
 import { PassphraseField } from './PassphraseField';
 import { ProgressScreen } from './ProgressScreen';
 import { useBackupMonitor } from './useBackupMonitor';
-import { useLastBackupDate } from './useLastBackupDate';
 
 const FAILURE_MESSAGE =
   'The backup could not be made. Check that the phone has free storage, then try again.';

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 
-import { isInDateRange } from '../../domain/backupCoverage';
-import { formatCount } from '../../domain/countText';
+import { DateField } from '../../common/forms/DateField';
+import { FormChoiceField } from '../../common/forms/FormFields';
+import { isInDateRange } from '../../domain/backup/backupCoverage';
+import { formatCount } from '../../domain/text/countText';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectJobSummaries } from '../../store/jobListSlice';
 import { listOptions } from '../../ui/ChoiceGroup';
-import { DateField } from '../forms/DateField';
-import { FormChoiceField } from '../forms/FormFields';
 import { type BackupInput, SCOPE_LABELS } from './backupSchema';
 
 const SCOPE_OPTIONS = listOptions(SCOPE_LABELS);

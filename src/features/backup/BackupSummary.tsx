@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { formatByteCount } from '../../domain/byteCountText';
-import { formatCount } from '../../domain/countText';
+import { formatByteCount } from '../../domain/text/byteCountText';
+import { formatCount } from '../../domain/text/countText';
 import { DetailList } from '../../ui/DetailList';
 import { Notice } from '../../ui/Notice';
 import { useAnnouncement } from '../../ui/useAnnouncement';

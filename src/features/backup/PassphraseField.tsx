@@ -3,11 +3,11 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useWatch } from 'react-hook-form';
 
+import { type FieldBinding, FormTextField } from '../../common/forms/FormFields';
 import { IconButton } from '../../ui/IconButton';
 import { Column } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
 import type { TextFieldProps } from '../../ui/TextField';
-import { type FieldBinding, FormTextField } from '../forms/FormFields';
 
 type PassphraseFieldProps = Pick<TextFieldProps, 'label' | 'hint' | 'isLast'>;
 

@@ -3,10 +3,10 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
 
+import { ActionScreen } from '../../common/async/ActionScreen';
+import { useAsyncAction } from '../../common/async/useAsyncAction';
 import { useAppDispatch } from '../../store/hooks';
 import { EmptyState } from '../../ui/EmptyState';
-import { ActionScreen } from '../async/ActionScreen';
-import { useAsyncAction } from '../async/useAsyncAction';
 import { pickBackup } from './restoreThunks';
 
 const FAILURE_MESSAGE =

@@ -1,13 +1,13 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 
+import { TaskProgressBar } from '../../common/async/TaskProgressBar';
 import type { BackupStage } from '../../storage/backup/BackupMonitor';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { TaskProgressBar } from '../async/TaskProgressBar';
 
 const STAGE_LABELS: Record<BackupStage, string> = {
   preparing: 'Getting ready',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { ReportItem } from '../../domain/backupReport';
+import type { ReportItem } from '../../domain/backup/backupReport';
 import { Card } from '../../ui/Card';
 import { List } from '../../ui/List';
 import { Column } from '../../ui/Stacks';

@@ -3,13 +3,13 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { object, string } from 'yup';
 
-import type { RestoreReport } from '../../domain/restoreReport';
+import { ActionScreen } from '../../common/async/ActionScreen';
+import { useAsyncAction } from '../../common/async/useAsyncAction';
+import { useSchemaForm } from '../../common/forms/useSchemaForm';
+import type { RestoreReport } from '../../domain/backup/restoreReport';
 import { useAppDispatch } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
-import { ActionScreen } from '../async/ActionScreen';
-import { useAsyncAction } from '../async/useAsyncAction';
-import { useSchemaForm } from '../forms/useSchemaForm';
 import { PassphraseField } from './PassphraseField';
 import { ProgressScreen } from './ProgressScreen';
 import { restoreBackup } from './restoreThunks';

@@ -2,13 +2,14 @@ import { sumBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { formatCount } from '../../domain/countText';
+import { useLocale } from '../../common/locale/localeHooks';
 import {
   describeRestoredJobs,
   type RecordOutcome,
   type RestoredJob,
   type RestoreReport,
-} from '../../domain/restoreReport';
+} from '../../domain/backup/restoreReport';
+import { formatCount } from '../../domain/text/countText';
 import { formatDate, formatLocalTime } from '../../domain/time';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
@@ -19,7 +20,6 @@ import { Header } from '../../ui/Header';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { useLocale } from '../locale/localeHooks';
 import { ReportList } from './ReportList';
 
 const SUCCESS_TITLE = 'Restore finished';

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
-import type { RestoreReport } from '../../domain/restoreReport';
+import type { RestoreReport } from '../../domain/backup/restoreReport';
 import { useServices } from '../../services/ServicesContext';
 import { deleteTemporaryFile } from '../../storage/temporaryFiles';
 import { PickBackupStep } from './PickBackupStep';

@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 
+import { ActionScreen } from '../../common/async/ActionScreen';
+import { useAsyncAction } from '../../common/async/useAsyncAction';
+import { navigateBack } from '../../common/navigation/routes';
+import { useDiscardGuard } from '../../common/navigation/useDiscardGuard';
 import { useAppDispatch } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
-import { ActionScreen } from '../async/ActionScreen';
-import { useAsyncAction } from '../async/useAsyncAction';
-import { navigateBack } from '../navigation/routes';
-import { useDiscardGuard } from '../navigation/useDiscardGuard';
 import { BackupSummary } from './BackupSummary';
 import { type ExportedBackup, saveBackup } from './backupThunks';
 

@@ -1,6 +1,6 @@
 import { isSubset, noop, sumBy } from 'es-toolkit';
 
-import type { RestoreReport } from '../../domain/restoreReport';
+import type { RestoreReport } from '../../domain/backup/restoreReport';
 import type { BackupMonitor } from '../../storage/backup/BackupMonitor';
 import { assertRequiredSpace } from '../../storage/backup/requiredSpace';
 import { restoreJobs } from '../../storage/backup/restoreJobs';
@@ -11,7 +11,7 @@ import { jobLoaded } from '../../store/jobActions';
 import { indexRepaired, indexRepairFailed, selectJobSummaries } from '../../store/jobListSlice';
 import { selectLoadedJob } from '../../store/loadedJobsSlice';
 import { selectSession } from '../../store/sessionSlice';
-import { storeInitialSettings } from '../setup/setupThunks';
+import { storeInitialSettings } from '../../store/setupThunks';
 
 function selectJobIds(state: RootState): string[] {
   return selectJobSummaries(state).map(({ id }) => id);

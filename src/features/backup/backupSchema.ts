@@ -1,7 +1,7 @@
 import { object, type ObjectSchema, ref, string } from 'yup';
 
-import type { DateRange } from '../../domain/backupCoverage';
-import { MIN_PASSPHRASE_LENGTH, normalizePassphrase } from '../../domain/passphrase';
+import type { DateRange } from '../../domain/backup/backupCoverage';
+import { MIN_PASSPHRASE_LENGTH, normalizePassphrase } from '../../domain/backup/passphrase';
 
 export const SCOPE_LABELS = { all: 'All jobs', range: 'Date range' } as const;
 

@@ -7,12 +7,12 @@ import {
 } from '../../../test/scenarios/backups';
 import { type JobScenario, saveFirstJob, saveJob } from '../../../test/scenarios/JobScenario';
 import { launchStore } from '../../../test/scenarios/launchStore';
-import type { DateRange } from '../../domain/backupCoverage';
+import type { DateRange } from '../../domain/backup/backupCoverage';
 import { CancelledError } from '../../services/TaskMonitor';
 import { ReadBackError } from '../../storage/backup/backupErrors';
 import type { BackupStage } from '../../storage/backup/BackupMonitor';
+import { updateJob } from '../../store/jobThunks';
 import { selectSettings } from '../../store/sessionSlice';
-import { updateJob } from '../jobs/jobThunks';
 import { exportBackup, prepareBackup, saveBackup } from './backupThunks';
 
 const DAY_MS = 86_400_000;

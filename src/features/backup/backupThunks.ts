@@ -1,6 +1,6 @@
 import { createPassphraseKey, type PassphraseKey } from '../../crypto/passphraseKey';
-import { type DateRange, isAfterLastBackup } from '../../domain/backupCoverage';
-import type { ReportItem } from '../../domain/backupReport';
+import { type DateRange, isAfterLastBackup } from '../../domain/backup/backupCoverage';
+import type { ReportItem } from '../../domain/backup/backupReport';
 import { UserFacingError } from '../../domain/errors';
 import { InvalidBackupError, ReadBackError } from '../../storage/backup/backupErrors';
 import {

@@ -11,8 +11,8 @@ import { launchStore } from '../../../test/scenarios/launchStore';
 import { readStoredRecord } from '../../../test/scenarios/readStoredRecord';
 import { loadImageUri } from '../../store/imageThunks';
 import { updateJobRecord } from '../../store/jobRecordThunks';
+import { deleteJob, updateJob } from '../../store/jobThunks';
 import { selectSession } from '../../store/sessionSlice';
-import { deleteJob, updateJob } from '../jobs/jobThunks';
 import { restoreBackup } from './restoreThunks';
 
 async function setUpJob() {

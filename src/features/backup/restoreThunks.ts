@@ -1,4 +1,4 @@
-import type { RestoreReport } from '../../domain/restoreReport';
+import type { RestoreReport } from '../../domain/backup/restoreReport';
 import type { BackupMonitor } from '../../storage/backup/BackupMonitor';
 import { openBackup } from '../../storage/backup/openBackup';
 import { readBackupHeader } from '../../storage/backup/readBackupHeader';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
+import { useTaskMonitor } from '../../common/async/useTaskMonitor';
 import { CancelledError } from '../../services/TaskMonitor';
 import type { BackupMonitor, BackupStage } from '../../storage/backup/BackupMonitor';
-import { useTaskMonitor } from '../async/useTaskMonitor';
 
 interface BackupProgress {
   /** Null while no task is running. */

@@ -8,16 +8,16 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { PhotoStamp } from '../../domain/photo/photo';
+import { formatHeading } from '../../domain/photo/stampText';
 import {
   type AimingHint,
   isOrientationMatched,
   type HintDirection,
   listAimingHints,
-} from '../../domain/aimingHints';
-import { UNKNOWN_ALIGNMENT } from '../../domain/alignment';
-import { calculateOverlayRotationDeg } from '../../domain/overlayRotation';
-import type { PhotoStamp } from '../../domain/photo';
-import { formatHeading } from '../../domain/stampText';
+} from '../../domain/pose/aimingHints';
+import { calculateOverlayRotationDeg } from '../../domain/pose/overlayRotation';
+import { UNKNOWN_ALIGNMENT } from '../../domain/pose/poseAlignment';
 import { Icon, type IconComponent } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Stacks';
 import { colors, radii, spacing } from '../../ui/theme';

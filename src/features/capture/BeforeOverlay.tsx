@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Photo } from '../../domain/photo';
-import { StoredImage } from '../photos/StoredImage';
+import { StoredImage } from '../../common/photo/StoredImage';
+import type { Photo } from '../../domain/photo/photo';
 import { RotatedLayer } from './RotatedLayer';
 import type { CameraSettings } from './useCameraSettings';
 

@@ -1,12 +1,12 @@
 import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import type { ReactNode } from 'react';
 
-import { PHOTO_KIND_LABELS } from '../../domain/photo';
+import { CameraGate } from '../../common/camera/CameraGate';
+import { useJobRecord } from '../../common/job/JobRecordContext';
+import { navigateBack } from '../../common/navigation/routes';
+import { PHOTO_KIND_LABELS } from '../../domain/photo/photo';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
-import { CameraGate } from '../camera/CameraGate';
-import { useJobRecord } from '../jobs/JobRecordContext';
-import { navigateBack } from '../navigation/routes';
 import { CameraButton } from './CameraButton';
 import type { CaptureRequest } from './captureRequest';
 import { PhotoReview } from './PhotoReview';

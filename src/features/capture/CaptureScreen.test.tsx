@@ -14,7 +14,7 @@ import { renderApp } from '../../../test/renderApp';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { readStoredRecord } from '../../../test/scenarios/readStoredRecord';
 import { pressButton } from '../../../test/userActions';
-import { getJobUrl } from '../navigation/routes';
+import { getJobUrl } from '../../common/navigation/routes';
 
 async function openCaptureUrl(query: string) {
   const services = createFakeServices();

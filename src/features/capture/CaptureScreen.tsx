@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { CameraMessage } from '../../common/camera/CameraMessage';
+import { useJobRecord } from '../../common/job/JobRecordContext';
+import { navigateBack } from '../../common/navigation/routes';
 import { Button } from '../../ui/Button';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
-import { CameraMessage } from '../camera/CameraMessage';
-import { useJobRecord } from '../jobs/JobRecordContext';
-import { navigateBack } from '../navigation/routes';
 import { CaptureFlow } from './CaptureFlow';
 import { parseCaptureRequest } from './captureRequest';
 

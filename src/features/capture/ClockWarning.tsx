@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { formatCaptureTime } from '../../domain/photoText';
-import { findLaterPhoto } from '../../domain/shutterValues';
+import { useJobRecord } from '../../common/job/JobRecordContext';
+import { useLocale } from '../../common/locale/localeHooks';
+import { formatCaptureTime } from '../../domain/photo/photoText';
+import { findLaterPhoto } from '../../domain/photo/shutterValues';
 import { Notice } from '../../ui/Notice';
-import { useJobRecord } from '../jobs/JobRecordContext';
-import { useLocale } from '../locale/localeHooks';
 
 /** Warns when `capturedAtUtc` is earlier than the job's last photo. */
 export function ClockWarning({ capturedAtUtc }: { capturedAtUtc: string }): ReactNode {

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
-import { useAsyncAction } from '../async/useAsyncAction';
+import { useAsyncAction } from '../../common/async/useAsyncAction';
+import { usePosition } from '../../common/camera/PositionProvider';
 import { CapturePrompt } from './CapturePrompt';
-import { usePosition } from './PositionProvider';
 
 /** Offers to allow location while the system can still prompt for it. */
 export function LocationPrompt(): ReactNode {

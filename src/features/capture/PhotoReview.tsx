@@ -3,9 +3,14 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { PHOTO_KIND_LABELS } from '../../domain/photo';
+import { useAsyncAction } from '../../common/async/useAsyncAction';
+import { useJobRecord } from '../../common/job/JobRecordContext';
+import { useDisplayFormat } from '../../common/locale/localeHooks';
+import { navigateBack } from '../../common/navigation/routes';
+import { useDiscardGuard } from '../../common/navigation/useDiscardGuard';
+import { PHOTO_KIND_LABELS } from '../../domain/photo/photo';
+import { listStampRows } from '../../domain/photo/stampText';
 import { formatShortHash } from '../../domain/seal';
-import { listStampRows } from '../../domain/stampText';
 import { Button } from '../../ui/Button';
 import { DetailList } from '../../ui/DetailList';
 import { Header } from '../../ui/Header';
@@ -15,11 +20,6 @@ import { Row } from '../../ui/Stacks';
 import { colors, spacing } from '../../ui/theme';
 import { UncachedImage } from '../../ui/UncachedImage';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { useAsyncAction } from '../async/useAsyncAction';
-import { useJobRecord } from '../jobs/JobRecordContext';
-import { useDisplayFormat } from '../locale/localeHooks';
-import { navigateBack } from '../navigation/routes';
-import { useDiscardGuard } from '../navigation/useDiscardGuard';
 import { ClockWarning } from './ClockWarning';
 import type { PhotoUnderReview } from './usePhotoCapture';
 

@@ -1,12 +1,12 @@
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 
-import { UNKNOWN_POSE } from '../../domain/cameraPose';
-import type { StampPose } from '../../domain/photo';
+import type { StampPose } from '../../domain/photo/photo';
+import { UNKNOWN_POSE } from '../../domain/pose/cameraPose';
 import {
   findCurrentEstimate,
   type PoseEstimate,
   updatePoseEstimate,
-} from '../../domain/poseEstimate';
+} from '../../domain/pose/poseEstimate';
 import { useServices } from '../../services/ServicesContext';
 import { useClockSelector } from './useClockSelector';
 

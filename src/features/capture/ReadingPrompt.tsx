@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { findCurrentReading } from '../../domain/reading';
+import { useAsyncAction } from '../../common/async/useAsyncAction';
+import { useJobRecord } from '../../common/job/JobRecordContext';
+import { getJobUrl } from '../../common/navigation/routes';
+import { findCurrentReading } from '../../domain/reading/reading';
 import { useAppDispatch } from '../../store/hooks';
-import { useAsyncAction } from '../async/useAsyncAction';
-import { useJobRecord } from '../jobs/JobRecordContext';
-import { updateJob } from '../jobs/jobThunks';
-import { getJobUrl } from '../navigation/routes';
+import { updateJob } from '../../store/jobThunks';
 import { CapturePrompt } from './CapturePrompt';
 import { useClockSelector } from './useClockSelector';
 

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import type { ShutterValues } from '../../domain/photo';
-import { createShutterValues } from '../../domain/shutterValues';
+import { usePosition } from '../../common/camera/PositionProvider';
+import { useJobRecord } from '../../common/job/JobRecordContext';
+import type { ShutterValues } from '../../domain/photo/photo';
+import { createShutterValues } from '../../domain/photo/shutterValues';
 import { useServices } from '../../services/ServicesContext';
 import { borderWidths, colors, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { useJobRecord } from '../jobs/JobRecordContext';
 import { usePoseEstimate } from './PoseProvider';
-import { usePosition } from './PositionProvider';
 
 const SHUTTER_DIAMETER = 80;
 

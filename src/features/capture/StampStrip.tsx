@@ -4,16 +4,16 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { PositionFix } from '../../domain/sensorSamples';
-import { findCurrentFix } from '../../domain/shutterValues';
-import { formatAccuracy, formatHeading, MAX_GOOD_ACCURACY_M } from '../../domain/stampText';
+import { usePosition } from '../../common/camera/PositionProvider';
+import { findCurrentFix } from '../../domain/photo/shutterValues';
+import { formatAccuracy, formatHeading, MAX_GOOD_ACCURACY_M } from '../../domain/photo/stampText';
+import type { PositionFix } from '../../domain/pose/sensorSamples';
 import { formatIsoTime } from '../../domain/time';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Stacks';
 import { colors, spacing } from '../../ui/theme';
 import { CameraText } from './CameraText';
 import { usePoseEstimate } from './PoseProvider';
-import { usePosition } from './PositionProvider';
 import { useClockSelector } from './useClockSelector';
 
 function describeFix(fix: PositionFix | null): { text: string; isWarning: boolean } {

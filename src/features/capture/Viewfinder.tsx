@@ -1,12 +1,12 @@
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Photo, ShutterValues } from '../../domain/photo';
+import { CameraStartError } from '../../common/camera/CameraStartError';
+import type { Photo, ShutterValues } from '../../domain/photo/photo';
 import type { CameraHandle } from '../../services/camera';
 import { useServices } from '../../services/ServicesContext';
 import { ErrorNotice } from '../../ui/Notice';
 import { Column } from '../../ui/Stacks';
-import { CameraStartError } from '../camera/CameraStartError';
 import { AimingHints } from './AimingHints';
 import { BeforeOverlay } from './BeforeOverlay';
 import { CameraControls } from './CameraControls';

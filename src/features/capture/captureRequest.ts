@@ -1,7 +1,7 @@
 import { mixed, object, string } from 'yup';
 
-import { type Photo, PHOTO_KIND_LABELS, type PhotoKind } from '../../domain/photo';
-import { listPhotoPairs } from '../../domain/photoPair';
+import { type Photo, PHOTO_KIND_LABELS, type PhotoKind } from '../../domain/photo/photo';
+import { listPhotoPairs } from '../../domain/photo/photoPair';
 
 /** The photo that the capture route was opened to take. */
 export interface CaptureRequest {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { calculateOverlayRotationDeg } from '../../domain/overlayRotation';
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photo/photo';
+import { calculateOverlayRotationDeg } from '../../domain/pose/overlayRotation';
 
 const DEFAULT_OVERLAY_OPACITY_PCT = 40;
 

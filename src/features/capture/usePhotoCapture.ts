@@ -1,12 +1,12 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 
-import type { Photo, ShutterValues } from '../../domain/photo';
+import { type AsyncAction, useAsyncAction } from '../../common/async/useAsyncAction';
+import type { Photo, ShutterValues } from '../../domain/photo/photo';
 import type { CameraHandle } from '../../services/camera';
 import { createJpegDataUri } from '../../services/dataUri';
 import { useServices } from '../../services/ServicesContext';
 import { deleteTemporaryFile } from '../../storage/temporaryFiles';
 import { useAppDispatch } from '../../store/hooks';
-import { type AsyncAction, useAsyncAction } from '../async/useAsyncAction';
 import type { CaptureRequest } from './captureRequest';
 import { capturePhoto, keepPhoto, type UnsavedPhoto } from './captureThunks';
 

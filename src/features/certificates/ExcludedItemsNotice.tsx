@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { filterByStatus } from '../../domain/changeOrder';
-import { sumTotalsMinor } from '../../domain/changeOrderCosts';
-import { formatCount } from '../../domain/countText';
+import { useJobRecord } from '../../common/job/JobRecordContext';
+import { useAmountFormatter } from '../../common/job/useAmountFormatter';
+import { filterByStatus } from '../../domain/changeOrder/changeOrder';
+import { sumTotalsMinor } from '../../domain/changeOrder/changeOrderCosts';
+import { formatCount } from '../../domain/text/countText';
 import { Notice } from '../../ui/Notice';
-import { useAmountFormatter } from '../changeOrders/useAmountFormatter';
-import { useJobRecord } from '../jobs/JobRecordContext';
 
 /** Warns of the items that a certificate would leave out. Renders nothing when there are none. */
 export function ExcludedItemsNotice({ children }: { children?: ReactNode }): ReactNode {

@@ -7,9 +7,9 @@ import { findPreviewHtml } from '../../../test/flows/certificates';
 import { renderApp } from '../../../test/renderApp';
 import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { pressButton } from '../../../test/userActions';
-import type { Certificate } from '../../domain/certificate';
+import type { Certificate } from '../../domain/certificate/certificate';
+import { updateJob } from '../../store/jobThunks';
 import { updateSettings } from '../../store/settingsThunks';
-import { updateJob } from '../jobs/jobThunks';
 
 async function saveCertificate(services = createFakeServices()) {
   const job = await saveFirstJob(services, {

@@ -1,6 +1,6 @@
 import { AUTHORIZED_TOTAL_LABEL } from '../../documents/parts/totals';
-import type { CertificateContent } from '../../domain/certificate';
-import { formatMoney } from '../../domain/money';
+import type { CertificateContent } from '../../domain/certificate/certificate';
+import { formatMoney } from '../../domain/money/money';
 import { formatDate } from '../../domain/time';
 import type { Detail } from '../../ui/DetailList';
 

@@ -1,8 +1,8 @@
+import { createDocumentMessage } from '../../common/sharing/documentMessage';
+import type { DocumentMessage } from '../../common/sharing/sendDocument';
 import { formatCertificateReference } from '../../documents/referenceText';
-import type { CertificatePayload } from '../../domain/certificate';
+import type { CertificatePayload } from '../../domain/certificate/certificate';
 import { getLocalDate } from '../../domain/time';
-import { createDocumentMessage } from '../sharing/documentMessage';
-import type { DocumentMessage } from '../sharing/sendDocument';
 
 export function createCertificateMessage({
   content,

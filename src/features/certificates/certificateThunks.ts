@@ -1,7 +1,7 @@
 import type { Bytes } from '../../domain/bytes';
-import type { StoredPdf } from '../../domain/certificate';
+import type { StoredPdf } from '../../domain/certificate/certificate';
 import { UserFacingError } from '../../domain/errors';
-import type { Job } from '../../domain/job';
+import type { Job } from '../../domain/job/job';
 import type { IsoDate } from '../../domain/time';
 import { readEncryptedFile } from '../../storage/encryptedFiles';
 import type { AppThunk } from '../../store/createAppStore';

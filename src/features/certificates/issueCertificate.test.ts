@@ -4,10 +4,10 @@ import { createFakeJpeg } from '../../../test/fakes/fakeJpeg';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { readStoredRecord } from '../../../test/scenarios/readStoredRecord';
 import { hashBytes } from '../../crypto/hash';
-import { buildCertificateContent } from '../../domain/certificateContent';
+import { buildCertificateContent } from '../../domain/certificate/certificateContent';
 import { writeEncryptedFile } from '../../storage/encryptedFiles';
+import { updateJob } from '../../store/jobThunks';
 import { selectKeyFingerprint, selectProfile } from '../../store/sessionSlice';
-import { updateJob } from '../jobs/jobThunks';
 import { readIssuedPdf, reopenJob } from './certificateThunks';
 import { issueCertificate } from './issueCertificate';
 

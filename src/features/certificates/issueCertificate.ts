@@ -1,15 +1,15 @@
+import { printDocument, type PrintedDocument } from '../../common/printing/printDocument';
+import { getPrintFormat } from '../../common/printing/renderDocument';
 import { hashBytes } from '../../crypto/hash';
 import type { Bytes } from '../../domain/bytes';
-import type { Certificate, StoredPdf } from '../../domain/certificate';
-import type { JobRecord } from '../../domain/jobRecord';
-import { assertSignerRole } from '../../domain/signature';
+import type { Certificate, StoredPdf } from '../../domain/certificate/certificate';
+import type { JobRecord } from '../../domain/job/jobRecord';
+import { assertSignerRole } from '../../domain/signature/signature';
 import type { Services } from '../../services/Services';
 import type { TaskMonitor } from '../../services/TaskMonitor';
 import { getFilePath } from '../../storage/paths';
 import type { AppThunk } from '../../store/createAppStore';
 import { loadJobRecord, updateJobRecord } from '../../store/jobRecordThunks';
-import { printDocument, type PrintedDocument } from '../printing/printDocument';
-import { getPrintFormat } from '../printing/renderDocument';
 import {
   assertContentIsCurrent,
   assertPhotosAreIntact,

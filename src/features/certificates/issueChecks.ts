@@ -1,14 +1,14 @@
 import { isEqual } from 'es-toolkit';
 
-import type { CertificateContent } from '../../domain/certificate';
-import { rebuildContent } from '../../domain/certificateChoices';
+import type { CertificateContent } from '../../domain/certificate/certificate';
+import { rebuildContent } from '../../domain/certificate/certificateChoices';
 import { UserFacingError } from '../../domain/errors';
-import { getById, type JobRecord } from '../../domain/jobRecord';
-import { PHOTO_KIND_LABELS } from '../../domain/photo';
+import { getById, type JobRecord } from '../../domain/job/jobRecord';
+import { PHOTO_KIND_LABELS } from '../../domain/photo/photo';
 import { yieldToUi } from '../../services/yieldToUi';
 import type { AppThunk, RootState } from '../../store/createAppStore';
+import { checkPhotoSeal } from '../../store/photoThunks';
 import { selectKeyFingerprint, selectProfile } from '../../store/sessionSlice';
-import { checkPhotoSeal } from '../photos/photoThunks';
 
 /** Throws unless `content` is what its choices give for `record`, as the next version. */
 export function assertContentIsCurrent(

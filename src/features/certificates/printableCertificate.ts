@@ -1,14 +1,14 @@
-import { renderCertificateHtml } from '../../documents/certificateHtml';
-import type { CertificateDocument } from '../../documents/documentInputs';
-import type { Certificate } from '../../domain/certificate';
-import type { JobRecord } from '../../domain/jobRecord';
-import type { Signature, SignatureInput } from '../../domain/signature';
 import {
   listWeightedPhotos,
   PHOTO_WEIGHTS,
   type PrintableDocument,
-} from '../printing/PrintableDocument';
-import { findSignatureBySealHash } from '../signatures/signatureLookup';
+} from '../../common/printing/PrintableDocument';
+import { renderCertificateHtml } from '../../documents/certificateHtml';
+import type { CertificateDocument } from '../../documents/documentInputs';
+import type { Certificate } from '../../domain/certificate/certificate';
+import type { JobRecord } from '../../domain/job/jobRecord';
+import type { Signature, SignatureInput } from '../../domain/signature/signature';
+import { findSignatureBySealHash } from '../../domain/signature/signatureLookup';
 
 /** `signatures` must include the certificate's two and those of its items. */
 export function buildIssuedDocument(

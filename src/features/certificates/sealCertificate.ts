@@ -3,9 +3,13 @@ import { hashPayload } from '../../crypto/hash';
 import type { SigningKey } from '../../crypto/keys';
 import { createSeal } from '../../crypto/seal';
 import { sealSignature } from '../../crypto/signatureSeal';
-import type { Certificate, CertificateContent, CertificatePayload } from '../../domain/certificate';
+import type {
+  Certificate,
+  CertificateContent,
+  CertificatePayload,
+} from '../../domain/certificate/certificate';
 import { createPayloadHeader } from '../../domain/seal';
-import type { Signature, SignatureInput } from '../../domain/signature';
+import type { Signature, SignatureInput } from '../../domain/signature/signature';
 import type { Services } from '../../services/Services';
 
 /** The content that both parties reviewed, with their signatures. */

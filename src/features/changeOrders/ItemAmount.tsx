@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAmountFormatter } from '../../common/job/useAmountFormatter';
 import { Text } from '../../ui/Text';
 import type { TextVariant } from '../../ui/theme';
-import { useAmountFormatter } from './useAmountFormatter';
 import type { ChangeOrderProps } from './withChangeOrder';
 
 /** The total of an item, struck out once it is declined or voided. */

@@ -1,13 +1,13 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 
+import { DiscardDraftButton } from '../../common/drafts/DiscardDraftButton';
 import type { DraftId } from '../../storage/drafts';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Stacks';
 import { StatusChip } from '../../ui/StatusChip';
 import { Text } from '../../ui/Text';
-import { DiscardDraftButton } from '../drafts/DiscardDraftButton';
 import type { ItemFormInput } from './form/itemFormInput';
 
 interface ItemDraftCardProps {

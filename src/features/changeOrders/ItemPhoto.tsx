@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import type { Photo } from '../../domain/photo';
+import { getPhotoUrl } from '../../common/navigation/photoUrls';
+import { StoredImage } from '../../common/photo/StoredImage';
+import type { Photo } from '../../domain/photo/photo';
 import { colors, radii } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { getPhotoUrl } from '../photos/photoUrls';
-import { StoredImage } from '../photos/StoredImage';
 
 interface ItemPhotoProps {
   photo: Photo;

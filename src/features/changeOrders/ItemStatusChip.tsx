@@ -4,7 +4,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
-import { CHANGE_ORDER_STATUS_LABELS, type ChangeOrderStatus } from '../../domain/changeOrder';
+import {
+  CHANGE_ORDER_STATUS_LABELS,
+  type ChangeOrderStatus,
+} from '../../domain/changeOrder/changeOrder';
 import { StatusChip, type StatusChipProps } from '../../ui/StatusChip';
 
 const STATUS_STYLES: Record<ChangeOrderStatus, Omit<StatusChipProps, 'label'>> = {

@@ -2,8 +2,8 @@ import { buildTerms } from '../../../test/builders/buildChangeOrder';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { readStoredRecord } from '../../../test/scenarios/readStoredRecord';
-import type { ApprovalNote } from '../../domain/changeOrder';
-import type { ClosedStatus } from '../../domain/changeOrderTransitions';
+import type { ApprovalNote } from '../../domain/changeOrder/changeOrder';
+import type { ClosedStatus } from '../../domain/changeOrder/changeOrderTransitions';
 import { MAX_AMOUNT_MINOR } from '../../domain/limits';
 import {
   closeChangeOrder,

@@ -1,19 +1,19 @@
-import type { ApprovalNote, ChangeOrder } from '../../domain/changeOrder';
+import type { ApprovalNote, ChangeOrder } from '../../domain/changeOrder/changeOrder';
 import {
   calculateCostsWithinLimit,
   formatTotalLimitMessage,
   PHOTO_LIMIT_MESSAGE,
-} from '../../domain/changeOrderLimits';
-import { listStoredPhotos } from '../../domain/changeOrderPhotos';
+} from '../../domain/changeOrder/changeOrderLimits';
+import { listStoredPhotos } from '../../domain/changeOrder/changeOrderPhotos';
 import {
   applyApprovalNote,
   applyClosure,
   applyRevision,
   type ChangeOrderRevision,
   type ClosedStatus,
-} from '../../domain/changeOrderTransitions';
+} from '../../domain/changeOrder/changeOrderTransitions';
 import { UserFacingError } from '../../domain/errors';
-import { getById, type JobRecord, replaceById } from '../../domain/jobRecord';
+import { getById, type JobRecord, replaceById } from '../../domain/job/jobRecord';
 import { MAX_CHANGE_ORDER_PHOTO_COUNT } from '../../domain/limits';
 import type { Services } from '../../services/Services';
 import type { AppThunk } from '../../store/createAppStore';

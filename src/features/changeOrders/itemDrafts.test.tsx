@@ -9,7 +9,7 @@ import { openItem, openNewItemForm, openUnexpectedTab } from '../../../test/flow
 import { killAppAfterDraftWrite, listDraftKeys } from '../../../test/flows/drafts';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { enterText, pressButton } from '../../../test/userActions';
-import { saveDraft } from '../drafts/draftThunks';
+import { saveDraft } from '../../common/drafts/draftThunks';
 import { createEmptyItemInput } from './form/itemFormInput';
 import { getNewItemDraftId, isUnfinishedItem } from './itemDrafts';
 

@@ -1,5 +1,5 @@
-import { listStoredPhotos } from '../../domain/changeOrderPhotos';
-import type { JobRecord } from '../../domain/jobRecord';
+import { listStoredPhotos } from '../../domain/changeOrder/changeOrderPhotos';
+import type { JobRecord } from '../../domain/job/jobRecord';
 import type { DraftId } from '../../storage/drafts';
 import type { ItemFormInput } from './form/itemFormInput';
 

@@ -1,9 +1,9 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 
-import type { ChangeOrder } from '../../domain/changeOrder';
-import { useJobRecord } from '../jobs/JobRecordContext';
-import { getJobUrl } from '../navigation/routes';
+import { useJobRecord } from '../../common/job/JobRecordContext';
+import { getJobUrl } from '../../common/navigation/routes';
+import type { ChangeOrder } from '../../domain/changeOrder/changeOrder';
 
 export interface ChangeOrderProps {
   changeOrder: ChangeOrder;

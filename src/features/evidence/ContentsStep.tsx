@@ -1,7 +1,8 @@
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import type { ReactNode } from 'react';
 
-import { formatByteCount } from '../../domain/byteCountText';
+import { useJobRecord } from '../../common/job/JobRecordContext';
+import { formatByteCount } from '../../domain/text/byteCountText';
 import { Button } from '../../ui/Button';
 import { DetailList } from '../../ui/DetailList';
 import { EmptyState } from '../../ui/EmptyState';
@@ -9,7 +10,6 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { useJobRecord } from '../jobs/JobRecordContext';
 import { estimateArchiveByteCount } from './archive/archiveFiles';
 import { EvidenceHeader } from './EvidenceHeader';
 

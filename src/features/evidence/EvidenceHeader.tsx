@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { useJobRecord } from '../../common/job/JobRecordContext';
+import { navigateBack } from '../../common/navigation/routes';
 import { Header } from '../../ui/Header';
-import { useJobRecord } from '../jobs/JobRecordContext';
-import { navigateBack } from '../navigation/routes';
 
 export function EvidenceHeader(): ReactNode {
   const { job } = useJobRecord();

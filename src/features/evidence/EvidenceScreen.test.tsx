@@ -5,8 +5,8 @@ import { createFakeServices, PICKED_DIRECTORY_URI } from '../../../test/fakes/cr
 import { renderApp } from '../../../test/renderApp';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { pressButton } from '../../../test/userActions';
+import { getJobUrl } from '../../common/navigation/routes';
 import { deleteAllSharedFiles } from '../../storage/sharedFiles';
-import { getJobUrl } from '../navigation/routes';
 
 const FILE_NAME = 'Evidence_Dana-Whitfield_2027-03-01.zip';
 

@@ -1,16 +1,16 @@
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import { type ReactNode, useCallback } from 'react';
 
+import { TaskProgressBar } from '../../common/async/TaskProgressBar';
+import { useAsyncValue } from '../../common/async/useAsyncValue';
+import { useTaskMonitor } from '../../common/async/useTaskMonitor';
+import { useJobRecord } from '../../common/job/JobRecordContext';
 import { getUserMessage } from '../../domain/errors';
 import { useAppDispatch } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { TaskProgressBar } from '../async/TaskProgressBar';
-import { useAsyncValue } from '../async/useAsyncValue';
-import { useTaskMonitor } from '../async/useTaskMonitor';
-import { useJobRecord } from '../jobs/JobRecordContext';
 import { DeliveryStep } from './DeliveryStep';
 import { EvidenceHeader } from './EvidenceHeader';
 import { exportEvidence } from './evidenceThunks';

@@ -1,4 +1,4 @@
-import { createFileName } from '../../domain/fileName';
+import { createFileName } from '../../domain/text/fileName';
 import type { Services } from '../../services/Services';
 import type { Attachment } from '../../services/sharing';
 import { getToday } from '../../services/systemClock';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
+import { useAsyncAction } from '../../common/async/useAsyncAction';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
-import { useAsyncAction } from '../async/useAsyncAction';
 import { type EvidenceZip, renewEvidenceZip } from './evidenceThunks';
 
 const FAILURE_MESSAGES = {

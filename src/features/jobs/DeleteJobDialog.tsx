@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { formatCount } from '../../domain/countText';
-import type { JobRecord } from '../../domain/jobRecord';
+import { ConfirmActionDialog } from '../../common/async/ConfirmActionDialog';
+import { useAsyncAction } from '../../common/async/useAsyncAction';
+import type { JobRecord } from '../../domain/job/jobRecord';
+import { formatCount } from '../../domain/text/countText';
 import { useAppDispatch } from '../../store/hooks';
+import { deleteJob } from '../../store/jobThunks';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
-import { ConfirmActionDialog } from '../async/ConfirmActionDialog';
-import { useAsyncAction } from '../async/useAsyncAction';
-import { deleteJob } from './jobThunks';
 
 interface DeleteJobDialogProps {
   jobId: string;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { FormScreen } from '../../common/forms/FormScreen';
+import { useSchemaForm } from '../../common/forms/useSchemaForm';
+import { useJobRecord } from '../../common/job/JobRecordContext';
+import { useLocale } from '../../common/locale/localeHooks';
 import { useAppDispatch } from '../../store/hooks';
-import { FormScreen } from '../forms/FormScreen';
-import { useSchemaForm } from '../forms/useSchemaForm';
-import { useLocale } from '../locale/localeHooks';
+import { updateJob } from '../../store/jobThunks';
 import { JobFields } from './JobFields';
-import { useJobRecord } from './JobRecordContext';
 import { convertJobToInput, createJobSchema } from './jobSchema';
-import { updateJob } from './jobThunks';
 
 export function EditJobScreen(): ReactNode {
   const dispatch = useAppDispatch();

@@ -2,18 +2,18 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { formatCount } from '../../domain/countText';
-import { formatJobSubtitle, JOB_STATUS_LABELS } from '../../domain/job';
-import type { JobSummary } from '../../domain/jobSummary';
-import { formatMoney } from '../../domain/money';
+import { JobStatusChip } from '../../common/job/JobStatusChip';
+import { getJobUrl } from '../../common/navigation/routes';
+import { formatJobSubtitle, JOB_STATUS_LABELS } from '../../domain/job/job';
+import type { JobSummary } from '../../domain/job/jobSummary';
+import { formatMoney } from '../../domain/money/money';
+import { formatCount } from '../../domain/text/countText';
 import { Column, Row } from '../../ui/Stacks';
 import { StatusChip } from '../../ui/StatusChip';
 import { Text } from '../../ui/Text';
 import { borderWidths, colors, MAX_BAR_FONT_SCALE, radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { getJobUrl } from '../navigation/routes';
 import { JobCover } from './JobCover';
-import { JobStatusChip } from './JobStatusChip';
 
 interface JobCardProps {
   summary: JobSummary;

@@ -2,10 +2,10 @@ import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { StoredImage } from '../../common/photo/StoredImage';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { colors, sizes, spacing } from '../../ui/theme';
-import { StoredImage } from '../photos/StoredImage';
 
 interface JobCoverProps {
   filePath: string | null;

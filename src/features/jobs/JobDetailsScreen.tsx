@@ -5,22 +5,22 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
+import { useJobRecord } from '../../common/job/JobRecordContext';
+import { JobStatusChip } from '../../common/job/JobStatusChip';
+import { useLocale } from '../../common/locale/localeHooks';
+import { getJobUrl, navigateBack } from '../../common/navigation/routes';
 import { AUTHORIZED_TOTAL_LABEL } from '../../documents/parts/totals';
-import { sumAuthorizedMinor } from '../../domain/changeOrderCosts';
-import type { JobRecord } from '../../domain/jobRecord';
-import { formatMoney } from '../../domain/money';
-import { TRADE_LABELS } from '../../domain/trade';
+import { sumAuthorizedMinor } from '../../domain/changeOrder/changeOrderCosts';
+import type { JobRecord } from '../../domain/job/jobRecord';
+import { formatMoney } from '../../domain/money/money';
+import { TRADE_LABELS } from '../../domain/profile/trade';
 import { Button } from '../../ui/Button';
 import { type Detail, DetailList } from '../../ui/DetailList';
 import { Header } from '../../ui/Header';
 import { NavigationRow } from '../../ui/NavigationRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
-import { useLocale } from '../locale/localeHooks';
-import { getJobUrl, navigateBack } from '../navigation/routes';
 import { DeleteJobDialog } from './DeleteJobDialog';
-import { useJobRecord } from './JobRecordContext';
-import { JobStatusChip } from './JobStatusChip';
 
 function listJobDetails({ job, changeOrders }: JobRecord, locale: string): Detail[] {
   const formatAmount = (amountMinor: number | null): string =>

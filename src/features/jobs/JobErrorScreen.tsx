@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import { type ReactNode, useState } from 'react';
 
+import { navigateBack } from '../../common/navigation/routes';
 import { getUserMessage } from '../../domain/errors';
 import { UnreadableJobError } from '../../storage/storageErrors';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
-import { navigateBack } from '../navigation/routes';
 import { DeleteJobDialog } from './DeleteJobDialog';
 
 interface JobErrorScreenProps {

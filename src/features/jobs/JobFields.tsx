@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
-import type { CurrencyCode } from '../../domain/currency';
-import type { JobDetails } from '../../domain/job';
+import { FormSelectField, FormTextField } from '../../common/forms/FormFields';
+import { TRADE_OPTIONS } from '../../common/profile/profileFields';
+import type { JobDetails } from '../../domain/job/job';
+import type { CurrencyCode } from '../../domain/money/currency';
 import { Section } from '../../ui/Section';
-import { FormSelectField, FormTextField } from '../forms/FormFields';
-import { TRADE_OPTIONS } from '../settings/profileFields';
 import type { JobFormInput } from './jobSchema';
 
 interface JobFieldsProps {

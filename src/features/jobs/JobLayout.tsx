@@ -1,18 +1,18 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 
+import { useAsyncValue } from '../../common/async/useAsyncValue';
+import { PositionProvider } from '../../common/camera/PositionProvider';
+import { JobRecordContext } from '../../common/job/JobRecordContext';
+import { navigateBack } from '../../common/navigation/routes';
+import { STACK_OPTIONS } from '../../common/navigation/stackOptions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { loadJobRecord } from '../../store/jobRecordThunks';
 import { selectLoadedJob } from '../../store/loadedJobsSlice';
 import { Header } from '../../ui/Header';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
-import { useAsyncValue } from '../async/useAsyncValue';
-import { PositionProvider } from '../capture/PositionProvider';
-import { navigateBack } from '../navigation/routes';
-import { STACK_OPTIONS } from '../navigation/stackOptions';
 import { JobErrorScreen } from './JobErrorScreen';
-import { JobRecordContext } from './JobRecordContext';
 
 /** Loads the job once for all of its screens, and starts GPS before the camera needs it. */
 export function JobLayout(): ReactNode {

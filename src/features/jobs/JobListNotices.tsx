@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { formatCount } from '../../domain/countText';
+import { TaskProgressBar } from '../../common/async/TaskProgressBar';
+import { getJobUrl } from '../../common/navigation/routes';
+import { formatCount } from '../../domain/text/countText';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIndexRepair, selectUnreadableJobIds } from '../../store/jobListSlice';
+import { launchApp } from '../../store/launchThunks';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
-import { TaskProgressBar } from '../async/TaskProgressBar';
-import { launchApp } from '../launch/launchThunks';
-import { getJobUrl } from '../navigation/routes';
 
 /** Says when the list may be missing jobs. */
 export function JobListNotices(): ReactNode {

@@ -4,7 +4,7 @@ import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../test/renderApp';
 import { saveFirstJob, saveJob } from '../../../test/scenarios/JobScenario';
 import { enterText, pressControl } from '../../../test/userActions';
-import { updateJob } from './jobThunks';
+import { updateJob } from '../../store/jobThunks';
 
 it('shows the client, site, status, photo count and authorized total on a card', async () => {
   const services = createFakeServices();

@@ -3,8 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 
-import { JOB_STATUS_LABELS } from '../../domain/job';
-import { filterJobs, type JobFilter } from '../../domain/jobSearch';
+import { BackupReminder } from '../../common/backup/BackupReminder';
+import { useLocale } from '../../common/locale/localeHooks';
+import { JOB_STATUS_LABELS } from '../../domain/job/job';
+import { filterJobs, type JobFilter } from '../../domain/job/jobSearch';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectIndexRepair,
@@ -18,8 +20,6 @@ import { List } from '../../ui/List';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
-import { BackupReminder } from '../backup/BackupReminder';
-import { useLocale } from '../locale/localeHooks';
 import { FirstJobGuide } from './FirstJobGuide';
 import { JobCard } from './JobCard';
 import { JobListHeader } from './JobListHeader';

@@ -3,16 +3,16 @@ import { Tabs } from 'expo-router/js-tabs';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 
-import { formatJobSubtitle } from '../../domain/job';
+import { useJobRecord } from '../../common/job/JobRecordContext';
+import { getJobUrl, navigateBack } from '../../common/navigation/routes';
+import { LatestReadingBar } from '../../common/reading/LatestReadingBar';
+import { formatJobSubtitle } from '../../domain/job/job';
 import { useAppSelector } from '../../store/hooks';
 import { selectLoadedJob } from '../../store/loadedJobsSlice';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { Column } from '../../ui/Stacks';
-import { getJobUrl, navigateBack } from '../navigation/routes';
-import { LatestReadingBar } from '../readings/LatestReadingBar';
-import { useJobRecord } from './JobRecordContext';
 import { JobTabBar } from './JobTabBar';
 
 export function JobTabsLayout(): ReactNode {

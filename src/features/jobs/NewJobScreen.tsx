@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { FormScreen } from '../../common/forms/FormScreen';
+import { useSchemaForm } from '../../common/forms/useSchemaForm';
+import { useLocale } from '../../common/locale/localeHooks';
+import { getJobUrl } from '../../common/navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { createJob } from '../../store/jobThunks';
 import { selectProfile } from '../../store/sessionSlice';
-import { FormScreen } from '../forms/FormScreen';
-import { useSchemaForm } from '../forms/useSchemaForm';
-import { useLocale } from '../locale/localeHooks';
-import { getJobUrl } from '../navigation/routes';
 import { JobFields } from './JobFields';
 import { createEmptyJobInput, createJobSchema } from './jobSchema';
-import { createJob } from './jobThunks';
 
 export function NewJobScreen(): ReactNode {
   const dispatch = useAppDispatch();

@@ -1,12 +1,12 @@
 import { object, type ObjectSchema } from 'yup';
 
-import type { CurrencyCode } from '../../domain/currency';
-import type { Job, JobDetails } from '../../domain/job';
+import { createMoneySchema, formatMoneyInput } from '../../common/forms/numberSchemas';
+import { createTextSchema, emailSchema, phoneSchema } from '../../common/forms/textSchemas';
+import { tradeSchema } from '../../common/profile/profileFields';
+import type { Job, JobDetails } from '../../domain/job/job';
 import { MAX_TEXT_LENGTHS } from '../../domain/limits';
-import type { Trade } from '../../domain/trade';
-import { createMoneySchema, formatMoneyInput } from '../forms/numberSchemas';
-import { createTextSchema, emailSchema, phoneSchema } from '../forms/textSchemas';
-import { tradeSchema } from '../settings/profileFields';
+import type { CurrencyCode } from '../../domain/money/currency';
+import type { Trade } from '../../domain/profile/trade';
 
 export type JobFormInput = Record<keyof JobDetails, string>;
 

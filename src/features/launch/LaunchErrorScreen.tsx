@@ -1,13 +1,13 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { type ReactNode, useState } from 'react';
 
+import { DeleteAllDataDialog } from '../../common/profile/DeleteAllDataDialog';
 import { useAppDispatch } from '../../store/hooks';
+import { launchApp } from '../../store/launchThunks';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
-import { DeleteAllDataDialog } from './DeleteAllDataDialog';
-import { launchApp } from './launchThunks';
 
 interface LaunchErrorScreenProps {
   title: string;

@@ -1,15 +1,15 @@
 import { Stack } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
+import { STACK_OPTIONS } from '../../common/navigation/stackOptions';
+import { useSharedFileExpiry } from '../../common/sharing/useSharedFileExpiry';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { launchApp } from '../../store/launchThunks';
 import { selectSession } from '../../store/sessionSlice';
 import { Header } from '../../ui/Header';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
-import { STACK_OPTIONS } from '../navigation/stackOptions';
-import { useSharedFileExpiry } from '../sharing/useSharedFileExpiry';
 import { LaunchErrorScreen } from './LaunchErrorScreen';
-import { launchApp } from './launchThunks';
 import { UnreadableSettingsScreen } from './UnreadableSettingsScreen';
 
 const KEY_MISSING_MESSAGE =

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { useAsyncAction } from '../../common/async/useAsyncAction';
 import { useAppDispatch } from '../../store/hooks';
+import { resetSettings } from '../../store/launchThunks';
 import { Button } from '../../ui/Button';
 import { ErrorNotice } from '../../ui/Notice';
-import { useAsyncAction } from '../async/useAsyncAction';
 import { LaunchErrorScreen } from './LaunchErrorScreen';
-import { resetSettings } from './launchThunks';
 
 export function UnreadableSettingsScreen(): ReactNode {
   const dispatch = useAppDispatch();

@@ -1,8 +1,8 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 
+import { navigateBack } from '../../common/navigation/routes';
 import { MessageScreen } from '../../ui/MessageScreen';
-import { navigateBack } from '../navigation/routes';
 
 export function PhotoNotFoundScreen(): ReactNode {
   return (

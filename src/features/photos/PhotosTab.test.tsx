@@ -7,8 +7,8 @@ import { takeAndKeepPhoto } from '../../../test/flows/capture';
 import { renderApp } from '../../../test/renderApp';
 import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { pressButton, pressControl } from '../../../test/userActions';
+import { getJobUrl } from '../../common/navigation/routes';
 import { updateJobRecord } from '../../store/jobRecordThunks';
-import { getJobUrl } from '../navigation/routes';
 
 const PRIMARY_STYLE = { backgroundColor: '#FFD000' };
 

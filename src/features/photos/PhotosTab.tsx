@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 
-import { isPairComplete, listPhotoPairs } from '../../domain/photoPair';
+import { useJobRecord } from '../../common/job/JobRecordContext';
+import { getCaptureUrl } from '../../common/navigation/captureUrls';
+import { isPairComplete, listPhotoPairs } from '../../domain/photo/photoPair';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stacks';
-import { getCaptureUrl } from '../capture/captureUrls';
-import { useJobRecord } from '../jobs/JobRecordContext';
 import { JobPhotoList } from './list/JobPhotoList';
 
 export function PhotosTab(): ReactNode {

@@ -1,8 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import type { Photo } from '../../domain/photo';
-import { type CompletePhotoPair, isPairComplete, listPhotoPairs } from '../../domain/photoPair';
-import { useJobRecord } from '../jobs/JobRecordContext';
+import { useJobRecord } from '../../common/job/JobRecordContext';
+import type { Photo } from '../../domain/photo/photo';
+import {
+  type CompletePhotoPair,
+  isPairComplete,
+  listPhotoPairs,
+} from '../../domain/photo/photoPair';
 
 /** Returns the photo that the route's `photoId` names, if the job has it. */
 export function useRoutePhoto(): Photo | undefined {

@@ -5,8 +5,8 @@ import {
   isMarginUnsafe,
   type Measurements,
   MIN_SAFE_MARGIN_C,
-} from '../../domain/reading';
-import { formatMargin, formatTemperature, type TempUnit } from '../../domain/temperature';
+} from '../../domain/reading/reading';
+import { formatMargin, formatTemperature, type TempUnit } from '../../domain/reading/temperature';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Column, Row } from '../../ui/Stacks';

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { FormTextField } from '../../common/forms/FormFields';
+import { FormScreen } from '../../common/forms/FormScreen';
+import { useSchemaForm } from '../../common/forms/useSchemaForm';
+import { useJobRecord } from '../../common/job/JobRecordContext';
+import { useDisplayFormat } from '../../common/locale/localeHooks';
 import { useAppDispatch } from '../../store/hooks';
-import { FormTextField } from '../forms/FormFields';
-import { FormScreen } from '../forms/FormScreen';
-import { useSchemaForm } from '../forms/useSchemaForm';
-import { useJobRecord } from '../jobs/JobRecordContext';
-import { useDisplayFormat } from '../locale/localeHooks';
 import { DewPointPanel } from './DewPointPanel';
 import { createReadingSchema } from './readingSchema';
 import { saveReading } from './readingThunks';

@@ -3,8 +3,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { ReactNode } from 'react';
 
-import type { EnvReading } from '../../domain/reading';
-import { listReadingRows } from '../../domain/stampText';
+import { useJobRecord } from '../../common/job/JobRecordContext';
+import { useDisplayFormat } from '../../common/locale/localeHooks';
+import { getJobUrl, navigateBack } from '../../common/navigation/routes';
+import { listReadingRows } from '../../domain/photo/stampText';
+import type { EnvReading } from '../../domain/reading/reading';
 import { formatLocalTime, formatUtcTime } from '../../domain/time';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -15,9 +18,6 @@ import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { Column } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
-import { useJobRecord } from '../jobs/JobRecordContext';
-import { useDisplayFormat } from '../locale/localeHooks';
-import { getJobUrl, navigateBack } from '../navigation/routes';
 
 function ReadingCard({ reading }: { reading: EnvReading }): ReactNode {
   const { locale, tempUnit } = useDisplayFormat();

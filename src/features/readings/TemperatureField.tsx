@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
+import { FormTextField } from '../../common/forms/FormFields';
+import { useDisplayFormat } from '../../common/locale/localeHooks';
 import { Button } from '../../ui/Button';
-import { FormTextField } from '../forms/FormFields';
-import { useDisplayFormat } from '../locale/localeHooks';
 import type { ReadingFormInput, ReadingFormOutput } from './readingSchema';
 
 const MINUS_SIGN_PATTERN = /^[-−–]/;

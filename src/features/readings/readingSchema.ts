@@ -1,11 +1,19 @@
 import { type NumberSchema, object, type ObjectSchema } from 'yup';
 
-import { MAX_RH_PCT, MIN_RH_PCT } from '../../domain/dewPoint';
+import { createNumberSchema } from '../../common/forms/numberSchemas';
+import { createTextSchema } from '../../common/forms/textSchemas';
 import { MAX_TEXT_LENGTHS } from '../../domain/limits';
-import { MAX_TEMPERATURE_C, type Measurements, MIN_TEMPERATURE_C } from '../../domain/reading';
-import { convertToCelsius, formatTemperature, type TempUnit } from '../../domain/temperature';
-import { createNumberSchema } from '../forms/numberSchemas';
-import { createTextSchema } from '../forms/textSchemas';
+import { MAX_RH_PCT, MIN_RH_PCT } from '../../domain/reading/dewPoint';
+import {
+  MAX_TEMPERATURE_C,
+  type Measurements,
+  MIN_TEMPERATURE_C,
+} from '../../domain/reading/reading';
+import {
+  convertToCelsius,
+  formatTemperature,
+  type TempUnit,
+} from '../../domain/reading/temperature';
 
 const MAX_DECIMAL_COUNT = 2;
 

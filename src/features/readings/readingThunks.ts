@@ -1,4 +1,8 @@
-import { calculateDewPointResult, type EnvReading, type Measurements } from '../../domain/reading';
+import {
+  calculateDewPointResult,
+  type EnvReading,
+  type Measurements,
+} from '../../domain/reading/reading';
 import type { AppThunk } from '../../store/createAppStore';
 import { updateJobRecord } from '../../store/jobRecordThunks';
 

@@ -1,9 +1,9 @@
 import { type ReactNode, useMemo } from 'react';
 
+import { useJobRecord } from '../../common/job/JobRecordContext';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectKeyFingerprint, selectProfile } from '../../store/sessionSlice';
-import { useJobRecord } from '../jobs/JobRecordContext';
 import { createJobReport } from './jobReport';
 import { ReportScreen } from './ReportScreen';
 

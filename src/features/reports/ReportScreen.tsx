@@ -1,17 +1,17 @@
 import { mapValues } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
+import { navigateBack } from '../../common/navigation/routes';
+import { DocumentView } from '../../common/printing/DocumentView';
+import { printDocument } from '../../common/printing/printDocument';
+import { useDocumentTask } from '../../common/printing/useDocumentTask';
+import { SendControls } from '../../common/sharing/SendControls';
+import type { OutgoingPdf } from '../../common/sharing/sendDocument';
 import type { Bytes } from '../../domain/bytes';
-import { formatCount } from '../../domain/countText';
+import { formatCount } from '../../domain/text/countText';
 import { Header } from '../../ui/Header';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { navigateBack } from '../navigation/routes';
-import { DocumentView } from '../printing/DocumentView';
-import { printDocument } from '../printing/printDocument';
-import { useDocumentTask } from '../printing/useDocumentTask';
-import { SendControls } from '../sharing/SendControls';
-import type { OutgoingPdf } from '../sharing/sendDocument';
 import type { Report } from './Report';
 
 function createOutgoingPdf(pdfBytes: Bytes): OutgoingPdf {

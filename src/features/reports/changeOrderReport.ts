@@ -1,12 +1,12 @@
 import { compact, partition } from 'es-toolkit';
 
+import { listWeightedPhotos, PHOTO_WEIGHTS } from '../../common/printing/PrintableDocument';
+import { createDocumentMessage } from '../../common/sharing/documentMessage';
 import { renderChangeOrderHtml } from '../../documents/changeOrderHtml';
 import type { ChangeOrderDocument, ChangeOrderGroup } from '../../documents/documentInputs';
 import { formatChangeOrderNumbers } from '../../documents/referenceText';
-import type { JobRecord } from '../../domain/jobRecord';
-import type { Business } from '../../domain/profile';
-import { listWeightedPhotos, PHOTO_WEIGHTS } from '../printing/PrintableDocument';
-import { createDocumentMessage } from '../sharing/documentMessage';
+import type { JobRecord } from '../../domain/job/jobRecord';
+import type { Business } from '../../domain/profile/profile';
 import type { Report } from './Report';
 
 function formatGroupNumbers(groups: readonly ChangeOrderGroup[]): string {

@@ -1,10 +1,10 @@
+import { PHOTO_WEIGHTS } from '../../common/printing/PrintableDocument';
+import { createDocumentMessage } from '../../common/sharing/documentMessage';
 import { renderJobReportHtml } from '../../documents/jobReportHtml';
-import type { JobRecord } from '../../domain/jobRecord';
-import type { Business } from '../../domain/profile';
+import type { JobRecord } from '../../domain/job/jobRecord';
+import type { Business } from '../../domain/profile/profile';
 import { getLocalDate } from '../../domain/time';
 import type { CurrentTime } from '../../services/system';
-import { PHOTO_WEIGHTS } from '../printing/PrintableDocument';
-import { createDocumentMessage } from '../sharing/documentMessage';
 import type { Report } from './Report';
 
 export function createJobReport(

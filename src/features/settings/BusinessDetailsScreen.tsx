@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { object } from 'yup';
 
+import { FormSelectField, FormTextField } from '../../common/forms/FormFields';
+import { FormScreen } from '../../common/forms/FormScreen';
+import { createTextSchema, emailSchema, phoneSchema } from '../../common/forms/textSchemas';
+import { useSchemaForm } from '../../common/forms/useSchemaForm';
+import { businessNameSchema, TRADE_OPTIONS, tradeSchema } from '../../common/profile/profileFields';
 import { MAX_TEXT_LENGTHS } from '../../domain/limits';
-import { createBusinessSnapshot } from '../../domain/profile';
+import { createBusinessSnapshot } from '../../domain/profile/profile';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectProfile } from '../../store/sessionSlice';
 import { updateSettings } from '../../store/settingsThunks';
 import { Text } from '../../ui/Text';
-import { FormSelectField, FormTextField } from '../forms/FormFields';
-import { FormScreen } from '../forms/FormScreen';
-import { createTextSchema, emailSchema, phoneSchema } from '../forms/textSchemas';
-import { useSchemaForm } from '../forms/useSchemaForm';
-import { businessNameSchema, TRADE_OPTIONS, tradeSchema } from './profileFields';
 
 const businessSchema = object({
   businessName: businessNameSchema,

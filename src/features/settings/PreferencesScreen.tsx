@@ -2,21 +2,21 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { number, object, type ObjectSchema, string } from 'yup';
 
-import type { CurrencyCode } from '../../domain/currency';
-import { PAPER_SIZE_LABELS, type PaperSize } from '../../domain/paperSize';
-import type { Profile } from '../../domain/profile';
-import type { TempUnit } from '../../domain/temperature';
+import { FormChoiceField, FormSelectField, FormTextField } from '../../common/forms/FormFields';
+import { FormScreen } from '../../common/forms/FormScreen';
+import { createMoneySchema, formatMoneyInput } from '../../common/forms/numberSchemas';
+import { useSchemaForm } from '../../common/forms/useSchemaForm';
+import { useLocale } from '../../common/locale/localeHooks';
+import { CURRENCY_OPTIONS, currencySchema } from '../../common/profile/profileFields';
+import type { CurrencyCode } from '../../domain/money/currency';
+import { PAPER_SIZE_LABELS, type PaperSize } from '../../domain/pdf/paperSize';
+import type { Profile } from '../../domain/profile/profile';
+import type { TempUnit } from '../../domain/reading/temperature';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectProfile } from '../../store/sessionSlice';
 import { updateSettings } from '../../store/settingsThunks';
 import { listOptions } from '../../ui/ChoiceGroup';
 import { Notice } from '../../ui/Notice';
-import { FormChoiceField, FormSelectField, FormTextField } from '../forms/FormFields';
-import { FormScreen } from '../forms/FormScreen';
-import { createMoneySchema, formatMoneyInput } from '../forms/numberSchemas';
-import { useSchemaForm } from '../forms/useSchemaForm';
-import { useLocale } from '../locale/localeHooks';
-import { CURRENCY_OPTIONS, currencySchema } from './profileFields';
 
 type Preferences = Pick<Profile, 'currency' | 'defaultRate' | 'tempUnit' | 'paperSize'>;
 

@@ -5,9 +5,13 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
-import { formatMoney } from '../../domain/money';
-import { PAPER_SIZE_LABELS } from '../../domain/paperSize';
-import type { Profile } from '../../domain/profile';
+import { BackupSection } from '../../common/backup/BackupSection';
+import { useLocale } from '../../common/locale/localeHooks';
+import { navigateBack } from '../../common/navigation/routes';
+import { DeleteAllDataDialog } from '../../common/profile/DeleteAllDataDialog';
+import { formatMoney } from '../../domain/money/money';
+import { PAPER_SIZE_LABELS } from '../../domain/pdf/paperSize';
+import type { Profile } from '../../domain/profile/profile';
 import { formatFingerprintLines } from '../../domain/seal';
 import { useAppSelector } from '../../store/hooks';
 import { selectKeyFingerprint, selectProfile } from '../../store/sessionSlice';
@@ -17,10 +21,6 @@ import { NavigationRow } from '../../ui/NavigationRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { BackupSection } from '../backup/BackupSection';
-import { DeleteAllDataDialog } from '../launch/DeleteAllDataDialog';
-import { useLocale } from '../locale/localeHooks';
-import { navigateBack } from '../navigation/routes';
 
 function describePreferences(
   { currency, defaultRate, tempUnit, paperSize }: Profile,

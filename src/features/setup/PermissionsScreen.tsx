@@ -2,14 +2,14 @@ import Camera from 'lucide-react-native/icons/camera';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 
+import { ActionScreen } from '../../common/async/ActionScreen';
+import { useAsyncAction } from '../../common/async/useAsyncAction';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
 import { permissionsReviewed } from '../../store/sessionSlice';
 import { Button } from '../../ui/Button';
 import { type Step, StepList } from '../../ui/StepList';
 import { Text } from '../../ui/Text';
-import { ActionScreen } from '../async/ActionScreen';
-import { useAsyncAction } from '../async/useAsyncAction';
 
 const PERMISSION_STEPS: Step[] = [
   {

@@ -4,26 +4,26 @@ import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import type { ReactNode } from 'react';
 import { object } from 'yup';
 
-import { DEFAULT_CURRENCY } from '../../domain/currency';
-import { getRegionPaperSize } from '../../domain/paperSize';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectJobSummaries } from '../../store/jobListSlice';
-import { NavigationRow } from '../../ui/NavigationRow';
-import { Notice } from '../../ui/Notice';
-import { Column } from '../../ui/Stacks';
-import { ActionScreen } from '../async/ActionScreen';
-import { useAsyncAction } from '../async/useAsyncAction';
-import { FormSelectField, FormTextField } from '../forms/FormFields';
-import { useSchemaForm } from '../forms/useSchemaForm';
-import { useLocaleInfo } from '../locale/localeHooks';
+import { ActionScreen } from '../../common/async/ActionScreen';
+import { useAsyncAction } from '../../common/async/useAsyncAction';
+import { FormSelectField, FormTextField } from '../../common/forms/FormFields';
+import { useSchemaForm } from '../../common/forms/useSchemaForm';
+import { useLocaleInfo } from '../../common/locale/localeHooks';
 import {
   businessNameSchema,
   CURRENCY_OPTIONS,
   currencySchema,
   TRADE_OPTIONS,
   tradeSchema,
-} from '../settings/profileFields';
-import { completeSetup } from './setupThunks';
+} from '../../common/profile/profileFields';
+import { DEFAULT_CURRENCY } from '../../domain/money/currency';
+import { getRegionPaperSize } from '../../domain/pdf/paperSize';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectJobSummaries } from '../../store/jobListSlice';
+import { completeSetup } from '../../store/setupThunks';
+import { NavigationRow } from '../../ui/NavigationRow';
+import { Notice } from '../../ui/Notice';
+import { Column } from '../../ui/Stacks';
 import { WelcomeBanner } from './WelcomeBanner';
 
 const setupSchema = object({

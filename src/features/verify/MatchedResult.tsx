@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getById } from '../../domain/jobRecord';
+import { useLocale } from '../../common/locale/localeHooks';
+import { getById } from '../../domain/job/jobRecord';
 import { DetailList } from '../../ui/DetailList';
 import { List } from '../../ui/List';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
 import { Row } from '../../ui/Stacks';
-import { useLocale } from '../locale/localeHooks';
 import { PdfComparisonSection } from './PdfComparisonSection';
 import { SealedItemCard } from './SealedItemCard';
 import { listSealedItems } from './sealedItems';

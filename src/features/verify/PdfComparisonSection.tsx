@@ -1,6 +1,7 @@
 import FileSearch from 'lucide-react-native/icons/file-search';
 import { type ReactNode, useState } from 'react';
 
+import { useAsyncAction } from '../../common/async/useAsyncAction';
 import { useAppDispatch } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { ErrorNotice, Notice } from '../../ui/Notice';
@@ -8,7 +9,6 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import type { Tone } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { useAsyncAction } from '../async/useAsyncAction';
 import { comparePickedPdf, type PdfComparison } from './comparePickedPdf';
 import type { StoredCertificate } from './Verification';
 

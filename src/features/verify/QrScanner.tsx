@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CameraStartError } from '../../common/camera/CameraStartError';
 import { useServices } from '../../services/ServicesContext';
 import { Column } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
 import { borderWidths, colors, radii, spacing } from '../../ui/theme';
-import { CameraStartError } from '../camera/CameraStartError';
 
 const TARGET_SIZE = 240;
 

@@ -1,14 +1,14 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactNode, useCallback } from 'react';
 
+import { TaskProgressBar } from '../../common/async/TaskProgressBar';
+import { useAsyncValue } from '../../common/async/useAsyncValue';
+import { useTaskMonitor } from '../../common/async/useTaskMonitor';
 import { getUserMessage } from '../../domain/errors';
 import { useAppDispatch } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { TaskProgressBar } from '../async/TaskProgressBar';
-import { useAsyncValue } from '../async/useAsyncValue';
-import { useTaskMonitor } from '../async/useTaskMonitor';
 import { MatchedResult } from './MatchedResult';
 import { UnmatchedResult } from './UnmatchedResult';
 import { verifyQrText } from './verifyQrText';

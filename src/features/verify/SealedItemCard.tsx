@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatMoney } from '../../domain/money';
+import { useLocale } from '../../common/locale/localeHooks';
+import { StoredImage } from '../../common/photo/StoredImage';
+import { formatMoney } from '../../domain/money/money';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Stacks';
 import { StatusChip } from '../../ui/StatusChip';
 import { Text } from '../../ui/Text';
 import { radii, sizes } from '../../ui/theme';
-import { useLocale } from '../locale/localeHooks';
-import { StoredImage } from '../photos/StoredImage';
 import type { SealedItem } from './sealedItems';
 
 export function SealedItemCard({ content, thumbnailFilePath, isVoided }: SealedItem): ReactNode {

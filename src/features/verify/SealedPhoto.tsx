@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type Photo, PHOTO_KIND_LABELS } from '../../domain/photo';
-import { calculateAspectRatio } from '../../domain/photoGeometry';
-import { formatCaptureTime } from '../../domain/photoText';
+import { useLocale } from '../../common/locale/localeHooks';
+import { StoredImage } from '../../common/photo/StoredImage';
+import { type Photo, PHOTO_KIND_LABELS } from '../../domain/photo/photo';
+import { calculateAspectRatio } from '../../domain/photo/photoGeometry';
+import { formatCaptureTime } from '../../domain/photo/photoText';
 import { Column } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
 import { colors, radii } from '../../ui/theme';
-import { useLocale } from '../locale/localeHooks';
-import { StoredImage } from '../photos/StoredImage';
 
 /** One photo of the page 1 pair, uncropped. */
 export function SealedPhoto({ photo }: { photo: Photo }): ReactNode {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import type { Certificate } from '../../domain/certificate';
+import { useLocale } from '../../common/locale/localeHooks';
+import type { Certificate } from '../../domain/certificate/certificate';
 import { formatFingerprintLines } from '../../domain/seal';
 import { DetailList } from '../../ui/DetailList';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { useLocale } from '../locale/localeHooks';
 import { VerdictBanner } from './VerdictBanner';
 import type { ForeignVerification, MatchedVerification, Verification } from './Verification';
 import { listQrDetails, listSealDetails, listSummaryDetails } from './verificationDetails';

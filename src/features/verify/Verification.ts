@@ -1,6 +1,6 @@
-import type { Certificate } from '../../domain/certificate';
-import type { CertificateQr } from '../../domain/certificateQr';
-import type { JobRecord } from '../../domain/jobRecord';
+import type { Certificate } from '../../domain/certificate/certificate';
+import type { CertificateQr } from '../../domain/certificate/certificateQr';
+import type { JobRecord } from '../../domain/job/jobRecord';
 
 /** A certificate on this phone, with the job that holds it. */
 export interface StoredCertificate {

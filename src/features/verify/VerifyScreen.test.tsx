@@ -9,7 +9,7 @@ import { pressButton } from '../../../test/userActions';
 import { formatFingerprint } from '../../domain/seal';
 import type { Services } from '../../services/Services';
 import { updateJobRecord } from '../../store/jobRecordThunks';
-import { deleteJob, updateJob } from '../jobs/jobThunks';
+import { deleteJob, updateJob } from '../../store/jobThunks';
 
 async function openVerify(services: Services = createFakeServices()) {
   await renderApp({ services });

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
+import { CameraGate } from '../../common/camera/CameraGate';
+import { navigateBack } from '../../common/navigation/routes';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
-import { CameraGate } from '../camera/CameraGate';
-import { navigateBack } from '../navigation/routes';
 import { QrScanner } from './QrScanner';
 import { ResultScreen } from './ResultScreen';
 

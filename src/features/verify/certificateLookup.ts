@@ -1,5 +1,5 @@
-import type { CertificateQr } from '../../domain/certificateQr';
-import type { JobSummary } from '../../domain/jobSummary';
+import type { CertificateQr } from '../../domain/certificate/certificateQr';
+import type { JobSummary } from '../../domain/job/jobSummary';
 import { JobNotFoundError, UnreadableJobError } from '../../storage/storageErrors';
 import type { AppThunk } from '../../store/createAppStore';
 import { selectJobSummaries } from '../../store/jobListSlice';

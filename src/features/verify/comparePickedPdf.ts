@@ -1,5 +1,5 @@
 import { hashBytes } from '../../crypto/hash';
-import type { Certificate, StoredPdf } from '../../domain/certificate';
+import type { Certificate, StoredPdf } from '../../domain/certificate/certificate';
 import type { Services } from '../../services/Services';
 import { deleteTemporaryFile } from '../../storage/temporaryFiles';
 import type { AppThunk } from '../../store/createAppStore';

@@ -1,5 +1,5 @@
-import { filterByStatus } from '../../domain/changeOrder';
-import type { ChangeOrderContent } from '../../domain/changeOrderContent';
+import { filterByStatus } from '../../domain/changeOrder/changeOrder';
+import type { ChangeOrderContent } from '../../domain/changeOrder/changeOrderContent';
 import type { StoredCertificate } from './Verification';
 
 /** A change order as a certificate lists it. */

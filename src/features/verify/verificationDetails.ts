@@ -1,13 +1,13 @@
 import { AUTHORIZED_TOTAL_LABEL, listJobTotalRows } from '../../documents/parts/totals';
 import { formatCertificateReference } from '../../documents/referenceText';
-import type { Certificate } from '../../domain/certificate';
-import type { CertificateQr } from '../../domain/certificateQr';
-import { formatJobSubtitle } from '../../domain/job';
-import { formatMoney } from '../../domain/money';
+import type { Certificate } from '../../domain/certificate/certificate';
+import type { CertificateQr } from '../../domain/certificate/certificateQr';
+import { formatJobSubtitle } from '../../domain/job/job';
+import { formatMoney } from '../../domain/money/money';
 import { formatFingerprintLines, formatShortHash } from '../../domain/seal';
+import { findSignatureBySealHash } from '../../domain/signature/signatureLookup';
 import { formatDate, formatLocalTime, formatUtcTime } from '../../domain/time';
 import type { Detail } from '../../ui/DetailList';
-import { findSignatureBySealHash } from '../signatures/signatureLookup';
 import type { StoredCertificate } from './Verification';
 
 export function listSealDetails(keyFingerprint: string, payloadHash: string): Detail[] {

@@ -5,11 +5,11 @@ import { saveJob } from '../../../test/scenarios/JobScenario';
 import { launchStore, setUpStore } from '../../../test/scenarios/launchStore';
 import { replaceSigningKey } from '../../../test/scenarios/replaceSigningKey';
 import { saveSealedJob } from '../../../test/scenarios/saveSealedJob';
-import { type QrSummary, serializeQr } from '../../domain/certificateQr';
+import { type QrSummary, serializeQr } from '../../domain/certificate/certificateQr';
 import { createAppStore } from '../../store/createAppStore';
+import { deleteJob, updateJob } from '../../store/jobThunks';
+import { launchApp } from '../../store/launchThunks';
 import { selectKeyFingerprint } from '../../store/sessionSlice';
-import { deleteJob, updateJob } from '../jobs/jobThunks';
-import { launchApp } from '../launch/launchThunks';
 import { verifyQrText } from './verifyQrText';
 
 const OTHER_CERT_ID = '11111111-2222-4333-8444-555555555555';

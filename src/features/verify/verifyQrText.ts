@@ -1,6 +1,6 @@
 import { verifyCertificate, verifyQrSignature } from '../../crypto/verifyCertificate';
-import { type CertificateQr, serializeQr } from '../../domain/certificateQr';
-import { parseQrText } from '../../domain/parseQrText';
+import { type CertificateQr, serializeQr } from '../../domain/certificate/certificateQr';
+import { parseQrText } from '../../domain/certificate/parseQrText';
 import type { TaskMonitor } from '../../services/TaskMonitor';
 import type { AppThunk } from '../../store/createAppStore';
 import { selectIndexRepair, selectUnreadableJobIds } from '../../store/jobListSlice';

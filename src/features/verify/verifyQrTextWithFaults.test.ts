@@ -3,7 +3,7 @@ import { editQr } from '../../../test/scenarios/editedQrs';
 import { launchStore } from '../../../test/scenarios/launchStore';
 import { replaceStoredFile } from '../../../test/scenarios/replaceStoredFile';
 import { saveSealedJob } from '../../../test/scenarios/saveSealedJob';
-import { serializeQr } from '../../domain/certificateQr';
+import { serializeQr } from '../../domain/certificate/certificateQr';
 import { updateJobRecord } from '../../store/jobRecordThunks';
 import { verifyQrText } from './verifyQrText';
 

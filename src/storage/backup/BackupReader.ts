@@ -1,7 +1,7 @@
 import { decryptBytes } from '../../crypto/encryption';
 import type { PassphraseKey } from '../../crypto/passphraseKey';
 import type { Bytes } from '../../domain/bytes';
-import type { JobRecord } from '../../domain/jobRecord';
+import type { JobRecord } from '../../domain/job/jobRecord';
 import type { Services } from '../../services/Services';
 import type { PlaintextFile } from '../encryptedFiles';
 import { InvalidBackupError } from './backupErrors';

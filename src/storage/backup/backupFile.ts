@@ -1,4 +1,4 @@
-import { createFileName } from '../../domain/fileName';
+import { createFileName } from '../../domain/text/fileName';
 import { formatIsoTime, MS_PER_MINUTE } from '../../domain/time';
 import type { Services } from '../../services/Services';
 import type { Attachment } from '../../services/sharing';

@@ -2,9 +2,9 @@ import { uniq } from 'es-toolkit';
 
 import type { SigningKeyMaterial } from '../../crypto/keys';
 import type { KdfParameters } from '../../crypto/passphraseKey';
-import type { DateRange } from '../../domain/backupCoverage';
-import { type JobRecord, listFilePaths } from '../../domain/jobRecord';
-import type { Settings } from '../../domain/profile';
+import type { DateRange } from '../../domain/backup/backupCoverage';
+import { type JobRecord, listFilePaths } from '../../domain/job/jobRecord';
+import type { Settings } from '../../domain/profile/profile';
 import { UUID_SOURCE } from '../../domain/uuid';
 
 /** `docs/backup-format.md` specifies this version. */

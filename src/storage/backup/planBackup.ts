@@ -1,7 +1,7 @@
 import { noop, partition } from 'es-toolkit';
 
-import { type DateRange, isInDateRange } from '../../domain/backupCoverage';
-import type { JobSummary } from '../../domain/jobSummary';
+import { type DateRange, isInDateRange } from '../../domain/backup/backupCoverage';
+import type { JobSummary } from '../../domain/job/jobSummary';
 import type { FileSystem } from '../../services/fileSystem';
 import type { UnlockedStorage } from '../AppStorage';
 import { getDocumentUri, getJobFilesPath, getRecordPath } from '../paths';

@@ -4,9 +4,9 @@ import {
   describeUnreadableJob,
   describeUnreadableRevision,
   type ReportItem,
-} from '../../domain/backupReport';
+} from '../../domain/backup/backupReport';
 import type { Bytes } from '../../domain/bytes';
-import type { JobSummary } from '../../domain/jobSummary';
+import type { JobSummary } from '../../domain/job/jobSummary';
 import type { UnlockedStorage } from '../AppStorage';
 import { readEncryptedFile } from '../encryptedFiles';
 import type { StoredJob } from '../JobRepository';

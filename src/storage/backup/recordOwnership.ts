@@ -1,4 +1,4 @@
-import { type JobRecord, listFilePaths } from '../../domain/jobRecord';
+import { type JobRecord, listFilePaths } from '../../domain/job/jobRecord';
 import { getJobFilesPath } from '../paths';
 import { isEncryptedEntryName } from './backupFormat';
 

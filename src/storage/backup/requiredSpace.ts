@@ -1,5 +1,5 @@
-import { formatByteCount } from '../../domain/byteCountText';
 import { UserFacingError } from '../../domain/errors';
+import { formatByteCount } from '../../domain/text/byteCountText';
 import type { FileSystem } from '../../services/fileSystem';
 import { assertFreeSpace } from '../freeSpace';
 import { StorageFullError } from '../storageErrors';

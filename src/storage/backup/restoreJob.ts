@@ -1,8 +1,8 @@
 import { differenceBy } from 'es-toolkit';
 
 import { encryptBytes } from '../../crypto/encryption';
-import { type JobRecord, listFilePaths } from '../../domain/jobRecord';
-import type { RecordOutcome, RestoredJob } from '../../domain/restoreReport';
+import type { RecordOutcome, RestoredJob } from '../../domain/backup/restoreReport';
+import { type JobRecord, listFilePaths } from '../../domain/job/jobRecord';
 import type { UnlockedStorage } from '../AppStorage';
 import { type PlaintextFile, readEncryptedFile } from '../encryptedFiles';
 import type { StoredJob } from '../JobRepository';

@@ -1,4 +1,4 @@
-import type { RestoredJob } from '../../domain/restoreReport';
+import type { RestoredJob } from '../../domain/backup/restoreReport';
 import type { UnlockedStorage } from '../AppStorage';
 import { NewerFormatError } from '../storageErrors';
 import { RestoreInterruptedError } from './backupErrors';

@@ -1,6 +1,6 @@
 import type { ChangeOrderGroup } from '../../../src/documents/documentInputs';
-import { buildChangeOrderReview } from '../../../src/domain/changeOrderContent';
-import { getById, type JobRecord } from '../../../src/domain/jobRecord';
+import { buildChangeOrderReview } from '../../../src/domain/changeOrder/changeOrderReview';
+import { getById, type JobRecord } from '../../../src/domain/job/jobRecord';
 import { KEY_FINGERPRINT } from '../../builders/constants';
 import { PRINTED_PROFILE } from './buildPrintedJobRecord';
 

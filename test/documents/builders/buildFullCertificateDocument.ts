@@ -2,7 +2,7 @@ import { mapValues } from 'es-toolkit';
 
 import type { CertificateDocument } from '../../../src/documents/documentInputs';
 import { MAX_TEXT_LENGTHS } from '../../../src/domain/limits';
-import { createPhotoSnapshot } from '../../../src/domain/photo';
+import { createPhotoSnapshot } from '../../../src/domain/photo/photo';
 import { buildJob } from '../../builders/buildJob';
 import { buildPhoto } from '../../builders/buildPhoto';
 import { buildProfile } from '../../builders/buildProfile';

@@ -1,5 +1,5 @@
 import type { JobReportDocument } from '../../../src/documents/documentInputs';
-import type { JobRecord } from '../../../src/domain/jobRecord';
+import type { JobRecord } from '../../../src/domain/job/jobRecord';
 import { KEY_FINGERPRINT, TIME_UTC, UTC_OFFSET_MINUTES } from '../../builders/constants';
 import { PRINTED_PROFILE } from './buildPrintedJobRecord';
 

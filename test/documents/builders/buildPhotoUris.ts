@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import type { PhotoStamp } from '../../../src/domain/photo';
+import type { PhotoStamp } from '../../../src/domain/photo/photo';
 
 const DOWNSCALE_FACTOR = 8;
 

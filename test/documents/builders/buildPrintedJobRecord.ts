@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import type { JobRecord } from '../../../src/domain/jobRecord';
+import type { JobRecord } from '../../../src/domain/job/jobRecord';
 import { buildChangeOrder, buildTerms } from '../../builders/buildChangeOrder';
 import { buildJob, buildJobRecord } from '../../builders/buildJob';
 import { buildPhoto } from '../../builders/buildPhoto';

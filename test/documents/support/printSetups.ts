@@ -2,7 +2,7 @@ import type { Browser } from '@playwright/test';
 
 import { IOS_PRINT_SCALE } from '../../../dev/node/printPdf';
 import type { DocumentOptions } from '../../../src/documents/documentInputs';
-import type { PaperSize } from '../../../src/domain/paperSize';
+import type { PaperSize } from '../../../src/domain/pdf/paperSize';
 import { buildDocumentOptions } from '../builders/buildDocumentOptions';
 
 export interface PrintSetup {

@@ -1,1 +1,1 @@
-export { CountersignScreen as default } from '../../../features/signing/CountersignScreen';
+export { CountersignScreen as default } from '../../../features/changeOrders/signing/CountersignScreen';

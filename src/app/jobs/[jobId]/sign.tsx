@@ -1,1 +1,1 @@
-export { SignScreen as default } from '../../../features/signing/SignScreen';
+export { SignScreen as default } from '../../../features/changeOrders/signing/SignScreen';

@@ -2,14 +2,14 @@ import { sumBy } from 'es-toolkit';
 import truncate from 'es-toolkit/compat/truncate';
 import type { ReactNode } from 'react';
 
+import { AmountTable } from '../../../common/job/AmountTable';
+import { useLocale } from '../../../common/locale/localeHooks';
 import { AUTHORIZED_TOTAL_LABEL } from '../../../documents/parts/totals';
-import type { CertificateContent } from '../../../domain/certificate';
-import type { AmountRow } from '../../../domain/changeOrderText';
-import { formatCount } from '../../../domain/countText';
-import { formatMoney } from '../../../domain/money';
+import type { CertificateContent } from '../../../domain/certificate/certificate';
+import type { AmountRow } from '../../../domain/changeOrder/changeOrderText';
+import { formatMoney } from '../../../domain/money/money';
+import { formatCount } from '../../../domain/text/countText';
 import { Text } from '../../../ui/Text';
-import { AmountTable } from '../../changeOrders/AmountTable';
-import { useLocale } from '../../locale/localeHooks';
 
 /** The form is not virtualized, so further items share one row. */
 const MAX_LISTED_ITEM_COUNT = 20;

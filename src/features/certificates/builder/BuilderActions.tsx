@@ -4,7 +4,7 @@ import FileBadge from 'lucide-react-native/icons/file-badge';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { CertificateContent } from '../../../domain/certificate';
+import type { CertificateContent } from '../../../domain/certificate/certificate';
 import { Button } from '../../../ui/Button';
 import { FieldError } from '../../../ui/Field';
 import { Row } from '../../../ui/Stacks';

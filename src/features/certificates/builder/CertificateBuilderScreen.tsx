@@ -1,12 +1,15 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 
-import { type CertificateChoices, listCompletePairs } from '../../../domain/certificateChoices';
+import { DraftLoadScreen } from '../../../common/drafts/DraftLoadScreen';
+import { useStoredDraft } from '../../../common/drafts/useStoredDraft';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { navigateBack } from '../../../common/navigation/routes';
+import {
+  type CertificateChoices,
+  listCompletePairs,
+} from '../../../domain/certificate/certificateChoices';
 import { MessageScreen } from '../../../ui/MessageScreen';
-import { DraftLoadScreen } from '../../drafts/DraftLoadScreen';
-import { useStoredDraft } from '../../drafts/useStoredDraft';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { navigateBack } from '../../navigation/routes';
 import { CertificateBuilder } from './CertificateBuilder';
 
 /** Mounts the builder once the job has a pair and the draft has loaded. */

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
+import { DateField } from '../../../common/forms/DateField';
+import { FormTextField } from '../../../common/forms/FormFields';
 import { MAX_TEXT_LENGTHS } from '../../../domain/limits';
 import { Section } from '../../../ui/Section';
-import { DateField } from '../../forms/DateField';
-import { FormTextField } from '../../forms/FormFields';
 import { ExcludedItemsNotice } from '../ExcludedItemsNotice';
 import { AuthorizedItems } from './AuthorizedItems';
 import { PairField } from './PairField';

@@ -1,10 +1,10 @@
 import Images from 'lucide-react-native/icons/images';
 import { type ReactNode, useState } from 'react';
 
-import { listCompletePairs } from '../../../domain/certificateChoices';
-import type { CompletePhotoPair } from '../../../domain/photoPair';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { listCompletePairs } from '../../../domain/certificate/certificateChoices';
+import type { CompletePhotoPair } from '../../../domain/photo/photoPair';
 import { Button } from '../../../ui/Button';
-import { useJobRecord } from '../../jobs/JobRecordContext';
 import { PairPickerModal } from './PairPickerModal';
 import { PairThumbnails } from './PairThumbnails';
 

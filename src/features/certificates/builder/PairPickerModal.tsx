@@ -2,7 +2,12 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 
-import { type CompletePhotoPair, isPairComplete, listPhotoPairs } from '../../../domain/photoPair';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import {
+  type CompletePhotoPair,
+  isPairComplete,
+  listPhotoPairs,
+} from '../../../domain/photo/photoPair';
 import { Card } from '../../../ui/Card';
 import { FullScreenModal } from '../../../ui/FullScreenModal';
 import { Header } from '../../../ui/Header';
@@ -12,7 +17,6 @@ import { Screen } from '../../../ui/Screen';
 import { Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
-import { useJobRecord } from '../../jobs/JobRecordContext';
 import { PairThumbnails } from './PairThumbnails';
 
 interface PairPickerModalProps {

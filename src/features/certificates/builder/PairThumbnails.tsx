@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PHOTO_KIND_LABELS } from '../../../domain/photo';
-import type { CompletePhotoPair } from '../../../domain/photoPair';
+import { StoredImage } from '../../../common/photo/StoredImage';
+import { PHOTO_KIND_LABELS } from '../../../domain/photo/photo';
+import type { CompletePhotoPair } from '../../../domain/photo/photoPair';
 import { Column, Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
 import { colors, radii } from '../../../ui/theme';
-import { StoredImage } from '../../photos/StoredImage';
 
 export function PairThumbnails({ pair }: { pair: CompletePhotoPair }): ReactNode {
   return (

@@ -1,13 +1,13 @@
 import { type ReactNode, useMemo } from 'react';
 
-import type { CertificateContent } from '../../../domain/certificate';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { DocumentView } from '../../../common/printing/DocumentView';
+import { previewDocument } from '../../../common/printing/renderDocument';
+import { useDocumentTask } from '../../../common/printing/useDocumentTask';
+import type { CertificateContent } from '../../../domain/certificate/certificate';
 import { FullScreenModal } from '../../../ui/FullScreenModal';
 import { Header } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { DocumentView } from '../../printing/DocumentView';
-import { previewDocument } from '../../printing/renderDocument';
-import { useDocumentTask } from '../../printing/useDocumentTask';
 import { createPrintableCertificate } from '../printableCertificate';
 import type { SignaturesByRole } from './useCertificateSignatures';
 

@@ -2,18 +2,21 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { SignatureInput, SignerRole } from '../../../domain/signature';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { useLocale } from '../../../common/locale/localeHooks';
+import { SignatureImage } from '../../../common/signaturePad/SignatureImage';
+import { SignaturePadModal } from '../../../common/signaturePad/SignaturePadModal';
+import {
+  CLIENT_CONSENT_TEXT,
+  CONTRACTOR_CONSENT_TEXT,
+} from '../../../domain/signature/consentTexts';
+import type { SignatureInput, SignerRole } from '../../../domain/signature/signature';
+import { getDefaultContractorName } from '../../../domain/signature/signatureLookup';
 import { Button } from '../../../ui/Button';
 import { DetailList } from '../../../ui/DetailList';
 import { Field } from '../../../ui/Field';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { useLocale } from '../../locale/localeHooks';
-import { CLIENT_CONSENT_TEXT, CONTRACTOR_CONSENT_TEXT } from '../../signatures/consentTexts';
-import { SignatureImage } from '../../signatures/SignatureImage';
-import { getDefaultContractorName } from '../../signatures/signatureLookup';
-import { SignaturePadModal } from '../../signatures/SignaturePadModal';
 import { listCertificateDetails } from '../certificateDetails';
 import type { CertificateForm } from './useCertificateForm';
 import type { SignaturesByRole } from './useCertificateSignatures';

@@ -2,22 +2,22 @@ import { useMemo, useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { object, type ObjectSchema, string } from 'yup';
 
-import type { CertificateContent } from '../../../domain/certificate';
+import { createTextSchema } from '../../../common/forms/textSchemas';
+import { useSchemaForm } from '../../../common/forms/useSchemaForm';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import type { CertificateContent } from '../../../domain/certificate/certificate';
 import {
   type CertificateChoices,
   findCompletePair,
   getInitialChoices,
-} from '../../../domain/certificateChoices';
-import { buildCertificateContent } from '../../../domain/certificateContent';
+} from '../../../domain/certificate/certificateChoices';
+import { buildCertificateContent } from '../../../domain/certificate/certificateContent';
 import { MAX_TEXT_LENGTHS } from '../../../domain/limits';
-import type { CompletePhotoPair } from '../../../domain/photoPair';
+import type { CompletePhotoPair } from '../../../domain/photo/photoPair';
 import { useServices } from '../../../services/ServicesContext';
 import { getToday } from '../../../services/systemClock';
 import { useAppSelector } from '../../../store/hooks';
 import { selectKeyFingerprint, selectProfile } from '../../../store/sessionSlice';
-import { createTextSchema } from '../../forms/textSchemas';
-import { useSchemaForm } from '../../forms/useSchemaForm';
-import { useJobRecord } from '../../jobs/JobRecordContext';
 
 const choicesSchema: ObjectSchema<CertificateChoices> = object({
   pairId: string().defined(),

@@ -1,8 +1,8 @@
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 
-import type { CertificateContent } from '../../../domain/certificate';
-import type { SignatureInput, SignerRole } from '../../../domain/signature';
+import type { CertificateContent } from '../../../domain/certificate/certificate';
+import type { SignatureInput, SignerRole } from '../../../domain/signature/signature';
 
 export type SignaturesByRole = Record<SignerRole, SignatureInput | null>;
 

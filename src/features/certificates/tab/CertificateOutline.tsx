@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
 import { AUTHORIZED_TOTAL_LABEL } from '../../../documents/parts/totals';
-import { listCompletePairs } from '../../../domain/certificateChoices';
-import { sumAuthorizedMinor } from '../../../domain/changeOrderCosts';
-import { formatCount } from '../../../domain/countText';
+import { listCompletePairs } from '../../../domain/certificate/certificateChoices';
+import { sumAuthorizedMinor } from '../../../domain/changeOrder/changeOrderCosts';
+import { formatCount } from '../../../domain/text/countText';
 import { DetailList } from '../../../ui/DetailList';
 import { Section } from '../../../ui/Section';
-import { useAmountFormatter } from '../../changeOrders/useAmountFormatter';
-import { useJobRecord } from '../../jobs/JobRecordContext';
 
 /** What the job's first certificate will be made from. */
 export function CertificateOutline(): ReactNode {

@@ -4,7 +4,7 @@ import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { findPreviewHtml, openCertificateTab } from '../../../../test/flows/certificates';
 import { saveFirstJob } from '../../../../test/scenarios/JobScenario';
 import { pickDate, pressButton } from '../../../../test/userActions';
-import { updateJob } from '../../jobs/jobThunks';
+import { updateJob } from '../../../store/jobThunks';
 import { markWorkComplete } from '../certificateThunks';
 
 it('offers the missing After photo while Generate certificate is disabled', async () => {

@@ -5,15 +5,18 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Send from 'lucide-react-native/icons/send';
 import { type ReactNode, useMemo } from 'react';
 
-import { listChangedParts, listCompletePairs } from '../../../domain/certificateChoices';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { getJobUrl } from '../../../common/navigation/routes';
+import {
+  listChangedParts,
+  listCompletePairs,
+} from '../../../domain/certificate/certificateChoices';
 import { useAppSelector } from '../../../store/hooks';
 import { selectProfile } from '../../../store/sessionSlice';
 import { Button } from '../../../ui/Button';
 import { NavigationRow } from '../../../ui/NavigationRow';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { getJobUrl } from '../../navigation/routes';
 import { ExcludedItemsNotice } from '../ExcludedItemsNotice';
 import { CertificateOutline } from './CertificateOutline';
 import { CompletionCard } from './CompletionCard';

@@ -2,6 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 
+import { useAsyncAction } from '../../../common/async/useAsyncAction';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { JobStatusChip } from '../../../common/job/JobStatusChip';
+import { useLocale } from '../../../common/locale/localeHooks';
 import { formatDate } from '../../../domain/time';
 import { useAppDispatch } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
@@ -9,10 +13,6 @@ import { Card } from '../../../ui/Card';
 import { ErrorNotice } from '../../../ui/Notice';
 import { Column, Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
-import { useAsyncAction } from '../../async/useAsyncAction';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { JobStatusChip } from '../../jobs/JobStatusChip';
-import { useLocale } from '../../locale/localeHooks';
 import { reopenJob } from '../certificateThunks';
 import { MarkCompleteDialog } from './MarkCompleteDialog';
 

@@ -3,12 +3,12 @@ import FileBadge from 'lucide-react-native/icons/file-badge';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import type { ReactNode } from 'react';
 
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { useLocale } from '../../../common/locale/localeHooks';
+import { getJobUrl } from '../../../common/navigation/routes';
 import { formatLocalTime } from '../../../domain/time';
 import { NavigationRow } from '../../../ui/NavigationRow';
 import { Section } from '../../../ui/Section';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { useLocale } from '../../locale/localeHooks';
-import { getJobUrl } from '../../navigation/routes';
 
 /** Newest first. */
 export function IssuedVersionList(): ReactNode {

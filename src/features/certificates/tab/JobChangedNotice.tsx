@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { CertificatePart } from '../../../domain/certificateChoices';
+import type { CertificatePart } from '../../../domain/certificate/certificateChoices';
 import { Notice } from '../../../ui/Notice';
 
 const PART_NAMES: Record<CertificatePart, string> = {

@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 
+import { useAsyncAction } from '../../../common/async/useAsyncAction';
+import { DateField } from '../../../common/forms/DateField';
 import { useServices } from '../../../services/ServicesContext';
 import { getToday } from '../../../services/systemClock';
 import { useAppDispatch } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
 import { ErrorNotice } from '../../../ui/Notice';
-import { useAsyncAction } from '../../async/useAsyncAction';
-import { DateField } from '../../forms/DateField';
 import { markWorkComplete } from '../certificateThunks';
 
 interface MarkCompleteDialogProps {

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 
-import { listPhotoPairs } from '../../../domain/photoPair';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { getAfterCaptureUrl, getCaptureUrl } from '../../../common/navigation/captureUrls';
+import { listPhotoPairs } from '../../../domain/photo/photoPair';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
-import { getAfterCaptureUrl, getCaptureUrl } from '../../capture/captureUrls';
-import { useJobRecord } from '../../jobs/JobRecordContext';
 
 /** Offers the next photo that a job without a complete pair needs. */
 export function MissingPairNotice(): ReactNode {

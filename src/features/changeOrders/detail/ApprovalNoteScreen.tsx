@@ -2,23 +2,23 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { object, type ObjectSchema, string } from 'yup';
 
+import { DateField } from '../../../common/forms/DateField';
+import { FormChoiceField, FormTextField } from '../../../common/forms/FormFields';
+import { FormScreen } from '../../../common/forms/FormScreen';
+import { createTextSchema } from '../../../common/forms/textSchemas';
+import { useSchemaForm } from '../../../common/forms/useSchemaForm';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
 import {
   APPROVAL_METHOD_LABELS,
   type ApprovalMethod,
   type ApprovalNote,
-} from '../../../domain/changeOrder';
+} from '../../../domain/changeOrder/changeOrder';
 import { MAX_TEXT_LENGTHS } from '../../../domain/limits';
 import { useServices } from '../../../services/ServicesContext';
 import { getToday } from '../../../services/systemClock';
 import { useAppDispatch } from '../../../store/hooks';
 import { listOptions } from '../../../ui/ChoiceGroup';
 import { Notice } from '../../../ui/Notice';
-import { DateField } from '../../forms/DateField';
-import { FormChoiceField, FormTextField } from '../../forms/FormFields';
-import { FormScreen } from '../../forms/FormScreen';
-import { createTextSchema } from '../../forms/textSchemas';
-import { useSchemaForm } from '../../forms/useSchemaForm';
-import { useJobRecord } from '../../jobs/JobRecordContext';
 import { saveApprovalNote } from '../changeOrderThunks';
 import { type ChangeOrderProps, withChangeOrder } from '../withChangeOrder';
 

@@ -1,18 +1,21 @@
 import type { ReactNode } from 'react';
 import { object } from 'yup';
 
-import { type ClosedStatus, VOID_REASON_MESSAGE } from '../../../domain/changeOrderTransitions';
+import { FormTextField } from '../../../common/forms/FormFields';
+import { FormScreen } from '../../../common/forms/FormScreen';
+import { createTextSchema } from '../../../common/forms/textSchemas';
+import { useSchemaForm } from '../../../common/forms/useSchemaForm';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
+import {
+  type ClosedStatus,
+  VOID_REASON_MESSAGE,
+} from '../../../domain/changeOrder/changeOrderTransitions';
 import { MAX_TEXT_LENGTHS } from '../../../domain/limits';
 import { useAppDispatch } from '../../../store/hooks';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
-import { FormTextField } from '../../forms/FormFields';
-import { FormScreen } from '../../forms/FormScreen';
-import { createTextSchema } from '../../forms/textSchemas';
-import { useSchemaForm } from '../../forms/useSchemaForm';
-import { useJobRecord } from '../../jobs/JobRecordContext';
 import { closeChangeOrder } from '../changeOrderThunks';
-import { useAmountFormatter } from '../useAmountFormatter';
 import { type ChangeOrderProps, withChangeOrder } from '../withChangeOrder';
 
 const reasonSchema = createTextSchema(MAX_TEXT_LENGTHS.reason);

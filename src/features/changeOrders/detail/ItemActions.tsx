@@ -6,10 +6,14 @@ import Send from 'lucide-react-native/icons/send';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import {
+  getCountersignUrl,
+  getItemUrl,
+  getSendUrl,
+} from '../../../common/navigation/changeOrderUrls';
 import { NavigationRow } from '../../../ui/NavigationRow';
 import { Section } from '../../../ui/Section';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { getCountersignUrl, getItemUrl, getSendUrl } from '../changeOrderUrls';
 import type { ChangeOrderProps } from '../withChangeOrder';
 
 function PendingActions({ changeOrder: { id, approvalNote } }: ChangeOrderProps): ReactNode {

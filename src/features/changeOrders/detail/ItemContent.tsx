@@ -1,20 +1,23 @@
 import type { ReactNode } from 'react';
 
+import { AmountTable } from '../../../common/job/AmountTable';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { useLocale } from '../../../common/locale/localeHooks';
+import { SignatureImage } from '../../../common/signaturePad/SignatureImage';
 import { formatChangeOrderNumbers } from '../../../documents/referenceText';
-import { buildChangeOrderContent } from '../../../domain/changeOrderContent';
-import { listSummaryRows } from '../../../domain/changeOrderText';
+import { buildChangeOrderContent } from '../../../domain/changeOrder/changeOrderReview';
+import { listSummaryRows } from '../../../domain/changeOrder/changeOrderText';
+import {
+  getSignedChangeOrder,
+  type SignedChangeOrder,
+} from '../../../domain/changeOrder/signedChangeOrder';
 import { formatShortHash } from '../../../domain/seal';
-import type { Signature } from '../../../domain/signature';
-import { getSignedChangeOrder, type SignedChangeOrder } from '../../../domain/signedChangeOrder';
+import type { Signature } from '../../../domain/signature/signature';
 import { useAppSelector } from '../../../store/hooks';
 import { selectKeyFingerprint } from '../../../store/sessionSlice';
 import { DetailList } from '../../../ui/DetailList';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { useLocale } from '../../locale/localeHooks';
-import { SignatureImage } from '../../signatures/SignatureImage';
-import { AmountTable } from '../AmountTable';
 import type { ChangeOrderProps } from '../withChangeOrder';
 import { ItemTerms } from './ItemTerms';
 

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { getItemUrl, getSendUrl, getSignUrl } from '../../../common/navigation/changeOrderUrls';
 import { Button } from '../../../ui/Button';
 import { Row } from '../../../ui/Stacks';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { getItemUrl, getSendUrl, getSignUrl } from '../changeOrderUrls';
 import type { ChangeOrderProps } from '../withChangeOrder';
 
 export function ItemFooter({ changeOrder: { id, status } }: ChangeOrderProps): ReactNode {

@@ -5,8 +5,8 @@ import { openItem } from '../../../../test/flows/changeOrders';
 import { renderApp } from '../../../../test/renderApp';
 import { saveFirstJob } from '../../../../test/scenarios/JobScenario';
 import { enterText, pickDate, pressButton, pressControl } from '../../../../test/userActions';
-import { updateJob } from '../../jobs/jobThunks';
-import { getItemUrl } from '../changeOrderUrls';
+import { getItemUrl } from '../../../common/navigation/changeOrderUrls';
+import { updateJob } from '../../../store/jobThunks';
 
 async function saveJobWithPendingItem() {
   const job = await saveFirstJob(createFakeServices(), { originalPriceMinor: 100_000 });

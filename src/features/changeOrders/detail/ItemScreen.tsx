@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { getItemUrl } from '../../../common/navigation/changeOrderUrls';
+import { navigateBack } from '../../../common/navigation/routes';
 import { Header } from '../../../ui/Header';
 import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { navigateBack } from '../../navigation/routes';
-import { getItemUrl } from '../changeOrderUrls';
 import { type ChangeOrderProps, withChangeOrder } from '../withChangeOrder';
 import { ItemActions } from './ItemActions';
 import { ItemContent } from './ItemContent';

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
+import { useLocale } from '../../../common/locale/localeHooks';
 import {
   APPROVAL_METHOD_LABELS,
   type ApprovalNote,
   CHANGE_ORDER_STATUS_LABELS,
-} from '../../../domain/changeOrder';
+} from '../../../domain/changeOrder/changeOrder';
 import { formatDate, formatLocalTime } from '../../../domain/time';
 import { Notice } from '../../../ui/Notice';
 import { Column, Row } from '../../../ui/Stacks';
-import { useLocale } from '../../locale/localeHooks';
 import { ItemAmount } from '../ItemAmount';
 import { ItemStatusChip } from '../ItemStatusChip';
 import type { ChangeOrderProps } from '../withChangeOrder';

@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ChangeOrderContent } from '../../../domain/changeOrderContent';
-import { listStoredPhotos } from '../../../domain/changeOrderPhotos';
+import { AmountTable } from '../../../common/job/AmountTable';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
+import { useLocale } from '../../../common/locale/localeHooks';
+import type { ChangeOrderContent } from '../../../domain/changeOrder/changeOrderContent';
+import { listStoredPhotos } from '../../../domain/changeOrder/changeOrderPhotos';
 import {
   formatPaymentEffect,
   formatScheduleEffect,
   listCostRows,
-} from '../../../domain/changeOrderText';
+} from '../../../domain/changeOrder/changeOrderText';
 import { Section } from '../../../ui/Section';
 import { Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { useLocale } from '../../locale/localeHooks';
-import { AmountTable } from '../AmountTable';
 import { ItemPhoto } from '../ItemPhoto';
-import { useAmountFormatter } from '../useAmountFormatter';
 
 const PHOTO_HEIGHT = 160;
 

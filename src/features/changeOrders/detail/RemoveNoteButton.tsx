@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
+import { ConfirmActionDialog } from '../../../common/async/ConfirmActionDialog';
+import { useAsyncAction } from '../../../common/async/useAsyncAction';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { useAppDispatch } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
-import { ConfirmActionDialog } from '../../async/ConfirmActionDialog';
-import { useAsyncAction } from '../../async/useAsyncAction';
-import { useJobRecord } from '../../jobs/JobRecordContext';
 import { saveApprovalNote } from '../changeOrderThunks';
 import type { ChangeOrderProps } from '../withChangeOrder';
 

@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
+import { DraftLoadScreen } from '../../../common/drafts/DraftLoadScreen';
+import { useStoredDraft } from '../../../common/drafts/useStoredDraft';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { useLocale } from '../../../common/locale/localeHooks';
+import { getItemUrl, getNewItemUrl } from '../../../common/navigation/changeOrderUrls';
+import { navigateBack } from '../../../common/navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppDispatch } from '../../../store/hooks';
 import { Header } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
-import { DraftLoadScreen } from '../../drafts/DraftLoadScreen';
-import { useStoredDraft } from '../../drafts/useStoredDraft';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { useLocale } from '../../locale/localeHooks';
-import { navigateBack } from '../../navigation/routes';
 import { createChangeOrder } from '../changeOrderThunks';
-import { getItemUrl, getNewItemUrl } from '../changeOrderUrls';
 import { ItemDraftCard } from '../ItemDraftCard';
 import { getNewItemDraftId, isUnfinishedItem } from '../itemDrafts';
 import { type ChangeOrderProps, withChangeOrder } from '../withChangeOrder';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { DraftLoadScreen } from '../../../common/drafts/DraftLoadScreen';
+import { useStoredDraft } from '../../../common/drafts/useStoredDraft';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { useLocale } from '../../../common/locale/localeHooks';
 import { useAppDispatch } from '../../../store/hooks';
 import { Notice } from '../../../ui/Notice';
-import { DraftLoadScreen } from '../../drafts/DraftLoadScreen';
-import { useStoredDraft } from '../../drafts/useStoredDraft';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { useLocale } from '../../locale/localeHooks';
 import { editChangeOrder } from '../changeOrderThunks';
 import { getEditDraftId } from '../itemDrafts';
 import { type ChangeOrderProps, withChangeOrder } from '../withChangeOrder';

@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { formatTotalLimitMessage } from '../../../domain/changeOrderLimits';
-import type { AmountRow } from '../../../domain/changeOrderText';
+import { AmountTable } from '../../../common/job/AmountTable';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
+import { useLocale } from '../../../common/locale/localeHooks';
+import { formatTotalLimitMessage } from '../../../domain/changeOrder/changeOrderLimits';
+import type { AmountRow } from '../../../domain/changeOrder/changeOrderText';
 import { Button } from '../../../ui/Button';
 import { FieldError } from '../../../ui/Field';
 import { Column, Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { useLocale } from '../../locale/localeHooks';
-import { AmountTable } from '../AmountTable';
-import { useAmountFormatter } from '../useAmountFormatter';
 import { calculateLiveCosts, type LiveCosts } from './liveCosts';
 import type { ItemFieldsProps } from './useItemForm';
 

@@ -3,14 +3,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
+import { FormTextField } from '../../../common/forms/FormFields';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { MAX_MATERIAL_LINE_COUNT } from '../../../domain/limits';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
 import { Notice } from '../../../ui/Notice';
 import { Column } from '../../../ui/Stacks';
-import { FormTextField } from '../../forms/FormFields';
-import { useJobRecord } from '../../jobs/JobRecordContext';
 import { FieldPair } from './FieldPair';
 import { BLANK_MATERIAL_LINE } from './itemFormInput';
 import { MATERIAL_LIMIT_MESSAGE } from './itemSchema';

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 
+import { DraftLoadScreen } from '../../../common/drafts/DraftLoadScreen';
+import { useStoredDraft } from '../../../common/drafts/useStoredDraft';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { useLocale } from '../../../common/locale/localeHooks';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectProfile } from '../../../store/sessionSlice';
-import { DraftLoadScreen } from '../../drafts/DraftLoadScreen';
-import { useStoredDraft } from '../../drafts/useStoredDraft';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { useLocale } from '../../locale/localeHooks';
 import { createChangeOrder } from '../changeOrderThunks';
 import { getNewItemDraftId, isUnfinishedItem } from '../itemDrafts';
 import { ItemForm } from './ItemForm';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { type FieldErrors, useWatch } from 'react-hook-form';
 
+import { FormChoiceField, FormTextField } from '../../../common/forms/FormFields';
 import { listOptions } from '../../../ui/ChoiceGroup';
-import { FormChoiceField, FormTextField } from '../../forms/FormFields';
 import type { ItemFormInput, ScheduleDirection, TaxBase } from './itemFormInput';
 import type { ItemFieldsProps } from './useItemForm';
 

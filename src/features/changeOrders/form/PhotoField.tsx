@@ -6,8 +6,10 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { PHOTO_LIMIT_MESSAGE } from '../../../domain/changeOrderLimits';
-import { listStoredPhotos } from '../../../domain/changeOrderPhotos';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { getUnexpectedCaptureUrl } from '../../../common/navigation/captureUrls';
+import { PHOTO_LIMIT_MESSAGE } from '../../../domain/changeOrder/changeOrderLimits';
+import { listStoredPhotos } from '../../../domain/changeOrder/changeOrderPhotos';
 import { MAX_CHANGE_ORDER_PHOTO_COUNT } from '../../../domain/limits';
 import { useServices } from '../../../services/ServicesContext';
 import { Button } from '../../../ui/Button';
@@ -15,8 +17,6 @@ import { IconButton } from '../../../ui/IconButton';
 import { Notice } from '../../../ui/Notice';
 import { Column, Row } from '../../../ui/Stacks';
 import { colors, radii, sizes } from '../../../ui/theme';
-import { getUnexpectedCaptureUrl } from '../../capture/captureUrls';
-import { useJobRecord } from '../../jobs/JobRecordContext';
 import { ItemPhoto } from '../ItemPhoto';
 import type { ItemFieldsProps } from './useItemForm';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { FormTextField } from '../../forms/FormFields';
-import { useJobRecord } from '../../jobs/JobRecordContext';
+import { FormTextField } from '../../../common/forms/FormFields';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { FieldPair } from './FieldPair';
 import type { ItemFieldsProps } from './useItemForm';
 

@@ -1,7 +1,7 @@
 import { buildChangeOrder, buildTerms } from '../../../../test/builders/buildChangeOrder';
 import { buildJob, buildJobRecord } from '../../../../test/builders/buildJob';
 import { buildProfile } from '../../../../test/builders/buildProfile';
-import type { JobRecord } from '../../../domain/jobRecord';
+import type { JobRecord } from '../../../domain/job/jobRecord';
 import { createEmptyItemInput } from './itemFormInput';
 
 function createInput(recordOverrides: Partial<JobRecord>) {

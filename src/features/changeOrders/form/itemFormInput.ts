@@ -1,9 +1,14 @@
-import type { ChangeOrder, ChangeOrderTerms, MaterialLine, Tax } from '../../../domain/changeOrder';
-import type { CurrencyCode } from '../../../domain/currency';
-import type { JobRecord } from '../../../domain/jobRecord';
-import { formatPlainNumber } from '../../../domain/numberText';
-import type { Profile } from '../../../domain/profile';
-import { formatMoneyInput } from '../../forms/numberSchemas';
+import { formatMoneyInput } from '../../../common/forms/numberSchemas';
+import type {
+  ChangeOrder,
+  ChangeOrderTerms,
+  MaterialLine,
+  Tax,
+} from '../../../domain/changeOrder/changeOrder';
+import type { JobRecord } from '../../../domain/job/jobRecord';
+import type { CurrencyCode } from '../../../domain/money/currency';
+import type { Profile } from '../../../domain/profile/profile';
+import { formatPlainNumber } from '../../../domain/text/numberText';
 
 export type TaxBase = Tax['base'] | 'none';
 export type ScheduleDirection = 'none' | 'later' | 'earlier';

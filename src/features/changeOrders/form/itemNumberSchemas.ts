@@ -1,14 +1,14 @@
 import type { NumberSchema } from 'yup';
 
-import type { CurrencyCode } from '../../../domain/currency';
+import { createMoneySchema, createNumberSchema } from '../../../common/forms/numberSchemas';
 import {
   MAX_LABOR_HOURS,
   MAX_MATERIAL_QUANTITY,
   MAX_SCHEDULE_CHANGE_DAYS,
   MAX_TAX_RATE_PCT,
 } from '../../../domain/limits';
-import { MAX_QUANTITY_DECIMALS } from '../../../domain/money';
-import { createMoneySchema, createNumberSchema } from '../../forms/numberSchemas';
+import type { CurrencyCode } from '../../../domain/money/currency';
+import { MAX_QUANTITY_DECIMALS } from '../../../domain/money/money';
 
 export type OptionalNumberSchema = NumberSchema<number | null>;
 

@@ -1,6 +1,6 @@
 import { buildTerms } from '../../../../test/builders/buildChangeOrder';
 import { buildItemFormInput } from '../../../../test/builders/buildItemFormInput';
-import type { ChangeOrderTerms } from '../../../domain/changeOrder';
+import type { ChangeOrderTerms } from '../../../domain/changeOrder/changeOrder';
 import { BLANK_MATERIAL_LINE, convertItemToInput, type ItemFormInput } from './itemFormInput';
 import { convertOutputToTerms, createItemSchema } from './itemSchema';
 

@@ -1,9 +1,9 @@
 import { array, object, type ObjectSchema, string, type TestConfig } from 'yup';
 
-import type { ChangeOrderTerms, MaterialLine } from '../../../domain/changeOrder';
-import type { CurrencyCode } from '../../../domain/currency';
+import { createTextSchema } from '../../../common/forms/textSchemas';
+import type { ChangeOrderTerms, MaterialLine } from '../../../domain/changeOrder/changeOrder';
 import { MAX_MATERIAL_LINE_COUNT, MAX_TEXT_LENGTHS } from '../../../domain/limits';
-import { createTextSchema } from '../../forms/textSchemas';
+import type { CurrencyCode } from '../../../domain/money/currency';
 import type { ItemFormInput, ScheduleDirection, TaxBase } from './itemFormInput';
 import { createItemNumberSchemas, type OptionalNumberSchema } from './itemNumberSchemas';
 

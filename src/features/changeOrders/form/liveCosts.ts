@@ -1,8 +1,8 @@
 import { ValidationError } from 'yup';
 
-import type { ChangeOrderCosts, CostTerms } from '../../../domain/changeOrderCosts';
-import { calculateCostsWithinLimit } from '../../../domain/changeOrderLimits';
-import type { CurrencyCode } from '../../../domain/currency';
+import type { ChangeOrderCosts, CostTerms } from '../../../domain/changeOrder/changeOrderCosts';
+import { calculateCostsWithinLimit } from '../../../domain/changeOrder/changeOrderLimits';
+import type { CurrencyCode } from '../../../domain/money/currency';
 import type { ItemFormInput } from './itemFormInput';
 import {
   createItemNumberSchemas,

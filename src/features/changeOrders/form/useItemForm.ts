@@ -1,9 +1,9 @@
 import { useEffect, useMemo } from 'react';
 import type { Control, UseFormReturn } from 'react-hook-form';
 
-import { useSchemaForm } from '../../forms/useSchemaForm';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { useLocale } from '../../locale/localeHooks';
+import { useSchemaForm } from '../../../common/forms/useSchemaForm';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { useLocale } from '../../../common/locale/localeHooks';
 import type { ItemFormInput } from './itemFormInput';
 import { createItemSchema, type ItemFormOutput } from './itemSchema';
 

@@ -3,19 +3,19 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CHANGE_ORDER_STATUS_LABELS } from '../../../domain/changeOrder';
-import { listStoredPhotos } from '../../../domain/changeOrderPhotos';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
+import { getItemUrl } from '../../../common/navigation/changeOrderUrls';
+import { StoredImage } from '../../../common/photo/StoredImage';
+import { CHANGE_ORDER_STATUS_LABELS } from '../../../domain/changeOrder/changeOrder';
+import { listStoredPhotos } from '../../../domain/changeOrder/changeOrderPhotos';
 import { TouchableCard } from '../../../ui/Card';
 import { Column, Row } from '../../../ui/Stacks';
 import { StatusChip } from '../../../ui/StatusChip';
 import { Text } from '../../../ui/Text';
 import { colors, radii, sizes } from '../../../ui/theme';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { StoredImage } from '../../photos/StoredImage';
-import { getItemUrl } from '../changeOrderUrls';
 import { ItemAmount } from '../ItemAmount';
 import { ItemStatusChip } from '../ItemStatusChip';
-import { useAmountFormatter } from '../useAmountFormatter';
 import type { ChangeOrderProps } from '../withChangeOrder';
 
 export function ItemCard({ changeOrder }: ChangeOrderProps): ReactNode {

@@ -4,19 +4,19 @@ import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactNode, useState } from 'react';
 
-import { filterByStatus } from '../../../domain/changeOrder';
-import { sumTotalsMinor } from '../../../domain/changeOrderCosts';
-import { formatCount } from '../../../domain/countText';
+import { AmountTable } from '../../../common/job/AmountTable';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
+import { navigateBack } from '../../../common/navigation/routes';
+import { filterByStatus } from '../../../domain/changeOrder/changeOrder';
+import { sumTotalsMinor } from '../../../domain/changeOrder/changeOrderCosts';
+import { formatCount } from '../../../domain/text/countText';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Header } from '../../../ui/Header';
 import { List } from '../../../ui/List';
 import { Screen } from '../../../ui/Screen';
 import { SelectionRow } from '../../../ui/SelectionRow';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { navigateBack } from '../../navigation/routes';
-import { AmountTable } from '../AmountTable';
-import { useAmountFormatter } from '../useAmountFormatter';
 import {
   type BatchAction,
   SEND_PENDING_ACTION,

@@ -1,13 +1,13 @@
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 
+import { AmountTable } from '../../../common/job/AmountTable';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { useLocale } from '../../../common/locale/localeHooks';
 import { listJobTotalRows } from '../../../documents/parts/totals';
-import { filterByStatus } from '../../../domain/changeOrder';
-import { sumTotalsMinor } from '../../../domain/changeOrderCosts';
+import { filterByStatus } from '../../../domain/changeOrder/changeOrder';
+import { sumTotalsMinor } from '../../../domain/changeOrder/changeOrderCosts';
 import { Button } from '../../../ui/Button';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { useLocale } from '../../locale/localeHooks';
-import { AmountTable } from '../AmountTable';
 import { SEND_SIGNED_ACTION, startBatchAction } from './batchActions';
 
 /** What the client has agreed to pay so far. */

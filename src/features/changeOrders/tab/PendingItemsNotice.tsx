@@ -1,13 +1,13 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 
-import { filterByStatus } from '../../../domain/changeOrder';
-import { sumTotalsMinor } from '../../../domain/changeOrderCosts';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
+import { filterByStatus } from '../../../domain/changeOrder/changeOrder';
+import { sumTotalsMinor } from '../../../domain/changeOrder/changeOrderCosts';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
 import { Row } from '../../../ui/Stacks';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { useAmountFormatter } from '../useAmountFormatter';
 import { SEND_PENDING_ACTION, SIGN_ACTION, startBatchAction } from './batchActions';
 
 export function PendingItemsNotice(): ReactNode {

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import type { ReactNode } from 'react';
 
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { getNewItemUrl } from '../../../common/navigation/changeOrderUrls';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { List } from '../../../ui/List';
 import { Screen } from '../../../ui/Screen';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { getNewItemUrl } from '../changeOrderUrls';
 import { ItemCard } from './ItemCard';
 import { JobTotals } from './JobTotals';
 import { PendingItemsNotice } from './PendingItemsNotice';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useDraftPreview } from '../../../common/drafts/useDraftPreview';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { getNewItemUrl } from '../../../common/navigation/changeOrderUrls';
 import { Notice } from '../../../ui/Notice';
-import { useDraftPreview } from '../../drafts/useDraftPreview';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { getNewItemUrl } from '../changeOrderUrls';
 import type { ItemFormInput } from '../form/itemFormInput';
 import { ItemDraftCard } from '../ItemDraftCard';
 import { getNewItemDraftId, isUnfinishedItem } from '../itemDrafts';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
-import { type ChangeOrderStatus, filterByStatus } from '../../../domain/changeOrder';
-import type { JobRecord } from '../../../domain/jobRecord';
-import { getJobUrl } from '../../navigation/routes';
-import { getSendUrl, getSignUrl } from '../changeOrderUrls';
+import { getSendUrl, getSignUrl } from '../../../common/navigation/changeOrderUrls';
+import { getJobUrl } from '../../../common/navigation/routes';
+import { type ChangeOrderStatus, filterByStatus } from '../../../domain/changeOrder/changeOrder';
+import type { JobRecord } from '../../../domain/job/jobRecord';
 
 /** An operation on one or more selected items. */
 export interface BatchAction {

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import { hashBytes } from '../../../crypto/hash';
-import type { JobRecord } from '../../../domain/jobRecord';
+import type { JobRecord } from '../../../domain/job/jobRecord';
 import type { PlaintextFile } from '../../../storage/encryptedFiles';
 import type { StorageContext } from '../../../storage/StorageContext';
 import { formatChangeOrdersCsv } from './changeOrdersCsv';

@@ -1,7 +1,7 @@
-import type { Certificate } from '../../../domain/certificate';
-import type { JobRecord } from '../../../domain/jobRecord';
-import type { Photo } from '../../../domain/photo';
-import type { Signature } from '../../../domain/signature';
+import type { Certificate } from '../../../domain/certificate/certificate';
+import type { JobRecord } from '../../../domain/job/jobRecord';
+import type { Photo } from '../../../domain/photo/photo';
+import type { Signature } from '../../../domain/signature/signature';
 
 // No path holds users' text. The commands in checkSteps.ts depend on these names.
 

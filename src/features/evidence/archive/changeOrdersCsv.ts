@@ -5,12 +5,15 @@ import {
   type ApprovalNote,
   CHANGE_ORDER_STATUS_LABELS,
   type ChangeOrder,
-} from '../../../domain/changeOrder';
-import { calculateCosts, type ChangeOrderCosts } from '../../../domain/changeOrderCosts';
-import { formatCsv } from '../../../domain/csv';
-import type { JobRecord } from '../../../domain/jobRecord';
-import { formatDecimalAmount } from '../../../domain/money';
-import type { Signature } from '../../../domain/signature';
+} from '../../../domain/changeOrder/changeOrder';
+import {
+  calculateCosts,
+  type ChangeOrderCosts,
+} from '../../../domain/changeOrder/changeOrderCosts';
+import type { JobRecord } from '../../../domain/job/jobRecord';
+import { formatDecimalAmount } from '../../../domain/money/money';
+import type { Signature } from '../../../domain/signature/signature';
+import { formatCsv } from '../../../domain/text/csv';
 import { getContentPath, getPhotoBasePath, getSignatureBasePath } from './archivePaths';
 
 interface ChangeOrderRow extends ChangeOrder {

@@ -1,4 +1,4 @@
-import type { JobRecord } from '../../../domain/jobRecord';
+import type { JobRecord } from '../../../domain/job/jobRecord';
 
 /** One check that the README describes. */
 export interface CheckStep {

@@ -1,11 +1,11 @@
 import { round } from 'es-toolkit';
 
-import { formatCsv } from '../../../domain/csv';
-import type { JobRecord } from '../../../domain/jobRecord';
-import { PHOTO_KIND_LABELS } from '../../../domain/photo';
-import { listPhotoPairs } from '../../../domain/photoPair';
-import { isMarginUnsafe } from '../../../domain/reading';
+import type { JobRecord } from '../../../domain/job/jobRecord';
+import { PHOTO_KIND_LABELS } from '../../../domain/photo/photo';
+import { listPhotoPairs } from '../../../domain/photo/photoPair';
+import { isMarginUnsafe } from '../../../domain/reading/reading';
 import { roundDown } from '../../../domain/rounding';
+import { formatCsv } from '../../../domain/text/csv';
 import { getPhotoBasePath } from './archivePaths';
 
 const DECIMAL_COUNT = 2;

@@ -1,6 +1,6 @@
 import { compact, uniq } from 'es-toolkit';
 
-import type { JobRecord } from '../../../domain/jobRecord';
+import type { JobRecord } from '../../../domain/job/jobRecord';
 import { formatFingerprint } from '../../../domain/seal';
 import { formatUtcTime } from '../../../domain/time';
 import { CHECK_STEPS, type CheckStep } from './checkSteps';

@@ -2,9 +2,9 @@ import { encodeCanonicalJson, hashBytes, hashPayload } from '../../../crypto/has
 import { calculateKeyFingerprint } from '../../../crypto/keys';
 import { verifySeal } from '../../../crypto/seal';
 import type { Bytes } from '../../../domain/bytes';
-import type { StoredPdf } from '../../../domain/certificate';
-import type { JobRecord } from '../../../domain/jobRecord';
-import type { Photo } from '../../../domain/photo';
+import type { StoredPdf } from '../../../domain/certificate/certificate';
+import type { JobRecord } from '../../../domain/job/jobRecord';
+import type { Photo } from '../../../domain/photo/photo';
 import type { PayloadHeader, Seal } from '../../../domain/seal';
 import type { Services } from '../../../services/Services';
 import { readEncryptedFile } from '../../../storage/encryptedFiles';

@@ -1,17 +1,17 @@
 import type { ReactNode, Ref } from 'react';
 import { PixelRatio, StyleSheet, type TextStyle, View } from 'react-native';
 
-import type { CollageLayout } from '../../../domain/collageLayout';
-import { type Photo, PHOTO_KIND_LABELS } from '../../../domain/photo';
-import type { CompletePhotoPair } from '../../../domain/photoPair';
-import { formatCaptureDate } from '../../../domain/photoText';
-import { TRADE_LABELS } from '../../../domain/trade';
+import { useLocale } from '../../../common/locale/localeHooks';
+import { StoredImage } from '../../../common/photo/StoredImage';
+import type { CollageLayout } from '../../../domain/photo/collageLayout';
+import { type Photo, PHOTO_KIND_LABELS } from '../../../domain/photo/photo';
+import type { CompletePhotoPair } from '../../../domain/photo/photoPair';
+import { formatCaptureDate } from '../../../domain/photo/photoText';
+import { TRADE_LABELS } from '../../../domain/profile/trade';
 import { useAppSelector } from '../../../store/hooks';
 import { selectProfile } from '../../../store/sessionSlice';
 import { Text } from '../../../ui/Text';
 import { colors } from '../../../ui/theme';
-import { useLocale } from '../../locale/localeHooks';
-import { StoredImage } from '../StoredImage';
 
 /** A longer business name does not fit on one line at full size. */
 const MAX_FULL_SIZE_NAME_LENGTH = 28;

@@ -4,8 +4,8 @@ import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../../test/renderApp';
 import { saveFirstJob } from '../../../../test/scenarios/JobScenario';
 import { pressButton } from '../../../../test/userActions';
-import { getJobUrl } from '../../navigation/routes';
-import { saveCaption } from '../photoThunks';
+import { getJobUrl } from '../../../common/navigation/routes';
+import { saveCaption } from '../../../store/photoThunks';
 
 async function saveJobWithPair() {
   const services = createFakeServices();

@@ -3,9 +3,12 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { calculateCollageLayout } from '../../../domain/collageLayout';
-import { calculateAspectRatio } from '../../../domain/photoGeometry';
-import type { CompletePhotoPair } from '../../../domain/photoPair';
+import { useAsyncAction } from '../../../common/async/useAsyncAction';
+import { navigateBack } from '../../../common/navigation/routes';
+import { useImageUri } from '../../../common/photo/useImageUri';
+import { calculateCollageLayout } from '../../../domain/photo/collageLayout';
+import { calculateAspectRatio } from '../../../domain/photo/photoGeometry';
+import type { CompletePhotoPair } from '../../../domain/photo/photoPair';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppDispatch } from '../../../store/hooks';
 import { AspectFitFrame } from '../../../ui/AspectFitFrame';
@@ -13,11 +16,8 @@ import { Button } from '../../../ui/Button';
 import { Header } from '../../../ui/Header';
 import { ErrorNotice, Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
-import { useAsyncAction } from '../../async/useAsyncAction';
-import { navigateBack } from '../../navigation/routes';
 import { PhotoNotFoundScreen } from '../PhotoNotFoundScreen';
 import { useRoutePair } from '../routeParamHooks';
-import { useImageUri } from '../useImageUri';
 import { Collage } from './Collage';
 import { shareCollage } from './collageThunks';
 

@@ -3,7 +3,7 @@ import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { createFakeJpeg } from '../../../../test/fakes/fakeJpeg';
 import { setUpStore } from '../../../../test/scenarios/launchStore';
 import type { Bytes } from '../../../domain/bytes';
-import type { CompletePhotoPair } from '../../../domain/photoPair';
+import type { CompletePhotoPair } from '../../../domain/photo/photoPair';
 import type { CaptureViewOptions } from '../../../services/images';
 import { shareCollage } from './collageThunks';
 

@@ -1,13 +1,13 @@
 import type { Bytes } from '../../../domain/bytes';
-import { calculateCollageLayout } from '../../../domain/collageLayout';
-import { createFileName } from '../../../domain/fileName';
-import type { ImageSize } from '../../../domain/photoGeometry';
-import type { CompletePhotoPair } from '../../../domain/photoPair';
+import { calculateCollageLayout } from '../../../domain/photo/collageLayout';
+import type { ImageSize } from '../../../domain/photo/photoGeometry';
+import type { CompletePhotoPair } from '../../../domain/photo/photoPair';
+import { createFileName } from '../../../domain/text/fileName';
 import { getLocalDate } from '../../../domain/time';
 import type { CaptureViewOptions } from '../../../services/images';
+import { writeAttachment } from '../../../store/attachmentThunks';
 import type { AppThunk } from '../../../store/createAppStore';
 import { selectProfile } from '../../../store/sessionSlice';
-import { writeAttachment } from '../../sharing/attachmentThunks';
 
 const MAX_COLLAGE_BYTE_COUNT = 500_000;
 

@@ -4,7 +4,7 @@ import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { createFakeJpeg } from '../../../../test/fakes/fakeJpeg';
 import { renderApp } from '../../../../test/renderApp';
 import { saveFirstJob } from '../../../../test/scenarios/JobScenario';
-import { getJobUrl } from '../../navigation/routes';
+import { getJobUrl } from '../../../common/navigation/routes';
 
 const PORTRAIT = { bytes: createFakeJpeg(), widthPx: 3024, heightPx: 4032 };
 const LANDSCAPE = { bytes: createFakeJpeg(), widthPx: 4032, heightPx: 3024 };

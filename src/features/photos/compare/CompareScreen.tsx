@@ -4,22 +4,25 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type Photo, PHOTO_KIND_LABELS } from '../../../domain/photo';
-import { calculateOverlayAspectRatio, haveSameOrientation } from '../../../domain/photoGeometry';
-import { formatCaptureDate } from '../../../domain/photoText';
+import { useLocale } from '../../../common/locale/localeHooks';
+import { getPairUrl } from '../../../common/navigation/photoUrls';
+import { navigateBack } from '../../../common/navigation/routes';
+import { PhotoTag } from '../../../common/photo/PhotoTag';
+import { StoredImage } from '../../../common/photo/StoredImage';
+import { type Photo, PHOTO_KIND_LABELS } from '../../../domain/photo/photo';
+import {
+  calculateOverlayAspectRatio,
+  haveSameOrientation,
+} from '../../../domain/photo/photoGeometry';
+import { formatCaptureDate } from '../../../domain/photo/photoText';
 import { AspectFitFrame } from '../../../ui/AspectFitFrame';
 import { Button } from '../../../ui/Button';
 import { Header } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { MAX_BAR_FONT_SCALE, spacing } from '../../../ui/theme';
-import { useLocale } from '../../locale/localeHooks';
-import { navigateBack } from '../../navigation/routes';
 import { PhotoNotFoundScreen } from '../PhotoNotFoundScreen';
-import { PhotoTag } from '../PhotoTag';
-import { getPairUrl } from '../photoUrls';
 import { useRoutePair } from '../routeParamHooks';
-import { StoredImage } from '../StoredImage';
 import { CompareSlider } from './CompareSlider';
 
 function TaggedPhoto({ photo }: { photo: Photo }): ReactNode {

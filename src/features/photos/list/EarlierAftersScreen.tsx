@@ -1,10 +1,10 @@
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 
+import { navigateBack } from '../../../common/navigation/routes';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Header } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
-import { navigateBack } from '../../navigation/routes';
 import { useRoutePair } from '../routeParamHooks';
 import { PhotoList } from './PhotoList';
 import { listGridRows } from './photoRows';

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { PhotoTag } from '../../../common/photo/PhotoTag';
 import { Column, Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
 import { colors, radii } from '../../../ui/theme';
-import { PhotoTag } from '../PhotoTag';
 
 /** The same house, cracked and then repaired. */
 const DRAWINGS = [

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import type { Photo } from '../../../domain/photo';
+import type { Photo } from '../../../domain/photo/photo';
 import { ChoiceGroup, type Option } from '../../../ui/ChoiceGroup';
 import { FirstPhotoGuide } from './FirstPhotoGuide';
 import { PhotoList } from './PhotoList';

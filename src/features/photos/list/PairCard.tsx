@@ -5,15 +5,15 @@ import Images from 'lucide-react-native/icons/images';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 
-import { formatCount } from '../../../domain/countText';
-import type { PhotoPair } from '../../../domain/photoPair';
+import { getAfterCaptureUrl } from '../../../common/navigation/captureUrls';
+import { getPairUrl } from '../../../common/navigation/photoUrls';
+import type { PhotoPair } from '../../../domain/photo/photoPair';
+import { formatCount } from '../../../domain/text/countText';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
 import { Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
-import { getAfterCaptureUrl } from '../../capture/captureUrls';
-import { getPairUrl } from '../photoUrls';
 import { PhotoTile } from './PhotoTile';
 import { ShootAfterTile } from './ShootAfterTile';
 

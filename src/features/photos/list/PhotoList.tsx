@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 
-import type { Photo } from '../../../domain/photo';
+import type { Photo } from '../../../domain/photo/photo';
 import { List } from '../../../ui/List';
 import { Section } from '../../../ui/Section';
 import { Column, Row } from '../../../ui/Stacks';

@@ -3,15 +3,15 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Photo, PHOTO_KIND_LABELS } from '../../../domain/photo';
-import { formatCaptureDate, formatCaptureTime } from '../../../domain/photoText';
+import { useLocale } from '../../../common/locale/localeHooks';
+import { getPhotoUrl } from '../../../common/navigation/photoUrls';
+import { PhotoTag } from '../../../common/photo/PhotoTag';
+import { StoredImage } from '../../../common/photo/StoredImage';
+import { type Photo, PHOTO_KIND_LABELS } from '../../../domain/photo/photo';
+import { formatCaptureDate, formatCaptureTime } from '../../../domain/photo/photoText';
 import { Text } from '../../../ui/Text';
 import { colors, radii, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
-import { useLocale } from '../../locale/localeHooks';
-import { PhotoTag } from '../PhotoTag';
-import { getPhotoUrl } from '../photoUrls';
-import { StoredImage } from '../StoredImage';
 
 /** A square thumbnail that opens the viewer. It shares the width of a `Row` with its siblings. */
 export function PhotoTile({ photo }: { photo: Photo }): ReactNode {

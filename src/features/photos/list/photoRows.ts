@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 
-import { type Photo, PHOTO_KIND_LABELS } from '../../../domain/photo';
-import { listPhotoPairs, type PhotoPair } from '../../../domain/photoPair';
+import { type Photo, PHOTO_KIND_LABELS } from '../../../domain/photo/photo';
+import { listPhotoPairs, type PhotoPair } from '../../../domain/photo/photoPair';
 
 export const GRID_COLUMN_COUNT = 3;
 const GRID_KINDS = ['progress', 'unexpected'] as const;

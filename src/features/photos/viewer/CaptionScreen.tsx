@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { object } from 'yup';
 
+import { FormTextField } from '../../../common/forms/FormFields';
+import { FormScreen } from '../../../common/forms/FormScreen';
+import { createTextSchema } from '../../../common/forms/textSchemas';
+import { useSchemaForm } from '../../../common/forms/useSchemaForm';
+import { StoredImage } from '../../../common/photo/StoredImage';
 import { MAX_TEXT_LENGTHS } from '../../../domain/limits';
 import { useAppDispatch } from '../../../store/hooks';
-import { FormTextField } from '../../forms/FormFields';
-import { FormScreen } from '../../forms/FormScreen';
-import { createTextSchema } from '../../forms/textSchemas';
-import { useSchemaForm } from '../../forms/useSchemaForm';
+import { saveCaption } from '../../../store/photoThunks';
 import { PhotoNotFoundScreen } from '../PhotoNotFoundScreen';
-import { saveCaption } from '../photoThunks';
 import { useRoutePhoto } from '../routeParamHooks';
-import { StoredImage } from '../StoredImage';
 
 const captionSchema = object({ caption: createTextSchema(MAX_TEXT_LENGTHS.caption) });
 

@@ -1,20 +1,20 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
+import { ConfirmActionDialog } from '../../../common/async/ConfirmActionDialog';
+import { useAsyncAction } from '../../../common/async/useAsyncAction';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { navigateBack } from '../../../common/navigation/routes';
 import { formatChangeOrderNumbers } from '../../../documents/referenceText';
-import type { JobRecord } from '../../../domain/jobRecord';
-import type { Photo } from '../../../domain/photo';
-import { findDeletionRestriction } from '../../../domain/photoDeletion';
-import { listPhotoPairs } from '../../../domain/photoPair';
+import type { JobRecord } from '../../../domain/job/jobRecord';
+import type { Photo } from '../../../domain/photo/photo';
+import { findDeletionRestriction } from '../../../domain/photo/photoDeletion';
+import { listPhotoPairs } from '../../../domain/photo/photoPair';
 import { useAppDispatch } from '../../../store/hooks';
+import { deletePhoto } from '../../../store/photoThunks';
 import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
 import { Text } from '../../../ui/Text';
-import { ConfirmActionDialog } from '../../async/ConfirmActionDialog';
-import { useAsyncAction } from '../../async/useAsyncAction';
-import { useJobRecord } from '../../jobs/JobRecordContext';
-import { navigateBack } from '../../navigation/routes';
-import { deletePhoto } from '../photoThunks';
 
 interface DeletePhotoDialogProps {
   photo: Photo;

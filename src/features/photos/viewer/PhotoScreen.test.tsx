@@ -4,7 +4,7 @@ import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../../test/renderApp';
 import { type JobScenario, saveFirstJob } from '../../../../test/scenarios/JobScenario';
 import { enterText, pressButton } from '../../../../test/userActions';
-import { getJobUrl } from '../../navigation/routes';
+import { getJobUrl } from '../../../common/navigation/routes';
 
 async function saveJobWithProgressPhoto() {
   const services = createFakeServices();

@@ -3,14 +3,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
+import { getPhotoUrl } from '../../../common/navigation/photoUrls';
+import { navigateBack } from '../../../common/navigation/routes';
+import { PhotoViewer } from '../../../common/photo/PhotoViewer';
 import { IconButton } from '../../../ui/IconButton';
 import { NavigationRow } from '../../../ui/NavigationRow';
-import { navigateBack } from '../../navigation/routes';
 import { PhotoNotFoundScreen } from '../PhotoNotFoundScreen';
-import { getPhotoUrl } from '../photoUrls';
 import { useRoutePhoto } from '../routeParamHooks';
 import { DeletePhotoDialog } from './DeletePhotoDialog';
-import { PhotoViewer } from './PhotoViewer';
 
 export function PhotoScreen(): ReactNode {
   const photo = useRoutePhoto();

@@ -1,6 +1,10 @@
 import { object, type ObjectSchema } from 'yup';
 
-import type { Certificate, CertificateContent, StoredPdf } from '../../../domain/certificate';
+import type {
+  Certificate,
+  CertificateContent,
+  StoredPdf,
+} from '../../../domain/certificate/certificate';
 import { changeOrderContentSchema } from './changeOrderSchemas';
 import {
   createEnumSchema,

@@ -1,10 +1,10 @@
 import { object, type ObjectSchema } from 'yup';
 
-import type { ChangeOrder, ChangeOrderTerms } from '../../../domain/changeOrder';
+import type { ChangeOrder, ChangeOrderTerms } from '../../../domain/changeOrder/changeOrder';
 import type {
   ChangeOrderContent,
   ChangeOrderSummaryContent,
-} from '../../../domain/changeOrderContent';
+} from '../../../domain/changeOrder/changeOrderContent';
 import {
   createEnumSchema,
   createListSchema,

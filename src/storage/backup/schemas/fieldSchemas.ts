@@ -9,9 +9,9 @@ import {
   type StringSchema,
 } from 'yup';
 
-import { CURRENCY_CODES } from '../../../domain/currency';
+import { CURRENCY_CODES } from '../../../domain/money/currency';
+import { TRADES } from '../../../domain/profile/trade';
 import { type Seal, SEAL_FORMAT_VERSION } from '../../../domain/seal';
-import { TRADES } from '../../../domain/trade';
 
 // These schemas check types, not the forms' limits: a limit that a later release tightens must not
 // make an older backup invalid.

@@ -1,9 +1,9 @@
 import { isPlainObject, mapValues } from 'es-toolkit';
 import { boolean, lazy, object, type ObjectSchema, type Schema } from 'yup';
 
-import type { Job } from '../../../domain/job';
-import type { JobRecord } from '../../../domain/jobRecord';
-import type { Signature } from '../../../domain/signature';
+import type { Job } from '../../../domain/job/job';
+import type { JobRecord } from '../../../domain/job/jobRecord';
+import type { Signature } from '../../../domain/signature/signature';
 import { certificateSchema } from './certificateSchema';
 import {
   changeOrderContentSchema,

@@ -2,7 +2,7 @@ import { number, object, type ObjectSchema } from 'yup';
 
 import type { SigningKeyMaterial } from '../../../crypto/keys';
 import { KDF_ALGORITHM, MIN_ITERATION_COUNT } from '../../../crypto/passphraseKey';
-import type { Settings } from '../../../domain/profile';
+import type { Settings } from '../../../domain/profile/profile';
 import { UUID_PATTERN } from '../../../domain/uuid';
 import { BACKUP_FORMAT_VERSION, type BackupHeader, type BackupManifest } from '../backupFormat';
 import {

@@ -1,7 +1,7 @@
 import { object, type ObjectSchema } from 'yup';
 
-import type { JobSnapshot } from '../../../domain/job';
-import type { Business } from '../../../domain/profile';
+import type { JobSnapshot } from '../../../domain/job/job';
+import type { Business } from '../../../domain/profile/profile';
 import { currencySchema, integerSchema, textSchema, tradeSchema } from './fieldSchemas';
 
 export const businessSchema: ObjectSchema<Business> = object({

@@ -1,7 +1,7 @@
 import { boolean, object, type ObjectSchema } from 'yup';
 
-import type { Photo, PhotoSnapshot, PhotoStamp } from '../../../domain/photo';
-import type { EnvReading } from '../../../domain/reading';
+import type { Photo, PhotoSnapshot, PhotoStamp } from '../../../domain/photo/photo';
+import type { EnvReading } from '../../../domain/reading/reading';
 import {
   createEnumSchema,
   dateSchema,

@@ -1,0 +1,37 @@
+import type { DocumentOptions } from '../../documents/documentInputs';
+import type { PrintFormat } from '../../domain/certificate/certificate';
+import type { JobRecord } from '../../domain/job/jobRecord';
+import type { Photo, PhotoSnapshot } from '../../domain/photo/photo';
+
+/** Roughly the printed area of each kind of photo. Bytes are shared in this proportion. */
+export const PHOTO_WEIGHTS = {
+  certificateItem: 1,
+  changeOrder: 2,
+  jobReport: 4,
+  certificatePair: 8,
+} as const;
+
+export interface WeightedPhoto {
+  photo: Photo;
+  /** One of `PHOTO_WEIGHTS`. */
+  weight: number;
+}
+
+/** What printing and previewing need to know about any of the three documents. */
+export interface PrintableDocument {
+  /** Exactly the photos that `renderHtml` shows, each once. */
+  photos: WeightedPhoto[];
+  /** By default the current settings. An issued certificate keeps its own. */
+  printFormat?: PrintFormat;
+  renderHtml: (options: DocumentOptions) => string;
+}
+
+/** Lists the photos of `record` that `snapshots` refer to, each once. */
+export function listWeightedPhotos(
+  record: JobRecord,
+  snapshots: readonly PhotoSnapshot[],
+  weight: number,
+): WeightedPhoto[] {
+  const photoIds = new Set(snapshots.map(({ stamp }) => stamp.photoId));
+  return record.photos.filter(({ id }) => photoIds.has(id)).map((photo) => ({ photo, weight }));
+}

@@ -1,0 +1,105 @@
+import { difference, sumBy } from 'es-toolkit';
+
+import type { Bytes } from '../../domain/bytes';
+import { getUserMessage, UserFacingError } from '../../domain/errors';
+import {
+  calculateBytesPerWeight,
+  canPhotosFit,
+  type Channel,
+  isWithinLimit,
+} from '../../domain/pdf/pdfBudget';
+import { createStageMonitor, reportProgress, type TaskMonitor } from '../../services/TaskMonitor';
+import type { AppThunk } from '../../store/createAppStore';
+import { selectProfile } from '../../store/sessionSlice';
+import {
+  loadDocumentPhotos,
+  type LoadedPhoto,
+  shrinkDocumentPhotos,
+  sumWeights,
+} from './documentPhotos';
+import type { PrintableDocument } from './PrintableDocument';
+import { renderDocument } from './renderDocument';
+
+const PRINT_FAILURE_MESSAGE =
+  'The phone could not create the PDF. Close other apps, then try again.';
+
+export interface PrintedDocument {
+  /** Each is within its channel's limit, unless the document is too long for that. */
+  pdfBytes: Record<Channel, Bytes>;
+  /** The HTML of the e-mail copy. */
+  html: string;
+  /** These print as labelled boxes. */
+  unreadablePhotoIds: string[];
+}
+
+interface PrintedCopy {
+  photos: LoadedPhoto[];
+  html: string;
+  pdfBytes: Bytes;
+}
+
+function printCopy(
+  printable: PrintableDocument,
+  photos: LoadedPhoto[],
+): AppThunk<Promise<PrintedCopy>> {
+  return async (dispatch, getState, { services }) => {
+    const html = dispatch(renderDocument(printable, photos));
+    const { paperSize } = selectProfile(getState());
+    try {
+      return { photos, html, pdfBytes: await services.printer.printPdf(html, paperSize) };
+    } catch (cause) {
+      throw new UserFacingError(`Printing html of length ${html.length} failed`, {
+        cause,
+        userMessage: getUserMessage(cause, PRINT_FAILURE_MESSAGE),
+      });
+    }
+  };
+}
+
+/** Reprints an oversized `copy`, giving its photos the bytes that its measured overhead leaves. */
+function fitCopyToLimit(
+  printable: PrintableDocument,
+  copy: PrintedCopy,
+  channel: Channel,
+  monitor: TaskMonitor,
+): AppThunk<Promise<PrintedCopy>> {
+  return async (dispatch, _getState, { services }) => {
+    const { photos, pdfBytes } = copy;
+    const totalWeight = sumWeights(photos);
+    const canShrink = photos.length > 0 && canPhotosFit(totalWeight, channel);
+    if (isWithinLimit(pdfBytes.length, channel) || !canShrink) return copy;
+
+    const overheadByteCount = pdfBytes.length - sumBy(photos, ({ jpegBytes }) => jpegBytes.length);
+    const bytesPerWeight = calculateBytesPerWeight(totalWeight, overheadByteCount, channel);
+    const shrunkPhotos = await shrinkDocumentPhotos(services, photos, bytesPerWeight, monitor);
+    await reportProgress(monitor, 1);
+    return dispatch(printCopy(printable, shrunkPhotos));
+  };
+}
+
+/** Prints a copy for e-mail and one for a text message. Each photo is decrypted once. */
+export function printDocument(
+  printable: PrintableDocument,
+  monitor: TaskMonitor = {},
+): AppThunk<Promise<PrintedDocument>> {
+  return async (dispatch, _getState, { storage }) => {
+    const loadMonitor = createStageMonitor(monitor, 0, 0.6);
+    const emailMonitor = createStageMonitor(monitor, 0.7, 0.8);
+    const textMonitor = createStageMonitor(monitor, 0.8, 0.95);
+
+    const photos = await loadDocumentPhotos(storage.unlocked, printable.photos, loadMonitor);
+    await reportProgress(loadMonitor, 1);
+    const firstCopy = await dispatch(printCopy(printable, photos));
+    const emailCopy = await dispatch(fitCopyToLimit(printable, firstCopy, 'email', emailMonitor));
+    const textCopy = await dispatch(fitCopyToLimit(printable, emailCopy, 'text', textMonitor));
+    await reportProgress(monitor, 1);
+    return {
+      pdfBytes: { email: emailCopy.pdfBytes, text: textCopy.pdfBytes },
+      html: emailCopy.html,
+      unreadablePhotoIds: difference(
+        printable.photos.map(({ photo }) => photo.id),
+        photos.map(({ photo }) => photo.id),
+      ),
+    };
+  };
+}

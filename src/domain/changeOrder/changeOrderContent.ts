@@ -1,0 +1,36 @@
+import type { JobSnapshot } from '../job/job';
+import type { CurrencyCode } from '../money/currency';
+import type { PhotoSnapshot } from '../photo/photo';
+import type { Business } from '../profile/profile';
+import type { PayloadHeader } from '../seal';
+import type { ChangeOrderTerms } from './changeOrder';
+import type { ChangeOrderCosts } from './changeOrderCosts';
+
+/** One change order as the client reviews it. */
+export interface ChangeOrderContent extends PayloadHeader<'changeOrder'> {
+  jobId: string;
+  changeOrderId: string;
+  number: number;
+  currency: CurrencyCode;
+  terms: ChangeOrderTerms;
+  costs: ChangeOrderCosts;
+  photos: PhotoSnapshot[];
+}
+
+/** The parties and totals shown with the items that one signature covers. */
+export interface ChangeOrderSummaryContent extends PayloadHeader<'changeOrderSummary'> {
+  business: Business;
+  job: JobSnapshot;
+  changeOrderNumbers: number[];
+  /** The sum of the items that were already authorized. */
+  earlierChangesMinor: number;
+  thisChangeMinor: number;
+  /** Null when the job has no original price. */
+  newTotalMinor: number | null;
+}
+
+/** Everything that a client sees before signing one or several change orders. */
+export interface ChangeOrderReview {
+  summary: ChangeOrderSummaryContent;
+  items: ChangeOrderContent[];
+}

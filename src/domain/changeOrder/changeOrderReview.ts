@@ -1,0 +1,54 @@
+import { createJobSnapshot } from '../job/job';
+import { getById, type JobRecord } from '../job/jobRecord';
+import { createPhotoSnapshot } from '../photo/photo';
+import { createBusinessSnapshot, type Profile } from '../profile/profile';
+import { createPayloadHeader } from '../seal';
+import type { ChangeOrder } from './changeOrder';
+import type { ChangeOrderContent, ChangeOrderReview } from './changeOrderContent';
+import { calculateCosts, sumAuthorizedMinor, sumTotalsMinor } from './changeOrderCosts';
+
+export function buildChangeOrderContent(
+  record: JobRecord,
+  changeOrder: ChangeOrder,
+  keyFingerprint: string,
+): ChangeOrderContent {
+  return {
+    ...createPayloadHeader('changeOrder', keyFingerprint),
+    jobId: record.job.id,
+    changeOrderId: changeOrder.id,
+    number: changeOrder.number,
+    currency: record.job.currency,
+    terms: changeOrder.terms,
+    costs: calculateCosts(changeOrder.terms, record.job.currency),
+    photos: changeOrder.photoIds.map((id) => createPhotoSnapshot(getById(record.photos, id))),
+  };
+}
+
+/** Builds the review of `pendingChangeOrders` from the current state of their job. */
+export function buildChangeOrderReview(
+  record: JobRecord,
+  pendingChangeOrders: readonly ChangeOrder[],
+  profile: Profile,
+  keyFingerprint: string,
+): ChangeOrderReview {
+  const { originalPriceMinor } = record.job;
+  const earlierChangesMinor = sumAuthorizedMinor(record.changeOrders);
+  const thisChangeMinor = sumTotalsMinor(pendingChangeOrders);
+  return {
+    summary: {
+      ...createPayloadHeader('changeOrderSummary', keyFingerprint),
+      business: createBusinessSnapshot(profile),
+      job: createJobSnapshot(record.job),
+      changeOrderNumbers: pendingChangeOrders.map(({ number }) => number),
+      earlierChangesMinor,
+      thisChangeMinor,
+      newTotalMinor:
+        originalPriceMinor === null
+          ? null
+          : originalPriceMinor + earlierChangesMinor + thisChangeMinor,
+    },
+    items: pendingChangeOrders.map((changeOrder) =>
+      buildChangeOrderContent(record, changeOrder, keyFingerprint),
+    ),
+  };
+}

@@ -1,0 +1,68 @@
+import { isEqual } from 'es-toolkit';
+
+import { UserFacingError } from '../errors';
+import {
+  type ApprovalNote,
+  CHANGE_ORDER_STATUS_LABELS,
+  type ChangeOrder,
+  type ChangeOrderStatus,
+  type Closure,
+} from './changeOrder';
+
+export const VOID_REASON_MESSAGE = 'Enter the reason for voiding this change order.';
+
+export type ClosedStatus = Extract<ChangeOrderStatus, 'declined' | 'voided'>;
+
+/** The fields that the item form sets. */
+export type ChangeOrderRevision = Pick<ChangeOrder, 'terms' | 'photoIds' | 'totalMinor'>;
+
+const STATUSES_BEFORE_CLOSING: Record<ClosedStatus, ChangeOrderStatus[]> = {
+  declined: ['pending'],
+  voided: ['pending', 'authorized'],
+};
+
+function assertStatus(
+  { id, number, status }: ChangeOrder,
+  allowedStatuses: readonly ChangeOrderStatus[],
+): void {
+  if (allowedStatuses.includes(status)) return;
+  const statusText = CHANGE_ORDER_STATUS_LABELS[status].toLowerCase();
+  throw new UserFacingError(
+    `Change order ${id} must be ${allowedStatuses.join(' or ')}, received ${status}`,
+    { userMessage: `Change order ${number} is already ${statusText}, so this was not saved.` },
+  );
+}
+
+/** Edits a pending item. A noted approval was given for the earlier terms, so new terms remove it. */
+export function applyRevision(
+  changeOrder: ChangeOrder,
+  revision: ChangeOrderRevision,
+): ChangeOrder {
+  assertStatus(changeOrder, ['pending']);
+  const approvalNote = isEqual(revision.terms, changeOrder.terms) ? changeOrder.approvalNote : null;
+  return { ...changeOrder, ...revision, approvalNote };
+}
+
+/** Sets or, with null, removes the approval note of a pending item. The item stays pending. */
+export function applyApprovalNote(
+  changeOrder: ChangeOrder,
+  approvalNote: ApprovalNote | null,
+): ChangeOrder {
+  assertStatus(changeOrder, ['pending']);
+  return { ...changeOrder, approvalNote };
+}
+
+/** Declines or voids an item permanently. Its terms and signatures stay on record. */
+export function applyClosure(
+  changeOrder: ChangeOrder,
+  status: ClosedStatus,
+  closure: Closure,
+): ChangeOrder {
+  assertStatus(changeOrder, STATUSES_BEFORE_CLOSING[status]);
+  if (status === 'voided' && closure.reason.trim() === '') {
+    throw new UserFacingError(`closure.reason is required to void change order ${changeOrder.id}`, {
+      userMessage: VOID_REASON_MESSAGE,
+    });
+  }
+  return { ...changeOrder, status, closure };
+}

@@ -1,0 +1,40 @@
+import type { JobRecord } from '../job/jobRecord';
+import type { Signature } from '../signature/signature';
+import type { ChangeOrder } from './changeOrder';
+import type { ChangeOrderReview } from './changeOrderContent';
+import { getSignedChangeOrder } from './signedChangeOrder';
+
+/** Everything that one client signature covers. */
+export interface SignedReview {
+  /** Exactly as the client saw it. */
+  review: ChangeOrderReview;
+  /** The current state of the items of `review`. */
+  changeOrders: ChangeOrder[];
+  clientSignature: Signature;
+  contractorSignature: Signature | null;
+}
+
+/** Returns null when no change order has `clientSignatureId` as its `signatureId`. */
+export function findSignedReview(
+  record: JobRecord,
+  clientSignatureId: string,
+): SignedReview | null {
+  const changeOrders = record.changeOrders.filter(
+    ({ signatureId }) => signatureId === clientSignatureId,
+  );
+  const [firstChangeOrder] = changeOrders;
+  if (!firstChangeOrder) return null;
+
+  const { summary, clientSignature, contractorSignature } = getSignedChangeOrder(
+    record,
+    firstChangeOrder,
+  );
+  const items = clientSignature.payload.signedContentHashes
+    .map((hash) => record.signedContents[hash])
+    .filter((content) => content?.type === 'changeOrder');
+  return { review: { summary, items }, changeOrders, clientSignature, contractorSignature };
+}
+
+export function canCountersign({ changeOrders, contractorSignature }: SignedReview): boolean {
+  return contractorSignature === null && changeOrders.some(({ status }) => status === 'authorized');
+}

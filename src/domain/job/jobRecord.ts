@@ -1,0 +1,61 @@
+import type { Certificate } from '../certificate/certificate';
+import type { ChangeOrder } from '../changeOrder/changeOrder';
+import type {
+  ChangeOrderContent,
+  ChangeOrderSummaryContent,
+} from '../changeOrder/changeOrderContent';
+import type { Photo } from '../photo/photo';
+import type { EnvReading } from '../reading/reading';
+import type { Signature } from '../signature/signature';
+import type { Job } from './job';
+
+/** Everything stored about one job, except image and PDF bytes. Each list is oldest first. */
+export interface JobRecord {
+  job: Job;
+  photos: Photo[];
+  readings: EnvReading[];
+  changeOrders: ChangeOrder[];
+  signatures: Signature[];
+  /** What change-order signatures cover, by hash. A certificate holds its own content. */
+  signedContents: Record<string, ChangeOrderContent | ChangeOrderSummaryContent>;
+  certificates: Certificate[];
+}
+
+export function createJobRecord(job: Job): JobRecord {
+  return {
+    job,
+    photos: [],
+    readings: [],
+    changeOrders: [],
+    signatures: [],
+    signedContents: {},
+    certificates: [],
+  };
+}
+
+/** Lists the relative path of every encrypted file that `record` refers to. */
+export function listFilePaths(record: JobRecord): string[] {
+  return [
+    ...record.photos.flatMap((photo) => [
+      photo.filePath,
+      photo.displayFilePath,
+      photo.thumbnailFilePath,
+    ]),
+    ...record.certificates.flatMap(({ pdf, textPdf }) => [pdf.pdfPath, textPdf.pdfPath]),
+  ];
+}
+
+/** Returns the item whose `id` matches, and throws when there is none. */
+export function getById<Item extends { id: string }>(items: readonly Item[], id: string): Item {
+  const match = items.find((item) => item.id === id);
+  if (!match) throw new RangeError(`No item has id ${id}`);
+  return match;
+}
+
+/** Returns a copy of `items` in which `replacement` takes the index of the item with its id. */
+export function replaceById<Item extends { id: string }>(
+  items: readonly Item[],
+  replacement: Item,
+): Item[] {
+  return items.map((item) => (item.id === replacement.id ? replacement : item));
+}

@@ -1,0 +1,81 @@
+import type { EnvReading } from '../reading/reading';
+import type { PayloadHeader, Seal } from '../seal';
+
+export const PHOTO_KIND_LABELS = {
+  before: 'Before',
+  after: 'After',
+  progress: 'Progress',
+  unexpected: 'Unexpected',
+} as const;
+
+export type PhotoKind = keyof typeof PHOTO_KIND_LABELS;
+
+/** The axis along which heading is measured. Floors and ceilings use the phone's top edge. */
+export type HeadingAxis = 'camera' | 'topEdge';
+
+/** Every field is null when the phone had no recent fix. */
+export interface StampPosition {
+  lat: number | null;
+  lng: number | null;
+  accuracyM: number | null;
+  locationFixedAtUtc: string | null;
+  /** Also null on iOS, which does not report it. */
+  isLocationMocked: boolean | null;
+}
+
+/** A field is null when the phone has no sensor for it. */
+export interface StampPose {
+  /** Magnetic, clockwise from north, from 0 up to 360. */
+  headingDeg: number | null;
+  headingAxis: HeadingAxis | null;
+  /** Positive when the camera points above the horizon. */
+  pitchDeg: number | null;
+  /** Positive clockwise as the user sees it. */
+  rollDeg: number | null;
+}
+
+/** The values at the shutter press. */
+export interface ShutterValues extends StampPosition, StampPose {
+  capturedAtUtc: string;
+  utcOffsetMinutes: number;
+  /** The camera's raw zoom setting, 0 to 1. It is not a magnification factor. */
+  zoom: number;
+  reading: EnvReading | null;
+}
+
+/** The payload that is sealed together with the original image bytes. */
+export interface PhotoStamp extends PayloadHeader<'photo'>, ShutterValues {
+  photoId: string;
+  jobId: string;
+  /** Shared by a Before photo and its After photos; null for other kinds. */
+  pairId: string | null;
+  kind: PhotoKind;
+  imageByteCount: number;
+  /** Dimensions of the upright image. */
+  widthPx: number;
+  heightPx: number;
+}
+
+export interface Photo {
+  id: string;
+  stamp: PhotoStamp;
+  seal: Seal;
+  /** Editable, and outside the seal. */
+  caption: string;
+  /** The sealed original. Its orientation may be an EXIF tag. */
+  filePath: string;
+  /** An upright copy of at most 2048 px. */
+  displayFilePath: string;
+  thumbnailFilePath: string;
+}
+
+/** A photo as signed content and documents refer to it. */
+export interface PhotoSnapshot {
+  stamp: PhotoStamp;
+  sealHash: string;
+  caption: string;
+}
+
+export function createPhotoSnapshot({ stamp, seal, caption }: Photo): PhotoSnapshot {
+  return { stamp, sealHash: seal.sealHash, caption };
+}

@@ -1,0 +1,35 @@
+import type { PayloadHeader, Seal } from '../seal';
+
+/** The coordinate space of `strokesSvg`, independent of the pad's size on screen. */
+export const SIGNATURE_VIEW_BOX = { width: 600, height: 200 } as const;
+
+export type SignerRole = 'contractor' | 'client';
+
+/** What the signature pad produces when the signer presses Accept. */
+export interface SignatureInput {
+  signerName: string;
+  role: SignerRole;
+  /** SVG path data for an unfilled stroke, scaled to fit `SIGNATURE_VIEW_BOX`. */
+  strokesSvg: string;
+  /** The consent that was on screen. */
+  consentText: string;
+  signedAtUtc: string;
+  utcOffsetMinutes: number;
+}
+
+export interface SignaturePayload extends PayloadHeader<'signature'>, SignatureInput {
+  signatureId: string;
+  jobId: string;
+  /** The hashes of exactly what the signer reviewed. */
+  signedContentHashes: string[];
+}
+
+export interface Signature {
+  id: string;
+  payload: SignaturePayload;
+  seal: Seal;
+}
+
+export function assertSignerRole({ role }: SignatureInput, expectedRole: SignerRole): void {
+  if (role !== expectedRole) throw new Error(`role must be ${expectedRole}, received ${role}`);
+}

@@ -1,0 +1,58 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildJobDetails } from '../../../../test/builders/buildJob';
+import { createFakeServices } from '../../../../test/fakes/createFakeServices';
+import { signOnPad } from '../../../../test/flows/signing';
+import { renderApp } from '../../../../test/renderApp';
+import { type JobScenario, saveFirstJob } from '../../../../test/scenarios/JobScenario';
+import { pressButton } from '../../../../test/userActions';
+import { getCountersignUrl } from '../../../common/navigation/changeOrderUrls';
+import { updateJob } from '../../../store/jobThunks';
+import { closeChangeOrder } from '../changeOrderThunks';
+
+async function saveJobWithTwoSignedItems() {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addChangeOrder();
+  const secondItem = await job.addChangeOrder();
+  return { job, secondItem, signatureId: (await job.signPendingChangeOrders()).id };
+}
+
+function openCountersign({ services, id }: JobScenario, signatureId: string) {
+  return renderApp({ services, url: getCountersignUrl(id, signatureId) });
+}
+
+it('shows what the client signed, not later edits', async () => {
+  const { job, signatureId } = await saveJobWithTwoSignedItems();
+  await job.store.dispatch(updateJob(job.id, buildJobDetails({ clientName: 'Lee Park' })));
+
+  await openCountersign(job, signatureId);
+
+  expect(await screen.findByText('For Dana Whitfield')).toBeOnTheScreen();
+});
+
+it('names an item that was voided after the client signed', async () => {
+  const { job, secondItem, signatureId } = await saveJobWithTwoSignedItems();
+  await job.store.dispatch(closeChangeOrder(job.id, secondItem.id, 'voided', 'Not needed'));
+
+  await openCountersign(job, signatureId);
+
+  expect(await screen.findByText(/^Voided since then: change order 2\./)).toBeOnTheScreen();
+});
+
+it('confirms the countersignature', async () => {
+  const { job, signatureId } = await saveJobWithTwoSignedItems();
+  await openCountersign(job, signatureId);
+
+  await pressButton('Countersign');
+  await signOnPad('Sam Ortega');
+
+  expect(await screen.findByRole('heading', { name: 'Countersigned' })).toBeOnTheScreen();
+});
+
+it('offers nothing to sign when signatureId is unknown', async () => {
+  const { job } = await saveJobWithTwoSignedItems();
+
+  await openCountersign(job, 'unknown');
+
+  expect(await screen.findByText('Nothing to sign here')).toBeOnTheScreen();
+});

@@ -1,0 +1,82 @@
+import { type ReactNode, useState } from 'react';
+
+import { PhotoViewer } from '../../../common/photo/PhotoViewer';
+import type {
+  ChangeOrderContent,
+  ChangeOrderReview,
+} from '../../../domain/changeOrder/changeOrderContent';
+import type { Photo, PhotoSnapshot } from '../../../domain/photo/photo';
+import { FullScreenModal } from '../../../ui/FullScreenModal';
+import { List } from '../../../ui/List';
+import { Section } from '../../../ui/Section';
+import { ReviewParties } from './ReviewParties';
+import { ReviewPhoto } from './ReviewPhoto';
+import { ReviewSummary } from './ReviewSummary';
+import { ReviewTerms } from './ReviewTerms';
+
+type ReviewRow = { key: string } & (
+  | { type: 'heading' | 'terms'; item: ChangeOrderContent }
+  | { type: 'photo'; snapshot: PhotoSnapshot }
+  | { type: 'summary' | 'footer' }
+);
+
+function listItemRows(item: ChangeOrderContent): ReviewRow[] {
+  return [
+    { type: 'heading', key: `${item.number}/heading`, item },
+    ...item.photos.map((snapshot, index): ReviewRow => ({
+      type: 'photo',
+      key: `${item.number}/${index}`,
+      snapshot,
+    })),
+    { type: 'terms', key: `${item.number}/terms`, item },
+  ];
+}
+
+interface ReviewListProps {
+  review: ChangeOrderReview;
+  /** Shown after the summary. */
+  footer: ReactNode;
+}
+
+/** Shows a review in large type. Its photos open read-only, because the client holds the phone. */
+export function ReviewList({ review: { summary, items }, footer }: ReviewListProps): ReactNode {
+  const [openPhoto, setOpenPhoto] = useState<Photo | null>(null);
+  const rows: ReviewRow[] = [
+    ...items.flatMap(listItemRows),
+    { type: 'summary', key: 'summary' },
+    { type: 'footer', key: 'footer' },
+  ];
+
+  function renderRow(row: ReviewRow): ReactNode {
+    switch (row.type) {
+      case 'heading':
+        return <Section title={`Change order ${row.item.number}`} />;
+      case 'photo':
+        return <ReviewPhoto snapshot={row.snapshot} onOpen={setOpenPhoto} />;
+      case 'terms':
+        return <ReviewTerms item={row.item} />;
+      case 'summary':
+        return <ReviewSummary summary={summary} />;
+      case 'footer':
+        return footer;
+    }
+  }
+
+  return (
+    <>
+      <List
+        items={rows}
+        getKey={({ key }) => key}
+        getItemType={({ type }) => type}
+        renderItem={renderRow}
+        header={<ReviewParties summary={summary} />}
+        gap="lg"
+      />
+      {openPhoto && (
+        <FullScreenModal onClose={() => setOpenPhoto(null)}>
+          <PhotoViewer photo={openPhoto} onBack={() => setOpenPhoto(null)} />
+        </FullScreenModal>
+      )}
+    </>
+  );
+}

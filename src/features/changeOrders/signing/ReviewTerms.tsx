@@ -1,0 +1,51 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AmountTable } from '../../../common/job/AmountTable';
+import { useLocale } from '../../../common/locale/localeHooks';
+import type { ChangeOrderContent } from '../../../domain/changeOrder/changeOrderContent';
+import {
+  formatPaymentEffect,
+  formatScheduleEffect,
+  listCostRows,
+} from '../../../domain/changeOrder/changeOrderText';
+import { formatMoney } from '../../../domain/money/money';
+import { Icon } from '../../../ui/Icon';
+import { Column, Row } from '../../../ui/Stacks';
+import { Text } from '../../../ui/Text';
+import { colors, radii, spacing } from '../../../ui/theme';
+
+/** The scope, prices and effects of one item. */
+export function ReviewTerms({ item }: { item: ChangeOrderContent }): ReactNode {
+  const locale = useLocale();
+  const { terms, costs, currency } = item;
+  const totalRow = {
+    label: terms.kind === 'credit' ? 'Credit' : 'Total',
+    amount: formatMoney(costs.totalMinor, currency, locale),
+  };
+  return (
+    <Column gap="lg">
+      <Text variant="bodyLarge" style={styles.description}>
+        {terms.description}
+      </Text>
+      <AmountTable isLarge rows={[...listCostRows(item, locale), totalRow]} />
+      <Column gap="sm" style={styles.effects}>
+        <Row gap="md">
+          <Icon icon={CalendarDays} />
+          <Text variant="bodyLarge">{formatScheduleEffect(terms.scheduleChangeDays)}</Text>
+        </Row>
+        <Row gap="md">
+          <Icon icon={Wallet} />
+          <Text variant="bodyLarge">{formatPaymentEffect(terms.paymentChange)}</Text>
+        </Row>
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { fontWeight: '700' },
+  effects: { padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.surfaceMuted },
+});

@@ -1,0 +1,138 @@
+import { buildSignatureInput } from '../../../../test/builders/buildSignature';
+import { createFakeServices } from '../../../../test/fakes/createFakeServices';
+import { type JobScenario, saveFirstJob } from '../../../../test/scenarios/JobScenario';
+import { hashPayload } from '../../../crypto/hash';
+import { verifySeal } from '../../../crypto/seal';
+import { buildChangeOrderReview } from '../../../domain/changeOrder/changeOrderReview';
+import { saveCaption } from '../../../store/photoThunks';
+import { selectKeyFingerprint, selectProfile } from '../../../store/sessionSlice';
+import { closeChangeOrder } from '../changeOrderThunks';
+import { countersignChangeOrders, signChangeOrders } from './signingThunks';
+
+const CLIENT_INPUT = buildSignatureInput({ role: 'client' });
+const CONTRACTOR_INPUT = buildSignatureInput({ role: 'contractor' });
+
+async function saveReviewedJob() {
+  const job = await saveFirstJob(createFakeServices());
+  const photo = await job.addPhoto({ kind: 'unexpected' });
+  const items = [await job.addChangeOrder({}, [photo.id]), await job.addChangeOrder()];
+  const state = job.store.getState();
+  const record = await job.loadRecord();
+  const review = buildChangeOrderReview(
+    record,
+    items,
+    selectProfile(state),
+    selectKeyFingerprint(state),
+  );
+  return { job, photo, review };
+}
+
+async function saveSignedJob() {
+  const job = await saveFirstJob(createFakeServices());
+  const item = await job.addChangeOrder();
+  return { job, item, clientSignature: await job.signPendingChangeOrders() };
+}
+
+function countersignItems(job: JobScenario, clientSignatureId: string) {
+  return job.store.dispatch(countersignChangeOrders(job.id, clientSignatureId, CONTRACTOR_INPUT));
+}
+
+describe('signChangeOrders', () => {
+  it('authorizes only the reviewed items', async () => {
+    const { job, review } = await saveReviewedJob();
+    await job.addChangeOrder();
+
+    const { id } = await job.store.dispatch(signChangeOrders(review, CLIENT_INPUT));
+
+    expect((await job.loadRecord()).changeOrders).toMatchObject([
+      { status: 'authorized', signatureId: id },
+      { status: 'authorized', signatureId: id },
+      { status: 'pending', signatureId: null },
+    ]);
+  });
+
+  it('seals the hashes of the summary and of each item', async () => {
+    const { job, review } = await saveReviewedJob();
+    const expectedHashes = await Promise.all(
+      [review.summary, ...review.items].map((content) => hashPayload(job.services, content)),
+    );
+
+    const { payload } = await job.store.dispatch(signChangeOrders(review, CLIENT_INPUT));
+
+    expect(payload.signedContentHashes).toEqual(expectedHashes);
+  });
+
+  it('rejects when the job changed after the review', async () => {
+    const { job, photo, review } = await saveReviewedJob();
+    await job.store.dispatch(saveCaption(job.id, photo.id, 'Added later'));
+
+    await expect(job.store.dispatch(signChangeOrders(review, CLIENT_INPUT))).rejects.toThrow(
+      'review differs from the current record',
+    );
+  });
+
+  it('rejects a second signature for the same review', async () => {
+    const { job, review } = await saveReviewedJob();
+    await job.store.dispatch(signChangeOrders(review, CLIENT_INPUT));
+
+    await expect(job.store.dispatch(signChangeOrders(review, CLIENT_INPUT))).rejects.toThrow(
+      'review differs from the current record',
+    );
+  });
+
+  it("rejects the contractor's signature", async () => {
+    const { job, review } = await saveReviewedJob();
+
+    await expect(job.store.dispatch(signChangeOrders(review, CONTRACTOR_INPUT))).rejects.toThrow(
+      'role must be client, received contractor',
+    );
+  });
+});
+
+describe('countersignChangeOrders', () => {
+  it('covers the hashes that the client signed', async () => {
+    const { job, clientSignature } = await saveSignedJob();
+
+    const { payload } = await countersignItems(job, clientSignature.id);
+
+    expect(payload.signedContentHashes).toEqual(clientSignature.payload.signedContentHashes);
+  });
+
+  it('has a seal that verifies', async () => {
+    const { job, clientSignature } = await saveSignedJob();
+
+    const { seal, payload } = await countersignItems(job, clientSignature.id);
+
+    expect(await verifySeal(job.services, seal, payload)).toBe(true);
+  });
+
+  it('leaves an item that the client has not signed pending', async () => {
+    const { job, clientSignature } = await saveSignedJob();
+    await job.addChangeOrder();
+
+    const { id } = await countersignItems(job, clientSignature.id);
+
+    expect((await job.loadRecord()).changeOrders).toMatchObject([
+      { status: 'authorized', contractorSignatureId: id },
+      { status: 'pending', contractorSignatureId: null },
+    ]);
+  });
+
+  it('rejects a second countersignature', async () => {
+    const { job, clientSignature } = await saveSignedJob();
+    await countersignItems(job, clientSignature.id);
+
+    await expect(countersignItems(job, clientSignature.id)).rejects.toThrow(
+      'cannot be countersigned',
+    );
+  });
+
+  it('rejects when every signed item is voided', async () => {
+    const { job, item, clientSignature } = await saveSignedJob();
+    await job.store.dispatch(closeChangeOrder(job.id, item.id, 'voided', 'Not needed'));
+
+    await expect(countersignItems(job, clientSignature.id)).rejects.toThrow(
+      'cannot be countersigned',
+    );
+  });
+});

@@ -1,0 +1,46 @@
+import type { Job, JobDetails } from '../domain/job/job';
+import { createJobRecord } from '../domain/job/jobRecord';
+import type { AppThunk } from './createAppStore';
+import { jobDeleted, jobSaved } from './jobActions';
+import { updateJobRecord } from './jobRecordThunks';
+import { selectProfile } from './sessionSlice';
+
+export function createJob(details: JobDetails): AppThunk<Promise<Job>> {
+  return (dispatch, getState, { services, storage }) =>
+    storage.enqueueTask(async () => {
+      const { timeUtc } = services.clock.getCurrentTime();
+      const job: Job = {
+        ...details,
+        id: services.crypto.randomUUID(),
+        currency: selectProfile(getState()).currency,
+        status: 'open',
+        completedOn: null,
+        isReadingPromptDismissed: false,
+        createdAt: timeUtc,
+        updatedAt: timeUtc,
+      };
+      dispatch(
+        jobSaved(await storage.unlocked.jobs.saveJob({ record: createJobRecord(job) }, null)),
+      );
+      return job;
+    });
+}
+
+export function updateJob(
+  jobId: string,
+  changes: Partial<JobDetails & Pick<Job, 'isReadingPromptDismissed'>>,
+): AppThunk {
+  return async (dispatch) => {
+    await dispatch(
+      updateJobRecord(jobId, (record) => ({ ...record, job: { ...record.job, ...changes } })),
+    );
+  };
+}
+
+export function deleteJob(jobId: string): AppThunk {
+  return (dispatch, _getState, { storage }) =>
+    storage.enqueueTask(async () => {
+      await storage.unlocked.jobs.deleteJob(jobId);
+      dispatch(jobDeleted({ jobId }));
+    });
+}

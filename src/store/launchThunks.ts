@@ -1,0 +1,91 @@
+import { throttle } from 'es-toolkit';
+
+import { getUserMessage } from '../domain/errors';
+import { deferToNextLaunch } from '../storage/deferToNextLaunch';
+import { readSettings } from '../storage/settings';
+import { deleteExpiredSharedFiles } from '../storage/sharedFiles';
+import { SettingsReadError } from '../storage/storageErrors';
+import { deleteTemporaryFiles } from '../storage/temporaryFiles';
+import type { AppThunk } from './createAppStore';
+import {
+  indexLoaded,
+  indexRepaired,
+  indexRepairFailed,
+  indexRepairProgressed,
+} from './jobListSlice';
+import { launchStarted, type Session, sessionChanged } from './sessionSlice';
+
+const PROGRESS_INTERVAL_MS = 200;
+const READ_FAILURE_MESSAGE =
+  "The phone's storage could not be read. Restart the phone, then try again.";
+
+function loadSession(): AppThunk<Promise<Session>> {
+  return async (dispatch, _getState, { storage }) => {
+    try {
+      const keyStatus = await storage.loadKeys();
+      if (keyStatus === 'keyMissing') return { status: 'keyMissing' };
+      if (keyStatus === 'empty') return { status: 'needsSetup' };
+
+      const { jobs, signingKey } = storage.unlocked;
+      const [settings, summaries] = await Promise.all([
+        readSettings(storage.unlocked),
+        jobs.loadSummaries(),
+      ]);
+      dispatch(indexLoaded(summaries));
+      if (!settings) return { status: 'needsSetup' };
+      return { status: 'ready', settings, keyFingerprint: signingKey.keyFingerprint };
+    } catch (error) {
+      if (error instanceof SettingsReadError) return { status: 'settingsUnreadable' };
+      return { status: 'failed', userMessage: getUserMessage(error, READ_FAILURE_MESSAGE) };
+    }
+  };
+}
+
+function repairIndex(): AppThunk {
+  return async (dispatch, _getState, { storage }) => {
+    if (!storage.isUnlocked) {
+      dispatch(indexRepaired({ summaries: [], unreadableJobIds: [] }));
+      return;
+    }
+    const dispatchProgress = throttle(
+      (fraction: number) => dispatch(indexRepairProgressed(fraction)),
+      PROGRESS_INTERVAL_MS,
+    );
+    try {
+      dispatch(indexRepaired(await storage.unlocked.jobs.repairIndex(dispatchProgress)));
+    } catch {
+      dispatch(indexRepairFailed());
+    } finally {
+      dispatchProgress.cancel();
+    }
+  };
+}
+
+/** Shows the first screen from the index alone, then repairs storage before any write can run. */
+export function launchApp(): AppThunk {
+  return (dispatch, _getState, { services, storage }) =>
+    storage.enqueueTask(async () => {
+      dispatch(launchStarted());
+      // This comes before any screen is shown, so that it cannot delete a photo under review.
+      await deleteTemporaryFiles(services).catch(deferToNextLaunch);
+      dispatch(sessionChanged(await dispatch(loadSession())));
+      await dispatch(repairIndex());
+      await deleteExpiredSharedFiles(services).catch(deferToNextLaunch);
+    });
+}
+
+/** Destroys the keys and launches again. Launch deletes the rest, also after an interruption. */
+export function deleteAllData(): AppThunk {
+  return async (dispatch, _getState, { storage }) => {
+    await storage.enqueueTask(() => storage.destroyKeys());
+    await dispatch(launchApp());
+  };
+}
+
+/** Discards the settings, drafts and index. Jobs are untouched, and launch rebuilds their index. */
+export function resetSettings(): AppThunk {
+  return async (dispatch, _getState, { services, storage }) => {
+    await storage.enqueueTask(() => services.keyValueStore.clear());
+    await dispatch(launchApp());
+  };
+}
