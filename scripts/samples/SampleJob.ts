@@ -18,7 +18,7 @@ import {
   CONTRACTOR_SIGNATURE,
   SAMPLE_POSITION,
   SAMPLE_TEXTS,
-  type SampleItem,
+  type SampleChangeOrder,
 } from './sampleContent';
 
 const PHOTO_INTERVAL_MS = 3.2 * MS_PER_MINUTE;
@@ -32,12 +32,12 @@ export class SampleJob {
   ) {}
 
   /** Records the work from the Before photo to the certificate. The client signs for `items`. */
-  async recordWork(items: readonly SampleItem[]): Promise<Certificate> {
+  async recordWork(changeOrders: readonly SampleChangeOrder[]): Promise<Certificate> {
     const { scenario } = this;
     const pairId = scenario.services.crypto.randomUUID();
     await scenario.addReading({ ambientC: 19, rhPct: 58, surfaceC: 17 }, 'Demolition');
     const before = await this.addPhoto('before', 'Original tub wall', { kind: 'before', pairId });
-    for (const item of items) await this.addItem(item);
+    for (const changeOrder of changeOrders) await this.addChangeOrder(changeOrder);
     await scenario.signPendingChangeOrders();
 
     this.advanceTime(MS_PER_DAY);
@@ -50,8 +50,8 @@ export class SampleJob {
     return this.certifyWork({ id: pairId, before, after, earlierAfters: [] });
   }
 
-  /** Adds a pending item with a photo of its own. */
-  async addItem({ description, materialName }: SampleItem): Promise<ChangeOrder> {
+  /** Adds a pending change order with a photo of its own. */
+  async addChangeOrder({ description, materialName }: SampleChangeOrder): Promise<ChangeOrder> {
     const photo = await this.addPhoto('damaged', '', { kind: 'unexpected' });
     const materials = [{ name: materialName, qty: 3, unitCostMinor: 1250 }];
     const terms = { description, laborHours: 2, rateMinor: 8500, materials };

@@ -18,7 +18,12 @@ import { createFakeClock } from '../../test/fakes/fakeClock';
 import { type JobScenario, saveJob } from '../../test/scenarios/JobScenario';
 import { setUpStore } from '../../test/scenarios/launchStore';
 import type { PhotoSource } from './photoSources';
-import { PENDING_ITEM, SAMPLE_ITEMS, SAMPLE_JOB, SAMPLE_PROFILE } from './sampleContent';
+import {
+  PENDING_CHANGE_ORDER,
+  SAMPLE_CHANGE_ORDERS,
+  SAMPLE_JOB,
+  SAMPLE_PROFILE,
+} from './sampleContent';
 import { SampleJob } from './SampleJob';
 
 export type SampleFileName =
@@ -31,7 +36,7 @@ export type SampleFileName =
 
 export interface Samples {
   files: Record<SampleFileName, Bytes>;
-  /** The stored records of the one-item and the 14-item certificate. */
+  /** The stored records of the one-change order and the 14-change order certificate. */
   shortCertificate: Certificate;
   longCertificate: Certificate;
 }
@@ -69,18 +74,18 @@ async function runSampleJobs(storageDirectory: string, takePhoto: PhotoSource): 
     new SampleJob(await saveJob(services, store, SAMPLE_JOB), takePhoto, clock.advanceTime);
 
   const shortJob = await startJob();
-  const shortCertificate = await shortJob.recordWork(SAMPLE_ITEMS.slice(0, 1));
-  const pendingItem = await shortJob.addItem(PENDING_ITEM);
+  const shortCertificate = await shortJob.recordWork(SAMPLE_CHANGE_ORDERS.slice(0, 1));
+  const pendingChangeOrder = await shortJob.addChangeOrder(PENDING_CHANGE_ORDER);
   const evidenceZip = await store.dispatch(exportEvidence(shortJob.scenario.id));
   const shortJobFiles = {
     'certificate.pdf': await store.dispatch(readIssuedPdf(shortCertificate.pdf)),
-    'change-order.pdf': await printChangeOrder(shortJob.scenario, pendingItem.id),
+    'change-order.pdf': await printChangeOrder(shortJob.scenario, pendingChangeOrder.id),
     'job-report.pdf': await printJobReport(shortJob.scenario),
     'evidence.zip': await services.fileSystem.readFile(evidenceZip.uri),
   };
 
   const longJob = await startJob();
-  const longCertificate = await longJob.recordWork(SAMPLE_ITEMS);
+  const longCertificate = await longJob.recordWork(SAMPLE_CHANGE_ORDERS);
   const longJobFiles = {
     'certificate-14-items.pdf': await store.dispatch(readIssuedPdf(longCertificate.pdf)),
     'certificate-14-items-text.pdf': await store.dispatch(readIssuedPdf(longCertificate.textPdf)),

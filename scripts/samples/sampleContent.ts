@@ -44,13 +44,13 @@ export const CONTRACTOR_SIGNATURE: Partial<SignatureInput> = {
     'M150 45Q110 10 80 50Q65 80 115 100Q160 130 110 160Q70 175 55 145Q150 140 175 105Q165 160 200 115Q205 160 228 112Q235 160 262 118M345 40Q295 50 292 120Q300 175 350 140Q390 90 350 45Q345 115 405 100Q395 170 440 55Q425 170 470 110Q490 95 492 120Q480 215 455 180Q500 130 555 112M410 85L470 78',
 };
 
-export interface SampleItem {
+export interface SampleChangeOrder {
   description: string;
   materialName: string;
 }
 
 /** Each is priced at 2 h × 85.00 plus 3 × 12.50, which is 207.50. */
-export const SAMPLE_ITEMS: SampleItem[] = [
+export const SAMPLE_CHANGE_ORDERS: SampleChangeOrder[] = [
   {
     description: 'Replace rotten studs behind the tub surround.',
     materialName: '2×4 treated stud',
@@ -71,7 +71,7 @@ export const SAMPLE_ITEMS: SampleItem[] = [
 ];
 
 /** The change order that waits for approval. */
-export const PENDING_ITEM: SampleItem = {
+export const PENDING_CHANGE_ORDER: SampleChangeOrder = {
   description: 'Replace the swollen door casing, which was hidden by the old vanity.',
   materialName: 'Primed casing',
 };

@@ -98,12 +98,15 @@ it("rejects the contractor's signature as the client's", async () => {
   expect(await verifyCertificate(services, resealed, signatures)).toBe(false);
 });
 
-it('rejects an item that its signature does not cover', async () => {
+it('rejects a change order that its signature does not cover', async () => {
   const { services, certificate, signatures } = await issueCertificate();
   const { content } = certificate.payload;
-  const items = content.items.map((item) => ({ ...item, content: { ...item.content, number: 9 } }));
+  const changeOrders = content.items.map((certifiedChangeOrder) => ({
+    ...certifiedChangeOrder,
+    content: { ...certifiedChangeOrder.content, number: 9 },
+  }));
   const sealed = await sealCertificate(services, await generateSigningKey(services), {
-    content: { ...content, items },
+    content: { ...content, items: changeOrders },
     contractorSignature: buildSignatureInput({ role: 'contractor' }),
     clientSignature: buildSignatureInput(),
   });

@@ -40,14 +40,17 @@ async function verifyStoredQr(
 
 function listRequiredSignatures({ payload }: Certificate): RequiredSignature[] {
   const { content } = payload;
-  const itemsBySealHash = groupBy(content.items, (item) => item.signatureSealHash);
+  const changeOrdersBySealHash = groupBy(
+    content.items,
+    (certifiedChangeOrder) => certifiedChangeOrder.signatureSealHash,
+  );
   return [
     { sealHash: payload.contractorSignatureSealHash, role: 'contractor', contents: [content] },
     { sealHash: payload.clientSignatureSealHash, role: 'client', contents: [content] },
-    ...Object.entries(itemsBySealHash).map(([sealHash, items]): RequiredSignature => ({
+    ...Object.entries(changeOrdersBySealHash).map(([sealHash, items]): RequiredSignature => ({
       sealHash,
       role: 'client',
-      contents: items.map((item) => item.content),
+      contents: items.map((certifiedChangeOrder) => certifiedChangeOrder.content),
     })),
   ];
 }

@@ -9,7 +9,7 @@ import { SEAL_EXPLANATION } from './parts/sealNote';
 import { renderSignatureBlock } from './parts/signatureBlock';
 import { AUTHORIZED_TOTAL_LABEL } from './parts/totals';
 
-function renderSealFacts(
+function renderSealDetails(
   content: CertificateContent,
   issue: CertificateIssue | null,
   locale: string,
@@ -17,7 +17,7 @@ function renderSealFacts(
   const certificateSeal = issue
     ? html`<span class="hash">${formatShortHash(issue.payloadHash)}</span>`
     : 'Added on issue';
-  return html`<dl class="seal-facts">
+  return html`<dl class="seal-details">
     <div class="split total">
       <dt>${AUTHORIZED_TOTAL_LABEL}</dt>
       <dd class="amount">${formatMoney(content.totalMinor, content.job.currency, locale)}</dd>
@@ -53,7 +53,7 @@ export function renderAttestation(document: CertificateDocument, locale: string)
           ${renderSignatureBlock('contractor', contractorSignature, locale)}
           ${renderSignatureBlock('client', clientSignature, locale)}
         </div>
-        ${renderSealFacts(content, issue, locale)}
+        ${renderSealDetails(content, issue, locale)}
         <p class="secondary">${SEAL_EXPLANATION}</p>
       </div>
       <div class="verification">${renderVerification(issue)}</div>

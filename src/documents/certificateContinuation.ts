@@ -1,52 +1,52 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
-import type { CertificateItem } from '../domain/certificate/certificate';
+import type { CertifiedChangeOrder } from '../domain/certificate/certificate';
 import { formatFingerprint } from '../domain/seal';
 import type { Signature } from '../domain/signature/signature';
 import type { CertificateDocument, DocumentOptions } from './documentInputs';
 import { renderBlockFlow } from './parts/blockFlow';
-import { formatItemTotal, renderItemTerms } from './parts/itemTerms';
+import { formatChangeOrderTotal, renderChangeOrderTerms } from './parts/changeOrderTerms';
 import { renderLetterhead } from './parts/letterhead';
 import { renderSignatureBlock } from './parts/signatureBlock';
 import { renderThumbnail } from './parts/thumbnail';
 import { listJobTotalRows, renderTotals } from './parts/totals';
 import { formatCertificateReference } from './referenceText';
 
-function getSignature(itemSignatures: readonly Signature[], sealHash: string): Signature {
-  const signature = itemSignatures.find(({ seal }) => seal.sealHash === sealHash);
+function getSignature(changeOrderSignatures: readonly Signature[], sealHash: string): Signature {
+  const signature = changeOrderSignatures.find(({ seal }) => seal.sealHash === sealHash);
   if (!signature) throw new RangeError(`itemSignatures has no signature with sealHash ${sealHash}`);
   return signature;
 }
 
 /**
  * The heading repeats the certificate number, because iOS prints no running footer. The caption has
- * the full width instead of the thumbnail's, so that four captioned items fit on one page.
+ * the full width instead of the thumbnail's, so that four captioned change orders fit on one page.
  */
 function renderItem(
-  { content, signatureSealHash }: CertificateItem,
+  { content, signatureSealHash }: CertifiedChangeOrder,
   index: number,
   document: CertificateDocument,
   options: DocumentOptions,
 ): SafeHtml {
   const { items, certificateNumber } = document.content;
   const [firstPhoto] = content.photos;
-  const signature = getSignature(document.itemSignatures, signatureSealHash);
+  const signature = getSignature(document.changeOrderSignatures, signatureSealHash);
   return html`<article class="item certificate-item">
     <div class="item-heading split">
       <h3>Item ${index + 1} of ${items.length}</h3>
       <p class="secondary">Change order ${content.number} · Certificate ${certificateNumber}</p>
-      <p class="amount">${formatItemTotal(content, options.locale)}</p>
+      <p class="amount">${formatChangeOrderTotal(content, options.locale)}</p>
     </div>
     <div class="columns">
       ${firstPhoto && renderThumbnail({ ...firstPhoto, caption: '' }, options)}
-      ${renderItemTerms(content, options.locale)}
+      ${renderChangeOrderTerms(content, options.locale)}
       ${renderSignatureBlock('client', signature.payload, options.locale)}
     </div>
     ${firstPhoto?.caption && html`<p class="caption">Photo: <bdi>${firstPhoto.caption}</bdi></p>`}
   </article>`;
 }
 
-/** Renders page 2 onwards: each authorized item with its first photo, then the totals. */
+/** Renders page 2 onwards: each authorized change order with its first photo, then the totals. */
 export function renderContinuation(
   document: CertificateDocument,
   options: DocumentOptions,
@@ -60,7 +60,9 @@ export function renderContinuation(
   });
   const items =
     content.items.length > 0
-      ? content.items.map((item, index) => renderItem(item, index, document, options))
+      ? content.items.map((certifiedChangeOrder, index) =>
+          renderItem(certifiedChangeOrder, index, document, options),
+        )
       : [html`<p class="notice prose">This job has no authorized change orders.</p>`];
   const closing = html`<div class="columns certificate-closing">
     <dl>

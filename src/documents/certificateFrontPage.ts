@@ -5,7 +5,7 @@ import type { CertificateTexts } from '../domain/certificate/certificate';
 import { getLocalDate } from '../domain/time';
 import { renderAttestation } from './certificateAttestation';
 import type { CertificateDocument, DocumentOptions } from './documentInputs';
-import { renderJobFacts } from './parts/jobFacts';
+import { renderJobDetails } from './parts/jobDetails';
 import { listBusinessDetails, renderLetterhead } from './parts/letterhead';
 import { renderPhotoRow } from './parts/photoRow';
 import { renderInlineList, renderParagraphs, splitLines } from './parts/userText';
@@ -37,7 +37,7 @@ function renderTexts({
     renderText('Warranty', warranty),
     renderText('Outstanding items', outstandingItems),
   ];
-  return texts.some(Boolean) ? html`<dl class="facts certificate-texts">${texts}</dl>` : null;
+  return texts.some(Boolean) ? html`<dl class="details certificate-texts">${texts}</dl>` : null;
 }
 
 /** Renders page 1: the parties, the statement, the photo pair, both signatures and the QR. */
@@ -60,7 +60,7 @@ export function renderFrontPage(document: CertificateDocument, options: Document
   ];
 
   const sections = compact([
-    renderJobFacts(content.job, dates, options.locale),
+    renderJobDetails(content.job, dates, options.locale),
     html`<p class="statement">${content.completionStatement}</p>`,
     renderPhotoRow(photos, MAX_PHOTO_HEIGHT_PX, options),
     renderTexts(content),

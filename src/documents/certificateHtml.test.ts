@@ -73,7 +73,7 @@ describe('page 1', () => {
   });
 
   it('labels each photo that is missing from photoUris', () => {
-    const document = buildCertificateDocument({ itemCount: 0 });
+    const document = buildCertificateDocument({ changeOrderCount: 0 });
     const photoUris = new Map([
       [document.content.afterPhoto.stamp.photoId, 'data:image/jpeg;base64,AA=='],
     ]);
@@ -105,7 +105,7 @@ describe('the continuation sheet', () => {
     ['signer', 'Morgan Reyes Client, signed Mar 1, 2027, 10:00 AM'],
     ['totals', 'Original price $14,800.00 Authorized changes $2,905.00 New total $17,705.00'],
   ])('prints the %s', (_name, expectedText) => {
-    expect(renderText(buildCertificateDocument({ itemCount: 14 }))).toContain(expectedText);
+    expect(renderText(buildCertificateDocument({ changeOrderCount: 14 }))).toContain(expectedText);
   });
 
   it('omits the new total when the job has no original price', () => {
@@ -114,7 +114,7 @@ describe('the continuation sheet', () => {
     expect(renderText(document)).not.toContain('New total');
   });
 
-  it('says that there are no items when the only change order is pending', () => {
+  it('says that there are no change orders when the only change order is pending', () => {
     const record = buildPrintedJobRecord(1, buildTerms({ description: 'Skylight' }));
 
     const text = renderText(buildDocumentFromRecord(record));
@@ -123,8 +123,8 @@ describe('the continuation sheet', () => {
     expect(text).not.toContain('Skylight');
   });
 
-  it('throws when the signature of an item is missing', () => {
-    const document = { ...buildCertificateDocument(), itemSignatures: [] };
+  it('throws when the signature of a change order is missing', () => {
+    const document = { ...buildCertificateDocument(), changeOrderSignatures: [] };
 
     expect(() => renderHtml(document)).toThrow('itemSignatures has no signature with sealHash');
   });

@@ -6,9 +6,9 @@ import { formatCertificateReference } from './referenceText';
 
 /**
  * Renders the completion certificate, for printing and for the builder's preview alike. It shows
- * the Before and After photos and the first photo of each item.
+ * the Before and After photos and the first photo of each change order.
  *
- * @throws RangeError when `document.itemSignatures` lacks the signature of an item.
+ * @throws RangeError when `document.itemSignatures` lacks the signature of a change order.
  */
 export function renderCertificateHtml(
   document: CertificateDocument,

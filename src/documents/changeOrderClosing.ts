@@ -13,8 +13,8 @@ import { renderTotals } from './parts/totals';
 import { renderParagraphs } from './parts/userText';
 import { formatChangeOrderNumbers } from './referenceText';
 
-function renderOmissionNotice({ summary, items }: ChangeOrderGroup): SafeHtml | null {
-  const shownNumbers = items.map(({ content }) => content.number);
+function renderOmissionNotice({ summary, entries }: ChangeOrderGroup): SafeHtml | null {
+  const shownNumbers = entries.map(({ content }) => content.number);
   if (difference(summary.changeOrderNumbers, shownNumbers).length === 0) return null;
   return html`<p class="notice prose">
     <b>This copy shows only ${formatChangeOrderNumbers(shownNumbers)}.</b> The totals and the
@@ -22,8 +22,8 @@ function renderOmissionNotice({ summary, items }: ChangeOrderGroup): SafeHtml | 
   </p>`;
 }
 
-function renderVoidNotice({ summary, items }: ChangeOrderGroup, locale: string): SafeHtml | null {
-  const changeOrders = items.map(({ changeOrder }) => changeOrder);
+function renderVoidNotice({ summary, entries }: ChangeOrderGroup, locale: string): SafeHtml | null {
+  const changeOrders = entries.map(({ changeOrder }) => changeOrder);
   const voidedChangeOrders = filterByStatus(changeOrders, 'voided');
   if (voidedChangeOrders.length === 0) return null;
   const voidedNumbers = voidedChangeOrders.map(({ number }) => number);
@@ -63,7 +63,7 @@ function renderSignatures(
   </div>`;
 }
 
-/** Renders what follows the items of `group`: totals, consent, signatures and key fingerprint. */
+/** Renders what follows the change orders of `group`: totals, consent, signatures and key fingerprint. */
 export function renderGroupClosing(group: ChangeOrderGroup, locale: string): SafeHtml {
   return html`
     ${renderTotals(listSummaryRows(group.summary, locale))} ${renderOmissionNotice(group)}

@@ -22,7 +22,7 @@ function buildSignedGroup(record = buildPrintedJobRecord(1)) {
   return buildChangeOrderGroup(record, { clientSignature });
 }
 
-describe('an item', () => {
+describe('a change order', () => {
   it.each([
     [{ kind: 'charge' }, 'Change order 1 Pending $207.50'],
     [{ description: 'Sister two rafters' }, 'Sister two rafters Labor 2 h × $85.00 $170.00'],
@@ -112,22 +112,22 @@ describe('a signed group', () => {
     );
   });
 
-  it('says when it shows only some of the signed items', () => {
+  it('says when it shows only some of the signed change orders', () => {
     const group = buildSignedGroup(buildPrintedJobRecord(3));
 
-    expect(renderText({ ...group, items: group.items.slice(2) })).toContain(
+    expect(renderText({ ...group, entries: group.entries.slice(2) })).toContain(
       'This copy shows only change order 3. The totals and the signature cover change orders 1–3.',
     );
   });
 
-  it('has no notice when every item is shown and none is voided', () => {
+  it('has no notice when every change order is shown and none is voided', () => {
     expect(renderText(buildSignedGroup())).not.toMatch(/shows only|Voided/);
   });
 
   it.each([
     'Voided on Mar 2, 2027, 9:30 AM. Reason: Entered twice',
     'Voided since signing: change order 1. The totals are as signed, and still include the voided $207.50.',
-  ])('states "%s" for a voided item', (expectedText) => {
+  ])('states "%s" for a voided change order', (expectedText) => {
     const closure = {
       reason: 'Entered twice',
       closedAtUtc: '2027-03-02T09:30:00.000Z',

@@ -6,22 +6,22 @@ import { renderGroupClosing } from './changeOrderClosing';
 import type {
   ChangeOrderDocument,
   ChangeOrderGroup,
-  ChangeOrderGroupItem,
+  ChangeOrderGroupEntry,
   DocumentOptions,
 } from './documentInputs';
 import { renderBlockFlow } from './parts/blockFlow';
+import { renderClosure, renderStatusHeading } from './parts/changeOrderStatus';
+import { renderChangeOrderTerms } from './parts/changeOrderTerms';
 import { renderDocumentShell } from './parts/documentShell';
-import { renderClosure, renderStatusHeading } from './parts/itemStatus';
-import { renderItemTerms } from './parts/itemTerms';
-import { renderJobFacts } from './parts/jobFacts';
+import { renderJobDetails } from './parts/jobDetails';
 import { listBusinessDetails, renderLetterhead } from './parts/letterhead';
 import { renderThumbnail } from './parts/thumbnail';
 import { formatNumberRanges } from './referenceText';
 
 const THUMBNAILS_PER_ROW = 3;
 
-function listItemNumbers({ items }: ChangeOrderGroup): number[] {
-  return items.map(({ content }) => content.number);
+function listChangeOrderNumbers({ entries }: ChangeOrderGroup): number[] {
+  return entries.map(({ content }) => content.number);
 }
 
 function formatTitle(numbers: readonly number[]): string {
@@ -43,7 +43,7 @@ function renderPurpose(group: ChangeOrderGroup): SafeHtml {
 
 /** The first photo is beside the terms, and the others are in rows under them. */
 function renderItem(
-  { content, changeOrder }: ChangeOrderGroupItem,
+  { content, changeOrder }: ChangeOrderGroupEntry,
   options: DocumentOptions,
 ): SafeHtml {
   const [firstThumbnail, ...otherThumbnails] = content.photos.map((photo) =>
@@ -55,7 +55,7 @@ function renderItem(
   return html`<article class="item">
     ${renderStatusHeading(content, changeOrder, options.locale)}
     ${renderClosure(changeOrder, options.locale)}
-    <div class="columns">${firstThumbnail} ${renderItemTerms(content, options.locale)}</div>
+    <div class="columns">${firstThumbnail} ${renderChangeOrderTerms(content, options.locale)}</div>
     ${thumbnailRows}
   </article>`;
 }
@@ -66,17 +66,21 @@ function renderGroup(
   options: DocumentOptions,
 ): SafeHtml {
   const { business, job } = group.summary;
-  const numbers = listItemNumbers(group);
+  const numbers = listChangeOrderNumbers(group);
   const letterhead = renderLetterhead({
     businessName: business.businessName,
     detailLines: listBusinessDetails(business),
     title: formatTitle(numbers),
     reference: `No. ${formatNumberRanges(numbers)}`,
   });
-  const jobFacts = renderJobFacts(job, [{ label: 'Prepared', date: createdOn }], options.locale);
+  const jobDetails = renderJobDetails(
+    job,
+    [{ label: 'Prepared', date: createdOn }],
+    options.locale,
+  );
   return renderBlockFlow(
-    html`${letterhead} ${jobFacts} ${renderPurpose(group)}`,
-    group.items.map((item) => renderItem(item, options)),
+    html`${letterhead} ${jobDetails} ${renderPurpose(group)}`,
+    group.entries.map((entry) => renderItem(entry, options)),
     renderGroupClosing(group, options.locale),
   );
 }
@@ -86,7 +90,7 @@ export function renderChangeOrderHtml(
   { groups, createdOn }: ChangeOrderDocument,
   options: DocumentOptions,
 ): string {
-  const numbers = groups.flatMap(listItemNumbers);
+  const numbers = groups.flatMap(listChangeOrderNumbers);
   return renderDocumentShell({
     title: `${formatTitle(numbers)} No. ${formatNumberRanges(numbers)}`,
     paperSize: options.paperSize,

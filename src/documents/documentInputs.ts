@@ -27,14 +27,14 @@ export interface CertificateIssue {
 /** The builder's preview passes null for whatever does not exist yet. */
 export interface CertificateDocument {
   content: CertificateContent;
-  /** Must include the signature that each item's `signatureSealHash` refers to. */
-  itemSignatures: readonly Signature[];
+  /** Must include the signature that each change order's `signatureSealHash` refers to. */
+  changeOrderSignatures: readonly Signature[];
   contractorSignature: SignatureInput | null;
   clientSignature: SignatureInput | null;
   issue: CertificateIssue | null;
 }
 
-export interface ChangeOrderGroupItem {
+export interface ChangeOrderGroupEntry {
   /** What the client reviews or has signed. */
   content: ChangeOrderContent;
   /** The current record, for its status. */
@@ -45,7 +45,7 @@ export interface ChangeOrderGroupItem {
 export interface ChangeOrderGroup {
   summary: ChangeOrderSummaryContent;
   /** May be a subset of `summary.changeOrderNumbers`. */
-  items: ChangeOrderGroupItem[];
+  entries: ChangeOrderGroupEntry[];
   /** Null prints the group for approval; otherwise it is the client's copy. */
   clientSignature: Signature | null;
   contractorSignature: Signature | null;

@@ -8,8 +8,8 @@ import { formatMoney } from '../domain/money/money';
 import { formatCount } from '../domain/text/countText';
 import type { JobReportDocument } from './documentInputs';
 import { renderBlockFlow, renderSectionHeading } from './parts/blockFlow';
-import { renderApprovalNote, renderClosure, renderStatusHeading } from './parts/itemStatus';
-import { renderItemTerms } from './parts/itemTerms';
+import { renderApprovalNote, renderClosure, renderStatusHeading } from './parts/changeOrderStatus';
+import { renderChangeOrderTerms } from './parts/changeOrderTerms';
 import { renderSealNote } from './parts/sealNote';
 import { renderSignatureBlock } from './parts/signatureBlock';
 import { listJobTotalRows, renderTotals } from './parts/totals';
@@ -34,7 +34,7 @@ function renderItem(
     ${renderStatusHeading(content, changeOrder, locale)} ${renderClosure(changeOrder, locale)}
     ${renderApprovalNote(changeOrder, locale)}
     <div class="columns">
-      ${renderItemTerms(content, locale)}
+      ${renderChangeOrderTerms(content, locale)}
       ${renderSignature(record, changeOrder.signatureId, locale)}
       ${renderSignature(record, changeOrder.contractorSignatureId, locale)}
     </div>

@@ -115,7 +115,7 @@ describe('change orders', () => {
     expect(renderText({ changeOrders: [buildChangeOrder(overrides)] })).toContain(expectedText);
   });
 
-  it('prints the signer of an authorized item', () => {
+  it('prints the signer of an authorized change order', () => {
     const signature = buildSignature({ signerName: 'Morgan Reyes' });
     const changeOrders = [buildChangeOrder({ status: 'authorized', signatureId: signature.id })];
 
@@ -124,7 +124,7 @@ describe('change orders', () => {
     );
   });
 
-  it('totals only the authorized items, and states the pending amount separately', () => {
+  it('totals only the authorized change orders, and states the pending amount separately', () => {
     const changeOrders = [
       buildChangeOrder({ status: 'authorized' }),
       buildChangeOrder({ status: 'voided', closure: CLOSURE }),

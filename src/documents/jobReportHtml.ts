@@ -11,11 +11,11 @@ import { renderChangeOrderSection } from './jobReportChangeOrders';
 import { renderPairSection, renderUnpairedPhotoSections } from './jobReportPhotos';
 import { renderReadingsSection } from './jobReportReadings';
 import { renderDocumentShell } from './parts/documentShell';
-import { type DateFact, renderJobFacts } from './parts/jobFacts';
+import { type LabelledDate, renderJobDetails } from './parts/jobDetails';
 import { listBusinessDetails, renderLetterhead } from './parts/letterhead';
 import { AUTHORIZED_TOTAL_LABEL } from './parts/totals';
 
-function listDates({ record, createdAtUtc, utcOffsetMinutes }: JobReportDocument): DateFact[] {
+function listDates({ record, createdAtUtc, utcOffsetMinutes }: JobReportDocument): LabelledDate[] {
   const [firstPhoto] = record.photos;
   const startedOn = firstPhoto ? getStartDate(firstPhoto, record.job.completedOn) : null;
   return [
@@ -53,7 +53,7 @@ export function renderJobReportHtml(document: JobReportDocument, options: Docume
     reference: `Status: ${JOB_STATUS_LABELS[record.job.status]}`,
   });
   const sheet = html`
-    ${letterhead} ${renderJobFacts(createJobSnapshot(record.job), listDates(document), locale)}
+    ${letterhead} ${renderJobDetails(createJobSnapshot(record.job), listDates(document), locale)}
     ${renderOverview(record, locale)} ${renderPairSection(record, options)}
     ${renderReadingsSection(record.readings, options)}
     ${renderUnpairedPhotoSections(record, options)} ${renderChangeOrderSection(document, locale)}

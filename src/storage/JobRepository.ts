@@ -3,8 +3,8 @@ import { difference } from 'es-toolkit';
 import { type JobRecord, listFilePaths } from '../domain/job/jobRecord';
 import { createJobSummary, type JobSummary } from '../domain/job/jobSummary';
 import { yieldToUi } from '../services/yieldToUi';
-import { deferToNextLaunch } from './deferToNextLaunch';
 import { type PlaintextFile, writeEncryptedFile } from './encryptedFiles';
+import { ignoreCleanupError } from './ignoreCleanupError';
 import { cleanUpJob } from './jobCleanup';
 import { JobIndex } from './JobIndex';
 import { type JobRevision, RevisionStore } from './RevisionStore';
@@ -72,10 +72,10 @@ export class JobRepository {
       for await (const file of files) await writeEncryptedFile(this.context, file);
       await this.revisionStore.commitRevision(jobId, newRevision.revision);
     } catch (error) {
-      await this.cleanUpJob(jobId).catch(deferToNextLaunch);
+      await this.cleanUpJob(jobId).catch(ignoreCleanupError);
       throw error;
     }
-    if (!isIndexDeferred) await this.finishSave(newRevision, base).catch(deferToNextLaunch);
+    if (!isIndexDeferred) await this.finishSave(newRevision, base).catch(ignoreCleanupError);
     return { ...newRevision, isFallback: false };
   }
 
@@ -84,10 +84,10 @@ export class JobRepository {
     const [newestRevision, ...olderRevisions] = await this.revisionStore.listRevisions(jobId);
     for (const revision of olderRevisions) await this.revisionStore.deleteRevision(jobId, revision);
     if (newestRevision !== undefined) {
-      await this.revisionStore.withdrawRevision(jobId, newestRevision);
+      await this.revisionStore.moveRevisionToStaging(jobId, newestRevision);
     }
-    await this.cleanUpJob(jobId).catch(deferToNextLaunch);
-    await this.index.replaceSummaries([jobId], []).catch(deferToNextLaunch);
+    await this.cleanUpJob(jobId).catch(ignoreCleanupError);
+    await this.index.replaceSummaries([jobId], []).catch(ignoreCleanupError);
   }
 
   /** Lists the stored jobs whose newest revision the index does not reflect. It decrypts nothing. */
@@ -108,14 +108,14 @@ export class JobRepository {
 
     const stagedIds = await this.revisionStore.listStagedJobIds();
     for (const jobId of [...stagedIds, ...staleIds.filter((id) => indexedRevisions.has(id))]) {
-      await this.cleanUpJob(jobId).catch(deferToNextLaunch);
+      await this.cleanUpJob(jobId).catch(ignoreCleanupError);
     }
 
     const summaries = await this.readSummaries(staleIds, onProgress);
     const repairedIds = summaries.map(({ id }) => id);
     await this.index
       .replaceSummaries([...deletedIds, ...repairedIds], summaries)
-      .catch(deferToNextLaunch);
+      .catch(ignoreCleanupError);
     return {
       summaries: this.index.listSummaries(),
       unreadableJobIds: difference(staleIds, repairedIds).filter((id) => !indexedRevisions.has(id)),

@@ -77,7 +77,7 @@ export class RevisionStore {
   }
 
   /** Moves a revision back into `staging/`: the atomic step of a deletion. It needs no free space. */
-  async withdrawRevision(jobId: string, revision: number): Promise<void> {
+  async moveRevisionToStaging(jobId: string, revision: number): Promise<void> {
     await this.deleteStagedRecord(jobId);
     await this.moveFile(getRecordPath(jobId, revision), getStagingPath(jobId));
     await this.untrackRevision(jobId, revision);

@@ -1,7 +1,7 @@
 import { throttle } from 'es-toolkit';
 
 import { getUserMessage } from '../domain/errors';
-import { deferToNextLaunch } from '../storage/deferToNextLaunch';
+import { ignoreCleanupError } from '../storage/ignoreCleanupError';
 import { readSettings } from '../storage/settings';
 import { deleteExpiredSharedFiles } from '../storage/sharedFiles';
 import { SettingsReadError } from '../storage/storageErrors';
@@ -67,10 +67,10 @@ export function launchApp(): AppThunk {
     storage.enqueueTask(async () => {
       dispatch(launchStarted());
       // This comes before any screen is shown, so that it cannot delete a photo under review.
-      await deleteTemporaryFiles(services).catch(deferToNextLaunch);
+      await deleteTemporaryFiles(services).catch(ignoreCleanupError);
       dispatch(sessionChanged(await dispatch(loadSession())));
       await dispatch(repairIndex());
-      await deleteExpiredSharedFiles(services).catch(deferToNextLaunch);
+      await deleteExpiredSharedFiles(services).catch(ignoreCleanupError);
     });
 }
 

@@ -69,9 +69,9 @@ describe('deletePhoto', () => {
 
   it('rejects a photo of a signed change order, even a voided one', async () => {
     const { job, photo } = await saveJobWithPhoto();
-    const item = await job.addChangeOrder({}, [photo.id]);
+    const changeOrder = await job.addChangeOrder({}, [photo.id]);
     await job.signPendingChangeOrders();
-    await job.store.dispatch(closeChangeOrder(job.id, item.id, 'voided', 'Not needed'));
+    await job.store.dispatch(closeChangeOrder(job.id, changeOrder.id, 'voided', 'Not needed'));
 
     await expect(job.store.dispatch(deletePhoto(job.id, photo.id))).rejects.toMatchObject({
       userMessage: 'The client signed change order 1 with this photo, so it stays on record.',

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/createFakeServices';
 import { findPreviewHtml, signAndGenerate, signAsContractor } from '../flows/certificates';
-import { fillItemForm, openNewItemForm } from '../flows/changeOrders';
+import { fillChangeOrderForm, openNewChangeOrderForm } from '../flows/changeOrders';
 import { scanQr } from '../flows/verify';
 import { renderApp } from '../renderApp';
 import { saveFirstJob } from '../scenarios/JobScenario';
@@ -18,18 +18,18 @@ async function saveJobWithPhotoPair() {
 }
 
 it('6. totals 2 h at 85.00 and 3 × 12.50 as 207.50', async () => {
-  await openNewItemForm(await saveFirstJob(createFakeServices()));
+  await openNewChangeOrderForm(await saveFirstJob(createFakeServices()));
 
-  await fillItemForm();
+  await fillChangeOrderForm();
 
   expect(screen.getByText('$207.50')).toBeOnTheScreen();
 });
 
-describe('7. an item whose signature is skipped', () => {
+describe('7. a change order whose signature is skipped', () => {
   async function skipSignature() {
     const { job } = await saveJobWithPhotoPair();
-    await openNewItemForm(job);
-    await fillItemForm('Rotten sheet');
+    await openNewChangeOrderForm(job);
+    await fillChangeOrderForm('Rotten sheet');
     await pressButton('Get signature');
     await pressButton('Sign later');
   }

@@ -20,7 +20,7 @@ test('a job goes from Setup to a two-page certificate that verifies', async ({
   await test.step('photograph the work, with one signed unexpected item', async () => {
     await job.takeBeforePhoto();
     await job.enterUnexpectedItem();
-    await job.signItem();
+    await job.signChangeOrder();
     await job.openAfterCamera();
     await job.keepPhoto();
   });

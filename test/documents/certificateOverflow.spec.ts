@@ -114,7 +114,10 @@ test.describe('a certificate whose items are taller than a page', () => {
       description: buildLongestTexts(ENGLISH_TEXT).description,
       materials: range(50).map(() => ({ name: 'Rafter', qty: 1, unitCostMinor: 100 })),
     });
-    pages = await printCertificate(browser, buildCertificateDocument({ itemCount: 2, terms }));
+    pages = await printCertificate(
+      browser,
+      buildCertificateDocument({ changeOrderCount: 2, terms }),
+    );
   });
 
   test('prints every material line', () => {

@@ -14,22 +14,22 @@ import {
 import { PRINT_SETUPS } from './support/printSetups';
 import { type PdfPage, readPdfPages } from './support/readPdfPages';
 
-/** A sheet holds at least four ordinary items, and page 1 holds none. */
+/** A sheet holds at least four ordinary change orders, and page 1 holds none. */
 const CASES = [
-  { itemCount: 0, expectedTotal: '$0.00', maxPageCount: 2 },
-  { itemCount: 1, expectedTotal: '$207.50', maxPageCount: 2 },
-  { itemCount: 4, expectedTotal: '$830.00', maxPageCount: 2 },
-  { itemCount: 14, expectedTotal: '$2,905.00', maxPageCount: 5 },
-  { itemCount: 60, expectedTotal: '$12,450.00', maxPageCount: 16 },
+  { changeOrderCount: 0, expectedTotal: '$0.00', maxPageCount: 2 },
+  { changeOrderCount: 1, expectedTotal: '$207.50', maxPageCount: 2 },
+  { changeOrderCount: 4, expectedTotal: '$830.00', maxPageCount: 2 },
+  { changeOrderCount: 14, expectedTotal: '$2,905.00', maxPageCount: 5 },
+  { changeOrderCount: 60, expectedTotal: '$12,450.00', maxPageCount: 16 },
 ];
 
 for (const { name, options, printHtml } of PRINT_SETUPS) {
-  for (const { itemCount, expectedTotal, maxPageCount } of CASES) {
-    test.describe(`a certificate with ${itemCount} items on ${name}`, () => {
+  for (const { changeOrderCount, expectedTotal, maxPageCount } of CASES) {
+    test.describe(`a certificate with ${changeOrderCount} items on ${name}`, () => {
       let pages: PdfPage[];
 
       test.beforeAll(async ({ browser }) => {
-        const html = renderCertificateHtml(buildCertificateDocument({ itemCount }), options);
+        const html = renderCertificateHtml(buildCertificateDocument({ changeOrderCount }), options);
         pages = await readPdfPages(await printHtml(browser, html));
       });
 
@@ -50,11 +50,11 @@ for (const { name, options, printHtml } of PRINT_SETUPS) {
         expect(pages.at(-1)?.text).toContain(`Authorized changes ${expectedTotal}`);
       });
 
-      test('prints every item whole on one page', () => {
+      test('prints every change order whole on one page', () => {
         const headingPattern = /Item \d+ of \d+/g;
         const headingCounts = countMatchesByPage(pages, headingPattern);
 
-        expect([...joinPageTexts(pages).matchAll(headingPattern)]).toHaveLength(itemCount);
+        expect([...joinPageTexts(pages).matchAll(headingPattern)]).toHaveLength(changeOrderCount);
         expect(countMatchesByPage(pages, /Morgan Reyes/g)).toEqual(headingCounts);
         expect(countMatchesByPage(pages, /Soft decking/g)).toEqual(headingCounts);
       });

@@ -24,7 +24,7 @@ async function printGroups(
   return readPdfPages(await printHtml(browser, html));
 }
 
-test('each group of one item fills one page of its own', async ({ browser }) => {
+test('each group of one change order fills one page of its own', async ({ browser }) => {
   const record = buildPrintedJobRecord(1);
   const signedGroup = buildChangeOrderGroup(record, { clientSignature: buildSignature() });
 
@@ -42,14 +42,14 @@ for (const setup of PRINT_SETUPS) {
       pages = await printGroups(browser, [buildChangeOrderGroup(buildPrintedJobRecord(14))], setup);
     });
 
-    test('prints every item whole on one page', () => {
+    test('prints every change order whole on one page', () => {
       const headingCounts = countMatchesByPage(pages, /Change order \d+ Pending/g);
 
       expect(sum(headingCounts)).toBe(14);
       expect(countMatchesByPage(pages, /Soft decking/g)).toEqual(headingCounts);
     });
 
-    test('keeps the signature lines with the total and the last item', () => {
+    test('keeps the signature lines with the total and the last change order', () => {
       expect(pages.at(-1)?.text).toContain('Change order 14 Pending');
       expect(pages.at(-1)?.text).toContain('This change $2,905.00');
       expect(pages.at(-1)?.text).toContain('Client signature, name and date');

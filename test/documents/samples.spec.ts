@@ -58,15 +58,15 @@ for (const { fileName, total, photoCount } of EXPECTED_CONTENTS) {
   });
 }
 
-test('a certificate with one item has two pages', async () => {
+test('a certificate with one change order has two pages', async () => {
   expect(await readPdfPages(samples.files['certificate.pdf'])).toHaveLength(2);
 });
 
-test('the e-mail copy of 14 items is under 2 MB', () => {
+test('the e-mail copy of 14 change orders is under 2 MB', () => {
   expect(samples.files['certificate-14-items.pdf'].length).toBeLessThan(2_000_000);
 });
 
-test('the text copy of 14 items is under 500 KB', () => {
+test('the text copy of 14 change orders is under 500 KB', () => {
   expect(samples.files['certificate-14-items-text.pdf'].length).toBeLessThan(500_000);
 });
 

@@ -1,6 +1,5 @@
 import { webcrypto } from 'node:crypto';
 import { noop } from 'es-toolkit';
-import { View } from 'react-native';
 
 import { nodeCodecs } from '../../dev/node/nodeCodecs';
 import type { MotionSample, PositionFix } from '../../src/domain/pose/sensorSamples';
@@ -17,6 +16,7 @@ import { FakeFileSystem } from './FakeFileSystem';
 import { createFakeJpeg } from './fakeJpeg';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { createFakePermission } from './fakePermission';
+import { FakeView } from './FakeView';
 
 /** Where `copyToPickedDirectory` puts its copies. It is outside the app's directories. */
 export const PICKED_DIRECTORY_URI = 'file:///picked/';
@@ -36,11 +36,11 @@ function createFakeComposer() {
 }
 
 function HtmlPreview(props: HtmlPreviewProps) {
-  return <View testID="html-preview" {...props} />;
+  return <FakeView testID="html-preview" {...props} />;
 }
 
 function DatePicker(props: DatePickerProps) {
-  return <View testID="date-picker" {...props} />;
+  return <FakeView testID="date-picker" {...props} />;
 }
 
 /** One phone, in memory. Cryptography is real. */

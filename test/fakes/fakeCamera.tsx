@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
-import { View } from 'react-native';
 
 import type { CameraViewProps, CapturedImage, QrScannerViewProps } from '../../src/services/camera';
 import type { FileSystem } from '../../src/services/fileSystem';
 import { createFakeJpeg } from './fakeJpeg';
 import { createFakePermission } from './fakePermission';
+import { FakeView } from './FakeView';
 
 /**
  * Both views pass their props to a host view, so a test can read them and raise their events:
@@ -22,11 +22,11 @@ export function createFakeCamera(fileSystem: FileSystem) {
     useImperativeHandle(ref, () => ({ takePicture }));
     const reportReady = useEffectEvent(onReady);
     useEffect(() => reportReady(), []);
-    return <View testID="camera-view" {...props} />;
+    return <FakeView testID="camera-view" {...props} />;
   }
 
   function QrScannerView(props: QrScannerViewProps) {
-    return <View testID="qr-scanner" {...props} />;
+    return <FakeView testID="qr-scanner" {...props} />;
   }
 
   return { ...createFakePermission(), CameraView, QrScannerView, takePicture };

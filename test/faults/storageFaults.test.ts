@@ -9,7 +9,7 @@ import { saveSealedJob } from '../scenarios/saveSealedJob';
 import { FAULTS } from './injectFault';
 import { type OperationSetup, runFaultSweep } from './runFaultSweep';
 
-/** Sets up an operation on a job that has a photo pair and a pending item, beside another job. */
+/** Sets up an operation on a job that has a photo pair and a pending change order, beside another job. */
 function createJobOperationSetup(
   changeJob: (job: JobScenario) => Promise<unknown>,
 ): OperationSetup {

@@ -11,21 +11,21 @@ export async function openUnexpectedTab({ services, id }: JobScenario) {
   await screen.findByRole('button', { name: '+ UNEXPECTED' });
 }
 
-export async function openNewItemForm(job: JobScenario) {
+export async function openNewChangeOrderForm(job: JobScenario) {
   await openUnexpectedTab(job);
   await pressButton('+ UNEXPECTED');
   await screen.findByLabelText('Description');
 }
 
 /** Launches the app and opens change order 1 of `job`. */
-export async function openItem(job: JobScenario) {
+export async function openChangeOrder(job: JobScenario) {
   await openUnexpectedTab(job);
   await pressButton(/^Change order 1,/);
   await screen.findByRole('heading', { name: 'Change order 1' });
 }
 
 /** Enters 2 h at 85.00 plus 3 × 12.50, which is 207.50. */
-export async function fillItemForm(description = 'Rotten sheet') {
+export async function fillChangeOrderForm(description = 'Rotten sheet') {
   await enterText('Description', description);
   await enterText('Labor hours', '2');
   await enterText('Hourly rate (USD)', '85');

@@ -6,7 +6,7 @@ import { createFakeServices } from '../fakes/createFakeServices';
 import { JPEG_HEADER } from '../fakes/fakeJpeg';
 import { takeAndKeepPhoto } from '../flows/capture';
 import { signAndGenerate } from '../flows/certificates';
-import { fillItemForm } from '../flows/changeOrders';
+import { fillChangeOrderForm } from '../flows/changeOrders';
 import { submitSetupScreens } from '../flows/setup';
 import { signOnPad } from '../flows/signing';
 import { renderApp } from '../renderApp';
@@ -38,7 +38,7 @@ describe('after a whole job with marker values', () => {
 
     await pressControl('tab', 'Unexpected');
     await pressButton('+ UNEXPECTED');
-    await fillItemForm(`${MARKER} item`);
+    await fillChangeOrderForm(`${MARKER} item`);
     await pressButton('Get signature');
     await pressButton('Sign');
     await signOnPad(`${MARKER} signer`);

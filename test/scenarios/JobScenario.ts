@@ -88,7 +88,7 @@ export class JobScenario {
     return { pairId, before, after: await this.addPhoto({ kind: 'after', pairId }) };
   }
 
-  /** By default a pending item of 207.50. */
+  /** By default a pending change order of 207.50. */
   addChangeOrder(
     terms: Partial<ChangeOrderTerms> = {},
     photoIds: string[] = [],
@@ -96,14 +96,14 @@ export class JobScenario {
     return this.store.dispatch(createChangeOrder(this.id, { terms: buildTerms(terms), photoIds }));
   }
 
-  /** Authorizes every pending item with one client signature. */
+  /** Authorizes every pending change order with one client signature. */
   async signPendingChangeOrders(input: Partial<SignatureInput> = {}): Promise<Signature> {
     const record = await this.loadRecord();
     const state = this.store.getState();
-    const items = filterByStatus(record.changeOrders, 'pending');
+    const changeOrders = filterByStatus(record.changeOrders, 'pending');
     const review = buildChangeOrderReview(
       record,
-      items,
+      changeOrders,
       selectProfile(state),
       selectKeyFingerprint(state),
     );

@@ -1,10 +1,10 @@
 import { getJobUrl } from './routes';
 
-export function getNewItemUrl(jobId: string): string {
+export function getNewChangeOrderUrl(jobId: string): string {
   return getJobUrl(jobId, 'change-orders/new');
 }
 
-export function getItemUrl(
+export function getChangeOrderUrl(
   jobId: string,
   changeOrderId: string,
   subpath: '' | 'edit' | 'duplicate' | 'approval' | 'decline' | 'void' = '',

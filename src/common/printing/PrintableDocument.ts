@@ -5,7 +5,7 @@ import type { Photo, PhotoSnapshot } from '../../domain/photo/photo';
 
 /** Roughly the printed area of each kind of photo. Bytes are shared in this proportion. */
 export const PHOTO_WEIGHTS = {
-  certificateItem: 1,
+  certifiedChangeOrder: 1,
   changeOrder: 2,
   jobReport: 4,
   certificatePair: 8,

@@ -26,8 +26,8 @@ export const CERTIFICATE_STYLES = `
   .attestation-text { display: grid; grid-template-rows: 1fr; gap: 5px; padding-top: 6px; }
   .attestation .signature { display: flex; flex-direction: column; }
   .attestation .signature-line { flex: 1 0 32px; max-height: 76px; }
-  .seal-facts { padding: 4px 8px; background: var(--tint); }
-  .seal-facts .total > * { color: var(--text); font-size: 14px; line-height: 18px; font-weight: 700; }
+  .seal-details { padding: 4px 8px; background: var(--tint); }
+  .seal-details .total > * { color: var(--text); font-size: 14px; line-height: 18px; font-weight: 700; }
   .columns > .verification { flex: 0 0 45mm; text-align: center; }
   .qr-code { display: flex; width: 45mm; height: 45mm; margin: 3mm 0; }
 

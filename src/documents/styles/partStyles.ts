@@ -15,15 +15,15 @@ export const PART_STYLES = `
   .letterhead-details { display: flow-root; padding-top: 3px; }
   .document-reference { float: right; max-width: 45%; padding-left: var(--column-gap); font-weight: 700; text-align: right; }
 
-  .facts {
+  .details {
     display: flex;
     gap: var(--column-gap);
     padding: 9px 0;
     border: solid var(--border);
     border-width: 0 0 1px;
   }
-  .facts > div { flex: 1 1 auto; min-width: 110px; }
-  .facts > .dates { flex: none; display: grid; grid: none / auto auto; align-content: start; }
+  .details > div { flex: 1 1 auto; min-width: 110px; }
+  .details > .dates { flex: none; display: grid; grid: none / auto auto; align-content: start; }
   .dates dd { padding-left: 8px; text-align: right; }
 
   .overview { margin-top: 16px; padding: 8px 12px; background: var(--tint); }

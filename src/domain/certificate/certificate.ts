@@ -15,7 +15,7 @@ export interface CertificateTexts {
 }
 
 /** An authorized change order, exactly as the client signed it. */
-export interface CertificateItem {
+export interface CertifiedChangeOrder {
   content: ChangeOrderContent;
   /** The seal hash of the client's signature, which covers its name, strokes and time. */
   signatureSealHash: string;
@@ -35,7 +35,7 @@ export interface CertificateContent extends PayloadHeader<'certificateContent'>,
   completionStatement: string;
   beforePhoto: PhotoSnapshot;
   afterPhoto: PhotoSnapshot;
-  items: CertificateItem[];
+  items: CertifiedChangeOrder[];
   /** The sum of `items`. */
   totalMinor: number;
 }

@@ -9,10 +9,10 @@ import { listChangedParts } from './certificateChoices';
 async function saveCertifiedJob() {
   const job = await saveFirstJob(createFakeServices());
   const pair = await job.addPhotoPair();
-  const item = await job.addChangeOrder();
+  const changeOrder = await job.addChangeOrder();
   await job.signPendingChangeOrders();
   const { content } = (await job.issueCertificate()).payload;
-  return { job, pair, item, content };
+  return { job, pair, item: changeOrder, content };
 }
 
 interface EditCase {

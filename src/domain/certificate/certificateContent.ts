@@ -8,7 +8,7 @@ import type { CompletePhotoPair } from '../photo/photoPair';
 import { createBusinessSnapshot, type Profile } from '../profile/profile';
 import { createPayloadHeader } from '../seal';
 import { getLocalDate, type IsoDate } from '../time';
-import type { CertificateContent, CertificateItem, CertificateTexts } from './certificate';
+import type { CertificateContent, CertifiedChangeOrder, CertificateTexts } from './certificate';
 
 const COMPLETION_STATEMENT =
   'The contractor certifies that the work at this site is complete, apart from any outstanding ' +
@@ -25,7 +25,10 @@ function formatCertificateNumber(job: Job): string {
   return `${job.createdAt.slice(0, 4)}-${job.id.slice(0, 8).toUpperCase()}`;
 }
 
-function buildCertificateItem(record: JobRecord, changeOrder: ChangeOrder): CertificateItem {
+function buildCertifiedChangeOrder(
+  record: JobRecord,
+  changeOrder: ChangeOrder,
+): CertifiedChangeOrder {
   const { content, clientSignature } = getSignedChangeOrder(record, changeOrder);
   return { content, signatureSealHash: clientSignature.seal.sealHash };
 }
@@ -58,7 +61,7 @@ export function buildCertificateContent(
     beforePhoto: createPhotoSnapshot(pair.before),
     afterPhoto: createPhotoSnapshot(pair.after),
     items: filterByStatus(record.changeOrders, 'authorized').map((changeOrder) =>
-      buildCertificateItem(record, changeOrder),
+      buildCertifiedChangeOrder(record, changeOrder),
     ),
     totalMinor: sumAuthorizedMinor(record.changeOrders),
   };

@@ -38,14 +38,14 @@ export interface ChangeOrderTerms {
   paymentChange: string;
 }
 
-/** An approval that was given without a signature. It does not authorize the item. */
+/** An approval that was given without a signature. It does not authorize the change order. */
 export interface ApprovalNote {
   approverName: string;
   method: ApprovalMethod;
   approvedOn: IsoDate;
 }
 
-/** Why and when an item was declined or voided. */
+/** Why and when a change order was declined or voided. */
 export interface Closure {
   reason: string;
   closedAtUtc: string;
@@ -61,7 +61,7 @@ export interface ChangeOrder {
   /** Negative for a credit. */
   totalMinor: number;
   status: ChangeOrderStatus;
-  /** The client's signature. It stays when an authorized item is voided. */
+  /** The client's signature. It stays when an authorized change order is voided. */
   signatureId: string | null;
   contractorSignatureId: string | null;
   approvalNote: ApprovalNote | null;

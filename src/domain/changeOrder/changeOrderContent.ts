@@ -17,12 +17,12 @@ export interface ChangeOrderContent extends PayloadHeader<'changeOrder'> {
   photos: PhotoSnapshot[];
 }
 
-/** The parties and totals shown with the items that one signature covers. */
+/** The parties and totals shown with the change orders that one signature covers. */
 export interface ChangeOrderSummaryContent extends PayloadHeader<'changeOrderSummary'> {
   business: Business;
   job: JobSnapshot;
   changeOrderNumbers: number[];
-  /** The sum of the items that were already authorized. */
+  /** The sum of the change orders that were already authorized. */
   earlierChangesMinor: number;
   thisChangeMinor: number;
   /** Null when the job has no original price. */
@@ -32,5 +32,5 @@ export interface ChangeOrderSummaryContent extends PayloadHeader<'changeOrderSum
 /** Everything that a client sees before signing one or several change orders. */
 export interface ChangeOrderReview {
   summary: ChangeOrderSummaryContent;
-  items: ChangeOrderContent[];
+  changeOrderContents: ChangeOrderContent[];
 }

@@ -51,7 +51,7 @@ it.each([
   expect(calculateCosts(terms, 'USD').taxMinor).toBe(expectedTaxMinor);
 });
 
-it('sums only authorized items', () => {
+it('sums only authorized change orders', () => {
   const changeOrders = [
     buildChangeOrder({ status: 'authorized' }),
     buildChangeOrder({ status: 'pending' }),

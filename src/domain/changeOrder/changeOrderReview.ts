@@ -47,7 +47,7 @@ export function buildChangeOrderReview(
           ? null
           : originalPriceMinor + earlierChangesMinor + thisChangeMinor,
     },
-    items: pendingChangeOrders.map((changeOrder) =>
+    changeOrderContents: pendingChangeOrders.map((changeOrder) =>
       buildChangeOrderContent(record, changeOrder, keyFingerprint),
     ),
   };

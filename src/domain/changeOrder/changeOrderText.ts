@@ -11,7 +11,7 @@ export interface AmountRow {
   amount: string;
 }
 
-/** Lists the labor, material and tax lines of an item, without its total. */
+/** Lists the labor, material and tax lines of a change order, without its total. */
 export function listCostRows(
   { terms, costs, currency }: Pick<ChangeOrderContent, 'terms' | 'costs' | 'currency'>,
   locale: string,

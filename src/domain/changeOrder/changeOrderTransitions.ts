@@ -13,8 +13,8 @@ export const VOID_REASON_MESSAGE = 'Enter the reason for voiding this change ord
 
 export type ClosedStatus = Extract<ChangeOrderStatus, 'declined' | 'voided'>;
 
-/** The fields that the item form sets. */
-export type ChangeOrderRevision = Pick<ChangeOrder, 'terms' | 'photoIds' | 'totalMinor'>;
+/** The fields that the change order form sets. */
+export type ChangeOrderEdit = Pick<ChangeOrder, 'terms' | 'photoIds' | 'totalMinor'>;
 
 const STATUSES_BEFORE_CLOSING: Record<ClosedStatus, ChangeOrderStatus[]> = {
   declined: ['pending'],
@@ -33,17 +33,14 @@ function assertStatus(
   );
 }
 
-/** Edits a pending item. A noted approval was given for the earlier terms, so new terms remove it. */
-export function applyRevision(
-  changeOrder: ChangeOrder,
-  revision: ChangeOrderRevision,
-): ChangeOrder {
+/** Edits a pending change order. A noted approval was given for the earlier terms, so new terms remove it. */
+export function applyEdit(changeOrder: ChangeOrder, revision: ChangeOrderEdit): ChangeOrder {
   assertStatus(changeOrder, ['pending']);
   const approvalNote = isEqual(revision.terms, changeOrder.terms) ? changeOrder.approvalNote : null;
   return { ...changeOrder, ...revision, approvalNote };
 }
 
-/** Sets or, with null, removes the approval note of a pending item. The item stays pending. */
+/** Sets or, with null, removes the approval note of a pending change order. The change order stays pending. */
 export function applyApprovalNote(
   changeOrder: ChangeOrder,
   approvalNote: ApprovalNote | null,
@@ -52,7 +49,7 @@ export function applyApprovalNote(
   return { ...changeOrder, approvalNote };
 }
 
-/** Declines or voids an item permanently. Its terms and signatures stay on record. */
+/** Declines or voids a change order permanently. Its terms and signatures stay on record. */
 export function applyClosure(
   changeOrder: ChangeOrder,
   status: ClosedStatus,

@@ -8,7 +8,7 @@ import { getSignedChangeOrder } from './signedChangeOrder';
 export interface SignedReview {
   /** Exactly as the client saw it. */
   review: ChangeOrderReview;
-  /** The current state of the items of `review`. */
+  /** The current state of the change orders of `review`. */
   changeOrders: ChangeOrder[];
   clientSignature: Signature;
   contractorSignature: Signature | null;
@@ -29,10 +29,15 @@ export function findSignedReview(
     record,
     firstChangeOrder,
   );
-  const items = clientSignature.payload.signedContentHashes
+  const changeOrderContents = clientSignature.payload.signedContentHashes
     .map((hash) => record.signedContents[hash])
     .filter((content) => content?.type === 'changeOrder');
-  return { review: { summary, items }, changeOrders, clientSignature, contractorSignature };
+  return {
+    review: { summary, changeOrderContents },
+    changeOrders,
+    clientSignature,
+    contractorSignature,
+  };
 }
 
 export function canCountersign({ changeOrders, contractorSignature }: SignedReview): boolean {

@@ -46,16 +46,21 @@ export function listFilePaths(record: JobRecord): string[] {
 }
 
 /** Returns the item whose `id` matches, and throws when there is none. */
-export function getById<Item extends { id: string }>(items: readonly Item[], id: string): Item {
-  const match = items.find((item) => item.id === id);
+export function getById<Item extends { id: string }>(
+  changeOrders: readonly Item[],
+  id: string,
+): Item {
+  const match = changeOrders.find((changeOrder) => changeOrder.id === id);
   if (!match) throw new RangeError(`No item has id ${id}`);
   return match;
 }
 
 /** Returns a copy of `items` in which `replacement` takes the index of the item with its id. */
 export function replaceById<Item extends { id: string }>(
-  items: readonly Item[],
+  changeOrders: readonly Item[],
   replacement: Item,
 ): Item[] {
-  return items.map((item) => (item.id === replacement.id ? replacement : item));
+  return changeOrders.map((changeOrder) =>
+    changeOrder.id === replacement.id ? replacement : changeOrder,
+  );
 }

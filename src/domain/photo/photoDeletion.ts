@@ -16,11 +16,11 @@ export function findDeletionRestriction(record: JobRecord, photo: Photo): string
     return `This photo is on version ${certificateContent.version} of the signed certificate, so it stays on record.`;
   }
 
-  const signedItem = Object.values(record.signedContents)
+  const signedChangeOrder = Object.values(record.signedContents)
     .filter((content) => content.type === 'changeOrder')
     .find(({ photos }) => photos.some(isSamePhoto));
-  if (signedItem) {
-    return `The client signed change order ${signedItem.number} with this photo, so it stays on record.`;
+  if (signedChangeOrder) {
+    return `The client signed change order ${signedChangeOrder.number} with this photo, so it stays on record.`;
   }
 
   const pair = listPhotoPairs(record.photos).find(({ before }) => before.id === photo.id);

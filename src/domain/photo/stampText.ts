@@ -3,7 +3,7 @@ import { formatMargin, formatTemperature, type TempUnit } from '../reading/tempe
 import { formatLocalTime, formatUtcTime } from '../time';
 import type { ShutterValues, StampPose, StampPosition } from './photo';
 
-export const MAX_GOOD_ACCURACY_M = 50;
+export const ACCURACY_WARNING_THRESHOLD_M = 50;
 
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 
@@ -41,7 +41,7 @@ function listPositionRows({ lat, lng, accuracyM, isLocationMocked }: StampPositi
     isLocationMocked
       ? { label: 'GPS', value: `${coordinates} (mock location)`, isWarning: true }
       : { label: 'GPS', value: coordinates },
-    accuracyM > MAX_GOOD_ACCURACY_M
+    accuracyM > ACCURACY_WARNING_THRESHOLD_M
       ? { label: 'Accuracy', value: `${accuracy} (low accuracy)`, isWarning: true }
       : { label: 'Accuracy', value: accuracy },
   ];

@@ -17,7 +17,7 @@ import type { AppThunk } from '../../store/createAppStore';
 import { selectSettings } from '../../store/sessionSlice';
 import { updateSettings } from '../../store/settingsThunks';
 
-const STORAGE_ADVICE = 'Free some space, or back up a shorter date range.';
+const STORAGE_RECOVERY_MESSAGE = 'Free some space, or back up a shorter date range.';
 
 interface BackupRequest {
   passphrase: string;
@@ -47,7 +47,11 @@ export function exportBackup(
       const settings = selectSettings(getState());
       const createdAtUtc = services.clock.getCurrentTime().timeUtc;
       const plan = await planBackup(storage.unlocked, range, monitor);
-      await assertRequiredSpace(services.fileSystem, plan.estimatedByteCount, STORAGE_ADVICE);
+      await assertRequiredSpace(
+        services.fileSystem,
+        plan.estimatedByteCount,
+        STORAGE_RECOVERY_MESSAGE,
+      );
       const excludedChangedJobCount = plan.excludedJobs.filter(({ updatedAtMs }) =>
         isAfterLastBackup(updatedAtMs, settings.lastBackupAtUtc),
       ).length;

@@ -6,7 +6,11 @@ import { StyleSheet } from 'react-native';
 
 import { usePosition } from '../../common/camera/PositionProvider';
 import { findCurrentFix } from '../../domain/photo/shutterValues';
-import { formatAccuracy, formatHeading, MAX_GOOD_ACCURACY_M } from '../../domain/photo/stampText';
+import {
+  formatAccuracy,
+  formatHeading,
+  ACCURACY_WARNING_THRESHOLD_M,
+} from '../../domain/photo/stampText';
 import type { PositionFix } from '../../domain/pose/sensorSamples';
 import { formatIsoTime } from '../../domain/time';
 import { Icon } from '../../ui/Icon';
@@ -19,7 +23,7 @@ import { useClockSelector } from './useClockSelector';
 function describeFix(fix: PositionFix | null): { text: string; isWarning: boolean } {
   if (!fix) return { text: 'No GPS', isWarning: true };
   if (fix.isMocked) return { text: 'Mock location', isWarning: true };
-  const isWarning = fix.accuracyM > MAX_GOOD_ACCURACY_M;
+  const isWarning = fix.accuracyM > ACCURACY_WARNING_THRESHOLD_M;
   return { text: `${isWarning ? 'Weak' : 'GPS'} ${formatAccuracy(fix.accuracyM)}`, isWarning };
 }
 

@@ -11,13 +11,13 @@ import { selectKeyFingerprint, selectProfile } from '../../store/sessionSlice';
 import { readIssuedPdf, reopenJob } from './certificateThunks';
 import { issueCertificate } from './issueCertificate';
 
-/** Saves a job with a pair and one authorized item, and signs its certificate content. */
+/** Saves a job with a pair and one authorized change order, and signs its certificate content. */
 async function prepareIssue() {
   const services = createFakeServices();
   const job = await saveFirstJob(services);
   const { pairId, before, after } = await job.addPhotoPair();
-  const itemPhoto = await job.addPhoto({ kind: 'unexpected' });
-  await job.addChangeOrder({}, [itemPhoto.id]);
+  const changeOrderPhoto = await job.addPhoto({ kind: 'unexpected' });
+  await job.addChangeOrder({}, [changeOrderPhoto.id]);
   await job.signPendingChangeOrders();
   const { store } = job;
   const content = buildCertificateContent(
@@ -35,7 +35,7 @@ async function prepareIssue() {
     contractorSignature: buildSignatureInput({ role: 'contractor' }),
     clientSignature: buildSignatureInput({ role: 'client' }),
   };
-  return { services, store, job, signed, before, after, itemPhoto };
+  return { services, store, job, signed, before, after, changeOrderPhoto };
 }
 
 it('certifies an open job with the signed completion date', async () => {
@@ -124,9 +124,9 @@ it('refuses a pair whose original is unreadable', async () => {
   });
 });
 
-it('names the item whose original is unreadable', async () => {
-  const { services, store, signed, itemPhoto } = await prepareIssue();
-  await services.fileSystem.corruptFile(itemPhoto.filePath);
+it('names the change order whose original is unreadable', async () => {
+  const { services, store, signed, changeOrderPhoto } = await prepareIssue();
+  await services.fileSystem.corruptFile(changeOrderPhoto.filePath);
 
   await expect(store.dispatch(issueCertificate(signed))).rejects.toMatchObject({
     userMessage: expect.stringContaining('The photo of change order 1 could not be read.'),

@@ -38,24 +38,24 @@ export function assertPhotosAreIntact(
     ...[beforePhoto, afterPhoto].map(({ stamp }) => ({
       photoId: stamp.photoId,
       subject: `The original ${PHOTO_KIND_LABELS[stamp.kind]} photo`,
-      advice: 'Choose another pair, or restore a backup.',
+      recoveryMessage: 'Choose another pair, or restore a backup.',
     })),
     ...items.flatMap(({ content }) =>
       content.photos.map(({ stamp }) => ({
         photoId: stamp.photoId,
         subject: `The photo of change order ${content.number}`,
-        advice: 'Restore a backup, or void that change order and add it again.',
+        recoveryMessage: 'Restore a backup, or void that change order and add it again.',
       })),
     ),
   ];
   return async (dispatch) => {
-    for (const { photoId, subject, advice } of checks) {
+    for (const { photoId, subject, recoveryMessage } of checks) {
       await yieldToUi();
       const sealStatus = await dispatch(checkPhotoSeal(getById(record.photos, photoId)));
       if (sealStatus === 'intact') continue;
       const problem = sealStatus === 'altered' ? 'no longer matches its seal' : 'could not be read';
       throw new UserFacingError(`The original of photo ${photoId} is ${sealStatus}`, {
-        userMessage: `${subject} ${problem}. ${advice}`,
+        userMessage: `${subject} ${problem}. ${recoveryMessage}`,
       });
     }
   };

@@ -10,7 +10,7 @@ import type { JobRecord } from '../../domain/job/jobRecord';
 import type { Signature, SignatureInput } from '../../domain/signature/signature';
 import { findSignatureBySealHash } from '../../domain/signature/signatureLookup';
 
-/** `signatures` must include the certificate's two and those of its items. */
+/** `signatures` must include the certificate's two and those of its change orders. */
 export function buildIssuedDocument(
   { payload, seal, qrText }: Pick<Certificate, 'payload' | 'seal' | 'qrText'>,
   signatures: readonly Signature[],
@@ -20,7 +20,7 @@ export function buildIssuedDocument(
   const { content, issuedAtUtc, utcOffsetMinutes } = payload;
   return {
     content,
-    itemSignatures: signatures,
+    changeOrderSignatures: signatures,
     contractorSignature: findSignature(payload.contractorSignatureSealHash),
     clientSignature: findSignature(payload.clientSignatureSealHash),
     issue: { issuedAtUtc, utcOffsetMinutes, payloadHash: seal.sealHash, qrText },
@@ -32,11 +32,11 @@ export function createPrintableCertificate(
   certificateDocument: CertificateDocument,
 ): PrintableDocument {
   const { beforePhoto, afterPhoto, items } = certificateDocument.content;
-  const firstItemPhotos = items.flatMap(({ content }) => content.photos.slice(0, 1));
+  const firstChangeOrderPhotos = items.flatMap(({ content }) => content.photos.slice(0, 1));
   return {
     photos: [
       ...listWeightedPhotos(record, [beforePhoto, afterPhoto], PHOTO_WEIGHTS.certificatePair),
-      ...listWeightedPhotos(record, firstItemPhotos, PHOTO_WEIGHTS.certificateItem),
+      ...listWeightedPhotos(record, firstChangeOrderPhotos, PHOTO_WEIGHTS.certifiedChangeOrder),
     ],
     renderHtml: (options) => renderCertificateHtml(certificateDocument, options),
   };

@@ -15,36 +15,39 @@ import {
 const NOTE: ApprovalNote = { approverName: 'Dana', method: 'phone', approvedOn: '2027-03-01' };
 const THREE_HOUR_INPUT = { terms: buildTerms({ laborHours: 3 }), photoIds: [] };
 
-async function savePendingItem() {
+async function savePendingChangeOrder() {
   const job = await saveFirstJob(createFakeServices());
   const { id } = await job.addChangeOrder();
   return { job, id };
 }
 
-async function saveAuthorizedItem() {
-  const { job, id } = await savePendingItem();
+async function saveAuthorizedChangeOrder() {
+  const { job, id } = await savePendingChangeOrder();
   return { job, id, signature: await job.signPendingChangeOrders() };
 }
 
-async function saveClosedItem(status: ClosedStatus) {
-  const { job, id } = await savePendingItem();
+async function saveClosedChangeOrder(status: ClosedStatus) {
+  const { job, id } = await savePendingChangeOrder();
   await job.store.dispatch(closeChangeOrder(job.id, id, status, 'Not needed'));
   return { job, id };
 }
 
-async function readFirstItem(job: JobScenario) {
+async function readFirstChangeOrder(job: JobScenario) {
   return (await readStoredRecord(job.services, job.id)).changeOrders[0];
 }
 
-const CLOSED_ITEMS = [
-  { status: 'declined', saveItem: () => saveClosedItem('declined') },
-  { status: 'voided', saveItem: () => saveClosedItem('voided') },
+const CLOSED_CHANGE_ORDERS = [
+  { status: 'declined', saveChangeOrder: () => saveClosedChangeOrder('declined') },
+  { status: 'voided', saveChangeOrder: () => saveClosedChangeOrder('voided') },
 ];
-const NON_PENDING_ITEMS = [{ status: 'authorized', saveItem: saveAuthorizedItem }, ...CLOSED_ITEMS];
+const NON_PENDING_CHANGE_ORDERS = [
+  { status: 'authorized', saveChangeOrder: saveAuthorizedChangeOrder },
+  ...CLOSED_CHANGE_ORDERS,
+];
 
 describe('createChangeOrder', () => {
-  it('does not reuse the number of a voided item', async () => {
-    const { job } = await saveClosedItem('voided');
+  it('does not reuse the number of a voided change order', async () => {
+    const { job } = await saveClosedChangeOrder('voided');
 
     expect(await job.addChangeOrder()).toMatchObject({ number: 2 });
   });
@@ -53,13 +56,13 @@ describe('createChangeOrder', () => {
     const job = await saveFirstJob(createFakeServices());
     const photo = await job.addPhoto({ kind: 'unexpected' });
 
-    const item = await job.addChangeOrder({}, ['cancelled', photo.id]);
+    const changeOrder = await job.addChangeOrder({}, ['cancelled', photo.id]);
 
-    expect(item.photoIds).toEqual([photo.id]);
+    expect(changeOrder.photoIds).toEqual([photo.id]);
   });
 
   it('refuses an id that is already stored', async () => {
-    const { job, id } = await savePendingItem();
+    const { job, id } = await savePendingChangeOrder();
 
     const creation = job.store.dispatch(createChangeOrder(job.id, { ...THREE_HOUR_INPUT, id }));
 
@@ -87,74 +90,83 @@ describe('createChangeOrder', () => {
 
 describe('editChangeOrder', () => {
   it('recalculates the total', async () => {
-    const { job, id } = await savePendingItem();
+    const { job, id } = await savePendingChangeOrder();
 
     await job.store.dispatch(editChangeOrder(job.id, id, THREE_HOUR_INPUT));
 
-    expect(await readFirstItem(job)).toMatchObject({ number: 1, totalMinor: 29_250 });
+    expect(await readFirstChangeOrder(job)).toMatchObject({ number: 1, totalMinor: 29_250 });
   });
 
   it('removes the approval note when the terms change', async () => {
-    const { job, id } = await savePendingItem();
+    const { job, id } = await savePendingChangeOrder();
     await job.store.dispatch(saveApprovalNote(job.id, id, NOTE));
 
     await job.store.dispatch(editChangeOrder(job.id, id, THREE_HOUR_INPUT));
 
-    expect(await readFirstItem(job)).toMatchObject({ approvalNote: null });
+    expect(await readFirstChangeOrder(job)).toMatchObject({ approvalNote: null });
   });
 
   it('keeps the approval note when only a photo is added', async () => {
-    const { job, id } = await savePendingItem();
+    const { job, id } = await savePendingChangeOrder();
     await job.store.dispatch(saveApprovalNote(job.id, id, NOTE));
     const input = { terms: buildTerms(), photoIds: [(await job.addPhoto()).id] };
 
     await job.store.dispatch(editChangeOrder(job.id, id, input));
 
-    expect(await readFirstItem(job)).toMatchObject({ approvalNote: NOTE });
+    expect(await readFirstChangeOrder(job)).toMatchObject({ approvalNote: NOTE });
   });
 
-  it.each(NON_PENDING_ITEMS)('refuses an item that is $status', async ({ saveItem }) => {
-    const { job, id } = await saveItem();
+  it.each(NON_PENDING_CHANGE_ORDERS)(
+    'refuses an item that is $status',
+    async ({ saveChangeOrder }) => {
+      const { job, id } = await saveChangeOrder();
 
-    const edit = job.store.dispatch(editChangeOrder(job.id, id, THREE_HOUR_INPUT));
+      const edit = job.store.dispatch(editChangeOrder(job.id, id, THREE_HOUR_INPUT));
 
-    await expect(edit).rejects.toThrow('must be pending');
-  });
+      await expect(edit).rejects.toThrow('must be pending');
+    },
+  );
 });
 
 describe('saveApprovalNote', () => {
-  it('leaves the item pending', async () => {
-    const { job, id } = await savePendingItem();
+  it('leaves the change order pending', async () => {
+    const { job, id } = await savePendingChangeOrder();
 
     await job.store.dispatch(saveApprovalNote(job.id, id, NOTE));
 
-    expect(await readFirstItem(job)).toMatchObject({ status: 'pending', approvalNote: NOTE });
+    expect(await readFirstChangeOrder(job)).toMatchObject({
+      status: 'pending',
+      approvalNote: NOTE,
+    });
   });
 
-  it.each(NON_PENDING_ITEMS)('refuses an item that is $status', async ({ saveItem }) => {
-    const { job, id } = await saveItem();
+  it.each(NON_PENDING_CHANGE_ORDERS)(
+    'refuses an item that is $status',
+    async ({ saveChangeOrder }) => {
+      const { job, id } = await saveChangeOrder();
 
-    const save = job.store.dispatch(saveApprovalNote(job.id, id, NOTE));
+      const save = job.store.dispatch(saveApprovalNote(job.id, id, NOTE));
 
-    await expect(save).rejects.toThrow('must be pending');
-  });
+      await expect(save).rejects.toThrow('must be pending');
+    },
+  );
 });
 
 describe('closeChangeOrder', () => {
-  it('declines a pending item without a reason', async () => {
-    const { job, id } = await savePendingItem();
+  it('declines a pending change order without a reason', async () => {
+    const { job, id } = await savePendingChangeOrder();
 
     await job.store.dispatch(closeChangeOrder(job.id, id, 'declined', ''));
 
-    expect(await readFirstItem(job)).toMatchObject({ status: 'declined' });
+    expect(await readFirstChangeOrder(job)).toMatchObject({ status: 'declined' });
   });
 
-  it('keeps a voided item on record with its signature, reason and time', async () => {
-    const { job, id, signature } = await saveAuthorizedItem();
+  it('keeps a voided change order on record with its signature, reason and time', async () => {
+    const { job, id, signature } = await saveAuthorizedChangeOrder();
 
     await job.store.dispatch(closeChangeOrder(job.id, id, 'voided', 'Counted twice'));
 
-    expect(await readFirstItem(job)).toMatchObject({
+    expect(await readFirstChangeOrder(job)).toMatchObject({
       status: 'voided',
       signatureId: signature.id,
       closure: { reason: 'Counted twice', closedAtUtc: '2027-03-01T15:00:00.000Z' },
@@ -162,26 +174,32 @@ describe('closeChangeOrder', () => {
   });
 
   it('refuses to void with a blank reason', async () => {
-    const { job, id } = await saveAuthorizedItem();
+    const { job, id } = await saveAuthorizedChangeOrder();
 
     const closure = job.store.dispatch(closeChangeOrder(job.id, id, 'voided', ' '));
 
     await expect(closure).rejects.toThrow('closure.reason is required');
   });
 
-  it.each(NON_PENDING_ITEMS)('refuses to decline an item that is $status', async ({ saveItem }) => {
-    const { job, id } = await saveItem();
+  it.each(NON_PENDING_CHANGE_ORDERS)(
+    'refuses to decline an item that is $status',
+    async ({ saveChangeOrder }) => {
+      const { job, id } = await saveChangeOrder();
 
-    const closure = job.store.dispatch(closeChangeOrder(job.id, id, 'declined', ''));
+      const closure = job.store.dispatch(closeChangeOrder(job.id, id, 'declined', ''));
 
-    await expect(closure).rejects.toThrow('must be pending');
-  });
+      await expect(closure).rejects.toThrow('must be pending');
+    },
+  );
 
-  it.each(CLOSED_ITEMS)('refuses to void an item that is $status', async ({ saveItem }) => {
-    const { job, id } = await saveItem();
+  it.each(CLOSED_CHANGE_ORDERS)(
+    'refuses to void an item that is $status',
+    async ({ saveChangeOrder }) => {
+      const { job, id } = await saveChangeOrder();
 
-    const closure = job.store.dispatch(closeChangeOrder(job.id, id, 'voided', 'Mistake'));
+      const closure = job.store.dispatch(closeChangeOrder(job.id, id, 'voided', 'Mistake'));
 
-    await expect(closure).rejects.toThrow('must be pending or authorized');
-  });
+      await expect(closure).rejects.toThrow('must be pending or authorized');
+    },
+  );
 });

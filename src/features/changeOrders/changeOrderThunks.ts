@@ -8,8 +8,8 @@ import { listStoredPhotos } from '../../domain/changeOrder/changeOrderPhotos';
 import {
   applyApprovalNote,
   applyClosure,
-  applyRevision,
-  type ChangeOrderRevision,
+  applyEdit,
+  type ChangeOrderEdit,
   type ClosedStatus,
 } from '../../domain/changeOrder/changeOrderTransitions';
 import { UserFacingError } from '../../domain/errors';
@@ -22,11 +22,11 @@ import { updateJobRecord } from '../../store/jobRecordThunks';
 export type ChangeOrderInput = Pick<ChangeOrder, 'terms' | 'photoIds'>;
 
 /** Calculates the total, drops the ids of absent photos, and throws beyond the limits of either. */
-function buildRevision(
+function buildEdit(
   { system }: Services,
   record: JobRecord,
   input: ChangeOrderInput,
-): ChangeOrderRevision {
+): ChangeOrderEdit {
   const costs = calculateCostsWithinLimit(input.terms, record.job.currency);
   if (!costs) {
     throw new UserFacingError('The total of input.terms exceeds MAX_AMOUNT_MINOR', {
@@ -42,7 +42,7 @@ function buildRevision(
   return { terms: input.terms, photoIds, totalMinor: costs.totalMinor };
 }
 
-/** Adds a pending item with the job's next number. An `input.id` that is stored already is refused. */
+/** Adds a pending change order with the job's next number. An `input.id` that is stored already is refused. */
 export function createChangeOrder(
   jobId: string,
   input: ChangeOrderInput & { id?: string },
@@ -57,7 +57,7 @@ export function createChangeOrder(
           });
         }
         const changeOrder: ChangeOrder = {
-          ...buildRevision(services, record, input),
+          ...buildEdit(services, record, input),
           id,
           number: record.changeOrders.length + 1,
           status: 'pending',
@@ -95,7 +95,7 @@ export function editChangeOrder(
   input: ChangeOrderInput,
 ): AppThunk {
   return updateChangeOrder(jobId, changeOrderId, (changeOrder, record, services) =>
-    applyRevision(changeOrder, buildRevision(services, record, input)),
+    applyEdit(changeOrder, buildEdit(services, record, input)),
   );
 }
 
@@ -110,7 +110,7 @@ export function saveApprovalNote(
   );
 }
 
-/** Declines or voids an item. `reason` may be empty only for a decline. */
+/** Declines or voids a change order. `reason` may be empty only for a decline. */
 export function closeChangeOrder(
   jobId: string,
   changeOrderId: string,

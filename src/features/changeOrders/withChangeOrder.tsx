@@ -9,7 +9,7 @@ export interface ChangeOrderProps {
   changeOrder: ChangeOrder;
 }
 
-/** Creates a screen for the item that the URL names. An unknown id leads to the Unexpected tab. */
+/** Creates a screen for the change order that the URL names. An unknown id leads to the Unexpected tab. */
 export function withChangeOrder(Content: ComponentType<ChangeOrderProps>): () => ReactNode {
   return function ChangeOrderRoute() {
     const { changeOrderId } = useLocalSearchParams<{ changeOrderId: string }>();

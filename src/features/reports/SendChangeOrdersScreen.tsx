@@ -23,13 +23,13 @@ function ChangeOrderReportScreen({ groups }: { groups: ChangeOrderGroup[] }): Re
     () => createChangeOrderReport(record, profile, { groups, createdOn: getToday(clock) }),
     [record, profile, groups, clock],
   );
-  const itemCount = groups.flatMap(({ items }) => items).length;
+  const changeOrderCount = groups.flatMap(({ entries }) => entries).length;
   const purposes = groups.map(({ clientSignature }) =>
     clientSignature ? "Client's copy" : 'For approval',
   );
   return (
     <ReportScreen
-      title={itemCount === 1 ? 'Change order' : 'Change orders'}
+      title={changeOrderCount === 1 ? 'Change order' : 'Change orders'}
       subtitle={uniq(purposes).join(' · ')}
       report={report}
     />

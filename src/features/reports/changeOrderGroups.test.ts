@@ -12,7 +12,7 @@ async function listGroups(job: JobScenario, changeOrders: ChangeOrder[]) {
   return listChangeOrderGroups(await job.loadRecord(), ids, buildProfile(), KEY_FINGERPRINT);
 }
 
-it('lists the pending items, then one group for each signature', async () => {
+it('lists the pending change orders, then one group for each signature', async () => {
   const job = await saveFirstJob(createFakeServices());
   const firstSigned = [await job.addChangeOrder(), await job.addChangeOrder()];
   await job.signPendingChangeOrders();
@@ -22,49 +22,51 @@ it('lists the pending items, then one group for each signature', async () => {
 
   const groups = await listGroups(job, [...firstSigned, secondSigned, pending]);
 
-  const itemNumbers = groups.map(({ items }) => items.map(({ content }) => content.number));
-  expect(itemNumbers).toEqual([[4], [1, 2], [3]]);
+  const changeOrderNumbers = groups.map(({ entries }) =>
+    entries.map(({ content }) => content.number),
+  );
+  expect(changeOrderNumbers).toEqual([[4], [1, 2], [3]]);
 });
 
-it('totals only the named pending items', async () => {
+it('totals only the named pending change orders', async () => {
   const job = await saveFirstJob(createFakeServices());
-  const item = await job.addChangeOrder();
+  const changeOrder = await job.addChangeOrder();
   await job.addChangeOrder();
 
-  const [group] = await listGroups(job, [item]);
+  const [group] = await listGroups(job, [changeOrder]);
 
   expect(group?.summary.thisChangeMinor).toBe(20_750);
 });
 
 it('keeps a signed group as it was signed after the job is edited', async () => {
   const job = await saveFirstJob(createFakeServices(), { clientName: 'Dana Whitfield' });
-  const item = await job.addChangeOrder();
+  const changeOrder = await job.addChangeOrder();
   await job.signPendingChangeOrders();
   await job.store.dispatch(updateJob(job.id, { clientName: 'Dana Reyes' }));
 
-  const [group] = await listGroups(job, [item]);
+  const [group] = await listGroups(job, [changeOrder]);
 
   expect(group?.summary.job.clientName).toBe('Dana Whitfield');
 });
 
-it('leaves out a declined item', async () => {
+it('leaves out a declined change order', async () => {
   const job = await saveFirstJob(createFakeServices());
-  const item = await job.addChangeOrder();
-  await job.store.dispatch(closeChangeOrder(job.id, item.id, 'declined', 'Too expensive'));
+  const changeOrder = await job.addChangeOrder();
+  await job.store.dispatch(closeChangeOrder(job.id, changeOrder.id, 'declined', 'Too expensive'));
 
-  expect(await listGroups(job, [item])).toEqual([]);
+  expect(await listGroups(job, [changeOrder])).toEqual([]);
 });
 
-it('adds a voided item that the same signature covers', async () => {
+it('adds a voided change order that the same signature covers', async () => {
   const job = await saveFirstJob(createFakeServices());
   const item = await job.addChangeOrder();
-  const voidedItem = await job.addChangeOrder();
+  const voidedChangeOrder = await job.addChangeOrder();
   await job.signPendingChangeOrders();
-  await job.store.dispatch(closeChangeOrder(job.id, voidedItem.id, 'voided', 'Not needed'));
+  await job.store.dispatch(closeChangeOrder(job.id, voidedChangeOrder.id, 'voided', 'Not needed'));
 
   const [group] = await listGroups(job, [item]);
 
-  expect(group?.items.map(({ changeOrder }) => changeOrder.status)).toEqual([
+  expect(group?.entries.map(({ changeOrder }) => changeOrder.status)).toEqual([
     'authorized',
     'voided',
   ]);

@@ -17,9 +17,9 @@ function listSignedGroups(
     const { content, ...signed } = getSignedChangeOrder(record, changeOrder);
     const group: ChangeOrderGroup = groupsBySignatureId.get(changeOrder.signatureId) ?? {
       ...signed,
-      items: [],
+      entries: [],
     };
-    group.items.push({ content, changeOrder });
+    group.entries.push({ content, changeOrder });
     group.contractorSignature ??= signed.contractorSignature;
     groupsBySignatureId.set(changeOrder.signatureId, group);
   }
@@ -27,8 +27,8 @@ function listSignedGroups(
 }
 
 /**
- * Groups the items that `changeOrderIds` names: the pending ones for approval, then the signed
- * ones by signature, exactly as they were signed. An item that was closed unsigned is left out.
+ * Groups the change orders that `changeOrderIds` names: the pending ones for approval, then the signed
+ * ones by signature, exactly as they were signed. A change order that was closed unsigned is left out.
  */
 export function listChangeOrderGroups(
   record: JobRecord,
@@ -36,24 +36,29 @@ export function listChangeOrderGroups(
   profile: Profile,
   keyFingerprint: string,
 ): ChangeOrderGroup[] {
-  const selectedItems = record.changeOrders.filter(({ id }) => changeOrderIds.includes(id));
-  const signatureIds = compact(selectedItems.map(({ signatureId }) => signatureId));
-  // A signature's totals include its voided items, so a copy must always show those.
+  const selectedChangeOrders = record.changeOrders.filter(({ id }) => changeOrderIds.includes(id));
+  const signatureIds = compact(selectedChangeOrders.map(({ signatureId }) => signatureId));
+  // A signature's totals include its voided change orders, so a copy must always show those.
   const changeOrders = record.changeOrders.filter(
     ({ id, status, signatureId }) =>
       changeOrderIds.includes(id) ||
       (status === 'voided' && signatureIds.includes(signatureId ?? '')),
   );
   const signedGroups = listSignedGroups(record, changeOrders);
-  const pendingItems = filterByStatus(changeOrders, 'pending');
-  if (pendingItems.length === 0) return signedGroups;
+  const pendingChangeOrders = filterByStatus(changeOrders, 'pending');
+  if (pendingChangeOrders.length === 0) return signedGroups;
 
-  const { summary, items } = buildChangeOrderReview(record, pendingItems, profile, keyFingerprint);
+  const { summary, changeOrderContents: items } = buildChangeOrderReview(
+    record,
+    pendingChangeOrders,
+    profile,
+    keyFingerprint,
+  );
   const pendingGroup: ChangeOrderGroup = {
     summary,
-    items: items.map((content) => ({
+    entries: items.map((content) => ({
       content,
-      changeOrder: getById(pendingItems, content.changeOrderId),
+      changeOrder: getById(pendingChangeOrders, content.changeOrderId),
     })),
     clientSignature: null,
     contractorSignature: null,

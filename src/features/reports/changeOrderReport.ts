@@ -11,7 +11,7 @@ import type { Report } from './Report';
 
 function formatGroupNumbers(groups: readonly ChangeOrderGroup[]): string {
   return formatChangeOrderNumbers(
-    groups.flatMap(({ items }) => items.map(({ content }) => content.number)),
+    groups.flatMap(({ entries }) => entries.map(({ content }) => content.number)),
   );
 }
 
@@ -34,7 +34,9 @@ export function createChangeOrderReport(
   changeOrderDocument: ChangeOrderDocument,
 ): Report {
   const { groups, createdOn } = changeOrderDocument;
-  const snapshots = groups.flatMap(({ items }) => items.flatMap(({ content }) => content.photos));
+  const snapshots = groups.flatMap(({ entries }) =>
+    entries.flatMap(({ content }) => content.photos),
+  );
   return {
     photos: listWeightedPhotos(record, snapshots, PHOTO_WEIGHTS.changeOrder),
     renderHtml: (options) => renderChangeOrderHtml(changeOrderDocument, options),

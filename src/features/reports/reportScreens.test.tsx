@@ -33,13 +33,13 @@ describe('the job report', () => {
 });
 
 describe('sending change orders', () => {
-  it('tells the client which items need approval and which are copies', async () => {
+  it('tells the client which change orders need approval and which are copies', async () => {
     const services = createFakeServices();
     const job = await saveFirstJob(services);
-    const signedItem = await job.addChangeOrder();
+    const signedChangeOrder = await job.addChangeOrder();
     await job.signPendingChangeOrders();
-    const pendingItem = await job.addChangeOrder();
-    const url = `/jobs/${job.id}/send-change-orders?ids=${signedItem.id},${pendingItem.id}`;
+    const pendingChangeOrder = await job.addChangeOrder();
+    const url = `/jobs/${job.id}/send-change-orders?ids=${signedChangeOrder.id},${pendingChangeOrder.id}`;
     await renderApp({ services, url });
 
     await pressButton('Text');

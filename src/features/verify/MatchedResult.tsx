@@ -9,8 +9,8 @@ import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
 import { Row } from '../../ui/Stacks';
 import { PdfComparisonSection } from './PdfComparisonSection';
-import { SealedItemCard } from './SealedItemCard';
-import { listSealedItems } from './sealedItems';
+import { SealedChangeOrderCard } from './SealedChangeOrderCard';
+import { listSealedChangeOrders } from './sealedChangeOrders';
 import { SealedPhoto } from './SealedPhoto';
 import { VerdictBanner } from './VerdictBanner';
 import type { MatchedVerification } from './Verification';
@@ -23,9 +23,9 @@ export function MatchedResult({ verification }: { verification: MatchedVerificat
   const { content, keyFingerprint } = certificate.payload;
   return (
     <List
-      items={listSealedItems(verification)}
-      getKey={(item) => item.content.changeOrderId}
-      renderItem={(item) => <SealedItemCard {...item} />}
+      items={listSealedChangeOrders(verification)}
+      getKey={(changeOrder) => changeOrder.content.changeOrderId}
+      renderItem={(changeOrder) => <SealedChangeOrderCard {...changeOrder} />}
       header={
         <>
           <VerdictBanner verification={verification} />

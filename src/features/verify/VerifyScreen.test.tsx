@@ -39,7 +39,7 @@ it('shows the sealed client, not the edited one', async () => {
   expect(await screen.findByText('Ana Silva')).toBeOnTheScreen();
 });
 
-it('shows the sum of the sealed items as Authorized changes', async () => {
+it('shows the sum of the sealed change orders as Authorized changes', async () => {
   const { services, job } = await saveSealedJob();
   await job.addChangeOrder();
   await job.signPendingChangeOrders();
@@ -64,12 +64,15 @@ it.each(['Sealed Before photo', 'Sealed After photo', 'Sealed photo of change or
   },
 );
 
-it('marks an item that was voided after issue', async () => {
+it('marks a change order that was voided after issue', async () => {
   const { services, store, job, certificate } = await saveSealedJob();
   await store.dispatch(
     updateJobRecord(job.id, (record) => ({
       ...record,
-      changeOrders: record.changeOrders.map((item) => ({ ...item, status: 'voided' })),
+      changeOrders: record.changeOrders.map((changeOrder) => ({
+        ...changeOrder,
+        status: 'voided',
+      })),
     })),
   );
   await openVerify(services);

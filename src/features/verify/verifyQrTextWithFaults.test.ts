@@ -12,7 +12,7 @@ describe('a fault on this phone', () => {
     ['the newest revision', corruptRevision],
     ['every revision', corruptAllRevisions],
   ] as const;
-  const PHOTO_NAMES = ['before', 'after', 'itemPhoto'] as const;
+  const PHOTO_NAMES = ['before', 'after', 'changeOrderPhoto'] as const;
 
   it.each(CORRUPTIONS)('is reported when %s is unreadable', async (_description, corruptRecord) => {
     const { services, store, job, certificate } = await saveSealedJob();

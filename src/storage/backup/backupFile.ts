@@ -3,7 +3,7 @@ import { formatIsoTime, MS_PER_MINUTE } from '../../domain/time';
 import type { Services } from '../../services/Services';
 import type { Attachment } from '../../services/sharing';
 import type { CurrentTime } from '../../services/system';
-import { deferToNextLaunch } from '../deferToNextLaunch';
+import { ignoreCleanupError } from '../ignoreCleanupError';
 import { createTemporaryUri } from '../temporaryFiles';
 
 /** A copy keeps its source's name, so the file has its final name in a directory of its own. */
@@ -30,5 +30,5 @@ export function createBackupFile(services: Services): BackupFile {
 
 /** Never rejects. */
 export function deleteBackupFile({ fileSystem }: Services, file: BackupFile): Promise<void> {
-  return fileSystem.deleteDirectory(file.directoryUri).catch(deferToNextLaunch);
+  return fileSystem.deleteDirectory(file.directoryUri).catch(ignoreCleanupError);
 }

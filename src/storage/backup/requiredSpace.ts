@@ -8,7 +8,7 @@ import { StorageFullError } from '../storageErrors';
 export async function assertRequiredSpace(
   fileSystem: FileSystem,
   byteCount: number,
-  advice: string,
+  recoveryMessage: string,
 ): Promise<void> {
   try {
     await assertFreeSpace(fileSystem, byteCount);
@@ -16,7 +16,7 @@ export async function assertRequiredSpace(
     if (!(error instanceof StorageFullError)) throw error;
     throw new UserFacingError(error.message, {
       cause: error,
-      userMessage: `Not enough storage on this phone for ${formatByteCount(byteCount)} more. ${advice}`,
+      userMessage: `Not enough storage on this phone for ${formatByteCount(byteCount)} more. ${recoveryMessage}`,
     });
   }
 }

@@ -83,7 +83,7 @@ export class JobSteps {
     await this.pressButton('Get signature');
   }
 
-  async signItem() {
+  async signChangeOrder() {
     await this.pressButton('Sign');
     await drawSignature(this.page);
     await this.pressButton('Accept');

@@ -21,18 +21,18 @@ const ISSUE: CertificateIssue = {
 };
 
 interface CertificateOverrides extends Partial<CertificateContent> {
-  itemCount?: number;
-  /** The terms of every item. */
+  changeOrderCount?: number;
+  /** The terms of every change order. */
   terms?: ChangeOrderTerms;
 }
 
-/** Builds an issued certificate. Morgan Reyes signed its items. */
+/** Builds an issued certificate. Morgan Reyes signed its change orders. */
 export function buildCertificateDocument({
-  itemCount = 1,
+  changeOrderCount = 1,
   terms,
   ...contentOverrides
 }: CertificateOverrides = {}): CertificateDocument {
-  const record = buildPrintedJobRecord(itemCount, terms);
+  const record = buildPrintedJobRecord(changeOrderCount, terms);
   const stamp = { pairId: 'pair', reading: buildReading(), ...LANDSCAPE };
   const pair = {
     id: stamp.pairId,
@@ -46,7 +46,7 @@ export function buildCertificateDocument({
     warranty: 'Ten years on workmanship, from the completion date.',
     outstandingItems: 'Gutter guard on the east side.',
   };
-  const itemSignature = buildSignature({ signerName: 'Morgan Reyes' });
+  const changeOrderSignature = buildSignature({ signerName: 'Morgan Reyes' });
   return {
     content: {
       ...buildCertificateContent(
@@ -57,12 +57,12 @@ export function buildCertificateDocument({
       ),
       items: record.changeOrders.map((changeOrder) => ({
         content: buildChangeOrderContent(record, changeOrder, KEY_FINGERPRINT),
-        signatureSealHash: itemSignature.seal.sealHash,
+        signatureSealHash: changeOrderSignature.seal.sealHash,
       })),
       totalMinor: sumTotalsMinor(record.changeOrders),
       ...contentOverrides,
     },
-    itemSignatures: [itemSignature],
+    changeOrderSignatures: [changeOrderSignature],
     contractorSignature: buildSignatureInput({ role: 'contractor', signerName: 'Sam Okafor' }),
     clientSignature: buildSignatureInput(),
     issue: ISSUE,

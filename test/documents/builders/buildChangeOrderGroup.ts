@@ -17,7 +17,7 @@ export function buildChangeOrderGroup(
   );
   return {
     summary: review.summary,
-    items: review.items.map((content) => ({
+    entries: review.changeOrderContents.map((content) => ({
       content,
       changeOrder: getById(record.changeOrders, content.changeOrderId),
     })),

@@ -16,7 +16,7 @@ export const PRINTED_PROFILE = buildProfile({
   licenseNumber: 'HIC-204718',
 });
 
-/** An ordinary item: a description of two lines and three cost lines, for 207.50. */
+/** An ordinary change order: a description of two lines and three cost lines, for 207.50. */
 const ORDINARY_TERMS = buildTerms({
   description:
     'Replace rotten sheathing found under the north valley, and fit new underlayment over it.',
@@ -26,9 +26,9 @@ const ORDINARY_TERMS = buildTerms({
   ],
 });
 
-/** Builds a job with every printed field, and `itemCount` pending items of one photo each. */
-export function buildPrintedJobRecord(itemCount: number, terms = ORDINARY_TERMS): JobRecord {
-  const photos = range(itemCount).map(() =>
+/** Builds a job with every printed field, and `itemCount` pending change orders of one photo each. */
+export function buildPrintedJobRecord(changeOrderCount: number, terms = ORDINARY_TERMS): JobRecord {
+  const photos = range(changeOrderCount).map(() =>
     buildPhoto({ kind: 'unexpected', caption: 'Soft decking beside the chimney', ...LANDSCAPE }),
   );
   return buildJobRecord({

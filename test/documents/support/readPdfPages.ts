@@ -20,9 +20,11 @@ export interface PdfPage {
 
 async function readPage(page: PDFPageProxy): Promise<PdfPage> {
   const { width: widthPt, height: heightPt } = page.getViewport({ scale: 1 });
-  const items = (await page.getTextContent()).items.filter((item) => 'str' in item);
-  const text = items.map(({ str, hasEOL }) => (hasEOL ? `${str} ` : str)).join('');
-  const textRuns = items
+  const changeOrders = (await page.getTextContent()).items.filter(
+    (changeOrder) => 'str' in changeOrder,
+  );
+  const text = changeOrders.map(({ str, hasEOL }) => (hasEOL ? `${str} ` : str)).join('');
+  const textRuns = changeOrders
     .filter(({ str }) => str.trim() !== '')
     .map(({ str, transform, width, height }) => {
       const [, , , , x, y] = transform as Matrix;

@@ -82,7 +82,7 @@ it('starts a re-issue from the texts of the previous version', async () => {
   expect(screen.getByLabelText('Warranty')).toHaveDisplayValue('Ten years on workmanship.');
 });
 
-it('lists an authorized item', async () => {
+it('lists an authorized change order', async () => {
   const { job } = await saveJobWithPair();
   await job.addChangeOrder({ description: 'Rotten sheathing' });
   await job.signPendingChangeOrders();
@@ -92,7 +92,7 @@ it('lists an authorized item', async () => {
   expect(screen.getByText('1. Rotten sheathing')).toBeOnTheScreen();
 });
 
-it('counts only the pending items as not included', async () => {
+it('counts only the pending change orders as not included', async () => {
   const { job } = await saveJobWithPair();
   await job.addChangeOrder();
   await job.signPendingChangeOrders();

@@ -4,8 +4,8 @@ import { DateField } from '../../../common/forms/DateField';
 import { FormTextField } from '../../../common/forms/FormFields';
 import { MAX_TEXT_LENGTHS } from '../../../domain/limits';
 import { Section } from '../../../ui/Section';
-import { ExcludedItemsNotice } from '../ExcludedItemsNotice';
-import { AuthorizedItems } from './AuthorizedItems';
+import { ExcludedChangeOrdersNotice } from '../ExcludedChangeOrdersNotice';
+import { AuthorizedChangeOrders } from './AuthorizedChangeOrders';
 import { PairField } from './PairField';
 import type { CertificateForm } from './useCertificateForm';
 
@@ -22,8 +22,8 @@ export function ContentFields({ form, pair, content }: CertificateForm): ReactNo
         <PairField value={pair} onChange={({ id }) => form.setValue('pairId', id)} />
       </Section>
       <Section title="Change orders on page 2" gap="md">
-        <AuthorizedItems content={content} />
-        <ExcludedItemsNotice />
+        <AuthorizedChangeOrders content={content} />
+        <ExcludedChangeOrdersNotice />
       </Section>
       <Section title="Details" gap="md">
         <DateField

@@ -23,7 +23,7 @@ export function PreviewModal({ content, signatures, onClose }: PreviewModalProps
     () =>
       createPrintableCertificate(record, {
         content,
-        itemSignatures: record.signatures,
+        changeOrderSignatures: record.signatures,
         contractorSignature: signatures.contractor,
         clientSignature: signatures.client,
         issue: null,

@@ -17,7 +17,7 @@ import { Button } from '../../../ui/Button';
 import { NavigationRow } from '../../../ui/NavigationRow';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
-import { ExcludedItemsNotice } from '../ExcludedItemsNotice';
+import { ExcludedChangeOrdersNotice } from '../ExcludedChangeOrdersNotice';
 import { CertificateOutline } from './CertificateOutline';
 import { CompletionCard } from './CompletionCard';
 import { IssuedVersionList } from './IssuedVersionList';
@@ -58,9 +58,9 @@ export function CertificateTab(): ReactNode {
       {!hasPair && <MissingPairNotice />}
       <CompletionCard />
       <JobChangedNotice version={record.certificates.length} changedParts={changedParts} />
-      <ExcludedItemsNotice>
+      <ExcludedChangeOrdersNotice>
         <Button label="Review change orders" onPress={() => openRoute('unexpected')} />
-      </ExcludedItemsNotice>
+      </ExcludedChangeOrdersNotice>
       {hasPair && !latest && <CertificateOutline />}
       {latest && <IssuedVersionList />}
       <Section title="More">

@@ -3,29 +3,29 @@ import type { ReactNode } from 'react';
 
 import { useDraftPreview } from '../../../common/drafts/useDraftPreview';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
-import { getItemUrl } from '../../../common/navigation/changeOrderUrls';
+import { getChangeOrderUrl } from '../../../common/navigation/changeOrderUrls';
 import { Notice } from '../../../ui/Notice';
-import type { ItemFormInput } from '../form/itemFormInput';
-import { ItemDraftCard } from '../ItemDraftCard';
-import { getEditDraftId } from '../itemDrafts';
+import { ChangeOrderDraftCard } from '../ChangeOrderDraftCard';
+import { getEditDraftId } from '../changeOrderDrafts';
+import type { ChangeOrderFormInput } from '../form/changeOrderFormInput';
 import type { ChangeOrderProps } from '../withChangeOrder';
 
-/** The draft of edits to a pending item, if it has one. */
+/** The draft of edits to a pending change order, if it has one. */
 export function UnsavedEdits({ changeOrder }: ChangeOrderProps): ReactNode {
   const { job } = useJobRecord();
   const draftId = getEditDraftId(job.id, changeOrder.id);
-  const { values, hasReadFailed, reloadDraft } = useDraftPreview<ItemFormInput>(draftId);
+  const { values, hasReadFailed, reloadDraft } = useDraftPreview<ChangeOrderFormInput>(draftId);
 
   if (hasReadFailed) {
     return <Notice tone="danger" message="Drafts could not be read. Tap Edit to retry." />;
   }
   if (!values) return null;
   return (
-    <ItemDraftCard
+    <ChangeOrderDraftCard
       title="Unsaved edits"
       draftId={draftId}
       draft={values}
-      onResume={() => router.navigate(getItemUrl(job.id, changeOrder.id, 'edit'))}
+      onResume={() => router.navigate(getChangeOrderUrl(job.id, changeOrder.id, 'edit'))}
       onDiscarded={reloadDraft}
     />
   );

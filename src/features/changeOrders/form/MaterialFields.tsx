@@ -11,12 +11,12 @@ import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
 import { Notice } from '../../../ui/Notice';
 import { Column } from '../../../ui/Stacks';
+import { BLANK_MATERIAL_LINE } from './changeOrderFormInput';
+import { MATERIAL_LIMIT_MESSAGE } from './changeOrderSchema';
 import { FieldPair } from './FieldPair';
-import { BLANK_MATERIAL_LINE } from './itemFormInput';
-import { MATERIAL_LIMIT_MESSAGE } from './itemSchema';
-import type { ItemFieldsProps } from './useItemForm';
+import type { ChangeOrderFieldsProps } from './useChangeOrderForm';
 
-interface MaterialLineFieldsProps extends ItemFieldsProps {
+interface MaterialLineFieldsProps extends ChangeOrderFieldsProps {
   index: number;
   onRemove: () => void;
 }
@@ -56,7 +56,7 @@ function MaterialLineFields({ control, index, onRemove }: MaterialLineFieldsProp
   );
 }
 
-export function MaterialFields({ control }: ItemFieldsProps): ReactNode {
+export function MaterialFields({ control }: ChangeOrderFieldsProps): ReactNode {
   const { fields, append, remove } = useFieldArray({ control, name: 'materials' });
   return (
     <Column gap="sm">

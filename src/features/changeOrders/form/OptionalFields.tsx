@@ -3,10 +3,13 @@ import { type FieldErrors, useWatch } from 'react-hook-form';
 
 import { FormChoiceField, FormTextField } from '../../../common/forms/FormFields';
 import { listOptions } from '../../../ui/ChoiceGroup';
-import type { ItemFormInput, ScheduleDirection, TaxBase } from './itemFormInput';
-import type { ItemFieldsProps } from './useItemForm';
+import type { ChangeOrderFormInput, ScheduleDirection, TaxBase } from './changeOrderFormInput';
+import type { ChangeOrderFieldsProps } from './useChangeOrderForm';
 
-const KIND_OPTIONS = listOptions<ItemFormInput['kind']>({ charge: 'Charge', credit: 'Credit' });
+const KIND_OPTIONS = listOptions<ChangeOrderFormInput['kind']>({
+  charge: 'Charge',
+  credit: 'Credit',
+});
 const TAX_OPTIONS = listOptions<TaxBase>({
   none: 'No tax',
   materials: 'On materials',
@@ -18,11 +21,11 @@ const SCHEDULE_OPTIONS = listOptions<ScheduleDirection>({
   earlier: 'Earlier',
 });
 
-export function hasOptionalFieldError(errors: FieldErrors<ItemFormInput>): boolean {
+export function hasOptionalFieldError(errors: FieldErrors<ChangeOrderFormInput>): boolean {
   return [errors.taxRatePct, errors.scheduleDays, errors.paymentChange].some(Boolean);
 }
 
-export function OptionalFields({ control }: ItemFieldsProps): ReactNode {
+export function OptionalFields({ control }: ChangeOrderFieldsProps): ReactNode {
   const [taxBase, scheduleDirection] = useWatch({
     control,
     name: ['taxBase', 'scheduleDirection'],

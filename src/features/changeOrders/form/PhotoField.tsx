@@ -17,10 +17,10 @@ import { IconButton } from '../../../ui/IconButton';
 import { Notice } from '../../../ui/Notice';
 import { Column, Row } from '../../../ui/Stacks';
 import { colors, radii, sizes } from '../../../ui/theme';
-import { ItemPhoto } from '../ItemPhoto';
-import type { ItemFieldsProps } from './useItemForm';
+import { ChangeOrderPhoto } from '../ChangeOrderPhoto';
+import type { ChangeOrderFieldsProps } from './useChangeOrderForm';
 
-export function PhotoField({ control }: ItemFieldsProps): ReactNode {
+export function PhotoField({ control }: ChangeOrderFieldsProps): ReactNode {
   const { crypto } = useServices();
   const record = useJobRecord();
   const { field } = useController({ control, name: 'photoIds' });
@@ -40,7 +40,7 @@ export function PhotoField({ control }: ItemFieldsProps): ReactNode {
         <Row canWrap>
           {photos.map((photo, index) => (
             <Row key={photo.id} style={styles.attachment}>
-              <ItemPhoto photo={photo} photoNumber={index + 1} style={styles.photo} />
+              <ChangeOrderPhoto photo={photo} photoNumber={index + 1} style={styles.photo} />
               <IconButton
                 icon={X}
                 accessibilityLabel={`Remove photo ${index + 1}`}

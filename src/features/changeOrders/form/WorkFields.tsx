@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { FormTextField } from '../../../common/forms/FormFields';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { FieldPair } from './FieldPair';
-import type { ItemFieldsProps } from './useItemForm';
+import type { ChangeOrderFieldsProps } from './useChangeOrderForm';
 
-export function WorkFields({ control }: ItemFieldsProps): ReactNode {
+export function WorkFields({ control }: ChangeOrderFieldsProps): ReactNode {
   const { job } = useJobRecord();
   return (
     <>

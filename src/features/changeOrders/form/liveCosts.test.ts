@@ -1,15 +1,15 @@
-import { buildItemFormInput } from '../../../../test/builders/buildItemFormInput';
-import type { ItemFormInput } from './itemFormInput';
+import { buildChangeOrderFormInput } from '../../../../test/builders/buildChangeOrderFormInput';
+import type { ChangeOrderFormInput } from './changeOrderFormInput';
 import { calculateLiveCosts } from './liveCosts';
 
 const MAX_AMOUNT_TEXT = '9999999999.99';
 const MAX_TOTAL_INPUT = { laborHours: '1', rateMinor: MAX_AMOUNT_TEXT, materials: [] };
 
-function calculateUsdCosts(overrides: Partial<ItemFormInput>) {
-  return calculateLiveCosts(buildItemFormInput(overrides), 'USD', 'en-US');
+function calculateUsdCosts(overrides: Partial<ChangeOrderFormInput>) {
+  return calculateLiveCosts(buildChangeOrderFormInput(overrides), 'USD', 'en-US');
 }
 
-it.each<[string, Partial<ItemFormInput>, number]>([
+it.each<[string, Partial<ChangeOrderFormInput>, number]>([
   ['a form without a description', { description: '' }, 20_750],
   ['hours without a rate', { rateMinor: '' }, 3750],
   ['a half-filled line', { materials: [{ name: '', qty: '3', unitCostMinor: '' }] }, 17_000],
@@ -25,7 +25,7 @@ it('has no total while a number is invalid', () => {
   expect(calculateUsdCosts({ laborHours: 'two' })).toEqual({ status: 'invalidNumber' });
 });
 
-it.each<[string, Partial<ItemFormInput>]>([
+it.each<[string, Partial<ChangeOrderFormInput>]>([
   ['a charge', { rateMinor: MAX_AMOUNT_TEXT }],
   ['a credit', { kind: 'credit', laborHours: '1', rateMinor: MAX_AMOUNT_TEXT }],
   ['tax on the largest item', { ...MAX_TOTAL_INPUT, taxBase: 'all', taxRatePct: '1' }],

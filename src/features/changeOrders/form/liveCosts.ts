@@ -3,12 +3,12 @@ import { ValidationError } from 'yup';
 import type { ChangeOrderCosts, CostTerms } from '../../../domain/changeOrder/changeOrderCosts';
 import { calculateCostsWithinLimit } from '../../../domain/changeOrder/changeOrderLimits';
 import type { CurrencyCode } from '../../../domain/money/currency';
-import type { ItemFormInput } from './itemFormInput';
+import type { ChangeOrderFormInput } from './changeOrderFormInput';
 import {
-  createItemNumberSchemas,
-  type ItemNumberSchemas,
+  createChangeOrderNumberSchemas,
+  type ChangeOrderNumberSchemas,
   type OptionalNumberSchema,
-} from './itemNumberSchemas';
+} from './changeOrderNumberSchemas';
 
 export type LiveCosts =
   { status: 'valid'; costs: ChangeOrderCosts } | { status: 'invalidNumber' | 'tooLarge' };
@@ -19,8 +19,8 @@ function parseField(schema: OptionalNumberSchema, text: string): number {
 
 /** Throws a `ValidationError` for an invalid number. */
 function parseCostTerms(
-  { kind, laborHours, rateMinor, materials, taxBase, taxRatePct }: ItemFormInput,
-  { hours, money, quantity, taxRate }: ItemNumberSchemas,
+  { kind, laborHours, rateMinor, materials, taxBase, taxRatePct }: ChangeOrderFormInput,
+  { hours, money, quantity, taxRate }: ChangeOrderNumberSchemas,
 ): CostTerms {
   return {
     kind,
@@ -37,12 +37,12 @@ function parseCostTerms(
 
 /** Calculates the costs of a form that is still being typed. An empty number counts as zero. */
 export function calculateLiveCosts(
-  input: ItemFormInput,
+  input: ChangeOrderFormInput,
   currencyCode: CurrencyCode,
   locale: string,
 ): LiveCosts {
   try {
-    const terms = parseCostTerms(input, createItemNumberSchemas(currencyCode, locale));
+    const terms = parseCostTerms(input, createChangeOrderNumberSchemas(currencyCode, locale));
     const costs = calculateCostsWithinLimit(terms, currencyCode);
     return costs ? { status: 'valid', costs } : { status: 'tooLarge' };
   } catch (error) {

@@ -29,7 +29,9 @@ export function ClientReviewScreen({ review, onSign }: ClientReviewScreenProps):
       footer={
         <>
           <Row accessible canWrap isJustified>
-            <Text variant="bodyLarge">{formatCount(review.items.length, 'change')}</Text>
+            <Text variant="bodyLarge">
+              {formatCount(review.changeOrderContents.length, 'change')}
+            </Text>
             <Text variant="title">
               {thisChangeMinor > 0 && '+'}
               {formatMoney(thisChangeMinor, job.currency, locale)}

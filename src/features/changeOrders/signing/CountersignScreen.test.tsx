@@ -10,11 +10,11 @@ import { getCountersignUrl } from '../../../common/navigation/changeOrderUrls';
 import { updateJob } from '../../../store/jobThunks';
 import { closeChangeOrder } from '../changeOrderThunks';
 
-async function saveJobWithTwoSignedItems() {
+async function saveJobWithTwoSignedChangeOrders() {
   const job = await saveFirstJob(createFakeServices());
   await job.addChangeOrder();
-  const secondItem = await job.addChangeOrder();
-  return { job, secondItem, signatureId: (await job.signPendingChangeOrders()).id };
+  const secondChangeOrder = await job.addChangeOrder();
+  return { job, secondChangeOrder, signatureId: (await job.signPendingChangeOrders()).id };
 }
 
 function openCountersign({ services, id }: JobScenario, signatureId: string) {
@@ -22,7 +22,7 @@ function openCountersign({ services, id }: JobScenario, signatureId: string) {
 }
 
 it('shows what the client signed, not later edits', async () => {
-  const { job, signatureId } = await saveJobWithTwoSignedItems();
+  const { job, signatureId } = await saveJobWithTwoSignedChangeOrders();
   await job.store.dispatch(updateJob(job.id, buildJobDetails({ clientName: 'Lee Park' })));
 
   await openCountersign(job, signatureId);
@@ -30,9 +30,9 @@ it('shows what the client signed, not later edits', async () => {
   expect(await screen.findByText('For Dana Whitfield')).toBeOnTheScreen();
 });
 
-it('names an item that was voided after the client signed', async () => {
-  const { job, secondItem, signatureId } = await saveJobWithTwoSignedItems();
-  await job.store.dispatch(closeChangeOrder(job.id, secondItem.id, 'voided', 'Not needed'));
+it('names a change order that was voided after the client signed', async () => {
+  const { job, secondChangeOrder, signatureId } = await saveJobWithTwoSignedChangeOrders();
+  await job.store.dispatch(closeChangeOrder(job.id, secondChangeOrder.id, 'voided', 'Not needed'));
 
   await openCountersign(job, signatureId);
 
@@ -40,7 +40,7 @@ it('names an item that was voided after the client signed', async () => {
 });
 
 it('confirms the countersignature', async () => {
-  const { job, signatureId } = await saveJobWithTwoSignedItems();
+  const { job, signatureId } = await saveJobWithTwoSignedChangeOrders();
   await openCountersign(job, signatureId);
 
   await pressButton('Countersign');
@@ -50,7 +50,7 @@ it('confirms the countersignature', async () => {
 });
 
 it('offers nothing to sign when signatureId is unknown', async () => {
-  const { job } = await saveJobWithTwoSignedItems();
+  const { job } = await saveJobWithTwoSignedChangeOrders();
 
   await openCountersign(job, 'unknown');
 

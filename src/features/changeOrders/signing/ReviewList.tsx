@@ -20,15 +20,15 @@ type ReviewRow = { key: string } & (
   | { type: 'summary' | 'footer' }
 );
 
-function listItemRows(item: ChangeOrderContent): ReviewRow[] {
+function listChangeOrderRows(changeOrderContent: ChangeOrderContent): ReviewRow[] {
   return [
-    { type: 'heading', key: `${item.number}/heading`, item },
-    ...item.photos.map((snapshot, index): ReviewRow => ({
+    { type: 'heading', key: `${changeOrderContent.number}/heading`, item: changeOrderContent },
+    ...changeOrderContent.photos.map((snapshot, index): ReviewRow => ({
       type: 'photo',
-      key: `${item.number}/${index}`,
+      key: `${changeOrderContent.number}/${index}`,
       snapshot,
     })),
-    { type: 'terms', key: `${item.number}/terms`, item },
+    { type: 'terms', key: `${changeOrderContent.number}/terms`, item: changeOrderContent },
   ];
 }
 
@@ -39,10 +39,13 @@ interface ReviewListProps {
 }
 
 /** Shows a review in large type. Its photos open read-only, because the client holds the phone. */
-export function ReviewList({ review: { summary, items }, footer }: ReviewListProps): ReactNode {
+export function ReviewList({
+  review: { summary, changeOrderContents: items },
+  footer,
+}: ReviewListProps): ReactNode {
   const [openPhoto, setOpenPhoto] = useState<Photo | null>(null);
   const rows: ReviewRow[] = [
-    ...items.flatMap(listItemRows),
+    ...items.flatMap(listChangeOrderRows),
     { type: 'summary', key: 'summary' },
     { type: 'footer', key: 'footer' },
   ];

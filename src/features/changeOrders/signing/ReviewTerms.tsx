@@ -17,7 +17,7 @@ import { Column, Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
 import { colors, radii, spacing } from '../../../ui/theme';
 
-/** The scope, prices and effects of one item. */
+/** The scope, prices and effects of one change order. */
 export function ReviewTerms({ item }: { item: ChangeOrderContent }): ReactNode {
   const locale = useLocale();
   const { terms, costs, currency } = item;

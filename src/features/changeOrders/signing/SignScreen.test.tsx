@@ -16,7 +16,7 @@ async function openReview(job: JobScenario, ids: string[]) {
   act(() => router.navigate(getSignUrl(job.id, ids)));
 }
 
-async function openReviewOfTwoItems() {
+async function openReviewOfTwoChangeOrders() {
   const services = createFakeServices();
   const job = await saveFirstJob(services);
   await openReview(job, [(await job.addChangeOrder()).id, (await job.addChangeOrder()).id]);
@@ -31,9 +31,9 @@ async function signAsClient() {
 
 it("shows an item's scope, prices and effects", async () => {
   const job = await saveFirstJob(createFakeServices());
-  const item = await job.addChangeOrder({ scheduleChangeDays: 2 });
+  const changeOrder = await job.addChangeOrder({ scheduleChangeDays: 2 });
 
-  await openReview(job, [item.id]);
+  await openReview(job, [changeOrder.id]);
 
   expect(await screen.findByText('Replace rotten roof sheathing')).toBeOnTheScreen();
   expect(screen.getByText('2 h × $85.00')).toBeOnTheScreen();
@@ -68,8 +68,8 @@ it('opens a photo without the controls that change it', async () => {
   expect(screen.queryByRole('button', { name: /Delete|caption/ })).not.toBeOnTheScreen();
 });
 
-it('leaves the items pending on Sign later', async () => {
-  const { readRecord } = await openReviewOfTwoItems();
+it('leaves the change orders pending on Sign later', async () => {
+  const { readRecord } = await openReviewOfTwoChangeOrders();
 
   await pressButton('Sign later');
   await screen.findByRole('tab', { name: 'Photos' });
@@ -80,8 +80,8 @@ it('leaves the items pending on Sign later', async () => {
   ]);
 });
 
-it('authorizes several items with one signature', async () => {
-  const { readRecord } = await openReviewOfTwoItems();
+it('authorizes several change orders with one signature', async () => {
+  const { readRecord } = await openReviewOfTwoChangeOrders();
 
   await signAsClient();
 
@@ -92,7 +92,7 @@ it('authorizes several items with one signature', async () => {
 });
 
 it('saves the signature on a retry after the storage was full', async () => {
-  const { services, readRecord } = await openReviewOfTwoItems();
+  const { services, readRecord } = await openReviewOfTwoChangeOrders();
   services.fileSystem.freeByteCount = 0;
   await pressButton('Sign');
   await signOnPad('Dana Whitfield');
@@ -106,7 +106,7 @@ it('saves the signature on a retry after the storage was full', async () => {
 });
 
 it('lets the contractor countersign at once', async () => {
-  await openReviewOfTwoItems();
+  await openReviewOfTwoChangeOrders();
   await signAsClient();
 
   await pressButton('Countersign');
@@ -116,7 +116,7 @@ it('lets the contractor countersign at once', async () => {
 });
 
 it('returns to the job on Done', async () => {
-  await openReviewOfTwoItems();
+  await openReviewOfTwoChangeOrders();
   await signAsClient();
 
   await pressButton('Done');
@@ -125,7 +125,7 @@ it('returns to the job on Done', async () => {
 });
 
 it("returns to the job, not the finished flow, on Back from the client's copy", async () => {
-  await openReviewOfTwoItems();
+  await openReviewOfTwoChangeOrders();
   await signAsClient();
   await pressButton('Send signed copy');
 
@@ -142,12 +142,12 @@ it('offers nothing to sign when an id is unknown', async () => {
   expect(await screen.findByText('Nothing to sign here')).toBeOnTheScreen();
 });
 
-it('offers nothing to sign when the item is already signed', async () => {
+it('offers nothing to sign when the change order is already signed', async () => {
   const job = await saveFirstJob(createFakeServices());
-  const item = await job.addChangeOrder();
+  const changeOrder = await job.addChangeOrder();
   await job.signPendingChangeOrders();
 
-  await openReview(job, [item.id]);
+  await openReview(job, [changeOrder.id]);
 
   expect(await screen.findByText('Nothing to sign here')).toBeOnTheScreen();
 });

@@ -15,12 +15,12 @@ const CONTRACTOR_INPUT = buildSignatureInput({ role: 'contractor' });
 async function saveReviewedJob() {
   const job = await saveFirstJob(createFakeServices());
   const photo = await job.addPhoto({ kind: 'unexpected' });
-  const items = [await job.addChangeOrder({}, [photo.id]), await job.addChangeOrder()];
+  const changeOrders = [await job.addChangeOrder({}, [photo.id]), await job.addChangeOrder()];
   const state = job.store.getState();
   const record = await job.loadRecord();
   const review = buildChangeOrderReview(
     record,
-    items,
+    changeOrders,
     selectProfile(state),
     selectKeyFingerprint(state),
   );
@@ -29,16 +29,16 @@ async function saveReviewedJob() {
 
 async function saveSignedJob() {
   const job = await saveFirstJob(createFakeServices());
-  const item = await job.addChangeOrder();
-  return { job, item, clientSignature: await job.signPendingChangeOrders() };
+  const changeOrder = await job.addChangeOrder();
+  return { job, item: changeOrder, clientSignature: await job.signPendingChangeOrders() };
 }
 
-function countersignItems(job: JobScenario, clientSignatureId: string) {
+function countersignAsContractor(job: JobScenario, clientSignatureId: string) {
   return job.store.dispatch(countersignChangeOrders(job.id, clientSignatureId, CONTRACTOR_INPUT));
 }
 
 describe('signChangeOrders', () => {
-  it('authorizes only the reviewed items', async () => {
+  it('authorizes only the reviewed change orders', async () => {
     const { job, review } = await saveReviewedJob();
     await job.addChangeOrder();
 
@@ -51,10 +51,12 @@ describe('signChangeOrders', () => {
     ]);
   });
 
-  it('seals the hashes of the summary and of each item', async () => {
+  it('seals the hashes of the summary and of each change order', async () => {
     const { job, review } = await saveReviewedJob();
     const expectedHashes = await Promise.all(
-      [review.summary, ...review.items].map((content) => hashPayload(job.services, content)),
+      [review.summary, ...review.changeOrderContents].map((content) =>
+        hashPayload(job.services, content),
+      ),
     );
 
     const { payload } = await job.store.dispatch(signChangeOrders(review, CLIENT_INPUT));
@@ -93,7 +95,7 @@ describe('countersignChangeOrders', () => {
   it('covers the hashes that the client signed', async () => {
     const { job, clientSignature } = await saveSignedJob();
 
-    const { payload } = await countersignItems(job, clientSignature.id);
+    const { payload } = await countersignAsContractor(job, clientSignature.id);
 
     expect(payload.signedContentHashes).toEqual(clientSignature.payload.signedContentHashes);
   });
@@ -101,16 +103,16 @@ describe('countersignChangeOrders', () => {
   it('has a seal that verifies', async () => {
     const { job, clientSignature } = await saveSignedJob();
 
-    const { seal, payload } = await countersignItems(job, clientSignature.id);
+    const { seal, payload } = await countersignAsContractor(job, clientSignature.id);
 
     expect(await verifySeal(job.services, seal, payload)).toBe(true);
   });
 
-  it('leaves an item that the client has not signed pending', async () => {
+  it('leaves a change order that the client has not signed pending', async () => {
     const { job, clientSignature } = await saveSignedJob();
     await job.addChangeOrder();
 
-    const { id } = await countersignItems(job, clientSignature.id);
+    const { id } = await countersignAsContractor(job, clientSignature.id);
 
     expect((await job.loadRecord()).changeOrders).toMatchObject([
       { status: 'authorized', contractorSignatureId: id },
@@ -120,18 +122,18 @@ describe('countersignChangeOrders', () => {
 
   it('rejects a second countersignature', async () => {
     const { job, clientSignature } = await saveSignedJob();
-    await countersignItems(job, clientSignature.id);
+    await countersignAsContractor(job, clientSignature.id);
 
-    await expect(countersignItems(job, clientSignature.id)).rejects.toThrow(
+    await expect(countersignAsContractor(job, clientSignature.id)).rejects.toThrow(
       'cannot be countersigned',
     );
   });
 
-  it('rejects when every signed item is voided', async () => {
+  it('rejects when every signed change order is voided', async () => {
     const { job, item, clientSignature } = await saveSignedJob();
     await job.store.dispatch(closeChangeOrder(job.id, item.id, 'voided', 'Not needed'));
 
-    await expect(countersignItems(job, clientSignature.id)).rejects.toThrow(
+    await expect(countersignAsContractor(job, clientSignature.id)).rejects.toThrow(
       'cannot be countersigned',
     );
   });

@@ -17,7 +17,7 @@ import type { AppThunk } from '../../../store/createAppStore';
 import { loadJobRecord, updateJobRecord } from '../../../store/jobRecordThunks';
 import { selectProfile } from '../../../store/sessionSlice';
 
-/** Authorizes the items of `review`, unless the job has changed since the client saw it. */
+/** Authorizes the change orders of `review`, unless the job has changed since the client saw it. */
 export function signChangeOrders(
   review: ChangeOrderReview,
   input: SignatureInput,
@@ -26,8 +26,10 @@ export function signChangeOrders(
     assertSignerRole(input, 'client');
     const { signingKey } = storage.unlocked;
     const jobId = review.summary.job.id;
-    const itemIds = new Set(review.items.map(({ changeOrderId }) => changeOrderId));
-    const contents = [review.summary, ...review.items];
+    const changeOrderIds = new Set(
+      review.changeOrderContents.map(({ changeOrderId }) => changeOrderId),
+    );
+    const contents = [review.summary, ...review.changeOrderContents];
     const signedContentHashes = await Promise.all(
       contents.map((content) => hashPayload(services, content)),
     );
@@ -39,7 +41,7 @@ export function signChangeOrders(
     await dispatch(
       updateJobRecord(jobId, (record) => {
         const items = filterByStatus(record.changeOrders, 'pending').filter(({ id }) =>
-          itemIds.has(id),
+          changeOrderIds.has(id),
         );
         const currentReview = buildChangeOrderReview(
           record,
@@ -55,10 +57,10 @@ export function signChangeOrders(
         }
         return {
           ...record,
-          changeOrders: record.changeOrders.map((item): ChangeOrder =>
-            itemIds.has(item.id)
-              ? { ...item, status: 'authorized', signatureId: signature.id }
-              : item,
+          changeOrders: record.changeOrders.map((changeOrder): ChangeOrder =>
+            changeOrderIds.has(changeOrder.id)
+              ? { ...changeOrder, status: 'authorized', signatureId: signature.id }
+              : changeOrder,
           ),
           signatures: [...record.signatures, signature],
           signedContents: { ...record.signedContents, ...zipObject(signedContentHashes, contents) },
@@ -95,10 +97,10 @@ export function countersignChangeOrders(
         }
         return {
           ...record,
-          changeOrders: record.changeOrders.map((item) =>
-            item.signatureId === clientSignatureId
-              ? { ...item, contractorSignatureId: signature.id }
-              : item,
+          changeOrders: record.changeOrders.map((changeOrder) =>
+            changeOrder.signatureId === clientSignatureId
+              ? { ...changeOrder, contractorSignatureId: signature.id }
+              : changeOrder,
           ),
           signatures: [...record.signatures, signature],
         };

@@ -5,14 +5,14 @@ import { buildChangeOrderReview } from '../../../domain/changeOrder/changeOrderR
 import { useAppSelector } from '../../../store/hooks';
 import { selectKeyFingerprint, selectProfile } from '../../../store/sessionSlice';
 
-/** Returns the current review of `changeOrderIds`, or null unless each names a pending item. */
+/** Returns the current review of `changeOrderIds`, or null unless each names a pending change order. */
 export function usePendingReview(changeOrderIds: ReadonlySet<string>): ChangeOrderReview | null {
   const record = useJobRecord();
   const profile = useAppSelector(selectProfile);
   const keyFingerprint = useAppSelector(selectKeyFingerprint);
-  const items = filterByStatus(record.changeOrders, 'pending').filter(({ id }) =>
+  const changeOrders = filterByStatus(record.changeOrders, 'pending').filter(({ id }) =>
     changeOrderIds.has(id),
   );
-  if (items.length === 0 || items.length < changeOrderIds.size) return null;
-  return buildChangeOrderReview(record, items, profile, keyFingerprint);
+  if (changeOrders.length === 0 || changeOrders.length < changeOrderIds.size) return null;
+  return buildChangeOrderReview(record, changeOrders, profile, keyFingerprint);
 }

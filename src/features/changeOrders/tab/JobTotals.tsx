@@ -14,13 +14,13 @@ import { SEND_SIGNED_ACTION, startBatchAction } from './batchActions';
 export function JobTotals(): ReactNode {
   const record = useJobRecord();
   const locale = useLocale();
-  const authorizedItems = filterByStatus(record.changeOrders, 'authorized');
-  const authorizedMinor = sumTotalsMinor(authorizedItems);
+  const authorizedChangeOrders = filterByStatus(record.changeOrders, 'authorized');
+  const authorizedMinor = sumTotalsMinor(authorizedChangeOrders);
 
   return (
     <>
       <AmountTable rows={listJobTotalRows(record.job, authorizedMinor, locale)} />
-      {authorizedItems.length > 0 && (
+      {authorizedChangeOrders.length > 0 && (
         <Button
           variant="tertiary"
           icon={Send}

@@ -7,19 +7,21 @@ import { saveFirstJob } from '../../../../test/scenarios/JobScenario';
 import { pressButton, pressControl } from '../../../../test/userActions';
 import { closeChangeOrder } from '../changeOrderThunks';
 
-/** A price of 12,000.00, 14 signed items of 207.50 with one voided, and a signed credit of 37.50. */
+/** A price of 12,000.00, 14 signed change orders of 207.50 with one voided, and a signed credit of 37.50. */
 async function saveRoofingJob() {
   const job = await saveFirstJob(createFakeServices(), { originalPriceMinor: 1_200_000 });
-  const firstItem = await job.addChangeOrder();
-  await Promise.all(Array.from({ length: 13 }, () => job.addChangeOrder(firstItem.terms)));
+  const firstChangeOrder = await job.addChangeOrder();
+  await Promise.all(Array.from({ length: 13 }, () => job.addChangeOrder(firstChangeOrder.terms)));
   await job.signPendingChangeOrders();
-  await job.store.dispatch(closeChangeOrder(job.id, firstItem.id, 'voided', 'Counted twice'));
+  await job.store.dispatch(
+    closeChangeOrder(job.id, firstChangeOrder.id, 'voided', 'Counted twice'),
+  );
   await job.addChangeOrder({ kind: 'credit', laborHours: 0 });
   await job.signPendingChangeOrders();
   return job;
 }
 
-async function saveJobWithTwoPendingItems() {
+async function saveJobWithTwoPendingChangeOrders() {
   const job = await saveFirstJob(createFakeServices());
   await job.addChangeOrder({ description: 'North slope' });
   await job.addChangeOrder({ description: 'South slope' });
@@ -41,21 +43,21 @@ it("shows the roofing job's totals", async () => {
 });
 
 it('shows no new total for a job without a price', async () => {
-  await openUnexpectedTab(await saveJobWithTwoPendingItems());
+  await openUnexpectedTab(await saveJobWithTwoPendingChangeOrders());
 
   expect(screen.queryByText('New total')).not.toBeOnTheScreen();
 });
 
-it('preselects every pending item for signing', async () => {
-  await openUnexpectedTab(await saveJobWithTwoPendingItems());
+it('preselects every pending change order for signing', async () => {
+  await openUnexpectedTab(await saveJobWithTwoPendingChangeOrders());
 
   await pressButton('Sign');
 
   expect(await screen.findByRole('button', { name: 'Sign 2 change orders' })).toBeEnabled();
 });
 
-it('shows the client only the selected items', async () => {
-  await openUnexpectedTab(await saveJobWithTwoPendingItems());
+it('shows the client only the selected change orders', async () => {
+  await openUnexpectedTab(await saveJobWithTwoPendingChangeOrders());
   await pressButton('Sign');
 
   await pressControl('checkbox', '#1 · $207.50');
@@ -64,8 +66,8 @@ it('shows the client only the selected items', async () => {
   expect(await screen.findByText(/slope$/)).toHaveTextContent('South slope');
 });
 
-it('disables sending while no item is selected', async () => {
-  await openUnexpectedTab(await saveJobWithTwoPendingItems());
+it('disables sending while no change order is selected', async () => {
+  await openUnexpectedTab(await saveJobWithTwoPendingChangeOrders());
   await pressButton('Send for approval');
 
   await pressControl('checkbox', 'Select all');
@@ -73,7 +75,7 @@ it('disables sending while no item is selected', async () => {
   expect(screen.getByRole('button', { name: 'Send 0 change orders' })).toBeDisabled();
 });
 
-it('skips the selection when one item is pending', async () => {
+it('skips the selection when one change order is pending', async () => {
   const job = await saveFirstJob(createFakeServices());
   await job.addChangeOrder();
   await openUnexpectedTab(job);
@@ -83,7 +85,7 @@ it('skips the selection when one item is pending', async () => {
   expect(await screen.findByText('No change to the completion date.')).toBeOnTheScreen();
 });
 
-it('leaves the voided item out of the signed copy', async () => {
+it('leaves the voided change order out of the signed copy', async () => {
   await openUnexpectedTab(await saveRoofingJob());
 
   await pressButton('Send signed copy');

@@ -3,15 +3,15 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import type { ReactNode } from 'react';
 
 import { useJobRecord } from '../../../common/job/JobRecordContext';
-import { getNewItemUrl } from '../../../common/navigation/changeOrderUrls';
+import { getNewChangeOrderUrl } from '../../../common/navigation/changeOrderUrls';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { List } from '../../../ui/List';
 import { Screen } from '../../../ui/Screen';
-import { ItemCard } from './ItemCard';
+import { ChangeOrderCard } from './ChangeOrderCard';
 import { JobTotals } from './JobTotals';
-import { PendingItemsNotice } from './PendingItemsNotice';
-import { UnfinishedItem } from './UnfinishedItem';
+import { NewChangeOrderDraft } from './NewChangeOrderDraft';
+import { PendingChangeOrdersNotice } from './PendingChangeOrdersNotice';
 
 export function UnexpectedTab(): ReactNode {
   const { job, changeOrders } = useJobRecord();
@@ -22,19 +22,19 @@ export function UnexpectedTab(): ReactNode {
         <Button
           variant="primary"
           label="+ UNEXPECTED"
-          onPress={() => router.navigate(getNewItemUrl(job.id))}
+          onPress={() => router.navigate(getNewChangeOrderUrl(job.id))}
         />
       }
     >
       <List
         items={changeOrders.toReversed()}
         getKey={({ id }) => id}
-        renderItem={(changeOrder) => <ItemCard changeOrder={changeOrder} />}
+        renderItem={(changeOrder) => <ChangeOrderCard changeOrder={changeOrder} />}
         header={
           <>
-            <UnfinishedItem />
+            <NewChangeOrderDraft />
             {changeOrders.length > 0 && <JobTotals />}
-            <PendingItemsNotice />
+            <PendingChangeOrdersNotice />
           </>
         }
         emptyState={

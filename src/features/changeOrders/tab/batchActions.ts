@@ -5,13 +5,13 @@ import { getJobUrl } from '../../../common/navigation/routes';
 import { type ChangeOrderStatus, filterByStatus } from '../../../domain/changeOrder/changeOrder';
 import type { JobRecord } from '../../../domain/job/jobRecord';
 
-/** An operation on one or more selected items. */
+/** An operation on one or more selected change orders. */
 export interface BatchAction {
   title: string;
   verb: string;
-  /** The status of the items that it applies to. */
+  /** The status of the change orders that it applies to. */
   status: ChangeOrderStatus;
-  /** The route at which the items are chosen. */
+  /** The route at which the change orders are chosen. */
   selectionPath: string;
   getUrl: (jobId: string, changeOrderIds: readonly string[]) => string;
 }
@@ -40,7 +40,7 @@ export const SEND_SIGNED_ACTION: BatchAction = {
   getUrl: getSendUrl,
 };
 
-/** Opens the selection of `action`, or skips it when only one item qualifies. */
+/** Opens the selection of `action`, or skips it when only one change order qualifies. */
 export function startBatchAction({ job, changeOrders }: JobRecord, action: BatchAction): void {
   const ids = filterByStatus(changeOrders, action.status).map(({ id }) => id);
   router.navigate(

@@ -1,1 +1,1 @@
-export { NewItemScreen as default } from '../../../../features/changeOrders/form/NewItemScreen';
+export { NewChangeOrderScreen as default } from '../../../../features/changeOrders/form/NewChangeOrderScreen';

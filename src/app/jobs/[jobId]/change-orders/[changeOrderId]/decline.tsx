@@ -1,1 +1,1 @@
-export { DeclineItemScreen as default } from '../../../../../features/changeOrders/detail/ClosureScreens';
+export { DeclineChangeOrderScreen as default } from '../../../../../features/changeOrders/detail/CancellationScreens';

@@ -1,1 +1,1 @@
-export { DuplicateItemScreen as default } from '../../../../../features/changeOrders/form/DuplicateItemScreen';
+export { DuplicateChangeOrderScreen as default } from '../../../../../features/changeOrders/form/DuplicateChangeOrderScreen';

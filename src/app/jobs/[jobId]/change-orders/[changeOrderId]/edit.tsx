@@ -1,1 +1,1 @@
-export { EditItemScreen as default } from '../../../../../features/changeOrders/form/EditItemScreen';
+export { EditChangeOrderScreen as default } from '../../../../../features/changeOrders/form/EditChangeOrderScreen';

@@ -1,1 +1,1 @@
-export { ItemScreen as default } from '../../../../../features/changeOrders/detail/ItemScreen';
+export { ChangeOrderScreen as default } from '../../../../../features/changeOrders/detail/ChangeOrderScreen';

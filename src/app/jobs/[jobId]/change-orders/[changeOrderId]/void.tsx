@@ -1,1 +1,1 @@
-export { VoidItemScreen as default } from '../../../../../features/changeOrders/detail/ClosureScreens';
+export { VoidChangeOrderScreen as default } from '../../../../../features/changeOrders/detail/CancellationScreens';

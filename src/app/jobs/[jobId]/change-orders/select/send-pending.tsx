@@ -1,1 +1,1 @@
-export { SendPendingSelectionScreen as default } from '../../../../../features/changeOrders/tab/ItemSelectionScreens';
+export { SendPendingSelectionScreen as default } from '../../../../../features/changeOrders/tab/ChangeOrderSelectionScreens';

@@ -1,1 +1,1 @@
-export { SendSignedSelectionScreen as default } from '../../../../../features/changeOrders/tab/ItemSelectionScreens';
+export { SendSignedSelectionScreen as default } from '../../../../../features/changeOrders/tab/ChangeOrderSelectionScreens';

@@ -1,1 +1,1 @@
-export { SignSelectionScreen as default } from '../../../../../features/changeOrders/tab/ItemSelectionScreens';
+export { SignSelectionScreen as default } from '../../../../../features/changeOrders/tab/ChangeOrderSelectionScreens';

@@ -1,0 +1,48 @@
+import { html, type SafeHtml } from '@remix-run/html-template';
+
+import {
+  APPROVAL_METHOD_LABELS,
+  CHANGE_ORDER_STATUS_LABELS,
+  type ChangeOrder,
+} from '../../domain/changeOrder/changeOrder';
+import type { ChangeOrderContent } from '../../domain/changeOrder/changeOrderContent';
+import { formatDate, formatLocalTime } from '../../domain/time';
+import { formatChangeOrderTotal } from './changeOrderTerms';
+import { renderInlineList, splitLines } from './userText';
+
+/** Renders the number, status and total of a change order. A closed one's total is struck out. */
+export function renderStatusHeading(
+  content: ChangeOrderContent,
+  { status, closure }: ChangeOrder,
+  locale: string,
+): SafeHtml {
+  const total = formatChangeOrderTotal(content, locale);
+  return html`<div class="item-heading split">
+    <h3>
+      Change order ${content.number}
+      <span class="status ${closure && 'warning'}">${CHANGE_ORDER_STATUS_LABELS[status]}</span>
+    </h3>
+    <p class="amount">${closure ? html`<s>${total}</s>` : total}</p>
+  </div>`;
+}
+
+/** Renders when and why a change order was declined or voided, if it was. */
+export function renderClosure({ status, closure }: ChangeOrder, locale: string): SafeHtml | null {
+  if (!closure) return null;
+  const closedAt = formatLocalTime(closure.closedAtUtc, closure.utcOffsetMinutes, locale);
+  return html`<p class="item-note">
+    <span class="warning">${CHANGE_ORDER_STATUS_LABELS[status]} on ${closedAt}.</span>
+    ${closure.reason && html`Reason: ${renderInlineList(splitLines(closure.reason))}`}
+  </p>`;
+}
+
+/** Renders the contractor's note of an approval that was given without a signature, if any. */
+export function renderApprovalNote({ approvalNote }: ChangeOrder, locale: string): SafeHtml | null {
+  if (!approvalNote) return null;
+  const { approverName, method, approvedOn } = approvalNote;
+  const methodAndDateText = `by ${APPROVAL_METHOD_LABELS[method].toLowerCase()} on ${formatDate(approvedOn, locale)}`;
+  return html`<p class="item-note">
+    Contractor's note: <bdi>${approverName}</bdi> approved ${methodAndDateText}. This note is not a
+    signature.
+  </p>`;
+}

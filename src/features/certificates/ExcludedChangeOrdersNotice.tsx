@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { useJobRecord } from '../../common/job/JobRecordContext';
+import { useAmountFormatter } from '../../common/job/useAmountFormatter';
+import { filterByStatus } from '../../domain/changeOrder/changeOrder';
+import { sumTotalsMinor } from '../../domain/changeOrder/changeOrderCosts';
+import { formatCount } from '../../domain/text/countText';
+import { Notice } from '../../ui/Notice';
+
+/** Warns of the change orders that a certificate would leave out. Renders nothing when there are none. */
+export function ExcludedChangeOrdersNotice({ children }: { children?: ReactNode }): ReactNode {
+  const { changeOrders } = useJobRecord();
+  const formatAmount = useAmountFormatter();
+  const pendingChangeOrders = filterByStatus(changeOrders, 'pending');
+  if (pendingChangeOrders.length === 0) return null;
+  const amount = formatAmount(sumTotalsMinor(pendingChangeOrders));
+  return (
+    <Notice
+      tone="warning"
+      title={`${formatCount(pendingChangeOrders.length, 'pending change order')} not included`}
+      message={`${amount} stays off the certificate until the client signs.`}
+    >
+      {children}
+    </Notice>
+  );
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { getChangeOrderUrl } from '../../../common/navigation/changeOrderUrls';
+import { navigateBack } from '../../../common/navigation/routes';
+import { Header } from '../../../ui/Header';
+import { IconButton } from '../../../ui/IconButton';
+import { Screen } from '../../../ui/Screen';
+import { type ChangeOrderProps, withChangeOrder } from '../withChangeOrder';
+import { ChangeOrderActions } from './ChangeOrderActions';
+import { ChangeOrderDetails } from './ChangeOrderDetails';
+import { ChangeOrderFooter } from './ChangeOrderFooter';
+import { ChangeOrderStatusNotice } from './ChangeOrderStatusNotice';
+import { UnsavedEdits } from './UnsavedEdits';
+
+function LoadedChangeOrderScreen({ changeOrder }: ChangeOrderProps): ReactNode {
+  const { job } = useJobRecord();
+  const isPending = changeOrder.status === 'pending';
+  const editButton = (
+    <IconButton
+      icon={Pencil}
+      color="textOnDark"
+      accessibilityLabel="Edit"
+      onPress={() => router.navigate(getChangeOrderUrl(job.id, changeOrder.id, 'edit'))}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={`Change order ${changeOrder.number}`}
+          subtitle={job.clientName}
+          onBack={navigateBack}
+          actions={isPending && editButton}
+        />
+      }
+      footer={<ChangeOrderFooter changeOrder={changeOrder} />}
+    >
+      <ChangeOrderStatusNotice changeOrder={changeOrder} />
+      {isPending && <UnsavedEdits changeOrder={changeOrder} />}
+      <ChangeOrderDetails changeOrder={changeOrder} />
+      <ChangeOrderActions changeOrder={changeOrder} />
+    </Screen>
+  );
+}
+
+export const ChangeOrderScreen = withChangeOrder(LoadedChangeOrderScreen);

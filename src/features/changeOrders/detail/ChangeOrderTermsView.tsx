@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AmountTable } from '../../../common/job/AmountTable';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
+import { useLocale } from '../../../common/locale/localeHooks';
+import type { ChangeOrderContent } from '../../../domain/changeOrder/changeOrderContent';
+import { listStoredPhotos } from '../../../domain/changeOrder/changeOrderPhotos';
+import {
+  formatPaymentEffect,
+  formatScheduleEffect,
+  listCostRows,
+} from '../../../domain/changeOrder/changeOrderText';
+import { Section } from '../../../ui/Section';
+import { Row } from '../../../ui/Stacks';
+import { Text } from '../../../ui/Text';
+import { ChangeOrderPhoto } from '../ChangeOrderPhoto';
+
+const PHOTO_HEIGHT = 160;
+
+/** The photos, scope, price and effects of a change order. */
+export function ChangeOrderTermsView({ content }: { content: ChangeOrderContent }): ReactNode {
+  const record = useJobRecord();
+  const locale = useLocale();
+  const formatAmount = useAmountFormatter();
+  const { terms, costs } = content;
+  const photoIds = content.photos.map(({ stamp }) => stamp.photoId);
+  const photos = listStoredPhotos(record, photoIds);
+  const totalRow = {
+    label: terms.kind === 'credit' ? 'Total credit' : 'Total',
+    amount: formatAmount(costs.totalMinor),
+  };
+
+  return (
+    <>
+      {photos.length > 0 && (
+        <Row canWrap>
+          {photos.map((photo, index) => (
+            <ChangeOrderPhoto
+              key={photo.id}
+              photo={photo}
+              photoNumber={index + 1}
+              style={styles.photo}
+            />
+          ))}
+        </Row>
+      )}
+      <Text>{terms.description}</Text>
+      <Section title="Price" gap="sm">
+        <AmountTable rows={[...listCostRows(content, locale), totalRow]} />
+      </Section>
+      <Section title="Schedule and payments" gap="sm">
+        <Text>{formatScheduleEffect(terms.scheduleChangeDays)}</Text>
+        <Text>{formatPaymentEffect(terms.paymentChange)}</Text>
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { flexGrow: 1, flexBasis: '40%', height: PHOTO_HEIGHT },
+});

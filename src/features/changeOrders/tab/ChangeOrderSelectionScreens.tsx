@@ -1,0 +1,103 @@
+import { xor } from 'es-toolkit';
+import truncate from 'es-toolkit/compat/truncate';
+import { router } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { type ReactNode, useState } from 'react';
+
+import { AmountTable } from '../../../common/job/AmountTable';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
+import { navigateBack } from '../../../common/navigation/routes';
+import { filterByStatus } from '../../../domain/changeOrder/changeOrder';
+import { sumTotalsMinor } from '../../../domain/changeOrder/changeOrderCosts';
+import { formatCount } from '../../../domain/text/countText';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { Header } from '../../../ui/Header';
+import { List } from '../../../ui/List';
+import { Screen } from '../../../ui/Screen';
+import { SelectionRow } from '../../../ui/SelectionRow';
+import {
+  type BatchAction,
+  SEND_PENDING_ACTION,
+  SEND_SIGNED_ACTION,
+  SIGN_ACTION,
+} from './batchActions';
+
+const TRUNCATION_OPTIONS = { length: 70, omission: '…' };
+
+/** Lists the change orders that `action` applies to, all selected at first. */
+function ChangeOrderSelection({ action }: { action: BatchAction }): ReactNode {
+  const { job, changeOrders } = useJobRecord();
+  const formatAmount = useAmountFormatter();
+  const [excludedIds, setExcludedIds] = useState<ReadonlySet<string>>(new Set());
+  const items = filterByStatus(changeOrders, action.status);
+  const selectedChangeOrders = items.filter(({ id }) => !excludedIds.has(id));
+  const selectedIds = selectedChangeOrders.map(({ id }) => id);
+  const areAllSelected = selectedChangeOrders.length === items.length;
+
+  function toggleAll(): void {
+    setExcludedIds(new Set(areAllSelected ? selectedIds : []));
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <Header title={action.title} subtitle="Choose the change orders" onBack={navigateBack} />
+      }
+      footer={
+        <>
+          <AmountTable
+            rows={[{ label: 'Total', amount: formatAmount(sumTotalsMinor(selectedChangeOrders)) }]}
+          />
+          <Button
+            variant="primary"
+            label={`${action.verb} ${formatCount(selectedIds.length, 'change order')}`}
+            isDisabled={selectedIds.length === 0}
+            onPress={() => router.replace(action.getUrl(job.id, selectedIds))}
+          />
+        </>
+      }
+    >
+      <List
+        items={items}
+        getKey={({ id }) => id}
+        header={
+          items.length > 0 && (
+            <SelectionRow
+              role="checkbox"
+              label="Select all"
+              isSelected={areAllSelected}
+              onPress={toggleAll}
+            />
+          )
+        }
+        emptyState={
+          <EmptyState icon={ListChecks} title="Nothing to choose" message="Go back to the job." />
+        }
+        renderItem={({ id, number, totalMinor, terms }) => (
+          <SelectionRow
+            role="checkbox"
+            label={`#${number} · ${formatAmount(totalMinor)}`}
+            detail={truncate(terms.description, TRUNCATION_OPTIONS)}
+            isSelected={!excludedIds.has(id)}
+            onPress={() => setExcludedIds(new Set(xor([...excludedIds], [id])))}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+export function SignSelectionScreen(): ReactNode {
+  return <ChangeOrderSelection action={SIGN_ACTION} />;
+}
+
+export function SendPendingSelectionScreen(): ReactNode {
+  return <ChangeOrderSelection action={SEND_PENDING_ACTION} />;
+}
+
+export function SendSignedSelectionScreen(): ReactNode {
+  return <ChangeOrderSelection action={SEND_SIGNED_ACTION} />;
+}
