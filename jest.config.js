@@ -1,6 +1,7 @@
 /** Package name prefixes that ship ES modules, Flow or JSX, which Jest must transform. */
 const TRANSFORMED_PACKAGE_PREFIXES = [
   '@expo',
+  '@formatjs',
   '@react-native',
   '@reduxjs/toolkit',
   '@remix-run/html-template',
@@ -8,6 +9,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'dinero.js',
   'expo',
   'immer',
+  'intl-messageformat',
   'lucide-react-native',
   'modern-tar',
   'react-error-boundary',
@@ -16,23 +18,50 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'standard-navigation',
 ];
 
-function createProject(platform) {
-  const babelTransform = ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }];
+/** Tests whose result can depend on the platform. They run under both presets. */
+const PLATFORM_TESTS = [
+  '<rootDir>/src/{device,ui}/**/*.test.ts?(x)',
+  '<rootDir>/test/acceptance/*.test.tsx',
+];
+
+const sharedOptions = {
+  roots: ['bench', 'dev', 'eslint', 'scripts', 'src', 'test'].map((name) => `<rootDir>/${name}`),
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+function createBabelTransform(platform) {
+  return ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }];
+}
+
+function createPlatformProject(platform, testMatch) {
   return {
+    ...sharedOptions,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+    testMatch,
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/setUpJest.ts'],
-    transform: { '\\.mjs$': babelTransform },
-    transformIgnorePatterns: [
-      `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
-      '/node_modules/@react-native/babel-preset/',
-    ],
+    transform: { '\\.mjs$': createBabelTransform(platform) },
   };
 }
 
+/** A `.test.ts` file renders nothing, so it runs once, without React Native. */
+const nodeProject = {
+  ...sharedOptions,
+  displayName: 'Node',
+  testMatch: ['<rootDir>/**/*.test.ts'],
+  testPathIgnorePatterns: ['<rootDir>/src/(device|ui)/'],
+  transform: { '\\.(m?js|tsx?)$': createBabelTransform('ios') },
+};
+
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    nodeProject,
+    createPlatformProject('ios', ['<rootDir>/**/*.test.tsx', ...PLATFORM_TESTS]),
+    createPlatformProject('android', PLATFORM_TESTS),
+  ],
   testTimeout: 120_000,
   workerIdleMemoryLimit: '2GB',
 };

@@ -4,9 +4,7 @@ import { calculateDeviceRotation, type Pose } from '../../dev/preview/deviceRota
 import { getAfterCaptureUrl } from '../../src/common/navigation/captureUrls';
 import { getJobUrl } from '../../src/common/navigation/routes';
 import type { PositionFix } from '../../src/domain/pose/sensorSamples';
-import type { CapturedImage } from '../../src/services/camera';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
-import { createFakeJpeg } from '../fakes/fakeJpeg';
 import { flushEffects } from '../flushEffects';
 import { renderApp } from '../renderApp';
 import { type PhotoOptions, saveFirstJob } from '../scenarios/JobScenario';
@@ -35,23 +33,6 @@ export async function openAfterCamera(
   await screen.findByRole('img', { name: 'Before photo overlay' });
   await flushEffects();
   return { services, job, pairId };
-}
-
-/** Lists the plaintext files that the camera has written. */
-export function listCameraFiles({ fileSystem }: FakeServices) {
-  return fileSystem.listUris(`${fileSystem.cacheDirectoryUri}Camera/`);
-}
-
-/** Leaves the next capture pending until the returned function is called. */
-export function delayNextPicture({ camera, fileSystem }: FakeServices) {
-  const uri = `${fileSystem.cacheDirectoryUri}Camera/delayed.jpg`;
-  let resolveImage: (image: CapturedImage) => void;
-  camera.takePicture.mockReturnValueOnce(new Promise((resolve) => (resolveImage = resolve)));
-  return () =>
-    act(async () => {
-      await fileSystem.writeFile(uri, createFakeJpeg());
-      resolveImage({ uri, widthPx: 3024, heightPx: 4032 });
-    });
 }
 
 /** Holds the phone still. The default pose is that of `buildShutterValues`. */

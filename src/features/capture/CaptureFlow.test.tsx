@@ -2,14 +2,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../../test/fakes/createFakeServices';
 import {
-  delayNextPicture,
-  listCameraFiles,
   openBeforeCamera,
   pressButtonTwice,
   takePhoto,
   waitForReview,
 } from '../../../test/flows/capture';
 import { flushEffects } from '../../../test/flushEffects';
+import { delayNextPicture, listCameraFiles } from '../../../test/scenarios/cameraFiles';
 import { pressButton } from '../../../test/userActions';
 
 afterEach(() => jest.useRealTimers());

@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import {
   aimPhone,
-  delayNextPicture,
   keepReviewedPhoto,
   openAfterCamera,
   openBeforeCamera,
@@ -11,6 +10,7 @@ import {
   takeAndKeepPhoto,
 } from '../../../test/flows/capture';
 import { renderApp } from '../../../test/renderApp';
+import { delayNextPicture } from '../../../test/scenarios/cameraFiles';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { readStoredRecord } from '../../../test/scenarios/readStoredRecord';
 import { pressButton } from '../../../test/userActions';

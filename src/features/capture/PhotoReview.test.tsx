@@ -3,13 +3,13 @@ import { screen } from '@testing-library/react-native';
 import {
   aimPhone,
   keepReviewedPhoto,
-  listCameraFiles,
   openAfterCamera,
   openBeforeCamera,
   pressButtonTwice,
   reportFix,
   takePhoto,
 } from '../../../test/flows/capture';
+import { listCameraFiles } from '../../../test/scenarios/cameraFiles';
 import { readStoredRecord } from '../../../test/scenarios/readStoredRecord';
 import { pressButton } from '../../../test/userActions';
 

@@ -1,6 +1,6 @@
 import { buildShutterValues } from '../../../test/builders/buildPhoto';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { delayNextPicture, listCameraFiles } from '../../../test/flows/capture';
+import { delayNextPicture, listCameraFiles } from '../../../test/scenarios/cameraFiles';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { capturePhoto, keepPhoto, type PhotoTarget } from './captureThunks';
 
