@@ -9,6 +9,7 @@ const IOS_PERMISSION_TEXT = {
   camera: 'Take before and after photos of your work, and scan the QR code on a certificate.',
   location: 'Stamp each photo with where it was taken, to show that you were on site.',
   motion: 'Stamp each photo with the way you were facing, and line up the After with the Before.',
+  faceId: 'Unlock your jobs when the app lock is on.',
   savePhoto: 'Save a before and after picture of your work to your photos.',
   // The app never asks for these two. App Store validation needs a text for each API that a
   // linked library refers to.
@@ -63,6 +64,7 @@ const config: ExpoConfig = {
       ? UNUSED_ANDROID_PERMISSIONS
       : [...UNUSED_ANDROID_PERMISSIONS, 'android.permission.INTERNET'],
   },
+  experiments: { typedRoutes: true },
   plugins: [
     ['expo-router', { sitemap: false }],
     [
@@ -84,7 +86,8 @@ const config: ExpoConfig = {
     ],
     ['expo-sensors', { motionPermission: IOS_PERMISSION_TEXT.motion }],
     // Its backup rules also keep the app's files out of an Android device-to-device transfer.
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: IOS_PERMISSION_TEXT.faceId }],
+    ['expo-local-authentication', { faceIDPermission: IOS_PERMISSION_TEXT.faceId }],
     [
       'expo-splash-screen',
       { image: './assets/adaptive-icon.png', imageWidth: 280, backgroundColor: DARK_SURFACE_COLOR },

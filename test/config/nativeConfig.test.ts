@@ -24,13 +24,15 @@ beforeAll(() => {
 });
 
 describe('Android', () => {
-  it('declares only the camera, location and sensor permissions', () => {
+  it('declares only the camera, location, sensor and biometric permissions', () => {
     expect(getAndroidPermissions(defaultConfig).declared).toEqual(
       new Set([
         'ACCESS_COARSE_LOCATION',
         'ACCESS_FINE_LOCATION',
         'CAMERA',
         'HIGH_SAMPLING_RATE_SENSORS',
+        'USE_BIOMETRIC',
+        'USE_FINGERPRINT',
       ]),
     );
   });
