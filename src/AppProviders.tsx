@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider } from 'react-redux';
 
+import { AppLocaleProvider } from './common/locale/AppLocaleProvider';
 import type { Services } from './services/Services';
 import { ServicesContext } from './services/ServicesContext';
 import type { AppStore } from './store/createAppStore';
@@ -19,7 +20,9 @@ export function AppProviders({ services, store, children }: AppProvidersProps): 
     <ServicesContext value={services}>
       <Provider store={store}>
         <GestureHandlerRootView>
-          <KeyboardProvider>{children}</KeyboardProvider>
+          <KeyboardProvider>
+            <AppLocaleProvider>{children}</AppLocaleProvider>
+          </KeyboardProvider>
           <StatusBar style="light" />
         </GestureHandlerRootView>
       </Provider>

@@ -1,5 +1,9 @@
 import type { CertificatePayload } from '../domain/certificate/certificate';
-import { serializeQr, shortenClientName } from '../domain/certificate/certificateQr';
+import {
+  QR_FORMAT_VERSION,
+  serializeQr,
+  shortenClientName,
+} from '../domain/certificate/certificateQr';
 import type { CryptoServices } from './CryptoServices';
 import type { SigningKey } from './keys';
 import { createSeal } from './seal';
@@ -12,7 +16,7 @@ export async function createQrText(
   payloadHash: string,
 ): Promise<string> {
   const summary = shortenClientName({
-    formatVersion: payload.formatVersion,
+    formatVersion: QR_FORMAT_VERSION,
     certId: payload.certId,
     payloadHash,
     keyFingerprint: signingKey.keyFingerprint,

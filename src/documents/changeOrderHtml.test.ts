@@ -128,13 +128,13 @@ describe('a signed group', () => {
     'Voided on Mar 2, 2027, 9:30 AM. Reason: Entered twice',
     'Voided since signing: change order 1. The totals are as signed, and still include the voided $207.50.',
   ])('states "%s" for a voided change order', (expectedText) => {
-    const closure = {
+    const cancellation = {
       reason: 'Entered twice',
-      closedAtUtc: '2027-03-02T09:30:00.000Z',
+      cancelledAtUtc: '2027-03-02T09:30:00.000Z',
       utcOffsetMinutes: 0,
     };
     const record = buildJobRecord({
-      changeOrders: [buildChangeOrder({ status: 'voided', closure })],
+      changeOrders: [buildChangeOrder({ status: 'voided', cancellation })],
     });
 
     expect(renderText(buildSignedGroup(record))).toContain(expectedText);

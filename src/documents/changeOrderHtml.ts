@@ -10,7 +10,7 @@ import type {
   DocumentOptions,
 } from './documentInputs';
 import { renderBlockFlow } from './parts/blockFlow';
-import { renderClosure, renderStatusHeading } from './parts/changeOrderStatus';
+import { renderCancellation, renderStatusHeading } from './parts/changeOrderStatus';
 import { renderChangeOrderTerms } from './parts/changeOrderTerms';
 import { renderDocumentShell } from './parts/documentShell';
 import { renderJobDetails } from './parts/jobDetails';
@@ -54,7 +54,7 @@ function renderItem(
   );
   return html`<article class="item">
     ${renderStatusHeading(content, changeOrder, options.locale)}
-    ${renderClosure(changeOrder, options.locale)}
+    ${renderCancellation(changeOrder, options.locale)}
     <div class="columns">${firstThumbnail} ${renderChangeOrderTerms(content, options.locale)}</div>
     ${thumbnailRows}
   </article>`;

@@ -8,7 +8,11 @@ import { formatMoney } from '../domain/money/money';
 import { formatCount } from '../domain/text/countText';
 import type { JobReportDocument } from './documentInputs';
 import { renderBlockFlow, renderSectionHeading } from './parts/blockFlow';
-import { renderApprovalNote, renderClosure, renderStatusHeading } from './parts/changeOrderStatus';
+import {
+  renderApprovalNote,
+  renderCancellation,
+  renderStatusHeading,
+} from './parts/changeOrderStatus';
 import { renderChangeOrderTerms } from './parts/changeOrderTerms';
 import { renderSealNote } from './parts/sealNote';
 import { renderSignatureBlock } from './parts/signatureBlock';
@@ -31,7 +35,7 @@ function renderItem(
 ): SafeHtml {
   const content = buildChangeOrderContent(record, changeOrder, keyFingerprint);
   return html`<article class="item">
-    ${renderStatusHeading(content, changeOrder, locale)} ${renderClosure(changeOrder, locale)}
+    ${renderStatusHeading(content, changeOrder, locale)} ${renderCancellation(changeOrder, locale)}
     ${renderApprovalNote(changeOrder, locale)}
     <div class="columns">
       ${renderChangeOrderTerms(content, locale)}

@@ -12,7 +12,7 @@ import { renderJobReportHtml } from './jobReportHtml';
 
 const CLOSURE = {
   reason: 'Not needed',
-  closedAtUtc: '2027-03-02T09:30:00.000Z',
+  cancelledAtUtc: '2027-03-02T09:30:00.000Z',
   utcOffsetMinutes: 0,
 };
 
@@ -103,10 +103,13 @@ describe('readings', () => {
 describe('change orders', () => {
   it.each<[Partial<ChangeOrder>, string]>([
     [
-      { status: 'declined', closure: CLOSURE },
+      { status: 'declined', cancellation: CLOSURE },
       'Declined on Mar 2, 2027, 9:30 AM. Reason: Not needed',
     ],
-    [{ status: 'voided', closure: CLOSURE }, 'Voided on Mar 2, 2027, 9:30 AM. Reason: Not needed'],
+    [
+      { status: 'voided', cancellation: CLOSURE },
+      'Voided on Mar 2, 2027, 9:30 AM. Reason: Not needed',
+    ],
     [
       { approvalNote: { approverName: 'Dana', method: 'phone', approvedOn: '2027-03-02' } },
       "Pending $207.50 Contractor's note: Dana approved by phone on Mar 2, 2027.",
@@ -127,7 +130,7 @@ describe('change orders', () => {
   it('totals only the authorized change orders, and states the pending amount separately', () => {
     const changeOrders = [
       buildChangeOrder({ status: 'authorized' }),
-      buildChangeOrder({ status: 'voided', closure: CLOSURE }),
+      buildChangeOrder({ status: 'voided', cancellation: CLOSURE }),
       buildChangeOrder({ status: 'pending' }),
       buildChangeOrder({ status: 'pending' }),
     ];
@@ -152,7 +155,7 @@ describe('the whole report', () => {
       photos: [buildPhoto({ caption: '<script>' })],
       readings: [buildReading({ label: '<script>' })],
       changeOrders: [
-        buildChangeOrder({ status: 'declined', closure: { ...CLOSURE, reason: '<script>' } }),
+        buildChangeOrder({ status: 'declined', cancellation: { ...CLOSURE, reason: '<script>' } }),
       ],
     });
 

@@ -1,9 +1,13 @@
-export const SEAL_FORMAT_VERSION = 1;
+/** A sealed payload is never rewritten, so a field that version 2 added is optional in its type. */
+export const PAYLOAD_FORMAT_VERSIONS = [1, 2] as const;
+const CURRENT_PAYLOAD_FORMAT_VERSION = 2;
+
+export type PayloadFormatVersion = (typeof PAYLOAD_FORMAT_VERSIONS)[number];
 
 /** The fields that every hashed payload starts with. */
 export interface PayloadHeader<Type extends string> {
   type: Type;
-  formatVersion: typeof SEAL_FORMAT_VERSION;
+  formatVersion: PayloadFormatVersion;
   /** The first 32 hex digits of SHA-256 of the sealing key's raw public bytes. */
   keyFingerprint: string;
 }
@@ -22,7 +26,7 @@ export function createPayloadHeader<Type extends string>(
   type: Type,
   keyFingerprint: string,
 ): PayloadHeader<Type> {
-  return { type, formatVersion: SEAL_FORMAT_VERSION, keyFingerprint };
+  return { type, formatVersion: CURRENT_PAYLOAD_FORMAT_VERSION, keyFingerprint };
 }
 
 /** Formats hex digits in groups of four, for comparison by eye: "3F9A 0C12 …". */

@@ -195,7 +195,7 @@ describe('a job with no readable revision', () => {
 it('does not fall back from a revision in a newer format', async () => {
   const services = createFakeServices();
   const job = await saveFirstJob(services);
-  const bytes = services.codecs.convertToBytes('{"formatVersion":2}', 'utf8');
+  const bytes = services.codecs.convertToBytes('{"formatVersion":3}', 'utf8');
   await writeEncryptedFile(getUnlockedStorage(job.store), { path: `records/${job.id}.2`, bytes });
 
   await expect(readStoredRecord(services, job.id)).rejects.toThrow(NewerFormatError);

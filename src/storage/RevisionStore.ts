@@ -1,4 +1,5 @@
 import type { JobRecord } from '../domain/job/jobRecord';
+import { migrateJobRecord, type StoredJobRecord } from '../domain/job/migrateJobRecord';
 import type { FileSystem } from '../services/fileSystem';
 import { readEncryptedFile, writeEncryptedFile } from './encryptedFiles';
 import {
@@ -51,9 +52,10 @@ export class RevisionStore {
   async readRevision(jobId: string, revision: number): Promise<JobRevision | null> {
     try {
       const bytes = await readEncryptedFile(this.context, getRecordPath(jobId, revision));
-      return parseVersionedJson(
+      const stored = parseVersionedJson(
         this.context.services.codecs.convertToText(bytes, 'utf8'),
-      ) as JobRevision;
+      ) as Omit<JobRevision, 'record'> & { record: StoredJobRecord };
+      return { ...stored, record: migrateJobRecord(stored.record) };
     } catch (error) {
       if (error instanceof NewerFormatError) throw error;
       return null;

@@ -1,4 +1,4 @@
-import type { Settings } from '../domain/profile/profile';
+import { migrateSettings, type Settings } from '../domain/profile/settings';
 import { readEncryptedValue, writeEncryptedValue } from './encryptedValues';
 import type { StorageContext } from './StorageContext';
 import { NewerFormatError, SettingsReadError } from './storageErrors';
@@ -7,7 +7,10 @@ const SETTINGS_KEY = 'settings';
 
 export async function readSettings(context: StorageContext): Promise<Settings | null> {
   try {
-    return (await readEncryptedValue(context, SETTINGS_KEY)) as Settings | null;
+    const storedSettings = await readEncryptedValue(context, SETTINGS_KEY);
+    return storedSettings === null
+      ? null
+      : migrateSettings(storedSettings as Pick<Settings, 'profile'>);
   } catch (error) {
     throw error instanceof NewerFormatError ? error : new SettingsReadError(error);
   }

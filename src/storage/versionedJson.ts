@@ -1,7 +1,7 @@
 import { NewerFormatError } from './storageErrors';
 
 /** The version of the keys, job records, index, settings and drafts. */
-const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 2;
 
 interface VersionedData {
   formatVersion: number;

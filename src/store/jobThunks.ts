@@ -15,6 +15,7 @@ export function createJob(details: JobDetails): AppThunk<Promise<Job>> {
         currency: selectProfile(getState()).currency,
         status: 'open',
         completedOn: null,
+        isArchived: false,
         isReadingPromptDismissed: false,
         createdAt: timeUtc,
         updatedAt: timeUtc,

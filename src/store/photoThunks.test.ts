@@ -2,7 +2,7 @@ import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { saveFirstJob } from '../../test/scenarios/JobScenario';
 import { getById } from '../domain/job/jobRecord';
 import { listPhotoPairs } from '../domain/photo/photoPair';
-import { closeChangeOrder } from '../features/changeOrders/changeOrderThunks';
+import { cancelChangeOrder } from '../features/changeOrders/changeOrderThunks';
 import { checkPhotoSeal, deletePhoto, saveCaption } from './photoThunks';
 
 async function saveJobWithPhoto() {
@@ -71,7 +71,7 @@ describe('deletePhoto', () => {
     const { job, photo } = await saveJobWithPhoto();
     const changeOrder = await job.addChangeOrder({}, [photo.id]);
     await job.signPendingChangeOrders();
-    await job.store.dispatch(closeChangeOrder(job.id, changeOrder.id, 'voided', 'Not needed'));
+    await job.store.dispatch(cancelChangeOrder(job.id, changeOrder.id, 'voided', 'Not needed'));
 
     await expect(job.store.dispatch(deletePhoto(job.id, photo.id))).rejects.toMatchObject({
       userMessage: 'The client signed change order 1 with this photo, so it stays on record.',

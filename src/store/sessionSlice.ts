@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Profile, Settings } from '../domain/profile/profile';
+import type { Profile } from '../domain/profile/profile';
+import type { Settings } from '../domain/profile/settings';
+import type { Language } from '../domain/text/language';
 
 interface ReadySession {
   /** "needsPermissions" is the step between Setup and the job list. */
@@ -41,11 +43,18 @@ export const sessionSlice = createSlice({
     selectSession: (session): Session => session,
     selectSettings: (session): Settings => getReadySession(session).settings,
     selectProfile: (session): Profile => getReadySession(session).settings.profile,
+    selectAppLanguage: (session): Language | null =>
+      'settings' in session ? session.settings.appLanguage : null,
     selectKeyFingerprint: (session): string => getReadySession(session).keyFingerprint,
   },
 });
 
 export const { launchStarted, sessionChanged, permissionsReviewed, settingsSaved } =
   sessionSlice.actions;
-export const { selectSession, selectSettings, selectProfile, selectKeyFingerprint } =
-  sessionSlice.selectors;
+export const {
+  selectSession,
+  selectSettings,
+  selectProfile,
+  selectAppLanguage,
+  selectKeyFingerprint,
+} = sessionSlice.selectors;

@@ -1,4 +1,4 @@
-import type { Settings } from '../domain/profile/profile';
+import type { Settings } from '../domain/profile/settings';
 import { writeSettings } from '../storage/settings';
 import type { AppThunk } from './createAppStore';
 import { selectSettings, settingsSaved } from './sessionSlice';

@@ -1,4 +1,5 @@
-import type { Profile, Settings } from '../domain/profile/profile';
+import type { Profile } from '../domain/profile/profile';
+import { createSettings, type Settings } from '../domain/profile/settings';
 import { writeSettings } from '../storage/settings';
 import type { AppThunk } from './createAppStore';
 import { sessionChanged } from './sessionSlice';
@@ -17,6 +18,6 @@ export function completeSetup(profile: Profile): AppThunk {
   return (dispatch, _getState, { storage }) =>
     storage.enqueueTask(async () => {
       if (!storage.isUnlocked) await storage.createKeys();
-      await dispatch(storeInitialSettings({ profile, lastBackupAtUtc: null }));
+      await dispatch(storeInitialSettings(createSettings(profile)));
     });
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ChangeOrder, ChangeOrderTerms } from '../../src/domain/changeOrder/changeOrder';
+import type { ChangeOrder } from '../../src/domain/changeOrder/changeOrder';
 import { calculateCosts } from '../../src/domain/changeOrder/changeOrderCosts';
+import type { ChangeOrderTerms } from '../../src/domain/changeOrder/changeOrderTerms';
 import { TIME_UTC } from './constants';
 
 /** By default 2 h at 85.00 plus 3 × 12.50, which is 207.50. */
@@ -31,7 +32,7 @@ export function buildChangeOrder(overrides: Partial<ChangeOrder> = {}): ChangeOr
     signatureId: null,
     contractorSignatureId: null,
     approvalNote: null,
-    closure: null,
+    cancellation: null,
     createdAt: TIME_UTC,
     ...overrides,
   };

@@ -22,6 +22,13 @@ import { readStoredRecord } from '../scenarios/readStoredRecord';
 const FIXTURE_DIRECTORY = path.join(__dirname, '../fixtures/version1');
 const FIXTURE_PASSPHRASE = 'copper flashing on the ridge';
 
+/** Version 2 renamed two unsealed fields of a change order. */
+const MIGRATED_RECORD = JSON.parse(
+  JSON.stringify(expectedRecord)
+    .replaceAll('"closure":', '"cancellation":')
+    .replaceAll('"closedAtUtc":', '"cancelledAtUtc":'),
+) as object;
+
 function listFixtureFiles(subdirectory: string) {
   const directory = path.join(FIXTURE_DIRECTORY, 'store', subdirectory);
   return readdirSync(directory, { recursive: true, withFileTypes: true })
@@ -84,7 +91,7 @@ describe.each([
   it('has the whole record', async () => {
     const services = await installFixture();
 
-    expect(await readStoredRecord(services, expectedRecord.job.id)).toMatchObject(expectedRecord);
+    expect(await readStoredRecord(services, expectedRecord.job.id)).toMatchObject(MIGRATED_RECORD);
   });
 
   it('has all 11 photo and PDF files', async () => {

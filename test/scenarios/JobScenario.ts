@@ -3,12 +3,9 @@ import { randomUUID } from 'node:crypto';
 import type { Bytes } from '../../src/domain/bytes';
 import type { Certificate, CertificateTexts } from '../../src/domain/certificate/certificate';
 import { buildCertificateContent } from '../../src/domain/certificate/certificateContent';
-import {
-  type ChangeOrder,
-  type ChangeOrderTerms,
-  filterByStatus,
-} from '../../src/domain/changeOrder/changeOrder';
+import { type ChangeOrder, filterByStatus } from '../../src/domain/changeOrder/changeOrder';
 import { buildChangeOrderReview } from '../../src/domain/changeOrder/changeOrderReview';
+import type { ChangeOrderTerms } from '../../src/domain/changeOrder/changeOrderTerms';
 import type { JobDetails } from '../../src/domain/job/job';
 import type { JobRecord } from '../../src/domain/job/jobRecord';
 import type { Photo, PhotoKind, ShutterValues } from '../../src/domain/photo/photo';

@@ -9,10 +9,10 @@ import { measureStoredByteCount } from '../../storage/backup/storedByteCount';
 import { useAppSelector } from '../../store/hooks';
 import { selectJobSummaries } from '../../store/jobListSlice';
 import { DetailList } from '../../ui/DetailList';
+import { useLocale } from '../../ui/LocaleContext';
 import { NavigationRow } from '../../ui/NavigationRow';
 import { Section } from '../../ui/Section';
 import { useAsyncValue } from '../async/useAsyncValue';
-import { useLocale } from '../locale/localeHooks';
 import { useLastBackupDate } from './useLastBackupDate';
 
 const UNMEASURED_TEXTS = { loading: 'Measuring…', failed: 'Not available' };

@@ -4,8 +4,8 @@ import { formatDate, type IsoDate } from '../../domain/time';
 import { useServices } from '../../services/ServicesContext';
 import { getToday } from '../../services/systemClock';
 import { Field, type FieldProps } from '../../ui/Field';
+import { useLocale } from '../../ui/LocaleContext';
 import { PickerButton } from '../../ui/PickerButton';
-import { useLocale } from '../locale/localeHooks';
 
 interface DateFieldProps extends FieldProps {
   value: IsoDate;

@@ -1,5 +1,5 @@
 import { formatMoney } from '../../domain/money/money';
-import { useLocale } from '../locale/localeHooks';
+import { useLocale } from '../../ui/LocaleContext';
 import { useJobRecord } from './JobRecordContext';
 
 /** Returns a function that formats minor units in the currency of the open job. */

@@ -1,24 +1,29 @@
 import { useMemo } from 'react';
 
+import type { Job } from '../../domain/job/job';
 import type { DisplayFormat } from '../../domain/photo/stampText';
+import { replaceLanguage } from '../../domain/text/language';
 import { useServices } from '../../services/ServicesContext';
 import type { LocaleInfo } from '../../services/system';
 import { useAppSelector } from '../../store/hooks';
 import { selectSession } from '../../store/sessionSlice';
+import { useLocale } from '../../ui/LocaleContext';
 
 export function useLocaleInfo(): LocaleInfo {
   const { system } = useServices();
   return useMemo(() => system.getLocaleInfo(), [system]);
 }
 
-export function useLocale(): string {
-  return useLocaleInfo().locale;
-}
-
 /** Before Setup, the temperature unit is the phone's. */
 export function useDisplayFormat(): DisplayFormat {
-  const { locale, tempUnit: systemTempUnit } = useLocaleInfo();
+  const locale = useLocale();
+  const { tempUnit: systemTempUnit } = useLocaleInfo();
   const session = useAppSelector(selectSession);
   const tempUnit = 'settings' in session ? session.settings.profile.tempUnit : systemTempUnit;
   return useMemo(() => ({ locale, tempUnit }), [locale, tempUnit]);
+}
+
+/** Returns the locale of everything that the client of `job` reads. */
+export function useClientLocale({ clientLanguage }: Pick<Job, 'clientLanguage'>): string {
+  return replaceLanguage(useLocaleInfo().locale, clientLanguage);
 }

@@ -1,14 +1,16 @@
-import { getJobUrl } from './routes';
+import type { Href } from 'expo-router';
 
-export function getCaptureUrl(jobId: string, kind: 'before' | 'progress'): string {
-  return getJobUrl(jobId, `capture?kind=${kind}`);
+const pathname = '/jobs/[jobId]/capture';
+
+export function getCaptureUrl(jobId: string, kind: 'before' | 'progress'): Href {
+  return { pathname, params: { jobId, kind } };
 }
 
-export function getAfterCaptureUrl(jobId: string, pairId: string): string {
-  return getJobUrl(jobId, `capture?kind=after&pairId=${pairId}`);
+export function getAfterCaptureUrl(jobId: string, pairId: string): Href {
+  return { pathname, params: { jobId, kind: 'after', pairId } };
 }
 
 /** The photo is stored under `photoId`. */
-export function getUnexpectedCaptureUrl(jobId: string, photoId: string): string {
-  return getJobUrl(jobId, `capture?kind=unexpected&photoId=${photoId}`);
+export function getUnexpectedCaptureUrl(jobId: string, photoId: string): Href {
+  return { pathname, params: { jobId, kind: 'unexpected', photoId } };
 }

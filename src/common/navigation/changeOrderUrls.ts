@@ -1,25 +1,33 @@
+import type { Href } from 'expo-router';
 import { getJobUrl } from './routes';
 
-export function getNewChangeOrderUrl(jobId: string): string {
+export function getNewChangeOrderUrl(jobId: string): Href {
   return getJobUrl(jobId, 'change-orders/new');
 }
 
 export function getChangeOrderUrl(
   jobId: string,
   changeOrderId: string,
-  subpath: '' | 'edit' | 'duplicate' | 'approval' | 'decline' | 'void' = '',
-): string {
-  return getJobUrl(jobId, `change-orders/${changeOrderId}/${subpath}`);
+  subpath?: 'edit' | 'duplicate' | 'approval' | 'decline' | 'void',
+): Href {
+  const pathname = '/jobs/[jobId]/change-orders/[changeOrderId]';
+  return {
+    pathname: subpath ? `${pathname}/${subpath}` : pathname,
+    params: { jobId, changeOrderId },
+  };
 }
 
-export function getSignUrl(jobId: string, changeOrderIds: readonly string[]): string {
-  return getJobUrl(jobId, `sign?ids=${changeOrderIds.join(',')}`);
+export function getSignUrl(jobId: string, changeOrderIds: readonly string[]): Href {
+  return { pathname: '/jobs/[jobId]/sign', params: { jobId, ids: changeOrderIds.join(',') } };
 }
 
-export function getSendUrl(jobId: string, changeOrderIds: readonly string[]): string {
-  return getJobUrl(jobId, `send-change-orders?ids=${changeOrderIds.join(',')}`);
+export function getSendUrl(jobId: string, changeOrderIds: readonly string[]): Href {
+  return {
+    pathname: '/jobs/[jobId]/send-change-orders',
+    params: { jobId, ids: changeOrderIds.join(',') },
+  };
 }
 
-export function getCountersignUrl(jobId: string, clientSignatureId: string): string {
-  return getJobUrl(jobId, `countersign?signatureId=${clientSignatureId}`);
+export function getCountersignUrl(jobId: string, signatureId: string): Href {
+  return { pathname: '/jobs/[jobId]/countersign', params: { jobId, signatureId } };
 }

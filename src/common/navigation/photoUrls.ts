@@ -1,14 +1,21 @@
+import type { Href } from 'expo-router';
 import type { Photo } from '../../domain/photo/photo';
 import type { PhotoPair } from '../../domain/photo/photoPair';
-import { getJobUrl } from './routes';
 
-export function getPhotoUrl({ id, stamp }: Photo): string {
-  return getJobUrl(stamp.jobId, `photos/${id}`);
+export function getPhotoUrl({ id, stamp }: Photo, subpath?: 'caption'): Href {
+  const pathname = '/jobs/[jobId]/photos/[photoId]';
+  return {
+    pathname: subpath ? `${pathname}/${subpath}` : pathname,
+    params: { jobId: stamp.jobId, photoId: id },
+  };
 }
 
 export function getPairUrl(
   { id, before }: PhotoPair,
   subpath: 'compare' | 'share' | 'earlier',
-): string {
-  return getJobUrl(before.stamp.jobId, `pairs/${id}/${subpath}`);
+): Href {
+  return {
+    pathname: `/jobs/[jobId]/pairs/[pairId]/${subpath}`,
+    params: { jobId: before.stamp.jobId, pairId: id },
+  };
 }

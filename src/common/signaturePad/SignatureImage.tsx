@@ -4,10 +4,10 @@ import Svg from 'react-native-svg';
 
 import { SIGNATURE_VIEW_BOX, type SignatureInput } from '../../domain/signature/signature';
 import { formatLocalTime } from '../../domain/time';
+import { useLocale } from '../../ui/LocaleContext';
 import { Column, Row } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
 import { borderWidths, colors } from '../../ui/theme';
-import { useLocale } from '../locale/localeHooks';
 import { StrokesPath } from './StrokesPath';
 
 const VIEW_BOX = `0 0 ${SIGNATURE_VIEW_BOX.width} ${SIGNATURE_VIEW_BOX.height}`;

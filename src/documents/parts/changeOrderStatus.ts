@@ -13,26 +13,33 @@ import { renderInlineList, splitLines } from './userText';
 /** Renders the number, status and total of a change order. A closed one's total is struck out. */
 export function renderStatusHeading(
   content: ChangeOrderContent,
-  { status, closure }: ChangeOrder,
+  { status, cancellation }: ChangeOrder,
   locale: string,
 ): SafeHtml {
   const total = formatChangeOrderTotal(content, locale);
   return html`<div class="item-heading split">
     <h3>
       Change order ${content.number}
-      <span class="status ${closure && 'warning'}">${CHANGE_ORDER_STATUS_LABELS[status]}</span>
+      <span class="status ${cancellation && 'warning'}">${CHANGE_ORDER_STATUS_LABELS[status]}</span>
     </h3>
-    <p class="amount">${closure ? html`<s>${total}</s>` : total}</p>
+    <p class="amount">${cancellation ? html`<s>${total}</s>` : total}</p>
   </div>`;
 }
 
 /** Renders when and why a change order was declined or voided, if it was. */
-export function renderClosure({ status, closure }: ChangeOrder, locale: string): SafeHtml | null {
-  if (!closure) return null;
-  const closedAt = formatLocalTime(closure.closedAtUtc, closure.utcOffsetMinutes, locale);
+export function renderCancellation(
+  { status, cancellation }: ChangeOrder,
+  locale: string,
+): SafeHtml | null {
+  if (!cancellation) return null;
+  const cancelledAt = formatLocalTime(
+    cancellation.cancelledAtUtc,
+    cancellation.utcOffsetMinutes,
+    locale,
+  );
   return html`<p class="item-note">
-    <span class="warning">${CHANGE_ORDER_STATUS_LABELS[status]} on ${closedAt}.</span>
-    ${closure.reason && html`Reason: ${renderInlineList(splitLines(closure.reason))}`}
+    <span class="warning">${CHANGE_ORDER_STATUS_LABELS[status]} on ${cancelledAt}.</span>
+    ${cancellation.reason && html`Reason: ${renderInlineList(splitLines(cancellation.reason))}`}
   </p>`;
 }
 

@@ -1,7 +1,7 @@
 import { buildProfile } from '../../../test/builders/buildProfile';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
-import { closeChangeOrder } from '../../features/changeOrders/changeOrderThunks';
+import { cancelChangeOrder } from '../../features/changeOrders/changeOrderThunks';
 import { updateJob } from '../../store/jobThunks';
 import { saveCaption } from '../../store/photoThunks';
 import { listChangedParts } from './certificateChoices';
@@ -40,7 +40,7 @@ it.each<EditCase>([
   {
     name: 'a voided item',
     editJob: ({ job, item }) =>
-      job.store.dispatch(closeChangeOrder(job.id, item.id, 'voided', 'Not needed')),
+      job.store.dispatch(cancelChangeOrder(job.id, item.id, 'voided', 'Not needed')),
     expectedParts: ['items'],
   },
   {

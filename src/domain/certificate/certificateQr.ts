@@ -1,5 +1,7 @@
 import type { CurrencyCode } from '../money/currency';
 
+export const QR_FORMAT_VERSION = 1;
+
 /** The largest text that scans reliably when printed at 45 mm. */
 export const MAX_QR_BYTE_COUNT = 550;
 const SIGNATURE_BASE64_LENGTH = 88;

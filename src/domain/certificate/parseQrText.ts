@@ -2,9 +2,13 @@ import { attempt, isPlainObject } from 'es-toolkit';
 import { number, object, type ObjectSchema, string } from 'yup';
 
 import { CURRENCY_CODES } from '../money/currency';
-import { SEAL_FORMAT_VERSION } from '../seal';
 import { UUID_PATTERN } from '../uuid';
-import { type CertificateQr, MAX_QR_BYTE_COUNT, serializeQr } from './certificateQr';
+import {
+  type CertificateQr,
+  MAX_QR_BYTE_COUNT,
+  QR_FORMAT_VERSION,
+  serializeQr,
+} from './certificateQr';
 
 /** The capacity of the largest QR code, in bytes. It bounds every later format too. */
 const MAX_SCANNED_TEXT_LENGTH = 2953;
@@ -32,7 +36,7 @@ function isIsoTime(text: string): boolean {
 }
 
 const qrSchema: ObjectSchema<CertificateQr> = object({
-  formatVersion: number().required().oneOf([SEAL_FORMAT_VERSION]),
+  formatVersion: number().required().oneOf([QR_FORMAT_VERSION]),
   certId: string().required().matches(UUID_PATTERN),
   payloadHash: string().required().matches(HASH_PATTERN),
   keyFingerprint: string().required().matches(FINGERPRINT_PATTERN),
@@ -56,7 +60,7 @@ export function parseQrText(text: string): ParsedQr {
   }
 
   const { formatVersion, certId } = fields;
-  if (Number.isInteger(formatVersion) && Number(formatVersion) > SEAL_FORMAT_VERSION) {
+  if (Number.isInteger(formatVersion) && Number(formatVersion) > QR_FORMAT_VERSION) {
     return { status: 'newerFormat', certId: typeof certId === 'string' ? certId : '' };
   }
   if (text.length > MAX_QR_BYTE_COUNT || !qrSchema.isValidSync(json)) {

@@ -1,4 +1,5 @@
 import type { IsoDate } from '../time';
+import type { ChangeOrderTerms } from './changeOrderTerms';
 
 export const CHANGE_ORDER_STATUS_LABELS = {
   pending: 'Pending',
@@ -13,31 +14,6 @@ export const APPROVAL_METHOD_LABELS = { text: 'Text', email: 'E-mail', phone: 'P
 
 export type ApprovalMethod = keyof typeof APPROVAL_METHOD_LABELS;
 
-export interface MaterialLine {
-  name: string;
-  qty: number;
-  unitCostMinor: number;
-}
-
-export interface Tax {
-  ratePct: number;
-  base: 'materials' | 'all';
-}
-
-/** What the client is asked to agree to. Amounts are never negative: `kind` gives the sign. */
-export interface ChangeOrderTerms {
-  description: string;
-  kind: 'charge' | 'credit';
-  laborHours: number;
-  rateMinor: number;
-  materials: MaterialLine[];
-  tax: Tax | null;
-  /** Days by which completion moves: positive is later, 0 is no change. */
-  scheduleChangeDays: number;
-  /** The effect on payments. Empty when there is none. */
-  paymentChange: string;
-}
-
 /** An approval that was given without a signature. It does not authorize the change order. */
 export interface ApprovalNote {
   approverName: string;
@@ -46,9 +22,9 @@ export interface ApprovalNote {
 }
 
 /** Why and when a change order was declined or voided. */
-export interface Closure {
+export interface Cancellation {
   reason: string;
-  closedAtUtc: string;
+  cancelledAtUtc: string;
   utcOffsetMinutes: number;
 }
 
@@ -65,7 +41,7 @@ export interface ChangeOrder {
   signatureId: string | null;
   contractorSignatureId: string | null;
   approvalNote: ApprovalNote | null;
-  closure: Closure | null;
+  cancellation: Cancellation | null;
   createdAt: string;
 }
 

@@ -3,8 +3,8 @@ import type { CurrencyCode } from '../money/currency';
 import type { PhotoSnapshot } from '../photo/photo';
 import type { Business } from '../profile/profile';
 import type { PayloadHeader } from '../seal';
-import type { ChangeOrderTerms } from './changeOrder';
 import type { ChangeOrderCosts } from './changeOrderCosts';
+import type { ChangeOrderTerms } from './changeOrderTerms';
 
 /** One change order as the client reviews it. */
 export interface ChangeOrderContent extends PayloadHeader<'changeOrder'> {

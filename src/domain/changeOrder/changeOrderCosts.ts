@@ -2,7 +2,8 @@ import { sum, sumBy } from 'es-toolkit';
 
 import type { CurrencyCode } from '../money/currency';
 import { calculateLineTotalMinor, calculatePercentageMinor } from '../money/money';
-import { type ChangeOrder, type ChangeOrderTerms, filterByStatus } from './changeOrder';
+import { type ChangeOrder, filterByStatus } from './changeOrder';
+import type { ChangeOrderTerms } from './changeOrderTerms';
 
 /** Every amount is negative for a credit. */
 export interface ChangeOrderCosts {

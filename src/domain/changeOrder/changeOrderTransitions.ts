@@ -6,17 +6,17 @@ import {
   CHANGE_ORDER_STATUS_LABELS,
   type ChangeOrder,
   type ChangeOrderStatus,
-  type Closure,
+  type Cancellation,
 } from './changeOrder';
 
 export const VOID_REASON_MESSAGE = 'Enter the reason for voiding this change order.';
 
-export type ClosedStatus = Extract<ChangeOrderStatus, 'declined' | 'voided'>;
+export type CancelledStatus = Extract<ChangeOrderStatus, 'declined' | 'voided'>;
 
 /** The fields that the change order form sets. */
 export type ChangeOrderEdit = Pick<ChangeOrder, 'terms' | 'photoIds' | 'totalMinor'>;
 
-const STATUSES_BEFORE_CLOSING: Record<ClosedStatus, ChangeOrderStatus[]> = {
+const STATUSES_BEFORE_CANCELLATION: Record<CancelledStatus, ChangeOrderStatus[]> = {
   declined: ['pending'],
   voided: ['pending', 'authorized'],
 };
@@ -50,16 +50,19 @@ export function applyApprovalNote(
 }
 
 /** Declines or voids a change order permanently. Its terms and signatures stay on record. */
-export function applyClosure(
+export function applyCancellation(
   changeOrder: ChangeOrder,
-  status: ClosedStatus,
-  closure: Closure,
+  status: CancelledStatus,
+  cancellation: Cancellation,
 ): ChangeOrder {
-  assertStatus(changeOrder, STATUSES_BEFORE_CLOSING[status]);
-  if (status === 'voided' && closure.reason.trim() === '') {
-    throw new UserFacingError(`closure.reason is required to void change order ${changeOrder.id}`, {
-      userMessage: VOID_REASON_MESSAGE,
-    });
+  assertStatus(changeOrder, STATUSES_BEFORE_CANCELLATION[status]);
+  if (status === 'voided' && cancellation.reason.trim() === '') {
+    throw new UserFacingError(
+      `cancellation.reason is required to void change order ${changeOrder.id}`,
+      {
+        userMessage: VOID_REASON_MESSAGE,
+      },
+    );
   }
-  return { ...changeOrder, status, closure };
+  return { ...changeOrder, status, cancellation };
 }

@@ -2,6 +2,7 @@ import { compact, pick } from 'es-toolkit';
 
 import type { CurrencyCode } from '../money/currency';
 import type { Trade } from '../profile/trade';
+import type { Language } from '../text/language';
 import type { IsoDate } from '../time';
 
 export const JOB_STATUS_LABELS = {
@@ -17,6 +18,8 @@ export interface JobDetails {
   clientName: string;
   clientPhone: string;
   clientEmail: string;
+  /** The language of the client's screens, messages and PDFs. */
+  clientLanguage: Language;
   title: string;
   siteLabel: string;
   address: string;
@@ -34,6 +37,7 @@ export interface Job extends JobDetails {
   currency: CurrencyCode;
   status: JobStatus;
   completedOn: IsoDate | null;
+  isArchived: boolean;
   isReadingPromptDismissed: boolean;
   createdAt: string;
   updatedAt: string;

@@ -1,9 +1,12 @@
+import type { Delivery } from '../approval/delivery';
+import type { SealedAttachment } from '../approval/sealedAttachment';
 import type { Certificate } from '../certificate/certificate';
 import type { ChangeOrder } from '../changeOrder/changeOrder';
 import type {
   ChangeOrderContent,
   ChangeOrderSummaryContent,
 } from '../changeOrder/changeOrderContent';
+import type { Payment } from '../payment/payment';
 import type { Photo } from '../photo/photo';
 import type { EnvReading } from '../reading/reading';
 import type { Signature } from '../signature/signature';
@@ -19,6 +22,13 @@ export interface JobRecord {
   /** What change-order signatures cover, by hash. A certificate holds its own content. */
   signedContents: Record<string, ChangeOrderContent | ChangeOrderSummaryContent>;
   certificates: Certificate[];
+  attachments: SealedAttachment[];
+  deliveries: Delivery[];
+  payments: Payment[];
+  /** Tombstones: the sorted ids of deleted entries, so that a merge does not bring them back. */
+  deletedIds: string[];
+  /** When each entry was added and each field last edited. Only `recordEdits` writes it. */
+  editClocks: Record<string, number>;
 }
 
 export function createJobRecord(job: Job): JobRecord {
@@ -30,6 +40,11 @@ export function createJobRecord(job: Job): JobRecord {
     signatures: [],
     signedContents: {},
     certificates: [],
+    attachments: [],
+    deliveries: [],
+    payments: [],
+    deletedIds: [],
+    editClocks: {},
   };
 }
 
@@ -42,6 +57,7 @@ export function listFilePaths(record: JobRecord): string[] {
       photo.thumbnailFilePath,
     ]),
     ...record.certificates.flatMap(({ pdf, textPdf }) => [pdf.pdfPath, textPdf.pdfPath]),
+    ...record.attachments.map(({ filePath }) => filePath),
   ];
 }
 

@@ -11,7 +11,13 @@ export const PHOTO_KIND_LABELS = {
 export type PhotoKind = keyof typeof PHOTO_KIND_LABELS;
 
 /** The axis along which heading is measured. Floors and ceilings use the phone's top edge. */
-export type HeadingAxis = 'camera' | 'topEdge';
+export const HEADING_AXES = ['camera', 'topEdge'] as const;
+
+export type HeadingAxis = (typeof HEADING_AXES)[number];
+
+export const LENSES = ['standard', 'ultraWide'] as const;
+
+export type Lens = (typeof LENSES)[number];
 
 /** Every field is null when the phone had no recent fix. */
 export interface StampPosition {
@@ -40,6 +46,8 @@ export interface ShutterValues extends StampPosition, StampPose {
   utcOffsetMinutes: number;
   /** The camera's raw zoom setting, 0 to 1. It is not a magnification factor. */
   zoom: number;
+  /** Absent means "standard". */
+  lens?: Lens;
   reading: EnvReading | null;
 }
 

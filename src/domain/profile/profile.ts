@@ -22,12 +22,6 @@ export interface Profile extends Business {
   paperSize: PaperSize;
 }
 
-export interface Settings {
-  profile: Profile;
-  /** The start time of the last confirmed backup that left no changed job out. */
-  lastBackupAtUtc: string | null;
-}
-
 /** Copies the printed fields of `profile`, for a sealed payload or a document. */
 export function createBusinessSnapshot(profile: Profile): Business {
   const { businessName, trade, phone, email, address, licenseNumber } = profile;

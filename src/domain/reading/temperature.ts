@@ -2,7 +2,9 @@ import { round } from 'es-toolkit';
 
 import { roundDown, roundOffFloatError } from '../rounding';
 
-export type TempUnit = 'C' | 'F';
+export const TEMP_UNITS = ['C', 'F'] as const;
+
+export type TempUnit = (typeof TEMP_UNITS)[number];
 
 const FAHRENHEIT_PER_CELSIUS = 1.8;
 const FAHRENHEIT_OFFSET = 32;

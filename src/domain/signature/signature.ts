@@ -3,12 +3,21 @@ import type { PayloadHeader, Seal } from '../seal';
 /** The coordinate space of `strokesSvg`, independent of the pad's size on screen. */
 export const SIGNATURE_VIEW_BOX = { width: 600, height: 200 } as const;
 
-export type SignerRole = 'contractor' | 'client';
+export const SIGNER_ROLES = ['contractor', 'client'] as const;
+
+export type SignerRole = (typeof SIGNER_ROLES)[number];
+
+/** "saved" applies the contractor's stored strokes. "paper" has attached pages and no strokes. */
+export const SIGNATURE_METHODS = ['drawn', 'saved', 'paper'] as const;
+
+export type SignatureMethod = (typeof SIGNATURE_METHODS)[number];
 
 /** What the signature pad produces when the signer presses Accept. */
 export interface SignatureInput {
   signerName: string;
   role: SignerRole;
+  /** Absent means "drawn". */
+  method?: SignatureMethod;
   /** SVG path data for an unfilled stroke, scaled to fit `SIGNATURE_VIEW_BOX`. */
   strokesSvg: string;
   /** The consent that was on screen. */

@@ -2,7 +2,6 @@ import { sumBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useLocale } from '../../common/locale/localeHooks';
 import {
   describeRestoredJobs,
   type RecordOutcome,
@@ -17,6 +16,7 @@ import { selectSession } from '../../store/sessionSlice';
 import { Button } from '../../ui/Button';
 import { type Detail, DetailList } from '../../ui/DetailList';
 import { Header } from '../../ui/Header';
+import { useLocale } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useAnnouncement } from '../../ui/useAnnouncement';

@@ -38,12 +38,12 @@ function reloadJobs(jobIds: readonly string[]): AppThunk {
 }
 
 /** Ends Setup with the business details of the backup. */
-function restoreSettings({ manifest, settings: { profile } }: ValidatedBackup): AppThunk {
+function restoreSettings({ manifest, settings }: ValidatedBackup): AppThunk {
   return async (dispatch, getState) => {
     const hasEveryJob =
       manifest.range === null && isSubset(manifest.jobIds, selectJobIds(getState()));
     const lastBackupAtUtc = hasEveryJob ? manifest.createdAtUtc : null;
-    await dispatch(storeInitialSettings({ profile, lastBackupAtUtc }));
+    await dispatch(storeInitialSettings({ ...settings, lastBackupAtUtc }));
   };
 }
 

@@ -14,12 +14,11 @@ import { delayNextPicture } from '../../../test/scenarios/cameraFiles';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { readStoredRecord } from '../../../test/scenarios/readStoredRecord';
 import { pressButton } from '../../../test/userActions';
-import { getJobUrl } from '../../common/navigation/routes';
 
 async function openCaptureUrl(query: string) {
   const services = createFakeServices();
   const job = await saveFirstJob(services);
-  await renderApp({ services, url: getJobUrl(job.id, `capture?${query}`) });
+  await renderApp({ services, url: `/jobs/${job.id}/capture?${query}` });
   return { services, job };
 }
 

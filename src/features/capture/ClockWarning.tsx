@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { useJobRecord } from '../../common/job/JobRecordContext';
-import { useLocale } from '../../common/locale/localeHooks';
 import { formatCaptureTime } from '../../domain/photo/photoText';
 import { findLaterPhoto } from '../../domain/photo/shutterValues';
+import { useLocale } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
 
 /** Warns when `capturedAtUtc` is earlier than the job's last photo. */

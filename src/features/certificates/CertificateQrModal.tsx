@@ -2,13 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QrCode from 'react-native-qrcode-svg';
 
-import { useLocale } from '../../common/locale/localeHooks';
 import { formatCertificateReference } from '../../documents/referenceText';
 import type { Certificate } from '../../domain/certificate/certificate';
 import { formatFingerprintLines } from '../../domain/seal';
 import { DetailList } from '../../ui/DetailList';
 import { FullScreenModal } from '../../ui/FullScreenModal';
 import { Header } from '../../ui/Header';
+import { useLocale } from '../../ui/LocaleContext';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { listCertificateDetails } from './certificateDetails';

@@ -4,7 +4,6 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { useJobRecord } from '../../common/job/JobRecordContext';
-import { useLocale } from '../../common/locale/localeHooks';
 import { navigateBack } from '../../common/navigation/routes';
 import { DocumentView } from '../../common/printing/DocumentView';
 import { previewDocument } from '../../common/printing/renderDocument';
@@ -16,6 +15,7 @@ import { formatDate, getLocalDate } from '../../domain/time';
 import { useAppDispatch } from '../../store/hooks';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
+import { useLocale } from '../../ui/LocaleContext';
 import { MessageScreen } from '../../ui/MessageScreen';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';

@@ -13,7 +13,7 @@ export function ChangeOrderAmount({
 }: ChangeOrderProps & { variant: TextVariant }): ReactNode {
   const formatAmount = useAmountFormatter();
   return (
-    <Text variant={variant} style={changeOrder.closure && styles.struckOut}>
+    <Text variant={variant} style={changeOrder.cancellation && styles.struckOut}>
       {formatAmount(changeOrder.totalMinor)}
     </Text>
   );

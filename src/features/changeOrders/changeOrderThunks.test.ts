@@ -3,10 +3,10 @@ import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { readStoredRecord } from '../../../test/scenarios/readStoredRecord';
 import type { ApprovalNote } from '../../domain/changeOrder/changeOrder';
-import type { ClosedStatus } from '../../domain/changeOrder/changeOrderTransitions';
+import type { CancelledStatus } from '../../domain/changeOrder/changeOrderTransitions';
 import { MAX_AMOUNT_MINOR } from '../../domain/limits';
 import {
-  closeChangeOrder,
+  cancelChangeOrder,
   createChangeOrder,
   editChangeOrder,
   saveApprovalNote,
@@ -26,9 +26,9 @@ async function saveAuthorizedChangeOrder() {
   return { job, id, signature: await job.signPendingChangeOrders() };
 }
 
-async function saveClosedChangeOrder(status: ClosedStatus) {
+async function saveCancelledChangeOrder(status: CancelledStatus) {
   const { job, id } = await savePendingChangeOrder();
-  await job.store.dispatch(closeChangeOrder(job.id, id, status, 'Not needed'));
+  await job.store.dispatch(cancelChangeOrder(job.id, id, status, 'Not needed'));
   return { job, id };
 }
 
@@ -36,18 +36,18 @@ async function readFirstChangeOrder(job: JobScenario) {
   return (await readStoredRecord(job.services, job.id)).changeOrders[0];
 }
 
-const CLOSED_CHANGE_ORDERS = [
-  { status: 'declined', saveChangeOrder: () => saveClosedChangeOrder('declined') },
-  { status: 'voided', saveChangeOrder: () => saveClosedChangeOrder('voided') },
+const CANCELLED_CHANGE_ORDERS = [
+  { status: 'declined', saveChangeOrder: () => saveCancelledChangeOrder('declined') },
+  { status: 'voided', saveChangeOrder: () => saveCancelledChangeOrder('voided') },
 ];
 const NON_PENDING_CHANGE_ORDERS = [
   { status: 'authorized', saveChangeOrder: saveAuthorizedChangeOrder },
-  ...CLOSED_CHANGE_ORDERS,
+  ...CANCELLED_CHANGE_ORDERS,
 ];
 
 describe('createChangeOrder', () => {
   it('does not reuse the number of a voided change order', async () => {
-    const { job } = await saveClosedChangeOrder('voided');
+    const { job } = await saveCancelledChangeOrder('voided');
 
     expect(await job.addChangeOrder()).toMatchObject({ number: 2 });
   });
@@ -152,11 +152,11 @@ describe('saveApprovalNote', () => {
   );
 });
 
-describe('closeChangeOrder', () => {
+describe('cancelChangeOrder', () => {
   it('declines a pending change order without a reason', async () => {
     const { job, id } = await savePendingChangeOrder();
 
-    await job.store.dispatch(closeChangeOrder(job.id, id, 'declined', ''));
+    await job.store.dispatch(cancelChangeOrder(job.id, id, 'declined', ''));
 
     expect(await readFirstChangeOrder(job)).toMatchObject({ status: 'declined' });
   });
@@ -164,21 +164,21 @@ describe('closeChangeOrder', () => {
   it('keeps a voided change order on record with its signature, reason and time', async () => {
     const { job, id, signature } = await saveAuthorizedChangeOrder();
 
-    await job.store.dispatch(closeChangeOrder(job.id, id, 'voided', 'Counted twice'));
+    await job.store.dispatch(cancelChangeOrder(job.id, id, 'voided', 'Counted twice'));
 
     expect(await readFirstChangeOrder(job)).toMatchObject({
       status: 'voided',
       signatureId: signature.id,
-      closure: { reason: 'Counted twice', closedAtUtc: '2027-03-01T15:00:00.000Z' },
+      cancellation: { reason: 'Counted twice', cancelledAtUtc: '2027-03-01T15:00:00.000Z' },
     });
   });
 
   it('refuses to void with a blank reason', async () => {
     const { job, id } = await saveAuthorizedChangeOrder();
 
-    const closure = job.store.dispatch(closeChangeOrder(job.id, id, 'voided', ' '));
+    const cancellation = job.store.dispatch(cancelChangeOrder(job.id, id, 'voided', ' '));
 
-    await expect(closure).rejects.toThrow('closure.reason is required');
+    await expect(cancellation).rejects.toThrow('cancellation.reason is required');
   });
 
   it.each(NON_PENDING_CHANGE_ORDERS)(
@@ -186,20 +186,20 @@ describe('closeChangeOrder', () => {
     async ({ saveChangeOrder }) => {
       const { job, id } = await saveChangeOrder();
 
-      const closure = job.store.dispatch(closeChangeOrder(job.id, id, 'declined', ''));
+      const cancellation = job.store.dispatch(cancelChangeOrder(job.id, id, 'declined', ''));
 
-      await expect(closure).rejects.toThrow('must be pending');
+      await expect(cancellation).rejects.toThrow('must be pending');
     },
   );
 
-  it.each(CLOSED_CHANGE_ORDERS)(
+  it.each(CANCELLED_CHANGE_ORDERS)(
     'refuses to void an item that is $status',
     async ({ saveChangeOrder }) => {
       const { job, id } = await saveChangeOrder();
 
-      const closure = job.store.dispatch(closeChangeOrder(job.id, id, 'voided', 'Mistake'));
+      const cancellation = job.store.dispatch(cancelChangeOrder(job.id, id, 'voided', 'Mistake'));
 
-      await expect(closure).rejects.toThrow('must be pending or authorized');
+      await expect(cancellation).rejects.toThrow('must be pending or authorized');
     },
   );
 });

@@ -7,10 +7,10 @@ import {
 import { listStoredPhotos } from '../../domain/changeOrder/changeOrderPhotos';
 import {
   applyApprovalNote,
-  applyClosure,
+  applyCancellation,
   applyEdit,
   type ChangeOrderEdit,
-  type ClosedStatus,
+  type CancelledStatus,
 } from '../../domain/changeOrder/changeOrderTransitions';
 import { UserFacingError } from '../../domain/errors';
 import { getById, type JobRecord, replaceById } from '../../domain/job/jobRecord';
@@ -64,7 +64,7 @@ export function createChangeOrder(
           signatureId: null,
           contractorSignatureId: null,
           approvalNote: null,
-          closure: null,
+          cancellation: null,
           createdAt: services.clock.getCurrentTime().timeUtc,
         };
         return { ...record, changeOrders: [...record.changeOrders, changeOrder] };
@@ -111,14 +111,18 @@ export function saveApprovalNote(
 }
 
 /** Declines or voids a change order. `reason` may be empty only for a decline. */
-export function closeChangeOrder(
+export function cancelChangeOrder(
   jobId: string,
   changeOrderId: string,
-  status: ClosedStatus,
+  status: CancelledStatus,
   reason: string,
 ): AppThunk {
   return updateChangeOrder(jobId, changeOrderId, (changeOrder, _record, { clock }) => {
     const { timeUtc, utcOffsetMinutes } = clock.getCurrentTime();
-    return applyClosure(changeOrder, status, { reason, closedAtUtc: timeUtc, utcOffsetMinutes });
+    return applyCancellation(changeOrder, status, {
+      reason,
+      cancelledAtUtc: timeUtc,
+      utcOffsetMinutes,
+    });
   });
 }

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { FormScreen } from '../../common/forms/FormScreen';
 import { useSchemaForm } from '../../common/forms/useSchemaForm';
 import { useJobRecord } from '../../common/job/JobRecordContext';
-import { useLocale } from '../../common/locale/localeHooks';
 import { useAppDispatch } from '../../store/hooks';
 import { updateJob } from '../../store/jobThunks';
+import { useLocale } from '../../ui/LocaleContext';
 import { JobFields } from './JobFields';
 import { convertJobToInput, createJobSchema } from './jobSchema';
 

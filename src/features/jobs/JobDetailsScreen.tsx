@@ -7,7 +7,6 @@ import { type ReactNode, useState } from 'react';
 
 import { useJobRecord } from '../../common/job/JobRecordContext';
 import { JobStatusChip } from '../../common/job/JobStatusChip';
-import { useLocale } from '../../common/locale/localeHooks';
 import { getJobUrl, navigateBack } from '../../common/navigation/routes';
 import { AUTHORIZED_TOTAL_LABEL } from '../../documents/parts/totals';
 import { sumAuthorizedMinor } from '../../domain/changeOrder/changeOrderCosts';
@@ -17,6 +16,7 @@ import { TRADE_LABELS } from '../../domain/profile/trade';
 import { Button } from '../../ui/Button';
 import { type Detail, DetailList } from '../../ui/DetailList';
 import { Header } from '../../ui/Header';
+import { useLocale } from '../../ui/LocaleContext';
 import { NavigationRow } from '../../ui/NavigationRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';

@@ -4,7 +4,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 
 import { BackupReminder } from '../../common/backup/BackupReminder';
-import { useLocale } from '../../common/locale/localeHooks';
 import { JOB_STATUS_LABELS } from '../../domain/job/job';
 import { filterJobs, type JobFilter } from '../../domain/job/jobSearch';
 import { useAppSelector } from '../../store/hooks';
@@ -18,6 +17,7 @@ import { ChoiceGroup, listOptions } from '../../ui/ChoiceGroup';
 import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
 import { LoadingState } from '../../ui/LoadingState';
+import { useLocale } from '../../ui/LocaleContext';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
 import { FirstJobGuide } from './FirstJobGuide';

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 
 import { FormScreen } from '../../common/forms/FormScreen';
 import { useSchemaForm } from '../../common/forms/useSchemaForm';
-import { useLocale } from '../../common/locale/localeHooks';
 import { getJobUrl } from '../../common/navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { createJob } from '../../store/jobThunks';
 import { selectProfile } from '../../store/sessionSlice';
+import { useLocale } from '../../ui/LocaleContext';
 import { JobFields } from './JobFields';
 import { createEmptyJobInput, createJobSchema } from './jobSchema';
 

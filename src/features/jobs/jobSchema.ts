@@ -1,4 +1,4 @@
-import { object, type ObjectSchema } from 'yup';
+import { object, type ObjectSchema, string } from 'yup';
 
 import { createMoneySchema, formatMoneyInput } from '../../common/forms/numberSchemas';
 import { createTextSchema, emailSchema, phoneSchema } from '../../common/forms/textSchemas';
@@ -7,6 +7,7 @@ import type { Job, JobDetails } from '../../domain/job/job';
 import { MAX_TEXT_LENGTHS } from '../../domain/limits';
 import type { CurrencyCode } from '../../domain/money/currency';
 import type { Trade } from '../../domain/profile/trade';
+import { type Language, LANGUAGES } from '../../domain/text/language';
 
 export type JobFormInput = Record<keyof JobDetails, string>;
 
@@ -18,6 +19,7 @@ export function createJobSchema(
     clientName: createTextSchema(MAX_TEXT_LENGTHS.name).required("Enter the client's name."),
     clientPhone: phoneSchema,
     clientEmail: emailSchema,
+    clientLanguage: string<Language>().defined().oneOf(LANGUAGES),
     title: createTextSchema(MAX_TEXT_LENGTHS.title),
     siteLabel: createTextSchema(MAX_TEXT_LENGTHS.title),
     address: createTextSchema(MAX_TEXT_LENGTHS.address),
@@ -33,6 +35,7 @@ export function createEmptyJobInput(trade: Trade): JobFormInput {
     clientName: '',
     clientPhone: '',
     clientEmail: '',
+    clientLanguage: 'en',
     title: '',
     siteLabel: '',
     address: '',
@@ -48,6 +51,7 @@ export function convertJobToInput(job: Job, locale: string): JobFormInput {
     clientName: job.clientName,
     clientPhone: job.clientPhone,
     clientEmail: job.clientEmail,
+    clientLanguage: job.clientLanguage,
     title: job.title,
     siteLabel: job.siteLabel,
     address: job.address,

@@ -4,7 +4,7 @@ import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
 import type { ChangeOrder } from '../../domain/changeOrder/changeOrder';
 import { updateJob } from '../../store/jobThunks';
-import { closeChangeOrder } from '../changeOrders/changeOrderThunks';
+import { cancelChangeOrder } from '../changeOrders/changeOrderThunks';
 import { listChangeOrderGroups } from './changeOrderGroups';
 
 async function listGroups(job: JobScenario, changeOrders: ChangeOrder[]) {
@@ -52,7 +52,7 @@ it('keeps a signed group as it was signed after the job is edited', async () => 
 it('leaves out a declined change order', async () => {
   const job = await saveFirstJob(createFakeServices());
   const changeOrder = await job.addChangeOrder();
-  await job.store.dispatch(closeChangeOrder(job.id, changeOrder.id, 'declined', 'Too expensive'));
+  await job.store.dispatch(cancelChangeOrder(job.id, changeOrder.id, 'declined', 'Too expensive'));
 
   expect(await listGroups(job, [changeOrder])).toEqual([]);
 });
@@ -62,7 +62,7 @@ it('adds a voided change order that the same signature covers', async () => {
   const item = await job.addChangeOrder();
   const voidedChangeOrder = await job.addChangeOrder();
   await job.signPendingChangeOrders();
-  await job.store.dispatch(closeChangeOrder(job.id, voidedChangeOrder.id, 'voided', 'Not needed'));
+  await job.store.dispatch(cancelChangeOrder(job.id, voidedChangeOrder.id, 'voided', 'Not needed'));
 
   const [group] = await listGroups(job, [item]);
 

@@ -39,7 +39,8 @@ describe('sending change orders', () => {
     const signedChangeOrder = await job.addChangeOrder();
     await job.signPendingChangeOrders();
     const pendingChangeOrder = await job.addChangeOrder();
-    const url = `/jobs/${job.id}/send-change-orders?ids=${signedChangeOrder.id},${pendingChangeOrder.id}`;
+    const url =
+      `/jobs/${job.id}/send-change-orders?ids=${signedChangeOrder.id},${pendingChangeOrder.id}` as const;
     await renderApp({ services, url });
 
     await pressButton('Text');

@@ -6,7 +6,6 @@ import { FormChoiceField, FormSelectField, FormTextField } from '../../common/fo
 import { FormScreen } from '../../common/forms/FormScreen';
 import { createMoneySchema, formatMoneyInput } from '../../common/forms/numberSchemas';
 import { useSchemaForm } from '../../common/forms/useSchemaForm';
-import { useLocale } from '../../common/locale/localeHooks';
 import { CURRENCY_OPTIONS, currencySchema } from '../../common/profile/profileFields';
 import type { CurrencyCode } from '../../domain/money/currency';
 import { PAPER_SIZE_LABELS, type PaperSize } from '../../domain/pdf/paperSize';
@@ -16,6 +15,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectProfile } from '../../store/sessionSlice';
 import { updateSettings } from '../../store/settingsThunks';
 import { listOptions } from '../../ui/ChoiceGroup';
+import { useLocale } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
 
 type Preferences = Pick<Profile, 'currency' | 'defaultRate' | 'tempUnit' | 'paperSize'>;

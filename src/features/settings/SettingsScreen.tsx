@@ -6,7 +6,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
 import { BackupSection } from '../../common/backup/BackupSection';
-import { useLocale } from '../../common/locale/localeHooks';
 import { navigateBack } from '../../common/navigation/routes';
 import { DeleteAllDataDialog } from '../../common/profile/DeleteAllDataDialog';
 import { formatMoney } from '../../domain/money/money';
@@ -17,6 +16,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectKeyFingerprint, selectProfile } from '../../store/sessionSlice';
 import { Button } from '../../ui/Button';
 import { Header } from '../../ui/Header';
+import { useLocale } from '../../ui/LocaleContext';
 import { NavigationRow } from '../../ui/NavigationRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';

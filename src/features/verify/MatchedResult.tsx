@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useLocale } from '../../common/locale/localeHooks';
 import { getById } from '../../domain/job/jobRecord';
 import { DetailList } from '../../ui/DetailList';
 import { List } from '../../ui/List';
+import { useLocale } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
 import { Row } from '../../ui/Stacks';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useLocale } from '../../common/locale/localeHooks';
 import { StoredImage } from '../../common/photo/StoredImage';
 import { formatMoney } from '../../domain/money/money';
 import { Card } from '../../ui/Card';
+import { useLocale } from '../../ui/LocaleContext';
 import { Column, Row } from '../../ui/Stacks';
 import { StatusChip } from '../../ui/StatusChip';
 import { Text } from '../../ui/Text';

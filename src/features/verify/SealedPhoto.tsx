@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useLocale } from '../../common/locale/localeHooks';
 import { StoredImage } from '../../common/photo/StoredImage';
 import { type Photo, PHOTO_KIND_LABELS } from '../../domain/photo/photo';
 import { calculateAspectRatio } from '../../domain/photo/photoGeometry';
 import { formatCaptureTime } from '../../domain/photo/photoText';
+import { useLocale } from '../../ui/LocaleContext';
 import { Column } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
 import { colors, radii } from '../../ui/theme';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { useLocale } from '../../common/locale/localeHooks';
 import type { Certificate } from '../../domain/certificate/certificate';
 import { formatFingerprintLines } from '../../domain/seal';
 import { DetailList } from '../../ui/DetailList';
+import { useLocale } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';

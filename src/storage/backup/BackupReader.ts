@@ -2,6 +2,8 @@ import { decryptBytes } from '../../crypto/encryption';
 import type { PassphraseKey } from '../../crypto/passphraseKey';
 import type { Bytes } from '../../domain/bytes';
 import type { JobRecord } from '../../domain/job/jobRecord';
+import { migrateJobRecord } from '../../domain/job/migrateJobRecord';
+import { migrateSettings } from '../../domain/profile/settings';
 import type { Services } from '../../services/Services';
 import type { PlaintextFile } from '../encryptedFiles';
 import { InvalidBackupError } from './backupErrors';
@@ -16,7 +18,8 @@ import {
 import { decodeJsonEntry } from './jsonEntries';
 import { belongsToJob } from './recordOwnership';
 import { jobRecordSchema } from './schemas/jobRecordSchema';
-import { manifestSchema, settingsSchema, signingKeySchema } from './schemas/metadataSchemas';
+import { manifestSchema, signingKeySchema } from './schemas/metadataSchemas';
+import { settingsSchema } from './schemas/settingsSchema';
 import type { TarReader } from './TarReader';
 
 /**
@@ -50,7 +53,13 @@ export class BackupReader {
     return {
       manifest: decodeJsonEntry(codecs, manifest, manifestSchema),
       signingKey: decodeJsonEntry(codecs, signingKey, signingKeySchema),
-      settings: decodeJsonEntry(codecs, settings, settingsSchema),
+      settings: decodeJsonEntry(
+        codecs,
+        settings,
+        settingsSchema,
+        'invalidContent',
+        migrateSettings,
+      ),
     };
   }
 
@@ -58,7 +67,13 @@ export class BackupReader {
   async readRecord(jobId: string): Promise<JobRecord | null> {
     const bytes = await this.readJobEntry(getRecordEntryName(jobId));
     if (!bytes) return null;
-    const record = decodeJsonEntry(this.services.codecs, bytes, jobRecordSchema);
+    const record = decodeJsonEntry(
+      this.services.codecs,
+      bytes,
+      jobRecordSchema,
+      'invalidContent',
+      migrateJobRecord,
+    );
     if (!belongsToJob(record, jobId)) {
       const message = `The record of job ${jobId} has an id or a path outside that job`;
       throw new InvalidBackupError('invalidContent', message);

@@ -4,7 +4,7 @@ import type { SigningKeyMaterial } from '../../crypto/keys';
 import type { KdfParameters } from '../../crypto/passphraseKey';
 import type { DateRange } from '../../domain/backup/backupCoverage';
 import { type JobRecord, listFilePaths } from '../../domain/job/jobRecord';
-import type { Settings } from '../../domain/profile/profile';
+import type { Settings } from '../../domain/profile/settings';
 import { UUID_SOURCE } from '../../domain/uuid';
 
 /** `docs/backup-format.md` specifies this version. */

@@ -14,9 +14,13 @@ export function decodeJsonEntry<Value>(
   bytes: Bytes,
   schema: Schema<Value>,
   failureReason: InvalidBackupReason = 'invalidContent',
+  migrateValue = (value: Value): Value => value,
 ): Value {
   try {
-    return schema.validateSync(JSON.parse(codecs.convertToText(bytes, 'utf8')), { strict: true });
+    return schema.validateSync(
+      migrateValue(JSON.parse(codecs.convertToText(bytes, 'utf8')) as Value),
+      { strict: true },
+    );
   } catch (error) {
     throw new InvalidBackupError(failureReason, 'An entry does not match its schema', error);
   }

@@ -2,7 +2,7 @@ import { encryptBytes } from '../../crypto/encryption';
 import type { SigningKeyMaterial } from '../../crypto/keys';
 import type { PassphraseKey } from '../../crypto/passphraseKey';
 import { describeUnreadableJob, type ReportItem } from '../../domain/backup/backupReport';
-import type { Settings } from '../../domain/profile/profile';
+import type { Settings } from '../../domain/profile/settings';
 import type { Services } from '../../services/Services';
 import type { UnlockedStorage } from '../AppStorage';
 import { readStoredKeys } from '../storedKeys';

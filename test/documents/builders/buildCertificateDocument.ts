@@ -1,9 +1,9 @@
 import type { CertificateDocument, CertificateIssue } from '../../../src/documents/documentInputs';
 import type { CertificateContent } from '../../../src/domain/certificate/certificate';
 import { buildCertificateContent } from '../../../src/domain/certificate/certificateContent';
-import type { ChangeOrderTerms } from '../../../src/domain/changeOrder/changeOrder';
 import { sumTotalsMinor } from '../../../src/domain/changeOrder/changeOrderCosts';
 import { buildChangeOrderContent } from '../../../src/domain/changeOrder/changeOrderReview';
+import type { ChangeOrderTerms } from '../../../src/domain/changeOrder/changeOrderTerms';
 import { buildPhoto } from '../../builders/buildPhoto';
 import { buildReading } from '../../builders/buildReading';
 import { buildSignature, buildSignatureInput } from '../../builders/buildSignature';

@@ -3,12 +3,12 @@ import truncate from 'es-toolkit/compat/truncate';
 import type { ReactNode } from 'react';
 
 import { AmountTable } from '../../../common/job/AmountTable';
-import { useLocale } from '../../../common/locale/localeHooks';
 import { AUTHORIZED_TOTAL_LABEL } from '../../../documents/parts/totals';
 import type { CertificateContent } from '../../../domain/certificate/certificate';
 import type { AmountRow } from '../../../domain/changeOrder/changeOrderText';
 import { formatMoney } from '../../../domain/money/money';
 import { formatCount } from '../../../domain/text/countText';
+import { useLocale } from '../../../ui/LocaleContext';
 import { Text } from '../../../ui/Text';
 
 /** The form is not virtualized, so further change orders share one row. */

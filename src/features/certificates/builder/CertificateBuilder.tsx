@@ -9,7 +9,8 @@ import { useAsyncAction } from '../../../common/async/useAsyncAction';
 import { useTaskMonitor } from '../../../common/async/useTaskMonitor';
 import { useDraftAutosave } from '../../../common/drafts/useDraftAutosave';
 import { useDraftGuard } from '../../../common/drafts/useDraftGuard';
-import { getJobUrl, navigateBack } from '../../../common/navigation/routes';
+import { getCertificateUrl } from '../../../common/navigation/certificateUrls';
+import { navigateBack } from '../../../common/navigation/routes';
 import { formatCertificateReference } from '../../../documents/referenceText';
 import type { CertificateChoices } from '../../../domain/certificate/certificateChoices';
 import type { CompletePhotoPair } from '../../../domain/photo/photoPair';
@@ -58,7 +59,7 @@ export function CertificateBuilder({
     autosave.deleteDraft().catch(noop);
     if (monitor.signal.aborted) return;
     allowLeaving();
-    router.replace(getJobUrl(draftId.jobId, `certificates/${certificate.id}`));
+    router.replace(getCertificateUrl(draftId.jobId, certificate.id));
   });
 
   const footer = issuing.isPending ? (

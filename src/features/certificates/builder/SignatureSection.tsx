@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useJobRecord } from '../../../common/job/JobRecordContext';
-import { useLocale } from '../../../common/locale/localeHooks';
 import { SignatureImage } from '../../../common/signaturePad/SignatureImage';
 import { SignaturePadModal } from '../../../common/signaturePad/SignaturePadModal';
 import {
@@ -15,6 +14,7 @@ import { getDefaultContractorName } from '../../../domain/signature/signatureLoo
 import { Button } from '../../../ui/Button';
 import { DetailList } from '../../../ui/DetailList';
 import { Field } from '../../../ui/Field';
+import { useLocale } from '../../../ui/LocaleContext';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { listCertificateDetails } from '../certificateDetails';

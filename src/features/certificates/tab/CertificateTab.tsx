@@ -6,7 +6,8 @@ import Send from 'lucide-react-native/icons/send';
 import { type ReactNode, useMemo } from 'react';
 
 import { useJobRecord } from '../../../common/job/JobRecordContext';
-import { getJobUrl } from '../../../common/navigation/routes';
+import { getCertificateUrl } from '../../../common/navigation/certificateUrls';
+import { getJobUrl, type JobSubpath } from '../../../common/navigation/routes';
 import {
   listChangedParts,
   listCompletePairs,
@@ -34,14 +35,15 @@ export function CertificateTab(): ReactNode {
   );
   const isUpToDate = latest !== undefined && changedParts.length === 0;
   const hasPair = listCompletePairs(record).length > 0;
-  const openRoute = (subpath: string): void => router.navigate(getJobUrl(record.job.id, subpath));
+  const openRoute = (subpath: JobSubpath): void =>
+    router.navigate(getJobUrl(record.job.id, subpath));
 
   const footer = isUpToDate ? (
     <Button
       variant="primary"
       icon={Send}
       label="Send certificate"
-      onPress={() => openRoute(`certificates/${latest.id}`)}
+      onPress={() => router.navigate(getCertificateUrl(record.job.id, latest.id))}
     />
   ) : (
     <Button

@@ -4,9 +4,9 @@ import FileClock from 'lucide-react-native/icons/file-clock';
 import type { ReactNode } from 'react';
 
 import { useJobRecord } from '../../../common/job/JobRecordContext';
-import { useLocale } from '../../../common/locale/localeHooks';
-import { getJobUrl } from '../../../common/navigation/routes';
+import { getCertificateUrl } from '../../../common/navigation/certificateUrls';
 import { formatLocalTime } from '../../../domain/time';
+import { useLocale } from '../../../ui/LocaleContext';
 import { NavigationRow } from '../../../ui/NavigationRow';
 import { Section } from '../../../ui/Section';
 
@@ -22,7 +22,7 @@ export function IssuedVersionList(): ReactNode {
           icon={index === 0 ? FileBadge : FileClock}
           label={`Version ${payload.content.version}${index === 0 ? '' : ' (replaced)'}`}
           detail={formatLocalTime(payload.issuedAtUtc, payload.utcOffsetMinutes, locale)}
-          onPress={() => router.navigate(getJobUrl(job.id, `certificates/${id}`))}
+          onPress={() => router.navigate(getCertificateUrl(job.id, id))}
         />
       ))}
     </Section>

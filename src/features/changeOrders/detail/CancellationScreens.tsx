@@ -8,14 +8,14 @@ import { useSchemaForm } from '../../../common/forms/useSchemaForm';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
 import {
-  type ClosedStatus,
+  type CancelledStatus,
   VOID_REASON_MESSAGE,
 } from '../../../domain/changeOrder/changeOrderTransitions';
 import { MAX_TEXT_LENGTHS } from '../../../domain/limits';
 import { useAppDispatch } from '../../../store/hooks';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
-import { closeChangeOrder } from '../changeOrderThunks';
+import { cancelChangeOrder } from '../changeOrderThunks';
 import { type ChangeOrderProps, withChangeOrder } from '../withChangeOrder';
 
 const reasonSchema = createTextSchema(MAX_TEXT_LENGTHS.reason);
@@ -33,11 +33,11 @@ const CLOSURE_FORMS = {
   },
 };
 
-interface ClosureFormProps extends ChangeOrderProps {
-  status: ClosedStatus;
+interface CancellationFormProps extends ChangeOrderProps {
+  status: CancelledStatus;
 }
 
-function ClosureForm({ changeOrder, status }: ClosureFormProps): ReactNode {
+function CancellationForm({ changeOrder, status }: CancellationFormProps): ReactNode {
   const dispatch = useAppDispatch();
   const { job } = useJobRecord();
   const formatAmount = useAmountFormatter();
@@ -49,7 +49,7 @@ function ClosureForm({ changeOrder, status }: ClosureFormProps): ReactNode {
       title={`${verb} change order ${changeOrder.number}`}
       form={form}
       saveLabel={`${verb} change order`}
-      onSave={({ reason }) => dispatch(closeChangeOrder(job.id, changeOrder.id, status, reason))}
+      onSave={({ reason }) => dispatch(cancelChangeOrder(job.id, changeOrder.id, status, reason))}
     >
       <Text variant="bodyStrong" numberOfLines={3}>
         {changeOrder.terms.description}
@@ -71,9 +71,9 @@ function ClosureForm({ changeOrder, status }: ClosureFormProps): ReactNode {
 }
 
 export const DeclineChangeOrderScreen = withChangeOrder((props) => (
-  <ClosureForm {...props} status="declined" />
+  <CancellationForm {...props} status="declined" />
 ));
 
 export const VoidChangeOrderScreen = withChangeOrder((props) => (
-  <ClosureForm {...props} status="voided" />
+  <CancellationForm {...props} status="voided" />
 ));

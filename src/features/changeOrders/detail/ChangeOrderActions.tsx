@@ -45,8 +45,8 @@ function PendingActions({ changeOrder: { id, approvalNote } }: ChangeOrderProps)
 /** The less frequent actions. A declined or voided change order has none. */
 export function ChangeOrderActions({ changeOrder }: ChangeOrderProps): ReactNode {
   const { job } = useJobRecord();
-  const { id, status, signatureId, contractorSignatureId, closure } = changeOrder;
-  if (closure) return null;
+  const { id, status, signatureId, contractorSignatureId, cancellation } = changeOrder;
+  if (cancellation) return null;
 
   return (
     <Section title="Actions">

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { AmountTable } from '../../../common/job/AmountTable';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
-import { useLocale } from '../../../common/locale/localeHooks';
 import { SignatureImage } from '../../../common/signaturePad/SignatureImage';
 import { formatChangeOrderNumbers } from '../../../documents/referenceText';
 import { buildChangeOrderContent } from '../../../domain/changeOrder/changeOrderReview';
@@ -16,6 +15,7 @@ import type { Signature } from '../../../domain/signature/signature';
 import { useAppSelector } from '../../../store/hooks';
 import { selectKeyFingerprint } from '../../../store/sessionSlice';
 import { DetailList } from '../../../ui/DetailList';
+import { useLocale } from '../../../ui/LocaleContext';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import type { ChangeOrderProps } from '../withChangeOrder';

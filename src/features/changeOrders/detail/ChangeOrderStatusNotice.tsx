@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { useLocale } from '../../../common/locale/localeHooks';
 import {
   APPROVAL_METHOD_LABELS,
   type ApprovalNote,
   CHANGE_ORDER_STATUS_LABELS,
 } from '../../../domain/changeOrder/changeOrder';
 import { formatDate, formatLocalTime } from '../../../domain/time';
+import { useLocale } from '../../../ui/LocaleContext';
 import { Notice } from '../../../ui/Notice';
 import { Column, Row } from '../../../ui/Stacks';
 import { ChangeOrderAmount } from '../ChangeOrderAmount';
@@ -22,10 +22,10 @@ function formatApproval(
   return `${approverName} approved by ${methodText} on ${formatDate(approvedOn, locale)}.`;
 }
 
-/** The amount and status of a change order, with its closure and approval note. */
+/** The amount and status of a change order, with its cancellation and approval note. */
 export function ChangeOrderStatusNotice({ changeOrder }: ChangeOrderProps): ReactNode {
   const locale = useLocale();
-  const { status, closure, approvalNote } = changeOrder;
+  const { status, cancellation, approvalNote } = changeOrder;
   return (
     <>
       <Row canWrap isJustified>
@@ -34,11 +34,11 @@ export function ChangeOrderStatusNotice({ changeOrder }: ChangeOrderProps): Reac
           <ChangeOrderStatusChip status={status} />
         </Column>
       </Row>
-      {closure && (
+      {cancellation && (
         <Notice
           tone="neutral"
-          title={`${CHANGE_ORDER_STATUS_LABELS[status]} ${formatLocalTime(closure.closedAtUtc, closure.utcOffsetMinutes, locale)}`}
-          message={closure.reason || 'No reason was given.'}
+          title={`${CHANGE_ORDER_STATUS_LABELS[status]} ${formatLocalTime(cancellation.cancelledAtUtc, cancellation.utcOffsetMinutes, locale)}`}
+          message={cancellation.reason || 'No reason was given.'}
         />
       )}
       {approvalNote && (

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { AmountTable } from '../../../common/job/AmountTable';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
-import { useLocale } from '../../../common/locale/localeHooks';
 import type { ChangeOrderContent } from '../../../domain/changeOrder/changeOrderContent';
 import { listStoredPhotos } from '../../../domain/changeOrder/changeOrderPhotos';
 import {
@@ -12,6 +11,7 @@ import {
   formatScheduleEffect,
   listCostRows,
 } from '../../../domain/changeOrder/changeOrderText';
+import { useLocale } from '../../../ui/LocaleContext';
 import { Section } from '../../../ui/Section';
 import { Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';

@@ -4,7 +4,6 @@ import { type ReactNode, useState } from 'react';
 import { DraftLoadScreen } from '../../../common/drafts/DraftLoadScreen';
 import { useStoredDraft } from '../../../common/drafts/useStoredDraft';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
-import { useLocale } from '../../../common/locale/localeHooks';
 import {
   getChangeOrderUrl,
   getNewChangeOrderUrl,
@@ -13,6 +12,7 @@ import { navigateBack } from '../../../common/navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppDispatch } from '../../../store/hooks';
 import { Header } from '../../../ui/Header';
+import { useLocale } from '../../../ui/LocaleContext';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { ChangeOrderDraftCard } from '../ChangeOrderDraftCard';
@@ -20,7 +20,7 @@ import { getNewChangeOrderDraftId, hasUnsavedInput } from '../changeOrderDrafts'
 import { createChangeOrder } from '../changeOrderThunks';
 import { type ChangeOrderProps, withChangeOrder } from '../withChangeOrder';
 import { ChangeOrderForm } from './ChangeOrderForm';
-import { convertChangeOrderToInput, type ChangeOrderFormInput } from './changeOrderFormInput';
+import { type ChangeOrderFormInput, convertChangeOrderToInput } from './changeOrderFormInput';
 
 const TITLE = 'Duplicate';
 

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { DraftLoadScreen } from '../../../common/drafts/DraftLoadScreen';
 import { useStoredDraft } from '../../../common/drafts/useStoredDraft';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
-import { useLocale } from '../../../common/locale/localeHooks';
 import { useAppDispatch } from '../../../store/hooks';
+import { useLocale } from '../../../ui/LocaleContext';
 import { Notice } from '../../../ui/Notice';
 import { getEditDraftId } from '../changeOrderDrafts';
 import { editChangeOrder } from '../changeOrderThunks';
 import { type ChangeOrderProps, withChangeOrder } from '../withChangeOrder';
 import { ChangeOrderForm } from './ChangeOrderForm';
-import { convertChangeOrderToInput, type ChangeOrderFormInput } from './changeOrderFormInput';
+import { type ChangeOrderFormInput, convertChangeOrderToInput } from './changeOrderFormInput';
 
 function EditChangeOrder({ changeOrder }: ChangeOrderProps): ReactNode {
   const dispatch = useAppDispatch();

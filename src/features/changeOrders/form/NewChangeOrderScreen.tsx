@@ -3,14 +3,14 @@ import { type ReactNode, useState } from 'react';
 import { DraftLoadScreen } from '../../../common/drafts/DraftLoadScreen';
 import { useStoredDraft } from '../../../common/drafts/useStoredDraft';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
-import { useLocale } from '../../../common/locale/localeHooks';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectProfile } from '../../../store/sessionSlice';
+import { useLocale } from '../../../ui/LocaleContext';
 import { getNewChangeOrderDraftId, hasUnsavedInput } from '../changeOrderDrafts';
 import { createChangeOrder } from '../changeOrderThunks';
 import { ChangeOrderForm } from './ChangeOrderForm';
-import { createEmptyChangeOrderInput, type ChangeOrderFormInput } from './changeOrderFormInput';
+import { type ChangeOrderFormInput, createEmptyChangeOrderInput } from './changeOrderFormInput';
 
 const TITLE = 'Unexpected item';
 

@@ -1,10 +1,10 @@
 import { formatMoneyInput } from '../../../common/forms/numberSchemas';
+import type { ChangeOrder } from '../../../domain/changeOrder/changeOrder';
 import type {
-  ChangeOrder,
   ChangeOrderTerms,
   MaterialLine,
   Tax,
-} from '../../../domain/changeOrder/changeOrder';
+} from '../../../domain/changeOrder/changeOrderTerms';
 import type { JobRecord } from '../../../domain/job/jobRecord';
 import type { CurrencyCode } from '../../../domain/money/currency';
 import type { Profile } from '../../../domain/profile/profile';

@@ -1,10 +1,10 @@
 import { buildTerms } from '../../../../test/builders/buildChangeOrder';
 import { buildChangeOrderFormInput } from '../../../../test/builders/buildChangeOrderFormInput';
-import type { ChangeOrderTerms } from '../../../domain/changeOrder/changeOrder';
+import type { ChangeOrderTerms } from '../../../domain/changeOrder/changeOrderTerms';
 import {
   BLANK_MATERIAL_LINE,
-  convertChangeOrderToInput,
   type ChangeOrderFormInput,
+  convertChangeOrderToInput,
 } from './changeOrderFormInput';
 import { convertOutputToTerms, createChangeOrderSchema } from './changeOrderSchema';
 

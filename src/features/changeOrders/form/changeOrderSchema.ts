@@ -1,7 +1,7 @@
 import { array, object, type ObjectSchema, string, type TestConfig } from 'yup';
 
 import { createTextSchema } from '../../../common/forms/textSchemas';
-import type { ChangeOrderTerms, MaterialLine } from '../../../domain/changeOrder/changeOrder';
+import type { ChangeOrderTerms, MaterialLine } from '../../../domain/changeOrder/changeOrderTerms';
 import { MAX_MATERIAL_LINE_COUNT, MAX_TEXT_LENGTHS } from '../../../domain/limits';
 import type { CurrencyCode } from '../../../domain/money/currency';
 import type { ChangeOrderFormInput, ScheduleDirection, TaxBase } from './changeOrderFormInput';

@@ -3,9 +3,9 @@ import type { Control, UseFormReturn } from 'react-hook-form';
 
 import { useSchemaForm } from '../../../common/forms/useSchemaForm';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
-import { useLocale } from '../../../common/locale/localeHooks';
+import { useLocale } from '../../../ui/LocaleContext';
 import type { ChangeOrderFormInput } from './changeOrderFormInput';
-import { createChangeOrderSchema, type ChangeOrderFormOutput } from './changeOrderSchema';
+import { type ChangeOrderFormOutput, createChangeOrderSchema } from './changeOrderSchema';
 
 export interface ChangeOrderFieldsProps {
   control: Control<ChangeOrderFormInput, unknown, ChangeOrderFormOutput>;

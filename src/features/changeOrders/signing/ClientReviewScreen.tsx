@@ -1,7 +1,6 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 
-import { useLocale } from '../../../common/locale/localeHooks';
 import { navigateBack } from '../../../common/navigation/routes';
 import type { ChangeOrderReview } from '../../../domain/changeOrder/changeOrderContent';
 import { formatMoney } from '../../../domain/money/money';
@@ -9,6 +8,7 @@ import { CLIENT_CONSENT_TEXT } from '../../../domain/signature/consentTexts';
 import { formatCount } from '../../../domain/text/countText';
 import { Button } from '../../../ui/Button';
 import { Header } from '../../../ui/Header';
+import { useLocale } from '../../../ui/LocaleContext';
 import { Screen } from '../../../ui/Screen';
 import { Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';

@@ -8,7 +8,7 @@ import { type JobScenario, saveFirstJob } from '../../../../test/scenarios/JobSc
 import { pressButton } from '../../../../test/userActions';
 import { getCountersignUrl } from '../../../common/navigation/changeOrderUrls';
 import { updateJob } from '../../../store/jobThunks';
-import { closeChangeOrder } from '../changeOrderThunks';
+import { cancelChangeOrder } from '../changeOrderThunks';
 
 async function saveJobWithTwoSignedChangeOrders() {
   const job = await saveFirstJob(createFakeServices());
@@ -32,7 +32,7 @@ it('shows what the client signed, not later edits', async () => {
 
 it('names a change order that was voided after the client signed', async () => {
   const { job, secondChangeOrder, signatureId } = await saveJobWithTwoSignedChangeOrders();
-  await job.store.dispatch(closeChangeOrder(job.id, secondChangeOrder.id, 'voided', 'Not needed'));
+  await job.store.dispatch(cancelChangeOrder(job.id, secondChangeOrder.id, 'voided', 'Not needed'));
 
   await openCountersign(job, signatureId);
 

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useJobRecord } from '../../../common/job/JobRecordContext';
-import { useLocale } from '../../../common/locale/localeHooks';
 import { PhotoTag } from '../../../common/photo/PhotoTag';
 import { StoredImage } from '../../../common/photo/StoredImage';
 import { getById } from '../../../domain/job/jobRecord';
 import type { Photo, PhotoSnapshot } from '../../../domain/photo/photo';
 import { calculateAspectRatio } from '../../../domain/photo/photoGeometry';
 import { formatCaptureTime } from '../../../domain/photo/photoText';
+import { useLocale } from '../../../ui/LocaleContext';
 import { Column } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
 import { colors, radii } from '../../../ui/theme';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { AmountTable } from '../../../common/job/AmountTable';
-import { useLocale } from '../../../common/locale/localeHooks';
 import { formatChangeOrderNumbers } from '../../../documents/referenceText';
 import type { ChangeOrderSummaryContent } from '../../../domain/changeOrder/changeOrderContent';
 import { listSummaryRows } from '../../../domain/changeOrder/changeOrderText';
 import { formatMoney } from '../../../domain/money/money';
+import { useLocale } from '../../../ui/LocaleContext';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AmountTable } from '../../../common/job/AmountTable';
-import { useLocale } from '../../../common/locale/localeHooks';
 import type { ChangeOrderContent } from '../../../domain/changeOrder/changeOrderContent';
 import {
   formatPaymentEffect,
@@ -13,6 +12,7 @@ import {
 } from '../../../domain/changeOrder/changeOrderText';
 import { formatMoney } from '../../../domain/money/money';
 import { Icon } from '../../../ui/Icon';
+import { useLocale } from '../../../ui/LocaleContext';
 import { Column, Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
 import { colors, radii, spacing } from '../../../ui/theme';

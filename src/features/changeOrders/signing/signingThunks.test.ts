@@ -6,7 +6,7 @@ import { verifySeal } from '../../../crypto/seal';
 import { buildChangeOrderReview } from '../../../domain/changeOrder/changeOrderReview';
 import { saveCaption } from '../../../store/photoThunks';
 import { selectKeyFingerprint, selectProfile } from '../../../store/sessionSlice';
-import { closeChangeOrder } from '../changeOrderThunks';
+import { cancelChangeOrder } from '../changeOrderThunks';
 import { countersignChangeOrders, signChangeOrders } from './signingThunks';
 
 const CLIENT_INPUT = buildSignatureInput({ role: 'client' });
@@ -131,7 +131,7 @@ describe('countersignChangeOrders', () => {
 
   it('rejects when every signed change order is voided', async () => {
     const { job, item, clientSignature } = await saveSignedJob();
-    await job.store.dispatch(closeChangeOrder(job.id, item.id, 'voided', 'Not needed'));
+    await job.store.dispatch(cancelChangeOrder(job.id, item.id, 'voided', 'Not needed'));
 
     await expect(countersignAsContractor(job, clientSignature.id)).rejects.toThrow(
       'cannot be countersigned',

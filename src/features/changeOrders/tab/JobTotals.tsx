@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 
 import { AmountTable } from '../../../common/job/AmountTable';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
-import { useLocale } from '../../../common/locale/localeHooks';
 import { listJobTotalRows } from '../../../documents/parts/totals';
 import { filterByStatus } from '../../../domain/changeOrder/changeOrder';
 import { sumTotalsMinor } from '../../../domain/changeOrder/changeOrderCosts';
 import { Button } from '../../../ui/Button';
+import { useLocale } from '../../../ui/LocaleContext';
 import { SEND_SIGNED_ACTION, startBatchAction } from './batchActions';
 
 /** What the client has agreed to pay so far. */

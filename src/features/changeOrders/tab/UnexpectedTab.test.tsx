@@ -5,7 +5,7 @@ import { openUnexpectedTab } from '../../../../test/flows/changeOrders';
 import { renderApp } from '../../../../test/renderApp';
 import { saveFirstJob } from '../../../../test/scenarios/JobScenario';
 import { pressButton, pressControl } from '../../../../test/userActions';
-import { closeChangeOrder } from '../changeOrderThunks';
+import { cancelChangeOrder } from '../changeOrderThunks';
 
 /** A price of 12,000.00, 14 signed change orders of 207.50 with one voided, and a signed credit of 37.50. */
 async function saveRoofingJob() {
@@ -14,7 +14,7 @@ async function saveRoofingJob() {
   await Promise.all(Array.from({ length: 13 }, () => job.addChangeOrder(firstChangeOrder.terms)));
   await job.signPendingChangeOrders();
   await job.store.dispatch(
-    closeChangeOrder(job.id, firstChangeOrder.id, 'voided', 'Counted twice'),
+    cancelChangeOrder(job.id, firstChangeOrder.id, 'voided', 'Counted twice'),
   );
   await job.addChangeOrder({ kind: 'credit', laborHours: 0 });
   await job.signPendingChangeOrders();

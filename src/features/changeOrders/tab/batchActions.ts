@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 
 import { getSendUrl, getSignUrl } from '../../../common/navigation/changeOrderUrls';
-import { getJobUrl } from '../../../common/navigation/routes';
+import { getJobUrl, type JobSubpath } from '../../../common/navigation/routes';
 import { type ChangeOrderStatus, filterByStatus } from '../../../domain/changeOrder/changeOrder';
 import type { JobRecord } from '../../../domain/job/jobRecord';
 
@@ -12,8 +12,8 @@ export interface BatchAction {
   /** The status of the change orders that it applies to. */
   status: ChangeOrderStatus;
   /** The route at which the change orders are chosen. */
-  selectionPath: string;
-  getUrl: (jobId: string, changeOrderIds: readonly string[]) => string;
+  selectionPath: JobSubpath;
+  getUrl: (jobId: string, changeOrderIds: readonly string[]) => Href;
 }
 
 export const SIGN_ACTION: BatchAction = {

@@ -71,8 +71,8 @@ export function formatChangeOrdersCsv(record: JobRecord): string {
     'Signed by': ({ signature }) => signature?.payload.signerName,
     'Signed (UTC)': ({ signature }) => signature?.payload.signedAtUtc,
     'Unsigned approval': ({ approvalNote }) => approvalNote && formatApprovalNote(approvalNote),
-    'Declined or voided (UTC)': ({ closure }) => closure?.closedAtUtc,
-    Reason: ({ closure }) => closure?.reason,
+    'Declined or voided (UTC)': ({ cancellation }) => cancellation?.cancelledAtUtc,
+    Reason: ({ cancellation }) => cancellation?.reason,
     Photos: ({ photoPaths }) => photoPaths.join(' '),
     'Signature file': ({ signature }) =>
       signature && `${getSignatureBasePath(record, signature)}.json`,

@@ -1,7 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { PixelRatio, StyleSheet, type TextStyle, View } from 'react-native';
 
-import { useLocale } from '../../../common/locale/localeHooks';
 import { StoredImage } from '../../../common/photo/StoredImage';
 import type { CollageLayout } from '../../../domain/photo/collageLayout';
 import { type Photo, PHOTO_KIND_LABELS } from '../../../domain/photo/photo';
@@ -10,6 +9,7 @@ import { formatCaptureDate } from '../../../domain/photo/photoText';
 import { TRADE_LABELS } from '../../../domain/profile/trade';
 import { useAppSelector } from '../../../store/hooks';
 import { selectProfile } from '../../../store/sessionSlice';
+import { useLocale } from '../../../ui/LocaleContext';
 import { Text } from '../../../ui/Text';
 import { colors } from '../../../ui/theme';
 

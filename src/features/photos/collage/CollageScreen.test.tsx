@@ -4,7 +4,6 @@ import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../../test/renderApp';
 import { saveFirstJob } from '../../../../test/scenarios/JobScenario';
 import { pressButton } from '../../../../test/userActions';
-import { getJobUrl } from '../../../common/navigation/routes';
 import { saveCaption } from '../../../store/photoThunks';
 
 async function saveJobWithPair() {
@@ -12,7 +11,7 @@ async function saveJobWithPair() {
   const job = await saveFirstJob(services, { clientName: 'Dana Whitfield', address: '12 Elm St' });
   const { pairId, after } = await job.addPhotoPair();
   await job.store.dispatch(saveCaption(job.id, after.id, 'Back bedroom'));
-  return { services, after, url: getJobUrl(job.id, `pairs/${pairId}/share`) };
+  return { services, after, url: `/jobs/${job.id}/pairs/${pairId}/share` };
 }
 
 async function displayImage(name: string) {

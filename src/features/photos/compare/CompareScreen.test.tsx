@@ -4,7 +4,6 @@ import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { createFakeJpeg } from '../../../../test/fakes/fakeJpeg';
 import { renderApp } from '../../../../test/renderApp';
 import { saveFirstJob } from '../../../../test/scenarios/JobScenario';
-import { getJobUrl } from '../../../common/navigation/routes';
 
 const PORTRAIT = { bytes: createFakeJpeg(), widthPx: 3024, heightPx: 4032 };
 const LANDSCAPE = { bytes: createFakeJpeg(), widthPx: 4032, heightPx: 3024 };
@@ -17,7 +16,7 @@ it.each([
   const job = await saveFirstJob(createFakeServices());
   await job.addPhoto({ kind: 'before', pairId: 'pair', image: beforeImage });
   await job.addPhoto({ kind: 'after', pairId: 'pair', image: afterImage });
-  await renderApp({ services: job.services, url: getJobUrl(job.id, 'pairs/pair/compare') });
+  await renderApp({ services: job.services, url: `/jobs/${job.id}/pairs/pair/compare` });
   const slider = await screen.findByRole('adjustable');
 
   fireEvent(slider, 'layout', { nativeEvent: { layout: { width: 360, height: 400 } } });
@@ -29,7 +28,7 @@ it('explains a pair without an After photo', async () => {
   const job = await saveFirstJob(createFakeServices());
   await job.addPhoto({ kind: 'before', pairId: 'pair' });
 
-  await renderApp({ services: job.services, url: getJobUrl(job.id, 'pairs/pair/compare') });
+  await renderApp({ services: job.services, url: `/jobs/${job.id}/pairs/pair/compare` });
 
   expect(await screen.findByText('This photo is no longer in the job')).toBeOnTheScreen();
 });

@@ -4,7 +4,6 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useLocale } from '../../../common/locale/localeHooks';
 import { getPairUrl } from '../../../common/navigation/photoUrls';
 import { navigateBack } from '../../../common/navigation/routes';
 import { PhotoTag } from '../../../common/photo/PhotoTag';
@@ -18,6 +17,7 @@ import { formatCaptureDate } from '../../../domain/photo/photoText';
 import { AspectFitFrame } from '../../../ui/AspectFitFrame';
 import { Button } from '../../../ui/Button';
 import { Header } from '../../../ui/Header';
+import { useLocale } from '../../../ui/LocaleContext';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { MAX_BAR_FONT_SCALE, spacing } from '../../../ui/theme';

@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLocale } from '../../../common/locale/localeHooks';
 import { getPhotoUrl } from '../../../common/navigation/photoUrls';
 import { PhotoTag } from '../../../common/photo/PhotoTag';
 import { StoredImage } from '../../../common/photo/StoredImage';
 import { type Photo, PHOTO_KIND_LABELS } from '../../../domain/photo/photo';
 import { formatCaptureDate, formatCaptureTime } from '../../../domain/photo/photoText';
+import { useLocale } from '../../../ui/LocaleContext';
 import { Text } from '../../../ui/Text';
 import { colors, radii, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';

@@ -92,7 +92,7 @@ it('says why a signed photo cannot be deleted', async () => {
 it('explains an unknown photoId', async () => {
   const { services, id } = await saveFirstJob(createFakeServices());
 
-  await renderApp({ services, url: getJobUrl(id, 'photos/unknown') });
+  await renderApp({ services, url: `/jobs/${id}/photos/unknown` });
 
   expect(await screen.findByText('This photo is no longer in the job')).toBeOnTheScreen();
 });

@@ -34,7 +34,7 @@ export function PhotoScreen(): ReactNode {
           icon={Pencil}
           label={photo.caption ? 'Edit caption' : 'Add caption'}
           detail={photo.caption}
-          onPress={() => router.navigate(`${getPhotoUrl(photo)}/caption`)}
+          onPress={() => router.navigate(getPhotoUrl(photo, 'caption'))}
         />
       </PhotoViewer>
       {isConfirmingDeletion && (

@@ -1,12 +1,17 @@
 import { object, type ObjectSchema } from 'yup';
 
-import type { ChangeOrder, ChangeOrderTerms } from '../../../domain/changeOrder/changeOrder';
+import {
+  APPROVAL_METHOD_LABELS,
+  CHANGE_ORDER_STATUS_LABELS,
+  type ChangeOrder,
+} from '../../../domain/changeOrder/changeOrder';
 import type {
   ChangeOrderContent,
   ChangeOrderSummaryContent,
 } from '../../../domain/changeOrder/changeOrderContent';
 import {
   createEnumSchema,
+  createKeySchema,
   createListSchema,
   currencySchema,
   dateSchema,
@@ -17,21 +22,7 @@ import {
 } from './fieldSchemas';
 import { businessSchema, jobSnapshotSchema } from './partySchemas';
 import { photoSnapshotSchema } from './photoSchemas';
-
-const termsSchema: ObjectSchema<ChangeOrderTerms> = object({
-  description: textSchema,
-  kind: createEnumSchema(['charge', 'credit']),
-  laborHours: numberSchema,
-  rateMinor: integerSchema,
-  materials: createListSchema(
-    object({ name: textSchema, qty: numberSchema, unitCostMinor: integerSchema }),
-  ),
-  tax: object({ ratePct: numberSchema, base: createEnumSchema(['materials', 'all']) })
-    .defined()
-    .nullable(),
-  scheduleChangeDays: numberSchema,
-  paymentChange: textSchema,
-}).defined();
+import { termsSchema } from './termsSchema';
 
 export const changeOrderSchema: ObjectSchema<ChangeOrder> = object({
   id: textSchema,
@@ -39,17 +30,21 @@ export const changeOrderSchema: ObjectSchema<ChangeOrder> = object({
   terms: termsSchema,
   photoIds: createListSchema(textSchema),
   totalMinor: integerSchema,
-  status: createEnumSchema(['pending', 'authorized', 'declined', 'voided']),
+  status: createKeySchema(CHANGE_ORDER_STATUS_LABELS),
   signatureId: textSchema.nullable(),
   contractorSignatureId: textSchema.nullable(),
   approvalNote: object({
     approverName: textSchema,
-    method: createEnumSchema(['text', 'email', 'phone']),
+    method: createKeySchema(APPROVAL_METHOD_LABELS),
     approvedOn: dateSchema,
   })
     .defined()
     .nullable(),
-  closure: object({ reason: textSchema, closedAtUtc: dateSchema, utcOffsetMinutes: numberSchema })
+  cancellation: object({
+    reason: textSchema,
+    cancelledAtUtc: dateSchema,
+    utcOffsetMinutes: numberSchema,
+  })
     .defined()
     .nullable(),
   createdAt: dateSchema,

@@ -1,9 +1,9 @@
 import { isPlainObject, mapValues } from 'es-toolkit';
-import { boolean, lazy, object, type ObjectSchema, type Schema } from 'yup';
+import { lazy, mixed, object, type ObjectSchema, type Schema } from 'yup';
 
-import type { Job } from '../../../domain/job/job';
+import { type Job, JOB_STATUS_LABELS } from '../../../domain/job/job';
 import type { JobRecord } from '../../../domain/job/jobRecord';
-import type { Signature } from '../../../domain/signature/signature';
+import { attachmentSchema, deliverySchema } from './approvalSchemas';
 import { certificateSchema } from './certificateSchema';
 import {
   changeOrderContentSchema,
@@ -11,45 +11,31 @@ import {
   changeOrderSummarySchema,
 } from './changeOrderSchemas';
 import {
-  createEnumSchema,
+  booleanSchema,
+  createKeySchema,
   createListSchema,
   dateSchema,
-  numberSchema,
-  payloadHeaderFields,
-  sealSchema,
+  languageSchema,
   textSchema,
 } from './fieldSchemas';
 import { jobSnapshotSchema } from './partySchemas';
-import { photoSchema, readingSchema } from './photoSchemas';
+import { photoSchema } from './photoSchemas';
+import { readingSchema } from './readingSchema';
+import { storedPaymentSchema } from './storedPaymentSchema';
+import { storedSignatureSchema } from './storedSignatureSchema';
 
 const jobSchema: ObjectSchema<Job> = jobSnapshotSchema.shape({
   clientPhone: textSchema,
   clientEmail: textSchema,
   notes: textSchema,
-  status: createEnumSchema(['open', 'completed', 'certified']),
+  status: createKeySchema(JOB_STATUS_LABELS),
+  clientLanguage: languageSchema,
+  isArchived: booleanSchema,
   completedOn: dateSchema.nullable(),
-  isReadingPromptDismissed: boolean().defined(),
+  isReadingPromptDismissed: booleanSchema,
   createdAt: dateSchema,
   updatedAt: dateSchema,
 });
-
-const signatureSchema: ObjectSchema<Signature> = object({
-  id: textSchema,
-  payload: object({
-    ...payloadHeaderFields,
-    type: createEnumSchema(['signature']),
-    signatureId: textSchema,
-    jobId: textSchema,
-    signerName: textSchema,
-    role: createEnumSchema(['contractor', 'client']),
-    strokesSvg: textSchema,
-    consentText: textSchema,
-    signedContentHashes: createListSchema(textSchema),
-    signedAtUtc: dateSchema,
-    utcOffsetMinutes: numberSchema,
-  }).defined(),
-  seal: sealSchema,
-}).defined();
 
 function selectContentSchema(content: unknown): Schema<JobRecord['signedContents'][string]> {
   const isChangeOrder = isPlainObject(content) && content.type === 'changeOrder';
@@ -61,12 +47,22 @@ const signedContentsSchema = lazy((contents: Record<string, unknown> | null | un
   object(mapValues(contents ?? {}, selectContentSchema)).defined(),
 );
 
+const editClocksSchema = mixed(
+  (value): value is JobRecord['editClocks'] =>
+    isPlainObject(value) && Object.values(value).every(Number.isSafeInteger),
+).defined();
+
 export const jobRecordSchema: ObjectSchema<JobRecord> = object({
   job: jobSchema,
   photos: createListSchema(photoSchema),
   readings: createListSchema(readingSchema),
   changeOrders: createListSchema(changeOrderSchema),
-  signatures: createListSchema(signatureSchema),
+  signatures: createListSchema(storedSignatureSchema),
   signedContents: signedContentsSchema,
   certificates: createListSchema(certificateSchema),
+  attachments: createListSchema(attachmentSchema),
+  deliveries: createListSchema(deliverySchema),
+  payments: createListSchema(storedPaymentSchema),
+  deletedIds: createListSchema(textSchema),
+  editClocks: editClocksSchema,
 }).defined();

@@ -2,20 +2,15 @@ import { number, object, type ObjectSchema } from 'yup';
 
 import type { SigningKeyMaterial } from '../../../crypto/keys';
 import { KDF_ALGORITHM, MIN_ITERATION_COUNT } from '../../../crypto/passphraseKey';
-import type { Settings } from '../../../domain/profile/profile';
 import { UUID_PATTERN } from '../../../domain/uuid';
 import { BACKUP_FORMAT_VERSION, type BackupHeader, type BackupManifest } from '../backupFormat';
 import {
   createEnumSchema,
   createListSchema,
-  currencySchema,
   dateSchema,
   integerSchema,
-  paperSizeSchema,
-  tempUnitSchema,
   textSchema,
 } from './fieldSchemas';
-import { businessSchema } from './partySchemas';
 
 export const formatVersionSchema = object({ formatVersion: integerSchema }).defined();
 
@@ -37,14 +32,4 @@ export const manifestSchema: ObjectSchema<BackupManifest> = object({
 export const signingKeySchema: ObjectSchema<SigningKeyMaterial> = object({
   privateKey: textSchema,
   publicKey: textSchema,
-}).defined();
-
-export const settingsSchema: ObjectSchema<Settings> = object({
-  profile: businessSchema.shape({
-    currency: currencySchema,
-    defaultRate: integerSchema.nullable(),
-    tempUnit: tempUnitSchema,
-    paperSize: paperSizeSchema,
-  }),
-  lastBackupAtUtc: dateSchema.nullable(),
 }).defined();

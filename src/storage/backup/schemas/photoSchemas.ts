@@ -1,9 +1,16 @@
 import { boolean, object, type ObjectSchema } from 'yup';
 
-import type { Photo, PhotoSnapshot, PhotoStamp } from '../../../domain/photo/photo';
-import type { EnvReading } from '../../../domain/reading/reading';
+import {
+  HEADING_AXES,
+  LENSES,
+  type Photo,
+  PHOTO_KIND_LABELS,
+  type PhotoSnapshot,
+  type PhotoStamp,
+} from '../../../domain/photo/photo';
 import {
   createEnumSchema,
+  createKeySchema,
   dateSchema,
   integerSchema,
   numberSchema,
@@ -11,18 +18,7 @@ import {
   sealSchema,
   textSchema,
 } from './fieldSchemas';
-
-export const readingSchema: ObjectSchema<EnvReading> = object({
-  id: textSchema,
-  label: textSchema,
-  ambientC: numberSchema,
-  rhPct: numberSchema,
-  surfaceC: numberSchema,
-  dewPointC: numberSchema,
-  marginC: numberSchema,
-  takenAtUtc: dateSchema,
-  utcOffsetMinutes: numberSchema,
-}).defined();
+import { readingSchema } from './readingSchema';
 
 const stampSchema: ObjectSchema<PhotoStamp> = object({
   ...payloadHeaderFields,
@@ -30,7 +26,7 @@ const stampSchema: ObjectSchema<PhotoStamp> = object({
   photoId: textSchema,
   jobId: textSchema,
   pairId: textSchema.nullable(),
-  kind: createEnumSchema(['before', 'after', 'progress', 'unexpected']),
+  kind: createKeySchema(PHOTO_KIND_LABELS),
   imageByteCount: integerSchema,
   widthPx: numberSchema,
   heightPx: numberSchema,
@@ -42,10 +38,11 @@ const stampSchema: ObjectSchema<PhotoStamp> = object({
   locationFixedAtUtc: dateSchema.nullable(),
   isLocationMocked: boolean().defined().nullable(),
   headingDeg: numberSchema.nullable(),
-  headingAxis: createEnumSchema(['camera', 'topEdge']).nullable(),
+  headingAxis: createEnumSchema(HEADING_AXES).nullable(),
   pitchDeg: numberSchema.nullable(),
   rollDeg: numberSchema.nullable(),
   zoom: numberSchema,
+  lens: createEnumSchema(LENSES).optional(),
   reading: readingSchema.nullable(),
 }).defined();
 

@@ -1,0 +1,45 @@
+import { pick } from 'es-toolkit';
+import type { Tax } from '../changeOrder/changeOrderTerms';
+import type { Language } from '../text/language';
+import type { Profile } from './profile';
+
+export interface Settings {
+  profile: Profile;
+  /** Null follows the phone's language. */
+  appLanguage: Language | null;
+  /** The start time of the last confirmed backup that left no changed job out. */
+  lastBackupAtUtc: string | null;
+  /** Whether the shutter keeps a photo without its review. */
+  isRapidModeOn: boolean;
+  /** The name that the contractor last signed with. */
+  signerName: string;
+  /** The contractor's saved signature, as `strokesSvg`. */
+  savedSignatureSvg: string | null;
+  /** The tax that a new change order starts with. */
+  defaultTax: Tax | null;
+  /** The texts that a new certificate starts with. */
+  defaultWarranty: string;
+  defaultTerms: string;
+  paymentInstructions: string;
+}
+
+export function createSettings(profile: Profile): Settings {
+  return {
+    profile,
+    appLanguage: null,
+    lastBackupAtUtc: null,
+    isRapidModeOn: false,
+    signerName: '',
+    savedSignatureSvg: null,
+    defaultTax: null,
+    defaultWarranty: '',
+    defaultTerms: '',
+    paymentInstructions: '',
+  };
+}
+
+/** Converts the settings of any released version. Each missing field takes its default. */
+export function migrateSettings(storedSettings: Pick<Settings, 'profile'>): Settings {
+  const defaults = createSettings(storedSettings.profile);
+  return pick({ ...defaults, ...storedSettings }, Object.keys(defaults) as (keyof Settings)[]);
+}

@@ -1,0 +1,32 @@
+import { object, type ObjectSchema } from 'yup';
+import type { Settings } from '../../../domain/profile/settings';
+import {
+  booleanSchema,
+  currencySchema,
+  dateSchema,
+  integerSchema,
+  languageSchema,
+  paperSizeSchema,
+  tempUnitSchema,
+  textSchema,
+} from './fieldSchemas';
+import { businessSchema } from './partySchemas';
+import { taxSchema } from './termsSchema';
+
+export const settingsSchema: ObjectSchema<Settings> = object({
+  profile: businessSchema.shape({
+    currency: currencySchema,
+    defaultRate: integerSchema.nullable(),
+    tempUnit: tempUnitSchema,
+    paperSize: paperSizeSchema,
+  }),
+  appLanguage: languageSchema.nullable(),
+  lastBackupAtUtc: dateSchema.nullable(),
+  isRapidModeOn: booleanSchema,
+  signerName: textSchema,
+  savedSignatureSvg: textSchema.nullable(),
+  defaultTax: taxSchema,
+  defaultWarranty: textSchema,
+  defaultTerms: textSchema,
+  paymentInstructions: textSchema,
+}).defined();
