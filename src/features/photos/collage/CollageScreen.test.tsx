@@ -11,7 +11,7 @@ async function saveJobWithPair() {
   const job = await saveFirstJob(services, { clientName: 'Dana Whitfield', address: '12 Elm St' });
   const { pairId, after } = await job.addPhotoPair();
   await job.store.dispatch(saveCaption(job.id, after.id, 'Back bedroom'));
-  return { services, after, url: `/jobs/${job.id}/pairs/${pairId}/share` };
+  return { services, after, url: `/jobs/${job.id}/pairs/${pairId}/share` as const };
 }
 
 async function displayImage(name: string) {
