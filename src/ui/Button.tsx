@@ -44,6 +44,8 @@ interface ButtonProps {
   accessibilityLabel?: string;
   isDisabled?: boolean;
   isPending?: boolean;
+  /** See `Touchable`. */
+  isRepeatable?: boolean;
   /** Shares the width of a `Row` with its siblings. */
   canGrow?: boolean;
 }
@@ -56,6 +58,7 @@ export function Button({
   accessibilityLabel = label,
   isDisabled = false,
   isPending = false,
+  isRepeatable,
   canGrow = false,
 }: ButtonProps): ReactNode {
   const { color, ...surfaceStyle } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
@@ -64,6 +67,7 @@ export function Button({
       accessibilityLabel={accessibilityLabel}
       aria-busy={isPending}
       disabled={isDisabled || isPending}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[
         styles.button,

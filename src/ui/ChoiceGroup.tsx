@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { translateMessage } from '../domain/text/appTranslation';
+import type { Message, Translator } from '../domain/text/translation';
 import { Row } from './Stacks';
 import { Text } from './Text';
 import { colors, radii, spacing } from './theme';
@@ -11,9 +13,12 @@ export interface Option<Value extends string> {
   label: string;
 }
 
-/** Converts a map of labels by value to options, in the map's order. */
-export function listOptions<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
-  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+/** Converts a map of labels by value to translated options, in the map's order. */
+export function listOptions<Value extends string>(
+  labels: Record<Value, Message>,
+  t: Translator = translateMessage,
+): Option<Value>[] {
+  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: t(labels[value]) }));
 }
 
 interface ChoiceGroupProps<Value extends string> {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { useTranslator } from './LocaleContext';
 import { ErrorNotice } from './Notice';
 import { Text } from './Text';
 
@@ -24,20 +25,26 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel,
   onConfirm,
   onCancel,
   isPending = false,
   errorMessage = null,
   children,
 }: ConfirmDialogProps): ReactNode {
+  const t = useTranslator();
   return (
     <Dialog title={title} onClose={onCancel}>
       <Text>{message}</Text>
       {children}
       <ErrorNotice message={errorMessage} />
       <Button variant="danger" label={confirmLabel} isPending={isPending} onPress={onConfirm} />
-      <Button variant="tertiary" label={cancelLabel} isDisabled={isPending} onPress={onCancel} />
+      <Button
+        variant="tertiary"
+        label={cancelLabel ?? t('Cancel')}
+        isDisabled={isPending}
+        onPress={onCancel}
+      />
     </Dialog>
   );
 }

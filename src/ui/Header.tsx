@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
+import { useTranslator } from './LocaleContext';
 import { Column, Row } from './Stacks';
 import { Text } from './Text';
 import { colors, MAX_BAR_FONT_SCALE, sizes, spacing } from './theme';
@@ -26,6 +27,7 @@ export function Header({
   onBack,
   actions,
 }: HeaderProps): ReactNode {
+  const t = useTranslator();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
@@ -33,7 +35,7 @@ export function Header({
         {onBack && (
           <IconButton
             icon={ArrowLeft}
-            accessibilityLabel="Back"
+            accessibilityLabel={t('Back')}
             color="textOnDark"
             onPress={onBack}
           />

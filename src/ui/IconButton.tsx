@@ -10,16 +10,13 @@ interface IconButtonProps {
   accessibilityLabel: string;
   onPress: () => void;
   color?: ColorName;
+  /** See `Touchable`. */
+  isRepeatable?: boolean;
 }
 
-export function IconButton({
-  icon,
-  accessibilityLabel,
-  onPress,
-  color,
-}: IconButtonProps): ReactNode {
+export function IconButton({ icon, color, ...props }: IconButtonProps): ReactNode {
   return (
-    <Touchable accessibilityLabel={accessibilityLabel} onPress={onPress} style={styles.button}>
+    <Touchable {...props} style={styles.button}>
       <Icon icon={icon} color={color} />
     </Touchable>
   );

@@ -3,6 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Header } from './Header';
+import { useTranslator } from './LocaleContext';
 import { Screen } from './Screen';
 
 interface MessageScreenProps extends ComponentProps<typeof EmptyState> {
@@ -12,10 +13,11 @@ interface MessageScreenProps extends ComponentProps<typeof EmptyState> {
 
 /** Replaces a screen whose subject does not exist. Its only action is to go back. */
 export function MessageScreen({ headerTitle, onBack, ...props }: MessageScreenProps): ReactNode {
+  const t = useTranslator();
   return (
     <Screen
       header={<Header title={headerTitle} onBack={onBack} />}
-      footer={<Button variant="primary" label="Go back" onPress={onBack} />}
+      footer={<Button variant="primary" label={t('Go back')} onPress={onBack} />}
     >
       <EmptyState {...props} />
     </Screen>

@@ -4,6 +4,7 @@ import type { Option } from './ChoiceGroup';
 import { FullScreenModal } from './FullScreenModal';
 import { Header } from './Header';
 import { List } from './List';
+import { useTranslator } from './LocaleContext';
 import { Screen } from './Screen';
 import { SearchField } from './SearchField';
 import { SelectionRow } from './SelectionRow';
@@ -27,6 +28,7 @@ export function OptionPickerModal<Value extends string>({
   onSelect,
   onClose,
 }: OptionPickerModalProps<Value>): ReactNode {
+  const t = useTranslator();
   const [query, setQuery] = useState('');
   const matchingOptions = options.filter(({ label }) =>
     label.toLowerCase().includes(query.trim().toLowerCase()),
@@ -41,10 +43,10 @@ export function OptionPickerModal<Value extends string>({
           gap="xs"
           header={
             options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
-              <SearchField label="Search" value={query} onChangeText={setQuery} />
+              <SearchField label={t('Search')} value={query} onChangeText={setQuery} />
             )
           }
-          emptyState={<Text>Nothing matches. Try fewer letters.</Text>}
+          emptyState={<Text>{t('Nothing matches. Try fewer letters.')}</Text>}
           renderItem={(option) => (
             <SelectionRow
               role="radio"

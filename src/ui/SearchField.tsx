@@ -6,6 +6,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { inputStyles } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useTranslator } from './LocaleContext';
 import { Row } from './Stacks';
 import { colors, MAX_BAR_FONT_SCALE, typography } from './theme';
 
@@ -16,6 +17,7 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
+  const t = useTranslator();
   return (
     <Row style={[inputStyles.box, styles.box]}>
       <Icon icon={Search} color="textSecondary" />
@@ -33,7 +35,11 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         style={styles.input}
       />
       {value !== '' && (
-        <IconButton icon={X} accessibilityLabel="Clear search" onPress={() => onChangeText('')} />
+        <IconButton
+          icon={X}
+          accessibilityLabel={t('Clear search')}
+          onPress={() => onChangeText('')}
+        />
       )}
     </Row>
   );

@@ -10,7 +10,27 @@ interface PreviewFixtures {
   job: JobSteps;
 }
 
+/**
+ * Runs in the page. Playwright's consecutive clicks are quick enough to count as a double tap, so
+ * each is dated one second later than it occurred. The two clicks of `dblclick` stay together.
+ */
+function separateClickTimestamps() {
+  let offsetMs = 0;
+  window.addEventListener(
+    'click',
+    (event) => {
+      if (event.detail < 2) offsetMs += 1000;
+      Object.defineProperty(event, 'timeStamp', { value: event.timeStamp + offsetMs });
+    },
+    { capture: true },
+  );
+}
+
 export const test = baseTest.extend<PreviewFixtures>({
+  context: async ({ context }, provideFixture) => {
+    await context.addInitScript(separateClickTimestamps);
+    await provideFixture(context);
+  },
   phone: ({ page }, provideFixture) =>
     provideFixture(page.getByRole('region', { name: 'Phone screen' }).or(page.getByRole('dialog'))),
   controls: ({ page }, provideFixture) => provideFixture(new PreviewControls(page)),
