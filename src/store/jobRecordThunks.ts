@@ -1,3 +1,4 @@
+import { applyJobUpdate, type JobUpdate } from '../domain/job/applyJobUpdate';
 import type { JobRecord } from '../domain/job/jobRecord';
 import type { PlaintextFile } from '../storage/encryptedFiles';
 import type { StoredJob } from '../storage/JobRepository';
@@ -30,7 +31,7 @@ export function loadJobRecord(jobId: string): AppThunk<Promise<JobRecord>> {
  */
 export function updateJobRecord(
   jobId: string,
-  update: (record: JobRecord) => JobRecord,
+  update: JobUpdate,
   newFiles: readonly PlaintextFile[] = [],
 ): AppThunk<Promise<JobRecord>> {
   return (dispatch, getState, { services, storage }) =>
@@ -41,9 +42,7 @@ export function updateJobRecord(
       if (base.isFallback && !selectLoadedJob(getState(), jobId)) {
         throw new UnreadableJobError(jobId);
       }
-      const updatedRecord = update(base.record);
-      const updatedAt = services.clock.getCurrentTime().timeUtc;
-      const record = { ...updatedRecord, job: { ...updatedRecord.job, updatedAt } };
+      const record = applyJobUpdate(base.record, update, services.clock.getCurrentTime().timeMs);
       dispatch(jobSaved(await jobs.saveJob({ record, files: newFiles }, base)));
       return record;
     });

@@ -1,11 +1,93 @@
+import { isEqual } from 'es-toolkit';
 import type { JobRecord } from './jobRecord';
+import { ENTRY_LIST_NAMES, indexById, type RecordEntry } from './recordEntries';
 
-// The keys of `editClocks` are "<entry id>" for when an entry was added, "<entry id>.<field>" or
-// "job.<field>" for when a field was last edited, and `BASE_KEY`.
+// The keys of `JobRecord.editClocks`. An owner is the job or an entry of one of its lists.
+//   <entry id>          when the entry was added, which decides its index after a merge
+//   <owner id>.<field>  when the field was last edited
+//   <owner id>.*        every field of an owner that format version 1 stored
 
-/** The clock of every field of a migrated record that has not been edited since. */
-const BASE_KEY = 'base';
+export type EditClocks = JobRecord['editClocks'];
 
+/** Returns 0 for a field that has its initial value. */
+export function getFieldClock(editClocks: EditClocks, ownerId: string, field: string): number {
+  return Math.max(editClocks[`${ownerId}.${field}`] ?? 0, editClocks[`${ownerId}.*`] ?? 0);
+}
+
+/** Combines the clocks of two copies, and drops those of owners outside `ownerIds`. */
+export function mergeEditClocks(
+  left: EditClocks,
+  right: EditClocks,
+  ownerIds: ReadonlySet<string>,
+): EditClocks {
+  const editClocks: EditClocks = {};
+  for (const [key, clock] of [...Object.entries(left), ...Object.entries(right)]) {
+    const [ownerId = '', field] = key.split('.');
+    // The minimum keeps an entry ahead of every entry that followed it in either copy.
+    const selectClock = field === undefined ? Math.min : Math.max;
+    if (ownerIds.has(ownerId)) editClocks[key] = selectClock(editClocks[key] ?? clock, clock);
+  }
+  return editClocks;
+}
+
+/** Gives a version 1 record its clocks: `updatedAt` for each field, and a rising time for each list. */
 export function initializeEditClocks(record: JobRecord): JobRecord {
-  return { ...record, editClocks: { [BASE_KEY]: Date.parse(record.job.updatedAt) } };
+  const { job, photos, readings, changeOrders, signatures, certificates } = record;
+  const timedLists = [
+    photos.map(({ id, stamp }) => ({ id, timeUtc: stamp.capturedAtUtc })),
+    readings.map(({ id, takenAtUtc }) => ({ id, timeUtc: takenAtUtc })),
+    changeOrders.map(({ id, createdAt }) => ({ id, timeUtc: createdAt })),
+    signatures.map(({ id, payload }) => ({ id, timeUtc: payload.signedAtUtc })),
+    certificates.map(({ id, payload }) => ({ id, timeUtc: payload.issuedAtUtc })),
+  ];
+  const updatedAtMs = Date.parse(job.updatedAt);
+  const editClocks = { [`${job.id}.*`]: updatedAtMs };
+  for (const entries of timedLists) {
+    let clock = 0;
+    for (const { id, timeUtc } of entries) {
+      clock = Math.max(clock + 1, Date.parse(timeUtc));
+      editClocks[id] = clock;
+      editClocks[`${id}.*`] = updatedAtMs;
+    }
+  }
+  return { ...record, editClocks };
+}
+
+function listEditedKeys(previousOwner: RecordEntry, owner: RecordEntry): string[] {
+  if (previousOwner === owner) return [];
+  return (Object.keys(owner) as (keyof RecordEntry)[])
+    .filter((field) => !isEqual(previousOwner[field], owner[field]))
+    .map((field) => `${owner.id}.${field}`);
+}
+
+/**
+ * Gives each difference from `previousRecord` its edit clock or its tombstone. The clock is a hybrid
+ * logical clock: `timeMs`, unless the record already holds a later value.
+ */
+export function recordEdits(
+  previousRecord: JobRecord,
+  record: JobRecord,
+  timeMs: number,
+): JobRecord {
+  const editedKeys = listEditedKeys(previousRecord.job, record.job);
+  const deletedIds = new Set(previousRecord.deletedIds);
+  for (const listName of ENTRY_LIST_NAMES) {
+    const removedEntries = indexById<RecordEntry>(previousRecord[listName]);
+    for (const entry of record[listName]) {
+      const previousEntry = removedEntries.get(entry.id);
+      editedKeys.push(...(previousEntry ? listEditedKeys(previousEntry, entry) : [entry.id]));
+      removedEntries.delete(entry.id);
+      // A merge can keep an entry despite its tombstone. From the next edit it counts as present.
+      deletedIds.delete(entry.id);
+    }
+    for (const id of removedEntries.keys()) deletedIds.add(id);
+  }
+
+  const editClocks = { ...previousRecord.editClocks };
+  const firstClock = Object.values(editClocks).reduce(
+    (highest, clock) => Math.max(highest, clock + 1),
+    timeMs,
+  );
+  editedKeys.forEach((key, index) => (editClocks[key] = firstClock + index));
+  return { ...record, deletedIds: [...deletedIds].sort(), editClocks };
 }

@@ -3,12 +3,13 @@ import { compact, pick } from 'es-toolkit';
 import type { CurrencyCode } from '../money/currency';
 import type { Trade } from '../profile/trade';
 import type { Language } from '../text/language';
+import { defineMessage, type Message } from '../text/translation';
 import type { IsoDate } from '../time';
 
 export const JOB_STATUS_LABELS = {
-  open: 'Open',
-  completed: 'Completed',
-  certified: 'Certified',
+  open: defineMessage('[status] Open'),
+  completed: defineMessage('[status] Completed'),
+  certified: defineMessage('Certified'),
 } as const;
 
 export type JobStatus = keyof typeof JOB_STATUS_LABELS;
@@ -30,6 +31,21 @@ export interface JobDetails {
   /** Private to the contractor: never printed or sealed. */
   notes: string;
 }
+
+export const JOB_TEXT_FIELD_LABELS = {
+  clientName: defineMessage('Client name'),
+  clientPhone: defineMessage('Client phone'),
+  clientEmail: defineMessage('Client e-mail'),
+  title: defineMessage('Job title'),
+  siteLabel: defineMessage('Site label'),
+  address: defineMessage('Site address'),
+  reference: defineMessage('Reference'),
+  notes: defineMessage('Notes'),
+} satisfies Partial<Record<keyof JobDetails, Message>>;
+
+export const JOB_TEXT_FIELDS = Object.keys(
+  JOB_TEXT_FIELD_LABELS,
+) as (keyof typeof JOB_TEXT_FIELD_LABELS)[];
 
 export interface Job extends JobDetails {
   id: string;
