@@ -6,12 +6,12 @@ import type {
 } from '../domain/changeOrder/changeOrderContent';
 import type { JobRecord } from '../domain/job/jobRecord';
 import type { PaperSize } from '../domain/pdf/paperSize';
-import type { DisplayFormat } from '../domain/photo/stampText';
+import type { StampOptions } from '../domain/photo/stampText';
 import type { Business } from '../domain/profile/profile';
 import type { Signature, SignatureInput } from '../domain/signature/signature';
 import type { IsoDate } from '../domain/time';
 
-export interface DocumentOptions extends DisplayFormat {
+export interface DocumentOptions extends StampOptions {
   paperSize: PaperSize;
   /** Data URIs of upright JPEGs, by photo id. A photo without an entry prints as a labelled box. */
   photoUris: ReadonlyMap<string, string>;

@@ -2,15 +2,22 @@ import { html, type SafeHtml } from '@remix-run/html-template';
 import { chunk } from 'es-toolkit';
 
 import type { DisplayFormat } from '../domain/photo/stampText';
-import { type EnvReading, isMarginUnsafe } from '../domain/reading/reading';
+import { hasCondensationRisk, type LoggedReading } from '../domain/reading/reading';
 import { formatMargin, formatTemperature } from '../domain/reading/temperature';
+import { getTranslator } from '../domain/text/translation';
 import { formatLocalTime } from '../domain/time';
 import { renderSection } from './parts/blockFlow';
 
 /** WebKit does not repeat a table's header on the next page, so a long log is several tables. */
 const READINGS_PER_TABLE = 18;
 
-function renderRow(reading: EnvReading, { locale, tempUnit }: DisplayFormat): SafeHtml {
+function formatNote(reading: LoggedReading, locale: string): string {
+  const t = getTranslator(locale);
+  if (reading.isInvalid) return t('Entered in error');
+  return hasCondensationRisk(reading) ? t('Condensation risk') : '';
+}
+
+function renderRow(reading: LoggedReading, { locale, tempUnit }: DisplayFormat): SafeHtml {
   const margin = formatMargin(reading.marginC, tempUnit);
   return html`<tr>
     <td>${formatLocalTime(reading.takenAtUtc, reading.utcOffsetMinutes, locale)}</td>
@@ -20,11 +27,11 @@ function renderRow(reading: EnvReading, { locale, tempUnit }: DisplayFormat): Sa
     <td class="amount">${formatTemperature(reading.surfaceC, tempUnit)}</td>
     <td class="amount">${formatTemperature(reading.dewPointC, tempUnit)}</td>
     <td class="amount">${margin}</td>
-    <td class="warning">${isMarginUnsafe(reading.marginC) ? 'Condensation risk' : ''}</td>
+    <td class="${reading.isInvalid ? 'secondary' : 'warning'}">${formatNote(reading, locale)}</td>
   </tr>`;
 }
 
-function renderTable(readings: readonly EnvReading[], format: DisplayFormat): SafeHtml {
+function renderTable(readings: readonly LoggedReading[], format: DisplayFormat): SafeHtml {
   return html`<table class="readings">
     <thead>
       <tr>
@@ -45,7 +52,7 @@ function renderTable(readings: readonly EnvReading[], format: DisplayFormat): Sa
 }
 
 export function renderReadingsSection(
-  readings: readonly EnvReading[],
+  readings: readonly LoggedReading[],
   format: DisplayFormat,
 ): SafeHtml | null {
   const tables = chunk(readings, READINGS_PER_TABLE).map((rows) => renderTable(rows, format));

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { calculateDewPointResult, type EnvReading } from '../../src/domain/reading/reading';
+import { calculateDewPointResult, type LoggedReading } from '../../src/domain/reading/reading';
 import { TIME_UTC, UTC_OFFSET_MINUTES } from './constants';
 
-export function buildReading(overrides: Partial<EnvReading> = {}): EnvReading {
+export function buildReading(overrides: Partial<LoggedReading> = {}): LoggedReading {
   const reading = {
     id: randomUUID(),
     label: '',
@@ -12,6 +12,7 @@ export function buildReading(overrides: Partial<EnvReading> = {}): EnvReading {
     surfaceC: 18,
     takenAtUtc: TIME_UTC,
     utcOffsetMinutes: UTC_OFFSET_MINUTES,
+    isInvalid: false,
     ...overrides,
   };
   return { ...calculateDewPointResult(reading), ...reading };

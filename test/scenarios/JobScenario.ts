@@ -12,7 +12,6 @@ import type { Photo, PhotoKind, ShutterValues } from '../../src/domain/photo/pho
 import { isPairComplete, listPhotoPairs } from '../../src/domain/photo/photoPair';
 import type { EnvReading, Measurements } from '../../src/domain/reading/reading';
 import type { Signature, SignatureInput } from '../../src/domain/signature/signature';
-import { keepPhoto, preparePhoto } from '../../src/features/capture/captureThunks';
 import { issueCertificate } from '../../src/features/certificates/issueCertificate';
 import { createChangeOrder } from '../../src/features/changeOrders/changeOrderThunks';
 import { signChangeOrders } from '../../src/features/changeOrders/signing/signingThunks';
@@ -22,6 +21,7 @@ import { getToday } from '../../src/services/systemClock';
 import type { AppStore } from '../../src/store/createAppStore';
 import { loadJobRecord } from '../../src/store/jobRecordThunks';
 import { createJob } from '../../src/store/jobThunks';
+import { keepPhoto, preparePhoto } from '../../src/store/newPhotoThunks';
 import { selectKeyFingerprint, selectProfile } from '../../src/store/sessionSlice';
 import { buildTerms } from '../builders/buildChangeOrder';
 import { buildJobDetails } from '../builders/buildJob';

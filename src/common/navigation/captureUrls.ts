@@ -10,6 +10,11 @@ export function getAfterCaptureUrl(jobId: string, pairId: string): Href {
   return { pathname, params: { jobId, kind: 'after', pairId } };
 }
 
+/** "Shoot Afters": walks through the pairs that have no After photo, in order. */
+export function getShootAftersUrl(jobId: string): Href {
+  return { pathname, params: { jobId, kind: 'after' } };
+}
+
 /** The photo is stored under `photoId`. */
 export function getUnexpectedCaptureUrl(jobId: string, photoId: string): Href {
   return { pathname, params: { jobId, kind: 'unexpected', photoId } };

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { type Photo, PHOTO_KIND_LABELS } from '../../domain/photo/photo';
-import { type DisplayFormat, listStampRows } from '../../domain/photo/stampText';
+import { listStampRows, type StampOptions } from '../../domain/photo/stampText';
 import { formatFingerprintLines, formatShortHash } from '../../domain/seal';
 import { type Detail, DetailList } from '../../ui/DetailList';
 import { Header } from '../../ui/Header';
@@ -12,8 +12,8 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { colors, spacing } from '../../ui/theme';
-import { useDisplayFormat } from '../locale/localeHooks';
 import { SealStatusNotice } from './SealStatusNotice';
+import { useStampOptions } from './useStampOptions';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface PhotoViewerProps {
@@ -25,9 +25,9 @@ interface PhotoViewerProps {
   children?: ReactNode;
 }
 
-function listPhotoDetails({ stamp, seal }: Photo, displayFormat: DisplayFormat): Detail[] {
+function listPhotoDetails({ stamp, seal }: Photo, stampOptions: StampOptions): Detail[] {
   return [
-    ...listStampRows(stamp, displayFormat),
+    ...listStampRows(stamp, stampOptions),
     { label: 'Size', value: `${stamp.widthPx} × ${stamp.heightPx} px` },
     { label: 'Seal', value: formatShortHash(seal.sealHash), isCode: true },
     { label: 'Key', value: formatFingerprintLines(stamp.keyFingerprint), isCode: true },
@@ -36,7 +36,7 @@ function listPhotoDetails({ stamp, seal }: Photo, displayFormat: DisplayFormat):
 
 /** A screen with a zoomable photo, the result of its seal check and its full stamp. */
 export function PhotoViewer({ photo, onBack, action, children }: PhotoViewerProps): ReactNode {
-  const displayFormat = useDisplayFormat();
+  const stampOptions = useStampOptions();
   const [isEnlarged, setIsEnlarged] = useState(false);
   return (
     <Screen
@@ -71,7 +71,7 @@ export function PhotoViewer({ photo, onBack, action, children }: PhotoViewerProp
         <SealStatusNotice photo={photo} />
         {children}
         <Section title="Stamp">
-          <DetailList details={listPhotoDetails(photo, displayFormat)} />
+          <DetailList details={listPhotoDetails(photo, stampOptions)} />
         </Section>
       </ScrollView>
     </Screen>

@@ -2,6 +2,7 @@ import type { DocumentOptions } from '../../documents/documentInputs';
 import type { PrintFormat } from '../../domain/certificate/certificate';
 import type { JobRecord } from '../../domain/job/jobRecord';
 import type { Photo, PhotoSnapshot } from '../../domain/photo/photo';
+import type { LoggedReading } from '../../domain/reading/reading';
 
 /** Roughly the printed area of each kind of photo. Bytes are shared in this proportion. */
 export const PHOTO_WEIGHTS = {
@@ -21,6 +22,8 @@ export interface WeightedPhoto {
 export interface PrintableDocument {
   /** Exactly the photos that `renderHtml` shows, each once. */
   photos: WeightedPhoto[];
+  /** The job's log, which says whether a stamp's reading was entered in error. */
+  readings: readonly LoggedReading[];
   /** By default the current settings. An issued certificate keeps its own. */
   printFormat?: PrintFormat;
   renderHtml: (options: DocumentOptions) => string;

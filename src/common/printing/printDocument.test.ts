@@ -12,6 +12,7 @@ import { printDocument } from './printDocument';
 function createPrintable(photos: Photo[]): PrintableDocument {
   return {
     photos: photos.map((photo) => ({ photo, weight: 4 })),
+    readings: [],
     renderHtml: ({ photoUris }) =>
       [...photoUris.values()].map((uri) => uri.slice(uri.indexOf(',') + 1)).join('\n'),
   };

@@ -1,4 +1,5 @@
 import type { PrintFormat } from '../../domain/certificate/certificate';
+import { collectInvalidReadingIds } from '../../domain/reading/reading';
 import { createJpegDataUri } from '../../services/dataUri';
 import type { TaskMonitor } from '../../services/TaskMonitor';
 import type { AppThunk } from '../../store/createAppStore';
@@ -26,7 +27,8 @@ export function renderDocument(
         createJpegDataUri(services.codecs, jpegBytes),
       ]),
     );
-    return printable.renderHtml({ ...printFormat, photoUris });
+    const invalidReadingIds = collectInvalidReadingIds(printable.readings);
+    return printable.renderHtml({ ...printFormat, invalidReadingIds, photoUris });
   };
 }
 

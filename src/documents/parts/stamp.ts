@@ -1,16 +1,16 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
 import type { PhotoStamp } from '../../domain/photo/photo';
-import { type DisplayFormat, listStampRows } from '../../domain/photo/stampText';
+import { listStampRows, type StampOptions, type StampRowId } from '../../domain/photo/stampText';
 
 /** Rows that share a line with the row before them when both fit. A warning never does. */
-const TRAILING_ROW_LABELS = ['Accuracy', 'Tilt', 'Surface', 'Margin'];
-const SHORT_STAMP_LABELS = ['Local time', 'GPS'];
+const TRAILING_ROW_IDS: StampRowId[] = ['accuracy', 'tilt', 'lens', 'surface', 'margin'];
+const SHORT_STAMP_ROW_IDS: StampRowId[] = ['localTime', 'position'];
 
-export function renderFullStamp(stamp: PhotoStamp, format: DisplayFormat): SafeHtml {
-  const rows = listStampRows(stamp, format).map(
-    ({ label, value, isWarning }) =>
-      html`<div class="${TRAILING_ROW_LABELS.includes(label) && !isWarning ? 'trailing' : ''}">
+export function renderFullStamp(stamp: PhotoStamp, options: StampOptions): SafeHtml {
+  const rows = listStampRows(stamp, options).map(
+    ({ id, label, value, isWarning }) =>
+      html`<div class="${TRAILING_ROW_IDS.includes(id) && !isWarning ? 'trailing' : ''}">
         <dt>${label}</dt>
         <dd class="${isWarning ? 'warning' : ''}">${value}</dd>
       </div>`,
@@ -19,11 +19,10 @@ export function renderFullStamp(stamp: PhotoStamp, format: DisplayFormat): SafeH
 }
 
 /** Renders the time and position, and the position's accuracy only when it is low. */
-export function renderShortStamp(stamp: PhotoStamp, format: DisplayFormat): SafeHtml[] {
-  return listStampRows(stamp, format)
+export function renderShortStamp(stamp: PhotoStamp, options: StampOptions): SafeHtml[] {
+  return listStampRows(stamp, options)
     .filter(
-      ({ label, isWarning }) =>
-        SHORT_STAMP_LABELS.includes(label) || (label === 'Accuracy' && isWarning),
+      ({ id, isWarning }) => SHORT_STAMP_ROW_IDS.includes(id) || (id === 'accuracy' && isWarning),
     )
     .map(
       ({ value, isWarning }) =>

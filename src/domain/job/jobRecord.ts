@@ -8,7 +8,7 @@ import type {
 } from '../changeOrder/changeOrderContent';
 import type { Payment } from '../payment/payment';
 import type { Photo } from '../photo/photo';
-import type { EnvReading } from '../reading/reading';
+import type { LoggedReading } from '../reading/reading';
 import type { Signature } from '../signature/signature';
 import type { Job } from './job';
 
@@ -16,7 +16,7 @@ import type { Job } from './job';
 export interface JobRecord {
   job: Job;
   photos: Photo[];
-  readings: EnvReading[];
+  readings: LoggedReading[];
   changeOrders: ChangeOrder[];
   signatures: Signature[];
   /** What change-order signatures cover, by hash. A certificate holds its own content. */

@@ -1,4 +1,5 @@
 import type { ChangeOrder } from '../changeOrder/changeOrder';
+import type { EnvReading } from '../reading/reading';
 import { initializeEditClocks } from './editClocks';
 import type { Job } from './job';
 import type { JobRecord } from './jobRecord';
@@ -9,9 +10,10 @@ interface Version1ChangeOrder extends Omit<ChangeOrder, 'cancellation'> {
 
 interface Version1JobRecord extends Pick<
   JobRecord,
-  'photos' | 'readings' | 'signatures' | 'signedContents' | 'certificates'
+  'photos' | 'signatures' | 'signedContents' | 'certificates'
 > {
   job: Omit<Job, 'clientLanguage' | 'isArchived'>;
+  readings: EnvReading[];
   changeOrders: Version1ChangeOrder[];
 }
 
@@ -33,6 +35,7 @@ export function migrateJobRecord(record: StoredJobRecord): JobRecord {
   return initializeEditClocks({
     ...record,
     job: { ...record.job, clientLanguage: 'en', isArchived: false },
+    readings: record.readings.map((reading) => ({ ...reading, isInvalid: false })),
     changeOrders: record.changeOrders.map(migrateChangeOrder),
     attachments: [],
     deliveries: [],

@@ -72,7 +72,10 @@ describe('createShutterValues', () => {
   it('includes a reading that is 59 minutes old', () => {
     const reading = buildReading({ takenAtUtc: '2027-03-01T14:01:00.000Z' });
 
-    expect(createValues({ readings: [reading] }).reading).toBe(reading);
+    expect(createValues({ readings: [reading] }).reading).toEqual({
+      ...reading,
+      isInvalid: undefined,
+    });
   });
 
   it('omits a reading that is 60 minutes old', () => {

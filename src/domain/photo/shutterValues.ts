@@ -3,7 +3,7 @@ import { round } from 'es-toolkit';
 import { UNKNOWN_POSE } from '../pose/cameraPose';
 import { findCurrentEstimate, type PoseEstimate } from '../pose/poseEstimate';
 import type { PositionFix } from '../pose/sensorSamples';
-import { type EnvReading, findCurrentReading } from '../reading/reading';
+import { createReadingSnapshot, findCurrentReading, type LoggedReading } from '../reading/reading';
 import { formatIsoTime } from '../time';
 import type { Photo, ShutterValues, StampPose, StampPosition } from './photo';
 
@@ -19,7 +19,7 @@ export interface ShutterInputs {
   fix: PositionFix | null;
   poseEstimate: PoseEstimate | null;
   zoom: number;
-  readings: readonly EnvReading[];
+  readings: readonly LoggedReading[];
 }
 
 /** Returns `fix` if it is recent enough at `timeMs` to be sealed. */
@@ -56,13 +56,14 @@ function roundPose({ headingDeg, headingAxis, pitchDeg, rollDeg }: StampPose): S
 /** Returns the values to seal for a shutter press at `timeMs`. A stale input is sealed as null. */
 export function createShutterValues(inputs: ShutterInputs): ShutterValues {
   const { timeMs, utcOffsetMinutes, fix, poseEstimate, zoom, readings } = inputs;
+  const reading = findCurrentReading(readings, timeMs);
   return {
     capturedAtUtc: formatIsoTime(timeMs),
     utcOffsetMinutes,
     ...createStampPosition(findCurrentFix(fix, timeMs)),
     ...roundPose(findCurrentEstimate(poseEstimate, timeMs)?.stampPose ?? UNKNOWN_POSE),
     zoom,
-    reading: findCurrentReading(readings, timeMs),
+    reading: reading && createReadingSnapshot(reading),
   };
 }
 

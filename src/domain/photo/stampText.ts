@@ -1,11 +1,23 @@
-import { type EnvReading, isMarginUnsafe } from '../reading/reading';
-import { formatMargin, formatTemperature, type TempUnit } from '../reading/temperature';
+import { calculateReadingAgeMinutes } from '../reading/reading';
+import { listReadingRows, type ReadingRow } from '../reading/readingText';
+import type { TempUnit } from '../reading/temperature';
+import { defineMessage, getTranslator, type Translator } from '../text/translation';
 import { formatLocalTime, formatUtcTime } from '../time';
 import type { ShutterValues, StampPose, StampPosition } from './photo';
 
 export const ACCURACY_WARNING_THRESHOLD_M = 50;
 
-const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
+const NORTH = defineMessage('[compass] N');
+const COMPASS_POINTS = [
+  NORTH,
+  defineMessage('[compass] NE'),
+  defineMessage('[compass] E'),
+  defineMessage('[compass] SE'),
+  defineMessage('[compass] S'),
+  defineMessage('[compass] SW'),
+  defineMessage('[compass] W'),
+  defineMessage('[compass] NW'),
+];
 
 export interface DisplayFormat {
   /** A BCP 47 language tag. */
@@ -13,7 +25,25 @@ export interface DisplayFormat {
   tempUnit: TempUnit;
 }
 
+export interface StampOptions extends DisplayFormat {
+  /** From `collectInvalidReadingIds`. A stamp that holds one of these readings shows no warning for it. */
+  invalidReadingIds: ReadonlySet<string>;
+}
+
+export type StampRowId =
+  | 'localTime'
+  | 'utcTime'
+  | 'position'
+  | 'accuracy'
+  | 'heading'
+  | 'tilt'
+  | 'lens'
+  | 'reading'
+  | ReadingRow['id'];
+
 export interface StampRow {
+  /** The same in every language. */
+  id: StampRowId;
   label: string;
   value: string;
   /** `value` also states the problem in words. */
@@ -21,9 +51,10 @@ export interface StampRow {
 }
 
 /** "92° E". */
-export function formatHeading(headingDeg: number): string {
-  const compassPoint = COMPASS_POINTS[Math.round(headingDeg / 45) % COMPASS_POINTS.length] ?? '';
-  return `${Math.round(headingDeg) % 360}° ${compassPoint}`;
+export function formatHeading(headingDeg: number, locale: string): string {
+  const t = getTranslator(locale);
+  const compassPoint = COMPASS_POINTS[Math.round(headingDeg / 45)] ?? NORTH;
+  return `${Math.round(headingDeg) % 360}° ${t(compassPoint)}`;
 }
 
 /** "±5 m". Rounded up, so the text never claims more than the fix. */
@@ -31,65 +62,101 @@ export function formatAccuracy(accuracyM: number): string {
   return `±${Math.ceil(accuracyM)} m`;
 }
 
-function listPositionRows({ lat, lng, accuracyM, isLocationMocked }: StampPosition): StampRow[] {
+function listPositionRows(position: StampPosition, locale: string): StampRow[] {
+  const t = getTranslator(locale);
+  const { lat, lng, accuracyM, isLocationMocked } = position;
+  const positionRow = { id: 'position', label: t('GPS') } as const;
   if (lat === null || lng === null || accuracyM === null) {
-    return [{ label: 'GPS', value: 'location unavailable', isWarning: true }];
+    return [{ ...positionRow, value: t('location unavailable'), isWarning: true }];
   }
+  const accuracyRow = { id: 'accuracy', label: t('Accuracy') } as const;
   const coordinates = `${lat.toFixed(6)}, ${lng.toFixed(6)}`;
   const accuracy = formatAccuracy(accuracyM);
   return [
     isLocationMocked
-      ? { label: 'GPS', value: `${coordinates} (mock location)`, isWarning: true }
-      : { label: 'GPS', value: coordinates },
+      ? {
+          ...positionRow,
+          value: t('{coordinates} (mock location)', { coordinates }),
+          isWarning: true,
+        }
+      : { ...positionRow, value: coordinates },
     accuracyM > ACCURACY_WARNING_THRESHOLD_M
-      ? { label: 'Accuracy', value: `${accuracy} (low accuracy)`, isWarning: true }
-      : { label: 'Accuracy', value: accuracy },
+      ? { ...accuracyRow, value: t('{accuracy} (low accuracy)', { accuracy }), isWarning: true }
+      : { ...accuracyRow, value: accuracy },
   ];
 }
 
-function listPoseRows({ headingDeg, headingAxis, pitchDeg, rollDeg }: StampPose): StampRow[] {
-  const axisNote = headingAxis === 'topEdge' ? ', top edge' : '';
-  const heading =
-    headingDeg === null ? 'unavailable' : `${formatHeading(headingDeg)} magnetic${axisNote}`;
-  const headingRow = { label: 'Heading', value: heading };
+function formatStampHeading({ headingDeg, headingAxis }: StampPose, locale: string): string {
+  const t = getTranslator(locale);
+  if (headingDeg === null) return t('[heading] unavailable');
+  const heading = formatHeading(headingDeg, locale);
+  return headingAxis === 'topEdge'
+    ? t('{heading} magnetic, top edge', { heading })
+    : t('{heading} magnetic', { heading });
+}
+
+function formatPitch(pitchDeg: number, t: Translator): string {
+  const angleDeg = Math.round(Math.abs(pitchDeg));
+  if (angleDeg === 0) return t('[tilt] level');
+  return pitchDeg > 0 ? t('{angleDeg}° up', { angleDeg }) : t('{angleDeg}° down', { angleDeg });
+}
+
+function listPoseRows(pose: StampPose, locale: string): StampRow[] {
+  const t = getTranslator(locale);
+  const { pitchDeg, rollDeg } = pose;
+  const headingRow: StampRow = {
+    id: 'heading',
+    label: t('Heading'),
+    value: formatStampHeading(pose, locale),
+  };
   if (pitchDeg === null) return [headingRow];
 
-  const tiltDeg = Math.round(Math.abs(pitchDeg));
-  const direction = pitchDeg > 0 ? 'up' : 'down';
-  const tilt = tiltDeg === 0 ? 'level' : `${tiltDeg}° ${direction}`;
-  const roll = rollDeg === null ? '' : `, roll ${Math.round(rollDeg)}°`;
-  return [headingRow, { label: 'Tilt', value: tilt + roll }];
+  const pitch = formatPitch(pitchDeg, t);
+  const tilt =
+    rollDeg === null
+      ? pitch
+      : t('{pitch}, roll {rollDeg}°', { pitch, rollDeg: Math.round(rollDeg) });
+  return [headingRow, { id: 'tilt', label: t('Tilt'), value: tilt }];
 }
 
-export function listReadingRows(reading: EnvReading | null, tempUnit: TempUnit): StampRow[] {
-  if (!reading) return [{ label: 'Reading', value: 'no current reading' }];
-  const margin = formatMargin(reading.marginC, tempUnit);
-  return [
-    {
-      label: 'Air',
-      value: `${formatTemperature(reading.ambientC, tempUnit)}, ${reading.rhPct}% RH`,
-    },
-    { label: 'Surface', value: formatTemperature(reading.surfaceC, tempUnit) },
-    { label: 'Dew point', value: formatTemperature(reading.dewPointC, tempUnit) },
-    isMarginUnsafe(reading.marginC)
-      ? { label: 'Margin', value: `${margin} (condensation risk)`, isWarning: true }
-      : { label: 'Margin', value: margin },
-  ];
+function listLensRows({ lens }: ShutterValues, locale: string): StampRow[] {
+  const t = getTranslator(locale);
+  return lens === 'ultraWide'
+    ? [{ id: 'lens', label: t('Lens'), value: t('0.5× ultra wide') }]
+    : [];
+}
+
+function listSealedReadingRows(
+  { reading, capturedAtUtc }: ShutterValues,
+  options: StampOptions,
+): StampRow[] {
+  const t = getTranslator(options.locale);
+  const statusRow = { id: 'reading', label: t('Reading') } as const;
+  if (!reading) return [{ ...statusRow, value: t('no current reading') }];
+
+  const isInvalid = options.invalidReadingIds.has(reading.id);
+  const status = isInvalid
+    ? t('entered in error')
+    : t('{minuteCount, plural, =0 {just before the photo} other {# min before the photo}}', {
+        minuteCount: calculateReadingAgeMinutes(reading, Date.parse(capturedAtUtc)),
+      });
+  return [{ ...statusRow, value: status }, ...listReadingRows({ ...reading, isInvalid }, options)];
 }
 
 /** Lists the full stamp as text, for screens and documents alike. */
-export function listStampRows(
-  stamp: ShutterValues,
-  { locale, tempUnit }: DisplayFormat,
-): StampRow[] {
+export function listStampRows(stamp: ShutterValues, options: StampOptions): StampRow[] {
+  const { locale } = options;
+  const t = getTranslator(locale);
   return [
     {
-      label: 'Local time',
+      id: 'localTime',
+      label: t('Local time'),
       value: formatLocalTime(stamp.capturedAtUtc, stamp.utcOffsetMinutes, locale),
     },
-    { label: 'UTC time', value: formatUtcTime(stamp.capturedAtUtc) },
-    ...listPositionRows(stamp),
-    ...listPoseRows(stamp),
-    ...listReadingRows(stamp.reading, tempUnit),
+    { id: 'utcTime', label: t('UTC time'), value: formatUtcTime(stamp.capturedAtUtc) },
+    ...listPositionRows(stamp, locale),
+    ...listPoseRows(stamp, locale),
+    ...listLensRows(stamp, locale),
+    ...listSealedReadingRows(stamp, options),
   ];
 }

@@ -37,10 +37,10 @@ const DIRECTION_ICONS: Record<HintDirection, IconComponent> = {
 
 /** The live heading is derived from `deltaDeg`, so the three numbers agree and change together. */
 function formatHeadings(beforeHeadingDeg: number, deltaDeg: number | undefined): string {
-  const beforeText = `Before ${formatHeading(beforeHeadingDeg)}`;
+  const beforeText = `Before ${formatHeading(beforeHeadingDeg, 'en-US')}`;
   if (deltaDeg === undefined) return beforeText;
   const liveHeadingDeg = (beforeHeadingDeg - deltaDeg + 360) % 360;
-  return `${beforeText} · Now ${formatHeading(liveHeadingDeg)} · ${Math.abs(deltaDeg)}° off`;
+  return `${beforeText} · Now ${formatHeading(liveHeadingDeg, 'en-US')} · ${Math.abs(deltaDeg)}° off`;
 }
 
 function HintChip({ direction, text }: AimingHint): ReactNode {

@@ -5,9 +5,9 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useAsyncAction } from '../../common/async/useAsyncAction';
 import { useJobRecord } from '../../common/job/JobRecordContext';
-import { useDisplayFormat } from '../../common/locale/localeHooks';
 import { navigateBack } from '../../common/navigation/routes';
 import { useDiscardGuard } from '../../common/navigation/useDiscardGuard';
+import { useStampOptions } from '../../common/photo/useStampOptions';
 import { PHOTO_KIND_LABELS } from '../../domain/photo/photo';
 import { listStampRows } from '../../domain/photo/stampText';
 import { formatShortHash } from '../../domain/seal';
@@ -29,7 +29,7 @@ const MAX_IMAGE_HEIGHT_FRACTION = 0.5;
 export function PhotoReview({ review }: { review: PhotoUnderReview }): ReactNode {
   const { stamp, seal } = review.photo;
   const { job } = useJobRecord();
-  const displayFormat = useDisplayFormat();
+  const displayFormat = useStampOptions();
   const { width, height } = useWindowDimensions();
   const { discardDialog, allowLeaving } = useDiscardGuard(true, 'This photo has not been saved.');
   const keep = useAsyncAction(async () => {

@@ -42,7 +42,9 @@ export function StampStrip(): ReactNode {
       </Row>
       <Row gap="xs">
         <Icon icon={Compass} color="textOnDark" size="iconSmall" />
-        <CameraText>{headingDeg === null ? 'No heading' : formatHeading(headingDeg)}</CameraText>
+        <CameraText>
+          {headingDeg === null ? 'No heading' : formatHeading(headingDeg, 'en-US')}
+        </CameraText>
       </Row>
       <CameraText>{timeText}</CameraText>
     </Row>

@@ -29,6 +29,6 @@ export function parseCaptureRequest(
   if (!paramsSchema.isValidSync(params)) return null;
   const { kind, pairId, photoId } = params;
   if (kind !== 'after') return { kind, before: null, photoId };
-  const pair = listPhotoPairs(photos).find(({ id }) => id === pairId);
+  const pair = listPhotoPairs(photos).find(({ id, after }) => (pairId ? id === pairId : !after));
   return pair ? { kind, before: pair.before, photoId } : null;
 }

@@ -7,8 +7,9 @@ import { createJpegDataUri } from '../../services/dataUri';
 import { useServices } from '../../services/ServicesContext';
 import { deleteTemporaryFile } from '../../storage/temporaryFiles';
 import { useAppDispatch } from '../../store/hooks';
+import { keepPhoto, type UnsavedPhoto } from '../../store/newPhotoThunks';
 import type { CaptureRequest } from './captureRequest';
-import { capturePhoto, keepPhoto, type UnsavedPhoto } from './captureThunks';
+import { capturePhoto } from './captureThunks';
 
 const CAPTURE_FAILURE_MESSAGE =
   'The photo was not taken. Check that the phone has free storage, then try again.';

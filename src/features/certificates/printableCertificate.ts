@@ -38,6 +38,7 @@ export function createPrintableCertificate(
       ...listWeightedPhotos(record, [beforePhoto, afterPhoto], PHOTO_WEIGHTS.certificatePair),
       ...listWeightedPhotos(record, firstChangeOrderPhotos, PHOTO_WEIGHTS.certifiedChangeOrder),
     ],
+    readings: record.readings,
     renderHtml: (options) => renderCertificateHtml(certificateDocument, options),
   };
 }

@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { useJobRecord } from '../../common/job/JobRecordContext';
 import { useDisplayFormat } from '../../common/locale/localeHooks';
 import { getJobUrl, navigateBack } from '../../common/navigation/routes';
-import { listReadingRows } from '../../domain/photo/stampText';
-import type { EnvReading } from '../../domain/reading/reading';
+import type { LoggedReading } from '../../domain/reading/reading';
+import { listReadingRows } from '../../domain/reading/readingText';
 import { formatLocalTime, formatUtcTime } from '../../domain/time';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -19,7 +19,7 @@ import { Screen } from '../../ui/Screen';
 import { Column } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
 
-function ReadingCard({ reading }: { reading: EnvReading }): ReactNode {
+function ReadingCard({ reading }: { reading: LoggedReading }): ReactNode {
   const { locale, tempUnit } = useDisplayFormat();
   return (
     <Card>
@@ -32,7 +32,7 @@ function ReadingCard({ reading }: { reading: EnvReading }): ReactNode {
           {formatUtcTime(reading.takenAtUtc)}
         </Text>
       </Column>
-      <DetailList details={listReadingRows(reading, tempUnit)} />
+      <DetailList details={listReadingRows(reading, { locale, tempUnit })} />
     </Card>
   );
 }

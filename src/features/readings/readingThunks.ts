@@ -22,7 +22,10 @@ export function saveReading(
       utcOffsetMinutes,
     };
     await dispatch(
-      updateJobRecord(jobId, (record) => ({ ...record, readings: [...record.readings, reading] })),
+      updateJobRecord(jobId, (record) => ({
+        ...record,
+        readings: [...record.readings, { ...reading, isInvalid: false }],
+      })),
     );
     return reading;
   };

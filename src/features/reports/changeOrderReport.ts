@@ -39,6 +39,7 @@ export function createChangeOrderReport(
   );
   return {
     photos: listWeightedPhotos(record, snapshots, PHOTO_WEIGHTS.changeOrder),
+    readings: record.readings,
     renderHtml: (options) => renderChangeOrderHtml(changeOrderDocument, options),
     message: createDocumentMessage({
       documentName: formatGroupNumbers(groups),

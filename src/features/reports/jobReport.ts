@@ -16,6 +16,7 @@ export function createJobReport(
   const reportDocument = { business, record, keyFingerprint, createdAtUtc, utcOffsetMinutes };
   return {
     photos: record.photos.map((photo) => ({ photo, weight: PHOTO_WEIGHTS.jobReport })),
+    readings: record.readings,
     renderHtml: (options) => renderJobReportHtml(reportDocument, options),
     message: createDocumentMessage({
       documentName: 'job report',

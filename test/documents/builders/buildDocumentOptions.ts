@@ -5,6 +5,7 @@ export function buildDocumentOptions(overrides: Partial<DocumentOptions> = {}): 
     locale: 'en-US',
     tempUnit: 'C',
     paperSize: 'letter',
+    invalidReadingIds: new Set(),
     photoUris: new Map(),
     ...overrides,
   };

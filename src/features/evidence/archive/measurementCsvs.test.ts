@@ -12,3 +12,9 @@ it.each([
 
   expect(formatTable(record)).toContain(',2.99,');
 });
+
+it('lists a reading that was entered in error without a condensation risk', () => {
+  const record = buildJobRecord({ readings: [buildReading({ marginC: -20, isInvalid: true })] });
+
+  expect(formatReadingsCsv(record)).toContain('-20,false,true');
+});

@@ -3,7 +3,7 @@ import { round } from 'es-toolkit';
 import type { JobRecord } from '../../../domain/job/jobRecord';
 import { PHOTO_KIND_LABELS } from '../../../domain/photo/photo';
 import { listPhotoPairs } from '../../../domain/photo/photoPair';
-import { isMarginUnsafe } from '../../../domain/reading/reading';
+import { collectInvalidReadingIds, hasCondensationRisk } from '../../../domain/reading/reading';
 import { roundDown } from '../../../domain/rounding';
 import { formatCsv } from '../../../domain/text/csv';
 import { getPhotoBasePath } from './archivePaths';
@@ -15,7 +15,8 @@ function roundMeasurement(value: number | null | undefined): number | null {
   return typeof value === 'number' ? round(value, DECIMAL_COUNT) : null;
 }
 
-export function formatPhotosCsv({ photos }: JobRecord): string {
+export function formatPhotosCsv({ photos, readings }: JobRecord): string {
+  const invalidReadingIds = collectInvalidReadingIds(readings);
   const pairNumbers = new Map(listPhotoPairs(photos).map(({ id }, index) => [id, index + 1]));
   return formatCsv(photos, {
     File: (photo, index) => `${getPhotoBasePath(photo, index)}.jpg`,
@@ -33,6 +34,8 @@ export function formatPhotosCsv({ photos }: JobRecord): string {
     'Relative humidity (%)': ({ stamp }) => stamp.reading?.rhPct,
     'Dew point margin (°C)': ({ stamp }) =>
       stamp.reading && roundDown(stamp.reading.marginC, DECIMAL_COUNT),
+    'Reading entered in error': ({ stamp }) =>
+      stamp.reading && invalidReadingIds.has(stamp.reading.id),
     'Seal hash': ({ seal }) => seal.sealHash,
     'Key fingerprint': ({ stamp }) => stamp.keyFingerprint,
   });
@@ -48,6 +51,7 @@ export function formatReadingsCsv({ readings }: JobRecord): string {
     'Surface (°C)': ({ surfaceC }) => roundMeasurement(surfaceC),
     'Dew point (°C)': ({ dewPointC }) => roundMeasurement(dewPointC),
     'Dew point margin (°C)': ({ marginC }) => roundDown(marginC, DECIMAL_COUNT),
-    'Condensation risk': ({ marginC }) => isMarginUnsafe(marginC),
+    'Condensation risk': hasCondensationRisk,
+    'Entered in error': ({ isInvalid }) => isInvalid,
   });
 }

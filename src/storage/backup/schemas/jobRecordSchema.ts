@@ -20,7 +20,7 @@ import {
 } from './fieldSchemas';
 import { jobSnapshotSchema } from './partySchemas';
 import { photoSchema } from './photoSchemas';
-import { readingSchema } from './readingSchema';
+import { loggedReadingSchema } from './readingSchema';
 import { storedPaymentSchema } from './storedPaymentSchema';
 import { storedSignatureSchema } from './storedSignatureSchema';
 
@@ -55,7 +55,7 @@ const editClocksSchema = mixed(
 export const jobRecordSchema: ObjectSchema<JobRecord> = object({
   job: jobSchema,
   photos: createListSchema(photoSchema),
-  readings: createListSchema(readingSchema),
+  readings: createListSchema(loggedReadingSchema),
   changeOrders: createListSchema(changeOrderSchema),
   signatures: createListSchema(storedSignatureSchema),
   signedContents: signedContentsSchema,

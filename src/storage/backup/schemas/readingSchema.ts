@@ -1,6 +1,6 @@
 import { object, type ObjectSchema } from 'yup';
-import type { EnvReading } from '../../../domain/reading/reading';
-import { dateSchema, numberSchema, textSchema } from './fieldSchemas';
+import type { EnvReading, LoggedReading } from '../../../domain/reading/reading';
+import { booleanSchema, dateSchema, numberSchema, textSchema } from './fieldSchemas';
 
 export const readingSchema: ObjectSchema<EnvReading> = object({
   id: textSchema,
@@ -13,3 +13,7 @@ export const readingSchema: ObjectSchema<EnvReading> = object({
   takenAtUtc: dateSchema,
   utcOffsetMinutes: numberSchema,
 }).defined();
+
+export const loggedReadingSchema: ObjectSchema<LoggedReading> = readingSchema.shape({
+  isInvalid: booleanSchema,
+});
