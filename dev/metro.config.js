@@ -7,6 +7,7 @@ const { addPrintRoute } = tsx.require('./server/printRoute.ts', __filename);
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
+config.resolver.assetExts.push('wasm');
 config.server.enhanceMiddleware = addPrintRoute;
 
 module.exports = config;

@@ -73,6 +73,11 @@ const WRAPPED_EXPORTS = [
     importNames: ['Image', 'ImageBackground'],
     message: 'Use ui/UncachedImage.',
   },
+  {
+    name: '@shopify/react-native-skia',
+    allowTypeImports: true,
+    message: 'Use withGraphics from imaging/graphics.',
+  },
   { name: 'react-native', importNames: ['Text'], message: 'Use ui/Text.' },
   { name: 'react-native', importNames: ['Alert'], message: 'Use ui/ConfirmDialog.' },
   {

@@ -44,6 +44,10 @@ export function createNodeServices(rootDirectory: string): Services {
     motion: { watchMotion: createUnsupported('motion.watchMotion') },
     images: {
       resizeJpeg,
+      async loadSkia() {
+        const { loadSkia } = await import('./loadSkia');
+        return loadSkia();
+      },
       captureView: createUnsupported('images.captureView'),
       clearCaches: createUnsupported('images.clearCaches'),
     },

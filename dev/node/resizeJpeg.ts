@@ -6,13 +6,17 @@ import type { Bytes } from '../../src/domain/bytes';
 import type { ResizeOptions } from '../../src/services/images';
 import { viewAsBytes } from './nodeCodecs';
 
-/** Implements `Images.resizeJpeg` with sharp. */
-export async function resizeJpeg(uri: string, options: ResizeOptions): Promise<Bytes> {
-  // sharp caches by path, so it is given the bytes: the file at `uri` may have been replaced.
-  const jpeg = await sharp(await readFile(fileURLToPath(uri)))
+export async function resizeJpegBytes(bytes: Uint8Array, options: ResizeOptions): Promise<Bytes> {
+  const jpeg = await sharp(bytes)
     .autoOrient()
     .resize(options.maxSidePx, options.maxSidePx, { fit: 'inside', withoutEnlargement: true })
     .jpeg({ quality: Math.round(options.quality * 100) })
     .toBuffer();
   return viewAsBytes(jpeg);
+}
+
+/** Implements `Images.resizeJpeg` with sharp. */
+export async function resizeJpeg(uri: string, options: ResizeOptions): Promise<Bytes> {
+  // sharp caches by path, so it is given the bytes: the file at `uri` may have been replaced.
+  return resizeJpegBytes(await readFile(fileURLToPath(uri)), options);
 }

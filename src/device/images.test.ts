@@ -6,6 +6,7 @@ import { captureRef } from 'react-native-view-shot';
 
 import { images } from './images';
 
+jest.mock('@shopify/react-native-skia', () => ({}));
 jest.mock('react-native-compressor', () => ({ Image: { compress: jest.fn() } }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('react-native-quick-crypto', () => ({

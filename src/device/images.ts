@@ -8,6 +8,7 @@ import { captureRef } from 'react-native-view-shot';
 import type { Bytes } from '../domain/bytes';
 import type { Images } from '../services/images';
 import { codecs } from './codecs';
+import { loadSkia } from './loadSkia';
 
 interface ScalingOptions {
   compressionMethod: 'auto' | 'manual';
@@ -66,6 +67,8 @@ export const images: Images = {
     });
     return decodeBase64Jpeg(base64);
   },
+
+  loadSkia,
 
   async clearCaches() {
     await Promise.all([ExpoImage.clearMemoryCache(), ExpoImage.clearDiskCache()]);

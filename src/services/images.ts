@@ -2,6 +2,7 @@ import type { RefObject } from 'react';
 import type { View } from 'react-native';
 
 import type { Bytes } from '../domain/bytes';
+import type { SkiaRuntime } from './skia';
 
 export interface ResizeOptions {
   maxSidePx: number;
@@ -21,6 +22,8 @@ export interface Images {
   resizeJpeg: (uri: string, options: ResizeOptions) => Promise<Bytes>;
   /** Renders a mounted view, which must have `collapsable={false}`, to a JPEG. */
   captureView: (viewRef: RefObject<View | null>, options: CaptureViewOptions) => Promise<Bytes>;
+  /** Loads the drawing library on first use. Draw through `withGraphics`, never with it directly. */
+  loadSkia: () => Promise<SkiaRuntime>;
   /** Empties the image library's memory and disk caches. */
   clearCaches: () => Promise<void>;
 }

@@ -64,6 +64,9 @@ export function createFakeServices() {
         return createFakeJpeg();
       }),
       captureView: createMock<Images['captureView']>(() => Promise.resolve(createFakeJpeg())),
+      loadSkia: createMock<Images['loadSkia']>(() =>
+        Promise.reject(new Error('Drawing requires createImagingServices()')),
+      ),
       clearCaches: createMock<Images['clearCaches']>(() => Promise.resolve()),
     },
     printer: {

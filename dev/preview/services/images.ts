@@ -3,6 +3,7 @@ import { toCanvas } from 'html-to-image';
 import type { Images } from '../../../src/services/images';
 import { encodeJpeg } from '../canvas';
 import { readBlob } from './fileSystem';
+import { loadSkia } from './loadSkia';
 
 export const images: Images = {
   async resizeJpeg(uri, { maxSidePx, quality }) {
@@ -26,6 +27,8 @@ export const images: Images = {
     });
     return encodeJpeg(canvas, options);
   },
+
+  loadSkia,
 
   // In a browser the image library has no cache of its own.
   clearCaches: () => Promise.resolve(),
