@@ -2,7 +2,7 @@ import type { CertificateTexts } from '../../src/domain/certificate/certificate'
 import type { JobDetails } from '../../src/domain/job/job';
 import type { ShutterValues } from '../../src/domain/photo/photo';
 import type { Profile } from '../../src/domain/profile/profile';
-import { CONTRACTOR_CONSENT_TEXT } from '../../src/domain/signature/consentTexts';
+import { getConsentText } from '../../src/domain/signature/consentTexts';
 import type { SignatureInput } from '../../src/domain/signature/signature';
 
 export const SAMPLE_PROFILE: Partial<Profile> = {
@@ -39,7 +39,7 @@ export const SAMPLE_TEXTS: CertificateTexts = {
 export const CONTRACTOR_SIGNATURE: Partial<SignatureInput> = {
   role: 'contractor',
   signerName: 'Sam Ortega',
-  consentText: CONTRACTOR_CONSENT_TEXT,
+  consentText: getConsentText('contractor', 'en-US'),
   strokesSvg:
     'M150 45Q110 10 80 50Q65 80 115 100Q160 130 110 160Q70 175 55 145Q150 140 175 105Q165 160 200 115Q205 160 228 112Q235 160 262 118M345 40Q295 50 292 120Q300 175 350 140Q390 90 350 45Q345 115 405 100Q395 170 440 55Q425 170 470 110Q490 95 492 120Q480 215 455 180Q500 130 555 112M410 85L470 78',
 };

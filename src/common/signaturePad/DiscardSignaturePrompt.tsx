@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '../../ui/Button';
-import { Row } from '../../ui/Stacks';
+import { useTranslator } from '../../ui/LocaleContext';
+import { Column } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-
-const QUESTION = 'Discard this signature?';
 
 interface DiscardSignaturePromptProps {
   onDiscard: () => void;
@@ -17,16 +16,18 @@ export function DiscardSignaturePrompt({
   onDiscard,
   onKeep,
 }: DiscardSignaturePromptProps): ReactNode {
-  useAnnouncement(QUESTION);
+  const t = useTranslator();
+  const question = t('Discard this signature?');
+  useAnnouncement(question);
   return (
     <>
-      <Text role="heading" variant="heading">
-        {QUESTION}
-      </Text>
-      <Row canWrap>
-        <Button variant="danger" label="Discard" canGrow onPress={onDiscard} />
-        <Button variant="primary" label="Keep signing" canGrow onPress={onKeep} />
-      </Row>
+      <Column isFlexible>
+        <Text role="heading" variant="heading">
+          {question}
+        </Text>
+      </Column>
+      <Button variant="danger" label={t('Discard')} onPress={onDiscard} />
+      <Button variant="primary" label={t('Keep signing')} onPress={onKeep} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 
 import {
@@ -11,32 +11,49 @@ import {
   type Point,
   type Stroke,
 } from '../../domain/signature/signatureStrokes';
+import { FieldError } from '../../ui/Field';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Text } from '../../ui/Text';
 import { borderWidths, colors, radii, spacing } from '../../ui/theme';
 import { useDragHandlers } from '../../ui/useDragHandlers';
+import { RotatedView } from './RotatedView';
 import { StrokesPath } from './StrokesPath';
 
 const STROKE_WIDTH = 3;
-const MIN_PAD_HEIGHT = 160;
-const UNMEASURED_SIZE = { width: Infinity, height: Infinity };
+const MIN_PAD_HEIGHT = 120;
+/** A typical phone's, until the first layout. */
+const INITIAL_SURFACE_SIZE = { width: 220, height: 600 };
 
 interface SignaturePadProps {
   strokes: readonly Stroke[];
   /** Called at the end of each stroke. */
   onChange: (strokes: Stroke[]) => void;
-  isInvalid: boolean;
+  /** Whether an ancestor turns the pad 90° clockwise. */
+  isRotated: boolean;
+  errorMessage?: string;
 }
 
 /** The drawing area. It fills its parent, which must not scroll. */
-export function SignaturePad({ strokes, onChange, isInvalid }: SignaturePadProps): ReactNode {
-  const [size, setSize] = useState(UNMEASURED_SIZE);
+export function SignaturePad({
+  strokes,
+  onChange,
+  isRotated,
+  errorMessage,
+}: SignaturePadProps): ReactNode {
+  const t = useTranslator();
+  const [{ width, height }, setSurfaceSize] = useState(INITIAL_SURFACE_SIZE);
+  const size = useMemo(
+    () => (isRotated ? { width: height, height: width } : { width, height }),
+    [isRotated, width, height],
+  );
   const [activeStroke, setActiveStroke] = useState<Stroke>([]);
   // Several touch events can arrive between two renders.
   const activeStrokeRef = useRef<Stroke>([]);
   const scale = useMemo(() => calculateDisplayScale(strokes, size), [strokes, size]);
   const pathData = useMemo(() => formatStrokesPath(strokes), [strokes]);
 
-  function extendStroke({ x, y }: Point): void {
+  function extendStroke(touch: Point): void {
+    const { x, y } = isRotated ? { x: touch.y, y: size.height - touch.x } : touch;
     activeStrokeRef.current = appendPoint(activeStrokeRef.current, {
       x: clamp(x, 0, size.width) / scale,
       y: clamp(y, 0, size.height) / scale,
@@ -45,7 +62,6 @@ export function SignaturePad({ strokes, onChange, isInvalid }: SignaturePadProps
   }
 
   function beginStroke(point: Point): void {
-    Keyboard.dismiss();
     activeStrokeRef.current = [];
     extendStroke(point);
   }
@@ -62,19 +78,13 @@ export function SignaturePad({ strokes, onChange, isInvalid }: SignaturePadProps
   });
 
   return (
-    <View
-      accessible
-      accessibilityLabel="Signature pad"
-      accessibilityHint="Double-tap and hold, then draw your signature."
-      style={[styles.pad, isInvalid && styles.invalid]}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-      {...dragHandlers}
-    >
+    <View style={[styles.pad, !!errorMessage && styles.invalid]}>
       <View style={styles.content}>
         <View style={styles.baseline}>
-          {strokes.length === 0 && (
+          {!!errorMessage && <FieldError message={errorMessage} />}
+          {!errorMessage && strokes.length === 0 && (
             <Text variant="caption" color="textSecondary" selectable={false}>
-              Sign here with your finger
+              {t('Sign here with your finger')}
             </Text>
           )}
         </View>
@@ -85,6 +95,17 @@ export function SignaturePad({ strokes, onChange, isInvalid }: SignaturePadProps
           </G>
         </Svg>
       </View>
+      {/* Drags are tracked along the screen's axes, so the touch surface undoes the rotation. */}
+      <RotatedView angleDeg={isRotated ? -90 : 0}>
+        <View
+          accessible
+          accessibilityLabel={t('Signature pad')}
+          accessibilityHint={t('Double-tap and hold, then draw your signature.')}
+          style={styles.touchSurface}
+          onLayout={({ nativeEvent }) => setSurfaceSize(nativeEvent.layout)}
+          {...dragHandlers}
+        />
+      </RotatedView>
     </View>
   );
 }
@@ -99,6 +120,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   invalid: { borderColor: colors.danger },
+  touchSurface: { flex: 1 },
   content: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   baseline: {
     position: 'absolute',

@@ -1,34 +1,40 @@
 import Check from 'lucide-react-native/icons/check';
-import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../ui/Button';
-import { ErrorNotice } from '../../ui/Notice';
+import { FieldError } from '../../ui/Field';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Row } from '../../ui/Stacks';
+import { Text } from '../../ui/Text';
 import type { AsyncAction } from '../async/useAsyncAction';
 
+const MAX_TEXT_HEIGHT = 90;
+
 interface SignaturePadActionsProps {
+  consentText: string;
   acceptance: AsyncAction;
   onClear: () => void;
 }
 
-export function SignaturePadActions({ acceptance, onClear }: SignaturePadActionsProps): ReactNode {
+export function SignaturePadActions({
+  consentText,
+  acceptance,
+  onClear,
+}: SignaturePadActionsProps): ReactNode {
+  const t = useTranslator();
   return (
     <>
-      <ErrorNotice message={acceptance.errorMessage} />
-      <Row canWrap>
-        <Button
-          icon={Eraser}
-          label="Clear"
-          canGrow
-          isDisabled={acceptance.isPending}
-          onPress={onClear}
-        />
+      <ScrollView style={styles.text} alwaysBounceVertical={false} persistentScrollbar>
+        {acceptance.errorMessage !== null && <FieldError message={acceptance.errorMessage} />}
+        <Text variant="caption">{consentText}</Text>
+      </ScrollView>
+      <Row>
+        <Button label={t('Clear')} isDisabled={acceptance.isPending} onPress={onClear} />
         <Button
           variant="primary"
           icon={Check}
-          label="Accept"
-          canGrow
+          label={t('Accept')}
           isPending={acceptance.isPending}
           onPress={acceptance.runAction}
         />
@@ -36,3 +42,5 @@ export function SignaturePadActions({ acceptance, onClear }: SignaturePadActions
     </>
   );
 }
+
+const styles = StyleSheet.create({ text: { flex: 1, maxHeight: MAX_TEXT_HEIGHT } });

@@ -1,102 +1,68 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-
-import type { SignatureInput, SignerRole } from '../../domain/signature/signature';
-import {
-  formatStrokesPath,
-  isSignature,
-  normalizeStrokes,
-} from '../../domain/signature/signatureStrokes';
-import { useServices } from '../../services/ServicesContext';
+import { isSignature } from '../../domain/signature/signatureStrokes';
 import { FullScreenModal } from '../../ui/FullScreenModal';
-import { Header } from '../../ui/Header';
-import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
-import { useAsyncAction } from '../async/useAsyncAction';
-import { FormTextField } from '../forms/FormFields';
-import { useSchemaForm } from '../forms/useSchemaForm';
 import { DiscardSignaturePrompt } from './DiscardSignaturePrompt';
+import { DrawingStep } from './DrawingStep';
 import { SignaturePadActions } from './SignaturePadActions';
-import { SignaturePadField } from './SignaturePadField';
-import { signatureSchema, type SignatureValues } from './signatureSchema';
+import { SignerNameStep } from './SignerNameStep';
+import { type SignatureFormOptions, useSignatureForm } from './useSignatureForm';
 
-const TITLES: Record<SignerRole, string> = {
-  client: 'Client signature',
-  contractor: 'Contractor signature',
-};
-
-interface SignaturePadModalProps {
-  role: SignerRole;
-  defaultSignerName: string;
-  consentText: string;
-  /** When it rejects, the pad shows the error and keeps the strokes for a retry. */
-  onAccept: (input: SignatureInput) => Promise<void> | void;
+interface SignaturePadModalProps extends SignatureFormOptions {
+  /** What is being signed: "Approve 3 changes, +$207.50". */
+  summary: string;
   onCancel: () => void;
 }
 
-/** Takes a drawn signature and a typed name. It is open while mounted. */
+/** Takes a drawn signature and a typed name, in the current locale. It is open while mounted. */
 export function SignaturePadModal({
-  role,
-  defaultSignerName,
-  consentText,
-  onAccept,
+  summary,
   onCancel,
+  ...options
 }: SignaturePadModalProps): ReactNode {
-  const { clock } = useServices();
+  const { form, consentText, acceptance } = useSignatureForm(options);
+  const [isEditingName, setIsEditingName] = useState(form.getValues('signerName') === '');
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const defaultValues: SignatureValues = { signerName: defaultSignerName, strokes: [] };
-  const form = useSchemaForm(signatureSchema, defaultValues);
-  const acceptance = useAsyncAction(
-    form.handleSubmit(async ({ signerName, strokes }) => {
-      const { timeUtc: signedAtUtc, utcOffsetMinutes } = clock.getCurrentTime();
-      const strokesSvg = formatStrokesPath(normalizeStrokes(strokes));
-      await onAccept({ signerName, role, strokesSvg, consentText, signedAtUtc, utcOffsetMinutes });
-    }),
-  );
 
   function requestCancel(): void {
     if (acceptance.isPending) return;
-    Keyboard.dismiss();
-    if (isSignature(form.getValues('strokes'))) setIsConfirmingDiscard(true);
-    else onCancel();
+    if (!isSignature(form.getValues('strokes'))) return onCancel();
+    setIsEditingName(false);
+    setIsConfirmingDiscard(true);
+  }
+
+  async function resumeSigning(): Promise<void> {
+    setIsEditingName(!(await form.trigger('signerName')));
+    setIsConfirmingDiscard(false);
   }
 
   const footer = isConfirmingDiscard ? (
-    <DiscardSignaturePrompt onDiscard={onCancel} onKeep={() => setIsConfirmingDiscard(false)} />
+    <DiscardSignaturePrompt onDiscard={onCancel} onKeep={() => void resumeSigning()} />
   ) : (
-    <SignaturePadActions acceptance={acceptance} onClear={() => form.setValue('strokes', [])} />
+    <SignaturePadActions
+      consentText={consentText}
+      acceptance={acceptance}
+      onClear={() => form.setValue('strokes', [])}
+    />
   );
 
   return (
     <FullScreenModal onClose={requestCancel}>
-      <Screen
-        isScrollable={false}
-        header={<Header title={TITLES[role]} onBack={requestCancel} />}
-        footer={footer}
-      >
-        <ScrollView
-          style={styles.details}
-          contentContainerStyle={styles.detailsContent}
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-        >
-          <FormTextField
-            control={form.control}
-            name="signerName"
-            label="Signer's name"
-            content="name"
-            isLast
-          />
-          <Text>{consentText}</Text>
-        </ScrollView>
-        <SignaturePadField control={form.control} />
-      </Screen>
+      {isEditingName ? (
+        <SignerNameStep
+          form={form}
+          onContinue={() => setIsEditingName(false)}
+          onBack={requestCancel}
+        />
+      ) : (
+        <DrawingStep
+          control={form.control}
+          summary={summary}
+          canSave={options.role === 'contractor'}
+          footer={footer}
+          onEditName={() => setIsEditingName(true)}
+          onBack={requestCancel}
+        />
+      )}
     </FullScreenModal>
   );
 }
-
-const styles = StyleSheet.create({
-  details: { flexGrow: 0 },
-  detailsContent: { gap: spacing.md, padding: spacing.lg },
-});

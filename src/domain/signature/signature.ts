@@ -1,4 +1,5 @@
 import type { PayloadHeader, Seal } from '../seal';
+import type { IsoDate } from '../time';
 
 /** The coordinate space of `strokesSvg`, independent of the pad's size on screen. */
 export const SIGNATURE_VIEW_BOX = { width: 600, height: 200 } as const;
@@ -12,7 +13,14 @@ export const SIGNATURE_METHODS = ['drawn', 'saved', 'paper'] as const;
 
 export type SignatureMethod = (typeof SIGNATURE_METHODS)[number];
 
-/** What the signature pad produces when the signer presses Accept. */
+export interface PaperEvidence {
+  /** The date of signing, as the contractor entered it. */
+  signedOn: IsoDate;
+  /** The `sealHash` of each returned page, in order. */
+  attachmentSealHashes: string[];
+}
+
+/** A signature before it is sealed to any content. */
 export interface SignatureInput {
   signerName: string;
   role: SignerRole;
@@ -20,10 +28,13 @@ export interface SignatureInput {
   method?: SignatureMethod;
   /** SVG path data for an unfilled stroke, scaled to fit `SIGNATURE_VIEW_BOX`. */
   strokesSvg: string;
-  /** The consent that was on screen. */
+  /** The consent that was on screen, or printed above the signature line. */
   consentText: string;
+  /** For "paper", when the returned pages were attached. */
   signedAtUtc: string;
   utcOffsetMinutes: number;
+  /** Present exactly when `method` is "paper". */
+  paper?: PaperEvidence;
 }
 
 export interface SignaturePayload extends PayloadHeader<'signature'>, SignatureInput {

@@ -27,6 +27,10 @@ describe('isSignature', () => {
 
   it.each([
     ['one line of 60 dp', [buildStroke([10, 10], [70, 10])]],
+    [
+      'four separate letters of 12 dp',
+      range(0, 64, 16).map((x) => buildStroke([x, 12], [x + 5, 0], [x + 10, 12])),
+    ],
     ['an X', [buildStroke([0, 0], [30, 30]), buildStroke([30, 0], [0, 30])]],
   ])('accepts %s', (_name, strokes) => {
     expect(isSignature(strokes)).toBe(true);

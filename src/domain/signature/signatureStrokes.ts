@@ -15,7 +15,7 @@ export const MAX_STROKE_COUNT = 100;
 /** A stored signature has at most this many points, plus the two ends of each stroke. */
 const MAX_POINT_COUNT = 800;
 const MIN_POINT_DISTANCE_DP = 2;
-const MIN_STROKE_EXTENT_DP = 20;
+const MIN_SIGNATURE_EXTENT_DP = 20;
 const MIN_SIGNATURE_LENGTH_DP = 60;
 const MAX_TAP_LENGTH_DP = 6;
 /** A tap that is farther than this from the writing is not part of the signature. */
@@ -50,9 +50,8 @@ function calculateBounds(points: readonly Point[]): Bounds {
   );
 }
 
-function isDot(stroke: Stroke): boolean {
-  const { left, top, right, bottom } = calculateBounds(stroke);
-  return Math.max(right - left, bottom - top) < MIN_STROKE_EXTENT_DP;
+function removeTaps(strokes: readonly Stroke[]): Stroke[] {
+  return strokes.filter((stroke) => calculateLength(stroke) > MAX_TAP_LENGTH_DP);
 }
 
 /** Returns `stroke` itself when `point` is within touch jitter of its last point. */
@@ -62,10 +61,14 @@ export function appendPoint(stroke: Stroke, point: Point): Stroke {
   return isJitter ? stroke : [...stroke, point];
 }
 
-/** False for taps, dots and a short accidental mark. */
+/** False for taps, a dot and a short accidental mark. Small separate letters count together. */
 export function isSignature(strokes: readonly Stroke[]): boolean {
-  const lines = strokes.filter((stroke) => !isDot(stroke));
-  return sumBy(lines, calculateLength) >= MIN_SIGNATURE_LENGTH_DP;
+  const writing = removeTaps(strokes);
+  const { left, top, right, bottom } = calculateBounds(writing.flat());
+  return (
+    Math.max(right - left, bottom - top) >= MIN_SIGNATURE_EXTENT_DP &&
+    sumBy(writing, calculateLength) >= MIN_SIGNATURE_LENGTH_DP
+  );
 }
 
 /** Returns the scale, at most 1, at which all of `strokes` are visible on a pad of this size. */
@@ -97,8 +100,7 @@ export function formatStrokesPath(strokes: readonly Stroke[]): string {
 
 /** An outlier would enlarge the bounds, and so shrink the normalized signature. */
 function removeOutlierTaps(strokes: readonly Stroke[]): Stroke[] {
-  const writing = strokes.filter((stroke) => calculateLength(stroke) > MAX_TAP_LENGTH_DP);
-  const { left, top, right, bottom } = calculateBounds(writing.flat());
+  const { left, top, right, bottom } = calculateBounds(removeTaps(strokes).flat());
   const isNearWriting = ({ x, y }: Point): boolean =>
     Math.max(left - x, x - right, top - y, y - bottom) <= MAX_TAP_DISTANCE_DP;
   return strokes.filter((stroke) => stroke.some(isNearWriting));

@@ -104,6 +104,7 @@ export class JobSteps {
     await expect(this.phone.getByRole('button', { name: 'Sign as client' })).toBeInViewport();
     await this.pressButton('Sign as contractor');
     await this.fillFields({ "Signer's name": 'Sam Ortega' });
+    await this.pressButton('Continue');
     await drawSignature(this.page, 'contractor');
     await this.pressButton('Accept');
     await this.pressButton('Sign as client');

@@ -19,6 +19,7 @@ const WORDS_BY_ROLE: Record<'client' | 'contractor', Word[]> = {
 };
 const LETTER_WIDTH = 0.072;
 const POINTS_PER_LETTER = 10;
+const WRITING_SCALE = 0.7;
 const SLANT = 0.35;
 const BASELINE_HEIGHT_FRACTION = 0.66;
 
@@ -44,12 +45,14 @@ export async function drawSignature(page: Page, role: keyof typeof WORDS_BY_ROLE
   const box = await pad.boundingBox();
   if (!box) throw new Error('The signature pad has no bounding box');
 
-  const baselineY = box.y + box.height * BASELINE_HEIGHT_FRACTION;
+  // The pad is turned 90° clockwise, so writing runs down the page.
+  const baselineX = box.x + box.width * (1 - BASELINE_HEIGHT_FRACTION);
+  const padWidth = box.height * WRITING_SCALE;
   for (const word of WORDS_BY_ROLE[role]) {
-    await page.mouse.move(box.x + word.startX * box.width, baselineY);
+    await page.mouse.move(baselineX, box.y + word.startX * padWidth);
     await page.mouse.down();
     for (const { x, y } of listWordPoints(word)) {
-      await page.mouse.move(box.x + x * box.width, baselineY - y * box.width);
+      await page.mouse.move(baselineX + y * padWidth, box.y + x * padWidth);
     }
     await page.mouse.up();
   }

@@ -5,10 +5,6 @@ import { Keyboard } from 'react-native';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { SignatureImage } from '../../../common/signaturePad/SignatureImage';
 import { SignaturePadModal } from '../../../common/signaturePad/SignaturePadModal';
-import {
-  CLIENT_CONSENT_TEXT,
-  CONTRACTOR_CONSENT_TEXT,
-} from '../../../domain/signature/consentTexts';
 import type { SignatureInput, SignerRole } from '../../../domain/signature/signature';
 import { getDefaultContractorName } from '../../../domain/signature/signatureLookup';
 import { Button } from '../../../ui/Button';
@@ -23,9 +19,9 @@ import type { SignaturesByRole } from './useCertificateSignatures';
 
 const ROLES: SignerRole[] = ['contractor', 'client'];
 
-const ROLE_TEXTS: Record<SignerRole, { label: string; consentText: string }> = {
-  contractor: { label: 'Contractor', consentText: CONTRACTOR_CONSENT_TEXT },
-  client: { label: 'Client', consentText: CLIENT_CONSENT_TEXT },
+const ROLE_TEXTS: Record<SignerRole, { label: string }> = {
+  contractor: { label: 'Contractor' },
+  client: { label: 'Client' },
 };
 
 interface SignatureSectionProps extends Pick<CertificateForm, 'form' | 'content'> {
@@ -87,7 +83,7 @@ export function SignatureSection({
         <SignaturePadModal
           role={padRole}
           defaultSignerName={signatures[padRole]?.signerName ?? defaultNames[padRole]}
-          consentText={ROLE_TEXTS[padRole].consentText}
+          summary="Certificate of completion"
           onAccept={acceptSignature}
           onCancel={() => setPadRole(null)}
         />

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { navigateBack } from '../../../common/navigation/routes';
 import type { ChangeOrderReview } from '../../../domain/changeOrder/changeOrderContent';
 import { formatMoney } from '../../../domain/money/money';
-import { CLIENT_CONSENT_TEXT } from '../../../domain/signature/consentTexts';
+import { getConsentText } from '../../../domain/signature/consentTexts';
 import { formatCount } from '../../../domain/text/countText';
 import { Button } from '../../../ui/Button';
 import { Header } from '../../../ui/Header';
@@ -44,7 +44,10 @@ export function ClientReviewScreen({ review, onSign }: ClientReviewScreenProps):
         </>
       }
     >
-      <ReviewList review={review} footer={<Text variant="bodyLarge">{CLIENT_CONSENT_TEXT}</Text>} />
+      <ReviewList
+        review={review}
+        footer={<Text variant="bodyLarge">{getConsentText('client', locale)}</Text>}
+      />
     </Screen>
   );
 }

@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { SignaturePadModal } from '../../../common/signaturePad/SignaturePadModal';
-import { CONTRACTOR_CONSENT_TEXT } from '../../../domain/signature/consentTexts';
 import { getDefaultContractorName } from '../../../domain/signature/signatureLookup';
 import { useAppDispatch } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
@@ -35,7 +34,7 @@ export function CountersignButton({
         <SignaturePadModal
           role="contractor"
           defaultSignerName={getDefaultContractorName(signatures)}
-          consentText={CONTRACTOR_CONSENT_TEXT}
+          summary="Countersign"
           onAccept={async (input) => {
             await dispatch(countersignChangeOrders(job.id, clientSignatureId, input));
             setIsPadOpen(false);

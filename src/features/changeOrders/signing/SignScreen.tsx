@@ -5,7 +5,6 @@ import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { SignaturePadModal } from '../../../common/signaturePad/SignaturePadModal';
 import type { ChangeOrderReview } from '../../../domain/changeOrder/changeOrderContent';
 import { findSignedReview } from '../../../domain/changeOrder/signedReview';
-import { CLIENT_CONSENT_TEXT } from '../../../domain/signature/consentTexts';
 import { useAppDispatch } from '../../../store/hooks';
 import { ClientReviewScreen } from './ClientReviewScreen';
 import { NothingToSignScreen } from './NothingToSignScreen';
@@ -35,7 +34,7 @@ export function SignScreen(): ReactNode {
         <SignaturePadModal
           role="client"
           defaultSignerName={reviewToSign.summary.job.clientName}
-          consentText={CLIENT_CONSENT_TEXT}
+          summary="Approve the changes"
           onAccept={async (input) => {
             const signature = await dispatch(signChangeOrders(reviewToSign, input));
             setSignatureId(signature.id);
