@@ -78,6 +78,12 @@ const WRAPPED_EXPORTS = [
     allowTypeImports: true,
     message: 'Use withGraphics from imaging/graphics.',
   },
+  {
+    name: 'react',
+    importNames: ['startTransition', 'useDeferredValue', 'useTransition'],
+    message:
+      'Use plain state. FlashList mutates its row indexes during render, so an abandoned concurrent render leaves them pointing past the data.',
+  },
   { name: 'react-native', importNames: ['Text'], message: 'Use ui/Text.' },
   { name: 'react-native', importNames: ['Alert'], message: 'Use ui/ConfirmDialog.' },
   {

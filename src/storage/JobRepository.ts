@@ -42,7 +42,7 @@ export class JobRepository {
 
   /** Loads the index, which can be stale until `repairIndex` has run. */
   async loadSummaries(): Promise<JobSummary[]> {
-    await this.index.loadShards();
+    await this.index.loadFiles();
     return this.index.listSummaries();
   }
 
@@ -87,7 +87,7 @@ export class JobRepository {
       await this.revisionStore.moveRevisionToStaging(jobId, newestRevision);
     }
     await this.cleanUpJob(jobId).catch(ignoreCleanupError);
-    await this.index.replaceSummaries([jobId], []).catch(ignoreCleanupError);
+    await this.index.deleteSummaries([jobId]).catch(ignoreCleanupError);
   }
 
   /** Lists the stored jobs whose newest revision the index does not reflect. It decrypts nothing. */
@@ -113,9 +113,9 @@ export class JobRepository {
 
     const summaries = await this.readSummaries(staleIds, onProgress);
     const repairedIds = summaries.map(({ id }) => id);
-    await this.index
-      .replaceSummaries([...deletedIds, ...repairedIds], summaries)
-      .catch(ignoreCleanupError);
+    await this.index.deleteSummaries(deletedIds).catch(ignoreCleanupError);
+    await this.index.saveSummaries(summaries).catch(ignoreCleanupError);
+    await this.index.deleteVersion1Index().catch(ignoreCleanupError);
     return {
       summaries: this.index.listSummaries(),
       unreadableJobIds: difference(staleIds, repairedIds).filter((id) => !indexedRevisions.has(id)),
@@ -149,7 +149,7 @@ export class JobRepository {
     const hasExtraRevision = (await this.revisionStore.listRevisions(jobId)).length > 3;
     if (hasRemovedFiles || hasExtraRevision) await this.cleanUpJob(jobId);
     if (base?.baseRevision) await this.revisionStore.deleteRevision(jobId, base.baseRevision);
-    await this.index.replaceSummaries([jobId], [createJobSummary(record, revision)]);
+    await this.index.saveSummaries([createJobSummary(record, revision)]);
   }
 
   private cleanUpJob(jobId: string): Promise<void> {

@@ -2,6 +2,7 @@ import type { FileSystem } from '../services/fileSystem';
 
 export const RECORDS_DIRECTORY = 'records';
 export const FILES_DIRECTORY = 'files';
+export const INDEX_DIRECTORY = 'index';
 /** Holds a record while it is being saved or deleted. An entry at launch marks an interruption. */
 export const STAGING_DIRECTORY = 'staging';
 

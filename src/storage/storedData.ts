@@ -1,5 +1,11 @@
 import type { Services } from '../services/Services';
-import { FILES_DIRECTORY, getDocumentUri, RECORDS_DIRECTORY, STAGING_DIRECTORY } from './paths';
+import {
+  FILES_DIRECTORY,
+  getDocumentUri,
+  INDEX_DIRECTORY,
+  RECORDS_DIRECTORY,
+  STAGING_DIRECTORY,
+} from './paths';
 import { deleteAllSharedFiles } from './sharedFiles';
 import { deleteStoredKeys } from './storedKeys';
 import { deleteTemporaryFiles } from './temporaryFiles';
@@ -16,7 +22,12 @@ export async function hasJobData({ fileSystem }: Services): Promise<boolean> {
 /** Deletes everything. The secure-store value goes last, so that an interruption is detected. */
 export async function deleteStoredData(services: Services): Promise<void> {
   const { fileSystem, keyValueStore, images } = services;
-  for (const directory of [RECORDS_DIRECTORY, FILES_DIRECTORY, STAGING_DIRECTORY]) {
+  for (const directory of [
+    RECORDS_DIRECTORY,
+    FILES_DIRECTORY,
+    STAGING_DIRECTORY,
+    INDEX_DIRECTORY,
+  ]) {
     await fileSystem.deleteDirectory(getDocumentUri(fileSystem, directory));
   }
   await keyValueStore.clear();

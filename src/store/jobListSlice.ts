@@ -33,7 +33,10 @@ function sortSummaries(summaries: JobSummary[]): JobSummary[] {
 }
 
 function insertSummary(summaries: JobSummary[], summary: JobSummary): JobSummary[] {
-  const result = summaries.filter(({ id }) => id !== summary.id);
+  // A job that is being edited is near the start, so both searches end early.
+  const result = [...summaries];
+  const previousIndex = result.findIndex(({ id }) => id === summary.id);
+  if (previousIndex !== -1) result.splice(previousIndex, 1);
   const olderIndex = result.findIndex(({ updatedAtMs }) => updatedAtMs <= summary.updatedAtMs);
   result.splice(olderIndex === -1 ? result.length : olderIndex, 0, summary);
   return freezeShallowly(result);

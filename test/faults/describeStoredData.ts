@@ -21,7 +21,7 @@ async function describeJob(storage: UnlockedStorage, summary: JobSummary) {
       getRecordPath(summary.id, revision),
       getRecordPath(summary.id, baseRevision ?? revision),
     ],
-    facts: {
+    description: {
       clientName: record.job.clientName,
       status: record.job.status,
       isIndexed: summary.revision === revision,
@@ -51,8 +51,11 @@ export async function describeStoredData(services: FakeServices): Promise<string
     .map((path) => fileSystem.documentDirectoryUri + path);
   return JSON.stringify({
     sessionStatus: selectSession(state).status,
-    jobs: jobs.map(({ facts }) => facts),
+    jobs: jobs.map(({ description }) => description),
     unreadableJobIds: selectUnreadableJobIds(state),
-    orphanedUris: difference(uris, ownedUris),
+    orphanedUris: difference(uris, [
+      ...ownedUris,
+      ...fileSystem.listUris(`${fileSystem.documentDirectoryUri}index/`),
+    ]),
   });
 }

@@ -5,6 +5,7 @@ import {
   PASSPHRASE,
   validateBackupBytes,
 } from '../../../test/scenarios/backups';
+import { deleteJobIndex } from '../../../test/scenarios/deleteJobIndex';
 import { type JobScenario, saveFirstJob, saveJob } from '../../../test/scenarios/JobScenario';
 import { launchStore } from '../../../test/scenarios/launchStore';
 import type { DateRange } from '../../domain/backup/backupCoverage';
@@ -120,7 +121,7 @@ describe('exportBackup', () => {
   it('reports a corrupt record that the index has lost', async () => {
     const { services, fileSystem, keyValueStore, job } = await setUpJob();
     await fileSystem.corruptFile(`records/${job.id}.1`);
-    await keyValueStore.removeItem(`index/${job.id.charAt(0)}`);
+    await deleteJobIndex(job.services);
 
     const { omittedItems } = await exportJobs({ store: await launchStore(services) });
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../test/renderApp';
+import { deleteJobIndex } from '../../../test/scenarios/deleteJobIndex';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { pressButton } from '../../../test/userActions';
 
@@ -20,7 +21,7 @@ it('leads from the job list to restoring an unreadable job', async () => {
   const services = createFakeServices();
   const job = await saveFirstJob(services);
   await services.fileSystem.corruptFile(`records/${job.id}.1`);
-  await services.keyValueStore.removeItem(`index/${job.id.charAt(0)}`);
+  await deleteJobIndex(services);
   await renderApp({ services });
 
   await pressButton('See what to do');

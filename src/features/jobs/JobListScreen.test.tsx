@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../test/renderApp';
+import { deleteJobIndex } from '../../../test/scenarios/deleteJobIndex';
 import { saveFirstJob, saveJob } from '../../../test/scenarios/JobScenario';
 import { enterText, pressControl } from '../../../test/userActions';
 import { updateJob } from '../../store/jobThunks';
@@ -88,7 +89,7 @@ it('does not show "No jobs yet" when the only job is unreadable', async () => {
   const services = createFakeServices();
   const job = await saveFirstJob(services);
   await services.fileSystem.corruptFile(`records/${job.id}.1`);
-  await services.keyValueStore.removeItem(`index/${job.id.charAt(0)}`);
+  await deleteJobIndex(services);
 
   await renderApp({ services });
   await screen.findByText('1 job could not be read');

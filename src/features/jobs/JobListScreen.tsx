@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { BackupReminder } from '../../common/backup/BackupReminder';
 import { JOB_STATUS_LABELS } from '../../domain/job/job';
@@ -49,11 +49,7 @@ export function JobListScreen(): ReactNode {
   const summaries = useAppSelector(selectJobSummaries);
   const locale = useLocale();
   const [filter, setFilter] = useState<JobFilter>({ query: '', status: 'all' });
-  const deferredFilter = useDeferredValue(filter);
-  const matchingSummaries = useMemo(
-    () => filterJobs(summaries, deferredFilter),
-    [summaries, deferredFilter],
-  );
+  const matchingSummaries = useMemo(() => filterJobs(summaries, filter), [summaries, filter]);
   const hasJobs = summaries.length > 0;
 
   const listHeader = (
