@@ -1,13 +1,13 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
 import type { CertificateContent } from '../domain/certificate/certificate';
-import { formatMoney } from '../domain/money/money';
+import { listPriceTotals } from '../domain/certificate/certificateTotals';
+import { formatTotalRows } from '../domain/pdf/documentSummary';
 import { formatFingerprint, formatShortHash } from '../domain/seal';
 import type { CertificateDocument, CertificateIssue } from './documentInputs';
 import { renderQrCode } from './parts/qrCode';
 import { SEAL_EXPLANATION } from './parts/sealNote';
 import { renderSignatureBlock } from './parts/signatureBlock';
-import { AUTHORIZED_TOTAL_LABEL } from './parts/totals';
 
 function renderSealDetails(
   content: CertificateContent,
@@ -17,10 +17,18 @@ function renderSealDetails(
   const certificateSeal = issue
     ? html`<span class="hash">${formatShortHash(issue.payloadHash)}</span>`
     : 'Added on issue';
+  const totalRows = formatTotalRows(
+    listPriceTotals(content).slice(-2),
+    content.job.currency,
+    locale,
+  );
   return html`<dl class="seal-details">
     <div class="split total">
-      <dt>${AUTHORIZED_TOTAL_LABEL}</dt>
-      <dd class="amount">${formatMoney(content.totalMinor, content.job.currency, locale)}</dd>
+      ${totalRows.map(
+        ({ label, amount }) =>
+          html`<dt>${label}</dt>
+            <dd class="amount">${amount}</dd>`,
+      )}
     </div>
     <div class="split">
       <dt>Certificate seal</dt>

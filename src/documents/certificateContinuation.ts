@@ -1,16 +1,23 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
 import type { CertifiedChangeOrder } from '../domain/certificate/certificate';
+import {
+  formatCertificateReference,
+  getCertificateTexts,
+} from '../domain/certificate/certificateText';
+import { listCertificateTotals } from '../domain/certificate/certificateTotals';
+import { formatTotalRows } from '../domain/pdf/documentSummary';
 import { formatFingerprint } from '../domain/seal';
 import type { Signature } from '../domain/signature/signature';
+import { getTranslator } from '../domain/text/translation';
 import type { CertificateDocument, DocumentOptions } from './documentInputs';
 import { renderBlockFlow } from './parts/blockFlow';
 import { formatChangeOrderTotal, renderChangeOrderTerms } from './parts/changeOrderTerms';
 import { renderLetterhead } from './parts/letterhead';
 import { renderSignatureBlock } from './parts/signatureBlock';
 import { renderThumbnail } from './parts/thumbnail';
-import { listJobTotalRows, renderTotals } from './parts/totals';
-import { formatCertificateReference } from './referenceText';
+import { renderTotals } from './parts/totals';
+import { renderParagraphs } from './parts/userText';
 
 function getSignature(changeOrderSignatures: readonly Signature[], sealHash: string): Signature {
   const signature = changeOrderSignatures.find(({ seal }) => seal.sealHash === sealHash);
@@ -56,7 +63,7 @@ export function renderContinuation(
     businessName: content.business.businessName,
     detailLines: [['Continuation sheet', content.job.clientName]],
     title: 'Authorized Change Orders',
-    reference: formatCertificateReference(content),
+    reference: formatCertificateReference(content, options.locale),
   });
   const items =
     content.items.length > 0
@@ -64,12 +71,24 @@ export function renderContinuation(
           renderItem(certifiedChangeOrder, index, document, options),
         )
       : [html`<p class="notice prose">This job has no authorized change orders.</p>`];
+  const t = getTranslator(options.locale);
+  const { paymentInstructions } = getCertificateTexts(content);
+  const totalRows = formatTotalRows(
+    listCertificateTotals(content),
+    content.job.currency,
+    options.locale,
+  );
   const closing = html`<div class="columns certificate-closing">
     <dl>
+      ${
+        paymentInstructions &&
+        html`<dt>${t('How to pay')}</dt>
+          <dd>${renderParagraphs(paymentInstructions)}</dd>`
+      }
       <dt>Key fingerprint</dt>
       <dd class="hash">${formatFingerprint(content.keyFingerprint)}</dd>
     </dl>
-    ${renderTotals(listJobTotalRows(content.job, content.totalMinor, options.locale))}
+    ${renderTotals(totalRows)}
   </div>`;
   return renderBlockFlow(letterhead, items, closing);
 }

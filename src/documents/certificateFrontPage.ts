@@ -1,15 +1,22 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { compact } from 'es-toolkit';
 
-import type { CertificateTexts } from '../domain/certificate/certificate';
+import type { CertificateContent } from '../domain/certificate/certificate';
+import { listFrontPagePhotos } from '../domain/certificate/certificatePhotos';
+import {
+  formatCertificateReference,
+  formatCertificateTitle,
+} from '../domain/certificate/certificateText';
+import { PHOTO_KIND_LABELS } from '../domain/photo/photo';
+import { getTranslator } from '../domain/text/translation';
 import { getLocalDate } from '../domain/time';
+import { isWarrantyInAppendix } from './certificateAppendix';
 import { renderAttestation } from './certificateAttestation';
 import type { CertificateDocument, DocumentOptions } from './documentInputs';
 import { renderJobDetails } from './parts/jobDetails';
 import { listBusinessDetails, renderLetterhead } from './parts/letterhead';
 import { renderPhotoRow } from './parts/photoRow';
 import { renderInlineList, renderParagraphs, splitLines } from './parts/userText';
-import { formatCertificateReference } from './referenceText';
 
 const MAX_PHOTO_HEIGHT_PX = 440;
 
@@ -27,15 +34,15 @@ function renderText(label: string, text: string): SafeHtml | null {
   </div>`;
 }
 
-function renderTexts({
-  workSummary,
-  warranty,
-  outstandingItems,
-}: CertificateTexts): SafeHtml | null {
+function renderTexts(content: CertificateContent, locale: string): SafeHtml | null {
+  const t = getTranslator(locale);
+  const warranty = isWarrantyInAppendix(content)
+    ? t('Printed in full after the change orders.')
+    : content.warranty;
   const texts = [
-    renderText('Work summary', workSummary),
-    renderText('Warranty', warranty),
-    renderText('Outstanding items', outstandingItems),
+    renderText(t('Work summary'), content.workSummary),
+    renderText(t('Warranty'), warranty),
+    renderText(t('Outstanding items'), content.outstandingItems),
   ];
   return texts.some(Boolean) ? html`<dl class="details certificate-texts">${texts}</dl>` : null;
 }
@@ -46,24 +53,25 @@ export function renderFrontPage(document: CertificateDocument, options: Document
   const letterhead = renderLetterhead({
     businessName: content.business.businessName,
     detailLines: listBusinessDetails(content.business),
-    title: 'Certificate of Completion',
-    reference: formatCertificateReference(content),
+    title: formatCertificateTitle(content, options.locale),
+    reference: formatCertificateReference(content, options.locale),
   });
   const dates = [
     { label: 'Started', date: content.startedOn },
     { label: 'Completed', date: content.completedOn },
     { label: 'Issued', date: issue && getLocalDate(issue.issuedAtUtc, issue.utcOffsetMinutes) },
   ];
-  const photos = [
-    { title: 'Before', photo: content.beforePhoto },
-    { title: 'After', photo: content.afterPhoto },
-  ];
+  const t = getTranslator(options.locale);
+  const photos = listFrontPagePhotos(content).map((photo) => ({
+    title: t(PHOTO_KIND_LABELS[photo.stamp.kind]),
+    photo,
+  }));
 
   const sections = compact([
     renderJobDetails(content.job, dates, options.locale),
     html`<p class="statement">${content.completionStatement}</p>`,
-    renderPhotoRow(photos, MAX_PHOTO_HEIGHT_PX, options),
-    renderTexts(content),
+    photos.length > 0 && renderPhotoRow(photos, MAX_PHOTO_HEIGHT_PX, options),
+    renderTexts(content, options.locale),
   ]);
   const spacer = html`<div class="spacer"></div>`;
   return html`

@@ -11,6 +11,7 @@ import { buildPrintedJobRecord } from '../../test/documents/builders/buildPrinte
 import { extractBodyText } from '../../test/documents/support/extractBodyText';
 import { buildCertificateContent } from '../domain/certificate/certificateContent';
 import type { JobRecord } from '../domain/job/jobRecord';
+import { createPhotoSnapshot } from '../domain/photo/photo';
 import { renderCertificateHtml } from './certificateHtml';
 import type { CertificateDocument } from './documentInputs';
 
@@ -43,7 +44,10 @@ describe('page 1', () => {
     ['stamp reading', 'Air 20.0 °C, 50% RH Surface 18.0 °C Dew point 9.3 °C Margin 8.7 °C'],
     ['contractor signature', 'Sam Okafor Contractor, signed Mar 1, 2027, 10:00 AM'],
     ['client signature', 'Dana Whitfield Client, signed Mar 1, 2027, 10:00 AM'],
-    ['total and seal', 'Authorized changes $207.50 Certificate seal 9F86 D081 884C 7D65'],
+    [
+      'total and seal',
+      'Authorized changes $207.50 Final price $15,007.50 Certificate seal 9F86 D081 884C 7D65',
+    ],
     ['key fingerprint', 'Key fingerprint 21FE 31DF A154 A261 626B F854 046F D227'],
   ])('prints the %s', (_name, expectedText) => {
     const document = buildCertificateDocument({
@@ -73,10 +77,9 @@ describe('page 1', () => {
   });
 
   it('labels each photo that is missing from photoUris', () => {
-    const document = buildCertificateDocument({ changeOrderCount: 0 });
-    const photoUris = new Map([
-      [document.content.afterPhoto.stamp.photoId, 'data:image/jpeg;base64,AA=='],
-    ]);
+    const afterPhoto = createPhotoSnapshot(buildPhoto());
+    const document = buildCertificateDocument({ changeOrderCount: 0, afterPhoto });
+    const photoUris = new Map([[afterPhoto.stamp.photoId, 'data:image/jpeg;base64,AA==']]);
 
     const html = renderCertificateHtml(document, buildDocumentOptions({ photoUris }));
 
@@ -103,15 +106,15 @@ describe('the continuation sheet', () => {
     ['position of each item', 'Item 3 of 14 Change order 3'],
     ['cost lines', 'Labor 2 h × $85.00 $170.00 Plywood sheet 2 × $12.50 $25.00'],
     ['signer', 'Morgan Reyes Client, signed Mar 1, 2027, 10:00 AM'],
-    ['totals', 'Original price $14,800.00 Authorized changes $2,905.00 New total $17,705.00'],
+    ['totals', 'Original price $14,800.00 Authorized changes $2,905.00 Final price $17,705.00'],
   ])('prints the %s', (_name, expectedText) => {
     expect(renderText(buildCertificateDocument({ changeOrderCount: 14 }))).toContain(expectedText);
   });
 
-  it('omits the new total when the job has no original price', () => {
+  it('omits the final price when the job has no original price', () => {
     const document = buildCertificateDocument({ job: buildJob({ originalPriceMinor: null }) });
 
-    expect(renderText(document)).not.toContain('New total');
+    expect(renderText(document)).not.toContain('Final price');
   });
 
   it('says that there are no change orders when the only change order is pending', () => {

@@ -1,8 +1,14 @@
+import { compact } from 'es-toolkit';
+
+import {
+  formatCertificateReference,
+  formatCertificateTitle,
+} from '../domain/certificate/certificateText';
+import { renderAppendix } from './certificateAppendix';
 import { renderContinuation } from './certificateContinuation';
 import { renderFrontPage } from './certificateFrontPage';
 import type { CertificateDocument, DocumentOptions } from './documentInputs';
 import { renderDocumentShell } from './parts/documentShell';
-import { formatCertificateReference } from './referenceText';
 
 /**
  * Renders the completion certificate, for printing and for the builder's preview alike. It shows
@@ -14,9 +20,15 @@ export function renderCertificateHtml(
   document: CertificateDocument,
   options: DocumentOptions,
 ): string {
+  const { content } = document;
+  const { locale } = options;
   return renderDocumentShell({
-    title: `Certificate of Completion ${formatCertificateReference(document.content)}`,
+    title: `${formatCertificateTitle(content, locale)} ${formatCertificateReference(content, locale)}`,
     paperSize: options.paperSize,
-    sheets: [renderFrontPage(document, options), renderContinuation(document, options)],
+    sheets: compact([
+      renderFrontPage(document, options),
+      renderContinuation(document, options),
+      renderAppendix(content, options),
+    ]),
   });
 }

@@ -1,10 +1,12 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
-import { getStartDate } from '../domain/certificate/certificateContent';
+import { hasChangedSinceIssue } from '../domain/certificate/certificateChanges';
+import { findStartDate } from '../domain/certificate/certificateDates';
 import { sumAuthorizedMinor } from '../domain/changeOrder/changeOrderCosts';
 import { createJobSnapshot, JOB_STATUS_LABELS } from '../domain/job/job';
 import type { JobRecord } from '../domain/job/jobRecord';
 import { formatMoney } from '../domain/money/money';
+import { getTranslator } from '../domain/text/translation';
 import { formatLocalTime, getLocalDate } from '../domain/time';
 import type { DocumentOptions, JobReportDocument } from './documentInputs';
 import { renderChangeOrderSection } from './jobReportChangeOrders';
@@ -16,13 +18,18 @@ import { listBusinessDetails, renderLetterhead } from './parts/letterhead';
 import { AUTHORIZED_TOTAL_LABEL } from './parts/totals';
 
 function listDates({ record, createdAtUtc, utcOffsetMinutes }: JobReportDocument): LabelledDate[] {
-  const [firstPhoto] = record.photos;
-  const startedOn = firstPhoto ? getStartDate(firstPhoto, record.job.completedOn) : null;
   return [
-    { label: 'Started', date: startedOn },
+    { label: 'Started', date: findStartDate(record, record.job.completedOn) },
     { label: 'Completed', date: record.job.completedOn },
     { label: 'Prepared', date: getLocalDate(createdAtUtc, utcOffsetMinutes) },
   ];
+}
+
+function formatStatus(record: JobRecord, locale: string): string {
+  const t = getTranslator(locale);
+  return hasChangedSinceIssue(record)
+    ? t('Status: Changed since issue of the certificate')
+    : t('Status: {status}', { status: t(JOB_STATUS_LABELS[record.job.status]) });
 }
 
 function renderOverview(
@@ -50,7 +57,7 @@ export function renderJobReportHtml(document: JobReportDocument, options: Docume
     businessName: business.businessName,
     detailLines: listBusinessDetails(business),
     title: 'Job Report',
-    reference: `Status: ${JOB_STATUS_LABELS[record.job.status]}`,
+    reference: formatStatus(record, locale),
   });
   const sheet = html`
     ${letterhead} ${renderJobDetails(createJobSnapshot(record.job), listDates(document), locale)}

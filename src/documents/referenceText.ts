@@ -1,13 +1,3 @@
-import type { CertificateContent } from '../domain/certificate/certificate';
-
-/** "No. 2027-3F9A0C, version 2". */
-export function formatCertificateReference({
-  certificateNumber,
-  version,
-}: CertificateContent): string {
-  return `No. ${certificateNumber}, version ${version}`;
-}
-
 /** Formats distinct integers in ascending order, with consecutive ones as a range: "1–3, 7". */
 export function formatNumberRanges(numbers: readonly number[]): string {
   const ranges: { first: number; last: number }[] = [];

@@ -14,7 +14,9 @@ export const MAX_TEXT_LENGTHS = {
   paymentChange: 300,
   reason: 500,
   workSummary: 300,
-  warranty: 200,
+  warranty: 2000,
+  terms: 6000,
+  paymentInstructions: 500,
   outstandingItems: 200,
 } as const;
 

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { renderCertificateHtml } from '../../src/documents/certificateHtml';
+import { listWorkPhotos } from '../../src/domain/certificate/certificatePhotos';
 import { createPhotoSnapshot } from '../../src/domain/photo/photo';
 import { buildPhoto } from '../builders/buildPhoto';
 import { buildCertificateDocument } from './builders/buildCertificateDocument';
@@ -29,7 +30,7 @@ test('shows "location unavailable" in red', async ({ page }) => {
 
 test('loads an embedded photo and shows all of it', async ({ page }) => {
   const document = buildCertificateDocument();
-  const photoUris = await buildPhotoUris([document.content.beforePhoto]);
+  const photoUris = await buildPhotoUris(listWorkPhotos(document.content));
 
   await page.setContent(renderCertificateHtml(document, buildDocumentOptions({ photoUris })));
 

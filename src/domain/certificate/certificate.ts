@@ -4,10 +4,12 @@ import type { PaperSize } from '../pdf/paperSize';
 import type { PhotoSnapshot } from '../photo/photo';
 import type { DisplayFormat } from '../photo/stampText';
 import type { Business } from '../profile/profile';
+import type { EnvReading } from '../reading/reading';
 import type { PayloadHeader, Seal } from '../seal';
+import type { Language } from '../text/language';
 import type { IsoDate } from '../time';
 
-/** The optional texts of page 1. Omitted text is the empty string. */
+/** The typed texts that every content has. Omitted text is the empty string. */
 export interface CertificateTexts {
   workSummary: string;
   warranty: string;
@@ -21,23 +23,51 @@ export interface CertifiedChangeOrder {
   signatureSealHash: string;
 }
 
-/** Everything printed except the two signatures, the issue time and the QR. Both parties sign its hash. */
-export interface CertificateContent extends PayloadHeader<'certificateContent'>, CertificateTexts {
+export interface CertifiedPair {
+  beforePhoto: PhotoSnapshot;
+  afterPhoto: PhotoSnapshot;
+}
+
+/** What had been paid when the content was signed. A later payment does not change it. */
+export interface CertifiedBalance {
+  paidMinor: number;
+  /** Negative when the client has overpaid. */
+  dueMinor: number;
+  /** Empty when omitted. */
+  paymentInstructions: string;
+}
+
+/** A certificate needs a Before and After pair. A work sign-off has any photos, or none. */
+export type CertificateKind = 'certificate' | 'workSignOff';
+
+/**
+ * Everything printed except the two signatures, the issue time and the QR. Both parties sign its
+ * hash. An optional field is absent when it would be empty. Only a work sign-off lacks the pair.
+ */
+export interface CertificateContent
+  extends PayloadHeader<'certificateContent'>, CertificateTexts, Partial<CertifiedPair> {
+  /** Absent means "certificate". */
+  kind?: 'workSignOff';
+  /** The language in which it was signed, and is always printed. Absent means English. */
+  language?: Language;
   /** The same for every version of one job's certificate. */
   certificateNumber: string;
-  /** Counts from 1. */
+  /** Counts from 1. Two certificates share a version when two phones issued them separately. */
   version: number;
   business: Business;
   job: JobSnapshot;
-  /** The date of the job's first photo. */
-  startedOn: IsoDate;
+  /** See `findStartDate`. */
+  startedOn: IsoDate | null;
   completedOn: IsoDate;
   completionStatement: string;
-  beforePhoto: PhotoSnapshot;
-  afterPhoto: PhotoSnapshot;
+  terms?: string;
+  furtherPairs?: CertifiedPair[];
+  signOffPhotos?: PhotoSnapshot[];
+  readings?: EnvReading[];
   items: CertifiedChangeOrder[];
   /** The sum of `items`. */
   totalMinor: number;
+  balance?: CertifiedBalance;
 }
 
 export interface CertificatePayload extends PayloadHeader<'certificate'> {
@@ -72,4 +102,8 @@ export interface Certificate {
   pdf: StoredPdf;
   /** The same content with smaller photos, for a text message. */
   textPdf: StoredPdf;
+}
+
+export function getCertificateKind({ kind }: CertificateContent): CertificateKind {
+  return kind ?? 'certificate';
 }

@@ -1,68 +1,108 @@
-import { type ChangeOrder, filterByStatus } from '../changeOrder/changeOrder';
+import { filterByStatus } from '../changeOrder/changeOrder';
 import { sumAuthorizedMinor } from '../changeOrder/changeOrderCosts';
 import { getSignedChangeOrder } from '../changeOrder/signedChangeOrder';
-import { createJobSnapshot, type Job } from '../job/job';
+import { createJobSnapshot } from '../job/job';
 import type { JobRecord } from '../job/jobRecord';
 import { createPhotoSnapshot, type Photo } from '../photo/photo';
 import type { CompletePhotoPair } from '../photo/photoPair';
 import { createBusinessSnapshot, type Profile } from '../profile/profile';
+import { createReadingSnapshot, type EnvReading } from '../reading/reading';
 import { createPayloadHeader } from '../seal';
-import { getLocalDate, type IsoDate } from '../time';
-import type { CertificateContent, CertifiedChangeOrder, CertificateTexts } from './certificate';
+import { defineMessage, getTranslator, type Message } from '../text/translation';
+import type { IsoDate } from '../time';
+import type {
+  CertificateContent,
+  CertificateKind,
+  CertificateTexts,
+  CertifiedBalance,
+  CertifiedChangeOrder,
+} from './certificate';
+import { findStartDate } from './certificateDates';
+import { createCertifiedPair } from './certificatePhotos';
+import { formatJobNumber, getHighestVersion } from './certificateVersions';
 
-const COMPLETION_STATEMENT =
-  'The contractor certifies that the work at this site is complete, apart from any outstanding ' +
-  'items listed here. The client has reviewed the work and accepts it.';
+const COMPLETION_STATEMENTS: Record<CertificateKind, Message> = {
+  certificate: defineMessage(
+    'The contractor certifies that the work at this site is complete, apart from any outstanding items listed here. The client has reviewed the work and accepts it.',
+  ),
+  workSignOff: defineMessage(
+    'The contractor states that the work at this site is complete, apart from any outstanding items listed here. The client has reviewed the work and accepts it.',
+  ),
+};
 
 export interface CertificateOptions {
-  pair: CompletePhotoPair;
+  /** Null makes a work sign-off. */
+  pair: CompletePhotoPair | null;
+  /** Ignored without a `pair`. */
+  furtherPairs?: readonly CompletePhotoPair[];
+  /** Ignored with a `pair`. */
+  signOffPhotos?: readonly Photo[];
   texts: CertificateTexts;
+  terms?: string;
   completedOn: IsoDate;
+  /** Readings that were entered in error are left out. */
+  hasReadingsLog?: boolean;
+  balance?: CertifiedBalance | null;
 }
 
-/** Derived from the job rather than counted, so two phones never issue the same number. */
-function formatCertificateNumber(job: Job): string {
-  return `${job.createdAt.slice(0, 4)}-${job.id.slice(0, 8).toUpperCase()}`;
+function buildPhotoFields({
+  pair,
+  furtherPairs = [],
+  signOffPhotos = [],
+}: CertificateOptions): Partial<CertificateContent> {
+  if (!pair) {
+    return {
+      kind: 'workSignOff',
+      ...(signOffPhotos.length > 0 && { signOffPhotos: signOffPhotos.map(createPhotoSnapshot) }),
+    };
+  }
+  return {
+    ...createCertifiedPair(pair),
+    ...(furtherPairs.length > 0 && { furtherPairs: furtherPairs.map(createCertifiedPair) }),
+  };
 }
 
-function buildCertifiedChangeOrder(
-  record: JobRecord,
-  changeOrder: ChangeOrder,
-): CertifiedChangeOrder {
-  const { content, clientSignature } = getSignedChangeOrder(record, changeOrder);
-  return { content, signatureSealHash: clientSignature.seal.sealHash };
+export function listCertifiableReadings({ readings }: JobRecord): EnvReading[] {
+  return readings.filter(({ isInvalid }) => !isInvalid).map(createReadingSnapshot);
 }
 
-/** The date of a job's first photo, unless that was taken after the work was complete. */
-export function getStartDate({ stamp }: Photo, completedOn: IsoDate | null): IsoDate {
-  const capturedOn = getLocalDate(stamp.capturedAtUtc, stamp.utcOffsetMinutes);
-  return completedOn !== null && completedOn < capturedOn ? completedOn : capturedOn;
+/** Lists the authorized change orders of `record`, each as the client signed it. */
+export function listCertifiedChangeOrders(record: JobRecord): CertifiedChangeOrder[] {
+  return filterByStatus(record.changeOrders, 'authorized').map((changeOrder) => {
+    const { content, clientSignature } = getSignedChangeOrder(record, changeOrder);
+    return { content, signatureSealHash: clientSignature.seal.sealHash };
+  });
 }
 
-/** Builds the content of the job's next certificate version. */
+/** Builds the content of the job's next version, in its client's language. */
 export function buildCertificateContent(
   record: JobRecord,
-  { pair, texts, completedOn }: CertificateOptions,
+  options: CertificateOptions,
   profile: Profile,
   keyFingerprint: string,
 ): CertificateContent {
+  const { pair, texts, terms = '', completedOn, balance } = options;
+  const readings = options.hasReadingsLog ? listCertifiableReadings(record) : [];
+  const language = record.job.clientLanguage;
+  const t = getTranslator(language);
   return {
     ...createPayloadHeader('certificateContent', keyFingerprint),
-    certificateNumber: formatCertificateNumber(record.job),
-    version: record.certificates.length + 1,
+    certificateNumber: formatJobNumber(record.job),
+    version: getHighestVersion(record) + 1,
     business: createBusinessSnapshot(profile),
     job: createJobSnapshot(record.job),
-    startedOn: getStartDate(record.photos[0] ?? pair.before, completedOn),
+    startedOn: findStartDate(record, completedOn),
     completedOn,
-    completionStatement: COMPLETION_STATEMENT,
+    completionStatement: t(COMPLETION_STATEMENTS[pair ? 'certificate' : 'workSignOff']),
     workSummary: texts.workSummary,
     warranty: texts.warranty,
     outstandingItems: texts.outstandingItems,
-    beforePhoto: createPhotoSnapshot(pair.before),
-    afterPhoto: createPhotoSnapshot(pair.after),
-    items: filterByStatus(record.changeOrders, 'authorized').map((changeOrder) =>
-      buildCertifiedChangeOrder(record, changeOrder),
-    ),
+    ...buildPhotoFields(options),
+    items: listCertifiedChangeOrders(record),
     totalMinor: sumAuthorizedMinor(record.changeOrders),
+    ...(language !== 'en' && { language }),
+    ...(terms !== '' && { terms }),
+    ...(readings.length > 0 && { readings }),
+    ...(balance && { balance }),
   };
 }

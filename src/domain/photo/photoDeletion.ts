@@ -1,5 +1,6 @@
 import { without } from 'es-toolkit';
 
+import { listWorkPhotos } from '../certificate/certificatePhotos';
 import { UserFacingError } from '../errors';
 import { getById, type JobRecord } from '../job/jobRecord';
 import type { Photo, PhotoSnapshot } from './photo';
@@ -11,7 +12,7 @@ export function findDeletionRestriction(record: JobRecord, photo: Photo): string
 
   const certificateContent = record.certificates
     .map(({ payload }) => payload.content)
-    .find(({ beforePhoto, afterPhoto }) => [beforePhoto, afterPhoto].some(isSamePhoto));
+    .find((content) => listWorkPhotos(content).some(isSamePhoto));
   if (certificateContent) {
     return `This photo is on version ${certificateContent.version} of the signed certificate, so it stays on record.`;
   }

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QrCode from 'react-native-qrcode-svg';
 
-import { formatCertificateReference } from '../../documents/referenceText';
 import type { Certificate } from '../../domain/certificate/certificate';
+import { formatCertificateReference } from '../../domain/certificate/certificateText';
 import { formatFingerprintLines } from '../../domain/seal';
 import { DetailList } from '../../ui/DetailList';
 import { FullScreenModal } from '../../ui/FullScreenModal';
@@ -32,7 +32,11 @@ export function CertificateQrModal({ certificate, onClose }: CertificateQrModalP
     <FullScreenModal onClose={onClose}>
       <Screen
         header={
-          <Header title="QR code" subtitle={formatCertificateReference(content)} onBack={onClose} />
+          <Header
+            title="QR code"
+            subtitle={formatCertificateReference(content, locale)}
+            onBack={onClose}
+          />
         }
       >
         <View

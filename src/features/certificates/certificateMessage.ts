@@ -1,7 +1,7 @@
 import { createDocumentMessage } from '../../common/sharing/documentMessage';
 import type { DocumentMessage } from '../../common/sharing/sendDocument';
-import { formatCertificateReference } from '../../documents/referenceText';
 import type { CertificatePayload } from '../../domain/certificate/certificate';
+import { formatCertificateReference } from '../../domain/certificate/certificateText';
 import { getLocalDate } from '../../domain/time';
 
 export function createCertificateMessage({
@@ -12,7 +12,7 @@ export function createCertificateMessage({
   const { business, job, version } = content;
   return createDocumentMessage({
     documentName: version === 1 ? 'certificate' : `certificate version ${version}`,
-    introduction: `Your certificate of completion (${formatCertificateReference(content)}) is attached. Please keep it for your records.`,
+    introduction: `Your certificate of completion (${formatCertificateReference(content, 'en')}) is attached. Please keep it for your records.`,
     business,
     job,
     date: getLocalDate(issuedAtUtc, utcOffsetMinutes),

@@ -3,6 +3,7 @@ import { getPrintFormat } from '../../common/printing/renderDocument';
 import { hashBytes } from '../../crypto/hash';
 import type { Bytes } from '../../domain/bytes';
 import type { Certificate, StoredPdf } from '../../domain/certificate/certificate';
+import { assertContentIsCurrent, certifyJob } from '../../domain/certificate/jobCompletion';
 import type { JobRecord } from '../../domain/job/jobRecord';
 import { assertSignerRole } from '../../domain/signature/signature';
 import type { Services } from '../../services/Services';
@@ -10,11 +11,7 @@ import type { TaskMonitor } from '../../services/TaskMonitor';
 import { getFilePath } from '../../storage/paths';
 import type { AppThunk } from '../../store/createAppStore';
 import { loadJobRecord, updateJobRecord } from '../../store/jobRecordThunks';
-import {
-  assertContentIsCurrent,
-  assertPhotosAreIntact,
-  assertPhotosArePrinted,
-} from './issueChecks';
+import { assertPhotosAreIntact, assertPhotosArePrinted } from './issueChecks';
 import { buildIssuedDocument, createPrintableCertificate } from './printableCertificate';
 import {
   sealCertificate,
@@ -34,7 +31,7 @@ function storeCertificate(
   sealed: SealedCertificate,
   { pdfBytes }: PrintedDocument,
 ): AppThunk<Promise<Certificate>> {
-  return async (dispatch, getState, { services }) => {
+  return async (dispatch, _getState, { services }) => {
     const { content } = sealed.certificate.payload;
     const jobId = content.job.id;
     const certificate: Certificate = {
@@ -46,13 +43,8 @@ function storeCertificate(
 
     function addCertificate(record: JobRecord): JobRecord {
       // Printing runs outside the write queue, so the record can have changed meanwhile.
-      assertContentIsCurrent(getState(), record, content);
-      return {
-        ...record,
-        job: { ...record.job, status: 'certified', completedOn: content.completedOn },
-        signatures: [...record.signatures, ...sealed.signatures],
-        certificates: [...record.certificates, certificate],
-      };
+      assertContentIsCurrent(record, content);
+      return certifyJob(record, certificate, sealed.signatures);
     }
     await dispatch(
       updateJobRecord(jobId, addCertificate, [
@@ -69,12 +61,12 @@ export function issueCertificate(
   signed: SignedCertificateContent,
   monitor: TaskMonitor = {},
 ): AppThunk<Promise<Certificate>> {
-  return async (dispatch, getState, { services, storage }) => {
+  return async (dispatch, _getState, { services, storage }) => {
     const { content } = signed;
     assertSignerRole(signed.contractorSignature, 'contractor');
     assertSignerRole(signed.clientSignature, 'client');
     const record = await dispatch(loadJobRecord(content.job.id));
-    assertContentIsCurrent(getState(), record, content);
+    assertContentIsCurrent(record, content);
     await dispatch(assertPhotosAreIntact(record, content));
 
     const sealed = await sealCertificate(services, storage.unlocked.signingKey, signed);

@@ -1,46 +1,24 @@
-import { isEqual } from 'es-toolkit';
-
 import type { CertificateContent } from '../../domain/certificate/certificate';
-import { rebuildContent } from '../../domain/certificate/certificateChoices';
+import { listWorkPhotos } from '../../domain/certificate/certificatePhotos';
 import { UserFacingError } from '../../domain/errors';
 import { getById, type JobRecord } from '../../domain/job/jobRecord';
 import { PHOTO_KIND_LABELS } from '../../domain/photo/photo';
 import { yieldToUi } from '../../services/yieldToUi';
-import type { AppThunk, RootState } from '../../store/createAppStore';
+import type { AppThunk } from '../../store/createAppStore';
 import { checkPhotoSeal } from '../../store/photoThunks';
-import { selectKeyFingerprint, selectProfile } from '../../store/sessionSlice';
-
-/** Throws unless `content` is what its choices give for `record`, as the next version. */
-export function assertContentIsCurrent(
-  state: RootState,
-  record: JobRecord,
-  content: CertificateContent,
-): void {
-  const currentContent = rebuildContent(
-    record,
-    content,
-    selectProfile(state),
-    selectKeyFingerprint(state),
-  );
-  if (!isEqual(content, currentContent)) {
-    throw new UserFacingError(`content differs from the current record of job ${record.job.id}`, {
-      userMessage: 'The job changed after this certificate was signed. Review it and sign again.',
-    });
-  }
-}
 
 /** Rejects unless every original that Verify will check matches its seal. */
 export function assertPhotosAreIntact(
   record: JobRecord,
-  { beforePhoto, afterPhoto, items }: CertificateContent,
+  certificateContent: CertificateContent,
 ): AppThunk {
   const checks = [
-    ...[beforePhoto, afterPhoto].map(({ stamp }) => ({
+    ...listWorkPhotos(certificateContent).map(({ stamp }) => ({
       photoId: stamp.photoId,
       subject: `The original ${PHOTO_KIND_LABELS[stamp.kind]} photo`,
       recoveryMessage: 'Choose another pair, or restore a backup.',
     })),
-    ...items.flatMap(({ content }) =>
+    ...certificateContent.items.flatMap(({ content }) =>
       content.photos.map(({ stamp }) => ({
         photoId: stamp.photoId,
         subject: `The photo of change order ${content.number}`,

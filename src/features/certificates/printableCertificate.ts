@@ -1,3 +1,5 @@
+import { uniqBy } from 'es-toolkit';
+
 import {
   listWeightedPhotos,
   PHOTO_WEIGHTS,
@@ -6,6 +8,8 @@ import {
 import { renderCertificateHtml } from '../../documents/certificateHtml';
 import type { CertificateDocument } from '../../documents/documentInputs';
 import type { Certificate } from '../../domain/certificate/certificate';
+import { listFrontPagePhotos, listWorkPhotos } from '../../domain/certificate/certificatePhotos';
+import { getCertificateLocale } from '../../domain/certificate/certificateText';
 import type { JobRecord } from '../../domain/job/jobRecord';
 import type { Signature, SignatureInput } from '../../domain/signature/signature';
 import { findSignatureBySealHash } from '../../domain/signature/signatureLookup';
@@ -31,14 +35,21 @@ export function createPrintableCertificate(
   record: JobRecord,
   certificateDocument: CertificateDocument,
 ): PrintableDocument {
-  const { beforePhoto, afterPhoto, items } = certificateDocument.content;
-  const firstChangeOrderPhotos = items.flatMap(({ content }) => content.photos.slice(0, 1));
+  const { content } = certificateDocument;
+  const firstChangeOrderPhotos = content.items.flatMap((item) => item.content.photos.slice(0, 1));
+  const photos = [
+    ...listWeightedPhotos(record, listFrontPagePhotos(content), PHOTO_WEIGHTS.certificatePair),
+    ...listWeightedPhotos(record, listWorkPhotos(content), PHOTO_WEIGHTS.jobReport),
+    ...listWeightedPhotos(record, firstChangeOrderPhotos, PHOTO_WEIGHTS.certifiedChangeOrder),
+  ];
   return {
-    photos: [
-      ...listWeightedPhotos(record, [beforePhoto, afterPhoto], PHOTO_WEIGHTS.certificatePair),
-      ...listWeightedPhotos(record, firstChangeOrderPhotos, PHOTO_WEIGHTS.certifiedChangeOrder),
-    ],
+    // A photo that prints twice keeps its first weight, which is the highest.
+    photos: uniqBy(photos, ({ photo }) => photo.id),
     readings: record.readings,
-    renderHtml: (options) => renderCertificateHtml(certificateDocument, options),
+    renderHtml: (options) =>
+      renderCertificateHtml(certificateDocument, {
+        ...options,
+        locale: getCertificateLocale(content, options.locale),
+      }),
   };
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { listFrontPagePhotos } from '../../domain/certificate/certificatePhotos';
 import { getById } from '../../domain/job/jobRecord';
 import { DetailList } from '../../ui/DetailList';
 import { List } from '../../ui/List';
@@ -39,8 +40,9 @@ export function MatchedResult({ verification }: { verification: MatchedVerificat
             <DetailList details={listSummaryDetails(certificate, locale)} />
           </Section>
           <Row gap="md" style={styles.pair}>
-            <SealedPhoto photo={getById(record.photos, content.beforePhoto.stamp.photoId)} />
-            <SealedPhoto photo={getById(record.photos, content.afterPhoto.stamp.photoId)} />
+            {listFrontPagePhotos(content).map(({ stamp }) => (
+              <SealedPhoto key={stamp.photoId} photo={getById(record.photos, stamp.photoId)} />
+            ))}
           </Row>
           <PdfComparisonSection stored={verification} />
           <Section title="Sealed details">

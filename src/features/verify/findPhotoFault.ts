@@ -1,4 +1,5 @@
 import { verifySeal } from '../../crypto/seal';
+import { listWorkPhotos } from '../../domain/certificate/certificatePhotos';
 import { reportProgress, type TaskMonitor } from '../../services/TaskMonitor';
 import { readEncryptedFile } from '../../storage/encryptedFiles';
 import type { StorageContext } from '../../storage/StorageContext';
@@ -10,8 +11,11 @@ export async function findPhotoFault(
   { record, certificate }: StoredCertificate,
   monitor: TaskMonitor,
 ): Promise<PhotoFault | null> {
-  const { beforePhoto, afterPhoto, items } = certificate.payload.content;
-  const snapshots = [beforePhoto, afterPhoto, ...items.flatMap(({ content }) => content.photos)];
+  const { content } = certificate.payload;
+  const snapshots = [
+    ...listWorkPhotos(content),
+    ...content.items.flatMap((item) => item.content.photos),
+  ];
   const photosById = new Map(record.photos.map((photo) => [photo.id, photo]));
 
   for (const [index, { stamp, sealHash }] of snapshots.entries()) {

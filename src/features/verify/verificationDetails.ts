@@ -1,7 +1,7 @@
 import { AUTHORIZED_TOTAL_LABEL, listJobTotalRows } from '../../documents/parts/totals';
-import { formatCertificateReference } from '../../documents/referenceText';
 import type { Certificate } from '../../domain/certificate/certificate';
 import type { CertificateQr } from '../../domain/certificate/certificateQr';
+import { formatCertificateReference } from '../../domain/certificate/certificateText';
 import { formatJobSubtitle } from '../../domain/job/job';
 import { formatMoney } from '../../domain/money/money';
 import { formatFingerprintLines, formatShortHash } from '../../domain/seal';
@@ -50,7 +50,7 @@ export function listContentDetails(
   const getSignerName = (sealHash: string): string =>
     findSignatureBySealHash(record.signatures, sealHash)?.payload.signerName ?? '';
   return [
-    { label: 'Certificate', value: formatCertificateReference(content) },
+    { label: 'Certificate', value: formatCertificateReference(content, locale) },
     { label: 'Business', value: content.business.businessName },
     { label: 'Job', value: formatJobSubtitle(content.job) },
     { label: 'Completed', value: formatDate(content.completedOn, locale) },

@@ -23,16 +23,16 @@ const ISSUE: CertificateIssue = {
 interface CertificateOverrides extends Partial<CertificateContent> {
   changeOrderCount?: number;
   /** The terms of every change order. */
-  terms?: ChangeOrderTerms;
+  changeOrderTerms?: ChangeOrderTerms;
 }
 
 /** Builds an issued certificate. Morgan Reyes signed its change orders. */
 export function buildCertificateDocument({
   changeOrderCount = 1,
-  terms,
+  changeOrderTerms,
   ...contentOverrides
 }: CertificateOverrides = {}): CertificateDocument {
-  const record = buildPrintedJobRecord(changeOrderCount, terms);
+  const record = buildPrintedJobRecord(changeOrderCount, changeOrderTerms);
   const stamp = { pairId: 'pair', reading: buildReading(), ...LANDSCAPE };
   const pair = {
     id: stamp.pairId,

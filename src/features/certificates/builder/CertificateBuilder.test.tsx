@@ -59,7 +59,7 @@ it('issues the chosen pair', async () => {
   await pressControl('radio', 'Pair 2');
   await signAndGenerate();
 
-  expect((await readIssuedContent(job))?.afterPhoto.stamp.pairId).toBe(pairId);
+  expect((await readIssuedContent(job))?.afterPhoto?.stamp.pairId).toBe(pairId);
 });
 
 it('re-issues with a corrected completion date', async () => {
@@ -116,11 +116,11 @@ it('previews the typed text', async () => {
 it('refuses a signature while a text is over its limit', async () => {
   const { job } = await saveJobWithPair();
   await openBuilder(job);
-  await enterText('Warranty', 'x'.repeat(201));
+  await enterText('Warranty', 'x'.repeat(2001));
 
   await pressButton('Sign as contractor');
 
-  expect(await screen.findByText('Use 200 characters or fewer. This has 201.')).toBeOnTheScreen();
+  expect(await screen.findByText('Use 2000 characters or fewer. This has 2001.')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Signature pad')).toBeNull();
 });
 

@@ -11,12 +11,13 @@ import { useDraftAutosave } from '../../../common/drafts/useDraftAutosave';
 import { useDraftGuard } from '../../../common/drafts/useDraftGuard';
 import { getCertificateUrl } from '../../../common/navigation/certificateUrls';
 import { navigateBack } from '../../../common/navigation/routes';
-import { formatCertificateReference } from '../../../documents/referenceText';
 import type { CertificateChoices } from '../../../domain/certificate/certificateChoices';
+import { formatCertificateReference } from '../../../domain/certificate/certificateText';
 import type { CompletePhotoPair } from '../../../domain/photo/photoPair';
 import type { DraftId } from '../../../storage/drafts';
 import { useAppDispatch } from '../../../store/hooks';
 import { Header } from '../../../ui/Header';
+import { useLocale } from '../../../ui/LocaleContext';
 import { ErrorNotice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { Column } from '../../../ui/Stacks';
@@ -77,7 +78,7 @@ export function CertificateBuilder({
     </>
   );
 
-  const subtitle = formatCertificateReference(content);
+  const subtitle = formatCertificateReference(content, useLocale());
   return (
     <Screen
       header={<Header title="New certificate" subtitle={subtitle} onBack={navigateBack} />}

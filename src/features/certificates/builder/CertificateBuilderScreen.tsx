@@ -5,10 +5,8 @@ import { DraftLoadScreen } from '../../../common/drafts/DraftLoadScreen';
 import { useStoredDraft } from '../../../common/drafts/useStoredDraft';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { navigateBack } from '../../../common/navigation/routes';
-import {
-  type CertificateChoices,
-  listCompletePairs,
-} from '../../../domain/certificate/certificateChoices';
+import type { CertificateChoices } from '../../../domain/certificate/certificateChoices';
+import { listCompletePairs } from '../../../domain/certificate/certificatePhotos';
 import { MessageScreen } from '../../../ui/MessageScreen';
 import { CertificateBuilder } from './CertificateBuilder';
 

@@ -2,7 +2,7 @@ import Images from 'lucide-react-native/icons/images';
 import { type ReactNode, useState } from 'react';
 
 import { useJobRecord } from '../../../common/job/JobRecordContext';
-import { listCompletePairs } from '../../../domain/certificate/certificateChoices';
+import { listCompletePairs } from '../../../domain/certificate/certificatePhotos';
 import type { CompletePhotoPair } from '../../../domain/photo/photoPair';
 import { Button } from '../../../ui/Button';
 import { PairPickerModal } from './PairPickerModal';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
 import { AUTHORIZED_TOTAL_LABEL } from '../../../documents/parts/totals';
-import { listCompletePairs } from '../../../domain/certificate/certificateChoices';
+import { listCompletePairs } from '../../../domain/certificate/certificatePhotos';
 import { sumAuthorizedMinor } from '../../../domain/changeOrder/changeOrderCosts';
 import { formatCount } from '../../../domain/text/countText';
 import { DetailList } from '../../../ui/DetailList';

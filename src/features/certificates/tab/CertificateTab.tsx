@@ -8,12 +8,8 @@ import { type ReactNode, useMemo } from 'react';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { getCertificateUrl } from '../../../common/navigation/certificateUrls';
 import { getJobUrl, type JobSubpath } from '../../../common/navigation/routes';
-import {
-  listChangedParts,
-  listCompletePairs,
-} from '../../../domain/certificate/certificateChoices';
-import { useAppSelector } from '../../../store/hooks';
-import { selectProfile } from '../../../store/sessionSlice';
+import { listChangedParts } from '../../../domain/certificate/certificateChanges';
+import { listCompletePairs } from '../../../domain/certificate/certificatePhotos';
 import { Button } from '../../../ui/Button';
 import { NavigationRow } from '../../../ui/NavigationRow';
 import { Screen } from '../../../ui/Screen';
@@ -27,11 +23,10 @@ import { MissingPairNotice } from './MissingPairNotice';
 
 export function CertificateTab(): ReactNode {
   const record = useJobRecord();
-  const profile = useAppSelector(selectProfile);
   const latest = record.certificates.at(-1);
   const changedParts = useMemo(
-    () => (latest ? listChangedParts(record, latest.payload.content, profile) : []),
-    [record, latest, profile],
+    () => (latest ? listChangedParts(record, latest.payload.content) : []),
+    [record, latest],
   );
   const isUpToDate = latest !== undefined && changedParts.length === 0;
   const hasPair = listCompletePairs(record).length > 0;

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
-import type { CertificatePart } from '../../../domain/certificate/certificateChoices';
+import type { CertificatePart } from '../../../domain/certificate/certificateChanges';
 import { Notice } from '../../../ui/Notice';
 
 const PART_NAMES: Record<CertificatePart, string> = {
   jobDetails: 'job details',
   photos: 'photos',
+  readings: 'readings',
   items: 'authorized change orders',
 };
 

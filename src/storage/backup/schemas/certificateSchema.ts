@@ -1,4 +1,4 @@
-import { object, type ObjectSchema } from 'yup';
+import { array, object, type ObjectSchema } from 'yup';
 
 import type {
   Certificate,
@@ -11,8 +11,9 @@ import {
   createListSchema,
   dateSchema,
   integerSchema,
-  paperSizeSchema,
+  languageSchema,
   numberSchema,
+  paperSizeSchema,
   payloadHeaderFields,
   sealSchema,
   tempUnitSchema,
@@ -20,26 +21,40 @@ import {
 } from './fieldSchemas';
 import { businessSchema, jobSnapshotSchema } from './partySchemas';
 import { photoSnapshotSchema } from './photoSchemas';
+import { readingSchema } from './readingSchema';
 
 const contentSchema: ObjectSchema<CertificateContent> = object({
   ...payloadHeaderFields,
   type: createEnumSchema(['certificateContent']),
+  kind: createEnumSchema(['workSignOff']).optional(),
+  language: languageSchema.optional(),
   certificateNumber: textSchema,
   version: integerSchema,
   business: businessSchema,
   job: jobSnapshotSchema,
-  startedOn: dateSchema,
+  startedOn: dateSchema.nullable(),
   completedOn: dateSchema,
   completionStatement: textSchema,
   workSummary: textSchema,
   warranty: textSchema,
   outstandingItems: textSchema,
-  beforePhoto: photoSnapshotSchema,
-  afterPhoto: photoSnapshotSchema,
+  terms: textSchema.optional(),
+  beforePhoto: photoSnapshotSchema.optional(),
+  afterPhoto: photoSnapshotSchema.optional(),
+  furtherPairs: array(
+    object({ beforePhoto: photoSnapshotSchema, afterPhoto: photoSnapshotSchema }),
+  ),
+  signOffPhotos: array(photoSnapshotSchema),
+  readings: array(readingSchema),
   items: createListSchema(
     object({ content: changeOrderContentSchema, signatureSealHash: textSchema }),
   ),
   totalMinor: integerSchema,
+  balance: object({
+    paidMinor: integerSchema,
+    dueMinor: integerSchema,
+    paymentInstructions: textSchema,
+  }).optional(),
 }).defined();
 
 const storedPdfSchema: ObjectSchema<StoredPdf> = object({

@@ -1,10 +1,17 @@
+import { readFileSync } from 'node:fs';
+
+import { buildContentOf } from '../../../test/builders/buildContentOf';
+import { buildJobRecord } from '../../../test/builders/buildJob';
 import { buildProfile } from '../../../test/builders/buildProfile';
+import { buildReading } from '../../../test/builders/buildReading';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { cancelChangeOrder } from '../../features/changeOrders/changeOrderThunks';
 import { updateJob } from '../../store/jobThunks';
 import { saveCaption } from '../../store/photoThunks';
-import { listChangedParts } from './certificateChoices';
+import { updateSettings } from '../../store/settingsThunks';
+import { migrateJobRecord, type StoredJobRecord } from '../job/migrateJobRecord';
+import { hasChangedSinceIssue, listChangedParts } from './certificateChanges';
 
 async function saveCertifiedJob() {
   const job = await saveFirstJob(createFakeServices());
@@ -58,12 +65,48 @@ it.each<EditCase>([
   await editJob(certifiedJob);
 
   const record = await certifiedJob.job.loadRecord();
-  expect(listChangedParts(record, certifiedJob.content, buildProfile())).toEqual(expectedParts);
+  expect(listChangedParts(record, certifiedJob.content)).toEqual(expectedParts);
 });
 
 it('lists nothing after a change of the business details', async () => {
   const { job, content } = await saveCertifiedJob();
   const profile = buildProfile({ businessName: 'Summit Roofing' });
 
-  expect(listChangedParts(await job.loadRecord(), content, profile)).toEqual([]);
+  await job.store.dispatch(updateSettings({ profile }));
+
+  expect(listChangedParts(await job.loadRecord(), content)).toEqual([]);
+});
+
+it('lists the items after a further change order is signed', async () => {
+  const { job, content } = await saveCertifiedJob();
+
+  await job.addChangeOrder();
+  await job.signPendingChangeOrders();
+
+  expect(listChangedParts(await job.loadRecord(), content)).toEqual(['items']);
+});
+
+it('lists nothing after a later payment', () => {
+  const balance = { paidMinor: 0, dueMinor: 50_000, paymentInstructions: '' };
+  const content = buildContentOf(buildJobRecord(), { balance });
+  const payments = [{ id: 'payment', paidOn: '2027-03-02', amountMinor: 50_000, note: '' }];
+
+  expect(listChangedParts(buildJobRecord({ payments }), content)).toEqual([]);
+});
+
+it('lists the readings when a printed one is marked as entered in error', () => {
+  const reading = buildReading();
+  const content = buildContentOf(buildJobRecord({ readings: [reading] }), { hasReadingsLog: true });
+
+  const record = buildJobRecord({ readings: [{ ...reading, isInvalid: true }] });
+
+  expect(listChangedParts(record, content)).toEqual(['readings']);
+});
+
+it('finds an untouched job of format version 1 unchanged', () => {
+  const json = readFileSync('test/fixtures/version1/expected-record.json', 'utf8');
+  const record = migrateJobRecord(JSON.parse(json) as StoredJobRecord);
+
+  expect(record.certificates).toHaveLength(1);
+  expect(hasChangedSinceIssue(record)).toBe(false);
 });

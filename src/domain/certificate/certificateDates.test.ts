@@ -1,0 +1,57 @@
+import { buildContentOf, buildPhotoPair } from '../../../test/builders/buildContentOf';
+import { buildJobRecord } from '../../../test/builders/buildJob';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { saveFirstJob } from '../../../test/scenarios/JobScenario';
+import type { JobRecord } from '../job/jobRecord';
+import { findDateConflict } from './certificateDates';
+
+const MARCH_9 = { timeUtc: '2027-03-09T15:00:00.000Z', utcOffsetMinutes: -300 };
+
+function buildRecordWithPair(capturedAtUtc: string): JobRecord {
+  const { before, after } = buildPhotoPair({ capturedAtUtc });
+  return buildJobRecord({ photos: [before, after] });
+}
+
+it.each([
+  { completedOn: '2027-03-04', expectedConflict: { cause: 'photo', eventDate: '2027-03-05' } },
+  { completedOn: '2027-03-05', expectedConflict: null },
+  { completedOn: '2027-03-09', expectedConflict: null },
+  { completedOn: '2027-03-10', expectedConflict: { cause: 'clock', eventDate: '2027-03-10' } },
+])(
+  'returns $expectedConflict for the completion date $completedOn',
+  ({ completedOn, expectedConflict }) => {
+    // 9 PM on March 5, local time.
+    const record = buildRecordWithPair('2027-03-06T02:00:00.000Z');
+
+    expect(findDateConflict(record, buildContentOf(record, { completedOn }), MARCH_9)).toEqual(
+      expectedConflict,
+    );
+  },
+);
+
+it('reports the clock when it is a year behind the photos', () => {
+  const record = buildRecordWithPair('2027-03-05T15:00:00.000Z');
+  const content = buildContentOf(record, { completedOn: '2026-03-09' });
+
+  const conflict = findDateConflict(record, content, {
+    ...MARCH_9,
+    timeUtc: '2026-03-09T15:00:00.000Z',
+  });
+
+  expect(conflict).toEqual({ cause: 'clock', eventDate: '2027-03-05' });
+});
+
+it('reports a change order that was signed after the completion date', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addChangeOrder();
+  await job.signPendingChangeOrders({ signedAtUtc: '2027-03-07T15:00:00.000Z' });
+  const record = await job.loadRecord();
+
+  const conflict = findDateConflict(
+    record,
+    buildContentOf(record, { completedOn: '2027-03-06' }),
+    MARCH_9,
+  );
+
+  expect(conflict).toEqual({ cause: 'changeOrder', eventDate: '2027-03-07' });
+});

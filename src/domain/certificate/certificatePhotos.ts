@@ -1,0 +1,39 @@
+import { compact } from 'es-toolkit';
+import type { JobRecord } from '../job/jobRecord';
+import { createPhotoSnapshot, type PhotoSnapshot } from '../photo/photo';
+import { type CompletePhotoPair, isPairComplete, listPhotoPairs } from '../photo/photoPair';
+import type { CertificateContent, CertifiedPair } from './certificate';
+
+/** As many as page 1 has room for. */
+export const MAX_SIGN_OFF_PHOTO_COUNT = 2;
+
+export function listCompletePairs({ photos }: JobRecord): CompletePhotoPair[] {
+  return listPhotoPairs(photos).filter(isPairComplete);
+}
+
+export function createCertifiedPair({ before, after }: CompletePhotoPair): CertifiedPair {
+  return { beforePhoto: createPhotoSnapshot(before), afterPhoto: createPhotoSnapshot(after) };
+}
+
+/** Lists the pair of page 1, then the further pairs. A work sign-off has none. */
+export function listCertifiedPairs({
+  beforePhoto,
+  afterPhoto,
+  furtherPairs = [],
+}: CertificateContent): CertifiedPair[] {
+  return beforePhoto && afterPhoto ? [{ beforePhoto, afterPhoto }, ...furtherPairs] : [];
+}
+
+/** Lists the photos of page 1: a Before and its After, or those of a work sign-off. */
+export function listFrontPagePhotos(content: CertificateContent): PhotoSnapshot[] {
+  return content.signOffPhotos ?? compact([content.beforePhoto, content.afterPhoto]);
+}
+
+/** Lists every photo of `content`, except those of its change orders. */
+export function listWorkPhotos(content: CertificateContent): PhotoSnapshot[] {
+  const { furtherPairs = [] } = content;
+  return [
+    ...listFrontPagePhotos(content),
+    ...furtherPairs.flatMap(({ beforePhoto, afterPhoto }) => [beforePhoto, afterPhoto]),
+  ];
+}

@@ -1,0 +1,41 @@
+import type { NamedTotal } from '../pdf/documentSummary';
+import type { CertificateContent } from './certificate';
+
+/** Returns the original price plus the authorized changes, or null for a job without a price. */
+export function calculateFinalPriceMinor({ job, totalMinor }: CertificateContent): number | null {
+  return job.originalPriceMinor === null ? null : job.originalPriceMinor + totalMinor;
+}
+
+/** Returns the amount that page 1 leads with and the QR states. */
+export function getHeadlineTotal(content: CertificateContent): NamedTotal {
+  const finalPriceMinor = calculateFinalPriceMinor(content);
+  return finalPriceMinor === null
+    ? { name: 'authorizedChanges', amountMinor: content.totalMinor }
+    : { name: 'finalPrice', amountMinor: finalPriceMinor };
+}
+
+/** Lists the parts of the price, ending in the headline total. */
+export function listPriceTotals(content: CertificateContent): NamedTotal[] {
+  const { originalPriceMinor } = content.job;
+  if (originalPriceMinor === null) return [getHeadlineTotal(content)];
+  return [
+    { name: 'originalPrice', amountMinor: originalPriceMinor },
+    { name: 'authorizedChanges', amountMinor: content.totalMinor },
+    getHeadlineTotal(content),
+  ];
+}
+
+/** Lists what was paid and what was left, or nothing when `content` shows no balance. */
+export function listBalanceTotals({ balance }: CertificateContent): NamedTotal[] {
+  if (!balance) return [];
+  const { paidMinor, dueMinor } = balance;
+  return [
+    { name: 'paid', amountMinor: paidMinor },
+    { name: dueMinor < 0 ? 'overpaid' : 'balanceDue', amountMinor: Math.abs(dueMinor) },
+  ];
+}
+
+/** Lists every total that the parties sign for. */
+export function listCertificateTotals(content: CertificateContent): NamedTotal[] {
+  return [...listPriceTotals(content), ...listBalanceTotals(content)];
+}
