@@ -3,11 +3,10 @@ import { html, type SafeHtml } from '@remix-run/html-template';
 import type { ChangeOrderContent } from '../../domain/changeOrder/changeOrderContent';
 import {
   type AmountRow,
+  buildPriceTable,
   formatPaymentEffect,
   formatScheduleEffect,
-  listCostRows,
 } from '../../domain/changeOrder/changeOrderText';
-import { formatMoney } from '../../domain/money/money';
 import { renderInlineList, renderParagraphs, splitLines } from './userText';
 
 /** Cost rows are blocks because WebKit breaks a page inside a table row. */
@@ -20,12 +19,9 @@ function renderCostRow({ label, detail, amount }: AmountRow): SafeHtml {
 }
 
 /** Formats the total of a change order. A credit is named as well as negative. */
-export function formatChangeOrderTotal(
-  { terms, costs, currency }: ChangeOrderContent,
-  locale: string,
-): string {
-  const total = formatMoney(costs.totalMinor, currency, locale);
-  return terms.kind === 'credit' ? `Credit ${total}` : total;
+export function formatChangeOrderTotal(content: ChangeOrderContent, locale: string): string {
+  const { label, amount } = buildPriceTable(content, locale).totalRow;
+  return content.terms.kind === 'credit' ? `${label} ${amount}` : amount;
 }
 
 /** Renders the scope of a change order, its cost lines, and its effect on schedule and payments. */
@@ -33,12 +29,12 @@ export function renderChangeOrderTerms(content: ChangeOrderContent, locale: stri
   const { description, scheduleChangeDays, paymentChange } = content.terms;
   return html`<div class="item-terms">
     <div class="item-description prose">${renderParagraphs(description)}</div>
-    ${listCostRows(content, locale).map(renderCostRow)}
+    ${buildPriceTable(content, locale).costRows.map(renderCostRow)}
     <div class="item-effects unbroken">
-      <p>${formatScheduleEffect(scheduleChangeDays)}</p>
+      <p>${formatScheduleEffect(scheduleChangeDays, locale)}</p>
       <p>
         ${paymentChange && 'Payments:'}
-        ${renderInlineList(splitLines(formatPaymentEffect(paymentChange)))}
+        ${renderInlineList(splitLines(formatPaymentEffect(paymentChange, locale)))}
       </p>
     </div>
   </div>`;

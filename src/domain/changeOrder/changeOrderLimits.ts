@@ -3,12 +3,19 @@ import { sumBy } from 'es-toolkit';
 import { MAX_AMOUNT_MINOR, MAX_CHANGE_ORDER_PHOTO_COUNT } from '../limits';
 import type { CurrencyCode } from '../money/currency';
 import { formatMoney } from '../money/money';
+import { translateMessage } from '../text/appTranslation';
 import { calculateCosts, type ChangeOrderCosts, type CostTerms } from './changeOrderCosts';
 
-export const PHOTO_LIMIT_MESSAGE = `A change order holds at most ${MAX_CHANGE_ORDER_PHOTO_COUNT} photos.`;
+export function formatPhotoLimitMessage(): string {
+  return translateMessage('A change order holds at most {count} photos.', {
+    count: MAX_CHANGE_ORDER_PHOTO_COUNT,
+  });
+}
 
 export function formatTotalLimitMessage(currencyCode: CurrencyCode, locale: string): string {
-  return `The total can be at most ${formatMoney(MAX_AMOUNT_MINOR, currencyCode, locale)}.`;
+  return translateMessage('The total can be at most {amount}.', {
+    amount: formatMoney(MAX_AMOUNT_MINOR, currencyCode, locale),
+  });
 }
 
 /** Returns null when the magnitude of the total exceeds `MAX_AMOUNT_MINOR`. */
@@ -18,6 +25,7 @@ export function calculateCostsWithinLimit(
 ): ChangeOrderCosts | null {
   // `calculateCosts` throws beyond 2^53, so a floating-point estimate excludes that range first.
   const estimatedSubtotalMinor =
+    (terms.flatPriceMinor ?? 0) +
     terms.laborHours * terms.rateMinor +
     sumBy(terms.materials, ({ qty, unitCostMinor }) => qty * unitCostMinor);
   if (estimatedSubtotalMinor > 2 * MAX_AMOUNT_MINOR) return null;

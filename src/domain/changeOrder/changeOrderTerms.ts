@@ -4,7 +4,11 @@ export const TAX_BASES = ['materials', 'all'] as const;
 export interface MaterialLine {
   name: string;
   qty: number;
+  /** What `qty` counts: "sheet", "sq ft". Omitted when there is none. */
+  unit?: string;
   unitCostMinor: number;
+  /** Omitted for a line that the terms' `tax` applies to. */
+  isUntaxed?: boolean;
 }
 
 export interface Tax {
@@ -12,10 +16,15 @@ export interface Tax {
   base: (typeof TAX_BASES)[number];
 }
 
-/** What the client is asked to agree to. Amounts are never negative: `kind` gives the sign. */
+/**
+ * What the client is asked to agree to. Amounts are never negative: `kind` gives the sign.
+ * Terms are sealed, so an optional field is omitted, and never stored with its default.
+ */
 export interface ChangeOrderTerms {
   description: string;
   kind: (typeof CHANGE_ORDER_KINDS)[number];
+  /** A lump sum, added to any labor and materials. Omitted when there is none. */
+  flatPriceMinor?: number;
   laborHours: number;
   rateMinor: number;
   materials: MaterialLine[];

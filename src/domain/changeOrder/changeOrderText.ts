@@ -1,7 +1,12 @@
+import { compact } from 'es-toolkit';
+
 import { formatMoney } from '../money/money';
-import { formatCount } from '../text/countText';
+import { formatHours, formatQuantity } from '../money/quantity';
 import { formatPlainNumber } from '../text/numberText';
+import { getTranslator } from '../text/translation';
 import type { ChangeOrderContent, ChangeOrderSummaryContent } from './changeOrderContent';
+import { type CostTerms, sumTaxableMinor } from './changeOrderCosts';
+import type { Tax } from './changeOrderTerms';
 
 /** One line of a price table. */
 export interface AmountRow {
@@ -11,61 +16,112 @@ export interface AmountRow {
   amount: string;
 }
 
-/** Lists the labor, material and tax lines of a change order, without its total. */
-export function listCostRows(
-  { terms, costs, currency }: Pick<ChangeOrderContent, 'terms' | 'costs' | 'currency'>,
-  locale: string,
-): AmountRow[] {
-  const formatAmount = (amountMinor: number): string => formatMoney(amountMinor, currency, locale);
-  const rows: AmountRow[] = [];
-  if (terms.laborHours > 0) {
-    rows.push({
-      label: 'Labor',
-      detail: `${formatPlainNumber(terms.laborHours, locale)} h × ${formatAmount(terms.rateMinor)}`,
-      amount: formatAmount(costs.laborMinor),
-    });
-  }
-  terms.materials.forEach(({ name, qty, unitCostMinor }, index) => {
-    rows.push({
+export interface PriceTable {
+  /** The flat price, labor, materials and tax, where the terms have them. */
+  costRows: AmountRow[];
+  totalRow: AmountRow;
+}
+
+type PricedContent = Pick<ChangeOrderContent, 'costs' | 'currency'> & { terms: CostTerms };
+
+function listWorkRows({ terms, costs, currency }: PricedContent, locale: string): AmountRow[] {
+  const t = getTranslator(locale);
+  return compact([
+    costs.flatPriceMinor !== undefined && {
+      label: t('Flat price'),
+      amount: formatMoney(costs.flatPriceMinor, currency, locale),
+    },
+    terms.laborHours > 0 && {
+      label: t('Labor'),
+      detail: t('{hours} h × {rate}', {
+        hours: formatHours(terms.laborHours, locale),
+        rate: formatMoney(terms.rateMinor, currency, locale),
+      }),
+      amount: formatMoney(costs.laborMinor, currency, locale),
+    },
+  ]);
+}
+
+function listMaterialRows({ terms, costs, currency }: PricedContent, locale: string): AmountRow[] {
+  const t = getTranslator(locale);
+  return terms.materials.map(({ name, qty, unit, unitCostMinor, isUntaxed }, index) => {
+    const quantityText = compact([formatQuantity(qty, locale), unit]).join(' ');
+    const calculation = `${quantityText} × ${formatMoney(unitCostMinor, currency, locale)}`;
+    return {
       label: name,
-      detail: `${formatPlainNumber(qty, locale)} × ${formatAmount(unitCostMinor)}`,
-      amount: formatAmount(costs.materialLinesMinor[index] ?? 0),
-    });
+      detail: terms.tax && isUntaxed ? t('{calculation}, not taxed', { calculation }) : calculation,
+      amount: formatMoney(costs.materialLinesMinor[index] ?? 0, currency, locale),
+    };
   });
-  if (terms.tax) {
-    const taxBase = terms.tax.base === 'all' ? 'labor and materials' : 'materials';
-    rows.push({
-      label: 'Tax',
-      detail: `${formatPlainNumber(terms.tax.ratePct, locale)}% on ${taxBase}`,
-      amount: formatAmount(costs.taxMinor),
-    });
+}
+
+/** Names the taxed amount where the name of the tax base would not explain the result. */
+function formatTaxDetail(
+  { terms, costs, currency }: PricedContent,
+  tax: Tax,
+  locale: string,
+): string {
+  const t = getTranslator(locale);
+  const rate = formatPlainNumber(tax.ratePct, locale);
+  if (terms.flatPriceMinor !== undefined || terms.materials.some(({ isUntaxed }) => isUntaxed)) {
+    const amount = formatMoney(sumTaxableMinor(terms, costs), currency, locale);
+    return t('{rate}% on {amount}', { rate, amount });
   }
-  return rows;
+  return tax.base === 'all'
+    ? t('{rate}% on labor and materials', { rate })
+    : t('{rate}% on materials', { rate });
+}
+
+/** Gives every screen and PDF the rows and the total of a change order. */
+export function buildPriceTable(content: PricedContent, locale: string): PriceTable {
+  const t = getTranslator(locale);
+  const { terms, costs, currency } = content;
+  const taxRow = terms.tax && {
+    label: t('Tax'),
+    detail: formatTaxDetail(content, terms.tax, locale),
+    amount: formatMoney(costs.taxMinor, currency, locale),
+  };
+  return {
+    costRows: compact([
+      ...listWorkRows(content, locale),
+      ...listMaterialRows(content, locale),
+      taxRow,
+    ]),
+    totalRow: {
+      label: terms.kind === 'credit' ? t('Credit') : t('Total'),
+      amount: formatMoney(costs.totalMinor, currency, locale),
+    },
+  };
 }
 
 /** Lists the totals of a review. The last row is the amount that the client agrees to. */
 export function listSummaryRows(summary: ChangeOrderSummaryContent, locale: string): AmountRow[] {
+  const t = getTranslator(locale);
   const { currency, originalPriceMinor } = summary.job;
   const createRow = (label: string, amountMinor: number): AmountRow => ({
     label,
     amount: formatMoney(amountMinor, currency, locale),
   });
-  const thisChangeRow = createRow('This change', summary.thisChangeMinor);
+  const thisChangeRow = createRow(t('This change'), summary.thisChangeMinor);
   if (originalPriceMinor === null || summary.newTotalMinor === null) return [thisChangeRow];
   return [
-    createRow('Original price', originalPriceMinor),
-    createRow('Earlier changes', summary.earlierChangesMinor),
+    createRow(t('Original price'), originalPriceMinor),
+    createRow(t('Earlier changes'), summary.earlierChangesMinor),
     thisChangeRow,
-    createRow('New total', summary.newTotalMinor),
+    createRow(t('New total'), summary.newTotalMinor),
   ];
 }
 
-export function formatScheduleEffect(scheduleChangeDays: number): string {
-  if (scheduleChangeDays === 0) return 'No change to the completion date.';
-  const direction = scheduleChangeDays > 0 ? 'later' : 'earlier';
-  return `Completion moves ${formatCount(Math.abs(scheduleChangeDays), 'day')} ${direction}.`;
+export function formatScheduleEffect(scheduleChangeDays: number, locale: string): string {
+  const t = getTranslator(locale);
+  if (scheduleChangeDays === 0) return t('No change to the completion date.');
+  const count = Math.abs(scheduleChangeDays);
+  return scheduleChangeDays > 0
+    ? t('Completion moves {count, plural, one {# day} other {# days}} later.', { count })
+    : t('Completion moves {count, plural, one {# day} other {# days}} earlier.', { count });
 }
 
-export function formatPaymentEffect(paymentChange: string): string {
-  return paymentChange || 'No change to the payment schedule.';
+export function formatPaymentEffect(paymentChange: string, locale: string): string {
+  const t = getTranslator(locale);
+  return paymentChange || t('No change to the payment schedule.');
 }

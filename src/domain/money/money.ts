@@ -1,18 +1,15 @@
 import {
   dinero,
+  type Dinero,
   halfAwayFromZero,
   multiply,
   toDecimal,
   toSnapshot,
-  transformScale,
-  type Dinero,
 } from 'dinero.js/bigint';
 import { escapeRegExp, memoize } from 'es-toolkit';
 
 import { type CurrencyCode, getMinorDigitCount } from './currency';
-
-/** The most decimals that a quantity, an hour count or a percentage may have. */
-export const MAX_QUANTITY_DECIMALS = 4;
+import { getNumerator, QUANTITY_DENOMINATOR } from './quantity';
 
 /** Amounts are BigInt inside dinero.js because an unrounded product can exceed 2^53. */
 function createMoney(amountMinor: number, currencyCode: CurrencyCode): Dinero<bigint> {
@@ -23,19 +20,19 @@ function createMoney(amountMinor: number, currencyCode: CurrencyCode): Dinero<bi
   });
 }
 
-/** Multiplies exactly by `factor`, read to `decimalCount` decimals, then rounds half away from zero. */
+/** Calculates `amountMinor` × `factor` ÷ `divisor` exactly, then rounds half away from zero. */
 function multiplyMinor(
   amountMinor: number,
   factor: number,
-  decimalCount: number,
+  divisor: number,
   currencyCode: CurrencyCode,
 ): number {
-  const money = createMoney(amountMinor, currencyCode);
-  const product = multiply(money, {
-    amount: BigInt(Math.round(factor * 10 ** decimalCount)),
-    scale: BigInt(decimalCount),
-  });
-  const { amount } = toSnapshot(transformScale(product, toSnapshot(money).scale, halfAwayFromZero));
+  const product = multiply(createMoney(amountMinor, currencyCode), BigInt(getNumerator(factor)));
+  const amount = halfAwayFromZero(
+    toSnapshot(product).amount,
+    BigInt(QUANTITY_DENOMINATOR * divisor),
+    product.calculator,
+  );
   if (!Number.isSafeInteger(Number(amount))) {
     throw new RangeError(`amountMinor ${amountMinor} × factor ${factor} is not a safe integer`);
   }
@@ -48,7 +45,7 @@ export function calculateLineTotalMinor(
   unitCostMinor: number,
   currencyCode: CurrencyCode,
 ): number {
-  return multiplyMinor(unitCostMinor, qty, MAX_QUANTITY_DECIMALS, currencyCode);
+  return multiplyMinor(unitCostMinor, qty, 1, currencyCode);
 }
 
 /** Calculates `ratePct` percent of `amountMinor` exactly, rounded half away from zero. */
@@ -57,7 +54,7 @@ export function calculatePercentageMinor(
   ratePct: number,
   currencyCode: CurrencyCode,
 ): number {
-  return multiplyMinor(amountMinor, ratePct / 100, MAX_QUANTITY_DECIMALS + 2, currencyCode);
+  return multiplyMinor(amountMinor, ratePct, 100, currencyCode);
 }
 
 /** Formats an amount with a decimal point and no symbol or grouping: "1250.00". */

@@ -2,7 +2,7 @@ import type { ApprovalNote, ChangeOrder } from '../../domain/changeOrder/changeO
 import {
   calculateCostsWithinLimit,
   formatTotalLimitMessage,
-  PHOTO_LIMIT_MESSAGE,
+  formatPhotoLimitMessage,
 } from '../../domain/changeOrder/changeOrderLimits';
 import { listStoredPhotos } from '../../domain/changeOrder/changeOrderPhotos';
 import {
@@ -36,7 +36,7 @@ function buildEdit(
   const photoIds = listStoredPhotos(record, input.photoIds).map(({ id }) => id);
   if (photoIds.length > MAX_CHANGE_ORDER_PHOTO_COUNT) {
     throw new UserFacingError(`input.photoIds has too many photos: ${photoIds.length}`, {
-      userMessage: PHOTO_LIMIT_MESSAGE,
+      userMessage: formatPhotoLimitMessage(),
     });
   }
   return { terms: input.terms, photoIds, totalMinor: costs.totalMinor };

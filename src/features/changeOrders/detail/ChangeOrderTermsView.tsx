@@ -3,13 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { AmountTable } from '../../../common/job/AmountTable';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
-import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
 import type { ChangeOrderContent } from '../../../domain/changeOrder/changeOrderContent';
 import { listStoredPhotos } from '../../../domain/changeOrder/changeOrderPhotos';
 import {
+  buildPriceTable,
   formatPaymentEffect,
   formatScheduleEffect,
-  listCostRows,
 } from '../../../domain/changeOrder/changeOrderText';
 import { useLocale } from '../../../ui/LocaleContext';
 import { Section } from '../../../ui/Section';
@@ -23,14 +22,10 @@ const PHOTO_HEIGHT = 160;
 export function ChangeOrderTermsView({ content }: { content: ChangeOrderContent }): ReactNode {
   const record = useJobRecord();
   const locale = useLocale();
-  const formatAmount = useAmountFormatter();
-  const { terms, costs } = content;
+  const { terms } = content;
   const photoIds = content.photos.map(({ stamp }) => stamp.photoId);
   const photos = listStoredPhotos(record, photoIds);
-  const totalRow = {
-    label: terms.kind === 'credit' ? 'Total credit' : 'Total',
-    amount: formatAmount(costs.totalMinor),
-  };
+  const { costRows, totalRow } = buildPriceTable(content, locale);
 
   return (
     <>
@@ -48,11 +43,11 @@ export function ChangeOrderTermsView({ content }: { content: ChangeOrderContent 
       )}
       <Text>{terms.description}</Text>
       <Section title="Price" gap="sm">
-        <AmountTable rows={[...listCostRows(content, locale), totalRow]} />
+        <AmountTable rows={[...costRows, totalRow]} />
       </Section>
       <Section title="Schedule and payments" gap="sm">
-        <Text>{formatScheduleEffect(terms.scheduleChangeDays)}</Text>
-        <Text>{formatPaymentEffect(terms.paymentChange)}</Text>
+        <Text>{formatScheduleEffect(terms.scheduleChangeDays, locale)}</Text>
+        <Text>{formatPaymentEffect(terms.paymentChange, locale)}</Text>
       </Section>
     </>
   );

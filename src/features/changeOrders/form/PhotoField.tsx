@@ -8,7 +8,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { getUnexpectedCaptureUrl } from '../../../common/navigation/captureUrls';
-import { PHOTO_LIMIT_MESSAGE } from '../../../domain/changeOrder/changeOrderLimits';
+import { formatPhotoLimitMessage } from '../../../domain/changeOrder/changeOrderLimits';
 import { listStoredPhotos } from '../../../domain/changeOrder/changeOrderPhotos';
 import { MAX_CHANGE_ORDER_PHOTO_COUNT } from '../../../domain/limits';
 import { useServices } from '../../../services/ServicesContext';
@@ -53,7 +53,7 @@ export function PhotoField({ control }: ChangeOrderFieldsProps): ReactNode {
       {photos.length < MAX_CHANGE_ORDER_PHOTO_COUNT ? (
         <Button icon={Camera} label="Add photo" onPress={openCamera} />
       ) : (
-        <Notice tone="neutral" message={PHOTO_LIMIT_MESSAGE} />
+        <Notice tone="neutral" message={formatPhotoLimitMessage()} />
       )}
     </Column>
   );

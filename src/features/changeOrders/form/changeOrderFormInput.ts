@@ -1,10 +1,6 @@
 import { formatMoneyInput } from '../../../common/forms/numberSchemas';
 import type { ChangeOrder } from '../../../domain/changeOrder/changeOrder';
-import type {
-  ChangeOrderTerms,
-  MaterialLine,
-  Tax,
-} from '../../../domain/changeOrder/changeOrderTerms';
+import type { ChangeOrderTerms, Tax } from '../../../domain/changeOrder/changeOrderTerms';
 import type { JobRecord } from '../../../domain/job/jobRecord';
 import type { CurrencyCode } from '../../../domain/money/currency';
 import type { Profile } from '../../../domain/profile/profile';
@@ -12,7 +8,7 @@ import { formatPlainNumber } from '../../../domain/text/numberText';
 
 export type TaxBase = Tax['base'] | 'none';
 export type ScheduleDirection = 'none' | 'later' | 'earlier';
-type MaterialLineInput = Record<keyof MaterialLine, string>;
+type MaterialLineInput = Record<'name' | 'qty' | 'unitCostMinor', string>;
 
 /** The change order form as typed. A draft stores exactly this. */
 export interface ChangeOrderFormInput {

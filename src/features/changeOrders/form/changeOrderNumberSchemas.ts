@@ -8,7 +8,7 @@ import {
   MAX_TAX_RATE_PCT,
 } from '../../../domain/limits';
 import type { CurrencyCode } from '../../../domain/money/currency';
-import { MAX_QUANTITY_DECIMALS } from '../../../domain/money/money';
+import { MAX_QUANTITY_DECIMALS } from '../../../domain/money/quantity';
 
 export type OptionalNumberSchema = NumberSchema<number | null>;
 

@@ -6,11 +6,10 @@ import { StyleSheet } from 'react-native';
 import { AmountTable } from '../../../common/job/AmountTable';
 import type { ChangeOrderContent } from '../../../domain/changeOrder/changeOrderContent';
 import {
+  buildPriceTable,
   formatPaymentEffect,
   formatScheduleEffect,
-  listCostRows,
 } from '../../../domain/changeOrder/changeOrderText';
-import { formatMoney } from '../../../domain/money/money';
 import { Icon } from '../../../ui/Icon';
 import { useLocale } from '../../../ui/LocaleContext';
 import { Column, Row } from '../../../ui/Stacks';
@@ -20,25 +19,23 @@ import { colors, radii, spacing } from '../../../ui/theme';
 /** The scope, prices and effects of one change order. */
 export function ReviewTerms({ item }: { item: ChangeOrderContent }): ReactNode {
   const locale = useLocale();
-  const { terms, costs, currency } = item;
-  const totalRow = {
-    label: terms.kind === 'credit' ? 'Credit' : 'Total',
-    amount: formatMoney(costs.totalMinor, currency, locale),
-  };
+  const { terms } = item;
+  const { costRows, totalRow } = buildPriceTable(item, locale);
+
   return (
     <Column gap="lg">
       <Text variant="bodyLarge" style={styles.description}>
         {terms.description}
       </Text>
-      <AmountTable isLarge rows={[...listCostRows(item, locale), totalRow]} />
+      <AmountTable isLarge rows={[...costRows, totalRow]} />
       <Column gap="sm" style={styles.effects}>
         <Row gap="md">
           <Icon icon={CalendarDays} />
-          <Text variant="bodyLarge">{formatScheduleEffect(terms.scheduleChangeDays)}</Text>
+          <Text variant="bodyLarge">{formatScheduleEffect(terms.scheduleChangeDays, locale)}</Text>
         </Row>
         <Row gap="md">
           <Icon icon={Wallet} />
-          <Text variant="bodyLarge">{formatPaymentEffect(terms.paymentChange)}</Text>
+          <Text variant="bodyLarge">{formatPaymentEffect(terms.paymentChange, locale)}</Text>
         </Row>
       </Column>
     </Column>

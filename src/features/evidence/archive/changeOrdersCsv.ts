@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit';
+import { compact, sum } from 'es-toolkit';
 
 import {
   APPROVAL_METHOD_LABELS,
@@ -10,8 +10,11 @@ import {
   calculateCosts,
   type ChangeOrderCosts,
 } from '../../../domain/changeOrder/changeOrderCosts';
+import type { MaterialLine } from '../../../domain/changeOrder/changeOrderTerms';
 import type { JobRecord } from '../../../domain/job/jobRecord';
+import type { CurrencyCode } from '../../../domain/money/currency';
 import { formatDecimalAmount } from '../../../domain/money/money';
+import { formatQuantity } from '../../../domain/money/quantity';
 import type { Signature } from '../../../domain/signature/signature';
 import { formatCsv } from '../../../domain/text/csv';
 import { getContentPath, getPhotoBasePath, getSignatureBasePath } from './archivePaths';
@@ -47,6 +50,12 @@ function formatApprovalNote({ approverName, method, approvedOn }: ApprovalNote):
   return `${approverName}, ${APPROVAL_METHOD_LABELS[method]}, ${approvedOn}`;
 }
 
+function formatMaterialLine(line: MaterialLine, currencyCode: CurrencyCode): string {
+  const quantityText = compact([formatQuantity(line.qty, 'en-US'), line.unit]).join(' ');
+  const unitCostText = formatDecimalAmount(line.unitCostMinor, currencyCode);
+  return `${quantityText} × ${line.name} at ${unitCostText}${line.isUntaxed ? ' (not taxed)' : ''}`;
+}
+
 export function formatChangeOrdersCsv(record: JobRecord): string {
   const { currency } = record.job;
   const formatAmount = (amountMinor: number): string => formatDecimalAmount(amountMinor, currency);
@@ -55,6 +64,7 @@ export function formatChangeOrdersCsv(record: JobRecord): string {
     Status: ({ status }) => CHANGE_ORDER_STATUS_LABELS[status],
     Description: ({ terms }) => terms.description,
     Currency: () => currency,
+    'Flat price': ({ costs }) => formatAmount(costs.flatPriceMinor ?? 0),
     Labor: ({ costs }) => formatAmount(costs.laborMinor),
     Materials: ({ costs }) => formatAmount(sum(costs.materialLinesMinor)),
     Tax: ({ costs }) => formatAmount(costs.taxMinor),
@@ -62,9 +72,7 @@ export function formatChangeOrdersCsv(record: JobRecord): string {
     'Labor hours': ({ terms }) => terms.laborHours,
     'Hourly rate': ({ terms }) => formatAmount(terms.rateMinor),
     'Material lines': ({ terms }) =>
-      terms.materials
-        .map(({ name, qty, unitCostMinor }) => `${qty} × ${name} at ${formatAmount(unitCostMinor)}`)
-        .join(', '),
+      terms.materials.map((line) => formatMaterialLine(line, currency)).join(', '),
     'Schedule change (days)': ({ terms }) => terms.scheduleChangeDays,
     'Payment change': ({ terms }) => terms.paymentChange,
     'Created (UTC)': ({ createdAt }) => createdAt,

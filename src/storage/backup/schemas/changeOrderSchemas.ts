@@ -59,6 +59,7 @@ export const changeOrderContentSchema: ObjectSchema<ChangeOrderContent> = object
   currency: currencySchema,
   terms: termsSchema,
   costs: object({
+    flatPriceMinor: integerSchema.optional(),
     laborMinor: integerSchema,
     materialLinesMinor: createListSchema(integerSchema),
     taxMinor: integerSchema,

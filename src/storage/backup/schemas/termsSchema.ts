@@ -5,6 +5,7 @@ import {
   TAX_BASES,
 } from '../../../domain/changeOrder/changeOrderTerms';
 import {
+  booleanSchema,
   createEnumSchema,
   createListSchema,
   integerSchema,
@@ -19,10 +20,17 @@ export const taxSchema = object({ ratePct: numberSchema, base: createEnumSchema(
 export const termsSchema: ObjectSchema<ChangeOrderTerms> = object({
   description: textSchema,
   kind: createEnumSchema(CHANGE_ORDER_KINDS),
+  flatPriceMinor: integerSchema.optional(),
   laborHours: numberSchema,
   rateMinor: integerSchema,
   materials: createListSchema(
-    object({ name: textSchema, qty: numberSchema, unitCostMinor: integerSchema }),
+    object({
+      name: textSchema,
+      qty: numberSchema,
+      unit: textSchema.optional(),
+      unitCostMinor: integerSchema,
+      isUntaxed: booleanSchema.optional(),
+    }),
   ),
   tax: taxSchema,
   scheduleChangeDays: numberSchema,
