@@ -4,6 +4,7 @@ import { noop } from 'es-toolkit';
 import type { Services } from '../../src/services/Services';
 import type { Composer } from '../../src/services/sharing';
 import { systemClock } from '../../src/services/systemClock';
+import { convertToJpeg } from './convertToJpeg';
 import { nodeCodecs } from './nodeCodecs';
 import { createNodeFileSystem } from './nodeFileSystem';
 import { createNodeKeyValueStore } from './nodeKeyValueStore';
@@ -51,6 +52,7 @@ export function createNodeServices(rootDirectory: string): Services {
       captureView: createUnsupported('images.captureView'),
       clearCaches: createUnsupported('images.clearCaches'),
     },
+    photoLibrary: { pickPhotos: createUnsupported('photoLibrary.pickPhotos'), convertToJpeg },
     printer: {
       async printPdf(html, paperSize) {
         // Imported on first use: loading Playwright needs WebAssembly, which `--jitless` disables.

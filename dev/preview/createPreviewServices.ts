@@ -9,6 +9,7 @@ import { images } from './services/images';
 import { createKeyValueStore } from './services/keyValueStore';
 import { location } from './services/location';
 import { motion } from './services/motion';
+import { photoLibrary } from './services/photoLibrary';
 import { printer } from './services/printer';
 import { sharing } from './services/sharing';
 import { system } from './services/system';
@@ -25,6 +26,7 @@ export function createPreviewServices(): Services {
     location,
     motion,
     images,
+    photoLibrary,
     printer,
     sharing,
     filePicker,

@@ -47,7 +47,7 @@ export class SampleJob {
     this.advanceTime(8 * MS_PER_DAY);
     await scenario.addReading({ ambientC: 21, rhPct: 44, surfaceC: 20 }, 'Grout sealer');
     const after = await this.addPhoto('finished', 'New tile, sealed', { kind: 'after', pairId });
-    return this.certifyWork({ id: pairId, before, after, earlierAfters: [] });
+    return this.certifyWork({ id: pairId, before, after, numberText: '1', earlierAfters: [] });
   }
 
   /** Adds a pending change order with a photo of its own. */

@@ -11,6 +11,7 @@ import { fileSystem } from './fileSystem';
 import { images } from './images';
 import { location } from './location';
 import { motion } from './motion';
+import { photoLibrary } from './photoLibrary';
 import { printer } from './printer';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
@@ -29,6 +30,7 @@ export function createDeviceServices(): Services {
     location,
     motion,
     images,
+    photoLibrary,
     printer,
     sharing,
     filePicker,

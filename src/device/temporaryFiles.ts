@@ -6,6 +6,11 @@ import { deleteIfPresent } from './deleteIfPresent';
 /** Where expo-camera writes each photo. */
 const cameraDirectory = new Directory(Paths.cache, 'Camera');
 
+/** Where expo-image-picker copies each picked photo, and expo-image-manipulator converts it. */
+const importDirectories = ['ImagePicker', 'ImageManipulator'].map(
+  (name) => new Directory(Paths.cache, name),
+);
+
 /** Where expo-print writes each PDF. */
 export const printDirectory = new Directory(Paths.cache, 'Print');
 
@@ -21,6 +26,8 @@ function emptyIosTemporaryDirectory(): void {
 
 /** Deletes what native modules leave behind, and nothing else in the cache directory. */
 export function deleteNativeTemporaryFiles(): void {
-  [cameraDirectory, printDirectory, pickedFilesDirectory].forEach(deleteIfPresent);
+  [cameraDirectory, ...importDirectories, printDirectory, pickedFilesDirectory].forEach(
+    deleteIfPresent,
+  );
   if (Platform.OS === 'ios') emptyIosTemporaryDirectory();
 }

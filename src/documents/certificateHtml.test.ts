@@ -25,7 +25,13 @@ function renderText(document: CertificateDocument) {
 
 function buildDocumentFromRecord(record: JobRecord) {
   const options = {
-    pair: { id: 'pair', before: buildPhoto(), after: buildPhoto(), earlierAfters: [] },
+    pair: {
+      id: 'pair',
+      before: buildPhoto(),
+      after: buildPhoto(),
+      numberText: '1',
+      earlierAfters: [],
+    },
     texts: { workSummary: '', warranty: '', outstandingItems: '' },
     completedOn: '2027-03-01',
   };

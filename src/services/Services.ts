@@ -3,6 +3,7 @@ import type { Codecs } from './codecs';
 import type { FileSystem } from './fileSystem';
 import type { Images } from './images';
 import type { KeyValueStore, SecureStore } from './keyValueStores';
+import type { PhotoLibrary } from './photoLibrary';
 import type { DatePicker, FilePicker } from './pickers';
 import type { Printer } from './printer';
 import type { Location, Motion } from './sensors';
@@ -21,6 +22,7 @@ export interface Services {
   location: Location;
   motion: Motion;
   images: Images;
+  photoLibrary: PhotoLibrary;
   printer: Printer;
   sharing: Sharing;
   filePicker: FilePicker;

@@ -31,6 +31,7 @@ export function buildPhotoPair(overrides: Partial<PhotoStamp> = {}): CompletePho
     id: pairId,
     before: buildPhoto({ kind: 'before', pairId, ...overrides }),
     after: buildPhoto({ kind: 'after', pairId, ...overrides }),
+    numberText: '1',
     earlierAfters: [],
   };
 }

@@ -27,8 +27,10 @@ export function buildShutterValues(overrides: Partial<ShutterValues> = {}): Shut
 
 export function buildPhoto({
   caption = '',
+  markup = [],
+  pairNumber = 1,
   ...overrides
-}: Partial<PhotoStamp> & { caption?: string } = {}): Photo {
+}: Partial<PhotoStamp & Pick<Photo, 'caption' | 'markup' | 'pairNumber'>> = {}): Photo {
   const stamp: PhotoStamp = {
     ...createPayloadHeader('photo', KEY_FINGERPRINT),
     ...buildShutterValues(),
@@ -46,6 +48,9 @@ export function buildPhoto({
     stamp,
     seal: buildSeal(),
     caption,
+    markup,
+    pairNumber: stamp.kind === 'before' ? pairNumber : null,
+    currentAfterId: null,
     filePath: getFilePath(stamp.jobId, randomUUID()),
     displayFilePath: getFilePath(stamp.jobId, randomUUID()),
     thumbnailFilePath: getFilePath(stamp.jobId, randomUUID()),

@@ -16,6 +16,7 @@ import { FakeFileSystem } from './FakeFileSystem';
 import { createFakeJpeg } from './fakeJpeg';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { createFakePermission } from './fakePermission';
+import { createFakePhotoLibrary } from './fakePhotoLibrary';
 import { FakeView } from './FakeView';
 
 /** Where `copyToPickedDirectory` puts its copies. It is outside the app's directories. */
@@ -69,6 +70,7 @@ export function createFakeServices() {
       ),
       clearCaches: createMock<Images['clearCaches']>(() => Promise.resolve()),
     },
+    photoLibrary: createFakePhotoLibrary(fileSystem),
     printer: {
       printPdf: createMock<Printer['printPdf']>((html) =>
         Promise.resolve(nodeCodecs.convertToBytes(`%PDF-1.4\n${html}`, 'utf8')),

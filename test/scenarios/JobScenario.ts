@@ -7,7 +7,7 @@ import { type ChangeOrder, filterByStatus } from '../../src/domain/changeOrder/c
 import { buildChangeOrderReview } from '../../src/domain/changeOrder/changeOrderReview';
 import type { ChangeOrderTerms } from '../../src/domain/changeOrder/changeOrderTerms';
 import type { JobDetails } from '../../src/domain/job/job';
-import type { JobRecord } from '../../src/domain/job/jobRecord';
+import { getById, type JobRecord } from '../../src/domain/job/jobRecord';
 import type { Photo, PhotoKind, ShutterValues } from '../../src/domain/photo/photo';
 import { isPairComplete, listPhotoPairs } from '../../src/domain/photo/photoPair';
 import type { EnvReading, Measurements } from '../../src/domain/reading/reading';
@@ -76,7 +76,7 @@ export class JobScenario {
       ),
     );
     await this.store.dispatch(keepPhoto(unsavedPhoto));
-    return unsavedPhoto.photo;
+    return getById((await this.loadRecord()).photos, unsavedPhoto.photo.id);
   }
 
   async addPhotoPair(): Promise<{ pairId: string; before: Photo; after: Photo }> {

@@ -1,4 +1,6 @@
 import type { ChangeOrder } from '../changeOrder/changeOrder';
+import type { Photo } from '../photo/photo';
+import { assignPairNumbers } from '../photo/photoPair';
 import type { EnvReading } from '../reading/reading';
 import { initializeEditClocks } from './editClocks';
 import type { Job } from './job';
@@ -8,17 +10,24 @@ interface Version1ChangeOrder extends Omit<ChangeOrder, 'cancellation'> {
   closure: { reason: string; closedAtUtc: string; utcOffsetMinutes: number } | null;
 }
 
+type Version1Photo = Omit<Photo, 'markup' | 'pairNumber' | 'currentAfterId'>;
+
 interface Version1JobRecord extends Pick<
   JobRecord,
-  'photos' | 'signatures' | 'signedContents' | 'certificates'
+  'signatures' | 'signedContents' | 'certificates'
 > {
   job: Omit<Job, 'clientLanguage' | 'isArchived'>;
   readings: EnvReading[];
+  photos: Version1Photo[];
   changeOrders: Version1ChangeOrder[];
 }
 
 /** A record as storage or a backup holds it. */
 export type StoredJobRecord = Version1JobRecord | JobRecord;
+
+function migratePhoto(photo: Version1Photo): Photo {
+  return { ...photo, markup: [], pairNumber: null, currentAfterId: null };
+}
 
 function migrateChangeOrder({ closure, ...changeOrder }: Version1ChangeOrder): ChangeOrder {
   const cancellation = closure && {
@@ -36,6 +45,7 @@ export function migrateJobRecord(record: StoredJobRecord): JobRecord {
     ...record,
     job: { ...record.job, clientLanguage: 'en', isArchived: false },
     readings: record.readings.map((reading) => ({ ...reading, isInvalid: false })),
+    photos: assignPairNumbers(record.photos.map(migratePhoto)),
     changeOrders: record.changeOrders.map(migrateChangeOrder),
     attachments: [],
     deliveries: [],

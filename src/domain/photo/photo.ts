@@ -1,14 +1,24 @@
 import type { EnvReading } from '../reading/reading';
 import type { PayloadHeader, Seal } from '../seal';
+import { defineMessage, type Message } from '../text/translation';
+import type { ImportedFile } from './importedFile';
+import type { Markup } from './markup';
 
 export const PHOTO_KIND_LABELS = {
-  before: 'Before',
-  after: 'After',
-  progress: 'Progress',
-  unexpected: 'Unexpected',
+  before: defineMessage('Before'),
+  after: defineMessage('After'),
+  progress: defineMessage('Progress'),
+  unexpected: defineMessage('Unexpected'),
 } as const;
 
 export type PhotoKind = keyof typeof PHOTO_KIND_LABELS;
+
+export const PHOTO_NAMES: Record<PhotoKind, Message> = {
+  before: defineMessage('Before photo'),
+  after: defineMessage('After photo'),
+  progress: defineMessage('Progress photo'),
+  unexpected: defineMessage('Unexpected photo'),
+};
 
 /** The axis along which heading is measured. Floors and ceilings use the phone's top edge. */
 export const HEADING_AXES = ['camera', 'topEdge'] as const;
@@ -49,6 +59,8 @@ export interface ShutterValues extends StampPosition, StampPose {
   /** Absent means "standard". */
   lens?: Lens;
   reading: EnvReading | null;
+  /** Present for a photo from the library. `capturedAtUtc` is then the time of the import. */
+  importedFile?: ImportedFile;
 }
 
 /** The payload that is sealed together with the original image bytes. */
@@ -70,6 +82,12 @@ export interface Photo {
   seal: Seal;
   /** Editable, and outside the seal. */
   caption: string;
+  /** Editable, and outside the seal. */
+  markup: Markup;
+  /** Assigned to a Before photo when it is added to a job, and never changed. Otherwise null. */
+  pairNumber: number | null;
+  /** On a Before photo, the After photo that the user chose over the most recent one. */
+  currentAfterId: string | null;
   /** The sealed original. Its orientation may be an EXIF tag. */
   filePath: string;
   /** An upright copy of at most 2048 px. */
@@ -82,8 +100,15 @@ export interface PhotoSnapshot {
   stamp: PhotoStamp;
   sealHash: string;
   caption: string;
+  /** Absent when the photo had none. */
+  markup?: Markup;
 }
 
-export function createPhotoSnapshot({ stamp, seal, caption }: Photo): PhotoSnapshot {
-  return { stamp, sealHash: seal.sealHash, caption };
+export function createPhotoSnapshot({ stamp, seal, caption, markup }: Photo): PhotoSnapshot {
+  return { stamp, sealHash: seal.sealHash, caption, ...(markup.length > 0 && { markup }) };
+}
+
+/** Returns `photo` with the caption and markup that the signer of `snapshot` saw. */
+export function applyPhotoSnapshot(photo: Photo, { caption, markup = [] }: PhotoSnapshot): Photo {
+  return { ...photo, caption, markup };
 }

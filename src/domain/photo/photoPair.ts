@@ -1,14 +1,16 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, without } from 'es-toolkit';
 
 import type { Photo } from './photo';
 
 export interface PhotoPair {
   /** The `pairId` of its photos. */
   id: string;
+  /** "3". Of pairs that got one number on different phones, the later ones are "3-2" and so on. */
+  numberText: string;
   before: Photo;
-  /** The most recent After photo. */
+  /** The current After photo: the one that the user chose, or else the most recent. */
   after: Photo | null;
-  /** After photos that were reshot, oldest first. */
+  /** The pair's other After photos, oldest first. */
   earlierAfters: Photo[];
 }
 
@@ -18,19 +20,41 @@ export type CompletePhotoPair = PhotoPair & { after: Photo };
 export function listPhotoPairs(photos: readonly Photo[]): PhotoPair[] {
   const afterPhotos = photos.filter(({ stamp }) => stamp.kind === 'after');
   const afterPhotosByPairId = groupBy(afterPhotos, ({ stamp }) => stamp.pairId ?? '');
-  return photos.flatMap((photo) => {
-    const { kind, pairId } = photo.stamp;
-    if (kind !== 'before' || pairId === null) return [];
-    const afters = afterPhotosByPairId[pairId] ?? [];
+  const pairCountsByNumber = new Map<number, number>();
+  return photos.flatMap((before) => {
+    const { stamp, pairNumber, currentAfterId } = before;
+    if (stamp.pairId === null || pairNumber === null) return [];
+    const occurrenceCount = (pairCountsByNumber.get(pairNumber) ?? 0) + 1;
+    pairCountsByNumber.set(pairNumber, occurrenceCount);
+    const afters = afterPhotosByPairId[stamp.pairId] ?? [];
+    const after = afters.find(({ id }) => id === currentAfterId) ?? afters.at(-1) ?? null;
     return {
-      id: pairId,
-      before: photo,
-      after: afters.at(-1) ?? null,
-      earlierAfters: afters.slice(0, -1),
+      id: stamp.pairId,
+      numberText: occurrenceCount === 1 ? `${pairNumber}` : `${pairNumber}-${occurrenceCount}`,
+      before,
+      after,
+      earlierAfters: after ? without(afters, after) : [],
     };
   });
 }
 
+export function findPhotoPair(
+  photos: readonly Photo[],
+  pairId: string | null,
+): PhotoPair | undefined {
+  return listPhotoPairs(photos).find(({ id }) => id === pairId);
+}
+
 export function isPairComplete(pair: PhotoPair): pair is CompletePhotoPair {
   return pair.after !== null;
+}
+
+/** Gives each Before photo without a number the one after the highest. */
+export function assignPairNumbers(photos: readonly Photo[]): Photo[] {
+  let highestNumber = Math.max(0, ...photos.map(({ pairNumber }) => pairNumber ?? 0));
+  return photos.map((photo) => {
+    if (photo.stamp.kind !== 'before' || photo.pairNumber !== null) return photo;
+    highestNumber += 1;
+    return { ...photo, pairNumber: highestNumber };
+  });
 }

@@ -23,7 +23,7 @@ async function prepareIssue() {
   const content = buildCertificateContent(
     await job.loadRecord(),
     {
-      pair: { id: pairId, before, after, earlierAfters: [] },
+      pair: { id: pairId, before, after, numberText: '1', earlierAfters: [] },
       texts: { workSummary: '', warranty: '', outstandingItems: '' },
       completedOn: '2027-02-26',
     },

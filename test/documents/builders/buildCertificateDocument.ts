@@ -38,6 +38,7 @@ export function buildCertificateDocument({
     id: stamp.pairId,
     before: buildPhoto({ kind: 'before', ...stamp }),
     after: buildPhoto({ kind: 'after', ...stamp }),
+    numberText: '1',
     earlierAfters: [],
   };
   const texts = {

@@ -11,6 +11,7 @@ const PAIR: CompletePhotoPair = {
   id: 'pair',
   before: buildPhoto({ kind: 'before' }),
   after: buildPhoto({ kind: 'after', capturedAtUtc: '2027-03-05T15:00:00.000Z' }),
+  numberText: '1',
   earlierAfters: [],
 };
 

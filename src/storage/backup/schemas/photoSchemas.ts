@@ -1,5 +1,7 @@
-import { boolean, object, type ObjectSchema } from 'yup';
+import { array, boolean, object, type ObjectSchema } from 'yup';
 
+import type { ImportedFile } from '../../../domain/photo/importedFile';
+import { MARKUP_COLORS, MARKUP_SHAPE_TYPES, type MarkupShape } from '../../../domain/photo/markup';
 import {
   HEADING_AXES,
   LENSES,
@@ -11,6 +13,7 @@ import {
 import {
   createEnumSchema,
   createKeySchema,
+  createListSchema,
   dateSchema,
   integerSchema,
   numberSchema,
@@ -19,6 +22,19 @@ import {
   textSchema,
 } from './fieldSchemas';
 import { readingSchema } from './readingSchema';
+
+const importedFileSchema: ObjectSchema<ImportedFile> = object({
+  localTime: dateSchema.nullable(),
+  lat: numberSchema.nullable(),
+  lng: numberSchema.nullable(),
+}).defined();
+
+const markupShapeSchema: ObjectSchema<MarkupShape> = object({
+  type: createEnumSchema(MARKUP_SHAPE_TYPES),
+  color: createKeySchema(MARKUP_COLORS),
+  points: createListSchema(object({ x: numberSchema, y: numberSchema }).defined()),
+  text: textSchema,
+}).defined();
 
 const stampSchema: ObjectSchema<PhotoStamp> = object({
   ...payloadHeaderFields,
@@ -44,6 +60,7 @@ const stampSchema: ObjectSchema<PhotoStamp> = object({
   zoom: numberSchema,
   lens: createEnumSchema(LENSES).optional(),
   reading: readingSchema.nullable(),
+  importedFile: importedFileSchema.optional(),
 }).defined();
 
 export const photoSchema: ObjectSchema<Photo> = object({
@@ -51,6 +68,9 @@ export const photoSchema: ObjectSchema<Photo> = object({
   stamp: stampSchema,
   seal: sealSchema,
   caption: textSchema,
+  markup: createListSchema(markupShapeSchema),
+  pairNumber: integerSchema.nullable(),
+  currentAfterId: textSchema.nullable(),
   filePath: textSchema,
   displayFilePath: textSchema,
   thumbnailFilePath: textSchema,
@@ -60,4 +80,5 @@ export const photoSnapshotSchema: ObjectSchema<PhotoSnapshot> = object({
   stamp: stampSchema,
   sealHash: textSchema,
   caption: textSchema,
+  markup: array(markupShapeSchema).optional(),
 }).defined();

@@ -1,0 +1,93 @@
+import { chunk, xor } from 'es-toolkit';
+import Images from 'lucide-react-native/icons/images';
+import { type ReactNode, useState } from 'react';
+
+import { type Photo, PHOTO_KIND_LABELS } from '../../domain/photo/photo';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { FullScreenModal } from '../../ui/FullScreenModal';
+import { Header } from '../../ui/Header';
+import { List } from '../../ui/List';
+import { useTranslator } from '../../ui/LocaleContext';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { GRID_COLUMN_COUNT, PhotoGridRow } from './PhotoGridRow';
+import { PhotoTile } from './PhotoTile';
+
+interface JobPhotoPickerProps {
+  /** The photos to offer, in shooting order. */
+  photos: readonly Photo[];
+  maxPhotoCount: number;
+  initialPhotoIds?: readonly string[];
+  /** Receives the ids in the order of selection. */
+  onConfirm: (photoIds: string[]) => void;
+  onClose: () => void;
+}
+
+/** A modal in which the user selects some of a job's own photos. */
+export function JobPhotoPicker({
+  photos,
+  maxPhotoCount,
+  initialPhotoIds = [],
+  onConfirm,
+  onClose,
+}: JobPhotoPickerProps): ReactNode {
+  const t = useTranslator();
+  const [photoIds, setPhotoIds] = useState([...initialPhotoIds]);
+  const excessCount = photoIds.length - maxPhotoCount;
+
+  function renderTile(photo: Photo): ReactNode {
+    return (
+      <PhotoTile
+        photo={photo}
+        title={photo.caption || t(PHOTO_KIND_LABELS[photo.stamp.kind])}
+        isSelected={photoIds.includes(photo.id)}
+        onPress={() => setPhotoIds(maxPhotoCount === 1 ? [photo.id] : xor(photoIds, [photo.id]))}
+      />
+    );
+  }
+
+  return (
+    <FullScreenModal onClose={onClose}>
+      <Screen
+        isScrollable={false}
+        header={<Header title={t('Choose photos')} onBack={onClose} />}
+        footer={
+          <>
+            {excessCount > 0 && (
+              <Notice
+                tone="warning"
+                message={t('The limit is {maxPhotoCount}. Unselect {excessCount}.', {
+                  maxPhotoCount,
+                  excessCount,
+                })}
+              />
+            )}
+            <Button
+              variant="primary"
+              label={t('{count, plural, =0 {Done} one {Use # photo} other {Use # photos}}', {
+                count: photoIds.length,
+              })}
+              isDisabled={excessCount > 0}
+              onPress={() => onConfirm(photoIds)}
+            />
+          </>
+        }
+      >
+        <List
+          items={chunk(photos, GRID_COLUMN_COUNT)}
+          getKey={(rowPhotos) => rowPhotos.map(({ id }) => id).join()}
+          renderItem={(rowPhotos) => <PhotoGridRow photos={rowPhotos} renderTile={renderTile} />}
+          gap="sm"
+          emptyState={
+            <EmptyState
+              icon={Images}
+              title={t('No photos to choose from')}
+              message={t('Go back and take a photo.')}
+            />
+          }
+        />
+      </Screen>
+    </FullScreenModal>
+  );
+}

@@ -1,0 +1,23 @@
+import { range } from 'es-toolkit';
+import { Fragment, type ReactNode } from 'react';
+import type { Photo } from '../../domain/photo/photo';
+import { Column, Row } from '../../ui/Stacks';
+
+export const GRID_COLUMN_COUNT = 3;
+
+interface PhotoGridRowProps {
+  /** At most `GRID_COLUMN_COUNT`. */
+  photos: readonly Photo[];
+  renderTile: (photo: Photo) => ReactNode;
+}
+
+export function PhotoGridRow({ photos, renderTile }: PhotoGridRowProps): ReactNode {
+  return (
+    <Row gap="xs">
+      {range(GRID_COLUMN_COUNT).map((index) => {
+        const photo = photos[index];
+        return <Fragment key={index}>{photo ? renderTile(photo) : <Column isFlexible />}</Fragment>;
+      })}
+    </Row>
+  );
+}

@@ -1,0 +1,90 @@
+import { getUserMessage, UserFacingError } from '../domain/errors';
+import { createImportValues } from '../domain/photo/importValues';
+import type { PhotoKind } from '../domain/photo/photo';
+import { translateMessage } from '../domain/text/appTranslation';
+import type { ResizeOptions } from '../services/images';
+import type { PickedPhoto } from '../services/photoLibrary';
+import type { Services } from '../services/Services';
+import { CancelledError, reportProgress, type TaskMonitor } from '../services/TaskMonitor';
+import { assertFreeSpace } from '../storage/freeSpace';
+import { deleteTemporaryFile } from '../storage/temporaryFiles';
+import type { AppThunk } from './createAppStore';
+import { keepPhoto, type PhotoTarget, preparePhoto } from './newPhotoThunks';
+
+/** The size of the camera's own photos. It bounds the memory that a 48 MP file or a panorama takes. */
+const IMPORT_OPTIONS: ResizeOptions = { maxSidePx: 4096, quality: 0.9 };
+
+/** Where imported photos belong. Each imported Before starts a pair of its own. */
+export type ImportTarget = { jobId: string } & (
+  { kind: Exclude<PhotoKind, 'after'> } | { kind: 'after'; pairId: string }
+);
+
+export interface ImportFailure {
+  fileName: string;
+  /** On-screen text. */
+  reason: string;
+}
+
+export interface ImportResult {
+  /** The stored photos, in the order of selection. */
+  photoIds: string[];
+  failures: ImportFailure[];
+}
+
+function createPhotoTarget(services: Services, target: ImportTarget): PhotoTarget {
+  return { pairId: target.kind === 'before' ? services.crypto.randomUUID() : null, ...target };
+}
+
+function importPhoto(target: ImportTarget, { uri, exif }: PickedPhoto): AppThunk<Promise<string>> {
+  return async (dispatch, _getState, { services }) => {
+    // A full disk would otherwise be reported as a file that cannot be decoded.
+    await assertFreeSpace(services.fileSystem, 0);
+    const image = await services.photoLibrary
+      .convertToJpeg(uri, IMPORT_OPTIONS)
+      .catch((cause: unknown) => {
+        throw new UserFacingError('convertToJpeg rejected a picked file', {
+          cause,
+          userMessage: translateMessage(
+            'This file is damaged, or is not a photo this phone can read.',
+          ),
+        });
+      });
+    try {
+      const importValues = createImportValues(exif, services.clock.getCurrentTime());
+      const photoTarget = createPhotoTarget(services, target);
+      const unsavedPhoto = await dispatch(preparePhoto(photoTarget, image, importValues));
+      await dispatch(keepPhoto(unsavedPhoto));
+      return unsavedPhoto.photo.id;
+    } finally {
+      await deleteTemporaryFile(services, image.uri);
+    }
+  };
+}
+
+/**
+ * Opens the photo library, then seals and stores the picked photos one at a time. A photo that
+ * fails is reported and the rest continue. Aborting `monitor` keeps the photos stored so far.
+ */
+export function importPhotos(
+  target: ImportTarget,
+  maxPhotoCount: number,
+  monitor: TaskMonitor = {},
+): AppThunk<Promise<ImportResult>> {
+  return async (dispatch, _getState, { services }) => {
+    const pickedPhotos = await services.photoLibrary.pickPhotos(maxPhotoCount);
+    const result: ImportResult = { photoIds: [], failures: [] };
+    for (const [index, pickedPhoto] of pickedPhotos.entries()) {
+      try {
+        await reportProgress(monitor, index / pickedPhotos.length);
+        result.photoIds.push(await dispatch(importPhoto(target, pickedPhoto)));
+      } catch (error) {
+        if (error instanceof CancelledError) continue;
+        const reason = getUserMessage(error, translateMessage('This photo could not be saved.'));
+        result.failures.push({ fileName: pickedPhoto.fileName, reason });
+      } finally {
+        await deleteTemporaryFile(services, pickedPhoto.uri);
+      }
+    }
+    return result;
+  };
+}
