@@ -1,30 +1,34 @@
-import { verifySeal } from '../crypto/seal';
-import { getById, replaceById } from '../domain/job/jobRecord';
+import type { Markup } from '../domain/photo/markup';
 import type { Photo } from '../domain/photo/photo';
 import { removePhoto } from '../domain/photo/photoDeletion';
-import { readEncryptedFile } from '../storage/encryptedFiles';
+import { editPhoto, setCurrentAfter } from '../domain/photo/photoEdits';
+import { readCheckedOriginal, type SealStatus } from '../storage/photoOriginal';
 import type { AppThunk } from './createAppStore';
 import { updateJobRecord } from './jobRecordThunks';
 
-export type SealStatus = 'intact' | 'altered' | 'unreadable';
-
 /** Checks the seal against the stamp and the stored original. */
-export function checkPhotoSeal({ filePath, seal, stamp }: Photo): AppThunk<Promise<SealStatus>> {
-  return async (_dispatch, _getState, { services, storage }) => {
-    const imageBytes = await readEncryptedFile(storage.unlocked, filePath).catch(() => null);
-    if (!imageBytes) return 'unreadable';
-    return (await verifySeal(services, seal, stamp, imageBytes)) ? 'intact' : 'altered';
-  };
+export function checkPhotoSeal(
+  photo: Pick<Photo, 'filePath' | 'seal' | 'stamp'>,
+): AppThunk<Promise<SealStatus>> {
+  return async (_dispatch, _getState, { storage }) =>
+    (await readCheckedOriginal(storage.unlocked, photo)).sealStatus;
 }
 
 export function saveCaption(jobId: string, photoId: string, caption: string): AppThunk {
   return async (dispatch) => {
-    await dispatch(
-      updateJobRecord(jobId, (record) => ({
-        ...record,
-        photos: replaceById(record.photos, { ...getById(record.photos, photoId), caption }),
-      })),
-    );
+    await dispatch(updateJobRecord(jobId, (record) => editPhoto(record, photoId, { caption })));
+  };
+}
+
+export function saveMarkup(jobId: string, photoId: string, markup: Markup): AppThunk {
+  return async (dispatch) => {
+    await dispatch(updateJobRecord(jobId, (record) => editPhoto(record, photoId, { markup })));
+  };
+}
+
+export function saveCurrentAfter(jobId: string, afterPhotoId: string): AppThunk {
+  return async (dispatch) => {
+    await dispatch(updateJobRecord(jobId, (record) => setCurrentAfter(record, afterPhotoId)));
   };
 }
 

@@ -1,8 +1,9 @@
 import { type ComponentProps, type ReactNode, useCallback } from 'react';
 
 import type { Photo } from '../../domain/photo/photo';
+import type { SealStatus } from '../../storage/photoOriginal';
 import { useAppDispatch } from '../../store/hooks';
-import { checkPhotoSeal, type SealStatus } from '../../store/photoThunks';
+import { checkPhotoSeal } from '../../store/photoThunks';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { useAsyncValue } from '../async/useAsyncValue';

@@ -39,7 +39,7 @@ export function renderPhotoRow(
   return html`
     <div class="columns half-columns">${photos.map(renderHeading)}</div>
     <div class="columns half-columns photo-frames" style="--frame-height: ${frameHeightPx}px">
-      ${photos.map(({ photo }) => renderPhotoFrame(photo.stamp, options))}
+      ${photos.map(({ photo }) => renderPhotoFrame(photo, options))}
     </div>
     <div class="columns half-columns photo-captions">
       ${photos.map(({ photo }) => html`<div>${renderCaption(photo.caption)}</div>`)}
@@ -56,7 +56,7 @@ export function renderSinglePhotoRow(titledPhoto: TitledPhoto, options: Document
   return html`
     ${renderHeading(titledPhoto)}
     <div class="columns single-photo">
-      ${renderPhotoFrame(stamp, options)}
+      ${renderPhotoFrame(titledPhoto.photo, options)}
       <div>${renderCaption(caption)} ${renderFullStamp(stamp, options)}</div>
     </div>
   `;

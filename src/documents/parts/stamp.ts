@@ -1,6 +1,7 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
 import type { PhotoStamp } from '../../domain/photo/photo';
+import { formatPhotoTime } from '../../domain/photo/photoText';
 import { listStampRows, type StampOptions, type StampRowId } from '../../domain/photo/stampText';
 
 /** Rows that share a line with the row before them when both fit. A warning never does. */
@@ -20,6 +21,9 @@ export function renderFullStamp(stamp: PhotoStamp, options: StampOptions): SafeH
 
 /** Renders the time and position, and the position's accuracy only when it is low. */
 export function renderShortStamp(stamp: PhotoStamp, options: StampOptions): SafeHtml[] {
+  if (stamp.importedFile) {
+    return [html`<p class="secondary">${formatPhotoTime(stamp, options.locale)}</p>`];
+  }
   return listStampRows(stamp, options)
     .filter(
       ({ id, isWarning }) => SHORT_STAMP_ROW_IDS.includes(id) || (id === 'accuracy' && isWarning),

@@ -6,12 +6,11 @@ import { renderCaption, renderPhotoFrame } from './photoFrame';
 import { renderShortStamp } from './stamp';
 
 /** Renders a change order's photo with its time, position and caption. */
-export function renderThumbnail(
-  { stamp, caption }: PhotoSnapshot,
-  options: DocumentOptions,
-): SafeHtml {
+export function renderThumbnail(photo: PhotoSnapshot, options: DocumentOptions): SafeHtml {
   return html`<figure class="thumbnail">
-    ${renderPhotoFrame(stamp, options)}
-    <figcaption>${renderShortStamp(stamp, options)} ${renderCaption(caption)}</figcaption>
+    ${renderPhotoFrame(photo, options)}
+    <figcaption>
+      ${renderShortStamp(photo.stamp, options)} ${renderCaption(photo.caption)}
+    </figcaption>
   </figure>`;
 }

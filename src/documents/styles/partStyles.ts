@@ -40,7 +40,8 @@ export const PART_STYLES = `
   .single-photo > .photo-frame { height: 216px; }
 .photo-captions { padding-top: 5px; }
   .photo-frame { position: relative; background: var(--tint); }
-  .photo-frame img { position: absolute; width: 100%; height: 100%; object-fit: contain; }
+  .photo-frame img, .markup { position: absolute; width: 100%; height: 100%; object-fit: contain; }
+  .imported-label { position: absolute; bottom: 0; padding: 0 6px; border: 1px solid; background: #fff; font-weight: 700; }
   .placeholder {
     display: flex;
     align-items: center;

@@ -3,6 +3,7 @@ import { listReadingRows, type ReadingRow } from '../reading/readingText';
 import type { TempUnit } from '../reading/temperature';
 import { defineMessage, getTranslator, type Translator } from '../text/translation';
 import { formatLocalTime, formatUtcTime } from '../time';
+import type { ImportedFile } from './importedFile';
 import type { ShutterValues, StampPose, StampPosition } from './photo';
 
 export const ACCURACY_WARNING_THRESHOLD_M = 50;
@@ -33,6 +34,7 @@ export interface StampOptions extends DisplayFormat {
 export type StampRowId =
   | 'localTime'
   | 'utcTime'
+  | 'fileTime'
   | 'position'
   | 'accuracy'
   | 'heading'
@@ -62,6 +64,10 @@ export function formatAccuracy(accuracyM: number): string {
   return `±${Math.ceil(accuracyM)} m`;
 }
 
+function formatCoordinates(lat: number, lng: number): string {
+  return `${lat.toFixed(6)}, ${lng.toFixed(6)}`;
+}
+
 function listPositionRows(position: StampPosition, locale: string): StampRow[] {
   const t = getTranslator(locale);
   const { lat, lng, accuracyM, isLocationMocked } = position;
@@ -70,7 +76,7 @@ function listPositionRows(position: StampPosition, locale: string): StampRow[] {
     return [{ ...positionRow, value: t('location unavailable'), isWarning: true }];
   }
   const accuracyRow = { id: 'accuracy', label: t('Accuracy') } as const;
-  const coordinates = `${lat.toFixed(6)}, ${lng.toFixed(6)}`;
+  const coordinates = formatCoordinates(lat, lng);
   const accuracy = formatAccuracy(accuracyM);
   return [
     isLocationMocked
@@ -143,17 +149,35 @@ function listSealedReadingRows(
   return [{ ...statusRow, value: status }, ...listReadingRows({ ...reading, isInvalid }, options)];
 }
 
+function listImportedFileRows({ localTime, lat, lng }: ImportedFile, locale: string): StampRow[] {
+  const t = getTranslator(locale);
+  const createValue = (value: string | null): Pick<StampRow, 'value' | 'isWarning'> =>
+    value === null
+      ? { value: t('not in the file') }
+      : { value: t('{value} (unverified)', { value }), isWarning: true };
+  const time = localTime && formatLocalTime(`${localTime}Z`, 0, locale);
+  const coordinates = lat === null || lng === null ? null : formatCoordinates(lat, lng);
+  return [
+    { id: 'fileTime', label: t('File time'), ...createValue(time) },
+    { id: 'position', label: t('File GPS'), ...createValue(coordinates) },
+  ];
+}
+
 /** Lists the full stamp as text, for screens and documents alike. */
 export function listStampRows(stamp: ShutterValues, options: StampOptions): StampRow[] {
   const { locale } = options;
   const t = getTranslator(locale);
-  return [
+  const timeRows: StampRow[] = [
     {
       id: 'localTime',
-      label: t('Local time'),
+      label: stamp.importedFile ? t('Imported') : t('Local time'),
       value: formatLocalTime(stamp.capturedAtUtc, stamp.utcOffsetMinutes, locale),
     },
     { id: 'utcTime', label: t('UTC time'), value: formatUtcTime(stamp.capturedAtUtc) },
+  ];
+  if (stamp.importedFile) return [...timeRows, ...listImportedFileRows(stamp.importedFile, locale)];
+  return [
+    ...timeRows,
     ...listPositionRows(stamp, locale),
     ...listPoseRows(stamp, locale),
     ...listLensRows(stamp, locale),

@@ -24,7 +24,7 @@ export interface InconclusiveVerification {
   qr: CertificateQr;
 }
 
-export type PhotoFault = 'photoUnreadable' | 'photoCorrupt';
+export type PhotoFault = 'photoUnreadable' | 'photoAltered';
 
 export interface ForeignVerification {
   status: 'foreign';

@@ -1,7 +1,6 @@
-import { verifySeal } from '../../crypto/seal';
 import { listWorkPhotos } from '../../domain/certificate/certificatePhotos';
 import { reportProgress, type TaskMonitor } from '../../services/TaskMonitor';
-import { readEncryptedFile } from '../../storage/encryptedFiles';
+import { readCheckedOriginal } from '../../storage/photoOriginal';
 import type { StorageContext } from '../../storage/StorageContext';
 import type { PhotoFault, StoredCertificate } from './Verification';
 
@@ -22,11 +21,11 @@ export async function findPhotoFault(
     await reportProgress(monitor, index / snapshots.length);
     const photo = photosById.get(stamp.photoId);
     if (!photo) return 'photoUnreadable';
-    const imageBytes = await readEncryptedFile(context, photo.filePath).catch(() => null);
-    if (!imageBytes) return 'photoUnreadable';
     // The stamp and hash are the certificate's, so a different photo with a valid seal fails.
     const seal = { ...photo.seal, sealHash };
-    if (!(await verifySeal(context.services, seal, stamp, imageBytes))) return 'photoCorrupt';
+    const { sealStatus } = await readCheckedOriginal(context, { ...photo, seal, stamp });
+    if (sealStatus === 'unreadable') return 'photoUnreadable';
+    if (sealStatus === 'altered') return 'photoAltered';
   }
   return null;
 }

@@ -58,7 +58,7 @@ const INCONCLUSIVE_CAUSES: Record<InconclusiveVerification['reason'], string> = 
   recordUnreadable: 'The record of this job could not be read.',
   recordCorrupt: 'The record of this job no longer matches its seals.',
   photoUnreadable: 'An original photo of this certificate could not be read.',
-  photoCorrupt: 'An original photo of this certificate no longer matches its seal.',
+  photoAltered: 'An original photo of this certificate no longer matches its seal.',
 };
 
 function getMatchedVerdict(verification: MatchedVerification): Verdict {

@@ -93,7 +93,7 @@ describe('a fault on this phone', () => {
 
     expect(await store.dispatch(verifyQrText(certificate.qrText))).toHaveProperty(
       'reason',
-      'photoCorrupt',
+      'photoAltered',
     );
   });
 });

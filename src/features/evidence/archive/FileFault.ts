@@ -7,6 +7,6 @@ export interface FileFault {
 
 export const FAULT_DESCRIPTIONS = {
   unreadable: 'Could not be read on the phone, so it is left out.',
-  mismatch: 'Has changed since it was sealed. It is included as found.',
+  altered: 'Has changed since it was sealed. It is included as found.',
   olderRevision: 'The last change to this job could not be read, so it is left out.',
 } as const;

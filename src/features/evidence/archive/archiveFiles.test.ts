@@ -128,7 +128,7 @@ describe('faults', () => {
 
     const { zip } = await exportArchive(job);
 
-    expect(zip.faults).toEqual([{ path: 'photos/0002-after.jpg', reason: 'mismatch' }]);
+    expect(zip.faults).toEqual([{ path: 'photos/0002-after.jpg', reason: 'altered' }]);
   });
 
   it('include a PDF that differs from its hash', async () => {
@@ -137,7 +137,7 @@ describe('faults', () => {
 
     const { zip } = await exportArchive(job);
 
-    expect(zip.faults).toEqual([{ path: 'documents/certificate-v1.pdf', reason: 'mismatch' }]);
+    expect(zip.faults).toEqual([{ path: 'documents/certificate-v1.pdf', reason: 'altered' }]);
   });
 
   it('include a record that fails its seal', async () => {
@@ -149,7 +149,7 @@ describe('faults', () => {
 
     const { zip } = await exportArchive(job);
 
-    expect(zip.faults).toEqual([{ path: 'records/certificate-v1.json', reason: 'mismatch' }]);
+    expect(zip.faults).toEqual([{ path: 'records/certificate-v1.json', reason: 'altered' }]);
   });
 });
 

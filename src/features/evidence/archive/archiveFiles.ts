@@ -31,8 +31,8 @@ async function* generateListedFiles(
   faults: FileFault[],
 ): AsyncGenerator<PlaintextFile> {
   const { record } = subject;
-  for await (const { path, bytes, isMismatch } of generateSealedFiles(context, record)) {
-    if (isMismatch) faults.push({ path, reason: 'mismatch' });
+  for await (const { path, bytes, isAltered } of generateSealedFiles(context, record)) {
+    if (isAltered) faults.push({ path, reason: 'altered' });
     if (bytes) yield { path, bytes };
     else faults.push({ path, reason: 'unreadable' });
   }

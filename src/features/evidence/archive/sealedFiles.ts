@@ -8,6 +8,7 @@ import type { Photo } from '../../../domain/photo/photo';
 import type { PayloadHeader, Seal } from '../../../domain/seal';
 import type { Services } from '../../../services/Services';
 import { readEncryptedFile } from '../../../storage/encryptedFiles';
+import { readCheckedOriginal } from '../../../storage/photoOriginal';
 import type { StorageContext } from '../../../storage/StorageContext';
 import {
   getCertificateName,
@@ -24,7 +25,7 @@ interface SealedFile {
   /** Null when the stored file is unreadable. */
   bytes: Bytes | null;
   /** The bytes differ from what their seal or hash covers. */
-  isMismatch?: boolean;
+  isAltered?: boolean;
 }
 
 interface SealedPayload {
@@ -47,14 +48,12 @@ function buildSealFiles(
 async function loadPhotoFiles(
   context: StorageContext,
   basePath: string,
-  { stamp, seal, filePath }: Photo,
+  photo: Photo,
 ): Promise<SealedFile[]> {
-  const { services } = context;
-  const bytes = await readEncryptedFile(context, filePath).catch(() => null);
-  const isMismatch = bytes !== null && !(await verifySeal(services, seal, stamp, bytes));
+  const { sealStatus, imageBytes } = await readCheckedOriginal(context, photo);
   return [
-    { path: `${basePath}.jpg`, bytes, isMismatch },
-    ...buildSealFiles(services, basePath, { payload: stamp, seal }),
+    { path: `${basePath}.jpg`, bytes: imageBytes, isAltered: sealStatus === 'altered' },
+    ...buildSealFiles(context.services, basePath, { payload: photo.stamp, seal: photo.seal }),
   ];
 }
 
@@ -64,8 +63,8 @@ async function loadPdfFile(
   pdf: StoredPdf,
 ): Promise<SealedFile> {
   const bytes = await readEncryptedFile(context, pdf.pdfPath).catch(() => null);
-  const isMismatch = bytes !== null && (await hashBytes(context.services, bytes)) !== pdf.pdfHash;
-  return { path: `documents/${name}.pdf`, bytes, isMismatch };
+  const isAltered = bytes !== null && (await hashBytes(context.services, bytes)) !== pdf.pdfHash;
+  return { path: `documents/${name}.pdf`, bytes, isAltered };
 }
 
 async function buildRecordFiles(
@@ -74,8 +73,8 @@ async function buildRecordFiles(
   sealed: SealedPayload,
 ): Promise<SealedFile[]> {
   const [jsonFile, signatureFile] = buildSealFiles(services, basePath, sealed);
-  const isMismatch = !(await verifySeal(services, sealed.seal, sealed.payload));
-  return [{ ...jsonFile, isMismatch }, signatureFile];
+  const isAltered = !(await verifySeal(services, sealed.seal, sealed.payload));
+  return [{ ...jsonFile, isAltered }, signatureFile];
 }
 
 async function buildContentFile(
@@ -84,8 +83,8 @@ async function buildContentFile(
   content: object,
 ): Promise<SealedFile> {
   const bytes = encodeCanonicalJson(services, content);
-  const isMismatch = (await hashBytes(services, bytes)) !== contentHash;
-  return { path: getContentPath(contentHash), bytes, isMismatch };
+  const isAltered = (await hashBytes(services, bytes)) !== contentHash;
+  return { path: getContentPath(contentHash), bytes, isAltered };
 }
 
 async function buildKeyFile(services: Services, publicKey: string): Promise<SealedFile> {
