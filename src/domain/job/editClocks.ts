@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, pickBy } from 'es-toolkit';
 import type { JobRecord } from './jobRecord';
 import { ENTRY_LIST_NAMES, indexById, type RecordEntry } from './recordEntries';
 
@@ -8,6 +8,10 @@ import { ENTRY_LIST_NAMES, indexById, type RecordEntry } from './recordEntries';
 //   <owner id>.*        every field of an owner that format version 1 stored
 
 export type EditClocks = JobRecord['editClocks'];
+
+function getOwnerId(key: string): string {
+  return key.split('.')[0] ?? key;
+}
 
 /** Returns 0 for a field that has its initial value. */
 export function getFieldClock(editClocks: EditClocks, ownerId: string, field: string): number {
@@ -22,9 +26,9 @@ export function mergeEditClocks(
 ): EditClocks {
   const editClocks: EditClocks = {};
   for (const [key, clock] of [...Object.entries(left), ...Object.entries(right)]) {
-    const [ownerId = '', field] = key.split('.');
+    const ownerId = getOwnerId(key);
     // The minimum keeps an entry ahead of every entry that followed it in either copy.
-    const selectClock = field === undefined ? Math.min : Math.max;
+    const selectClock = key === ownerId ? Math.min : Math.max;
     if (ownerIds.has(ownerId)) editClocks[key] = selectClock(editClocks[key] ?? clock, clock);
   }
   return editClocks;
@@ -83,7 +87,10 @@ export function recordEdits(
     for (const id of removedEntries.keys()) deletedIds.add(id);
   }
 
-  const editClocks = { ...previousRecord.editClocks };
+  const editClocks = pickBy(
+    previousRecord.editClocks,
+    (_clock, key) => !deletedIds.has(getOwnerId(key)),
+  ) as EditClocks;
   const firstClock = Object.values(editClocks).reduce(
     (highest, clock) => Math.max(highest, clock + 1),
     timeMs,

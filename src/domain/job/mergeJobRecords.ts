@@ -48,15 +48,17 @@ function removeDeletedEntries(record: JobRecord): JobRecord {
   const retainedPairIds = new Set(
     record.photos.filter(isRetained).map(({ stamp }) => stamp.pairId),
   );
-  return {
-    ...record,
-    photos: record.photos.filter(
-      (photo) =>
-        isRetained(photo) ||
-        (photo.stamp.kind === 'before' && retainedPairIds.has(photo.stamp.pairId)),
-    ),
-    payments: record.payments.filter(isRetained),
-  };
+  const photos = record.photos.filter(
+    (photo) =>
+      isRetained(photo) ||
+      (photo.stamp.kind === 'before' && retainedPairIds.has(photo.stamp.pairId)),
+  );
+  const photosById = indexById(photos);
+  const changeOrders = record.changeOrders.map((changeOrder) => ({
+    ...changeOrder,
+    photoIds: changeOrder.photoIds.filter((photoId) => photosById.has(photoId)),
+  }));
+  return { ...record, photos, changeOrders, payments: record.payments.filter(isRetained) };
 }
 
 /** Sets the fields of the job that follow from the merged content. */
