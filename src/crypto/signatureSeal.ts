@@ -4,7 +4,7 @@ import type { CryptoServices } from './CryptoServices';
 import type { SigningKey } from './keys';
 import { createSeal } from './seal';
 
-/** Seals a drawn signature to the hashes of the content that its signer reviewed. */
+/** Seals a signature to the hashes of the content that its signer reviewed. */
 export async function sealSignature(
   services: CryptoServices,
   signingKey: SigningKey,

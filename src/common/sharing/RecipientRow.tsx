@@ -5,13 +5,18 @@ import { StyleSheet } from 'react-native';
 
 import { type Channel, isWithinLimit } from '../../domain/pdf/pdfBudget';
 import { formatByteCount } from '../../domain/text/byteCountText';
+import { defineMessage } from '../../domain/text/translation';
 import { Icon } from '../../ui/Icon';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Row } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
 
 const CHANNEL_DETAILS = {
-  text: { icon: MessageSquareText, noRecipientText: 'Type the number when you send' },
-  email: { icon: Mail, noRecipientText: 'Type the address when you send' },
+  text: {
+    icon: MessageSquareText,
+    noRecipientText: defineMessage('Type the number when you send'),
+  },
+  email: { icon: Mail, noRecipientText: defineMessage('Type the address when you send') },
 };
 
 interface RecipientRowProps {
@@ -22,6 +27,7 @@ interface RecipientRowProps {
 
 /** The recipient can be copied, because some messaging apps ignore a prefilled number. */
 export function RecipientRow({ channel, recipient, byteCount }: RecipientRowProps): ReactNode {
+  const t = useTranslator();
   const { icon, noRecipientText } = CHANNEL_DETAILS[channel];
   const isTooLarge = channel === 'text' && !isWithinLimit(byteCount, channel);
   const color = isTooLarge ? 'danger' : 'text';
@@ -29,7 +35,7 @@ export function RecipientRow({ channel, recipient, byteCount }: RecipientRowProp
     <Row>
       <Icon icon={icon} size="iconSmall" color={color} />
       <Text selectable variant="caption" style={styles.recipient} color={color}>
-        {isTooLarge ? 'Too large to text. Use e-mail.' : recipient || noRecipientText}
+        {isTooLarge ? t('Too large to text. Use e-mail.') : recipient || t(noRecipientText)}
       </Text>
       <Text variant="captionStrong" style={styles.size} color={color}>
         {formatByteCount(byteCount)}

@@ -1,61 +1,60 @@
-import { type ReactNode, useState } from 'react';
-
-import { type Channel, isWithinLimit } from '../../domain/pdf/pdfBudget';
-import { useAppDispatch } from '../../store/hooks';
+import type { ReactNode } from 'react';
+import { isWithinLimit } from '../../domain/pdf/pdfBudget';
 import { Button } from '../../ui/Button';
-import { ErrorNotice } from '../../ui/Notice';
+import { useTranslator } from '../../ui/LocaleContext';
+import { ErrorNotice, Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Stacks';
-import { useAsyncAction } from '../async/useAsyncAction';
 import { useJobRecord } from '../job/JobRecordContext';
 import { RecipientRow } from './RecipientRow';
-import { type OutgoingDocument, sendDocument, shareDocument } from './sendDocument';
-import { type SendAttempt, SendResultNotice } from './SendResultNotice';
-
-const FAILURE_MESSAGE = 'No other app could be opened to send this. Try again.';
+import type { OutgoingDocument } from './sendDocument';
+import { SendResultNotice } from './SendResultNotice';
+import { useDocumentSending } from './useDocumentSending';
 
 /** The footer that sends any of a job's documents to its client. */
 export function SendControls({ outgoing }: { outgoing: OutgoingDocument }): ReactNode {
-  const dispatch = useAppDispatch();
+  const t = useTranslator();
   const { job } = useJobRecord();
-  const [lastAttempt, setLastAttempt] = useState<SendAttempt | null>(null);
+  const { sending, recording, lastAttempt } = useDocumentSending(outgoing);
   const { pdfs } = outgoing;
-  const recipients = { text: job.clientPhone, email: job.clientEmail };
   const canText = isWithinLimit(pdfs.text.byteCount, 'text');
   const isTextPrimary = canText && job.clientPhone !== '';
-
-  // One action serves all three buttons, because the platforms reject a concurrent call.
-  const sending = useAsyncAction(async (target: Channel | 'shareSheet') => {
-    setLastAttempt(null);
-    if (target === 'shareSheet') return dispatch(shareDocument(outgoing));
-    const result = await dispatch(sendDocument(outgoing, target, recipients[target]));
-    setLastAttempt({ channel: target, result });
-  }, FAILURE_MESSAGE);
+  const isBusy = sending.isPending || recording.isPending;
 
   return (
     <>
       <ErrorNotice message={sending.errorMessage} />
-      {lastAttempt && <SendResultNotice {...lastAttempt} />}
-      <RecipientRow channel="text" recipient={recipients.text} byteCount={pdfs.text.byteCount} />
-      <RecipientRow channel="email" recipient={recipients.email} byteCount={pdfs.email.byteCount} />
+      {recording.errorMessage === null ? (
+        lastAttempt && !isBusy && <SendResultNotice {...lastAttempt} />
+      ) : (
+        <Notice
+          tone="danger"
+          title={t('This send is not on record')}
+          message={recording.errorMessage}
+        >
+          <Button label={t('Record it')} onPress={recording.runAction} />
+        </Notice>
+      )}
+      <RecipientRow channel="text" recipient={job.clientPhone} byteCount={pdfs.text.byteCount} />
+      <RecipientRow channel="email" recipient={job.clientEmail} byteCount={pdfs.email.byteCount} />
       <Row canWrap>
         <Button
           canGrow
           variant={isTextPrimary ? 'primary' : 'secondary'}
-          label="Text"
-          isDisabled={!canText || sending.isPending}
+          label={t('[verb] Text')}
+          isDisabled={!canText || isBusy}
           onPress={() => sending.runAction('text')}
         />
         <Button
           canGrow
           variant={isTextPrimary ? 'secondary' : 'primary'}
-          label="E-mail"
-          isDisabled={sending.isPending}
+          label={t('[verb] E-mail')}
+          isDisabled={isBusy}
           onPress={() => sending.runAction('email')}
         />
         <Button
           canGrow
-          label="Share"
-          isDisabled={sending.isPending}
+          label={t('Share')}
+          isDisabled={isBusy}
           onPress={() => sending.runAction('shareSheet')}
         />
       </Row>

@@ -3,11 +3,13 @@ import { compact, upperFirst } from 'es-toolkit';
 import type { JobSnapshot } from '../../domain/job/job';
 import type { Business } from '../../domain/profile/profile';
 import { createFileName } from '../../domain/text/fileName';
+import { getTranslator } from '../../domain/text/translation';
 import type { IsoDate } from '../../domain/time';
 import type { DocumentMessage } from './sendDocument';
 
 interface DocumentMessageOptions {
-  /** In lower case: "job report". */
+  /** The client's, like the language of `documentName` and `introduction`. */
+  locale: string;
   documentName: string;
   /** One or two sentences that introduce the attachment. */
   introduction: string;
@@ -17,16 +19,21 @@ interface DocumentMessageOptions {
 }
 
 export function createDocumentMessage({
+  locale,
   documentName,
   introduction,
   business,
   job,
   date,
 }: DocumentMessageOptions): DocumentMessage {
+  const t = getTranslator(locale);
   const title = upperFirst(documentName);
   return {
     fileName: createFileName([title, job.clientName, date], 'pdf'),
-    subject: compact([`${title} from ${business.businessName}`, job.title]).join(': '),
+    subject: compact([
+      t('{title} from {businessName}', { title, businessName: business.businessName }),
+      job.title,
+    ]).join(': '),
     body: `${introduction}\n\n${compact([business.businessName, business.phone]).join('\n')}`,
   };
 }

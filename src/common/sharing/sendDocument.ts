@@ -1,3 +1,4 @@
+import type { DeliverySubject } from '../../domain/approval/delivery';
 import type { Bytes } from '../../domain/bytes';
 import type { Channel } from '../../domain/pdf/pdfBudget';
 import { removePhoneExtension } from '../../domain/text/typedText';
@@ -18,6 +19,8 @@ export interface OutgoingPdf {
 
 export interface OutgoingDocument extends DocumentMessage {
   pdfs: Record<Channel, OutgoingPdf>;
+  /** Each is recorded as a delivery when the document is sent. */
+  subjects?: DeliverySubject[];
 }
 
 /** "shareSheet" when the share sheet replaced the composer. It reports no outcome. */

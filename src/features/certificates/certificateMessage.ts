@@ -11,6 +11,7 @@ export function createCertificateMessage({
 }: CertificatePayload): DocumentMessage {
   const { business, job, version } = content;
   return createDocumentMessage({
+    locale: 'en-US',
     documentName: version === 1 ? 'certificate' : `certificate version ${version}`,
     introduction: `Your certificate of completion (${formatCertificateReference(content, 'en')}) is attached. Please keep it for your records.`,
     business,

@@ -1,1 +1,1 @@
-export { SendChangeOrdersScreen as default } from '../../../features/reports/SendChangeOrdersScreen';
+export { SendChangeOrdersScreen as default } from '../../../features/changeOrders/sending/SendChangeOrdersScreen';

@@ -1,12 +1,18 @@
 import { object, type ObjectSchema } from 'yup';
-import { type Delivery, DELIVERY_ROUTES } from '../../../domain/approval/delivery';
 import {
+  type Delivery,
+  DELIVERY_PURPOSES,
+  DELIVERY_ROUTES,
+} from '../../../domain/approval/delivery';
+import {
+  ATTACHMENT_EXTENSIONS,
   ATTACHMENT_KINDS,
-  ATTACHMENT_MIME_TYPES,
   type SealedAttachment,
 } from '../../../domain/approval/sealedAttachment';
 import {
+  booleanSchema,
   createEnumSchema,
+  createKeySchema,
   createListSchema,
   dateSchema,
   integerSchema,
@@ -24,7 +30,7 @@ export const attachmentSchema: ObjectSchema<SealedAttachment> = object({
     attachmentId: textSchema,
     jobId: textSchema,
     kind: createEnumSchema(ATTACHMENT_KINDS),
-    mimeType: createEnumSchema(ATTACHMENT_MIME_TYPES),
+    mimeType: createKeySchema(ATTACHMENT_EXTENSIONS),
     byteCount: integerSchema,
     contentHashes: createListSchema(textSchema),
     attachedAtUtc: dateSchema,
@@ -36,9 +42,11 @@ export const attachmentSchema: ObjectSchema<SealedAttachment> = object({
 
 export const deliverySchema: ObjectSchema<Delivery> = object({
   id: textSchema,
+  purpose: createEnumSchema(DELIVERY_PURPOSES),
   route: createEnumSchema(DELIVERY_ROUTES),
+  isConfirmed: booleanSchema,
   contentHashes: createListSchema(textSchema),
-  totalMinor: integerSchema,
+  totalMinor: integerSchema.nullable(),
   sentAtUtc: dateSchema,
   utcOffsetMinutes: numberSchema,
 }).defined();

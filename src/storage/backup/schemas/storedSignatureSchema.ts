@@ -24,6 +24,9 @@ export const storedSignatureSchema: ObjectSchema<Signature> = object({
     signerName: textSchema,
     role: createEnumSchema(SIGNER_ROLES),
     method: createEnumSchema(SIGNATURE_METHODS).optional(),
+    paper: object({ signedOn: dateSchema, attachmentSealHashes: createListSchema(textSchema) })
+      .optional()
+      .default(undefined),
     strokesSvg: textSchema,
     consentText: textSchema,
     signedContentHashes: createListSchema(textSchema),

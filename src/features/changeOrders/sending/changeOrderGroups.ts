@@ -1,11 +1,11 @@
 import { compact } from 'es-toolkit';
 
-import type { ChangeOrderGroup } from '../../documents/documentInputs';
-import { type ChangeOrder, filterByStatus } from '../../domain/changeOrder/changeOrder';
-import { buildChangeOrderReview } from '../../domain/changeOrder/changeOrderReview';
-import { getSignedChangeOrder } from '../../domain/changeOrder/signedChangeOrder';
-import { getById, type JobRecord } from '../../domain/job/jobRecord';
-import type { Profile } from '../../domain/profile/profile';
+import type { ChangeOrderGroup } from '../../../documents/documentInputs';
+import { type ChangeOrder, filterByStatus } from '../../../domain/changeOrder/changeOrder';
+import { buildChangeOrderReview } from '../../../domain/changeOrder/changeOrderReview';
+import { getSignedChangeOrder } from '../../../domain/changeOrder/signedChangeOrder';
+import { getById, type JobRecord } from '../../../domain/job/jobRecord';
+import type { Profile } from '../../../domain/profile/profile';
 
 function listSignedGroups(
   record: JobRecord,

@@ -1,10 +1,10 @@
-import { buildProfile } from '../../../test/builders/buildProfile';
-import { KEY_FINGERPRINT } from '../../../test/builders/constants';
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
-import type { ChangeOrder } from '../../domain/changeOrder/changeOrder';
-import { updateJob } from '../../store/jobThunks';
-import { cancelChangeOrder } from '../changeOrders/changeOrderThunks';
+import { buildProfile } from '../../../../test/builders/buildProfile';
+import { KEY_FINGERPRINT } from '../../../../test/builders/constants';
+import { createFakeServices } from '../../../../test/fakes/createFakeServices';
+import { type JobScenario, saveFirstJob } from '../../../../test/scenarios/JobScenario';
+import type { ChangeOrder } from '../../../domain/changeOrder/changeOrder';
+import { updateJob } from '../../../store/jobThunks';
+import { cancelChangeOrder } from '../changeOrderThunks';
 import { listChangeOrderGroups } from './changeOrderGroups';
 
 async function listGroups(job: JobScenario, changeOrders: ChangeOrder[]) {

@@ -1,13 +1,13 @@
 import { compact, partition } from 'es-toolkit';
 
-import { listWeightedPhotos, PHOTO_WEIGHTS } from '../../common/printing/PrintableDocument';
-import { createDocumentMessage } from '../../common/sharing/documentMessage';
-import { renderChangeOrderHtml } from '../../documents/changeOrderHtml';
-import type { ChangeOrderDocument, ChangeOrderGroup } from '../../documents/documentInputs';
-import { formatChangeOrderNumbers } from '../../documents/referenceText';
-import type { JobRecord } from '../../domain/job/jobRecord';
-import type { Business } from '../../domain/profile/profile';
-import type { Report } from './Report';
+import { listWeightedPhotos, PHOTO_WEIGHTS } from '../../../common/printing/PrintableDocument';
+import { createDocumentMessage } from '../../../common/sharing/documentMessage';
+import type { Report } from '../../../common/sharing/Report';
+import { renderChangeOrderHtml } from '../../../documents/changeOrderHtml';
+import type { ChangeOrderDocument, ChangeOrderGroup } from '../../../documents/documentInputs';
+import { formatChangeOrderNumbers } from '../../../documents/referenceText';
+import type { JobRecord } from '../../../domain/job/jobRecord';
+import type { Business } from '../../../domain/profile/profile';
 
 function formatGroupNumbers(groups: readonly ChangeOrderGroup[]): string {
   return formatChangeOrderNumbers(
@@ -42,6 +42,7 @@ export function createChangeOrderReport(
     readings: record.readings,
     renderHtml: (options) => renderChangeOrderHtml(changeOrderDocument, options),
     message: createDocumentMessage({
+      locale: 'en-US',
       documentName: formatGroupNumbers(groups),
       introduction: formatIntroduction(groups),
       business,

@@ -3,17 +3,17 @@ import { useLocalSearchParams } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import { type ReactNode, useMemo } from 'react';
 
-import { useJobRecord } from '../../common/job/JobRecordContext';
-import { navigateBack } from '../../common/navigation/routes';
-import type { ChangeOrderGroup } from '../../documents/documentInputs';
-import { useServices } from '../../services/ServicesContext';
-import { getToday } from '../../services/systemClock';
-import { useAppSelector } from '../../store/hooks';
-import { selectKeyFingerprint, selectProfile } from '../../store/sessionSlice';
-import { MessageScreen } from '../../ui/MessageScreen';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { navigateBack } from '../../../common/navigation/routes';
+import { ReportScreen } from '../../../common/sharing/ReportScreen';
+import type { ChangeOrderGroup } from '../../../documents/documentInputs';
+import { useServices } from '../../../services/ServicesContext';
+import { getToday } from '../../../services/systemClock';
+import { useAppSelector } from '../../../store/hooks';
+import { selectKeyFingerprint, selectProfile } from '../../../store/sessionSlice';
+import { MessageScreen } from '../../../ui/MessageScreen';
 import { listChangeOrderGroups } from './changeOrderGroups';
 import { createChangeOrderReport } from './changeOrderReport';
-import { ReportScreen } from './ReportScreen';
 
 function ChangeOrderReportScreen({ groups }: { groups: ChangeOrderGroup[] }): ReactNode {
   const record = useJobRecord();

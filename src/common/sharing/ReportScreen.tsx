@@ -1,18 +1,18 @@
 import { mapValues } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import { navigateBack } from '../../common/navigation/routes';
-import { DocumentView } from '../../common/printing/DocumentView';
-import { printDocument } from '../../common/printing/printDocument';
-import { useDocumentTask } from '../../common/printing/useDocumentTask';
-import { SendControls } from '../../common/sharing/SendControls';
-import type { OutgoingPdf } from '../../common/sharing/sendDocument';
 import type { Bytes } from '../../domain/bytes';
-import { formatCount } from '../../domain/text/countText';
 import { Header } from '../../ui/Header';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { navigateBack } from '../navigation/routes';
+import { DocumentView } from '../printing/DocumentView';
+import { printDocument } from '../printing/printDocument';
+import { useDocumentTask } from '../printing/useDocumentTask';
 import type { Report } from './Report';
+import { SendControls } from './SendControls';
+import type { OutgoingPdf } from './sendDocument';
 
 function createOutgoingPdf(pdfBytes: Bytes): OutgoingPdf {
   return { byteCount: pdfBytes.length, loadBytes: () => Promise.resolve(pdfBytes) };
@@ -21,12 +21,13 @@ function createOutgoingPdf(pdfBytes: Bytes): OutgoingPdf {
 interface ReportScreenProps {
   title: string;
   subtitle: string;
-  /** Must be memoized. */
+  /** Must keep its identity when a send changes the job, or it is printed again. */
   report: Report;
 }
 
 /** Prints `report`, then shows it above the sending controls. */
 export function ReportScreen({ title, subtitle, report }: ReportScreenProps): ReactNode {
+  const t = useTranslator();
   const printing = useDocumentTask(printDocument, report);
   const printed = printing.status === 'loaded' ? printing.value : null;
   const pdfs = printed && mapValues(printed.pdfBytes, createOutgoingPdf);
@@ -35,15 +36,20 @@ export function ReportScreen({ title, subtitle, report }: ReportScreenProps): Re
     <Screen
       isScrollable={false}
       header={<Header title={title} subtitle={subtitle} onBack={navigateBack} />}
-      footer={pdfs && <SendControls outgoing={{ ...report.message, pdfs }} />}
+      footer={
+        pdfs && <SendControls outgoing={{ ...report.message, pdfs, subjects: report.subjects }} />
+      }
     >
       {unreadableCount > 0 && (
         <Notice
           tone="warning"
-          message={`${formatCount(unreadableCount, 'photo')} could not be read. Everything else is included.`}
+          message={t(
+            '{count, plural, one {# photo} other {# photos}} could not be read. Everything else is included.',
+            { count: unreadableCount },
+          )}
         />
       )}
-      <DocumentView task={printing} accessibilityLabel={`${title} preview`} />
+      <DocumentView task={printing} accessibilityLabel={t('{title} preview', { title })} />
     </Screen>
   );
 }

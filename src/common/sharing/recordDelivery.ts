@@ -1,0 +1,47 @@
+import { hashPayload } from '../../crypto/hash';
+import { addDelivery, type Delivery, type DeliverySubject } from '../../domain/approval/delivery';
+import type { AppThunk } from '../../store/createAppStore';
+import { updateJobRecord } from '../../store/jobRecordThunks';
+
+export type DeliveryOutcome = Pick<Delivery, 'route' | 'isConfirmed'>;
+
+/** Records that `subjects` have just been sent in one document. */
+export function recordDelivery(
+  jobId: string,
+  subjects: readonly DeliverySubject[],
+  outcome: DeliveryOutcome,
+): AppThunk {
+  return async (dispatch, _getState, { services }) => {
+    if (subjects.length === 0) return;
+    const { timeUtc: sentAtUtc, utcOffsetMinutes } = services.clock.getCurrentTime();
+    const additions = await Promise.all(
+      subjects.map(async (subject) => {
+        const { purpose, totalMinor, contents } = subject;
+        const contentHashes = await Promise.all(
+          contents.map((content) => hashPayload(services, content)),
+        );
+        const id = services.crypto.randomUUID();
+        return {
+          subject,
+          delivery: {
+            ...outcome,
+            id,
+            purpose,
+            contentHashes,
+            totalMinor,
+            sentAtUtc,
+            utcOffsetMinutes,
+          },
+        };
+      }),
+    );
+    await dispatch(
+      updateJobRecord(jobId, (record) =>
+        additions.reduce(
+          (result, { delivery, subject }) => addDelivery(result, delivery, subject),
+          record,
+        ),
+      ),
+    );
+  };
+}
