@@ -15,6 +15,11 @@ describe.each(['en-US', 'de-DE'])('a quantity in %s', (locale) => {
     ['1’250.5', 1250.5],
     ['１２．５', 12.5],
     ['١٢٫٥', 12.5],
+    ['3/4', 0.75],
+    ['1 1/2', 1.5],
+    ['1½', 1.5],
+    ['1¹⁄₂', 1.5],
+    ['2-1/3', 7 / 3],
     ['-5', -5],
     ['−5', -5],
     ['-0', 0],
@@ -30,7 +35,13 @@ describe.each(['en-US', 'de-DE'])('a quantity in %s', (locale) => {
     '-',
     '.',
     '0x10',
-    '1 1/2',
+    '11/2',
+    '1/0',
+    '1.5/2',
+    '12.50.000',
+    '12 50 000',
+    '1,250,00,000',
+    '2x4',
     '1:30',
     '1 5',
     '1,25.00',
@@ -39,6 +50,23 @@ describe.each(['en-US', 'de-DE'])('a quantity in %s', (locale) => {
   ])('refuses %p as not a number', (text) => {
     expect(() => schema.validateSync(text)).toThrow('This is not a number');
   });
+
+  it.each(['10²', '12⁹⁸', '1₂', '1②'])('asks what the small digits of %p mean', (text) => {
+    expect(() => schema.validateSync(text)).toThrow('What do the small digits mean?');
+  });
+
+  it('refuses a fraction that cannot be multiplied exactly', () => {
+    expect(() => schema.validateSync('1/7')).toThrow('Use at most 4 decimals.');
+  });
+});
+
+it.each([
+  ['6,625', 'en-US'],
+  ['6.625', 'de-DE'],
+])('reads %p in %s as a decimal when the grouped value exceeds maxValue', (text, locale) => {
+  const schema = createNumberSchema({ locale, maxDecimalCount: 4, maxValue: 100 });
+
+  expect(schema.validateSync(text)).toBe(6.625);
 });
 
 it.each([
@@ -67,6 +95,17 @@ describe('an amount', () => {
     ['85,50 $ CAD', 'CAD', 'fr-CA', 8550],
     ['85 usd', 'USD', 'en-US', 8500],
     ['$85', 'CAD', 'en-US', 8500],
+    ['$85/hr', 'USD', 'en-US', 8500],
+    ['85 dollars an hour', 'USD', 'en-US', 8500],
+    ['$4.25 per sq. ft.', 'USD', 'en-US', 425],
+    ['12.50 ea', 'USD', 'en-US', 1250],
+    ['US$85', 'USD', 'en-US', 8500],
+    ['45 €/m²', 'EUR', 'de-DE', 4500],
+    ['85,-', 'USD', 'en-US', 8500],
+    ['1.250,– €', 'EUR', 'de-DE', 125_000],
+    ['Fr. 85.--', 'CHF', 'de-CH', 8500],
+    ['Rs. 12,50,000/-', 'INR', 'en-IN', 125_000_000],
+    ['8,500円', 'JPY', 'ja-JP', 8500],
     ['19.99', 'USD', 'en-US', 1999],
     ['0', 'USD', 'en-US', 0],
     ['¥1,250', 'JPY', 'ja-JP', 1250],
@@ -84,6 +123,14 @@ describe('an amount', () => {
     ['12.5', 'JPY', 'Use a whole number.'],
     ['1,250', 'KWD', 'This could mean 1250 or 1.25.'],
     ['€85', 'USD', 'This is not a number'],
+    ['8,500円', 'USD', 'This is not a number'],
+    ['80/100', 'USD', 'This is not a number'],
+    ['80-100', 'USD', 'This is not a number'],
+    ['85-', 'USD', 'This is not a number'],
+    ['$85/2 hr', 'USD', 'This is not a number'],
+    ['50¢', 'USD', 'This is not a number'],
+    ['5k', 'USD', 'This is not a number'],
+    ['$12⁹⁸', 'USD', 'What do the small digits mean?'],
     ['-$5', 'USD', 'Enter an amount of zero or more.'],
     ['10000000000', 'USD', 'Enter at most $9,999,999,999.99.'],
   ] as const)('refuses %p of %s with %p', (text, currencyCode, expectedMessage) => {

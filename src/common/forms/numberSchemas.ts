@@ -1,52 +1,94 @@
 import { number, type NumberSchema } from 'yup';
-
-import { MAX_AMOUNT_MINOR } from '../../domain/limits';
+import { MAX_AMOUNT_MINOR, MAX_LABOR_HOURS } from '../../domain/limits';
 import { type CurrencyCode, getMinorDigitCount } from '../../domain/money/currency';
-import { createCurrencyPattern, formatDecimalAmount, formatMoney } from '../../domain/money/money';
+import { createCurrencyPattern } from '../../domain/money/currencyPattern';
+import { formatDecimalAmount, formatMoney } from '../../domain/money/money';
+import { MAX_QUANTITY_DECIMALS } from '../../domain/money/quantity';
+import { translateMessage } from '../../domain/text/appTranslation';
 import { formatPlainNumber } from '../../domain/text/numberText';
-import { type NumberFormat, parseNumber } from '../../domain/text/parseNumber';
+import { parseHours } from '../../domain/text/parseHours';
+import { type NumberFormat, type ParsedNumber, parseNumber } from '../../domain/text/parseNumber';
+import { defineMessage, type Message } from '../../domain/text/translation';
 
-const DECIMAL_LIMIT_MESSAGES = [
-  'Use a whole number.',
-  'Use at most one decimal.',
-  'Use at most two decimals.',
-  'Use at most three decimals.',
-  'Use at most four decimals.',
-];
+/** Parses typed text into a number, or null when it is empty. */
+export type OptionalNumberSchema = NumberSchema<number | null>;
 
-function getParseErrorMessage(text: string, format: NumberFormat): string | undefined {
-  const result = parseNumber(text, format);
-  if (result.status === 'tooManyDecimals') return DECIMAL_LIMIT_MESSAGES[format.maxDecimalCount];
-  if (result.status === 'ambiguous') {
-    const decimalText = formatPlainNumber(result.decimalValue, format.locale);
-    return `This could mean ${result.groupedValue} or ${decimalText}. Type the one you mean.`;
-  }
-  return 'This is not a number. Use digits only.';
+interface NumberSchemaOptions extends Pick<NumberFormat, 'locale' | 'maxDecimalCount'> {
+  parseText: (text: string) => ParsedNumber;
+  /** Shows a valid form. Its `example` value is 1.5 with the locale's decimal separator. */
+  notANumberMessage: Message;
 }
 
-/**
- * Parses typed text into a number, or null when it is empty. Add `.min`, `.max` and `.required`,
- * each with its message.
- */
-export function createNumberSchema(format: NumberFormat): NumberSchema<number | null> {
+function formatParseError(
+  result: ParsedNumber,
+  { locale, maxDecimalCount, notANumberMessage }: NumberSchemaOptions,
+): string {
+  if (result.status === 'tooManyDecimals') {
+    return translateMessage(
+      '{count, plural, =0 {Use a whole number.} one {Use at most one decimal.} =2 {Use at most two decimals.} other {Use at most # decimals.}}',
+      { count: maxDecimalCount },
+    );
+  }
+  if (result.status === 'ambiguous') {
+    return translateMessage('This could mean {grouped} or {decimal}. Type the one you mean.', {
+      grouped: formatPlainNumber(result.groupedValue, locale),
+      decimal: formatPlainNumber(result.decimalValue, locale),
+    });
+  }
+  if (result.status === 'superscript') {
+    return translateMessage(
+      'What do the small digits mean? Type the number with full-size digits.',
+    );
+  }
+  return translateMessage(notANumberMessage, { example: formatPlainNumber(1.5, locale) });
+}
+
+function createParsingSchema(options: NumberSchemaOptions): OptionalNumberSchema {
   return number()
     .transform((_value, text: string) => {
-      const result = parseNumber(text, format);
+      const result = options.parseText(text);
       if (result.status === 'empty') return null;
       return result.status === 'valid' ? result.value : NaN;
     })
     .typeError(({ originalValue }: { originalValue: string }) =>
-      getParseErrorMessage(originalValue, format),
+      formatParseError(options.parseText(originalValue), options),
     )
     .nullable()
     .defined();
+}
+
+/** Add `.min`, `.max` and `.required` to the result, each with its message. */
+export function createNumberSchema(format: NumberFormat): OptionalNumberSchema {
+  return createParsingSchema({
+    ...format,
+    parseText: (text) => parseNumber(text, format),
+    notANumberMessage:
+      format.maxDecimalCount === 0
+        ? defineMessage('This is not a number. Type it like 12.')
+        : defineMessage('This is not a number. Type it like 12 or {example}.'),
+  });
+}
+
+export function createHoursSchema(locale: string): OptionalNumberSchema {
+  const formatRangeMessage = (): string =>
+    translateMessage('Enter 0 to {max} hours.', { max: MAX_LABOR_HOURS });
+  return createParsingSchema({
+    locale,
+    maxDecimalCount: MAX_QUANTITY_DECIMALS,
+    parseText: (text) => parseHours(text, locale),
+    notANumberMessage: defineMessage(
+      'This is not a number of hours. Type it like {example}, 1:30 or 45 min.',
+    ),
+  })
+    .min(0, formatRangeMessage)
+    .max(MAX_LABOR_HOURS, formatRangeMessage);
 }
 
 /** Parses a typed amount of zero or more into minor units, or null when it is empty. */
 export function createMoneySchema(
   currencyCode: CurrencyCode,
   locale: string,
-): NumberSchema<number | null> {
+): OptionalNumberSchema {
   const maxDecimalCount = getMinorDigitCount(currencyCode);
   return createNumberSchema({
     locale,
@@ -54,8 +96,25 @@ export function createMoneySchema(
     unitPattern: createCurrencyPattern(currencyCode, locale),
   })
     .transform((amount: number | null) => amount && Math.round(amount * 10 ** maxDecimalCount))
-    .min(0, 'Enter an amount of zero or more.')
-    .max(MAX_AMOUNT_MINOR, `Enter at most ${formatMoney(MAX_AMOUNT_MINOR, currencyCode, locale)}.`);
+    .min(0, () => translateMessage('Enter an amount of zero or more.'))
+    .max(MAX_AMOUNT_MINOR, () =>
+      translateMessage('Enter at most {max}.', {
+        max: formatMoney(MAX_AMOUNT_MINOR, currencyCode, locale),
+      }),
+    );
+}
+
+/** Requires a number, but ignores its hidden field while the field `choiceName` is "none". */
+export function requireWithChoice(
+  numberSchema: OptionalNumberSchema,
+  choiceName: string,
+  requiredMessage: Message,
+): OptionalNumberSchema {
+  return numberSchema.when(choiceName, {
+    is: 'none',
+    then: (schema) => schema.transform(() => null),
+    otherwise: (schema) => schema.required(() => translateMessage(requiredMessage)),
+  });
 }
 
 /** Formats a stored amount as the initial text of a money field. */

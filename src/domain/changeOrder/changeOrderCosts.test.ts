@@ -51,6 +51,33 @@ it.each([
   expect(calculateCosts(terms, 'USD').taxMinor).toBe(expectedTaxMinor);
 });
 
+it.each([
+  ['materials', 375],
+  ['all', 5575],
+] as const)('taxes a flat price as labor with base %s', (base, expectedTaxMinor) => {
+  const terms = buildTerms({ flatPriceMinor: 35_000, tax: { ratePct: 10, base } });
+
+  expect(calculateCosts(terms, 'USD').taxMinor).toBe(expectedTaxMinor);
+});
+
+it('counts an untaxed line in the total but not in the tax', () => {
+  const terms = buildTerms({
+    materials: [{ name: 'Permit', qty: 1, unitCostMinor: 7500, isUntaxed: true }],
+    tax: { ratePct: 10, base: 'all' },
+  });
+
+  expect(calculateCosts(terms, 'USD')).toMatchObject({ taxMinor: 1700, totalMinor: 26_200 });
+});
+
+it('has only the version 1 fields for terms without a flat price', () => {
+  expect(calculateCosts(buildTerms(), 'USD')).toStrictEqual({
+    laborMinor: 17_000,
+    materialLinesMinor: [3750],
+    taxMinor: 0,
+    totalMinor: 20_750,
+  });
+});
+
 it('sums only authorized change orders', () => {
   const changeOrders = [
     buildChangeOrder({ status: 'authorized' }),

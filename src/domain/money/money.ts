@@ -6,7 +6,7 @@ import {
   toDecimal,
   toSnapshot,
 } from 'dinero.js/bigint';
-import { escapeRegExp, memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 
 import { type CurrencyCode, getMinorDigitCount } from './currency';
 import { getNumerator, QUANTITY_DENOMINATOR } from './quantity';
@@ -81,23 +81,4 @@ export function formatMoney(
 ): string {
   const amount = Number(formatDecimalAmount(amountMinor, currencyCode));
   return getMoneyFormat({ currencyCode, locale }).format(amount);
-}
-
-/**
- * Matches the ways to type a currency beside an amount: "CAD", "CA$" or "$". Another currency's
- * symbol does not match, so "€85" is never read as 85 dollars.
- */
-export function createCurrencyPattern(currencyCode: CurrencyCode, locale: string): RegExp {
-  const symbols = [locale, 'en-US'].map((symbolLocale) =>
-    formatMoney(0, currencyCode, symbolLocale)
-      .normalize('NFKC')
-      .replace(/\p{Nd}(?:.\p{Nd}+)?|[\s\p{Cf}]/gu, ''),
-  );
-  const signs = symbols.join('').match(/\p{Sc}/gu) ?? [];
-  const name = `(?:${[currencyCode, ...symbols].map(escapeRegExp).join('|')})`;
-  const sign = `[${signs.join('')}]`;
-  // A point may not follow a name: "Q.50" could mean 50 or 0.50.
-  const prefix = String.raw`^(?:${name}(?!\.))? ?${sign}?`;
-  const suffix = `${sign}? ?${name}?$`;
-  return new RegExp(`${prefix}|${suffix}`, 'gi');
 }
