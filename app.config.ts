@@ -1,26 +1,22 @@
 import type { ExpoConfig } from 'expo/config';
 
+import englishLocale from './assets/locales/en.json';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'com.contractorbeforeafter.app';
 const DARK_SURFACE_COLOR = '#14171A';
 
-const IOS_PERMISSION_TEXT = {
-  camera: 'Take before and after photos of your work, and scan the QR code on a certificate.',
-  location: 'Stamp each photo with where it was taken, to show that you were on site.',
-  motion: 'Stamp each photo with the way you were facing, and line up the After with the Before.',
-  faceId: 'Unlock your jobs when the app lock is on.',
-  savePhoto: 'Save a before and after picture of your work to your photos.',
-  // The app never asks for these two. App Store validation needs a text for each API that a
-  // linked library refers to.
-  microphone: 'Before After takes still photos only and never records sound.',
-  photoLibrary: 'Before After keeps job photos in its own storage and never reads your photos.',
-};
+/**
+ * The app never asks for the microphone or to read the photo library. App Store validation needs a
+ * text for each API that a linked library refers to.
+ */
+const IOS_PERMISSION_TEXTS = englishLocale.ios;
 
 /** Declared by the project template or a library, for features that the app does not use. */
 const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.ACTIVITY_RECOGNITION',
   'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
   'android.permission.RECORD_AUDIO',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.VIBRATE',
@@ -40,14 +36,12 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
+  locales: { en: './assets/locales/en.json', es: './assets/locales/es.json' },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: false,
-    infoPlist: {
-      // "Save Image" in the share sheet needs it.
-      NSPhotoLibraryAddUsageDescription: IOS_PERMISSION_TEXT.savePhoto,
-      NSPhotoLibraryUsageDescription: IOS_PERMISSION_TEXT.photoLibrary,
-    },
+    // Each library's plugin keeps a text that is already here.
+    infoPlist: { ...IOS_PERMISSION_TEXTS },
   },
   android: {
     package: APPLICATION_ID,
@@ -70,31 +64,39 @@ const config: ExpoConfig = {
     [
       'expo-camera',
       {
-        cameraPermission: IOS_PERMISSION_TEXT.camera,
-        microphonePermission: IOS_PERMISSION_TEXT.microphone,
         recordAudioAndroid: false,
       },
     ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: IOS_PERMISSION_TEXT.location,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: IOS_PERMISSION_TEXT.motion,
       },
     ],
-    ['expo-sensors', { motionPermission: IOS_PERMISSION_TEXT.motion }],
+    'expo-sensors',
     // Its backup rules also keep the app's files out of an Android device-to-device transfer.
-    ['expo-secure-store', { faceIDPermission: IOS_PERMISSION_TEXT.faceId }],
-    ['expo-local-authentication', { faceIDPermission: IOS_PERMISSION_TEXT.faceId }],
+    'expo-secure-store',
+    'expo-local-authentication',
     [
       'expo-splash-screen',
       { image: './assets/adaptive-icon.png', imageWidth: 280, backgroundColor: DARK_SURFACE_COLOR },
     ],
+    'expo-image-picker',
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    [
+      'expo-build-properties',
+      {
+        // Without the UIScene life cycle, a build made with Xcode 27 terminates at launch.
+        ios: { enableSceneSupport: true },
+        // These are the classes that withoutMp3Encoder removes.
+        android: { extraProguardRules: '-dontwarn com.naman14.androidlame.**' },
+      },
+    ],
     './plugins/withAllowBackupOverride.ts',
     ['./plugins/withAsyncStorageSize.ts', { sizeMb: 64 }],
     './plugins/withOfflineReleaseManifest.ts',
+    './plugins/withoutMp3Encoder.ts',
   ],
 };
 

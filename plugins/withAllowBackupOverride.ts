@@ -1,8 +1,8 @@
 import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
 
 /**
- * Gives the app's `android:allowBackup` priority in the manifest merge. TAndroidLame, which
- * react-native-compressor links, declares the opposite value, and the conflict fails the build.
+ * Gives the app's `android:allowBackup` priority in the manifest merge. A library that declares the
+ * opposite value would otherwise fail the build.
  */
 const withAllowBackupOverride: ConfigPlugin = (config) =>
   withAndroidManifest(config, (modConfig) => {

@@ -1,4 +1,4 @@
-/** Exports the iOS and Android bundles, and fails if either contains development-only code. */
+/** Compiles both phone bundles to Hermes bytecode, and fails if either has development-only code. */
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -6,6 +6,11 @@ import path from 'node:path';
 
 const PLATFORMS = ['ios', 'android'] as const;
 type Platform = (typeof PLATFORMS)[number];
+
+// The Hermes compiler has no Linux Arm build.
+const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
+
+const HERMES_MAGIC_NUMBER = 0x1f1903c103bc1fc6n;
 
 // In a source map, "/" is the project root.
 const ENTRY_SOURCE = '/index.tsx';
@@ -28,18 +33,21 @@ function exportBundles(outputDirectory: string): void {
       ...PLATFORMS.map((platform) => `--platform=${platform}`),
       `--output-dir=${outputDirectory}`,
       '--source-maps',
-      // The Hermes compiler has no Linux Arm build.
-      '--no-bytecode',
+      ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
     ],
     { stdio: 'inherit', env: { ...process.env, EXPO_OFFLINE: '1' } },
   );
 }
 
-function listBundleSources(outputDirectory: string, platform: Platform): string[] {
+function getBundlePath(outputDirectory: string, platform: Platform): string {
   const { fileMetadata } = readJson(path.join(outputDirectory, 'metadata.json')) as ExportMetadata;
-  const sourceMapPath = path.join(outputDirectory, `${fileMetadata[platform].bundle}.map`);
-  const { sources } = readJson(sourceMapPath) as { sources: string[] };
-  return sources;
+  return path.join(outputDirectory, fileMetadata[platform].bundle);
+}
+
+function checkBytecode(bundlePath: string): void {
+  if (readFileSync(bundlePath).readBigUInt64LE() !== HERMES_MAGIC_NUMBER) {
+    throw new Error(`${bundlePath} is not Hermes bytecode`);
+  }
 }
 
 function checkBundleSources(platform: Platform, sources: string[]): void {
@@ -57,7 +65,10 @@ const outputDirectory = mkdtempSync(path.join(tmpdir(), 'phone-bundles-'));
 try {
   exportBundles(outputDirectory);
   for (const platform of PLATFORMS) {
-    const sources = listBundleSources(outputDirectory, platform);
+    const bundlePath = getBundlePath(outputDirectory, platform);
+    if (HAS_HERMES_COMPILER) checkBytecode(bundlePath);
+    else console.warn(`${platform}: not compiled, because Hermes has no compiler for Linux on Arm`);
+    const { sources } = readJson(`${bundlePath}.map`) as { sources: string[] };
     checkBundleSources(platform, sources);
     console.log(`${platform}: ${sources.length} modules, none of them development code`);
   }

@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider } from 'react-redux';
 
 import { AppLocaleProvider } from './common/locale/AppLocaleProvider';
+import { AppLockProvider } from './features/lock/AppLockProvider';
 import type { Services } from './services/Services';
 import { ServicesContext } from './services/ServicesContext';
 import type { AppStore } from './store/createAppStore';
@@ -21,7 +22,9 @@ export function AppProviders({ services, store, children }: AppProvidersProps): 
       <Provider store={store}>
         <GestureHandlerRootView>
           <KeyboardProvider>
-            <AppLocaleProvider>{children}</AppLocaleProvider>
+            <AppLocaleProvider>
+              <AppLockProvider>{children}</AppLockProvider>
+            </AppLocaleProvider>
           </KeyboardProvider>
           <StatusBar style="light" />
         </GestureHandlerRootView>

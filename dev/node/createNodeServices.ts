@@ -72,8 +72,16 @@ export function createNodeServices(rootDirectory: string): Services {
     },
     DatePicker: createUnsupported('DatePicker'),
     clock: systemClock,
+    appLock: {
+      hasPasscode: () => Promise.resolve(false),
+      authenticate: createUnsupported('appLock.authenticate'),
+      setAppSwitcherProtection: createUnsupported('appLock.setAppSwitcherProtection'),
+      watchAppState: createUnsupported('appLock.watchAppState'),
+    },
     system: {
       getLocaleInfo: () => ({ locale: 'en-US', regionCode: 'US', tempUnit: 'F' }),
+      getVersionText: () => `(Node ${process.version})`,
+      shareText: createUnsupported('system.shareText'),
       keepScreenAwake: () => noop,
       openSettings: createUnsupported('system.openSettings'),
       watchForeground: createUnsupported('system.watchForeground'),

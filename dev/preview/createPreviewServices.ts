@@ -1,5 +1,6 @@
 import type { Services } from '../../src/services/Services';
 import { systemClock } from '../../src/services/systemClock';
+import { appLock } from './services/appLock';
 import { camera } from './services/camera';
 import { codecs } from './services/codecs';
 import { DatePicker } from './services/DatePicker';
@@ -33,5 +34,6 @@ export function createPreviewServices(): Services {
     DatePicker,
     clock: systemClock,
     system,
+    appLock,
   };
 }

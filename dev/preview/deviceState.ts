@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
+import type { AppState } from '../../src/services/appLock';
 import type { PermissionStatus } from '../../src/services/permission';
 import type { Unsubscribe } from '../../src/services/sensors';
 import type { Pose } from './deviceRotation';
@@ -8,12 +9,15 @@ import { createScenePicture, type Picture } from './picture';
 export const LOCATION_STATES = ['good', 'low accuracy', 'mocked', 'no fix', 'denied'] as const;
 export type LocationState = (typeof LOCATION_STATES)[number];
 
+export const PASSCODE_STATES = ['accepted', 'refused', 'not set'] as const;
+
 /** The simulated phone's state. The controls write it and the stand-ins read it. */
 interface DeviceState extends Pose {
   picture: Picture;
   cameraPermission: PermissionStatus;
   locationState: LocationState;
-  appState: 'foreground' | 'background';
+  appState: AppState;
+  passcodeState: (typeof PASSCODE_STATES)[number];
   /** The text of a QR code that the scanner has yet to report. */
   pendingQrText: string | null;
 }
@@ -27,7 +31,8 @@ let deviceState: DeviceState = {
   rollDeg: 0,
   cameraPermission: 'granted',
   locationState: 'good',
-  appState: 'foreground',
+  appState: 'active',
+  passcodeState: 'accepted',
   pendingQrText: null,
 };
 

@@ -2,8 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import QuickCrypto from 'react-native-quick-crypto';
 
 import type { Services } from '../services/Services';
-import { systemClock } from '../services/systemClock';
+import { appLock } from './appLock';
 import { camera } from './camera';
+import { createClock } from './clock';
 import { codecs } from './codecs';
 import { DatePicker } from './DatePicker';
 import { filePicker } from './filePicker';
@@ -35,7 +36,8 @@ export function createDeviceServices(): Services {
     sharing,
     filePicker,
     DatePicker,
-    clock: systemClock,
+    clock: createClock(),
     system,
+    appLock,
   };
 }

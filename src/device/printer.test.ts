@@ -88,14 +88,38 @@ it('does not start a print while another is running', async () => {
   expect(printToFileAsync).toHaveBeenCalledTimes(1);
 });
 
-it('abandons a print after two minutes and runs the next', async () => {
+it('retries a print that fails', async () => {
+  jest.mocked(printToFileAsync).mockRejectedValueOnce(new Error('Write failed'));
+
+  await expect(printer.printPdf('<p>', 'letter')).resolves.toEqual(PDF_BYTES);
+});
+
+it.each([
+  { htmlLength: 200, elapsedMs: 16_000, expectedCallCount: 2 },
+  { htmlLength: 4_000_000, elapsedMs: 34_000, expectedCallCount: 1 },
+  { htmlLength: 4_000_000, elapsedMs: 36_000, expectedCallCount: 2 },
+])(
+  'has made $expectedCallCount attempts at $htmlLength characters after $elapsedMs ms',
+  async ({ htmlLength, elapsedMs, expectedCallCount }) => {
+    delayNextPrint(150_000);
+
+    void printer.printPdf('x'.repeat(htmlLength), 'letter');
+    await jest.advanceTimersByTimeAsync(elapsedMs);
+
+    expect(printToFileAsync).toHaveBeenCalledTimes(expectedCallCount);
+  },
+);
+
+it('abandons a print after three timeouts and runs the next', async () => {
+  delayNextPrint(150_000);
+  delayNextPrint(150_000);
   delayNextPrint(150_000);
 
   const results = Promise.allSettled([
     printer.printPdf('<p>first', 'letter'),
     printer.printPdf('<p>second', 'letter'),
   ]);
-  await jest.advanceTimersByTimeAsync(120_000);
+  await jest.advanceTimersByTimeAsync(91_000);
 
   await expect(results).resolves.toMatchObject([{ status: 'rejected' }, { status: 'fulfilled' }]);
 });

@@ -9,8 +9,10 @@ import { deleteIfPresent } from './deleteIfPresent';
 import { HtmlPreview } from './HtmlPreview';
 import { printDirectory } from './temporaryFiles';
 
-/** expo-print never settles when its web view's process is terminated. */
-const PRINT_TIMEOUT_MS = 120_000;
+const MAX_ATTEMPT_COUNT = 3;
+const BASE_TIMEOUT_MS = 15_000;
+/** Five seconds for each megabyte of HTML. */
+const TIMEOUT_MS_PER_CHARACTER = 0.005;
 
 /** Concurrent calls to expo-print can hang on Android. */
 const printMutex = new Mutex();
@@ -39,15 +41,31 @@ async function renderPdf(html: string, paperSize: PaperSize): Promise<Bytes> {
   }
 }
 
+/**
+ * expo-print fails or never settles when its web view is lost: to garbage collection on Android,
+ * or to process termination. Each attempt gets a longer timeout, so that a slow phone finishes too.
+ */
+async function renderPdfWithRetries(
+  html: string,
+  paperSize: PaperSize,
+  attemptNumber = 1,
+): Promise<Bytes> {
+  const timeoutMs = attemptNumber * (BASE_TIMEOUT_MS + html.length * TIMEOUT_MS_PER_CHARACTER);
+  try {
+    return await withTimeout(() => renderPdf(html, paperSize), timeoutMs);
+  } catch (error) {
+    // Android creates the file before rendering, and a failed call does not return its URI.
+    deleteIfPresent(printDirectory);
+    if (attemptNumber === MAX_ATTEMPT_COUNT) throw error;
+    return renderPdfWithRetries(html, paperSize, attemptNumber + 1);
+  }
+}
+
 export const printer: Printer = {
   async printPdf(html, paperSize) {
     await printMutex.acquire();
     try {
-      return await withTimeout(() => renderPdf(html, paperSize), PRINT_TIMEOUT_MS);
-    } catch (error) {
-      // Android creates the file before rendering, and a failed call does not return its URI.
-      deleteIfPresent(printDirectory);
-      throw error;
+      return await renderPdfWithRetries(html, paperSize);
     } finally {
       printMutex.release();
     }

@@ -1,7 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales, type Locale } from 'expo-localization';
-import { AppState, type AppStateStatus } from 'react-native';
 
+import { mockAppState } from '../../test/mockAppState';
 import { system } from './system';
 
 jest.mock('expo-localization');
@@ -23,18 +23,35 @@ it('releases only its own wake lock', () => {
 
 describe('getLocaleInfo', () => {
   function mockLocale(locale: Partial<Locale>) {
-    jest.mocked(getLocales).mockReturnValue([locale as Locale]);
+    jest.mocked(getLocales).mockReturnValue([{ languageTag: 'en', ...locale } as Locale]);
   }
 
   it.each([
     ['en-US-u-mu-celsius', 'en-US', { languageCode: 'en', languageRegionCode: 'US' }],
     ['de_DE', 'de-DE', { languageCode: 'de', languageRegionCode: 'DE' }],
     ['zh-Hant', 'zh-Hant', { languageCode: 'zh', languageScriptCode: 'Hant' }],
+    [
+      'es-US',
+      'es-US',
+      { languageCode: 'es', languageScriptCode: 'Latn', languageRegionCode: 'US' },
+    ],
+    ['es', 'es-US', { languageCode: 'es', languageRegionCode: null, regionCode: 'US' }],
     ['und', 'en', { languageCode: null }],
   ])('reports language tag %s as %s', (languageTag, expected, subtags) => {
     mockLocale({ languageTag, ...subtags });
 
     expect(system.getLocaleInfo().locale).toBe(expected);
+  });
+
+  it("takes the region from the phone's language when the app's language has none", () => {
+    jest
+      .mocked(getLocales)
+      .mockReturnValue([
+        { languageTag: 'es', languageCode: 'es', regionCode: null } as Locale,
+        { languageTag: 'en-US', languageCode: 'en', regionCode: 'US' } as Locale,
+      ]);
+
+    expect(system.getLocaleInfo().locale).toBe('es-US');
   });
 
   it("reports the region setting, not the language's region", () => {
@@ -55,13 +72,6 @@ describe('getLocaleInfo', () => {
 });
 
 describe('watchForeground', () => {
-  function mockAppState() {
-    const remove = jest.fn();
-    const addEventListener = jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove });
-    const emitState = (state: AppStateStatus) => addEventListener.mock.lastCall?.[1](state);
-    return { remove, emitState };
-  }
-
   it('reports a move to the background and back', () => {
     const { emitState } = mockAppState();
     const onChange = jest.fn();

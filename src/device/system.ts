@@ -1,21 +1,45 @@
 import { noop, compact } from 'es-toolkit';
 import uniqueId from 'es-toolkit/compat/uniqueId';
+import Constants from 'expo-constants';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { getLocales } from 'expo-localization';
-import { AppState, Linking } from 'react-native';
+import { getLocales, type Locale } from 'expo-localization';
+import { AppState, Linking, Platform, Share } from 'react-native';
 
 import type { System } from '../services/system';
 
+/** `languageTag` is not always a plain tag: it can be "en_US" or "en-US-u-mu-celsius". */
+function formatLocale(
+  { languageTag, languageCode, languageScriptCode, languageRegionCode }: Locale,
+  regionCode: string | null,
+): string {
+  // iOS also reports an implied script, and Hermes would resolve "es-Latn-US" to "es".
+  const scriptCode = languageTag.split(/[-_]/).find((subtag) => subtag === languageScriptCode);
+  return compact([languageCode ?? 'en', scriptCode, languageRegionCode ?? regionCode]).join('-');
+}
+
 export const system: System = {
   getLocaleInfo() {
-    const [{ languageCode, languageScriptCode, languageRegionCode, regionCode, temperatureUnit }] =
-      getLocales();
+    const locales = getLocales();
+    const [preferredLocale] = locales;
+    // A language that is chosen for this app alone can have no region. The phone's languages follow it.
+    const regionCode = locales.find((locale) => locale.regionCode)?.regionCode ?? null;
     return {
-      // `languageTag` is not always a plain tag: it can be "en_US" or "en-US-u-mu-celsius".
-      locale: compact([languageCode ?? 'en', languageScriptCode, languageRegionCode]).join('-'),
+      locale: formatLocale(preferredLocale, regionCode),
       regionCode,
-      tempUnit: temperatureUnit === 'fahrenheit' ? 'F' : 'C',
+      tempUnit: preferredLocale.temperatureUnit === 'fahrenheit' ? 'F' : 'C',
     };
+  },
+
+  getVersionText() {
+    const osText =
+      Platform.OS === 'android'
+        ? `Android ${Platform.constants.Release}, ${Platform.constants.Model}`
+        : `iOS ${Platform.Version}`;
+    return `${Constants.expoConfig?.version ?? 'unknown'} (${osText})`;
+  },
+
+  async shareText(text) {
+    await Share.share({ message: text });
   },
 
   keepScreenAwake() {

@@ -1,3 +1,4 @@
+import type { AppLock } from './appLock';
 import type { Camera } from './camera';
 import type { Codecs } from './codecs';
 import type { FileSystem } from './fileSystem';
@@ -29,4 +30,5 @@ export interface Services {
   DatePicker: DatePicker;
   clock: Clock;
   system: System;
+  appLock: AppLock;
 }

@@ -24,6 +24,10 @@ export interface LocaleInfo {
 
 export interface System {
   getLocaleInfo: () => LocaleInfo;
+  /** The versions of the app and the OS, and on Android the phone's model. */
+  getVersionText: () => string;
+  /** Opens the share sheet with plain text. It needs no file. */
+  shareText: (text: string) => Promise<void>;
   /** Prevents the screen from locking, which would suspend the app. Returns the release function. */
   keepScreenAwake: () => () => void;
   /** Opens this app's page in system settings. */

@@ -1,45 +1,33 @@
-import { UserFacingError } from '../domain/errors';
+import { StorageError } from '../domain/errors';
 
-export class StorageFullError extends UserFacingError {
+export class StorageFullError extends StorageError {
   constructor(message: string) {
-    super(message, {
-      userMessage:
-        'Not enough storage on this phone. Nothing was saved. Free some space and try again.',
-    });
+    super('storageFull', message);
   }
 }
 
 /** The data was written by a later release. It must be neither skipped nor overwritten. */
-export class NewerFormatError extends UserFacingError {
+export class NewerFormatError extends StorageError {
   constructor(formatVersion: number) {
-    super(`formatVersion ${formatVersion} is not supported`, {
-      userMessage: 'This was saved by a newer version of the app. Update the app to open it.',
-    });
+    super('newerFormat', `formatVersion ${formatVersion} is not supported`);
   }
 }
 
-export class KeyReadError extends UserFacingError {
+export class KeyReadError extends StorageError {
   constructor(cause: unknown) {
-    super('Reading the keys from the secure store failed', {
-      cause,
-      userMessage:
-        'The phone did not release the key that unlocks your jobs. Unlock or restart the phone, then try again.',
-    });
+    super('keyUnreadable', 'Reading the keys from the secure store failed', { cause });
   }
 }
 
-export class UnreadableJobError extends UserFacingError {
+export class UnreadableJobError extends StorageError {
   constructor(jobId: string) {
-    super(`No revision of job ${jobId} is readable`, {
-      userMessage:
-        'This job could not be read. Its files are still on the phone, and restoring a backup can repair it.',
-    });
+    super('jobUnreadable', `No revision of job ${jobId} is readable`);
   }
 }
 
-export class JobNotFoundError extends UserFacingError {
+export class JobNotFoundError extends StorageError {
   constructor(jobId: string) {
-    super(`Job ${jobId} has no record`, { userMessage: 'This job is not on this phone.' });
+    super('jobNotFound', `Job ${jobId} has no record`);
   }
 }
 

@@ -11,9 +11,10 @@ import type { Services } from '../services/Services';
 import { AppStorage } from '../storage/AppStorage';
 import { jobListSlice } from './jobListSlice';
 import { loadedJobsSlice } from './loadedJobsSlice';
+import { lockSlice } from './lockSlice';
 import { sessionSlice } from './sessionSlice';
 
-const rootReducer = combineSlices(sessionSlice, jobListSlice, loadedJobsSlice);
+const rootReducer = combineSlices(sessionSlice, lockSlice, jobListSlice, loadedJobsSlice);
 
 interface ThunkExtra {
   services: Services;

@@ -1,7 +1,8 @@
 import { throttle } from 'es-toolkit';
 
 import { getUserMessage } from '../domain/errors';
-import { ignoreCleanupError } from '../storage/ignoreCleanupError';
+import { translateMessage } from '../domain/text/appTranslation';
+import { createCleanupErrorHandler, logError } from '../storage/errorLog';
 import { readSettings } from '../storage/settings';
 import { deleteExpiredSharedFiles } from '../storage/sharedFiles';
 import { SettingsReadError } from '../storage/storageErrors';
@@ -16,11 +17,9 @@ import {
 import { launchStarted, type Session, sessionChanged } from './sessionSlice';
 
 const PROGRESS_INTERVAL_MS = 200;
-const READ_FAILURE_MESSAGE =
-  "The phone's storage could not be read. Restart the phone, then try again.";
 
 function loadSession(): AppThunk<Promise<Session>> {
-  return async (dispatch, _getState, { storage }) => {
+  return async (dispatch, _getState, { services, storage }) => {
     try {
       const keyStatus = await storage.loadKeys();
       if (keyStatus === 'keyMissing') return { status: 'keyMissing' };
@@ -35,14 +34,16 @@ function loadSession(): AppThunk<Promise<Session>> {
       if (!settings) return { status: 'needsSetup' };
       return { status: 'ready', settings, keyFingerprint: signingKey.keyFingerprint };
     } catch (error) {
+      await logError(services, 'launch', error);
       if (error instanceof SettingsReadError) return { status: 'settingsUnreadable' };
-      return { status: 'failed', userMessage: getUserMessage(error, READ_FAILURE_MESSAGE) };
+      const fallbackMessage = translateMessage('Restart the phone, then try again.');
+      return { status: 'failed', userMessage: getUserMessage(error, fallbackMessage) };
     }
   };
 }
 
 function repairIndex(): AppThunk {
-  return async (dispatch, _getState, { storage }) => {
+  return async (dispatch, _getState, { services, storage }) => {
     if (!storage.isUnlocked) {
       dispatch(indexRepaired({ summaries: [], unreadableJobIds: [] }));
       return;
@@ -53,7 +54,8 @@ function repairIndex(): AppThunk {
     );
     try {
       dispatch(indexRepaired(await storage.unlocked.jobs.repairIndex(dispatchProgress)));
-    } catch {
+    } catch (error) {
+      await logError(services, 'launch', error);
       dispatch(indexRepairFailed());
     } finally {
       dispatchProgress.cancel();
@@ -67,10 +69,10 @@ export function launchApp(): AppThunk {
     storage.enqueueTask(async () => {
       dispatch(launchStarted());
       // This comes before any screen is shown, so that it cannot delete a photo under review.
-      await deleteTemporaryFiles(services).catch(ignoreCleanupError);
+      await deleteTemporaryFiles(services).catch(createCleanupErrorHandler(services));
       dispatch(sessionChanged(await dispatch(loadSession())));
       await dispatch(repairIndex());
-      await deleteExpiredSharedFiles(services).catch(ignoreCleanupError);
+      await deleteExpiredSharedFiles(services).catch(createCleanupErrorHandler(services));
     });
 }
 

@@ -45,6 +45,7 @@ export const sessionSlice = createSlice({
     selectProfile: (session): Profile => getReadySession(session).settings.profile,
     selectAppLanguage: (session): Language | null =>
       'settings' in session ? session.settings.appLanguage : null,
+    selectIsLockOn: (session): boolean => 'settings' in session && session.settings.isLockOn,
     selectKeyFingerprint: (session): string => getReadySession(session).keyFingerprint,
   },
 });
@@ -56,5 +57,6 @@ export const {
   selectSettings,
   selectProfile,
   selectAppLanguage,
+  selectIsLockOn,
   selectKeyFingerprint,
 } = sessionSlice.selectors;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { MaxFontScaleContext } from './MaxFontScaleContext';
+import { Modal } from './Modal';
 
 interface FullScreenModalProps {
   /** Called by Android's Back button. */
@@ -14,12 +14,7 @@ interface FullScreenModalProps {
 /** Covers the current route while mounted. The iOS back gesture does not reach it. */
 export function FullScreenModal({ onClose, children }: FullScreenModalProps): ReactNode {
   return (
-    <Modal
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <Modal animationType="slide" onClose={onClose}>
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
         {/* A modal that a footer opens would otherwise inherit the footer's limit. */}

@@ -1,3 +1,4 @@
+import { deburr } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 
 import type { Option } from './ChoiceGroup';
@@ -30,8 +31,9 @@ export function OptionPickerModal<Value extends string>({
 }: OptionPickerModalProps<Value>): ReactNode {
   const t = useTranslator();
   const [query, setQuery] = useState('');
+  const searchText = deburr(query).trim().toLowerCase();
   const matchingOptions = options.filter(({ label }) =>
-    label.toLowerCase().includes(query.trim().toLowerCase()),
+    deburr(label).toLowerCase().includes(searchText),
   );
 
   return (

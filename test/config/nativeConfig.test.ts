@@ -1,4 +1,8 @@
+import { difference } from 'es-toolkit';
+
+import spanishLocale from '../../assets/locales/es.json';
 import easConfig from '../../eas.json';
+import { LANGUAGES } from '../../src/domain/text/language';
 import { introspectConfig, type NativeConfig } from './introspectConfig';
 
 /** Returns the manifest's permission names, split by whether the manifest merge removes them. */
@@ -41,6 +45,7 @@ describe('Android', () => {
     'ACTIVITY_RECOGNITION',
     'INTERNET',
     'READ_EXTERNAL_STORAGE',
+    'READ_MEDIA_IMAGES',
     'RECORD_AUDIO',
     'SYSTEM_ALERT_WINDOW',
     'VIBRATE',
@@ -63,6 +68,16 @@ describe('Android', () => {
     });
   });
 
+  it('declares its languages', () => {
+    expect(getApplicationAttributes(defaultConfig)).toMatchObject({
+      'android:localeConfig': '@xml/locales_config',
+    });
+  });
+
+  it('keeps DETECT_SCREEN_CAPTURE, which expo-screen-capture needs at startup', () => {
+    expect(getAndroidPermissions(defaultConfig).removed).not.toContain('DETECT_SCREEN_CAPTURE');
+  });
+
   it('restricts device-to-device transfer', () => {
     expect(getApplicationAttributes(defaultConfig)).toMatchObject({
       'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
@@ -81,6 +96,7 @@ describe('Android', () => {
 describe('iOS', () => {
   it.each([
     ['NSCameraUsageDescription', 'before and after photos'],
+    ['NSFaceIDUsageDescription', 'Unlock your jobs'],
     ['NSLocationWhenInUseUsageDescription', 'where it was taken'],
     ['NSMotionUsageDescription', 'the way you were facing'],
     ['NSPhotoLibraryAddUsageDescription', 'to your photos'],
@@ -88,12 +104,32 @@ describe('iOS', () => {
     expect(defaultConfig.ios.infoPlist[key]).toContain(expectedText);
   });
 
+  it('adopts the UIScene life cycle', () => {
+    expect(defaultConfig.ios.infoPlist).toHaveProperty(
+      'UIApplicationSceneManifest.UISceneConfigurations',
+    );
+  });
+
+  it('declares each language of the app', () => {
+    expect(defaultConfig.ios.infoPlist.CFBundleLocalizations).toEqual(LANGUAGES);
+  });
+
+  it('has a Spanish text for each permission', () => {
+    const keys = Object.keys(defaultConfig.ios.infoPlist).filter((key) =>
+      key.endsWith('UsageDescription'),
+    );
+
+    // expo-dev-client adds the local network text, and removes it from release builds.
+    expect(difference(keys, Object.keys(spanishLocale.ios))).toEqual([
+      'NSLocalNetworkUsageDescription',
+    ]);
+  });
+
   it("has no library's default permission text", () => {
     expect(JSON.stringify(defaultConfig.ios.infoPlist)).not.toContain('Allow $(PRODUCT_NAME)');
   });
 
   it.each([
-    'NSFaceIDUsageDescription',
     'NSLocationAlwaysAndWhenInUseUsageDescription',
     'NSLocationAlwaysUsageDescription',
     'UIBackgroundModes',

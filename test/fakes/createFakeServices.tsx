@@ -9,6 +9,7 @@ import type { HtmlPreviewProps, Printer } from '../../src/services/printer';
 import type { Services } from '../../src/services/Services';
 import type { Composer, Sharing } from '../../src/services/sharing';
 import type { System } from '../../src/services/system';
+import { createFakeAppLock } from './fakeAppLock';
 import { createFakeCamera } from './fakeCamera';
 import { createFakeClock } from './fakeClock';
 import { FakeEventSource } from './FakeEventSource';
@@ -96,12 +97,15 @@ export function createFakeServices() {
     },
     DatePicker,
     clock: createFakeClock(),
+    appLock: createFakeAppLock(),
     system: {
       getLocaleInfo: createMock<System['getLocaleInfo']>(() => ({
         locale: 'en-US',
         regionCode: 'US',
         tempUnit: 'C',
       })),
+      getVersionText: () => '1.0.0 (Jest)',
+      shareText: createMock<System['shareText']>(() => Promise.resolve()),
       keepScreenAwake: () => noop,
       openSettings: createMock<System['openSettings']>(() => Promise.resolve()),
       watchForeground: foregroundChanges.addListener,

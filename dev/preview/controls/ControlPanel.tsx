@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 
 import { isLandscape } from '../../../src/domain/photo/photoGeometry';
 import { SCENE_NAMES } from '../../scenes/drawScene';
-import { getDeviceState, LOCATION_STATES, updateDeviceState, useDeviceState } from '../deviceState';
+import {
+  getDeviceState,
+  LOCATION_STATES,
+  PASSCODE_STATES,
+  updateDeviceState,
+  useDeviceState,
+} from '../deviceState';
 import { createScenePicture, loadJpegPicture, type Picture } from '../picture';
 import { decodeQr } from './decodeQr';
 import { AngleInput, FileInput, SelectInput } from './inputs';
@@ -68,9 +74,15 @@ export function ControlPanel(): ReactNode {
       />
       <SelectInput
         label="App state"
-        options={['foreground', 'background']}
+        options={['active', 'inactive', 'background']}
         value={state.appState}
         onChange={(appState) => updateDeviceState({ appState })}
+      />
+      <SelectInput
+        label="Passcode"
+        options={PASSCODE_STATES}
+        value={state.passcodeState}
+        onChange={(passcodeState) => updateDeviceState({ passcodeState })}
       />
       <FileInput
         label="QR image"

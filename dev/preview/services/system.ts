@@ -9,11 +9,16 @@ export const system: System = {
     const regionCode = new Intl.Locale(locale).region ?? null;
     return { locale, regionCode, tempUnit: regionCode === 'US' ? 'F' : 'C' };
   },
+  getVersionText: () => '(browser preview)',
+  shareText(text) {
+    window.alert(text);
+    return Promise.resolve();
+  },
   keepScreenAwake: () => noop,
   openSettings() {
     window.alert('A phone opens its system settings here. Use the preview controls instead.');
     return Promise.resolve();
   },
   watchForeground: (onChange) =>
-    watchDeviceState('appState', () => onChange(getDeviceState().appState === 'foreground')),
+    watchDeviceState('appState', () => onChange(getDeviceState().appState !== 'background')),
 };

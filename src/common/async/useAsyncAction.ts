@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 
 import { getUserMessage } from '../../domain/errors';
-
-const SAVE_FAILURE_MESSAGE =
-  'This could not be saved. Check that the phone has free storage, then try again.';
+import { useServices } from '../../services/ServicesContext';
+import { logError } from '../../storage/errorLog';
+import { useTranslator } from '../../ui/LocaleContext';
 
 export interface AsyncAction<Args extends unknown[] = []> {
   /** Ignored while an earlier call is pending, so a double tap runs the action once. */
@@ -13,11 +13,16 @@ export interface AsyncAction<Args extends unknown[] = []> {
   errorMessage: string | null;
 }
 
-/** Tracks work that the user starts. `failureMessage` is shown for an error without its own text. */
+/**
+ * Tracks work that the user starts, and logs its failure. `failureMessage` is translated text, shown
+ * for an error that has none of its own.
+ */
 export function useAsyncAction<Args extends unknown[] = []>(
   action: (...args: Args) => Promise<unknown>,
-  failureMessage: string = SAVE_FAILURE_MESSAGE,
+  failureMessage?: string,
 ): AsyncAction<Args> {
+  const services = useServices();
+  const t = useTranslator();
   // A second tap can arrive before the state update has disabled the button.
   const isPendingRef = useRef(false);
   const [isPending, setIsPending] = useState(false);
@@ -29,7 +34,12 @@ export function useAsyncAction<Args extends unknown[] = []>(
     setIsPending(true);
     setErrorMessage(null);
     action(...args)
-      .catch((error: unknown) => setErrorMessage(getUserMessage(error, failureMessage)))
+      .catch((error: unknown) => {
+        void logError(services, 'action', error);
+        setErrorMessage(
+          getUserMessage(error, failureMessage ?? t('This could not be saved. Try again.')),
+        );
+      })
       .finally(() => {
         isPendingRef.current = false;
         setIsPending(false);

@@ -1,4 +1,6 @@
 import { useEffect, useState } from 'react';
+import { useServices } from '../../services/ServicesContext';
+import { logError } from '../../storage/errorLog';
 
 export type AsyncValue<Value> =
   | { status: 'loading' }
@@ -10,8 +12,9 @@ interface SettledLoad<Value> {
   result: AsyncValue<Value>;
 }
 
-/** Calls `loadValue` on mount and whenever it changes, so it must be memoized. */
+/** Calls `loadValue` on mount and whenever it changes, so it must be memoized. Logs a failure. */
 export function useAsyncValue<Value>(loadValue: () => Promise<Value>): AsyncValue<Value> {
+  const services = useServices();
   const [settledLoad, setSettledLoad] = useState<SettledLoad<Value> | null>(null);
   const [retryCount, setRetryCount] = useState(0);
 
@@ -26,12 +29,15 @@ export function useAsyncValue<Value>(loadValue: () => Promise<Value>): AsyncValu
     }
     loadValue().then(
       (value) => settleLoad({ status: 'loaded', value }),
-      (error: unknown) => settleLoad({ status: 'failed', error, retryLoad }),
+      (error: unknown) => {
+        void logError(services, 'load', error);
+        settleLoad({ status: 'failed', error, retryLoad });
+      },
     );
     return () => {
       isCurrent = false;
     };
-  }, [loadValue, retryCount]);
+  }, [loadValue, retryCount, services]);
 
   return settledLoad?.loadValue === loadValue ? settledLoad.result : { status: 'loading' };
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 
+import { useTranslator } from '../../ui/LocaleContext';
 import { ActionScreen } from '../async/ActionScreen';
 import { useAsyncAction } from '../async/useAsyncAction';
 import { navigateBack } from '../navigation/routes';
@@ -20,11 +21,12 @@ interface FormScreenProps<Input extends FieldValues, Output, Result> {
 export function FormScreen<Input extends FieldValues, Output, Result>({
   title,
   form,
-  saveLabel = 'Save',
+  saveLabel,
   onSave,
   onSaved = navigateBack,
   children,
 }: FormScreenProps<Input, Output, Result>): ReactNode {
+  const t = useTranslator();
   const { isDirty } = useFormState({ control: form.control });
   const { discardDialog, allowLeaving } = useDiscardGuard(isDirty);
   const save = useAsyncAction(
@@ -36,7 +38,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
   );
 
   return (
-    <ActionScreen title={title} actionLabel={saveLabel} action={save}>
+    <ActionScreen title={title} actionLabel={saveLabel ?? t('Save')} action={save}>
       {children}
       {discardDialog}
     </ActionScreen>

@@ -3,6 +3,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { useTranslator } from '../../ui/LocaleContext';
 import { useActionRetry } from './useActionRetry';
 
 export interface DiscardGuard {
@@ -13,10 +14,8 @@ export interface DiscardGuard {
 }
 
 /** Asks before the Back button, Android Back or the iOS back gesture discards unsaved input. */
-export function useDiscardGuard(
-  hasUnsavedInput: boolean,
-  message = 'What you entered here has not been saved.',
-): DiscardGuard {
+export function useDiscardGuard(hasUnsavedInput: boolean, message?: string): DiscardGuard {
+  const t = useTranslator();
   const retryAction = useActionRetry();
   const isLeavingAllowedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -41,10 +40,10 @@ export function useDiscardGuard(
 
   const discardDialog = blockedAction && (
     <ConfirmDialog
-      title="Leave without saving?"
-      message={message}
-      confirmLabel="Discard"
-      cancelLabel="Stay here"
+      title={t('Leave without saving?')}
+      message={message ?? t('What you entered here has not been saved.')}
+      confirmLabel={t('Discard')}
+      cancelLabel={t('Stay here')}
       onConfirm={() => discardInput(blockedAction)}
       onCancel={() => setBlockedAction(null)}
     />

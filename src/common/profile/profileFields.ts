@@ -1,37 +1,41 @@
+import { compact, union } from 'es-toolkit';
 import { string } from 'yup';
 
 import { MAX_TEXT_LENGTHS } from '../../domain/limits';
-import { CURRENCY_CODES } from '../../domain/money/currency';
+import { CURRENCY_CODES, type CurrencyCode } from '../../domain/money/currency';
+import currencyNames from '../../domain/money/currencyNames.json';
 import { TRADE_LABELS, TRADES } from '../../domain/profile/trade';
-import { listOptions } from '../../ui/ChoiceGroup';
+import { translateMessage } from '../../domain/text/appTranslation';
+import { getLanguage } from '../../domain/text/language';
+import { listOptions, type Option } from '../../ui/ChoiceGroup';
 import { createTextSchema } from '../forms/textSchemas';
 
-/** Listed first, with their names. Hermes has no `Intl.DisplayNames` to name the others. */
-const COMMON_CURRENCY_LABELS = {
-  USD: 'USD · US dollar',
-  CAD: 'CAD · Canadian dollar',
-  EUR: 'EUR · Euro',
-  GBP: 'GBP · British pound',
-  AUD: 'AUD · Australian dollar',
-  NZD: 'NZD · New Zealand dollar',
-  MXN: 'MXN · Mexican peso',
-  INR: 'INR · Indian rupee',
-  ZAR: 'ZAR · South African rand',
-  JPY: 'JPY · Japanese yen',
-};
-
-export const CURRENCY_OPTIONS = [
-  ...listOptions(COMMON_CURRENCY_LABELS),
-  ...CURRENCY_CODES.filter((code) => !(code in COMMON_CURRENCY_LABELS)).map((code) => ({
-    value: code,
-    label: code,
-  })),
+const COMMON_CURRENCY_CODES: CurrencyCode[] = [
+  'USD',
+  'CAD',
+  'EUR',
+  'GBP',
+  'AUD',
+  'NZD',
+  'MXN',
+  'INR',
+  'ZAR',
+  'JPY',
 ];
 
-export const TRADE_OPTIONS = listOptions(TRADE_LABELS);
+/** Lists every currency by code and name, the common ones first. */
+export function listCurrencyOptions(locale: string): Option<CurrencyCode>[] {
+  const names: Partial<Record<CurrencyCode, string>> = currencyNames[getLanguage(locale)];
+  return union(COMMON_CURRENCY_CODES, CURRENCY_CODES).map((code) => ({
+    value: code,
+    label: compact([code, names[code]]).join(' · '),
+  }));
+}
 
-export const businessNameSchema = createTextSchema(MAX_TEXT_LENGTHS.name).required(
-  'Enter your business name.',
+export const businessNameSchema = createTextSchema(MAX_TEXT_LENGTHS.name).required(() =>
+  translateMessage('Enter your business name.'),
 );
 export const tradeSchema = string().oneOf(TRADES).required();
 export const currencySchema = string().oneOf(CURRENCY_CODES).required();
+
+export const TRADE_OPTIONS = listOptions(TRADE_LABELS);

@@ -7,6 +7,8 @@ export interface Settings {
   profile: Profile;
   /** Null follows the phone's language. */
   appLanguage: Language | null;
+  /** Whether the app asks for the phone's biometrics or passcode before it shows anything. */
+  isLockOn: boolean;
   /** The start time of the last confirmed backup that left no changed job out. */
   lastBackupAtUtc: string | null;
   /** Whether the shutter keeps a photo without its review. */
@@ -27,6 +29,7 @@ export function createSettings(profile: Profile): Settings {
   return {
     profile,
     appLanguage: null,
+    isLockOn: false,
     lastBackupAtUtc: null,
     isRapidModeOn: false,
     signerName: '',

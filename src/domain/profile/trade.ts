@@ -1,17 +1,19 @@
+import { defineMessage } from '../text/translation';
+
 export const TRADE_LABELS = {
-  general: 'General contracting',
-  plumbing: 'Plumbing',
-  electrical: 'Electrical',
-  roofing: 'Roofing and waterproofing',
-  hvac: 'HVAC',
-  tile: 'Tile',
-  flooring: 'Flooring and epoxy',
-  painting: 'Painting',
-  landscaping: 'Landscaping',
-  remodeling: 'Remodeling',
-  mechanic: 'Mechanical repair',
-  other: 'Other trade',
-} as const;
+  general: defineMessage('General contracting'),
+  plumbing: defineMessage('Plumbing'),
+  electrical: defineMessage('Electrical'),
+  roofing: defineMessage('Roofing and waterproofing'),
+  hvac: defineMessage('HVAC'),
+  tile: defineMessage('Tile'),
+  flooring: defineMessage('Flooring and epoxy'),
+  painting: defineMessage('Painting'),
+  landscaping: defineMessage('Landscaping'),
+  remodeling: defineMessage('Remodeling'),
+  mechanic: defineMessage('Mechanical repair'),
+  other: defineMessage('Other trade'),
+};
 
 export type Trade = keyof typeof TRADE_LABELS;
 

@@ -1,12 +1,15 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { type ReactNode, useState } from 'react';
 
+import { DiagnosticsRow } from '../../common/diagnostics/DiagnosticsRow';
 import { DeleteAllDataDialog } from '../../common/profile/DeleteAllDataDialog';
+import { APP_NAME } from '../../domain/appName';
 import { useAppDispatch } from '../../store/hooks';
 import { launchApp } from '../../store/launchThunks';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Screen } from '../../ui/Screen';
 
 interface LaunchErrorScreenProps {
@@ -17,17 +20,22 @@ interface LaunchErrorScreenProps {
 }
 
 export function LaunchErrorScreen({ title, message, children }: LaunchErrorScreenProps): ReactNode {
+  const t = useTranslator();
   const dispatch = useAppDispatch();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   return (
     <Screen
-      header={<Header title="Before After" />}
+      header={<Header title={APP_NAME} />}
       footer={
         <>
-          <Button variant="primary" label="Try again" onPress={() => void dispatch(launchApp())} />
+          <Button
+            variant="primary"
+            label={t('Try again')}
+            onPress={() => void dispatch(launchApp())}
+          />
           <Button
             variant="tertiary"
-            label="Delete all data"
+            label={t('Delete all data')}
             onPress={() => setIsConfirmingDeletion(true)}
           />
         </>
@@ -35,6 +43,7 @@ export function LaunchErrorScreen({ title, message, children }: LaunchErrorScree
     >
       <EmptyState icon={KeyRound} title={title} message={message} />
       {children}
+      <DiagnosticsRow />
       {isConfirmingDeletion && (
         <DeleteAllDataDialog onCancel={() => setIsConfirmingDeletion(false)} />
       )}

@@ -3,20 +3,20 @@ import { type ReactNode, useEffect } from 'react';
 
 import { STACK_OPTIONS } from '../../common/navigation/stackOptions';
 import { useSharedFileExpiry } from '../../common/sharing/useSharedFileExpiry';
+import { APP_NAME } from '../../domain/appName';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { launchApp } from '../../store/launchThunks';
 import { selectSession } from '../../store/sessionSlice';
+import { Coverable } from '../../ui/Coverable';
 import { Header } from '../../ui/Header';
 import { LoadingState } from '../../ui/LoadingState';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Screen } from '../../ui/Screen';
 import { LaunchErrorScreen } from './LaunchErrorScreen';
 import { UnreadableSettingsScreen } from './UnreadableSettingsScreen';
 
-const KEY_MISSING_MESSAGE =
-  'Jobs are stored on this phone, but the key that unlocks them is gone. This can happen after ' +
-  'moving to a new phone. Delete the locked data, then restore your backup file from Setup.';
-
 export function RootLayout(): ReactNode {
+  const t = useTranslator();
   const dispatch = useAppDispatch();
   const session = useAppSelector(selectSession);
   useSharedFileExpiry();
@@ -26,36 +26,43 @@ export function RootLayout(): ReactNode {
 
   if (session.status === 'loading') {
     return (
-      <Screen header={<Header title="Before After" />}>
-        <LoadingState message="Opening…" />
+      <Screen header={<Header title={APP_NAME} />}>
+        <LoadingState message={t('Opening…')} />
       </Screen>
     );
   }
   if (session.status === 'failed') {
     return (
-      <LaunchErrorScreen title="Your jobs could not be opened" message={session.userMessage} />
+      <LaunchErrorScreen title={t('Your jobs could not be opened')} message={session.userMessage} />
     );
   }
   if (session.status === 'settingsUnreadable') return <UnreadableSettingsScreen />;
   if (session.status === 'keyMissing') {
     return (
-      <LaunchErrorScreen title="The key to your jobs is missing" message={KEY_MISSING_MESSAGE} />
+      <LaunchErrorScreen
+        title={t('The key to your jobs is missing')}
+        message={t(
+          'Jobs are stored on this phone, but the key that unlocks them is gone. This can happen after moving to a new phone. Delete the locked data, then restore your backup from Setup.',
+        )}
+      />
     );
   }
   return (
-    <Stack screenOptions={STACK_OPTIONS}>
-      <Stack.Protected guard={session.status === 'ready'}>
-        <Stack.Screen name="index" />
-        <Stack.Screen name="jobs/new" />
-        <Stack.Screen name="jobs/[jobId]" />
-        <Stack.Screen name="settings" />
-      </Stack.Protected>
-      <Stack.Protected guard={session.status === 'needsSetup'}>
-        <Stack.Screen name="setup" />
-      </Stack.Protected>
-      <Stack.Protected guard={session.status === 'needsPermissions'}>
-        <Stack.Screen name="permissions" />
-      </Stack.Protected>
-    </Stack>
+    <Coverable>
+      <Stack screenOptions={STACK_OPTIONS}>
+        <Stack.Protected guard={session.status === 'ready'}>
+          <Stack.Screen name="index" />
+          <Stack.Screen name="jobs/new" />
+          <Stack.Screen name="jobs/[jobId]" />
+          <Stack.Screen name="settings" />
+        </Stack.Protected>
+        <Stack.Protected guard={session.status === 'needsSetup'}>
+          <Stack.Screen name="setup" />
+        </Stack.Protected>
+        <Stack.Protected guard={session.status === 'needsPermissions'}>
+          <Stack.Screen name="permissions" />
+        </Stack.Protected>
+      </Stack>
+    </Coverable>
   );
 }

@@ -5,12 +5,15 @@ import { FormSelectField, FormTextField } from '../../common/forms/FormFields';
 import { FormScreen } from '../../common/forms/FormScreen';
 import { createTextSchema, emailSchema, phoneSchema } from '../../common/forms/textSchemas';
 import { useSchemaForm } from '../../common/forms/useSchemaForm';
-import { businessNameSchema, TRADE_OPTIONS, tradeSchema } from '../../common/profile/profileFields';
+import { businessNameSchema, tradeSchema } from '../../common/profile/profileFields';
 import { MAX_TEXT_LENGTHS } from '../../domain/limits';
 import { createBusinessSnapshot } from '../../domain/profile/profile';
+import { TRADE_LABELS } from '../../domain/profile/trade';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectProfile } from '../../store/sessionSlice';
 import { updateSettings } from '../../store/settingsThunks';
+import { listOptions } from '../../ui/ChoiceGroup';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Text } from '../../ui/Text';
 
 const businessSchema = object({
@@ -23,28 +26,49 @@ const businessSchema = object({
 });
 
 export function BusinessDetailsScreen(): ReactNode {
+  const t = useTranslator();
   const dispatch = useAppDispatch();
   const profile = useAppSelector(selectProfile);
   const form = useSchemaForm(businessSchema, createBusinessSnapshot(profile));
   const { control } = form;
   return (
     <FormScreen
-      title="Business details"
+      title={t('Business details')}
       form={form}
       onSave={(business) => dispatch(updateSettings({ profile: { ...profile, ...business } }))}
     >
       <Text color="textSecondary">
-        These head every new document. Signed documents keep the details they had.
+        {t('These head every new document. Signed documents keep the details they had.')}
       </Text>
-      <FormTextField control={control} name="businessName" label="Business name" content="name" />
-      <FormSelectField control={control} name="trade" label="Trade" options={TRADE_OPTIONS} />
-      <FormTextField control={control} name="phone" label="Phone (optional)" content="phone" />
-      <FormTextField control={control} name="email" label="E-mail (optional)" content="email" />
-      <FormTextField control={control} name="address" label="Address (optional)" content="name" />
+      <FormTextField
+        control={control}
+        name="businessName"
+        label={t('Business name')}
+        content="name"
+      />
+      <FormSelectField
+        control={control}
+        name="trade"
+        label={t('Trade')}
+        options={listOptions(TRADE_LABELS, t)}
+      />
+      <FormTextField control={control} name="phone" label={t('Phone (optional)')} content="phone" />
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('E-mail (optional)')}
+        content="email"
+      />
+      <FormTextField
+        control={control}
+        name="address"
+        label={t('Address (optional)')}
+        content="name"
+      />
       <FormTextField
         control={control}
         name="licenseNumber"
-        label="License number (optional)"
+        label={t('License number (optional)')}
         content="code"
         isLast
       />

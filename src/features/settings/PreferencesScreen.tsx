@@ -6,22 +6,23 @@ import { FormChoiceField, FormSelectField, FormTextField } from '../../common/fo
 import { FormScreen } from '../../common/forms/FormScreen';
 import { createMoneySchema, formatMoneyInput } from '../../common/forms/numberSchemas';
 import { useSchemaForm } from '../../common/forms/useSchemaForm';
-import { CURRENCY_OPTIONS, currencySchema } from '../../common/profile/profileFields';
+import { useLocaleInfo } from '../../common/locale/localeHooks';
+import { currencySchema, listCurrencyOptions } from '../../common/profile/profileFields';
 import type { CurrencyCode } from '../../domain/money/currency';
 import { PAPER_SIZE_LABELS, type PaperSize } from '../../domain/pdf/paperSize';
 import type { Profile } from '../../domain/profile/profile';
 import type { TempUnit } from '../../domain/reading/temperature';
+import { defineMessage } from '../../domain/text/translation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectProfile } from '../../store/sessionSlice';
 import { updateSettings } from '../../store/settingsThunks';
 import { listOptions } from '../../ui/ChoiceGroup';
-import { useLocale } from '../../ui/LocaleContext';
+import { useLocale, useTranslator } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
 
 type Preferences = Pick<Profile, 'currency' | 'defaultRate' | 'tempUnit' | 'paperSize'>;
 
-const TEMP_UNIT_OPTIONS = listOptions({ F: 'Fahrenheit', C: 'Celsius' });
-const PAPER_SIZE_OPTIONS = listOptions(PAPER_SIZE_LABELS);
+const TEMP_UNIT_LABELS = { F: defineMessage('Fahrenheit'), C: defineMessage('Celsius') };
 
 function createPreferencesSchema(locale: string): ObjectSchema<Preferences> {
   return object({
@@ -36,9 +37,11 @@ function createPreferencesSchema(locale: string): ObjectSchema<Preferences> {
 }
 
 export function PreferencesScreen(): ReactNode {
+  const t = useTranslator();
   const dispatch = useAppDispatch();
   const profile = useAppSelector(selectProfile);
-  const locale = useLocale();
+  const currencyOptions = listCurrencyOptions(useLocale());
+  const { locale } = useLocaleInfo();
   const form = useSchemaForm(createPreferencesSchema(locale), {
     currency: profile.currency,
     defaultRate: formatMoneyInput(profile.defaultRate, profile.currency, locale),
@@ -50,7 +53,7 @@ export function PreferencesScreen(): ReactNode {
 
   return (
     <FormScreen
-      title="Rate and units"
+      title={t('Rate and units')}
       form={form}
       onSave={(preferences) =>
         dispatch(updateSettings({ profile: { ...profile, ...preferences } }))
@@ -59,34 +62,37 @@ export function PreferencesScreen(): ReactNode {
       <FormSelectField
         control={control}
         name="currency"
-        label="Currency"
-        options={CURRENCY_OPTIONS}
+        label={t('Currency')}
+        options={currencyOptions}
         onChange={() => form.setValue('defaultRate', '')}
       />
       {currency !== profile.currency && (
         <Notice
           tone="info"
-          message={`New jobs will use ${currency}, and existing jobs keep their currency. Enter your hourly rate again in ${currency}.`}
+          message={t(
+            'New jobs will use {currency}, and existing jobs keep their currency. Enter your hourly rate again in {currency}.',
+            { currency },
+          )}
         />
       )}
       <FormTextField
         control={control}
         name="defaultRate"
-        label={`Default hourly rate (${currency})`}
-        hint="Filled in on each new change order."
+        label={t('Default hourly rate ({currency})', { currency })}
+        hint={t('Filled in on each new change order.')}
         content="decimal"
       />
       <FormChoiceField
         control={control}
         name="tempUnit"
-        label="Temperature"
-        options={TEMP_UNIT_OPTIONS}
+        label={t('Temperature')}
+        options={listOptions(TEMP_UNIT_LABELS, t)}
       />
       <FormChoiceField
         control={control}
         name="paperSize"
-        label="Paper size"
-        options={PAPER_SIZE_OPTIONS}
+        label={t('Paper size')}
+        options={listOptions(PAPER_SIZE_LABELS, t)}
       />
     </FormScreen>
   );

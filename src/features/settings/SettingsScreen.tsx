@@ -12,73 +12,79 @@ import { formatMoney } from '../../domain/money/money';
 import { PAPER_SIZE_LABELS } from '../../domain/pdf/paperSize';
 import type { Profile } from '../../domain/profile/profile';
 import { formatFingerprintLines } from '../../domain/seal';
+import { getTranslator } from '../../domain/text/translation';
 import { useAppSelector } from '../../store/hooks';
 import { selectKeyFingerprint, selectProfile } from '../../store/sessionSlice';
 import { Button } from '../../ui/Button';
 import { Header } from '../../ui/Header';
-import { useLocale } from '../../ui/LocaleContext';
+import { useLocale, useTranslator } from '../../ui/LocaleContext';
 import { NavigationRow } from '../../ui/NavigationRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
+import { AppSection } from './AppSection';
 
 function describePreferences(
   { currency, defaultRate, tempUnit, paperSize }: Profile,
   locale: string,
 ): string {
+  const t = getTranslator(locale);
   const rate =
     defaultRate === null
-      ? 'No default rate'
-      : `${formatMoney(defaultRate, currency, locale)} an hour`;
-  return `${rate} · ${currency} · °${tempUnit} · ${PAPER_SIZE_LABELS[paperSize]}`;
+      ? t('No default rate')
+      : t('{amount} an hour', { amount: formatMoney(defaultRate, currency, locale) });
+  return `${rate} · ${currency} · °${tempUnit} · ${t(PAPER_SIZE_LABELS[paperSize])}`;
 }
 
 export function SettingsScreen(): ReactNode {
+  const t = useTranslator();
   const profile = useAppSelector(selectProfile);
   const keyFingerprint = useAppSelector(selectKeyFingerprint);
   const locale = useLocale();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   return (
     <Screen
-      header={<Header title="Settings" onBack={navigateBack} />}
+      header={<Header title={t('Settings')} onBack={navigateBack} />}
       footer={
         <Button
           variant="primary"
           icon={Archive}
-          label="Back up"
+          label={t('Back up')}
           onPress={() => router.navigate('/settings/backup')}
         />
       }
     >
-      <Section title="Business">
+      <Section title={t('Business')}>
         <NavigationRow
           icon={BriefcaseBusiness}
-          label="Business details"
+          label={t('Business details')}
           detail={profile.businessName}
           onPress={() => router.navigate('/settings/business')}
         />
         <NavigationRow
           icon={Ruler}
-          label="Rate and units"
+          label={t('Rate and units')}
           detail={describePreferences(profile, locale)}
           onPress={() => router.navigate('/settings/preferences')}
         />
       </Section>
       <BackupSection />
-      <Section title="Your key fingerprint" gap="sm">
+      <AppSection />
+      <Section title={t('Your key fingerprint')} gap="sm">
         <Text selectable variant="code">
           {formatFingerprintLines(keyFingerprint)}
         </Text>
         <Text variant="caption" color="textSecondary">
-          It is printed on every document. Give it to anyone who needs to check that a certificate
-          is yours.
+          {t(
+            'It is printed on every document. Give it to anyone who needs to check that a certificate is yours.',
+          )}
         </Text>
       </Section>
-      <Section title="This phone">
+      <Section title={t('This phone')}>
         <NavigationRow
           icon={Trash}
           color="danger"
-          label="Delete all data"
+          label={t('Delete all data')}
           onPress={() => setIsConfirmingDeletion(true)}
         />
       </Section>

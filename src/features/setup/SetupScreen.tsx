@@ -6,21 +6,26 @@ import { object } from 'yup';
 
 import { ActionScreen } from '../../common/async/ActionScreen';
 import { useAsyncAction } from '../../common/async/useAsyncAction';
+import { DiagnosticsRow } from '../../common/diagnostics/DiagnosticsRow';
 import { FormSelectField, FormTextField } from '../../common/forms/FormFields';
 import { useSchemaForm } from '../../common/forms/useSchemaForm';
 import { useLocaleInfo } from '../../common/locale/localeHooks';
+import { PrivacyRow } from '../../common/profile/PrivacyRow';
 import {
   businessNameSchema,
-  CURRENCY_OPTIONS,
   currencySchema,
-  TRADE_OPTIONS,
+  listCurrencyOptions,
   tradeSchema,
 } from '../../common/profile/profileFields';
 import { DEFAULT_CURRENCY } from '../../domain/money/currency';
 import { getRegionPaperSize } from '../../domain/pdf/paperSize';
+import { TRADE_LABELS } from '../../domain/profile/trade';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectJobSummaries } from '../../store/jobListSlice';
+import { confirmOwner } from '../../store/lockThunks';
 import { completeSetup } from '../../store/setupThunks';
+import { listOptions } from '../../ui/ChoiceGroup';
+import { useLocale, useTranslator } from '../../ui/LocaleContext';
 import { NavigationRow } from '../../ui/NavigationRow';
 import { Notice } from '../../ui/Notice';
 import { Column } from '../../ui/Stacks';
@@ -41,26 +46,30 @@ const OPTIONAL_PROFILE_DEFAULTS = {
 };
 
 function SetupAlternatives(): ReactNode {
+  const t = useTranslator();
   return (
     <Column>
       <NavigationRow
         icon={ArchiveRestore}
-        label="Restore a backup"
-        detail="Bring your jobs from another phone"
+        label={t('Restore a backup')}
+        detail={t('Bring your jobs from another phone')}
         onPress={() => router.navigate('/restore')}
       />
       <NavigationRow
         icon={ScanQrCode}
-        label="Verify a certificate"
-        detail="No setup needed"
+        label={t('Verify a certificate')}
+        detail={t('No setup needed')}
         onPress={() => router.navigate('/verify')}
       />
+      <PrivacyRow />
     </Column>
   );
 }
 
 export function SetupScreen(): ReactNode {
+  const t = useTranslator();
   const dispatch = useAppDispatch();
+  const locale = useLocale();
   const hasJobs = useAppSelector(selectJobSummaries).length > 0;
   const { regionCode, tempUnit } = useLocaleInfo();
   const { control, handleSubmit } = useSchemaForm(setupSchema, {
@@ -69,9 +78,11 @@ export function SetupScreen(): ReactNode {
     currency: DEFAULT_CURRENCY,
   });
   const setup = useAsyncAction(
-    handleSubmit((values) => {
+    handleSubmit(async (values) => {
+      // The lost settings may have had the app lock on.
+      if (hasJobs && !(await dispatch(confirmOwner(t('Unlock your jobs'))))) return;
       const paperSize = getRegionPaperSize(regionCode);
-      return dispatch(
+      await dispatch(
         completeSetup({ ...OPTIONAL_PROFILE_DEFAULTS, ...values, tempUnit, paperSize }),
       );
     }),
@@ -79,33 +90,41 @@ export function SetupScreen(): ReactNode {
 
   return (
     <ActionScreen
-      title="Set up your business"
-      actionLabel="Continue"
+      title={t('Set up your business')}
+      actionLabel={t('Continue')}
       action={setup}
       canGoBack={false}
     >
       {hasJobs ? (
         <Notice
           tone="info"
-          title="Jobs are already on this phone"
-          message="Enter your business details again to open them. If a restore was interrupted, restore the backup again instead."
+          title={t('Jobs are already on this phone')}
+          message={t(
+            'Enter your business details again to open them. If a restore was interrupted, restore the backup again instead.',
+          )}
         />
       ) : (
         <WelcomeBanner />
       )}
+      {setup.errorMessage !== null && <DiagnosticsRow />}
       <FormTextField
         control={control}
         name="businessName"
-        label="Business name"
+        label={t('Business name')}
         content="name"
         isLast
       />
-      <FormSelectField control={control} name="trade" label="Trade" options={TRADE_OPTIONS} />
+      <FormSelectField
+        control={control}
+        name="trade"
+        label={t('Trade')}
+        options={listOptions(TRADE_LABELS, t)}
+      />
       <FormSelectField
         control={control}
         name="currency"
-        label="Currency"
-        options={CURRENCY_OPTIONS}
+        label={t('Currency')}
+        options={listCurrencyOptions(locale)}
       />
       <SetupAlternatives />
     </ActionScreen>

@@ -29,7 +29,8 @@ export class JobSteps {
     await this.page.goto('/');
     await this.fillFields({ 'Business name': 'Ridgeline Remodeling' });
     await this.pressButton('Continue');
-    await this.pressButton('Choose permissions');
+    await expect(this.phone.getByText('Two permissions')).toBeVisible();
+    await this.pressButton('Continue');
   }
 
   async createJob() {

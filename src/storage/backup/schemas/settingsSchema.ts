@@ -21,6 +21,7 @@ export const settingsSchema: ObjectSchema<Settings> = object({
     paperSize: paperSizeSchema,
   }),
   appLanguage: languageSchema.nullable(),
+  isLockOn: booleanSchema,
   lastBackupAtUtc: dateSchema.nullable(),
   isRapidModeOn: booleanSchema,
   signerName: textSchema,

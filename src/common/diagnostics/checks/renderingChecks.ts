@@ -1,0 +1,69 @@
+import type { Bytes } from '../../../domain/bytes';
+import { defineMessage } from '../../../domain/text/translation';
+import { withGraphics } from '../../../imaging/graphics/Graphics';
+import type { Services } from '../../../services/Services';
+import { runWithTemporaryFile } from '../../../storage/temporaryFiles';
+import { assertEqual, type ContractCheck } from './ContractCheck';
+
+/** 64×32 stored pixels with EXIF orientation 6. Upright, it is red above blue. */
+const SIDEWAYS_JPEG_BASE64 =
+  '/9j/4QAiRXhpZgAATU0AKgAAAAgAAQESAAMAAAABAAYAAAAAAAD/2wBDABALDA4MChAODQ4SERATGCgaGBYWGDEjJR0oOjM9PDkzODdASFxOQERXRTc4UG1RV19iZ2hnPk1xeXBkeFxlZ2P/2wBDARESEhgVGC8aGi9jQjhCY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2P/wAARCAAgAEADASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAX/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFwEBAQEBAAAAAAAAAAAAAAAAAAcFBv/EABQRAQAAAAAAAAAAAAAAAAAAAAD/2gAMAwEAAhEDEQA/AIoDLd4AAjgKgnIACwAl6jAAI4CoJyAA/9k=';
+
+/** Baseline, extended and progressive. */
+const START_OF_FRAME_MARKERS = [0xffc0, 0xffc1, 0xffc2];
+
+/** Reads the size of the stored pixels. A decoder would first apply the EXIF orientation. */
+function readStoredJpegSize(bytes: Bytes): [widthPx: number, heightPx: number] {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  let offset = 2;
+  while (!START_OF_FRAME_MARKERS.includes(view.getUint16(offset))) {
+    offset += 2 + view.getUint16(offset + 2);
+  }
+  return [view.getUint16(offset + 7), view.getUint16(offset + 5)];
+}
+
+async function assertRedAboveBlue({ images }: Services, jpegBytes: Bytes): Promise<void> {
+  const pixels = await withGraphics(images, (graphics) => {
+    const canvas = graphics.createCanvas({ widthPx: 1, heightPx: 2 });
+    canvas.drawBitmap(graphics.decodeBitmap(jpegBytes), canvas.bounds);
+    return [...canvas.readRgbaPixels()];
+  });
+  const channelBits = pixels.map((channel) => Math.round(channel / 255));
+  assertEqual('RGBA of the top and bottom', channelBits, [1, 0, 0, 1, 0, 0, 1, 1]);
+}
+
+async function checkResizing(services: Services): Promise<void> {
+  const bytes = services.codecs.convertToBytes(SIDEWAYS_JPEG_BASE64, 'base64');
+  const resizedBytes = await runWithTemporaryFile(services, { bytes, extension: 'jpg' }, (uri) =>
+    services.images.resizeJpeg(uri, { maxSidePx: 32, quality: 0.8 }),
+  );
+  assertEqual('The stored size', readStoredJpegSize(resizedBytes), [16, 32]);
+  await assertRedAboveBlue(services, resizedBytes);
+}
+
+async function checkDrawing(services: Services): Promise<void> {
+  const jpegBytes = await withGraphics(services.images, (graphics) => {
+    const bitmap = graphics.decodeBitmap(
+      services.codecs.convertToBytes(SIDEWAYS_JPEG_BASE64, 'base64'),
+    );
+    const canvas = graphics.createCanvas(bitmap);
+    canvas.drawText('ñ', { xPx: 0, yPx: 0, fontSizePx: 24, maxWidthPx: 32, color: 'black' });
+    const hasText = canvas.readRgbaPixels().some((channel) => channel > 0);
+    assertEqual('hasText', hasText, true);
+    canvas.drawBitmap(bitmap, canvas.bounds);
+    return canvas.encodeJpeg(0.8);
+  });
+  assertEqual('The stored size', readStoredJpegSize(jpegBytes), [32, 64]);
+  await assertRedAboveBlue(services, jpegBytes);
+}
+
+async function checkPrinting({ printer, codecs }: Services): Promise<void> {
+  const pdfBytes = await printer.printPdf('<!doctype html><p>Diagnostics</p>', 'letter');
+  assertEqual('The file header', codecs.convertToText(pdfBytes.subarray(0, 5), 'utf8'), '%PDF-');
+}
+
+export const RENDERING_CHECKS = {
+  drawing: { label: defineMessage('Drawing on photos'), runCheck: checkDrawing },
+  resizing: { label: defineMessage('Resizing photos'), runCheck: checkResizing },
+  printing: { label: defineMessage('Making PDFs'), runCheck: checkPrinting },
+} satisfies Record<string, ContractCheck>;

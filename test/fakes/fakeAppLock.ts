@@ -1,0 +1,14 @@
+import type { AppState } from '../../src/services/appLock';
+import { FakeEventSource } from './FakeEventSource';
+
+/** A phone with a passcode, whose owner passes every prompt. */
+export function createFakeAppLock() {
+  const appStates = new FakeEventSource<AppState>();
+  return {
+    hasPasscode: jest.fn(() => Promise.resolve(true)),
+    authenticate: jest.fn<Promise<boolean>, [string]>(() => Promise.resolve(true)),
+    setAppSwitcherProtection: jest.fn<Promise<void>, [boolean]>(() => Promise.resolve()),
+    watchAppState: appStates.addListener,
+    appStates,
+  };
+}
