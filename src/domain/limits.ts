@@ -3,7 +3,7 @@ export const MAX_TEXT_LENGTHS = {
   name: 80,
   title: 80,
   phone: 40,
-  email: 80,
+  email: 120,
   address: 160,
   reference: 60,
   notes: 5000,

@@ -1,4 +1,5 @@
 import type { Job, JobDetails } from '../domain/job/job';
+import { changeJobCurrency } from '../domain/job/jobCurrency';
 import { createJobRecord } from '../domain/job/jobRecord';
 import type { AppThunk } from './createAppStore';
 import { jobDeleted, jobSaved } from './jobActions';
@@ -29,11 +30,17 @@ export function createJob(details: JobDetails): AppThunk<Promise<Job>> {
 
 export function updateJob(
   jobId: string,
-  changes: Partial<JobDetails & Pick<Job, 'isReadingPromptDismissed'>>,
+  changes: Partial<JobDetails & Pick<Job, 'currency' | 'isArchived' | 'isReadingPromptDismissed'>>,
 ): AppThunk {
   return async (dispatch) => {
     await dispatch(
-      updateJobRecord(jobId, (record) => ({ ...record, job: { ...record.job, ...changes } })),
+      updateJobRecord(jobId, (storedRecord) => {
+        const record = changeJobCurrency(
+          storedRecord,
+          changes.currency ?? storedRecord.job.currency,
+        );
+        return { ...record, job: { ...record.job, ...changes } };
+      }),
     );
   };
 }

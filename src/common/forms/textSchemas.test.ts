@@ -25,12 +25,43 @@ it('trims an e-mail address', () => {
   expect(emailSchema.validateSync(' Dana+roof@example.com ')).toBe('Dana+roof@example.com');
 });
 
-it.each(['dana', 'mailto:a@example.com', 'dana@example', 'a@example.com, b@example.com'])(
+it.each([
+  ['a@example.com,b@example.com', 'a@example.com, b@example.com'],
+  ['a@example.com; b@example.com;', 'a@example.com, b@example.com'],
+  ['Pat Doe <pat@example.com>', 'pat@example.com'],
+  ['"Doe, Pat" <pat@example.com>; Lee <lee@example.com>', 'pat@example.com, lee@example.com'],
+  ['a@example.com, Doe, Pat <pat@example.com>', 'a@example.com, pat@example.com'],
+  ['<pat@example.com>', 'pat@example.com'],
+  ['mailto:pat@example.com?subject=Roof', 'pat@example.com'],
+])('reads the pasted e-mail text %p as %p', (text, expectedText) => {
+  expect(emailSchema.validateSync(text)).toBe(expectedText);
+});
+
+it.each(['dana', 'dana@example', 'a@example.com, b', 'dana smith@example.com'])(
   'refuses the e-mail address %p',
   (text) => {
-    expect(() => emailSchema.validateSync(text)).toThrow('Enter one e-mail address');
+    expect(() => emailSchema.validateSync(text)).toThrow('Enter an e-mail address');
   },
 );
+
+it.each([
+  ['tel:+1-555-010-4477', '+1-555-010-4477'],
+  ['555\ufe0d-010-4477', '555-010-4477'],
+  ['011 44 20 7946 0958', '011 44 20 7946 0958'],
+])('reads the pasted phone text %p as %p', (text, expectedText) => {
+  expect(phoneSchema.validateSync(text)).toBe(expectedText);
+});
+
+it.each(['555-010-4477 / 555-010-4478', '555-0142 555-0143', '+1 555 010 4477, +1 555 010 4478'])(
+  'asks for one of the phone numbers in %p',
+  (text) => {
+    expect(() => phoneSchema.validateSync(text)).toThrow('This looks like two phone numbers.');
+  },
+);
+
+it('replaces a lone surrogate and keeps a whole emoji', () => {
+  expect(createTextSchema(80).validateSync('🏠 Roof \ud83c')).toBe('🏠 Roof \ufffd');
+});
 
 it.each(['\u200b', '\u200e\u200f', '\u3164', '\u00ad'])(
   'reads the invisible text %j as empty',

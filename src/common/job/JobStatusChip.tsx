@@ -4,6 +4,7 @@ import Hammer from 'lucide-react-native/icons/hammer';
 import type { ReactNode } from 'react';
 
 import { JOB_STATUS_LABELS, type JobStatus } from '../../domain/job/job';
+import { useTranslator } from '../../ui/LocaleContext';
 import { StatusChip, type StatusChipProps } from '../../ui/StatusChip';
 
 const STATUS_STYLES: Record<JobStatus, Omit<StatusChipProps, 'label'>> = {
@@ -13,5 +14,6 @@ const STATUS_STYLES: Record<JobStatus, Omit<StatusChipProps, 'label'>> = {
 };
 
 export function JobStatusChip({ status }: { status: JobStatus }): ReactNode {
-  return <StatusChip label={JOB_STATUS_LABELS[status]} {...STATUS_STYLES[status]} />;
+  const t = useTranslator();
+  return <StatusChip label={t(JOB_STATUS_LABELS[status])} {...STATUS_STYLES[status]} />;
 }

@@ -1,7 +1,7 @@
 import type { DeliverySubject } from '../../domain/approval/delivery';
 import type { Bytes } from '../../domain/bytes';
 import type { Channel } from '../../domain/pdf/pdfBudget';
-import { removePhoneExtension } from '../../domain/text/typedText';
+import { removePhoneExtension } from '../../domain/text/contactText';
 import type { Attachment, Composer, ComposeResult, Message } from '../../services/sharing';
 import { writeAttachment } from '../../store/attachmentThunks';
 import type { AppThunk } from '../../store/createAppStore';

@@ -49,7 +49,7 @@ export const JOB_TEXT_FIELDS = Object.keys(
 
 export interface Job extends JobDetails {
   id: string;
-  /** Fixed when the job is created. */
+  /** Fixed once something is signed. */
   currency: CurrencyCode;
   status: JobStatus;
   completedOn: IsoDate | null;

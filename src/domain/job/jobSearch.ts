@@ -1,44 +1,97 @@
-import { deburr } from 'es-toolkit';
-
+import { compact } from 'es-toolkit';
+import { normalizeForSearch } from '../text/searchText';
+import { defineMessage } from '../text/translation';
 import type { JobStatus } from './job';
 import type { JobSummary } from './jobSummary';
 
+/** Street words and their postal abbreviations. */
+const SYNONYM_GROUPS = [
+  ['street', 'st'],
+  ['avenue', 'ave', 'av'],
+  ['road', 'rd'],
+  ['drive', 'dr'],
+  ['lane', 'ln'],
+  ['court', 'ct'],
+  ['boulevard', 'blvd'],
+  ['place', 'pl'],
+  ['circle', 'cir'],
+  ['terrace', 'ter'],
+  ['parkway', 'pkwy'],
+  ['highway', 'hwy'],
+  ['trail', 'trl'],
+  ['apartment', 'apt'],
+  ['suite', 'ste'],
+  ['north', 'n'],
+  ['south', 's'],
+  ['east', 'e'],
+  ['west', 'w'],
+];
+
+/** Shorter numbers occur inside nearly every phone number, so they match only the start of a word. */
+const MIN_INNER_DIGIT_COUNT = 3;
+/** The digits at the end of a phone number, which no country or trunk prefix changes. */
+const SUBSCRIBER_DIGIT_COUNT = 9;
+
+export const ATTENTION_LABELS = {
+  aftersMissing: defineMessage('Afters missing'),
+  signaturesPending: defineMessage('Signatures pending'),
+  balanceDue: defineMessage('Balance due'),
+};
+
+export type JobCategory = 'all' | JobStatus | keyof typeof ATTENTION_LABELS | 'archived';
+
 export interface JobFilter {
   query: string;
-  status: JobStatus | 'all';
+  status: JobCategory;
 }
 
-const searchTextCache = new WeakMap<JobSummary, string>();
+const CATEGORY_PREDICATES: Record<JobCategory, (summary: JobSummary) => boolean> = {
+  all: () => true,
+  open: ({ status }) => status === 'open',
+  completed: ({ status }) => status === 'completed',
+  certified: ({ status }) => status === 'certified',
+  aftersMissing: ({ missingAfterCount }) => missingAfterCount > 0,
+  signaturesPending: ({ pendingCount }) => pendingCount > 0,
+  balanceDue: ({ balanceDueMinor }) => balanceDueMinor > 0,
+  archived: ({ isArchived }) => isArchived,
+};
 
-/** Ignores case, accents and apostrophes, so that "obrien" finds "O’Brien" and "munoz" "Muñoz". */
-function normalizeForSearch(text: string): string {
-  return text
-    .replace(/[^ -~]+/g, (nonAsciiText) => deburr(nonAsciiText))
-    .replace(/['’.]/g, '')
-    .toLowerCase();
+/** Splits `query` at spaces and commas only, so that "CLM-0042" is the one word "clm0042". */
+function listQueryWords(query: string): string[] {
+  const words = compact(
+    query.split(/[\s,]+/).map((word) => normalizeForSearch(word).replaceAll(' ', '')),
+  );
+  const joinedWords = words.join('');
+  const isPhoneNumber = /^\d+$/.test(joinedWords) && joinedWords.length > SUBSCRIBER_DIGIT_COUNT;
+  return isPhoneNumber ? [joinedWords.slice(-SUBSCRIBER_DIGIT_COUNT)] : words;
 }
 
-function getSearchText(summary: JobSummary): string {
-  const { clientName, title, siteLabel, address, reference } = summary;
-  const searchText =
-    searchTextCache.get(summary) ??
-    normalizeForSearch(`${clientName} ${title} ${siteLabel} ${address} ${reference}`);
-  searchTextCache.set(summary, searchText);
-  return searchText;
+/** Matches `word` inside one word of a search text, across several ("vankirk"), or as a synonym. */
+function createWordPattern(word: string): RegExp {
+  const spacedWord = Array.from(word).join(' ?');
+  if (/^\d+$/.test(word))
+    return new RegExp(word.length < MIN_INNER_DIGIT_COUNT ? `(?<!\\d)0*${word}` : spacedWord);
+  const synonyms = SYNONYM_GROUPS.find((group) => group.includes(word)) ?? [];
+  return new RegExp(
+    [word, ` ${spacedWord}`, ...synonyms.map((synonym) => ` ${synonym} `)].join('|'),
+  );
 }
 
-/** Keeps the jobs that have `status` and contain every word of `query`, in any order. */
+/** Returns a test for the jobs that a filter shows. Archived jobs need a query or their own category. */
+export function createJobPredicate({ query, status }: JobFilter): (summary: JobSummary) => boolean {
+  const patterns = listQueryWords(query).map(createWordPattern);
+  const includesArchived = patterns.length > 0 || status === 'archived';
+  const isInCategory = CATEGORY_PREDICATES[status];
+  return (summary) =>
+    (includesArchived || !summary.isArchived) &&
+    isInCategory(summary) &&
+    patterns.every((pattern) => pattern.test(summary.searchText));
+}
+
+/** Keeps the jobs of the category `status` that contain every word of `query`, in any order. */
 export function filterJobs(
   summaries: readonly JobSummary[],
-  { query, status }: JobFilter,
+  filter: JobFilter,
 ): readonly JobSummary[] {
-  const words = normalizeForSearch(query)
-    .split(/[\s,]+/)
-    .filter((word) => word !== '');
-  if (words.length === 0 && status === 'all') return summaries;
-  return summaries.filter(
-    (summary) =>
-      (status === 'all' || summary.status === status) &&
-      words.every((word) => getSearchText(summary).includes(word)),
-  );
+  return summaries.filter(createJobPredicate(filter));
 }

@@ -12,12 +12,21 @@ const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)(\s*[=+\-@＝＋－＠]|[\t\r])/;
 type CsvCell = string | number | boolean | null | undefined;
 
 /** Maps each heading, in order, to the function that gives its cell. */
-type CsvColumns<Row> = Record<string, (row: Row, index: number) => CsvCell>;
+export type CsvColumns<Row> = Record<string, (row: Row, index: number) => CsvCell>;
+
+function formatCells(cellRows: CsvCell[][]): string {
+  return cellRows.length === 0
+    ? ''
+    : `${Papa.unparse(cellRows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+}
+
+/** Formats `rows` as lines that continue the result of `formatCsv`. */
+export function formatCsvLines<Row>(rows: readonly Row[], columns: CsvColumns<Row>): string {
+  const cellGetters = Object.values(columns);
+  return formatCells(rows.map((row, index) => cellGetters.map((getCell) => getCell(row, index))));
+}
 
 /** Formats a table for a spreadsheet. Text that could be a formula gets a leading apostrophe. */
 export function formatCsv<Row>(rows: readonly Row[], columns: CsvColumns<Row>): string {
-  const cellGetters = Object.values(columns);
-  const cellRows = rows.map((row, index) => cellGetters.map((getCell) => getCell(row, index)));
-  const table = [Object.keys(columns), ...cellRows];
-  return `${BYTE_ORDER_MARK}${Papa.unparse(table, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+  return BYTE_ORDER_MARK + formatCells([Object.keys(columns)]) + formatCsvLines(rows, columns);
 }

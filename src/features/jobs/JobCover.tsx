@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { StoredImage } from '../../common/photo/StoredImage';
 import { Icon } from '../../ui/Icon';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Text } from '../../ui/Text';
 import { colors, sizes, spacing } from '../../ui/theme';
 
@@ -15,13 +16,14 @@ interface JobCoverProps {
 }
 
 export function JobCover({ filePath, label, isStacked }: JobCoverProps): ReactNode {
+  const t = useTranslator();
   return (
     <View style={!isStacked && styles.narrow}>
       <View style={styles.photo}>
         {filePath ? (
           <StoredImage
             path={filePath}
-            accessibilityLabel="Latest photo"
+            accessibilityLabel={t('Latest photo')}
             style={StyleSheet.absoluteFill}
           />
         ) : (

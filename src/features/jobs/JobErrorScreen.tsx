@@ -8,6 +8,7 @@ import { UnreadableJobError } from '../../storage/storageErrors';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Screen } from '../../ui/Screen';
 import { DeleteJobDialog } from './DeleteJobDialog';
 
@@ -18,23 +19,24 @@ interface JobErrorScreenProps {
 }
 
 export function JobErrorScreen({ jobId, error, onRetry }: JobErrorScreenProps): ReactNode {
+  const t = useTranslator();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   return (
     <Screen
-      header={<Header title="Job" onBack={navigateBack} />}
-      footer={<Button variant="primary" label="Try again" onPress={onRetry} />}
+      header={<Header title={t('Job')} onBack={navigateBack} />}
+      footer={<Button variant="primary" label={t('Try again')} onPress={onRetry} />}
     >
       <EmptyState
         icon={FileX}
-        title="This job did not open"
-        message={getUserMessage(error, "The phone's storage could not be read.")}
+        title={t('This job did not open')}
+        message={getUserMessage(error, t("The phone's storage could not be read."))}
       />
       {error instanceof UnreadableJobError && (
         <>
-          <Button label="Restore a backup" onPress={() => router.replace('/restore')} />
+          <Button label={t('Restore a backup')} onPress={() => router.replace('/restore')} />
           <Button
             variant="tertiary"
-            label="Delete job"
+            label={t('Delete job')}
             onPress={() => setIsConfirmingDeletion(true)}
           />
         </>

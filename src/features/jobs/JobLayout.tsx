@@ -11,11 +11,13 @@ import { loadJobRecord } from '../../store/jobRecordThunks';
 import { selectLoadedJob } from '../../store/loadedJobsSlice';
 import { Header } from '../../ui/Header';
 import { LoadingState } from '../../ui/LoadingState';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Screen } from '../../ui/Screen';
 import { JobErrorScreen } from './JobErrorScreen';
 
 /** Loads the job once for all of its screens, and starts GPS before the camera needs it. */
 export function JobLayout(): ReactNode {
+  const t = useTranslator();
   const { jobId } = useLocalSearchParams<{ jobId: string }>();
   const dispatch = useAppDispatch();
   const load = useAsyncValue(useCallback(() => dispatch(loadJobRecord(jobId)), [dispatch, jobId]));
@@ -34,8 +36,8 @@ export function JobLayout(): ReactNode {
     return <JobErrorScreen jobId={jobId} error={load.error} onRetry={load.retryLoad} />;
   }
   return (
-    <Screen header={<Header title="Job" onBack={navigateBack} />}>
-      <LoadingState message="Opening the job…" />
+    <Screen header={<Header title={t('Job')} onBack={navigateBack} />}>
+      <LoadingState message={t('Opening the job…')} />
     </Screen>
   );
 }

@@ -7,25 +7,27 @@ import { useAppSelector } from '../../store/hooks';
 import { selectProfile } from '../../store/sessionSlice';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
+import { useTranslator } from '../../ui/LocaleContext';
 
 export function JobListHeader(): ReactNode {
+  const t = useTranslator();
   const { businessName } = useAppSelector(selectProfile);
   const actions = (
     <>
       <IconButton
         icon={ScanQrCode}
         color="textOnDark"
-        accessibilityLabel="Verify a certificate"
+        accessibilityLabel={t('Verify a certificate')}
         onPress={() => router.navigate('/verify')}
       />
       <IconButton
         icon={Settings}
         color="textOnDark"
-        accessibilityLabel="Settings"
+        accessibilityLabel={t('Settings')}
         onPress={() => router.navigate('/settings')}
       />
     </>
   );
 
-  return <Header title="Jobs" subtitle={businessName} actions={actions} />;
+  return <Header title={t('Jobs')} subtitle={businessName} actions={actions} />;
 }

@@ -4,12 +4,12 @@ import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../test/renderApp';
 import { deleteJobIndex } from '../../../test/scenarios/deleteJobIndex';
 import { saveFirstJob, saveJob } from '../../../test/scenarios/JobScenario';
-import { enterText, pressControl } from '../../../test/userActions';
+import { enterText, pressButton, pressControl } from '../../../test/userActions';
 import { updateJob } from '../../store/jobThunks';
 
 it('shows the client, site, status, photo count and authorized total on a card', async () => {
   const services = createFakeServices();
-  const job = await saveFirstJob(services, { siteLabel: 'Garage' });
+  const job = await saveFirstJob(services, { siteLabel: 'Garage', address: '9 Elm St' });
   await job.addPhotoPair();
   await job.addChangeOrder();
   await job.signPendingChangeOrders();
@@ -19,7 +19,7 @@ it('shows the client, site, status, photo count and authorized total on a card',
 
   expect(
     screen.getByRole('button', {
-      name: 'Dana Whitfield, Garage, Open, 1 pending, 2 photos, Changes $207.50',
+      name: 'Dana Whitfield, Garage, 9 Elm St, Open, 1 signature pending, 2 photos, Changes $207.50, Mar 1, 2027',
     }),
   ).toBeOnTheScreen();
 });
@@ -46,12 +46,12 @@ it('shows only the jobs that match the search', async () => {
   await saveJob(services, job.store, { clientName: 'Client B' });
   await renderApp({ services });
 
-  await enterText('Search client or site', 'garage');
+  await enterText('Search jobs', 'garage');
 
   await waitFor(() => expect(screen.getByText(/^Client /)).toHaveTextContent('Client A'));
 });
 
-it('says so when no job has the chosen status', async () => {
+it('shows "No matching jobs" when no job has the chosen status', async () => {
   const services = createFakeServices();
   await saveFirstJob(services);
   await renderApp({ services });
@@ -95,4 +95,19 @@ it('does not show "No jobs yet" when the only job is unreadable', async () => {
   await screen.findByText('1 job could not be read');
 
   expect(screen.queryByText('No jobs yet')).not.toBeOnTheScreen();
+});
+
+it('shows a new job that the previous filter would hide', async () => {
+  const services = createFakeServices();
+  await saveFirstJob(services);
+  await renderApp({ services });
+  await pressControl('radio', 'Certified');
+
+  await pressButton('New Job');
+  await enterText('Client name', 'Priya Raman');
+  await pressButton('Save');
+  await screen.findByRole('heading', { name: 'Priya Raman' });
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: /^Priya Raman/ })).toBeOnTheScreen();
 });

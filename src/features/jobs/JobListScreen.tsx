@@ -4,7 +4,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { BackupReminder } from '../../common/backup/BackupReminder';
-import { JOB_STATUS_LABELS } from '../../domain/job/job';
 import { filterJobs, type JobFilter } from '../../domain/job/jobSearch';
 import { useAppSelector } from '../../store/hooks';
 import {
@@ -13,30 +12,31 @@ import {
   selectUnreadableJobIds,
 } from '../../store/jobListSlice';
 import { Button } from '../../ui/Button';
-import { ChoiceGroup, listOptions } from '../../ui/ChoiceGroup';
 import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
 import { LoadingState } from '../../ui/LoadingState';
-import { useLocale } from '../../ui/LocaleContext';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Screen } from '../../ui/Screen';
-import { SearchField } from '../../ui/SearchField';
 import { FirstJobGuide } from './FirstJobGuide';
 import { JobCard } from './JobCard';
+import { JobFilterControls } from './JobFilterControls';
 import { JobListHeader } from './JobListHeader';
 import { JobListNotices } from './JobListNotices';
 
-const STATUS_OPTIONS = listOptions({ all: 'All', ...JOB_STATUS_LABELS });
+const EMPTY_FILTER: JobFilter = { query: '', status: 'all' };
 
 function EmptyJobList({ hasJobs }: { hasJobs: boolean }): ReactNode {
+  const t = useTranslator();
   const indexRepair = useAppSelector(selectIndexRepair);
   const hasUnreadableJobs = useAppSelector(selectUnreadableJobIds).length > 0;
-  if (indexRepair.status === 'running') return <LoadingState message="Looking for your jobs…" />;
+  if (indexRepair.status === 'running')
+    return <LoadingState message={t('Looking for your jobs…')} />;
   if (hasJobs) {
     return (
       <EmptyState
         icon={SearchX}
-        title="No matching jobs"
-        message="Try fewer words, or choose All."
+        title={t('No matching jobs')}
+        message={t('Try fewer words, or another filter.')}
       />
     );
   }
@@ -47,30 +47,22 @@ function EmptyJobList({ hasJobs }: { hasJobs: boolean }): ReactNode {
 
 export function JobListScreen(): ReactNode {
   const summaries = useAppSelector(selectJobSummaries);
-  const locale = useLocale();
-  const [filter, setFilter] = useState<JobFilter>({ query: '', status: 'all' });
+  const t = useTranslator();
+  const [filter, setFilter] = useState(EMPTY_FILTER);
   const matchingSummaries = useMemo(() => filterJobs(summaries, filter), [summaries, filter]);
   const hasJobs = summaries.length > 0;
+
+  function openNewJob(): void {
+    // The filter could hide the new job.
+    setFilter(EMPTY_FILTER);
+    router.navigate('/jobs/new');
+  }
 
   const listHeader = (
     <>
       <JobListNotices />
       <BackupReminder />
-      {hasJobs && (
-        <>
-          <SearchField
-            label="Search client or site"
-            value={filter.query}
-            onChangeText={(query) => setFilter({ ...filter, query })}
-          />
-          <ChoiceGroup
-            accessibilityLabel="Status"
-            options={STATUS_OPTIONS}
-            value={filter.status}
-            onChange={(status) => setFilter({ ...filter, status })}
-          />
-        </>
-      )}
+      {hasJobs && <JobFilterControls summaries={summaries} filter={filter} onChange={setFilter} />}
     </>
   );
 
@@ -78,19 +70,12 @@ export function JobListScreen(): ReactNode {
     <Screen
       isScrollable={false}
       header={<JobListHeader />}
-      footer={
-        <Button
-          variant="primary"
-          icon={Plus}
-          label="New Job"
-          onPress={() => router.navigate('/jobs/new')}
-        />
-      }
+      footer={<Button variant="primary" icon={Plus} label={t('New Job')} onPress={openNewJob} />}
     >
       <List
         items={matchingSummaries}
         getKey={({ id }) => id}
-        renderItem={(summary) => <JobCard summary={summary} locale={locale} />}
+        renderItem={(summary) => <JobCard summary={summary} />}
         header={listHeader}
         emptyState={<EmptyJobList hasJobs={hasJobs} />}
       />

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../test/renderApp';
+import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { setUpStore } from '../../../test/scenarios/launchStore';
 import { enterText, pressButton } from '../../../test/userActions';
 
@@ -78,4 +79,15 @@ it('starts with the cursor in the client name', async () => {
   await openNewJob();
 
   expect(await screen.findByLabelText('Client name')).toHaveProp('autoFocus', true);
+});
+
+it('fills in the phone number of a suggested client', async () => {
+  const services = createFakeServices();
+  await saveFirstJob(services, { clientPhone: '555-010-4477' });
+  await renderApp({ services, url: '/jobs/new' });
+
+  await enterText('Client name', 'whit');
+  await pressButton('Dana Whitfield');
+
+  expect(screen.getByLabelText('Client phone')).toHaveDisplayValue('555-010-4477');
 });

@@ -1,29 +1,39 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { FormScreen } from '../../common/forms/FormScreen';
 import { useSchemaForm } from '../../common/forms/useSchemaForm';
+import { useLocaleInfo } from '../../common/locale/localeHooks';
 import { getJobUrl } from '../../common/navigation/routes';
+import { getUsualClientLanguage } from '../../domain/job/earlierClients';
+import { getLanguage } from '../../domain/text/language';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectJobSummaries } from '../../store/jobListSlice';
 import { createJob } from '../../store/jobThunks';
 import { selectProfile } from '../../store/sessionSlice';
-import { useLocale } from '../../ui/LocaleContext';
+import { useLocale, useTranslator } from '../../ui/LocaleContext';
 import { JobFields } from './JobFields';
-import { createEmptyJobInput, createJobSchema } from './jobSchema';
+import { convertToJobDetails, createEmptyJobInput, createJobSchema } from './jobSchema';
 
 export function NewJobScreen(): ReactNode {
+  const t = useTranslator();
   const dispatch = useAppDispatch();
-  const { currency, trade } = useAppSelector(selectProfile);
-  const locale = useLocale();
-  const form = useSchemaForm(createJobSchema(currency, locale), createEmptyJobInput(trade));
+  const profile = useAppSelector(selectProfile);
+  const summaries = useAppSelector(selectJobSummaries);
+  const appLanguage = getLanguage(useLocale());
+  const [emptyInput] = useState(() =>
+    createEmptyJobInput(profile, getUsualClientLanguage(summaries, appLanguage)),
+  );
+  const form = useSchemaForm(createJobSchema(useLocaleInfo().locale), emptyInput);
+
   return (
     <FormScreen
-      title="New Job"
+      title={t('New Job')}
       form={form}
-      onSave={(details) => dispatch(createJob(details))}
+      onSave={(output) => dispatch(createJob(convertToJobDetails(output)))}
       onSaved={(job) => router.replace(getJobUrl(job.id))}
     >
-      <JobFields control={form.control} currencyCode={currency} isNewJob />
+      <JobFields form={form} isNewJob />
     </FormScreen>
   );
 }

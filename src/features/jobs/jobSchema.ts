@@ -1,22 +1,29 @@
-import { object, type ObjectSchema, string } from 'yup';
+import { pick } from 'es-toolkit';
+import { number, object, type ObjectSchema, string } from 'yup';
 
 import { createMoneySchema, formatMoneyInput } from '../../common/forms/numberSchemas';
 import { createTextSchema, emailSchema, phoneSchema } from '../../common/forms/textSchemas';
-import { tradeSchema } from '../../common/profile/profileFields';
-import type { Job, JobDetails } from '../../domain/job/job';
+import { currencySchema, tradeSchema } from '../../common/profile/profileFields';
+import { type Job, JOB_TEXT_FIELDS, type JobDetails } from '../../domain/job/job';
 import { MAX_TEXT_LENGTHS } from '../../domain/limits';
 import type { CurrencyCode } from '../../domain/money/currency';
-import type { Trade } from '../../domain/profile/trade';
+import type { Profile } from '../../domain/profile/profile';
+import { translateMessage } from '../../domain/text/appTranslation';
 import { type Language, LANGUAGES } from '../../domain/text/language';
 
-export type JobFormInput = Record<keyof JobDetails, string>;
+export interface JobFormOutput extends Omit<JobDetails, 'originalPriceMinor'> {
+  currency: CurrencyCode;
+  /** Parsed to minor units. */
+  originalPrice: number | null;
+}
 
-export function createJobSchema(
-  currencyCode: CurrencyCode,
-  locale: string,
-): ObjectSchema<JobDetails> {
+export type JobFormInput = Record<keyof JobFormOutput, string>;
+
+export function createJobSchema(locale: string): ObjectSchema<JobFormOutput> {
   return object({
-    clientName: createTextSchema(MAX_TEXT_LENGTHS.name).required("Enter the client's name."),
+    clientName: createTextSchema(MAX_TEXT_LENGTHS.name).required(() =>
+      translateMessage("Enter the client's name."),
+    ),
     clientPhone: phoneSchema,
     clientEmail: emailSchema,
     clientLanguage: string<Language>().defined().oneOf(LANGUAGES),
@@ -25,39 +32,45 @@ export function createJobSchema(
     address: createTextSchema(MAX_TEXT_LENGTHS.address),
     reference: createTextSchema(MAX_TEXT_LENGTHS.reference),
     trade: tradeSchema,
-    originalPriceMinor: createMoneySchema(currencyCode, locale),
+    currency: currencySchema,
+    originalPrice: number()
+      .nullable()
+      .defined()
+      .when('currency', ([currency]) => createMoneySchema(currency as CurrencyCode, locale)),
     notes: createTextSchema(MAX_TEXT_LENGTHS.notes),
   });
 }
 
-export function createEmptyJobInput(trade: Trade): JobFormInput {
+export function createEmptyJobInput(
+  { trade, currency }: Profile,
+  clientLanguage: Language,
+): JobFormInput {
   return {
     clientName: '',
     clientPhone: '',
     clientEmail: '',
-    clientLanguage: 'en',
+    clientLanguage,
     title: '',
     siteLabel: '',
     address: '',
     reference: '',
     trade,
-    originalPriceMinor: '',
+    currency,
+    originalPrice: '',
     notes: '',
   };
 }
 
 export function convertJobToInput(job: Job, locale: string): JobFormInput {
   return {
-    clientName: job.clientName,
-    clientPhone: job.clientPhone,
-    clientEmail: job.clientEmail,
-    clientLanguage: job.clientLanguage,
-    title: job.title,
-    siteLabel: job.siteLabel,
-    address: job.address,
-    reference: job.reference,
-    trade: job.trade,
-    originalPriceMinor: formatMoneyInput(job.originalPriceMinor, job.currency, locale),
-    notes: job.notes,
+    ...pick(job, [...JOB_TEXT_FIELDS, 'clientLanguage', 'trade', 'currency']),
+    originalPrice: formatMoneyInput(job.originalPriceMinor, job.currency, locale),
   };
+}
+
+export function convertToJobDetails({
+  originalPrice,
+  ...fields
+}: JobFormOutput): JobDetails & Pick<Job, 'currency'> {
+  return { ...fields, originalPriceMinor: originalPrice };
 }

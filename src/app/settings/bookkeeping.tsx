@@ -1,0 +1,1 @@
+export { BookkeepingScreen as default } from '../../features/bookkeeping/BookkeepingScreen';

@@ -1,0 +1,39 @@
+import { buildJob, buildJobRecord } from '../../../test/builders/buildJob';
+import { getUsualClientLanguage, suggestClients } from './earlierClients';
+import type { Job } from './job';
+import { createJobSummary } from './jobSummary';
+
+function buildSummaries(jobs: Partial<Job>[]) {
+  return jobs.map((job) => createJobSummary(buildJobRecord({ job: buildJob(job) }), 1));
+}
+
+it('suggests a client once for each address', () => {
+  const summaries = buildSummaries([
+    { address: '9 Elm St' },
+    { address: '9 elm st.' },
+    { address: '4 Mill Ln' },
+  ]);
+
+  expect(suggestClients(summaries, 'whit')).toMatchObject([
+    { address: '9 Elm St' },
+    { address: '4 Mill Ln' },
+  ]);
+});
+
+it('does not suggest a client whose address matches the typed name', () => {
+  expect(suggestClients(buildSummaries([{ address: '4 Miller Ln' }]), 'Miller')).toEqual([]);
+});
+
+it('gives a first job the language of the app', () => {
+  expect(getUsualClientLanguage([], 'es')).toBe('es');
+});
+
+it('gives a later job the language of most jobs', () => {
+  const summaries = buildSummaries([
+    { clientLanguage: 'es' },
+    { clientLanguage: 'en' },
+    { clientLanguage: 'en' },
+  ]);
+
+  expect(getUsualClientLanguage(summaries, 'es')).toBe('en');
+});
