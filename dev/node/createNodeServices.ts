@@ -37,6 +37,7 @@ export function createNodeServices(rootDirectory: string): Services {
       CameraView: createUnsupported('camera.CameraView'),
       QrScannerView: createUnsupported('camera.QrScannerView'),
     },
+    qrReader: { readQrTexts: createUnsupported('qrReader.readQrTexts') },
     location: {
       getPermission: createUnsupported('location.getPermission'),
       requestPermission: createUnsupported('location.requestPermission'),

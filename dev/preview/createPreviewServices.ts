@@ -12,6 +12,7 @@ import { location } from './services/location';
 import { motion } from './services/motion';
 import { photoLibrary } from './services/photoLibrary';
 import { printer } from './services/printer';
+import { qrReader } from './services/qrReader';
 import { sharing } from './services/sharing';
 import { system } from './services/system';
 
@@ -24,6 +25,7 @@ export function createPreviewServices(): Services {
     keyValueStore: createKeyValueStore('key-value-store'),
     fileSystem,
     camera,
+    qrReader,
     location,
     motion,
     images,

@@ -1,9 +1,6 @@
-import type { CertificatePayload } from '../domain/certificate/certificate';
-import {
-  QR_FORMAT_VERSION,
-  serializeQr,
-  shortenClientName,
-} from '../domain/certificate/certificateQr';
+import { type CertificatePayload, getIssueDate } from '../domain/certificate/certificate';
+import { QR_FORMAT_VERSION, serializeQr, shortenNames } from '../domain/certificate/certificateQr';
+import { getHeadlineTotal } from '../domain/certificate/certificateTotals';
 import type { CryptoServices } from './CryptoServices';
 import type { SigningKey } from './keys';
 import { createSeal } from './seal';
@@ -15,15 +12,16 @@ export async function createQrText(
   payload: CertificatePayload,
   payloadHash: string,
 ): Promise<string> {
-  const summary = shortenClientName({
+  const summary = shortenNames({
     formatVersion: QR_FORMAT_VERSION,
     certId: payload.certId,
     payloadHash,
     keyFingerprint: signingKey.keyFingerprint,
+    businessName: payload.content.business.businessName,
     clientName: payload.content.job.clientName,
-    totalMinor: payload.content.totalMinor,
+    totalMinor: getHeadlineTotal(payload.content).amountMinor,
     currency: payload.content.job.currency,
-    issuedAtUtc: payload.issuedAtUtc,
+    issuedOn: getIssueDate(payload),
     publicKey: signingKey.publicKey,
   });
   const { signature } = await createSeal(services, signingKey, summary);

@@ -14,6 +14,7 @@ import { location } from './location';
 import { motion } from './motion';
 import { photoLibrary } from './photoLibrary';
 import { printer } from './printer';
+import { qrReader } from './qrReader';
 import { secureStore } from './secureStore';
 import { sharing } from './sharing';
 import { system } from './system';
@@ -28,6 +29,7 @@ export function createDeviceServices(): Services {
     keyValueStore: AsyncStorage,
     fileSystem,
     camera,
+    qrReader,
     location,
     motion,
     images,

@@ -18,6 +18,7 @@ export interface DocumentOptions extends StampOptions {
 }
 
 export interface CertificateIssue {
+  certId: string;
   issuedAtUtc: string;
   utcOffsetMinutes: number;
   payloadHash: string;

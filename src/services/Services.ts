@@ -7,6 +7,7 @@ import type { KeyValueStore, SecureStore } from './keyValueStores';
 import type { PhotoLibrary } from './photoLibrary';
 import type { DatePicker, FilePicker } from './pickers';
 import type { Printer } from './printer';
+import type { QrReader } from './qrReader';
 import type { Location, Motion } from './sensors';
 import type { Sharing } from './sharing';
 import type { Clock, System } from './system';
@@ -20,6 +21,7 @@ export interface Services {
   keyValueStore: KeyValueStore;
   fileSystem: FileSystem;
   camera: Camera;
+  qrReader: QrReader;
   location: Location;
   motion: Motion;
   images: Images;

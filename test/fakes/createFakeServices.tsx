@@ -6,6 +6,7 @@ import type { MotionSample, PositionFix } from '../../src/domain/pose/sensorSamp
 import type { Images } from '../../src/services/images';
 import type { DatePickerProps, FilePicker } from '../../src/services/pickers';
 import type { HtmlPreviewProps, Printer } from '../../src/services/printer';
+import type { QrReader } from '../../src/services/qrReader';
 import type { Services } from '../../src/services/Services';
 import type { Composer, Sharing } from '../../src/services/sharing';
 import type { System } from '../../src/services/system';
@@ -58,6 +59,7 @@ export function createFakeServices() {
     keyValueStore: new FakeKeyValueStore(),
     fileSystem,
     camera: createFakeCamera(fileSystem),
+    qrReader: { readQrTexts: createMock<QrReader['readQrTexts']>(() => Promise.resolve([])) },
     location: { ...createFakePermission(), watchPosition: fixes.addListener, fixes },
     motion: { watchMotion: samples.addListener, samples },
     images: {

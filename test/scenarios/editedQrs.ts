@@ -4,14 +4,14 @@ import { generateKeyMaterial, importSigningKey } from '../../src/crypto/keys';
 import { createSeal } from '../../src/crypto/seal';
 import type { Certificate } from '../../src/domain/certificate/certificate';
 import {
-  type CertificateQr,
   type QrSummary,
   serializeQr,
+  type Version2Qr,
 } from '../../src/domain/certificate/certificateQr';
 import { createFakeServices } from '../fakes/createFakeServices';
 
-export function editQr({ qrText }: Certificate, changes: Partial<CertificateQr>): CertificateQr {
-  return { ...(JSON.parse(qrText) as CertificateQr), ...changes };
+export function editQr({ qrText }: Certificate, changes: object): Version2Qr {
+  return { ...(JSON.parse(qrText) as Version2Qr), ...changes };
 }
 
 export async function signWithOtherKey(certificate: Certificate, changes: Partial<QrSummary>) {

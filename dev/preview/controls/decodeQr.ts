@@ -17,9 +17,8 @@ function listSearchRegions(width: number, height: number): Region[] {
   return [[0, 0, width, height], ...tiles];
 }
 
-/** Returns the text of the QR code in `imageFile`. Rejects when it has none. */
-export async function decodeQr(imageFile: File): Promise<string> {
-  const bitmap = await createImageBitmap(imageFile);
+export async function findQrText(image: Blob): Promise<string | null> {
+  const bitmap = await createImageBitmap(image);
   const context = createCanvasContext(bitmap.width, bitmap.height);
   context.drawImage(bitmap, 0, 0);
 
@@ -28,5 +27,12 @@ export async function decodeQr(imageFile: File): Promise<string> {
     const code = jsQR(data, width, height, { inversionAttempts: 'dontInvert' });
     if (code?.data) return code.data;
   }
+  return null;
+}
+
+/** Returns the text of the QR code in `imageFile`. Rejects when it has none. */
+export async function decodeQr(imageFile: File): Promise<string> {
+  const text = await findQrText(imageFile);
+  if (text !== null) return text;
   throw new Error(`No QR code was found in ${imageFile.name}`);
 }

@@ -1,6 +1,7 @@
 import type { DocumentOptions } from '../../documents/documentInputs';
 import type { PrintFormat } from '../../domain/certificate/certificate';
 import type { JobRecord } from '../../domain/job/jobRecord';
+import type { DocumentSummary } from '../../domain/pdf/documentSummary';
 import type { Photo, PhotoSnapshot } from '../../domain/photo/photo';
 import type { LoggedReading } from '../../domain/reading/reading';
 
@@ -20,6 +21,8 @@ export interface WeightedPhoto {
 
 /** What printing and previewing need to know about any of the three documents. */
 export interface PrintableDocument {
+  /** What the PDF's seal states. It must agree with the pages. */
+  summary: DocumentSummary;
   /** Exactly the photos that `renderHtml` shows, each once. */
   photos: WeightedPhoto[];
   /** The job's log, which says whether a stamp's reading was entered in error. */

@@ -1,8 +1,10 @@
 import { range } from 'es-toolkit';
 
+import { buildDocumentSummary } from '../../../test/builders/buildDocumentSummary';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { createFakeJpeg } from '../../../test/fakes/fakeJpeg';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
+import { checkPdfSeal } from '../../crypto/pdfSeal';
 import type { Photo } from '../../domain/photo/photo';
 import { StorageFullError } from '../../storage/storageErrors';
 import type { PrintableDocument } from './PrintableDocument';
@@ -11,6 +13,7 @@ import { printDocument } from './printDocument';
 /** A document whose HTML is its photos in base64, one a line. */
 function createPrintable(photos: Photo[]): PrintableDocument {
   return {
+    summary: buildDocumentSummary(),
     photos: photos.map((photo) => ({ photo, weight: 4 })),
     readings: [],
     renderHtml: ({ photoUris }) =>
@@ -107,4 +110,12 @@ it('resizes the original when the display copy is unreadable', async () => {
   const { html } = await job.store.dispatch(printDocument(createPrintable([photo])));
 
   expect(html).toBe('AQID');
+});
+
+it.each(['email', 'text'] as const)('seals the %s copy', async (channel) => {
+  const { services, store, printable } = await setUpPrinting();
+
+  const { pdfBytes } = await store.dispatch(printDocument(printable));
+
+  expect((await checkPdfSeal(services, pdfBytes[channel])).status).toBe('intact');
 });

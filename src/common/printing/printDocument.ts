@@ -1,13 +1,17 @@
 import { difference, sumBy } from 'es-toolkit';
 
+import { sealPdf } from '../../crypto/pdfSeal';
 import type { Bytes } from '../../domain/bytes';
 import { getUserMessage, UserFacingError } from '../../domain/errors';
+import type { PaperSize } from '../../domain/pdf/paperSize';
 import {
   calculateBytesPerWeight,
   canPhotosFit,
   type Channel,
   isWithinLimit,
 } from '../../domain/pdf/pdfBudget';
+import { translateMessage } from '../../domain/text/appTranslation';
+import type { Printer } from '../../services/printer';
 import { createStageMonitor, reportProgress, type TaskMonitor } from '../../services/TaskMonitor';
 import type { AppThunk } from '../../store/createAppStore';
 import { selectProfile } from '../../store/sessionSlice';
@@ -19,9 +23,6 @@ import {
 } from './documentPhotos';
 import type { PrintableDocument } from './PrintableDocument';
 import { renderDocument } from './renderDocument';
-
-const PRINT_FAILURE_MESSAGE =
-  'The phone could not create the PDF. Close other apps, then try again.';
 
 export interface PrintedDocument {
   /** Each is within its channel's limit, unless the document is too long for that. */
@@ -38,21 +39,32 @@ interface PrintedCopy {
   pdfBytes: Bytes;
 }
 
+async function printHtml(printer: Printer, html: string, paperSize: PaperSize): Promise<Bytes> {
+  try {
+    return await printer.printPdf(html, paperSize);
+  } catch (cause) {
+    throw new UserFacingError(`Printing html of length ${html.length} failed`, {
+      cause,
+      userMessage: getUserMessage(
+        cause,
+        translateMessage('The phone could not create the PDF. Close other apps, then try again.'),
+      ),
+    });
+  }
+}
+
+/** Every PDF that the app sends is printed and sealed here. */
 function printCopy(
   printable: PrintableDocument,
   photos: LoadedPhoto[],
 ): AppThunk<Promise<PrintedCopy>> {
-  return async (dispatch, getState, { services }) => {
+  return async (dispatch, getState, { services, storage }) => {
     const html = dispatch(renderDocument(printable, photos));
     const { paperSize } = selectProfile(getState());
-    try {
-      return { photos, html, pdfBytes: await services.printer.printPdf(html, paperSize) };
-    } catch (cause) {
-      throw new UserFacingError(`Printing html of length ${html.length} failed`, {
-        cause,
-        userMessage: getUserMessage(cause, PRINT_FAILURE_MESSAGE),
-      });
-    }
+    const printedBytes = await printHtml(services.printer, html, paperSize);
+    const { signingKey } = storage.unlocked;
+    const pdfBytes = await sealPdf(services, signingKey, printedBytes, printable.summary);
+    return { photos, html, pdfBytes };
   };
 }
 
@@ -77,7 +89,7 @@ function fitCopyToLimit(
   };
 }
 
-/** Prints a copy for e-mail and one for a text message. Each photo is decrypted once. */
+/** Prints a sealed copy for e-mail and one for a text message. Each photo is decrypted once. */
 export function printDocument(
   printable: PrintableDocument,
   monitor: TaskMonitor = {},

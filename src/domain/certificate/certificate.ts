@@ -7,7 +7,7 @@ import type { Business } from '../profile/profile';
 import type { EnvReading } from '../reading/reading';
 import type { PayloadHeader, Seal } from '../seal';
 import type { Language } from '../text/language';
-import type { IsoDate } from '../time';
+import { getLocalDate, type IsoDate } from '../time';
 
 /** The typed texts that every content has. Omitted text is the empty string. */
 export interface CertificateTexts {
@@ -106,4 +106,17 @@ export interface Certificate {
 
 export function getCertificateKind({ kind }: CertificateContent): CertificateKind {
   return kind ?? 'certificate';
+}
+
+/** Returns the local date of issue, which the paper prints. */
+export function getIssueDate({
+  issuedAtUtc,
+  utcOffsetMinutes,
+}: Pick<CertificatePayload, 'issuedAtUtc' | 'utcOffsetMinutes'>): IsoDate {
+  return getLocalDate(issuedAtUtc, utcOffsetMinutes);
+}
+
+/** Compares by hash, which also works for a version 1 PDF that has no seal of its own. */
+export function hasIssuedPdf({ pdf, textPdf }: Certificate, fileHash: string): boolean {
+  return [pdf.pdfHash, textPdf.pdfHash].includes(fileHash);
 }

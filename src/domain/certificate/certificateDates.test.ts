@@ -3,7 +3,7 @@ import { buildJobRecord } from '../../../test/builders/buildJob';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import type { JobRecord } from '../job/jobRecord';
-import { findDateConflict } from './certificateDates';
+import { findDateConflict, findStartDate } from './certificateDates';
 
 const MARCH_9 = { timeUtc: '2027-03-09T15:00:00.000Z', utcOffsetMinutes: -300 };
 
@@ -54,4 +54,26 @@ it('reports a change order that was signed after the completion date', async () 
   );
 
   expect(conflict).toEqual({ cause: 'changeOrder', eventDate: '2027-03-07' });
+});
+
+describe('photos that were imported after the work', () => {
+  function buildRecordWithImports(): JobRecord {
+    const { before, after } = buildPhotoPair({
+      capturedAtUtc: '2027-03-08T15:00:00.000Z',
+      importedFile: { localTime: null, lat: null, lng: null },
+    });
+    return buildJobRecord({ photos: [before, after] });
+  }
+
+  it('do not conflict with an earlier completion date', () => {
+    const record = buildRecordWithImports();
+
+    expect(
+      findDateConflict(record, buildContentOf(record, { completedOn: '2027-03-04' }), MARCH_9),
+    ).toBeNull();
+  });
+
+  it('give no start date', () => {
+    expect(findStartDate(buildRecordWithImports(), '2027-03-09')).toBeNull();
+  });
 });

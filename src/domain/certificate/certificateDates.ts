@@ -40,7 +40,7 @@ function getLatestDate(times: readonly RecordedTime[]): IsoDate {
 
 /** An imported photo has the time of its import, which says nothing about the work. */
 function hasCaptureTime({ stamp }: Pick<Photo, 'stamp'>): boolean {
-  return !('imported' in stamp);
+  return !stamp.importedFile;
 }
 
 /** Returns the date of the job's first photo, or null when it has none up to `completedOn`. */

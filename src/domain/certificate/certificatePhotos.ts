@@ -1,6 +1,11 @@
 import { compact } from 'es-toolkit';
 import type { JobRecord } from '../job/jobRecord';
-import { createPhotoSnapshot, type PhotoSnapshot } from '../photo/photo';
+import {
+  applyPhotoSnapshot,
+  createPhotoSnapshot,
+  type Photo,
+  type PhotoSnapshot,
+} from '../photo/photo';
 import { type CompletePhotoPair, isPairComplete, listPhotoPairs } from '../photo/photoPair';
 import type { CertificateContent, CertifiedPair } from './certificate';
 
@@ -36,4 +41,15 @@ export function listWorkPhotos(content: CertificateContent): PhotoSnapshot[] {
     ...listFrontPagePhotos(content),
     ...furtherPairs.flatMap(({ beforePhoto, afterPhoto }) => [beforePhoto, afterPhoto]),
   ];
+}
+
+/** Returns the stored photo of each snapshot, with the caption and markup that were signed. */
+export function resolveSnapshots(
+  photosById: ReadonlyMap<string, Photo>,
+  snapshots: readonly PhotoSnapshot[],
+): Photo[] {
+  return snapshots.flatMap((snapshot) => {
+    const photo = photosById.get(snapshot.stamp.photoId);
+    return photo ? applyPhotoSnapshot(photo, snapshot) : [];
+  });
 }

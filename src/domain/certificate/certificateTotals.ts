@@ -1,13 +1,16 @@
 import type { NamedTotal } from '../pdf/documentSummary';
 import type { CertificateContent } from './certificate';
 
+/** A job, and the sum of its authorized change orders. */
+type PricedJob = Pick<CertificateContent, 'job' | 'totalMinor'>;
+
 /** Returns the original price plus the authorized changes, or null for a job without a price. */
-export function calculateFinalPriceMinor({ job, totalMinor }: CertificateContent): number | null {
+export function calculateFinalPriceMinor({ job, totalMinor }: PricedJob): number | null {
   return job.originalPriceMinor === null ? null : job.originalPriceMinor + totalMinor;
 }
 
 /** Returns the amount that page 1 leads with and the QR states. */
-export function getHeadlineTotal(content: CertificateContent): NamedTotal {
+export function getHeadlineTotal(content: PricedJob): NamedTotal {
   const finalPriceMinor = calculateFinalPriceMinor(content);
   return finalPriceMinor === null
     ? { name: 'authorizedChanges', amountMinor: content.totalMinor }
@@ -15,7 +18,7 @@ export function getHeadlineTotal(content: CertificateContent): NamedTotal {
 }
 
 /** Lists the parts of the price, ending in the headline total. */
-export function listPriceTotals(content: CertificateContent): NamedTotal[] {
+export function listPriceTotals(content: PricedJob): NamedTotal[] {
   const { originalPriceMinor } = content.job;
   if (originalPriceMinor === null) return [getHeadlineTotal(content)];
   return [

@@ -2,12 +2,22 @@ import { attempt, isPlainObject } from 'es-toolkit';
 import { number, object, type ObjectSchema, string } from 'yup';
 
 import { CURRENCY_CODES } from '../money/currency';
+import {
+  BASE64_32_BYTES_PATTERN,
+  BASE64_64_BYTES_PATTERN,
+  FINGERPRINT_PATTERN,
+  HASH_PATTERN,
+  isIsoDate,
+  isIsoTime,
+} from '../sealPatterns';
 import { UUID_PATTERN } from '../uuid';
 import {
   type CertificateQr,
   MAX_QR_BYTE_COUNT,
   QR_FORMAT_VERSION,
   serializeQr,
+  type Version1Qr,
+  type Version2Qr,
 } from './certificateQr';
 
 /** The capacity of the largest QR code, in bytes. It bounds every later format too. */
@@ -15,12 +25,6 @@ const MAX_SCANNED_TEXT_LENGTH = 2953;
 
 /** Any two of these mark a QR as a certificate's, so that one removed field counts as an edit. */
 const IDENTIFYING_FIELDS = ['certId', 'payloadHash', 'keyFingerprint'];
-
-// Decoders ignore the unused bits of the last digit, so these patterns require them to be zero.
-const BASE64_32_BYTES_PATTERN = /^[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=$/;
-const BASE64_64_BYTES_PATTERN = /^[A-Za-z0-9+/]{85}[AQgw]==$/;
-const HASH_PATTERN = /^[0-9a-f]{64}$/;
-const FINGERPRINT_PATTERN = /^[0-9a-f]{32}$/;
 
 export type ParsedQr =
   /** `qr` serializes to exactly the scanned text. */
@@ -31,24 +35,37 @@ export type ParsedQr =
   | { status: 'newerFormat'; certId: string }
   | { status: 'unrelated' };
 
-function isIsoTime(text: string): boolean {
-  return /^\d{4}-/.test(text) && new Date(text).toJSON() === text;
-}
-
-const qrSchema: ObjectSchema<CertificateQr> = object({
-  formatVersion: number().required().oneOf([QR_FORMAT_VERSION]),
+const qrFields = {
   certId: string().required().matches(UUID_PATTERN),
   payloadHash: string().required().matches(HASH_PATTERN),
   keyFingerprint: string().required().matches(FINGERPRINT_PATTERN),
   clientName: string().required(),
   totalMinor: number().required().test(Number.isSafeInteger),
   currency: string().required().oneOf(CURRENCY_CODES),
-  issuedAtUtc: string().required().test({ test: isIsoTime, skipAbsent: true }),
   publicKey: string().required().matches(BASE64_32_BYTES_PATTERN),
   signature: string().required().matches(BASE64_64_BYTES_PATTERN),
+};
+
+const version1Schema: ObjectSchema<Version1Qr> = object({
+  ...qrFields,
+  formatVersion: number<1>().required().oneOf([1]),
+  issuedAtUtc: string().required().test(isIsoTime),
 })
   .noUnknown()
   .strict();
+
+const version2Schema: ObjectSchema<Version2Qr> = object({
+  ...qrFields,
+  formatVersion: number<2>().required().oneOf([2]),
+  businessName: string().required(),
+  issuedOn: string().required().test(isIsoDate),
+})
+  .noUnknown()
+  .strict();
+
+function isCertificateQr(json: unknown): json is CertificateQr {
+  return version2Schema.isValidSync(json) || version1Schema.isValidSync(json);
+}
 
 /** Classifies untrusted scanned text by its shape alone. It does not check the signature. */
 export function parseQrText(text: string): ParsedQr {
@@ -63,7 +80,7 @@ export function parseQrText(text: string): ParsedQr {
   if (Number.isInteger(formatVersion) && Number(formatVersion) > QR_FORMAT_VERSION) {
     return { status: 'newerFormat', certId: typeof certId === 'string' ? certId : '' };
   }
-  if (text.length > MAX_QR_BYTE_COUNT || !qrSchema.isValidSync(json)) {
+  if (text.length > MAX_QR_BYTE_COUNT || !isCertificateQr(json)) {
     return { status: 'malformed' };
   }
   // JSON.parse drops the first of two equal keys, which another reader might show instead.

@@ -1,6 +1,8 @@
 import type { AmountRow } from '../changeOrder/changeOrderText';
+import type { JobSnapshot } from '../job/job';
 import type { CurrencyCode } from '../money/currency';
 import { formatMoney } from '../money/money';
+import type { Business } from '../profile/profile';
 import { defineMessage, getTranslator } from '../text/translation';
 import type { IsoDate } from '../time';
 
@@ -43,6 +45,13 @@ export interface DocumentSummary {
   totals: NamedTotal[];
   /** Only an issued certificate or work sign-off has it. */
   issue?: { certId: string; version: number; payloadHash: string };
+}
+
+export function summarizeParties(
+  { businessName }: Business,
+  { clientName, currency }: JobSnapshot,
+): Pick<DocumentSummary, 'businessName' | 'clientName' | 'currency'> {
+  return { businessName, clientName, currency };
 }
 
 export function formatTotalRow(

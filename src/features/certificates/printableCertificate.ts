@@ -7,10 +7,16 @@ import {
 } from '../../common/printing/PrintableDocument';
 import { renderCertificateHtml } from '../../documents/certificateHtml';
 import type { CertificateDocument } from '../../documents/documentInputs';
-import type { Certificate } from '../../domain/certificate/certificate';
+import {
+  type Certificate,
+  getCertificateKind,
+  getIssueDate,
+} from '../../domain/certificate/certificate';
 import { listFrontPagePhotos, listWorkPhotos } from '../../domain/certificate/certificatePhotos';
 import { getCertificateLocale } from '../../domain/certificate/certificateText';
+import { listCertificateTotals } from '../../domain/certificate/certificateTotals';
 import type { JobRecord } from '../../domain/job/jobRecord';
+import { type DocumentSummary, summarizeParties } from '../../domain/pdf/documentSummary';
 import type { Signature, SignatureInput } from '../../domain/signature/signature';
 import { findSignatureBySealHash } from '../../domain/signature/signatureLookup';
 
@@ -21,13 +27,28 @@ export function buildIssuedDocument(
 ): CertificateDocument {
   const findSignature = (sealHash: string): SignatureInput | null =>
     findSignatureBySealHash(signatures, sealHash)?.payload ?? null;
-  const { content, issuedAtUtc, utcOffsetMinutes } = payload;
+  const { certId, content, issuedAtUtc, utcOffsetMinutes } = payload;
   return {
     content,
     changeOrderSignatures: signatures,
     contractorSignature: findSignature(payload.contractorSignatureSealHash),
     clientSignature: findSignature(payload.clientSignatureSealHash),
-    issue: { issuedAtUtc, utcOffsetMinutes, payloadHash: seal.sealHash, qrText },
+    issue: { certId, issuedAtUtc, utcOffsetMinutes, payloadHash: seal.sealHash, qrText },
+  };
+}
+
+function summarizeCertificate({ content, issue }: CertificateDocument): DocumentSummary {
+  const summary = {
+    ...summarizeParties(content.business, content.job),
+    number: content.certificateNumber,
+    totals: listCertificateTotals(content),
+  };
+  if (!issue) return { ...summary, kind: 'signingCopy', date: content.completedOn };
+  return {
+    ...summary,
+    kind: getCertificateKind(content),
+    date: getIssueDate(issue),
+    issue: { certId: issue.certId, version: content.version, payloadHash: issue.payloadHash },
   };
 }
 
@@ -43,6 +64,7 @@ export function createPrintableCertificate(
     ...listWeightedPhotos(record, firstChangeOrderPhotos, PHOTO_WEIGHTS.certifiedChangeOrder),
   ];
   return {
+    summary: summarizeCertificate(certificateDocument),
     // A photo that prints twice keeps its first weight, which is the highest.
     photos: uniqBy(photos, ({ photo }) => photo.id),
     readings: record.readings,

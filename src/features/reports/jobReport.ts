@@ -2,7 +2,11 @@ import { PHOTO_WEIGHTS } from '../../common/printing/PrintableDocument';
 import { createDocumentMessage } from '../../common/sharing/documentMessage';
 import type { Report } from '../../common/sharing/Report';
 import { renderJobReportHtml } from '../../documents/jobReportHtml';
+import { listPriceTotals } from '../../domain/certificate/certificateTotals';
+import { formatJobNumber } from '../../domain/certificate/certificateVersions';
+import { sumAuthorizedMinor } from '../../domain/changeOrder/changeOrderCosts';
 import type { JobRecord } from '../../domain/job/jobRecord';
+import { summarizeParties } from '../../domain/pdf/documentSummary';
 import type { Business } from '../../domain/profile/profile';
 import { getTranslator } from '../../domain/text/translation';
 import { getLocalDate } from '../../domain/time';
@@ -17,7 +21,18 @@ export function createJobReport(
   const locale = record.job.clientLanguage;
   const t = getTranslator(locale);
   const reportDocument = { business, record, keyFingerprint, createdAtUtc, utcOffsetMinutes };
+  const date = getLocalDate(createdAtUtc, utcOffsetMinutes);
   return {
+    summary: {
+      ...summarizeParties(business, record.job),
+      kind: 'jobReport',
+      number: formatJobNumber(record.job),
+      date,
+      totals: listPriceTotals({
+        job: record.job,
+        totalMinor: sumAuthorizedMinor(record.changeOrders),
+      }),
+    },
     photos: record.photos.map((photo) => ({ photo, weight: PHOTO_WEIGHTS.jobReport })),
     readings: record.readings,
     renderHtml: (options) => renderJobReportHtml(reportDocument, options),
@@ -29,7 +44,7 @@ export function createJobReport(
       ),
       business,
       job: record.job,
-      date: getLocalDate(createdAtUtc, utcOffsetMinutes),
+      date,
     }),
   };
 }

@@ -1,59 +1,53 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-
-import { listFrontPagePhotos } from '../../domain/certificate/certificatePhotos';
-import { getById } from '../../domain/job/jobRecord';
-import { DetailList } from '../../ui/DetailList';
+import { IssuedCertificateNotices } from '../../common/certificate/CertificateNotices';
+import { useDisplayFormat } from '../../common/locale/localeHooks';
+import { collectInvalidReadingIds } from '../../domain/reading/reading';
 import { List } from '../../ui/List';
-import { useLocale } from '../../ui/LocaleContext';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
-import { Section } from '../../ui/Section';
-import { Row } from '../../ui/Stacks';
 import { PdfComparisonSection } from './PdfComparisonSection';
-import { SealedChangeOrderCard } from './SealedChangeOrderCard';
-import { listSealedChangeOrders } from './sealedChangeOrders';
-import { SealedPhoto } from './SealedPhoto';
+import { listSealedEntries } from './sealedEntries';
+import { SealedEntryRow } from './SealedEntryRow';
+import { SealedFrontPage } from './SealedFrontPage';
 import { VerdictBanner } from './VerdictBanner';
-import type { MatchedVerification } from './Verification';
-import { listContentDetails, listSealDetails, listSummaryDetails } from './verificationDetails';
+import type { MatchedVerification, SourceKind } from './Verification';
 
-/** Shows what was sealed, for comparison with the paper. */
-export function MatchedResult({ verification }: { verification: MatchedVerification }): ReactNode {
-  const locale = useLocale();
+interface MatchedResultProps {
+  verification: MatchedVerification;
+  sourceKind: SourceKind;
+}
+
+/** Shows everything that was sealed, for comparison with the paper. */
+export function MatchedResult({ verification, sourceKind }: MatchedResultProps): ReactNode {
+  const t = useTranslator();
   const { record, certificate, isRestored } = verification;
-  const { content, keyFingerprint } = certificate.payload;
+  const options = {
+    ...useDisplayFormat(),
+    invalidReadingIds: collectInvalidReadingIds(record.readings),
+  };
+
   return (
     <List
-      items={listSealedChangeOrders(verification)}
-      getKey={(changeOrder) => changeOrder.content.changeOrderId}
-      renderItem={(changeOrder) => <SealedChangeOrderCard {...changeOrder} />}
+      items={listSealedEntries(verification)}
+      getKey={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={(entry) => <SealedEntryRow entry={entry} options={options} />}
       header={
         <>
-          <VerdictBanner verification={verification} />
+          <VerdictBanner verification={verification} sourceKind={sourceKind} />
+          <IssuedCertificateNotices record={record} certificate={certificate} />
           {isRestored && (
             <Notice
               tone="info"
-              message="This job came from a backup. Another phone sealed it, so its key fingerprint is not the one in Settings."
+              message={t(
+                'This job came from a backup. Another phone sealed it, so its key fingerprint is not the one in Settings.',
+              )}
             />
           )}
-          <Section title="Compare with the paper">
-            <DetailList details={listSummaryDetails(certificate, locale)} />
-          </Section>
-          <Row gap="md" style={styles.pair}>
-            {listFrontPagePhotos(content).map(({ stamp }) => (
-              <SealedPhoto key={stamp.photoId} photo={getById(record.photos, stamp.photoId)} />
-            ))}
-          </Row>
-          <PdfComparisonSection stored={verification} />
-          <Section title="Sealed details">
-            <DetailList details={listContentDetails(verification, locale)} />
-            <DetailList details={listSealDetails(keyFingerprint, certificate.seal.sealHash)} />
-          </Section>
-          {content.items.length > 0 && <Section title="Sealed change orders" />}
+          <SealedFrontPage record={record} certificate={certificate} />
+          {sourceKind === 'qr' && <PdfComparisonSection stored={verification} />}
         </>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({ pair: { alignItems: 'flex-start' } });

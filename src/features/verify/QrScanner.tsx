@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CameraStartError } from '../../common/camera/CameraStartError';
 import { useServices } from '../../services/ServicesContext';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Column } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
 import { borderWidths, colors, radii, spacing } from '../../ui/theme';
@@ -11,6 +12,7 @@ const TARGET_SIZE = 240;
 
 /** The viewfinder with an aiming frame. Mount it inside a `CameraGate`. */
 export function QrScanner({ onScan }: { onScan: (text: string) => void }): ReactNode {
+  const t = useTranslator();
   const { QrScannerView } = useServices().camera;
   const [hasMountError, setHasMountError] = useState(false);
 
@@ -24,7 +26,7 @@ export function QrScanner({ onScan }: { onScan: (text: string) => void }): React
         </View>
       </Column>
       <Text variant="heading" color="textOnDark" style={styles.instruction}>
-        Point at the QR code on page 1 of the certificate
+        {t('Point at the QR code on page 1')}
       </Text>
     </>
   );
@@ -39,5 +41,5 @@ const styles = StyleSheet.create({
     borderColor: colors.primary,
     borderRadius: radii.md,
   },
-  instruction: { padding: spacing.xl, textAlign: 'center' },
+  instruction: { padding: spacing.lg, textAlign: 'center' },
 });

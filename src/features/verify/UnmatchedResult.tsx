@@ -1,36 +1,69 @@
 import type { ReactNode } from 'react';
-
 import type { Certificate } from '../../domain/certificate/certificate';
 import { formatFingerprintLines } from '../../domain/seal';
 import { DetailList } from '../../ui/DetailList';
-import { useLocale } from '../../ui/LocaleContext';
+import { useLocale, useTranslator } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { VerdictBanner } from './VerdictBanner';
-import type { ForeignVerification, MatchedVerification, Verification } from './Verification';
-import { listQrDetails, listSealDetails, listSummaryDetails } from './verificationDetails';
+import type {
+  ForeignVerification,
+  MatchedVerification,
+  SourceKind,
+  Verification,
+} from './Verification';
+import { listClaimDetails, listSealDetails, listSummaryDetails } from './verificationDetails';
 
 function OriginalSection({ original }: { original: Certificate }): ReactNode {
+  const t = useTranslator();
   const locale = useLocale();
-  const { payload, seal } = original;
+
   return (
-    <Section title="The record on this phone says">
-      <DetailList details={listSummaryDetails(original, locale)} />
-      <DetailList details={listSealDetails(payload.keyFingerprint, seal.sealHash)} />
+    <Section title={t('The record on this phone says')}>
+      <DetailList
+        details={[...listSummaryDetails(original, locale), ...listSealDetails(original, locale)]}
+      />
     </Section>
   );
 }
 
-function OwnKeySection({ ownKeyFingerprint, hasUnreadableJobs }: ForeignVerification): ReactNode {
-  if (ownKeyFingerprint === null) return null;
+function KeyConfirmationSection({
+  verification,
+}: {
+  verification: ForeignVerification;
+}): ReactNode {
+  const t = useTranslator();
+  const { keyFingerprint } = 'pdf' in verification ? verification.pdf : verification.qr;
+
   return (
-    <Section title="This phone has a different key" gap="md">
-      <Text variant="code">{formatFingerprintLines(ownKeyFingerprint)}</Text>
-      {hasUnreadableJobs && (
+    <Section title={t('Confirm the key')} gap="md">
+      <Text>
+        {t(
+          'A seal does not prove who made it. Ask the contractor to show or read you the key fingerprint in Settings on their phone. It should be this one.',
+        )}
+      </Text>
+      <DetailList
+        details={[
+          {
+            label: t('Key fingerprint'),
+            value: formatFingerprintLines(keyFingerprint),
+            isCode: true,
+          },
+        ]}
+      />
+      {verification.ownKeyFingerprint !== null && (
+        <Text color="textSecondary">{t('This phone has a different key.')}</Text>
+      )}
+      <Text color="textSecondary">
+        {t("Only the contractor's phone can tell if the job has changed since.")}
+      </Text>
+      {verification.hasUnreadableJobs && (
         <Notice
           tone="warning"
-          message="Some jobs on this phone could not be read. If you restored this job from another phone, it may be one of them."
+          message={t(
+            'Some jobs on this phone could not be read. If you restored this job from another phone, it may be one of them.',
+          )}
         />
       )}
     </Section>
@@ -39,20 +72,23 @@ function OwnKeySection({ ownKeyFingerprint, hasUnreadableJobs }: ForeignVerifica
 
 interface UnmatchedResultProps {
   verification: Exclude<Verification, MatchedVerification>;
+  sourceKind: SourceKind;
 }
 
-/** The values of an altered QR are never shown, because they could be taken for sealed ones. */
-export function UnmatchedResult({ verification }: UnmatchedResultProps): ReactNode {
+/** The values of an altered source are never shown, because they could be taken for sealed ones. */
+export function UnmatchedResult({ verification, sourceKind }: UnmatchedResultProps): ReactNode {
+  const t = useTranslator();
   const locale = useLocale();
+
   return (
     <>
-      <VerdictBanner verification={verification} />
-      {'qr' in verification && (
-        <Section title="What the code says">
-          <DetailList details={listQrDetails(verification.qr, locale)} />
+      <VerdictBanner verification={verification} sourceKind={sourceKind} />
+      {('qr' in verification || 'pdf' in verification) && (
+        <Section title={t('What was sealed')}>
+          <DetailList details={listClaimDetails(verification, locale)} />
         </Section>
       )}
-      {verification.status === 'foreign' && <OwnKeySection {...verification} />}
+      {verification.status === 'foreign' && <KeyConfirmationSection verification={verification} />}
       {verification.status === 'altered' && verification.original && (
         <OriginalSection original={verification.original} />
       )}

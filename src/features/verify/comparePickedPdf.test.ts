@@ -1,15 +1,7 @@
-import type { FakeServices } from '../../../test/fakes/createFakeServices';
 import { saveSealedJob } from '../../../test/scenarios/saveSealedJob';
-import type { Bytes } from '../../domain/bytes';
+import { PICKED_URI, setPickedFile } from '../../../test/scenarios/setPickedFile';
 import { readIssuedPdf } from '../certificates/certificateThunks';
 import { comparePickedPdf } from './comparePickedPdf';
-
-const PICKED_URI = 'file:///cache/PickedFiles/copy';
-
-async function setPickedFile({ fileSystem, filePicker }: FakeServices, bytes: Bytes) {
-  await fileSystem.writeFile(PICKED_URI, bytes);
-  filePicker.pickFile.mockResolvedValue(PICKED_URI);
-}
 
 async function setUpComparison() {
   const sealedJob = await saveSealedJob();

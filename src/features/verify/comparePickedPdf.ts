@@ -1,5 +1,9 @@
 import { hashBytes } from '../../crypto/hash';
-import type { Certificate, StoredPdf } from '../../domain/certificate/certificate';
+import {
+  type Certificate,
+  hasIssuedPdf,
+  type StoredPdf,
+} from '../../domain/certificate/certificate';
 import type { Services } from '../../services/Services';
 import { deleteTemporaryFile } from '../../storage/temporaryFiles';
 import type { AppThunk } from '../../store/createAppStore';
@@ -27,9 +31,7 @@ async function findIssuingCertificate(
     return undefined;
   }
   const fileHash = await hashBytes(services, await services.fileSystem.readFile(uri));
-  return certificates.find((certificate) =>
-    listPdfs(certificate).some(({ pdfHash }) => pdfHash === fileHash),
-  );
+  return certificates.find((certificate) => hasIssuedPdf(certificate, fileHash));
 }
 
 /** Compares a file that the user picks with the job's issued PDFs. Resolves null on cancel. */

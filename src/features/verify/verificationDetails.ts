@@ -1,63 +1,122 @@
-import { AUTHORIZED_TOTAL_LABEL, listJobTotalRows } from '../../documents/parts/totals';
-import type { Certificate } from '../../domain/certificate/certificate';
+import type { Certificate, CertificateContent } from '../../domain/certificate/certificate';
 import type { CertificateQr } from '../../domain/certificate/certificateQr';
-import { formatCertificateReference } from '../../domain/certificate/certificateText';
-import { formatJobSubtitle } from '../../domain/job/job';
+import {
+  formatCertificateReference,
+  formatCertificateTitle,
+} from '../../domain/certificate/certificateText';
+import { listCertificateTotals } from '../../domain/certificate/certificateTotals';
+import type { CurrencyCode } from '../../domain/money/currency';
 import { formatMoney } from '../../domain/money/money';
+import {
+  DOCUMENT_KIND_LABELS,
+  formatTotalRows,
+  type NamedTotal,
+} from '../../domain/pdf/documentSummary';
+import type { PdfSealPayload } from '../../domain/pdf/pdfSealPayload';
+import { TRADE_LABELS } from '../../domain/profile/trade';
 import { formatFingerprintLines, formatShortHash } from '../../domain/seal';
-import { findSignatureBySealHash } from '../../domain/signature/signatureLookup';
+import { getTranslator } from '../../domain/text/translation';
 import { formatDate, formatLocalTime, formatUtcTime } from '../../domain/time';
 import type { Detail } from '../../ui/DetailList';
-import type { StoredCertificate } from './Verification';
+import type { SignedClaim } from './Verification';
 
-export function listSealDetails(keyFingerprint: string, payloadHash: string): Detail[] {
+function omitEmptyDetails(details: Detail[]): Detail[] {
+  return details.filter(({ value }) => value !== '');
+}
+
+function listTotalDetails(totals: NamedTotal[], currency: CurrencyCode, locale: string): Detail[] {
+  return formatTotalRows(totals, currency, locale).map(({ label, amount }) => ({
+    label,
+    value: amount,
+  }));
+}
+
+export function listSealDetails({ payload, seal }: Certificate, locale: string): Detail[] {
+  const t = getTranslator(locale);
   return [
-    { label: 'Key fingerprint', value: formatFingerprintLines(keyFingerprint), isCode: true },
-    { label: 'Certificate seal', value: formatShortHash(payloadHash), isCode: true },
+    { label: t('Certificate seal'), value: formatShortHash(seal.sealHash), isCode: true },
+    {
+      label: t('Key fingerprint'),
+      value: formatFingerprintLines(payload.keyFingerprint),
+      isCode: true,
+    },
   ];
 }
 
-/** Lists what a QR states about itself. */
-export function listQrDetails(qr: CertificateQr, locale: string): Detail[] {
-  return [
-    ...listSealDetails(qr.keyFingerprint, qr.payloadHash),
-    { label: 'Client', value: qr.clientName },
-    { label: 'Issued', value: formatUtcTime(qr.issuedAtUtc) },
-    { label: AUTHORIZED_TOTAL_LABEL, value: formatMoney(qr.totalMinor, qr.currency, locale) },
-  ];
+function listQrDetails(qr: CertificateQr, locale: string): Detail[] {
+  const t = getTranslator(locale);
+  const isVersion1 = qr.formatVersion === 1;
+  return omitEmptyDetails([
+    { label: t('Business'), value: isVersion1 ? '' : qr.businessName },
+    { label: t('Client'), value: qr.clientName },
+    {
+      label: t('Issued'),
+      value: isVersion1 ? formatUtcTime(qr.issuedAtUtc) : formatDate(qr.issuedOn, locale),
+    },
+    {
+      label: isVersion1 ? t('Authorized changes') : t('Total on page 1'),
+      value: formatMoney(qr.totalMinor, qr.currency, locale),
+    },
+    { label: t('Certificate seal'), value: formatShortHash(qr.payloadHash), isCode: true },
+  ]);
 }
 
-/** Lists the sealed client, issue time and totals. */
+function listPdfDetails(pdf: PdfSealPayload, locale: string): Detail[] {
+  const t = getTranslator(locale);
+  return omitEmptyDetails([
+    { label: t('Document'), value: t(DOCUMENT_KIND_LABELS[pdf.kind]) },
+    { label: t('Number'), value: pdf.number },
+    { label: t('Version'), value: String(pdf.issue?.version ?? '') },
+    { label: t('Business'), value: pdf.businessName },
+    { label: t('Client'), value: pdf.clientName },
+    { label: pdf.issue ? t('Issued') : t('Date'), value: formatDate(pdf.date, locale) },
+    ...listTotalDetails(pdf.totals, pdf.currency, locale),
+  ]);
+}
+
+/** Lists what a QR or PDF states about itself. */
+export function listClaimDetails(claim: SignedClaim, locale: string): Detail[] {
+  return 'pdf' in claim ? listPdfDetails(claim.pdf, locale) : listQrDetails(claim.qr, locale);
+}
+
+/** Lists the sealed title, number, client, issue time and totals. */
 export function listSummaryDetails({ payload }: Certificate, locale: string): Detail[] {
+  const t = getTranslator(locale);
   const { content, issuedAtUtc, utcOffsetMinutes } = payload;
-  const { job, totalMinor } = content;
   return [
-    { label: 'Client', value: job.clientName },
-    { label: 'Issued', value: formatLocalTime(issuedAtUtc, utcOffsetMinutes, locale) },
-    ...listJobTotalRows(job, totalMinor, locale).map(({ label, amount }) => ({
-      label,
-      value: amount,
-    })),
+    {
+      label: formatCertificateTitle(content, locale),
+      value: formatCertificateReference(content, locale),
+    },
+    { label: t('Client'), value: content.job.clientName },
+    { label: t('Issued'), value: formatLocalTime(issuedAtUtc, utcOffsetMinutes, locale) },
+    ...listTotalDetails(listCertificateTotals(content), content.job.currency, locale),
   ];
 }
 
-/** Lists the other sealed values of page 1. */
-export function listContentDetails(
-  { record, certificate: { payload } }: StoredCertificate,
+export function listJobDetails(
+  { job, startedOn, completedOn }: CertificateContent,
   locale: string,
 ): Detail[] {
-  const { content } = payload;
-  const getSignerName = (sealHash: string): string =>
-    findSignatureBySealHash(record.signatures, sealHash)?.payload.signerName ?? '';
-  return [
-    { label: 'Certificate', value: formatCertificateReference(content, locale) },
-    { label: 'Business', value: content.business.businessName },
-    { label: 'Job', value: formatJobSubtitle(content.job) },
-    { label: 'Completed', value: formatDate(content.completedOn, locale) },
-    { label: 'Work summary', value: content.workSummary },
-    { label: 'Warranty', value: content.warranty },
-    { label: 'Outstanding items', value: content.outstandingItems },
-    { label: 'Contractor signature', value: getSignerName(payload.contractorSignatureSealHash) },
-    { label: 'Client signature', value: getSignerName(payload.clientSignatureSealHash) },
-  ].filter(({ value }) => value !== '');
+  const t = getTranslator(locale);
+  return omitEmptyDetails([
+    { label: t('Job'), value: job.title },
+    { label: t('Trade'), value: t(TRADE_LABELS[job.trade]) },
+    { label: t('Site'), value: job.siteLabel },
+    { label: t('Address'), value: job.address },
+    { label: t('Reference'), value: job.reference },
+    { label: t('Started'), value: startedOn === null ? '' : formatDate(startedOn, locale) },
+    { label: t('Completed'), value: formatDate(completedOn, locale) },
+  ]);
+}
+
+export function listContractorDetails({ business }: CertificateContent, locale: string): Detail[] {
+  const t = getTranslator(locale);
+  return omitEmptyDetails([
+    { label: t('Business'), value: business.businessName },
+    { label: t('Phone'), value: business.phone },
+    { label: t('E-mail'), value: business.email },
+    { label: t('Address'), value: business.address },
+    { label: t('License'), value: business.licenseNumber },
+  ]);
 }

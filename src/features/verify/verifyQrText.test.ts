@@ -1,5 +1,6 @@
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { corruptAllRevisions } from '../../../test/scenarios/corruptRevisions';
+import { deleteJobIndex } from '../../../test/scenarios/deleteJobIndex';
 import { editQr, signWithOtherKey } from '../../../test/scenarios/editedQrs';
 import { saveJob } from '../../../test/scenarios/JobScenario';
 import { launchStore, setUpStore } from '../../../test/scenarios/launchStore';
@@ -17,7 +18,8 @@ const QR_EDITS: Partial<QrSummary>[] = [
   { totalMinor: 1 },
   { clientName: 'Lee Chen' },
   { currency: 'CAD' },
-  { issuedAtUtc: '2020-01-01T00:00:00.000Z' },
+  { issuedOn: '2020-01-01' },
+  { businessName: 'Summit Roofing' },
   { payloadHash: '0'.repeat(64) },
   { certId: OTHER_CERT_ID },
   { certId: OTHER_CERT_ID, clientName: 'Another client' },
@@ -64,7 +66,7 @@ describe('a certificate on this phone', () => {
 
   it('matches when scanned while a lost index is being rebuilt', async () => {
     const { services, certificate } = await saveSealedJob();
-    services.keyValueStore.values.clear();
+    await deleteJobIndex(services);
     const store = createAppStore(services);
 
     const [, verification] = await Promise.all([
@@ -125,8 +127,8 @@ describe('a changed QR', () => {
 
   it.each([
     [{ signature: '' }, 'altered'],
-    [{ formatVersion: 2 }, 'altered'],
-    [{ formatVersion: 2, certId: OTHER_CERT_ID }, 'newerFormat'],
+    [{ formatVersion: 3 }, 'altered'],
+    [{ formatVersion: 3, certId: OTHER_CERT_ID }, 'newerFormat'],
   ])('with %j is %s', async (changes, expectedStatus) => {
     const { store, certificate } = await saveSealedJob();
     const text = serializeQr(editQr(certificate, changes));
@@ -167,7 +169,7 @@ describe("another phone's certificate", () => {
   it('is flagged when an unreadable job could hold it', async () => {
     const { services, job, certificate } = await saveSealedJob();
     await corruptAllRevisions(services, job);
-    services.keyValueStore.values.clear();
+    await deleteJobIndex(services);
     const { store } = await replaceSigningKey(job);
 
     expect(await store.dispatch(verifyQrText(certificate.qrText))).toMatchObject({

@@ -1,58 +1,9 @@
-import { verifyCertificate, verifyQrSignature } from '../../crypto/verifyCertificate';
-import { type CertificateQr, serializeQr } from '../../domain/certificate/certificateQr';
+import { verifyQrSignature } from '../../crypto/verifyCertificate';
+import type { Certificate } from '../../domain/certificate/certificate';
 import { parseQrText } from '../../domain/certificate/parseQrText';
 import type { TaskMonitor } from '../../services/TaskMonitor';
-import type { AppThunk } from '../../store/createAppStore';
-import { selectIndexRepair, selectUnreadableJobIds } from '../../store/jobListSlice';
 import { findCertificate } from './certificateLookup';
-import { findPhotoFault } from './findPhotoFault';
-import type { StoredCertificate, Verification } from './Verification';
-
-type VerificationThunk = AppThunk<Promise<Verification>>;
-
-function compareWithStored(
-  qr: CertificateQr,
-  { record, certificate }: StoredCertificate,
-  monitor: TaskMonitor,
-): VerificationThunk {
-  return async (_dispatch, _getState, { services, storage }) => {
-    // The record is checked first, so that a fault in it is never reported as an altered QR.
-    if (!(await verifyCertificate(services, certificate, record.signatures))) {
-      return { status: 'inconclusive', reason: 'recordCorrupt', qr };
-    }
-    if (serializeQr(qr) !== certificate.qrText) return { status: 'altered', original: certificate };
-
-    const photoFault = await findPhotoFault(storage.unlocked, { record, certificate }, monitor);
-    if (photoFault) return { status: 'inconclusive', reason: photoFault, qr };
-    return {
-      status: 'matched',
-      record,
-      certificate,
-      isSuperseded: certificate !== record.certificates.at(-1),
-      isRestored: qr.publicKey !== storage.unlocked.signingKey.publicKey,
-    };
-  };
-}
-
-/** Classifies a validly signed QR that no job summary lists. */
-function classifyUnindexedQr(qr: CertificateQr): VerificationThunk {
-  return async (_dispatch, getState, { storage }) => {
-    const ownKey = storage.isUnlocked ? storage.unlocked.signingKey : null;
-    if (qr.publicKey === ownKey?.publicKey) {
-      return (await storage.unlocked.jobs.listStaleJobIds()).length === 0
-        ? { status: 'deleted', qr }
-        : { status: 'inconclusive', reason: 'indexIncomplete', qr };
-    }
-    return {
-      status: 'foreign',
-      qr,
-      ownKeyFingerprint: ownKey?.keyFingerprint ?? null,
-      hasUnreadableJobs:
-        selectIndexRepair(getState()).status === 'failed' ||
-        selectUnreadableJobIds(getState()).length > 0,
-    };
-  };
-}
+import { type VerificationThunk, verifyClaim } from './verifyClaim';
 
 /** Checks the text of a scanned QR. It writes nothing, and also works before Setup. */
 export function verifyQrText(text: string, monitor: TaskMonitor = {}): VerificationThunk {
@@ -69,14 +20,7 @@ export function verifyQrText(text: string, monitor: TaskMonitor = {}): Verificat
     const { qr } = parsedQr;
     if (!(await verifyQrSignature(services, qr))) return { status: 'altered', original: null };
 
-    const lookup = await dispatch(findCertificate(qr));
-    switch (lookup.status) {
-      case 'found':
-        return dispatch(compareWithStored(qr, lookup, monitor));
-      case 'unreadable':
-        return { status: 'inconclusive', reason: 'recordUnreadable', qr };
-      case 'notIndexed':
-        return dispatch(classifyUnindexedQr(qr));
-    }
+    const isIssuedWith = ({ qrText }: Certificate): boolean => qrText === text;
+    return dispatch(verifyClaim({ ...qr, claim: { qr }, isIssuedWith }, monitor));
   };
 }

@@ -1,10 +1,10 @@
 import { corruptAllRevisions, corruptRevision } from '../../../test/scenarios/corruptRevisions';
+import { deleteJobIndex } from '../../../test/scenarios/deleteJobIndex';
 import { editQr } from '../../../test/scenarios/editedQrs';
-import { launchStore } from '../../../test/scenarios/launchStore';
+import { getUnlockedStorage, launchStore } from '../../../test/scenarios/launchStore';
 import { replaceStoredFile } from '../../../test/scenarios/replaceStoredFile';
 import { saveSealedJob } from '../../../test/scenarios/saveSealedJob';
 import { serializeQr } from '../../domain/certificate/certificateQr';
-import { updateJobRecord } from '../../store/jobRecordThunks';
 import { verifyQrText } from './verifyQrText';
 
 describe('a fault on this phone', () => {
@@ -29,7 +29,7 @@ describe('a fault on this phone', () => {
     async (_description, corruptRecord) => {
       const { services, job, certificate } = await saveSealedJob();
       await corruptRecord(services, job);
-      services.keyValueStore.values.clear();
+      await deleteJobIndex(services);
       const store = await launchStore(services);
 
       expect(await store.dispatch(verifyQrText(certificate.qrText))).toHaveProperty(
@@ -52,7 +52,7 @@ describe('a fault on this phone', () => {
 
   it('is reported when the repair of a lost index has failed', async () => {
     const { services, certificate } = await saveSealedJob();
-    services.keyValueStore.values.clear();
+    await deleteJobIndex(services);
     const listDirectory = jest.spyOn(services.fileSystem, 'listDirectory');
     listDirectory.mockRejectedValue(new Error('EIO'));
     const store = await launchStore(services);
@@ -69,7 +69,9 @@ describe('a fault on this phone', () => {
     const certificates = [
       { ...certificate, qrText: serializeQr(editQr(certificate, { totalMinor: 1 })) },
     ];
-    await store.dispatch(updateJobRecord(job.id, (record) => ({ ...record, certificates })));
+    const { jobs } = getUnlockedStorage(store);
+    const storedJob = await jobs.readJob(job.id);
+    await jobs.saveJob({ record: { ...storedJob.record, certificates } }, storedJob);
 
     expect(await store.dispatch(verifyQrText(certificate.qrText))).toHaveProperty(
       'reason',

@@ -14,6 +14,7 @@ import { buildPrintedJobRecord, LANDSCAPE, PRINTED_PROFILE } from './buildPrinte
 export const LARGEST_QR_TEXT = ''.padEnd(550, 'abcdefghijklmnopqrstuvwxyz');
 
 const ISSUE: CertificateIssue = {
+  certId: '11111111-2222-4333-8444-555555555555',
   issuedAtUtc: TIME_UTC,
   utcOffsetMinutes: UTC_OFFSET_MINUTES,
   payloadHash: '9f86d081884c7d659a2feaa0c55ad015a3bf4f1b2b0b822cd15d6c15b0f00a08',

@@ -5,8 +5,10 @@ import { createDocumentMessage } from '../../../common/sharing/documentMessage';
 import type { Report } from '../../../common/sharing/Report';
 import { renderChangeOrderHtml } from '../../../documents/changeOrderHtml';
 import type { ChangeOrderDocument, ChangeOrderGroup } from '../../../documents/documentInputs';
-import { formatChangeOrderNumbers } from '../../../documents/referenceText';
+import { formatChangeOrderNumbers, formatNumberRanges } from '../../../documents/referenceText';
 import type { JobRecord } from '../../../domain/job/jobRecord';
+import { summarizeParties } from '../../../domain/pdf/documentSummary';
+import { listStatusTotals } from '../../../domain/pdf/statusTotals';
 import type { Business } from '../../../domain/profile/profile';
 
 function formatGroupNumbers(groups: readonly ChangeOrderGroup[]): string {
@@ -37,7 +39,17 @@ export function createChangeOrderReport(
   const snapshots = groups.flatMap(({ entries }) =>
     entries.flatMap(({ content }) => content.photos),
   );
+  const changeOrders = groups.flatMap(({ entries }) =>
+    entries.map(({ changeOrder }) => changeOrder),
+  );
   return {
+    summary: {
+      ...summarizeParties(business, record.job),
+      kind: 'changeOrder',
+      number: formatNumberRanges(changeOrders.map(({ number }) => number)),
+      date: createdOn,
+      totals: listStatusTotals(changeOrders),
+    },
     photos: listWeightedPhotos(record, snapshots, PHOTO_WEIGHTS.changeOrder),
     readings: record.readings,
     renderHtml: (options) => renderChangeOrderHtml(changeOrderDocument, options),
