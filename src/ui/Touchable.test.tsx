@@ -12,11 +12,9 @@ function tapButton(name: string, { pageY = 600, timeStamp = 0 }) {
 /** Taps one button at time 0, then replaces it with another. Returns the other's handler. */
 function tapAndReplaceButton({ isRepeatable = false } = {}) {
   const onPress = jest.fn();
-  render(<Button key="first" label="Take photo" isRepeatable onPress={jest.fn()} />);
+  render(<Button label="Take photo" isRepeatable onPress={jest.fn()} />);
   tapButton('Take photo', {});
-  screen.rerender(
-    <Button key="second" label="Retake" isRepeatable={isRepeatable} onPress={onPress} />,
-  );
+  render(<Button label="Retake" isRepeatable={isRepeatable} onPress={onPress} />);
   return onPress;
 }
 

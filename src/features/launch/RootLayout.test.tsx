@@ -75,19 +75,36 @@ it('asks only for the business details after AsyncStorage is lost', async () => 
   expect(await screen.findByText('Dana Whitfield')).toBeOnTheScreen();
 });
 
-it('reopens the app from the recovery screen after a render error', async () => {
-  jest.spyOn(console, 'error').mockImplementation();
-  const services = createFakeServices();
-  await saveFirstJob(services);
-  await renderApp({ services });
-  const localeInfo = services.system.getLocaleInfo();
-  services.system.getLocaleInfo.mockReturnValue({ ...localeInfo, locale: 'not a language tag' });
-  await pressButton('New Job');
-  services.system.getLocaleInfo.mockReturnValue(localeInfo);
+describe('a render error', () => {
+  async function causeRenderError() {
+    jest.spyOn(console, 'error').mockImplementation();
+    const services = createFakeServices();
+    await saveFirstJob(services);
+    await renderApp({ services });
+    await pressButton('Settings');
+    const localeInfo = services.system.getLocaleInfo();
+    services.system.getLocaleInfo.mockImplementation(() => {
+      throw new RangeError('No locale');
+    });
+    await pressButton('Rate and units');
+    services.system.getLocaleInfo.mockReturnValue(localeInfo);
+  }
 
-  await pressButton('Reopen the app');
+  it('reopens the app from the recovery screen', async () => {
+    await causeRenderError();
 
-  expect(await screen.findByText('Dana Whitfield')).toBeOnTheScreen();
+    await pressButton('Reopen the app');
+
+    expect(await screen.findByText('Dana Whitfield')).toBeOnTheScreen();
+  });
+
+  it('appears in Diagnostics, which the recovery screen opens', async () => {
+    await causeRenderError();
+
+    await pressButton('Diagnostics');
+
+    expect(await screen.findByText(/render ×1\sRangeError/)).toBeOnTheScreen();
+  });
 });
 
 it('keeps the jobs when an AsyncStorage that rejects reads is reset', async () => {

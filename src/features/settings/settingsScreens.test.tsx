@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../test/renderApp';
@@ -6,7 +6,7 @@ import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { launchStore, setUpStore } from '../../../test/scenarios/launchStore';
 import { enterText, pressButton, pressControl } from '../../../test/userActions';
 import type { Services } from '../../services/Services';
-import { selectProfile } from '../../store/sessionSlice';
+import { selectAppLanguage, selectProfile } from '../../store/sessionSlice';
 
 async function openSetting(services: Services, label: string) {
   await renderApp({ services });
@@ -68,4 +68,69 @@ it('keeps the currency of an existing job', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText('Changes $0.00')).toBeOnTheScreen();
+});
+
+it('finds a currency by its name', async () => {
+  const services = createFakeServices();
+  await setUpStore(services);
+  await openSetting(services, 'Rate and units');
+
+  await pressButton(/^Currency: /);
+  await enterText('Search', 'swiss');
+
+  expect(screen.getByRole('radio', { name: 'CHF · Swiss Franc' })).toBeOnTheScreen();
+});
+
+it('stores the chosen language', async () => {
+  const services = createFakeServices();
+  await setUpStore(services);
+  const { store } = await renderApp({ services, url: '/settings' });
+
+  await pressButton('Language');
+  await pressControl('radio', 'Español');
+
+  await waitFor(() => expect(selectAppLanguage(store.getState())).toBe('es'));
+});
+
+describe('Diagnostics', () => {
+  async function failSave() {
+    const services = createFakeServices();
+    await setUpStore(services);
+    await openSetting(services, 'Business details');
+    jest.spyOn(services.keyValueStore, 'setItem').mockRejectedValueOnce(new RangeError('Dana'));
+    await pressButton('Save');
+    await screen.findByRole('alert');
+    return services;
+  }
+
+  it('names no cause for an unknown error', async () => {
+    await failSave();
+
+    expect(screen.getByRole('alert')).toHaveTextContent('This could not be saved. Try again.');
+  });
+
+  it("shares a logged error's class without its message", async () => {
+    const services = await failSave();
+    await pressButton('Back');
+    await pressButton('Diagnostics');
+
+    await pressButton('Share results');
+
+    expect(services.system.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('action ×1\nRangeError\n'),
+    );
+  });
+
+  it('shares the error of a failed check', async () => {
+    const services = createFakeServices();
+    await setUpStore(services);
+    services.printer.printPdf.mockRejectedValue(new Error('No WebView'));
+    await openSetting(services, 'Diagnostics');
+
+    await pressButton('Share results');
+
+    expect(services.system.shareText).toHaveBeenCalledWith(
+      expect.stringMatching(/FAIL printing .*\n {2}Error: No WebView/),
+    );
+  });
 });
