@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { Field, type FieldProps, inputStyles } from './Field';
@@ -21,6 +21,12 @@ const CONTENT_PROPS = {
   phone: { inputMode: 'tel' },
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
   decimal: { inputMode: 'decimal' },
+  // A decimal keypad has no slash or space. Android's phone keypad has both, and both separators.
+  fraction: {
+    keyboardType: Platform.select({ ios: 'numbers-and-punctuation', default: 'phone-pad' }),
+    autoCapitalize: 'none',
+    autoCorrect: false,
+  },
   integer: { inputMode: 'numeric' },
   passphrase: { secureTextEntry: true, autoCapitalize: 'none', autoCorrect: false },
 } satisfies Record<string, TextInputProps>;

@@ -8,3 +8,6 @@ export interface Payment {
   /** Private to the contractor. Empty when omitted. */
   note: string;
 }
+
+/** The fields of the payment form. */
+export type PaymentDetails = Omit<Payment, 'id'>;

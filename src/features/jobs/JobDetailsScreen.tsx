@@ -8,6 +8,7 @@ import { type ReactNode, useState } from 'react';
 import { useJobRecord } from '../../common/job/JobRecordContext';
 import { JobStatusChip } from '../../common/job/JobStatusChip';
 import { getJobUrl, navigateBack } from '../../common/navigation/routes';
+import { BalanceRow } from '../../common/payment/BalanceRow';
 import { AUTHORIZED_TOTAL_LABEL } from '../../documents/parts/totals';
 import { sumAuthorizedMinor } from '../../domain/changeOrder/changeOrderCosts';
 import type { JobRecord } from '../../domain/job/jobRecord';
@@ -60,6 +61,7 @@ export function JobDetailsScreen(): ReactNode {
       <JobStatusChip status={record.job.status} />
       <DetailList details={listJobDetails(record, locale)} />
       <Section title="More">
+        <BalanceRow />
         <NavigationRow
           icon={Thermometer}
           label="Readings log"

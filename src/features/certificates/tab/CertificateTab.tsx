@@ -8,6 +8,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { getCertificateUrl } from '../../../common/navigation/certificateUrls';
 import { getJobUrl, type JobSubpath } from '../../../common/navigation/routes';
+import { BalanceRow } from '../../../common/payment/BalanceRow';
 import { listChangedParts } from '../../../domain/certificate/certificateChanges';
 import { listCompletePairs } from '../../../domain/certificate/certificatePhotos';
 import { Button } from '../../../ui/Button';
@@ -61,6 +62,7 @@ export function CertificateTab(): ReactNode {
       {hasPair && !latest && <CertificateOutline />}
       {latest && <IssuedVersionList />}
       <Section title="More">
+        <BalanceRow />
         <NavigationRow
           icon={ClipboardList}
           label="Job report"

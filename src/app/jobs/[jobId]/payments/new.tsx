@@ -1,0 +1,1 @@
+export { NewPaymentScreen as default } from '../../../../features/payments/PaymentScreens';
