@@ -46,10 +46,15 @@ async function printChangeOrder(scenario: JobScenario, changeOrderId: string): P
   const record = await scenario.loadRecord();
   const profile = selectProfile(store.getState());
   const keyFingerprint = selectKeyFingerprint(store.getState());
-  const report = createChangeOrderReport(record, profile, {
-    groups: listChangeOrderGroups(record, [changeOrderId], profile, keyFingerprint),
-    createdOn: getToday(services.clock),
-  });
+  const report = createChangeOrderReport(
+    record,
+    profile,
+    {
+      groups: listChangeOrderGroups(record, [changeOrderId], profile, keyFingerprint),
+      createdOn: getToday(services.clock),
+    },
+    'en-US',
+  );
   return (await store.dispatch(printDocument(report))).pdfBytes.email;
 }
 

@@ -1,53 +1,58 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
-import { difference } from 'es-toolkit';
-
-import { filterByStatus } from '../domain/changeOrder/changeOrder';
+import { type ChangeOrder, filterByStatus } from '../domain/changeOrder/changeOrder';
 import { sumTotalsMinor } from '../domain/changeOrder/changeOrderCosts';
 import { listSummaryRows } from '../domain/changeOrder/changeOrderText';
+import type { CurrencyCode } from '../domain/money/currency';
 import { formatMoney } from '../domain/money/money';
-import type { ChangeOrderGroup } from './documentInputs';
+import { getTranslator, type Translator } from '../domain/text/translation';
+import { formatDate, getLocalDate } from '../domain/time';
+import { formatPaperConsent, getNumberValues } from './changeOrderWording';
+import type { ChangeOrderGroup, CurrentTotals } from './documentInputs';
 import { renderSectionHeading } from './parts/blockFlow';
 import { renderSealNote } from './parts/sealNote';
 import { renderSignatureBlock } from './parts/signatureBlock';
-import { renderTotals } from './parts/totals';
+import { listJobTotalRows, renderTotals } from './parts/totals';
 import { renderParagraphs } from './parts/userText';
-import { formatChangeOrderNumbers } from './referenceText';
 
-function renderOmissionNotice({ summary, entries }: ChangeOrderGroup): SafeHtml | null {
-  const shownNumbers = entries.map(({ content }) => content.number);
-  if (difference(summary.changeOrderNumbers, shownNumbers).length === 0) return null;
+function renderOmissionNotice(
+  { summary, entries }: ChangeOrderGroup,
+  t: Translator,
+): SafeHtml | null {
+  if (entries.length === summary.changeOrderNumbers.length) return null;
+  const shownValues = getNumberValues(entries.map(({ content }) => content.number));
   return html`<p class="notice prose">
-    <b>This copy shows only ${formatChangeOrderNumbers(shownNumbers)}.</b> The totals and the
-    signature cover ${formatChangeOrderNumbers(summary.changeOrderNumbers)}.
+    <b
+      >${t('This copy shows only {count, plural, one {change order} other {change orders}} {numbers}.', shownValues)}</b
+    >
+    ${t('The totals and the signature cover change orders {numbers}.', getNumberValues(summary.changeOrderNumbers))}
   </p>`;
 }
 
 function renderVoidNotice({ summary, entries }: ChangeOrderGroup, locale: string): SafeHtml | null {
+  const t = getTranslator(locale);
   const changeOrders = entries.map(({ changeOrder }) => changeOrder);
   const voidedChangeOrders = filterByStatus(changeOrders, 'voided');
   if (voidedChangeOrders.length === 0) return null;
-  const voidedNumbers = voidedChangeOrders.map(({ number }) => number);
-  const voidedAmount = formatMoney(
-    sumTotalsMinor(voidedChangeOrders),
-    summary.job.currency,
-    locale,
-  );
+  const numberValues = getNumberValues(voidedChangeOrders.map(({ number }) => number));
+  const amount = formatMoney(sumTotalsMinor(voidedChangeOrders), summary.job.currency, locale);
   return html`<p class="notice prose">
-    <b class="warning">Voided since signing: ${formatChangeOrderNumbers(voidedNumbers)}.</b> The
-    totals are as signed, and still include the voided ${voidedAmount}.
+    <b class="warning"
+      >${t('Voided since signing: {count, plural, one {change order} other {change orders}} {numbers}.', numberValues)}</b
+    >
+    ${t('The totals are as signed, and still include the voided {amount}.', { amount })}
   </p>`;
 }
 
-function renderConsent({ summary, clientSignature }: ChangeOrderGroup): SafeHtml {
-  if (!clientSignature) {
-    return html`<p class="paragraph prose">
-      By signing, I authorize ${formatChangeOrderNumbers(summary.changeOrderNumbers)} as described
-      above, including the amounts and the effects on the completion date and on payments.
-    </p>`;
-  }
+function renderConsent({ summary, clientSignature }: ChangeOrderGroup, t: Translator): SafeHtml {
+  if (!clientSignature) return html`<p class="paragraph prose">${formatPaperConsent(summary)}</p>`;
+  const { method, consentText } = clientSignature.payload;
+  const label =
+    method === 'paper'
+      ? t('Printed above the signature line:')
+      : t('Shown to the client before signing:');
   return html`
-    <p class="paragraph secondary">Shown to the client before signing:</p>
-    <blockquote class="prose">${renderParagraphs(clientSignature.payload.consentText)}</blockquote>
+    <p class="paragraph secondary">${label}</p>
+    <blockquote class="prose">${renderParagraphs(consentText)}</blockquote>
   `;
 }
 
@@ -63,12 +68,50 @@ function renderSignatures(
   </div>`;
 }
 
-/** Renders what follows the change orders of `group`: totals, consent, signatures and key fingerprint. */
-export function renderGroupClosing(group: ChangeOrderGroup, locale: string): SafeHtml {
+function renderVoidedChangeOrder(
+  { number, totalMinor, cancellation }: ChangeOrder,
+  currency: CurrencyCode,
+  locale: string,
+): SafeHtml | null {
+  if (!cancellation) return null;
+  const t = getTranslator(locale);
+  const text = t('Change order {number} ({amount}) was voided on {date}, and is not included.', {
+    number,
+    amount: formatMoney(totalMinor, currency, locale),
+    date: formatDate(
+      getLocalDate(cancellation.cancelledAtUtc, cancellation.utcOffsetMinutes),
+      locale,
+    ),
+  });
+  return html`<p class="paragraph prose warning">${text}</p>`;
+}
+
+function renderCurrentTotals(
+  { job, authorizedMinor, voidedChangeOrders }: CurrentTotals,
+  locale: string,
+): SafeHtml {
+  const t = getTranslator(locale);
   return html`
-    ${renderTotals(listSummaryRows(group.summary, locale))} ${renderOmissionNotice(group)}
-    ${renderVoidNotice(group, locale)} ${renderSectionHeading('Authorization')}
-    ${renderConsent(group)} ${renderSignatures(group, locale)}
+    ${renderSectionHeading(t('Current totals'))}
+    ${voidedChangeOrders.map((changeOrder) => renderVoidedChangeOrder(changeOrder, job.currency, locale))}
+    ${renderTotals(listJobTotalRows(job, authorizedMinor, locale))}
+  `;
+}
+
+/** Renders what follows the change orders of `group`: totals, consent, signatures and key fingerprint. */
+export function renderGroupClosing(
+  group: ChangeOrderGroup,
+  currentTotals: CurrentTotals | undefined,
+  locale: string,
+): SafeHtml {
+  const t = getTranslator(locale);
+  const shownTotals = group.clientSignature && currentTotals;
+  return html`
+    ${shownTotals && renderSectionHeading(t('Totals at signing'))}
+    ${renderTotals(listSummaryRows(group.summary, locale))} ${renderOmissionNotice(group, t)}
+    ${renderVoidNotice(group, locale)} ${renderSectionHeading(t('Authorization'))}
+    ${renderConsent(group, t)} ${renderSignatures(group, locale)}
+    ${shownTotals && renderCurrentTotals(shownTotals, locale)}
     ${renderSealNote([group.summary.keyFingerprint])}
   `;
 }

@@ -1,8 +1,10 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { chunk } from 'es-toolkit';
 
-import type { IsoDate } from '../domain/time';
+import { getReviewLocale } from '../domain/changeOrder/changeOrderContent';
+import { getTranslator, type Translator } from '../domain/text/translation';
 import { renderGroupClosing } from './changeOrderClosing';
+import { getGroupPurpose, getNumberValues, GROUP_PURPOSE_LABELS } from './changeOrderWording';
 import type {
   ChangeOrderDocument,
   ChangeOrderGroup,
@@ -16,7 +18,6 @@ import { renderDocumentShell } from './parts/documentShell';
 import { renderJobDetails } from './parts/jobDetails';
 import { listBusinessDetails, renderLetterhead } from './parts/letterhead';
 import { renderThumbnail } from './parts/thumbnail';
-import { formatNumberRanges } from './referenceText';
 
 const THUMBNAILS_PER_ROW = 3;
 
@@ -24,20 +25,30 @@ function listChangeOrderNumbers({ entries }: ChangeOrderGroup): number[] {
   return entries.map(({ content }) => content.number);
 }
 
-function formatTitle(numbers: readonly number[]): string {
-  return numbers.length === 1 ? 'Change Order' : 'Change Orders';
+function formatTitle(numbers: readonly number[], t: Translator): string {
+  return t('{count, plural, one {Change Order} other {Change Orders}}', { count: numbers.length });
 }
 
-function renderPurpose(group: ChangeOrderGroup): SafeHtml {
-  if (group.clientSignature) {
-    return html`<p class="notice prose">
-      <b>Client's copy.</b> Signed by <bdi>${group.clientSignature.payload.signerName}</bdi>. Keep
-      it for your records.
-    </p>`;
+function formatInstruction(group: ChangeOrderGroup, t: Translator): string {
+  if (!group.clientSignature) {
+    return t(
+      "This change is not authorized until you sign. To approve it, sign on the contractor's phone, or sign the line under the total and return this document to the contractor.",
+    );
   }
+  if (getGroupPurpose(group) === 'voidNotice') {
+    return t(
+      'The contractor has voided what you signed here, so it no longer counts toward the price. Keep this for your records.',
+    );
+  }
+  const { method, signerName: name } = group.clientSignature.payload;
+  return method === 'paper'
+    ? t('Signed on paper by {name}. Keep it for your records.', { name })
+    : t('Signed by {name}. Keep it for your records.', { name });
+}
+
+function renderPurpose(group: ChangeOrderGroup, t: Translator): SafeHtml {
   return html`<p class="notice prose">
-    <b>For approval.</b> This change is not authorized until you sign. To approve it, sign on the
-    contractor's phone, or sign the line under the total and return this document to the contractor.
+    <b>${t(GROUP_PURPOSE_LABELS[getGroupPurpose(group)])}.</b> ${formatInstruction(group, t)}
   </p>`;
 }
 
@@ -62,38 +73,39 @@ function renderItem(
 
 function renderGroup(
   group: ChangeOrderGroup,
-  createdOn: IsoDate,
-  options: DocumentOptions,
+  { createdOn, currentTotals }: ChangeOrderDocument,
+  documentOptions: DocumentOptions,
 ): SafeHtml {
+  const locale = getReviewLocale(group.summary, documentOptions.locale);
+  const options = { ...documentOptions, locale };
+  const t = getTranslator(locale);
   const { business, job } = group.summary;
   const numbers = listChangeOrderNumbers(group);
   const letterhead = renderLetterhead({
     businessName: business.businessName,
     detailLines: listBusinessDetails(business),
-    title: formatTitle(numbers),
-    reference: `No. ${formatNumberRanges(numbers)}`,
+    title: formatTitle(numbers, t),
+    reference: t('No. {numbers}', getNumberValues(numbers)),
   });
-  const jobDetails = renderJobDetails(
-    job,
-    [{ label: 'Prepared', date: createdOn }],
-    options.locale,
-  );
+  const jobDetails = renderJobDetails(job, [{ label: t('Prepared'), date: createdOn }], locale);
   return renderBlockFlow(
-    html`${letterhead} ${jobDetails} ${renderPurpose(group)}`,
+    html`${letterhead} ${jobDetails} ${renderPurpose(group, t)}`,
     group.entries.map((entry) => renderItem(entry, options)),
-    renderGroupClosing(group, options.locale),
+    renderGroupClosing(group, currentTotals, locale),
   );
 }
 
-/** Renders change orders with all their photos. Each group starts a page under its own letterhead. */
+/** Renders change orders with all their photos. Each group starts a page, in its own language. */
 export function renderChangeOrderHtml(
-  { groups, createdOn }: ChangeOrderDocument,
+  changeOrderDocument: ChangeOrderDocument,
   options: DocumentOptions,
 ): string {
+  const { groups } = changeOrderDocument;
+  const t = getTranslator(groups[0]?.summary.language ?? 'en');
   const numbers = groups.flatMap(listChangeOrderNumbers);
   return renderDocumentShell({
-    title: `${formatTitle(numbers)} No. ${formatNumberRanges(numbers)}`,
+    title: `${formatTitle(numbers, t)} ${t('No. {numbers}', getNumberValues(numbers))}`,
     paperSize: options.paperSize,
-    sheets: groups.map((group) => renderGroup(group, createdOn, options)),
+    sheets: groups.map((group) => renderGroup(group, changeOrderDocument, options)),
   });
 }

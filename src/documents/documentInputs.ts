@@ -4,6 +4,7 @@ import type {
   ChangeOrderContent,
   ChangeOrderSummaryContent,
 } from '../domain/changeOrder/changeOrderContent';
+import type { JobSnapshot } from '../domain/job/job';
 import type { JobRecord } from '../domain/job/jobRecord';
 import type { PaperSize } from '../domain/pdf/paperSize';
 import type { StampOptions } from '../domain/photo/stampText';
@@ -52,7 +53,17 @@ export interface ChangeOrderGroup {
   contractorSignature: Signature | null;
 }
 
+/** The job as it stands on the day of printing. */
+export interface CurrentTotals {
+  job: JobSnapshot;
+  authorizedMinor: number;
+  /** Those that the client had signed. */
+  voidedChangeOrders: ChangeOrder[];
+}
+
 export interface ChangeOrderDocument {
+  /** Printed after each signed group. Absent while the signed totals are still current. */
+  currentTotals?: CurrentTotals;
   /** At least one. */
   groups: ChangeOrderGroup[];
   createdOn: IsoDate;

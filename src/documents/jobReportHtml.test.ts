@@ -111,7 +111,16 @@ describe('change orders', () => {
       'Voided on Mar 2, 2027, 9:30 AM. Reason: Not needed',
     ],
     [
-      { approvalNote: { approverName: 'Dana', method: 'phone', approvedOn: '2027-03-02' } },
+      {
+        approvalNote: {
+          approverName: 'Dana',
+          method: 'phone',
+          approvedOn: '2027-03-02',
+          contentHash: null,
+          totalMinor: 20_750,
+          attachmentIds: [],
+        },
+      },
       "Pending $207.50 Contractor's note: Dana approved by phone on Mar 2, 2027.",
     ],
   ])('explains the status of %j', (overrides, expectedText) => {

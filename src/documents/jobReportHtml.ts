@@ -9,6 +9,7 @@ import { formatMoney } from '../domain/money/money';
 import { getTranslator } from '../domain/text/translation';
 import { formatLocalTime, getLocalDate } from '../domain/time';
 import type { DocumentOptions, JobReportDocument } from './documentInputs';
+import { renderAttachmentSection } from './jobReportAttachments';
 import { renderChangeOrderSection } from './jobReportChangeOrders';
 import { renderPairSection, renderUnpairedPhotoSections } from './jobReportPhotos';
 import { renderReadingsSection } from './jobReportReadings';
@@ -36,6 +37,7 @@ function renderOverview(
   { job, photos, readings, changeOrders }: JobRecord,
   locale: string,
 ): SafeHtml {
+  const t = getTranslator(locale);
   const renderFigure = (label: string, value: number | string): SafeHtml =>
     html`<div>
       <dt>${label}</dt>
@@ -45,7 +47,7 @@ function renderOverview(
   return html`<dl class="overview split">
     ${renderFigure('Photos', photos.length)} ${renderFigure('Readings', readings.length)}
     ${renderFigure('Change orders', changeOrders.length)}
-    ${renderFigure(AUTHORIZED_TOTAL_LABEL, authorizedTotal)}
+    ${renderFigure(t(AUTHORIZED_TOTAL_LABEL), authorizedTotal)}
   </dl>`;
 }
 
@@ -64,6 +66,7 @@ export function renderJobReportHtml(document: JobReportDocument, options: Docume
     ${renderOverview(record, locale)} ${renderPairSection(record, options)}
     ${renderReadingsSection(record.readings, options)}
     ${renderUnpairedPhotoSections(record, options)} ${renderChangeOrderSection(document, locale)}
+    ${renderAttachmentSection(record, options)}
   `;
   return renderDocumentShell({
     title: `Job Report, ${formatLocalTime(createdAtUtc, utcOffsetMinutes, locale)}`,

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { findPreviewHtml, signAndGenerate, signAsContractor } from '../flows/certificates';
 import { fillChangeOrderForm, openNewChangeOrderForm } from '../flows/changeOrders';
+import { holdExitButton } from '../flows/signing';
 import { scanQr } from '../flows/verify';
 import { renderApp } from '../renderApp';
 import { saveFirstJob } from '../scenarios/JobScenario';
@@ -31,7 +32,7 @@ describe('7. a change order whose signature is skipped', () => {
     await openNewChangeOrderForm(job);
     await fillChangeOrderForm('Rotten sheet');
     await pressButton('Get signature');
-    await pressButton('Sign later');
+    await holdExitButton('Sign later');
   }
 
   it('is pending', async () => {

@@ -8,7 +8,7 @@ import { takeAndKeepPhoto } from '../flows/capture';
 import { signAndGenerate } from '../flows/certificates';
 import { fillChangeOrderForm } from '../flows/changeOrders';
 import { submitSetupScreens } from '../flows/setup';
-import { signOnPad } from '../flows/signing';
+import { holdExitButton, signOnPad } from '../flows/signing';
 import { renderApp } from '../renderApp';
 import { launchStore } from '../scenarios/launchStore';
 import { saveSealedJob } from '../scenarios/saveSealedJob';
@@ -42,7 +42,7 @@ describe('after a whole job with marker values', () => {
     await pressButton('Get signature');
     await pressButton('Sign');
     await signOnPad(`${MARKER} signer`);
-    await pressButton('Done');
+    await holdExitButton('Done');
 
     await pressControl('tab', 'Certificate');
     await pressButton('Generate certificate');

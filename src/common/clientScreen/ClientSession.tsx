@@ -1,6 +1,7 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useRef, useState } from 'react';
 import { LocaleContext } from '../../ui/LocaleContext';
+import { useLockOnExit } from '../lock/useLockOnExit';
 import { useActionRetry } from '../navigation/useActionRetry';
 import { ClientSessionContext } from './ClientSessionContext';
 import { ExitDialog } from './ExitDialog';
@@ -15,14 +16,15 @@ interface ClientSessionProps {
 
 /**
  * Wraps the screens that a client sees while holding the phone. They get the client's locale, and
- * neither Back nor the back gesture leaves the route until the contractor confirms.
+ * neither Back nor the back gesture leaves the route until the contractor confirms. When the session
+ * ends, the app locks if its lock is on.
  */
 export function ClientSession({ locale, onExit, children }: ClientSessionProps): ReactNode {
+  useLockOnExit();
   const retryAction = useActionRetry();
   const hasExitedRef = useRef(false);
   const [exitRequest, setExitRequest] = useState<{ onExit: () => void } | null>(null);
 
-  /** Every way out of a client's screen passes through here. */
   function exitSession(showNextScreen: () => void): void {
     setExitRequest(null);
     hasExitedRef.current = true;

@@ -8,7 +8,7 @@ export function getNewChangeOrderUrl(jobId: string): Href {
 export function getChangeOrderUrl(
   jobId: string,
   changeOrderId: string,
-  subpath?: 'edit' | 'duplicate' | 'approval' | 'decline' | 'void',
+  subpath?: 'edit' | 'duplicate' | 'decline' | 'void',
 ): Href {
   const pathname = '/jobs/[jobId]/change-orders/[changeOrderId]';
   return {
@@ -30,4 +30,16 @@ export function getSendUrl(jobId: string, changeOrderIds: readonly string[]): Hr
 
 export function getCountersignUrl(jobId: string, signatureId: string): Href {
   return { pathname: '/jobs/[jobId]/countersign', params: { jobId, signatureId } };
+}
+
+export function getApprovalNoteUrl(jobId: string, changeOrderIds: readonly string[]): Href {
+  return {
+    pathname: '/jobs/[jobId]/note-approval',
+    params: { jobId, ids: changeOrderIds.join(',') },
+  };
+}
+
+/** With `changeOrderId`, only the sends that include it are offered. */
+export function getPaperSignatureUrl(jobId: string, changeOrderId = ''): Href {
+  return { pathname: '/jobs/[jobId]/sign-on-paper', params: { jobId, changeOrderId } };
 }

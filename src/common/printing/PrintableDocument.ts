@@ -11,10 +11,14 @@ export const PHOTO_WEIGHTS = {
   changeOrder: 2,
   jobReport: 4,
   certificatePair: 8,
+  attachment: 32,
 } as const;
 
+/** The stored copies of a photo, or of any other JPEG that a document prints. */
+export type PhotoFiles = Pick<Photo, 'id' | 'filePath' | 'displayFilePath' | 'thumbnailFilePath'>;
+
 export interface WeightedPhoto {
-  photo: Photo;
+  photo: PhotoFiles;
   /** One of `PHOTO_WEIGHTS`. */
   weight: number;
 }

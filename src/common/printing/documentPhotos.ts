@@ -2,12 +2,11 @@ import { sumBy } from 'es-toolkit';
 
 import type { Bytes } from '../../domain/bytes';
 import { calculateBytesPerWeight } from '../../domain/pdf/pdfBudget';
-import type { Photo } from '../../domain/photo/photo';
 import type { Services } from '../../services/Services';
 import { reportProgress, type TaskMonitor } from '../../services/TaskMonitor';
 import { readEncryptedFile } from '../../storage/encryptedFiles';
 import type { StorageContext } from '../../storage/StorageContext';
-import type { WeightedPhoto } from './PrintableDocument';
+import type { PhotoFiles, WeightedPhoto } from './PrintableDocument';
 import { shrinkJpeg } from './shrinkJpeg';
 
 /** Covers the fonts and pages of most documents. The real figure is known only after a print. */
@@ -26,7 +25,7 @@ export function sumWeights(photos: readonly WeightedPhoto[]): number {
 }
 
 /** Lists the stored copies of `photo` in order of preference. */
-function listSourcePaths(photo: Photo, maxByteCount: number): string[] {
+function listSourcePaths(photo: PhotoFiles, maxByteCount: number): string[] {
   return maxByteCount <= TYPICAL_THUMBNAIL_BYTE_COUNT
     ? [photo.thumbnailFilePath, photo.displayFilePath, photo.filePath]
     : [photo.displayFilePath, photo.filePath, photo.thumbnailFilePath];
@@ -34,7 +33,7 @@ function listSourcePaths(photo: Photo, maxByteCount: number): string[] {
 
 async function loadJpeg(
   context: StorageContext,
-  photo: Photo,
+  photo: PhotoFiles,
   maxByteCount: number,
 ): Promise<Bytes | null> {
   for (const path of listSourcePaths(photo, maxByteCount)) {

@@ -1,13 +1,10 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
-
-import {
-  APPROVAL_METHOD_LABELS,
-  CHANGE_ORDER_STATUS_LABELS,
-  type ChangeOrder,
-} from '../../domain/changeOrder/changeOrder';
+import { formatApprovalNote, formatCancellationTime } from '../../domain/changeOrder/approvalText';
+import { CHANGE_ORDER_STATUS_LABELS, type ChangeOrder } from '../../domain/changeOrder/changeOrder';
 import type { ChangeOrderContent } from '../../domain/changeOrder/changeOrderContent';
-import { formatDate, formatLocalTime } from '../../domain/time';
-import { formatChangeOrderTotal } from './changeOrderTerms';
+import type { JobRecord } from '../../domain/job/jobRecord';
+import { formatMoney } from '../../domain/money/money';
+import { getTranslator } from '../../domain/text/translation';
 import { renderInlineList, splitLines } from './userText';
 
 /** Renders the number, status and total of a change order. A closed one's total is struck out. */
@@ -16,11 +13,14 @@ export function renderStatusHeading(
   { status, cancellation }: ChangeOrder,
   locale: string,
 ): SafeHtml {
-  const total = formatChangeOrderTotal(content, locale);
+  const t = getTranslator(locale);
+  const total = formatMoney(content.costs.totalMinor, content.currency, locale);
   return html`<div class="item-heading split">
     <h3>
-      Change order ${content.number}
-      <span class="status ${cancellation && 'warning'}">${CHANGE_ORDER_STATUS_LABELS[status]}</span>
+      ${t('Change order {number}', { number: content.number })}
+      <span class="status ${cancellation && 'warning'}"
+        >${t(CHANGE_ORDER_STATUS_LABELS[status])}</span
+      >
     </h3>
     <p class="amount">${cancellation ? html`<s>${total}</s>` : total}</p>
   </div>`;
@@ -32,24 +32,21 @@ export function renderCancellation(
   locale: string,
 ): SafeHtml | null {
   if (!cancellation) return null;
-  const cancelledAt = formatLocalTime(
-    cancellation.cancelledAtUtc,
-    cancellation.utcOffsetMinutes,
-    locale,
-  );
+  const t = getTranslator(locale);
   return html`<p class="item-note">
-    <span class="warning">${CHANGE_ORDER_STATUS_LABELS[status]} on ${cancelledAt}.</span>
-    ${cancellation.reason && html`Reason: ${renderInlineList(splitLines(cancellation.reason))}`}
+    <span class="warning">${formatCancellationTime(status, cancellation, locale)}.</span>
+    ${cancellation.reason && html`${t('Reason:')} ${renderInlineList(splitLines(cancellation.reason))}`}
   </p>`;
 }
 
 /** Renders the contractor's note of an approval that was given without a signature, if any. */
-export function renderApprovalNote({ approvalNote }: ChangeOrder, locale: string): SafeHtml | null {
-  if (!approvalNote) return null;
-  const { approverName, method, approvedOn } = approvalNote;
-  const methodAndDateText = `by ${APPROVAL_METHOD_LABELS[method].toLowerCase()} on ${formatDate(approvedOn, locale)}`;
-  return html`<p class="item-note">
-    Contractor's note: <bdi>${approverName}</bdi> approved ${methodAndDateText}. This note is not a
-    signature.
-  </p>`;
+export function renderApprovalNote(
+  record: JobRecord,
+  changeOrder: ChangeOrder,
+  locale: string,
+): SafeHtml | null {
+  const t = getTranslator(locale);
+  const note = formatApprovalNote(record, changeOrder, locale);
+  if (note === null) return null;
+  return html`<p class="item-note">${t("Contractor's note: {note}", { note })}</p>`;
 }

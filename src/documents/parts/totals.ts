@@ -3,8 +3,9 @@ import { html, type SafeHtml } from '@remix-run/html-template';
 import type { AmountRow } from '../../domain/changeOrder/changeOrderText';
 import type { JobSnapshot } from '../../domain/job/job';
 import { formatMoney } from '../../domain/money/money';
+import { defineMessage, getTranslator } from '../../domain/text/translation';
 
-export const AUTHORIZED_TOTAL_LABEL = 'Authorized changes';
+export const AUTHORIZED_TOTAL_LABEL = defineMessage('Authorized changes');
 
 /** Lists the authorized total, between the original price and the new total when `job` has one. */
 export function listJobTotalRows(
@@ -12,16 +13,17 @@ export function listJobTotalRows(
   authorizedMinor: number,
   locale: string,
 ): AmountRow[] {
+  const t = getTranslator(locale);
   const createRow = (label: string, amountMinor: number): AmountRow => ({
     label,
     amount: formatMoney(amountMinor, job.currency, locale),
   });
-  const authorizedRow = createRow(AUTHORIZED_TOTAL_LABEL, authorizedMinor);
+  const authorizedRow = createRow(t(AUTHORIZED_TOTAL_LABEL), authorizedMinor);
   if (job.originalPriceMinor === null) return [authorizedRow];
   return [
-    createRow('Original price', job.originalPriceMinor),
+    createRow(t('Original price'), job.originalPriceMinor),
     authorizedRow,
-    createRow('New total', job.originalPriceMinor + authorizedMinor),
+    createRow(t('New total'), job.originalPriceMinor + authorizedMinor),
   ];
 }
 

@@ -94,6 +94,8 @@ export const PART_STYLES = `
     stroke-linecap: round;
     stroke-linejoin: round;
   }
+  .paper-mark { position: absolute; bottom: 4px; font-size: 14px; }
+  .attachment-frame { height: 760px; }
   .signed-at { display: inline-block; }
 
   .readings { width: 100%; border-collapse: collapse; table-layout: fixed; }

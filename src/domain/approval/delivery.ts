@@ -1,5 +1,6 @@
 import { zipObject } from 'es-toolkit';
 import type { JobRecord } from '../job/jobRecord';
+import { getLocalDate, type IsoDate } from '../time';
 
 export const DELIVERY_ROUTES = ['text', 'email', 'shareSheet'] as const;
 export const DELIVERY_PURPOSES = ['approval', 'copy'] as const;
@@ -42,4 +43,8 @@ export function addDelivery(
     deliveries: [...record.deliveries, delivery],
     signedContents: { ...sentContents, ...record.signedContents },
   };
+}
+
+export function getSentDate({ sentAtUtc, utcOffsetMinutes }: Delivery): IsoDate {
+  return getLocalDate(sentAtUtc, utcOffsetMinutes);
 }

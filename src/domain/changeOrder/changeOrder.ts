@@ -1,16 +1,21 @@
+import { defineMessage } from '../text/translation';
 import type { IsoDate } from '../time';
 import type { ChangeOrderTerms } from './changeOrderTerms';
 
 export const CHANGE_ORDER_STATUS_LABELS = {
-  pending: 'Pending',
-  authorized: 'Authorized',
-  declined: 'Declined',
-  voided: 'Voided',
-} as const;
+  pending: defineMessage('Pending'),
+  authorized: defineMessage('Authorized'),
+  declined: defineMessage('Declined'),
+  voided: defineMessage('Voided'),
+};
 
 export type ChangeOrderStatus = keyof typeof CHANGE_ORDER_STATUS_LABELS;
 
-export const APPROVAL_METHOD_LABELS = { text: 'Text', email: 'E-mail', phone: 'Phone' } as const;
+export const APPROVAL_METHOD_LABELS = {
+  text: defineMessage('[method] Text'),
+  email: defineMessage('E-mail'),
+  phone: defineMessage('Phone'),
+};
 
 export type ApprovalMethod = keyof typeof APPROVAL_METHOD_LABELS;
 
@@ -19,6 +24,12 @@ export interface ApprovalNote {
   approverName: string;
   method: ApprovalMethod;
   approvedOn: IsoDate;
+  /** The sent content that was approved, as a key of `signedContents`. Null when none was sent. */
+  contentHash: string | null;
+  /** The amount that was approved. */
+  totalMinor: number;
+  /** Screenshots of the approval. */
+  attachmentIds: string[];
 }
 
 /** Why and when a change order was declined or voided. */
@@ -50,4 +61,20 @@ export function filterByStatus(
   status: ChangeOrderStatus,
 ): ChangeOrder[] {
   return changeOrders.filter((changeOrder) => changeOrder.status === status);
+}
+
+export function filterPendingByIds(
+  changeOrders: readonly ChangeOrder[],
+  ids: readonly string[],
+): ChangeOrder[] {
+  return filterByStatus(filterByIds(changeOrders, ids), 'pending');
+}
+
+/** Keeps the order of `entries`, and ignores unknown ids. */
+export function filterByIds<Entry extends { id: string }>(
+  entries: readonly Entry[],
+  ids: readonly string[],
+): Entry[] {
+  const idSet = new Set(ids);
+  return entries.filter(({ id }) => idSet.has(id));
 }

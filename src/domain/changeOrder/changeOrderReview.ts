@@ -31,12 +31,13 @@ export function buildChangeOrderReview(
   profile: Profile,
   keyFingerprint: string,
 ): ChangeOrderReview {
-  const { originalPriceMinor } = record.job;
+  const { originalPriceMinor, clientLanguage } = record.job;
   const earlierChangesMinor = sumAuthorizedMinor(record.changeOrders);
   const thisChangeMinor = sumTotalsMinor(pendingChangeOrders);
   return {
     summary: {
       ...createPayloadHeader('changeOrderSummary', keyFingerprint),
+      ...(clientLanguage !== 'en' && { language: clientLanguage }),
       business: createBusinessSnapshot(profile),
       job: createJobSnapshot(record.job),
       changeOrderNumbers: pendingChangeOrders.map(({ number }) => number),
@@ -51,4 +52,15 @@ export function buildChangeOrderReview(
       buildChangeOrderContent(record, changeOrder, keyFingerprint),
     ),
   };
+}
+
+/** Returns the signed or sent review that `contentHashes` names. Null when they name other content. */
+export function findStoredReview(
+  { signedContents }: JobRecord,
+  contentHashes: readonly string[],
+): ChangeOrderReview | null {
+  const contents = contentHashes.map((hash) => signedContents[hash]);
+  const summary = contents.find((content) => content?.type === 'changeOrderSummary');
+  const changeOrderContents = contents.filter((content) => content?.type === 'changeOrder');
+  return summary ? { summary, changeOrderContents } : null;
 }

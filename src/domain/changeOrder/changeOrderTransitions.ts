@@ -1,68 +1,111 @@
 import { isEqual } from 'es-toolkit';
-
 import { UserFacingError } from '../errors';
-import {
-  type ApprovalNote,
-  CHANGE_ORDER_STATUS_LABELS,
-  type ChangeOrder,
-  type ChangeOrderStatus,
-  type Cancellation,
-} from './changeOrder';
+import { getById, type JobRecord } from '../job/jobRecord';
+import { indexById } from '../job/recordEntries';
+import { translateMessage } from '../text/appTranslation';
+import { defineMessage } from '../text/translation';
+import type { Cancellation, ChangeOrder, ChangeOrderStatus } from './changeOrder';
 
-export const VOID_REASON_MESSAGE = 'Enter the reason for voiding this change order.';
+export const VOID_REASON_MESSAGE = defineMessage('Enter the reason for voiding this change order.');
 
 export type CancelledStatus = Extract<ChangeOrderStatus, 'declined' | 'voided'>;
 
 /** The fields that the change order form sets. */
 export type ChangeOrderEdit = Pick<ChangeOrder, 'terms' | 'photoIds' | 'totalMinor'>;
 
+export type NewChangeOrder = ChangeOrderEdit & Pick<ChangeOrder, 'id' | 'createdAt'>;
+
 const STATUSES_BEFORE_CANCELLATION: Record<CancelledStatus, ChangeOrderStatus[]> = {
   declined: ['pending'],
   voided: ['pending', 'authorized'],
 };
 
-function assertStatus(
+export function assertStatus(
   { id, number, status }: ChangeOrder,
   allowedStatuses: readonly ChangeOrderStatus[],
 ): void {
   if (allowedStatuses.includes(status)) return;
-  const statusText = CHANGE_ORDER_STATUS_LABELS[status].toLowerCase();
   throw new UserFacingError(
     `Change order ${id} must be ${allowedStatuses.join(' or ')}, received ${status}`,
-    { userMessage: `Change order ${number} is already ${statusText}, so this was not saved.` },
+    {
+      userMessage: translateMessage(
+        'Change order {number} is already {status, select, authorized {authorized} declined {declined} other {voided}}, so this was not saved.',
+        { number, status },
+      ),
+    },
   );
 }
 
-/** Edits a pending change order. A noted approval was given for the earlier terms, so new terms remove it. */
-export function applyEdit(changeOrder: ChangeOrder, revision: ChangeOrderEdit): ChangeOrder {
-  assertStatus(changeOrder, ['pending']);
-  const approvalNote = isEqual(revision.terms, changeOrder.terms) ? changeOrder.approvalNote : null;
-  return { ...changeOrder, ...revision, approvalNote };
+/** Adds a pending change order, numbered after the highest. An `id` that is stored already is refused. */
+export function addChangeOrder(record: JobRecord, fields: NewChangeOrder): JobRecord {
+  const { changeOrders } = record;
+  if (changeOrders.some(({ id }) => id === fields.id)) {
+    throw new UserFacingError(`Change order ${fields.id} is already stored`, {
+      userMessage: translateMessage(
+        'This change order is already saved. Find it on the Unexpected tab.',
+      ),
+    });
+  }
+  const changeOrder: ChangeOrder = {
+    ...fields,
+    number: Math.max(0, ...changeOrders.map(({ number }) => number)) + 1,
+    status: 'pending',
+    signatureId: null,
+    contractorSignatureId: null,
+    approvalNote: null,
+    cancellation: null,
+  };
+  return { ...record, changeOrders: [...changeOrders, changeOrder] };
 }
 
-/** Sets or, with null, removes the approval note of a pending change order. The change order stays pending. */
-export function applyApprovalNote(
-  changeOrder: ChangeOrder,
-  approvalNote: ApprovalNote | null,
-): ChangeOrder {
+/** Returns a copy of `record` in which each of `replacements` takes the index of the one with its id. */
+export function replaceChangeOrders(
+  record: JobRecord,
+  replacements: readonly ChangeOrder[],
+): JobRecord {
+  const replacementsById = indexById(replacements);
+  return {
+    ...record,
+    changeOrders: record.changeOrders.map(
+      (changeOrder) => replacementsById.get(changeOrder.id) ?? changeOrder,
+    ),
+  };
+}
+
+/** A note that is bound to no sent content covers only the terms that it was written for. */
+export function isNoteRemovedByEdit({ approvalNote }: ChangeOrder): boolean {
+  return approvalNote?.contentHash === null;
+}
+
+/** Edits a pending change order. */
+export function applyEdit(
+  record: JobRecord,
+  changeOrderId: string,
+  edit: ChangeOrderEdit,
+): JobRecord {
+  const changeOrder = getById(record.changeOrders, changeOrderId);
   assertStatus(changeOrder, ['pending']);
-  return { ...changeOrder, approvalNote };
+  const isNoteRemoved = isNoteRemovedByEdit(changeOrder) && !isEqual(edit.terms, changeOrder.terms);
+  const approvalNote = isNoteRemoved ? null : changeOrder.approvalNote;
+  return replaceChangeOrders(record, [{ ...changeOrder, ...edit, approvalNote }]);
 }
 
 /** Declines or voids a change order permanently. Its terms and signatures stay on record. */
 export function applyCancellation(
-  changeOrder: ChangeOrder,
+  record: JobRecord,
+  changeOrderId: string,
   status: CancelledStatus,
   cancellation: Cancellation,
-): ChangeOrder {
+): JobRecord {
+  const changeOrder = getById(record.changeOrders, changeOrderId);
   assertStatus(changeOrder, STATUSES_BEFORE_CANCELLATION[status]);
   if (status === 'voided' && cancellation.reason.trim() === '') {
     throw new UserFacingError(
-      `cancellation.reason is required to void change order ${changeOrder.id}`,
+      `cancellation.reason is required to void change order ${changeOrderId}`,
       {
-        userMessage: VOID_REASON_MESSAGE,
+        userMessage: translateMessage(VOID_REASON_MESSAGE),
       },
     );
   }
-  return { ...changeOrder, status, cancellation };
+  return replaceChangeOrders(record, [{ ...changeOrder, status, cancellation }]);
 }

@@ -2,6 +2,7 @@ import type { JobRecord } from '../job/jobRecord';
 import type { Signature } from '../signature/signature';
 import type { ChangeOrder } from './changeOrder';
 import type { ChangeOrderReview } from './changeOrderContent';
+import { findStoredReview } from './changeOrderReview';
 import { getSignedChangeOrder } from './signedChangeOrder';
 
 /** Everything that one client signature covers. */
@@ -25,19 +26,9 @@ export function findSignedReview(
   const [firstChangeOrder] = changeOrders;
   if (!firstChangeOrder) return null;
 
-  const { summary, clientSignature, contractorSignature } = getSignedChangeOrder(
-    record,
-    firstChangeOrder,
-  );
-  const changeOrderContents = clientSignature.payload.signedContentHashes
-    .map((hash) => record.signedContents[hash])
-    .filter((content) => content?.type === 'changeOrder');
-  return {
-    review: { summary, changeOrderContents },
-    changeOrders,
-    clientSignature,
-    contractorSignature,
-  };
+  const { clientSignature, contractorSignature } = getSignedChangeOrder(record, firstChangeOrder);
+  const review = findStoredReview(record, clientSignature.payload.signedContentHashes);
+  return review && { review, changeOrders, clientSignature, contractorSignature };
 }
 
 export function canCountersign({ changeOrders, contractorSignature }: SignedReview): boolean {

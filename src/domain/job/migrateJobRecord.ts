@@ -1,3 +1,4 @@
+import type { ApprovalDetails } from '../changeOrder/approvalNotes';
 import type { ChangeOrder } from '../changeOrder/changeOrder';
 import type { Photo } from '../photo/photo';
 import { assignPairNumbers } from '../photo/photoPair';
@@ -6,7 +7,8 @@ import { initializeEditClocks } from './editClocks';
 import type { Job } from './job';
 import type { JobRecord } from './jobRecord';
 
-interface Version1ChangeOrder extends Omit<ChangeOrder, 'cancellation'> {
+interface Version1ChangeOrder extends Omit<ChangeOrder, 'cancellation' | 'approvalNote'> {
+  approvalNote: ApprovalDetails | null;
   closure: { reason: string; closedAtUtc: string; utcOffsetMinutes: number } | null;
 }
 
@@ -35,7 +37,13 @@ function migrateChangeOrder({ closure, ...changeOrder }: Version1ChangeOrder): C
     cancelledAtUtc: closure.closedAtUtc,
     utcOffsetMinutes: closure.utcOffsetMinutes,
   };
-  return { ...changeOrder, cancellation };
+  const approvalNote = changeOrder.approvalNote && {
+    ...changeOrder.approvalNote,
+    contentHash: null,
+    totalMinor: changeOrder.totalMinor,
+    attachmentIds: [],
+  };
+  return { ...changeOrder, cancellation, approvalNote };
 }
 
 /** Converts a record of any released version to the current shape. No sealed payload changes. */

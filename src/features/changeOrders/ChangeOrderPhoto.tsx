@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { getPhotoUrl } from '../../common/navigation/photoUrls';
-import { StoredImage } from '../../common/photo/StoredImage';
+import { PhotoImage } from '../../common/photo/PhotoImage';
 import type { Photo } from '../../domain/photo/photo';
+import { useTranslator } from '../../ui/LocaleContext';
 import { colors, radii } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
@@ -18,15 +19,17 @@ interface ChangeOrderPhotoProps {
 
 /** A thumbnail that opens the photo viewer. */
 export function ChangeOrderPhoto({ photo, photoNumber, style }: ChangeOrderPhotoProps): ReactNode {
+  const t = useTranslator();
   return (
     <Touchable
-      accessibilityLabel={`View photo ${photoNumber}`}
+      accessibilityLabel={t('View photo {number}', { number: photoNumber })}
       onPress={() => router.navigate(getPhotoUrl(photo))}
       style={style}
     >
-      <StoredImage
-        path={photo.thumbnailFilePath}
-        accessibilityLabel={`Photo ${photoNumber}`}
+      <PhotoImage
+        photo={photo}
+        size="thumbnail"
+        accessibilityLabel={t('Photo {number}', { number: photoNumber })}
         style={styles.image}
       />
     </Touchable>

@@ -1,18 +1,14 @@
-import { buildTerms } from '../../../test/builders/buildChangeOrder';
+import { buildChangeOrder, buildTerms } from '../../../test/builders/buildChangeOrder';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { readStoredRecord } from '../../../test/scenarios/readStoredRecord';
-import type { ApprovalNote } from '../../domain/changeOrder/changeOrder';
+import { PHONE_APPROVAL } from '../../../test/scenarios/remoteApprovals';
 import type { CancelledStatus } from '../../domain/changeOrder/changeOrderTransitions';
 import { MAX_AMOUNT_MINOR } from '../../domain/limits';
-import {
-  cancelChangeOrder,
-  createChangeOrder,
-  editChangeOrder,
-  saveApprovalNote,
-} from './changeOrderThunks';
+import { updateJobRecord } from '../../store/jobRecordThunks';
+import { cancelChangeOrder, createChangeOrder, editChangeOrder } from './changeOrderThunks';
+import { saveApprovalNotes } from './remote/remoteApprovalThunks';
 
-const NOTE: ApprovalNote = { approverName: 'Dana', method: 'phone', approvedOn: '2027-03-01' };
 const THREE_HOUR_INPUT = { terms: buildTerms({ laborHours: 3 }), photoIds: [] };
 
 async function savePendingChangeOrder() {
@@ -48,6 +44,14 @@ const NON_PENDING_CHANGE_ORDERS = [
 describe('createChangeOrder', () => {
   it('does not reuse the number of a voided change order', async () => {
     const { job } = await saveCancelledChangeOrder('voided');
+
+    expect(await job.addChangeOrder()).toMatchObject({ number: 2 });
+  });
+
+  it('follows the highest number when two change orders share one', async () => {
+    const job = await saveFirstJob(createFakeServices());
+    const changeOrders = [buildChangeOrder({ number: 1 }), buildChangeOrder({ number: 1 })];
+    await job.store.dispatch(updateJobRecord(job.id, (record) => ({ ...record, changeOrders })));
 
     expect(await job.addChangeOrder()).toMatchObject({ number: 2 });
   });
@@ -99,7 +103,7 @@ describe('editChangeOrder', () => {
 
   it('removes the approval note when the terms change', async () => {
     const { job, id } = await savePendingChangeOrder();
-    await job.store.dispatch(saveApprovalNote(job.id, id, NOTE));
+    await job.store.dispatch(saveApprovalNotes(job.id, [id], PHONE_APPROVAL));
 
     await job.store.dispatch(editChangeOrder(job.id, id, THREE_HOUR_INPUT));
 
@@ -108,12 +112,12 @@ describe('editChangeOrder', () => {
 
   it('keeps the approval note when only a photo is added', async () => {
     const { job, id } = await savePendingChangeOrder();
-    await job.store.dispatch(saveApprovalNote(job.id, id, NOTE));
+    await job.store.dispatch(saveApprovalNotes(job.id, [id], PHONE_APPROVAL));
     const input = { terms: buildTerms(), photoIds: [(await job.addPhoto()).id] };
 
     await job.store.dispatch(editChangeOrder(job.id, id, input));
 
-    expect(await readFirstChangeOrder(job)).toMatchObject({ approvalNote: NOTE });
+    expect(await readFirstChangeOrder(job)).toMatchObject({ approvalNote: PHONE_APPROVAL });
   });
 
   it.each(NON_PENDING_CHANGE_ORDERS)(
@@ -128,15 +132,15 @@ describe('editChangeOrder', () => {
   );
 });
 
-describe('saveApprovalNote', () => {
+describe('saveApprovalNotes', () => {
   it('leaves the change order pending', async () => {
     const { job, id } = await savePendingChangeOrder();
 
-    await job.store.dispatch(saveApprovalNote(job.id, id, NOTE));
+    await job.store.dispatch(saveApprovalNotes(job.id, [id], PHONE_APPROVAL));
 
     expect(await readFirstChangeOrder(job)).toMatchObject({
       status: 'pending',
-      approvalNote: NOTE,
+      approvalNote: PHONE_APPROVAL,
     });
   });
 
@@ -145,7 +149,7 @@ describe('saveApprovalNote', () => {
     async ({ saveChangeOrder }) => {
       const { job, id } = await saveChangeOrder();
 
-      const save = job.store.dispatch(saveApprovalNote(job.id, id, NOTE));
+      const save = job.store.dispatch(saveApprovalNotes(job.id, [id], PHONE_APPROVAL));
 
       await expect(save).rejects.toThrow('must be pending');
     },

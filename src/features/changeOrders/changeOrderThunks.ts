@@ -1,19 +1,19 @@
-import type { ApprovalNote, ChangeOrder } from '../../domain/changeOrder/changeOrder';
+import type { ChangeOrder } from '../../domain/changeOrder/changeOrder';
 import {
   calculateCostsWithinLimit,
-  formatTotalLimitMessage,
   formatPhotoLimitMessage,
+  formatTotalLimitMessage,
 } from '../../domain/changeOrder/changeOrderLimits';
 import { listStoredPhotos } from '../../domain/changeOrder/changeOrderPhotos';
 import {
-  applyApprovalNote,
+  addChangeOrder,
   applyCancellation,
   applyEdit,
-  type ChangeOrderEdit,
   type CancelledStatus,
+  type ChangeOrderEdit,
 } from '../../domain/changeOrder/changeOrderTransitions';
 import { UserFacingError } from '../../domain/errors';
-import { getById, type JobRecord, replaceById } from '../../domain/job/jobRecord';
+import { getById, type JobRecord } from '../../domain/job/jobRecord';
 import { MAX_CHANGE_ORDER_PHOTO_COUNT } from '../../domain/limits';
 import type { Services } from '../../services/Services';
 import type { AppThunk } from '../../store/createAppStore';
@@ -49,43 +49,13 @@ export function createChangeOrder(
 ): AppThunk<Promise<ChangeOrder>> {
   return async (dispatch, _getState, { services }) => {
     const id = input.id ?? services.crypto.randomUUID();
+    const createdAt = services.clock.getCurrentTime().timeUtc;
     const savedRecord = await dispatch(
-      updateJobRecord(jobId, (record) => {
-        if (record.changeOrders.some((changeOrder) => changeOrder.id === id)) {
-          throw new UserFacingError(`Change order ${id} is already stored`, {
-            userMessage: 'This change order is already saved. Find it on the Unexpected tab.',
-          });
-        }
-        const changeOrder: ChangeOrder = {
-          ...buildEdit(services, record, input),
-          id,
-          number: record.changeOrders.length + 1,
-          status: 'pending',
-          signatureId: null,
-          contractorSignatureId: null,
-          approvalNote: null,
-          cancellation: null,
-          createdAt: services.clock.getCurrentTime().timeUtc,
-        };
-        return { ...record, changeOrders: [...record.changeOrders, changeOrder] };
-      }),
+      updateJobRecord(jobId, (record) =>
+        addChangeOrder(record, { ...buildEdit(services, record, input), id, createdAt }),
+      ),
     );
     return getById(savedRecord.changeOrders, id);
-  };
-}
-
-function updateChangeOrder(
-  jobId: string,
-  changeOrderId: string,
-  update: (changeOrder: ChangeOrder, record: JobRecord, services: Services) => ChangeOrder,
-): AppThunk {
-  return async (dispatch, _getState, { services }) => {
-    await dispatch(
-      updateJobRecord(jobId, (record) => {
-        const changeOrder = update(getById(record.changeOrders, changeOrderId), record, services);
-        return { ...record, changeOrders: replaceById(record.changeOrders, changeOrder) };
-      }),
-    );
   };
 }
 
@@ -94,20 +64,13 @@ export function editChangeOrder(
   changeOrderId: string,
   input: ChangeOrderInput,
 ): AppThunk {
-  return updateChangeOrder(jobId, changeOrderId, (changeOrder, record, services) =>
-    applyEdit(changeOrder, buildEdit(services, record, input)),
-  );
-}
-
-/** A null `approvalNote` removes the note. */
-export function saveApprovalNote(
-  jobId: string,
-  changeOrderId: string,
-  approvalNote: ApprovalNote | null,
-): AppThunk {
-  return updateChangeOrder(jobId, changeOrderId, (changeOrder) =>
-    applyApprovalNote(changeOrder, approvalNote),
-  );
+  return async (dispatch, _getState, { services }) => {
+    await dispatch(
+      updateJobRecord(jobId, (record) =>
+        applyEdit(record, changeOrderId, buildEdit(services, record, input)),
+      ),
+    );
+  };
 }
 
 /** Declines or voids a change order. `reason` may be empty only for a decline. */
@@ -117,12 +80,13 @@ export function cancelChangeOrder(
   status: CancelledStatus,
   reason: string,
 ): AppThunk {
-  return updateChangeOrder(jobId, changeOrderId, (changeOrder, _record, { clock }) => {
-    const { timeUtc, utcOffsetMinutes } = clock.getCurrentTime();
-    return applyCancellation(changeOrder, status, {
-      reason,
-      cancelledAtUtc: timeUtc,
-      utcOffsetMinutes,
-    });
-  });
+  return async (dispatch, _getState, { services }) => {
+    const { timeUtc: cancelledAtUtc, utcOffsetMinutes } = services.clock.getCurrentTime();
+    const cancellation = { reason, cancelledAtUtc, utcOffsetMinutes };
+    await dispatch(
+      updateJobRecord(jobId, (record) =>
+        applyCancellation(record, changeOrderId, status, cancellation),
+      ),
+    );
+  };
 }

@@ -6,6 +6,7 @@ import { formatByteCount } from '../../domain/text/byteCountText';
 import { Button } from '../../ui/Button';
 import { DetailList } from '../../ui/DetailList';
 import { EmptyState } from '../../ui/EmptyState';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -14,13 +15,15 @@ import { estimateArchiveByteCount } from './archive/archiveFiles';
 import { EvidenceHeader } from './EvidenceHeader';
 
 export function ContentsStep({ onCreate }: { onCreate: () => void }): ReactNode {
+  const t = useTranslator();
   const record = useJobRecord();
   const counts = [
-    { label: 'Original photos', count: record.photos.length },
-    { label: 'Readings', count: record.readings.length },
-    { label: 'Change orders', count: record.changeOrders.length },
-    { label: 'Signatures', count: record.signatures.length },
-    { label: 'Certificates', count: record.certificates.length },
+    { label: t('Original photos'), count: record.photos.length },
+    { label: t('Readings'), count: record.readings.length },
+    { label: t('Change orders'), count: record.changeOrders.length },
+    { label: t('Signatures'), count: record.signatures.length },
+    { label: t('Signed pages and screenshots'), count: record.attachments.length },
+    { label: t('Certificates'), count: record.certificates.length },
   ];
 
   if (counts.every(({ count }) => count === 0)) {
@@ -28,8 +31,8 @@ export function ContentsStep({ onCreate }: { onCreate: () => void }): ReactNode 
       <Screen header={<EvidenceHeader />}>
         <EmptyState
           icon={FileArchive}
-          title="Nothing to export yet"
-          message="Go back to the job and add a photo, a reading or an unexpected item."
+          title={t('Nothing to export yet')}
+          message={t('Go back to the job and add a photo, a reading or an unexpected item.')}
         />
       </Screen>
     );
@@ -37,26 +40,32 @@ export function ContentsStep({ onCreate }: { onCreate: () => void }): ReactNode 
   return (
     <Screen
       header={<EvidenceHeader />}
-      footer={<Button variant="primary" icon={FileArchive} label="Create ZIP" onPress={onCreate} />}
+      footer={
+        <Button variant="primary" icon={FileArchive} label={t('Create ZIP')} onPress={onCreate} />
+      }
     >
       <Text>
-        One ZIP file that a lawyer or adjuster can check without this app. Your private notes are
-        left out.
+        {t(
+          'One ZIP file that a lawyer or adjuster can check without this app. Your private notes are left out.',
+        )}
       </Text>
       <Notice
         tone="warning"
-        title="It is not encrypted"
-        message="Anyone who gets it can see the photos, locations, prices and signatures."
+        title={t('It is not encrypted')}
+        message={t('Anyone who gets it can see the photos, locations, prices and signatures.')}
       />
-      <Section title="What it holds">
+      <Section title={t('What it holds')}>
         <DetailList
           details={[
             ...counts.map(({ label, count }) => ({ label, value: String(count) })),
-            { label: 'Size', value: `About ${formatByteCount(estimateArchiveByteCount(record))}` },
+            {
+              label: t('Size'),
+              value: t('About {size}', { size: formatByteCount(estimateArchiveByteCount(record)) }),
+            },
           ]}
         />
       </Section>
-      <Text color="textSecondary">It also has the seals and the steps to check them.</Text>
+      <Text color="textSecondary">{t('It also has the seals and the steps to check them.')}</Text>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { useTranslator } from '../../ui/LocaleContext';
 import { ErrorNotice, Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useAnnouncement } from '../../ui/useAnnouncement';
@@ -13,27 +14,29 @@ import type { EvidenceZip } from './evidenceThunks';
 import { useZipDelivery } from './useZipDelivery';
 import { ZipSummary } from './ZipSummary';
 
-const SAVED_MESSAGE = 'Saved to the folder you chose.';
-
 interface DeliveryStepProps {
   initialZip: EvidenceZip;
   onRestart: () => void;
 }
 
 export function DeliveryStep({ initialZip, onRestart }: DeliveryStepProps): ReactNode {
+  const t = useTranslator();
   const { zip, deliverZip, pendingMethod, isSaved, errorMessage } = useZipDelivery(initialZip);
-  useAnnouncement(isSaved ? SAVED_MESSAGE : undefined);
+  const savedMessage = t('Saved to the folder you chose.');
+  useAnnouncement(isSaved ? savedMessage : undefined);
 
   if (!zip) {
     return (
       <Screen
         header={<EvidenceHeader />}
-        footer={<Button variant="primary" label="Start again" onPress={onRestart} />}
+        footer={<Button variant="primary" label={t('Start again')} onPress={onRestart} />}
       >
         <EmptyState
           icon={FileArchive}
-          title="This ZIP has expired"
-          message="The app deletes it after a few minutes, because it is not encrypted. The job is not affected."
+          title={t('This ZIP has expired')}
+          message={t(
+            'The app deletes it after a few minutes, because it is not encrypted. The job is not affected.',
+          )}
         />
       </Screen>
     );
@@ -42,17 +45,17 @@ export function DeliveryStep({ initialZip, onRestart }: DeliveryStepProps): Reac
   const footer = (
     <>
       <ErrorNotice message={errorMessage} />
-      {isSaved && <Notice tone="success" message={SAVED_MESSAGE} />}
+      {isSaved && <Notice tone="success" message={savedMessage} />}
       <Button
         variant="primary"
         icon={Share2}
-        label="Share"
+        label={t('Share')}
         isPending={pendingMethod === 'share'}
         onPress={() => deliverZip('share')}
       />
       <Button
         icon={FolderDown}
-        label="Save to a folder"
+        label={t('Save to a folder')}
         isPending={pendingMethod === 'save'}
         onPress={() => deliverZip('save')}
       />

@@ -9,17 +9,17 @@ import { getUserMessage } from '../../domain/errors';
 import { useAppDispatch } from '../../store/hooks';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { DeliveryStep } from './DeliveryStep';
 import { EvidenceHeader } from './EvidenceHeader';
 import { exportEvidence } from './evidenceThunks';
 
-const FAILURE_MESSAGE = 'Check that the phone has free storage, then try again.';
-
 /** Starts the export when it mounts, and cancels it when it unmounts. */
 export function ExportStep({ onClose }: { onClose: () => void }): ReactNode {
   const dispatch = useAppDispatch();
+  const t = useTranslator();
   const jobId = useJobRecord().job.id;
   const { fraction, createMonitor } = useTaskMonitor();
   const zip = useAsyncValue(
@@ -34,24 +34,24 @@ export function ExportStep({ onClose }: { onClose: () => void }): ReactNode {
     return (
       <Screen
         header={<EvidenceHeader />}
-        footer={<Button variant="primary" label="Try again" onPress={zip.retryLoad} />}
+        footer={<Button variant="primary" label={t('Try again')} onPress={zip.retryLoad} />}
       >
         <Notice
           tone="danger"
-          title="The ZIP could not be created"
-          message={getUserMessage(zip.error, FAILURE_MESSAGE)}
+          title={t('The ZIP could not be created')}
+          message={getUserMessage(zip.error, t('The job is not affected. Try again.'))}
         />
       </Screen>
     );
   }
   return (
-    <Screen header={<EvidenceHeader />} footer={<Button label="Cancel" onPress={onClose} />}>
+    <Screen header={<EvidenceHeader />} footer={<Button label={t('Cancel')} onPress={onClose} />}>
       <EmptyState
         icon={FileArchive}
-        title="Keep this screen open"
-        message="A job with hundreds of photos takes a few minutes."
+        title={t('Keep this screen open')}
+        message={t('A job with hundreds of photos takes a few minutes.')}
       />
-      <TaskProgressBar label="Creating the ZIP" fraction={fraction} />
+      <TaskProgressBar label={t('Creating the ZIP')} fraction={fraction} />
     </Screen>
   );
 }

@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 
 import { formatByteCount } from '../../domain/text/byteCountText';
-import { formatCount } from '../../domain/text/countText';
 import { Card } from '../../ui/Card';
 import { DetailList } from '../../ui/DetailList';
 import { List } from '../../ui/List';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { FAULT_DESCRIPTIONS } from './archive/FileFault';
 import type { EvidenceZip } from './evidenceThunks';
 
-const TITLE = 'The ZIP is ready';
-
 export function ZipSummary({ zip }: { zip: EvidenceZip }): ReactNode {
+  const t = useTranslator();
   const { fileName, byteCount, faults } = zip;
-  useAnnouncement(TITLE);
+  const title = t('The ZIP is ready');
+  useAnnouncement(title);
   return (
     <List
       items={faults}
@@ -23,30 +23,35 @@ export function ZipSummary({ zip }: { zip: EvidenceZip }): ReactNode {
       renderItem={({ path, reason }) => (
         <Card>
           <Text variant="code">{path}</Text>
-          <Text color="danger">{FAULT_DESCRIPTIONS[reason]}</Text>
+          <Text color="danger">{t(FAULT_DESCRIPTIONS[reason])}</Text>
         </Card>
       )}
       header={
         <>
           <Text role="heading" variant="title">
-            {TITLE}
+            {title}
           </Text>
           {faults.length > 0 && (
             <Notice
               tone="danger"
-              title={formatCount(faults.length, 'damaged file')}
-              message="Everything else was exported. Damaged files are listed below and in the ZIP. Restoring a backup may repair them."
+              title={t('{count, plural, one {# damaged file} other {# damaged files}}', {
+                count: faults.length,
+              })}
+              message={t(
+                'Everything else was exported. Damaged files are listed below and in the ZIP. Restoring a backup may repair them.',
+              )}
             />
           )}
           <DetailList
             details={[
-              { label: 'File', value: fileName },
-              { label: 'Size', value: formatByteCount(byteCount) },
+              { label: t('File'), value: fileName },
+              { label: t('Size'), value: formatByteCount(byteCount) },
             ]}
           />
           <Text color="textSecondary">
-            It is not encrypted, so the app deletes its copy after a few minutes, or when you next
-            open the app. Share or save it now.
+            {t(
+              'It is not encrypted, so the app deletes its copy after a few minutes, or when you next open the app. Share or save it now.',
+            )}
           </Text>
         </>
       }

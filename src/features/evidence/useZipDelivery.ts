@@ -1,13 +1,17 @@
 import { useState } from 'react';
 
 import { useAsyncAction } from '../../common/async/useAsyncAction';
+import { defineMessage } from '../../domain/text/translation';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
+import { useTranslator } from '../../ui/LocaleContext';
 import { type EvidenceZip, renewEvidenceZip } from './evidenceThunks';
 
 const FAILURE_MESSAGES = {
-  share: 'The ZIP could not be shared. Try again, or save it to a folder.',
-  save: 'The ZIP was not saved. That folder may be full or already have this file. Choose another one.',
+  share: defineMessage('The ZIP could not be shared. Try again, or save it to a folder.'),
+  save: defineMessage(
+    'The ZIP was not saved. That folder may be full or already have this file. Choose another one.',
+  ),
 };
 
 type DeliveryMethod = keyof typeof FAILURE_MESSAGES;
@@ -25,6 +29,7 @@ interface ZipDelivery {
 /** Shares or saves a ZIP, one at a time, because each may move the file. */
 export function useZipDelivery(initialZip: EvidenceZip): ZipDelivery {
   const dispatch = useAppDispatch();
+  const t = useTranslator();
   const { sharing, filePicker } = useServices();
   const [zip, setZip] = useState<EvidenceZip | null>(initialZip);
   const [lastMethod, setLastMethod] = useState<DeliveryMethod>('share');
@@ -45,6 +50,6 @@ export function useZipDelivery(initialZip: EvidenceZip): ZipDelivery {
     deliverZip: runAction,
     pendingMethod: isPending ? lastMethod : null,
     isSaved,
-    errorMessage: errorMessage === null ? null : FAILURE_MESSAGES[lastMethod],
+    errorMessage: errorMessage === null ? null : t(FAILURE_MESSAGES[lastMethod]),
   };
 }

@@ -1,7 +1,8 @@
-import { PHOTO_WEIGHTS } from '../../common/printing/PrintableDocument';
+import { PHOTO_WEIGHTS, type WeightedPhoto } from '../../common/printing/PrintableDocument';
 import { createDocumentMessage } from '../../common/sharing/documentMessage';
 import type { Report } from '../../common/sharing/Report';
 import { renderJobReportHtml } from '../../documents/jobReportHtml';
+import { listReportedAttachments } from '../../domain/approval/reportedAttachments';
 import { listPriceTotals } from '../../domain/certificate/certificateTotals';
 import { formatJobNumber } from '../../domain/certificate/certificateVersions';
 import { sumAuthorizedMinor } from '../../domain/changeOrder/changeOrderCosts';
@@ -11,6 +12,15 @@ import type { Business } from '../../domain/profile/profile';
 import { getTranslator } from '../../domain/text/translation';
 import { getLocalDate } from '../../domain/time';
 import type { CurrentTime } from '../../services/system';
+
+function listAttachedImages(record: JobRecord): WeightedPhoto[] {
+  return listReportedAttachments(record)
+    .filter(({ attachment }) => attachment.payload.mimeType === 'image/jpeg')
+    .map(({ attachment: { id, filePath } }) => ({
+      photo: { id, filePath, displayFilePath: filePath, thumbnailFilePath: filePath },
+      weight: PHOTO_WEIGHTS.attachment,
+    }));
+}
 
 export function createJobReport(
   record: JobRecord,
@@ -33,7 +43,10 @@ export function createJobReport(
         totalMinor: sumAuthorizedMinor(record.changeOrders),
       }),
     },
-    photos: record.photos.map((photo) => ({ photo, weight: PHOTO_WEIGHTS.jobReport })),
+    photos: [
+      ...record.photos.map((photo) => ({ photo, weight: PHOTO_WEIGHTS.jobReport })),
+      ...listAttachedImages(record),
+    ],
     readings: record.readings,
     renderHtml: (options) => renderJobReportHtml(reportDocument, options),
     message: createDocumentMessage({

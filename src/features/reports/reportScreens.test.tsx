@@ -47,8 +47,9 @@ describe('sending change orders', () => {
     await screen.findByText(/^Check your messages/);
 
     expect(services.sharing.textComposer.composeMessage.mock.lastCall?.[0].body).toBe(
-      'Please review change order 2, attached for your approval. ' +
-        'Your signed copy of change order 1 is attached.\n\nRidgeline Roofing',
+      'Please review change order 2 (+$207.50), attached for your approval. ' +
+        'You can sign it and send back a photo of the signed page. ' +
+        'Your signed copy of change order 1 (+$207.50) is attached.\n\nRidgeline Roofing',
     );
   });
 

@@ -8,6 +8,7 @@ import { type ReactNode, useState } from 'react';
 import { BackupSection } from '../../common/backup/BackupSection';
 import { navigateBack } from '../../common/navigation/routes';
 import { DeleteAllDataDialog } from '../../common/profile/DeleteAllDataDialog';
+import { SavedSignatureSection } from '../../common/signaturePad/SavedSignatureSection';
 import { formatMoney } from '../../domain/money/money';
 import { PAPER_SIZE_LABELS } from '../../domain/pdf/paperSize';
 import type { Profile } from '../../domain/profile/profile';
@@ -68,6 +69,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => router.navigate('/settings/preferences')}
         />
       </Section>
+      <SavedSignatureSection />
       <BackupSection />
       <AppSection />
       <Section title={t('Your key fingerprint')} gap="sm">

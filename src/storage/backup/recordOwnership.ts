@@ -8,11 +8,12 @@ function listJobIds({
   signatures,
   signedContents,
   certificates,
+  attachments,
 }: JobRecord): string[] {
   return [
     job.id,
     ...photos.map(({ stamp }) => stamp.jobId),
-    ...signatures.map(({ payload }) => payload.jobId),
+    ...[...signatures, ...attachments].map(({ payload }) => payload.jobId),
     ...Object.values(signedContents).map((content) =>
       content.type === 'changeOrder' ? content.jobId : content.job.id,
     ),

@@ -88,7 +88,7 @@ export class JobSteps {
     await this.pressButton('Sign');
     await drawSignature(this.page);
     await this.pressButton('Accept');
-    await this.pressButton('Done');
+    await this.phone.getByRole('button', { name: 'Done' }).click({ delay: 900 });
   }
 
   async openAfterCamera() {

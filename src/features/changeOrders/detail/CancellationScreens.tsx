@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { object } from 'yup';
-
 import { FormTextField } from '../../../common/forms/FormFields';
 import { FormScreen } from '../../../common/forms/FormScreen';
 import { createTextSchema } from '../../../common/forms/textSchemas';
@@ -12,7 +11,10 @@ import {
   VOID_REASON_MESSAGE,
 } from '../../../domain/changeOrder/changeOrderTransitions';
 import { MAX_TEXT_LENGTHS } from '../../../domain/limits';
+import { translateMessage } from '../../../domain/text/appTranslation';
+import { defineMessage } from '../../../domain/text/translation';
 import { useAppDispatch } from '../../../store/hooks';
+import { useTranslator } from '../../../ui/LocaleContext';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 import { cancelChangeOrder } from '../changeOrderThunks';
@@ -20,16 +22,18 @@ import { type ChangeOrderProps, withChangeOrder } from '../withChangeOrder';
 
 const reasonSchema = createTextSchema(MAX_TEXT_LENGTHS.reason);
 
-const CLOSURE_FORMS = {
+const CANCELLATION_FORMS = {
   declined: {
-    verb: 'Decline',
-    reasonLabel: 'Reason (optional)',
+    title: defineMessage('Decline change order {number}'),
+    saveLabel: defineMessage('Decline change order'),
+    reasonLabel: defineMessage('Reason (optional)'),
     schema: object({ reason: reasonSchema }),
   },
   voided: {
-    verb: 'Void',
-    reasonLabel: 'Reason',
-    schema: object({ reason: reasonSchema.required(VOID_REASON_MESSAGE) }),
+    title: defineMessage('Void change order {number}'),
+    saveLabel: defineMessage('Void change order'),
+    reasonLabel: defineMessage('Reason'),
+    schema: object({ reason: reasonSchema.required(() => translateMessage(VOID_REASON_MESSAGE)) }),
   },
 };
 
@@ -39,31 +43,41 @@ interface CancellationFormProps extends ChangeOrderProps {
 
 function CancellationForm({ changeOrder, status }: CancellationFormProps): ReactNode {
   const dispatch = useAppDispatch();
+  const t = useTranslator();
   const { job } = useJobRecord();
   const formatAmount = useAmountFormatter();
-  const { verb, reasonLabel, schema } = CLOSURE_FORMS[status];
+  const { title, saveLabel, reasonLabel, schema } = CANCELLATION_FORMS[status];
   const form = useSchemaForm(schema, { reason: '' });
+  const { id, number, terms, totalMinor, signatureId } = changeOrder;
 
   return (
     <FormScreen
-      title={`${verb} change order ${changeOrder.number}`}
+      title={t(title, { number })}
       form={form}
-      saveLabel={`${verb} change order`}
-      onSave={({ reason }) => dispatch(cancelChangeOrder(job.id, changeOrder.id, status, reason))}
+      saveLabel={t(saveLabel)}
+      onSave={({ reason }) => dispatch(cancelChangeOrder(job.id, id, status, reason))}
     >
       <Text variant="bodyStrong" numberOfLines={3}>
-        {changeOrder.terms.description}
+        {terms.description}
       </Text>
       <Notice
         tone="warning"
-        title="This cannot be undone"
-        message={`It stays on record, and its ${formatAmount(changeOrder.totalMinor)} is left out of the total.`}
+        title={t('This cannot be undone')}
+        message={t('It stays on record, and its {amount} is left out of the total.', {
+          amount: formatAmount(totalMinor),
+        })}
       />
+      <Text>
+        {signatureId === null
+          ? t('Anyone who gets the job report or the evidence ZIP can read the reason.')
+          : t(
+              'Your client will read the reason. It prints on the void notice, and on the copy of anything signed together with it. It is also in the job report and the evidence ZIP.',
+            )}
+      </Text>
       <FormTextField
         control={form.control}
         name="reason"
-        label={reasonLabel}
-        hint="It prints on the job report."
+        label={t(reasonLabel)}
         content="paragraph"
       />
     </FormScreen>

@@ -9,16 +9,20 @@ import {
   getSignUrl,
 } from '../../../common/navigation/changeOrderUrls';
 import { Button } from '../../../ui/Button';
+import { useTranslator } from '../../../ui/LocaleContext';
 import { Row } from '../../../ui/Stacks';
 import type { ChangeOrderProps } from '../withChangeOrder';
 
-export function ChangeOrderFooter({ changeOrder: { id, status } }: ChangeOrderProps): ReactNode {
+export function ChangeOrderFooter({
+  changeOrder: { id, status, signatureId },
+}: ChangeOrderProps): ReactNode {
+  const t = useTranslator();
   const { job } = useJobRecord();
   return (
     <Row canWrap>
       <Button
         icon={Copy}
-        label="Duplicate"
+        label={t('Duplicate')}
         canGrow
         // The form and the new change order each replace their predecessor, so the stack does not grow.
         onPress={() => router.replace(getChangeOrderUrl(job.id, id, 'duplicate'))}
@@ -26,15 +30,15 @@ export function ChangeOrderFooter({ changeOrder: { id, status } }: ChangeOrderPr
       {status === 'pending' && (
         <Button
           variant="primary"
-          label="Get signature"
+          label={t('Get signature')}
           canGrow
           onPress={() => router.navigate(getSignUrl(job.id, [id]))}
         />
       )}
-      {status === 'authorized' && (
+      {signatureId !== null && (
         <Button
           variant="primary"
-          label="Send copy"
+          label={status === 'voided' ? t('Send void notice') : t('Send copy')}
           canGrow
           onPress={() => router.navigate(getSendUrl(job.id, [id]))}
         />

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
+import { findPreviewHtml } from '../../../../test/flows/certificates';
 import { openChangeOrder } from '../../../../test/flows/changeOrders';
 import { renderApp } from '../../../../test/renderApp';
 import { saveFirstJob } from '../../../../test/scenarios/JobScenario';
@@ -77,7 +78,7 @@ it('shows when a change order was declined', async () => {
   await pressButton('Decline');
   await pressButton('Decline change order');
 
-  expect(await screen.findByText('Declined Mar 1, 2027, 10:00 AM')).toBeOnTheScreen();
+  expect(await screen.findByText('Declined on Mar 1, 2027, 10:00 AM')).toBeOnTheScreen();
 });
 
 it('asks for a reason before voiding', async () => {
@@ -100,6 +101,25 @@ it('still shows the signature of a voided change order', async () => {
   await screen.findByText('Counted twice');
 
   expect(screen.getByRole('img', { name: 'Signature of Dana Whitfield' })).toBeOnTheScreen();
+});
+
+it('warns that the client will read the reason for voiding a signed change order', async () => {
+  await openChangeOrder(await saveJobWithSignedChangeOrder());
+
+  await pressButton('Void');
+
+  expect(await screen.findByText(/^Your client will read the reason\./)).toBeOnTheScreen();
+});
+
+it('offers to send a void notice', async () => {
+  await openChangeOrder(await saveJobWithSignedChangeOrder());
+  await pressButton('Void');
+  await enterText('Reason', 'Counted twice');
+  await pressButton('Void change order');
+
+  await pressButton('Send void notice');
+
+  expect(await findPreviewHtml()).toContain('Void notice.');
 });
 
 it('offers no Edit for a signed change order', async () => {

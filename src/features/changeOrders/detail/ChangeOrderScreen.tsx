@@ -7,22 +7,25 @@ import { getChangeOrderUrl } from '../../../common/navigation/changeOrderUrls';
 import { navigateBack } from '../../../common/navigation/routes';
 import { Header } from '../../../ui/Header';
 import { IconButton } from '../../../ui/IconButton';
+import { useTranslator } from '../../../ui/LocaleContext';
 import { Screen } from '../../../ui/Screen';
 import { type ChangeOrderProps, withChangeOrder } from '../withChangeOrder';
 import { ChangeOrderActions } from './ChangeOrderActions';
 import { ChangeOrderDetails } from './ChangeOrderDetails';
 import { ChangeOrderFooter } from './ChangeOrderFooter';
 import { ChangeOrderStatusNotice } from './ChangeOrderStatusNotice';
+import { DeliveryHistory } from './DeliveryHistory';
 import { UnsavedEdits } from './UnsavedEdits';
 
 function LoadedChangeOrderScreen({ changeOrder }: ChangeOrderProps): ReactNode {
+  const t = useTranslator();
   const { job } = useJobRecord();
   const isPending = changeOrder.status === 'pending';
   const editButton = (
     <IconButton
       icon={Pencil}
       color="textOnDark"
-      accessibilityLabel="Edit"
+      accessibilityLabel={t('Edit')}
       onPress={() => router.navigate(getChangeOrderUrl(job.id, changeOrder.id, 'edit'))}
     />
   );
@@ -31,7 +34,7 @@ function LoadedChangeOrderScreen({ changeOrder }: ChangeOrderProps): ReactNode {
     <Screen
       header={
         <Header
-          title={`Change order ${changeOrder.number}`}
+          title={t('Change order {number}', { number: changeOrder.number })}
           subtitle={job.clientName}
           onBack={navigateBack}
           actions={isPending && editButton}
@@ -42,6 +45,7 @@ function LoadedChangeOrderScreen({ changeOrder }: ChangeOrderProps): ReactNode {
       <ChangeOrderStatusNotice changeOrder={changeOrder} />
       {isPending && <UnsavedEdits changeOrder={changeOrder} />}
       <ChangeOrderDetails changeOrder={changeOrder} />
+      <DeliveryHistory changeOrder={changeOrder} />
       <ChangeOrderActions changeOrder={changeOrder} />
     </Screen>
   );

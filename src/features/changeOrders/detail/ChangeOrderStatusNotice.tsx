@@ -1,55 +1,87 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-
+import { AttachmentList } from '../../../common/attachment/AttachmentList';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
+import { getSendUrl } from '../../../common/navigation/changeOrderUrls';
 import {
-  APPROVAL_METHOD_LABELS,
-  type ApprovalNote,
-  CHANGE_ORDER_STATUS_LABELS,
-} from '../../../domain/changeOrder/changeOrder';
-import { formatDate, formatLocalTime } from '../../../domain/time';
-import { useLocale } from '../../../ui/LocaleContext';
+  formatApprovalNote,
+  formatCancellationTime,
+} from '../../../domain/changeOrder/approvalText';
+import { filterByIds } from '../../../domain/changeOrder/changeOrder';
+import { findLastSentVersion, isEditedSince } from '../../../domain/changeOrder/sentContent';
+import { Button } from '../../../ui/Button';
+import { useLocale, useTranslator } from '../../../ui/LocaleContext';
 import { Notice } from '../../../ui/Notice';
-import { Column, Row } from '../../../ui/Stacks';
+import { Row } from '../../../ui/Stacks';
 import { ChangeOrderAmount } from '../ChangeOrderAmount';
-import { ChangeOrderStatusChip } from '../ChangeOrderStatusChip';
+import { ChangeOrderChips } from '../ChangeOrderChips';
+import { listChangeOrderTags } from '../changeOrderTags';
 import type { ChangeOrderProps } from '../withChangeOrder';
 import { RemoveNoteButton } from './RemoveNoteButton';
-
-function formatApproval(
-  { approverName, method, approvedOn }: ApprovalNote,
-  locale: string,
-): string {
-  const methodText = APPROVAL_METHOD_LABELS[method].toLowerCase();
-  return `${approverName} approved by ${methodText} on ${formatDate(approvedOn, locale)}.`;
+function ApprovalNotice({ changeOrder }: ChangeOrderProps): ReactNode {
+  const t = useTranslator();
+  const record = useJobRecord();
+  const noteText = formatApprovalNote(record, changeOrder, useLocale());
+  if (noteText === null) return null;
+  return (
+    <Notice tone="info" title={t('Approval noted')} message={noteText}>
+      <AttachmentList
+        attachments={filterByIds(record.attachments, changeOrder.approvalNote?.attachmentIds ?? [])}
+      />
+      {changeOrder.status === 'pending' && <RemoveNoteButton changeOrder={changeOrder} />}
+    </Notice>
+  );
 }
 
-/** The amount and status of a change order, with its cancellation and approval note. */
+function EditedSinceSentNotice({ changeOrder }: ChangeOrderProps): ReactNode {
+  const t = useTranslator();
+  const record = useJobRecord();
+  const formatAmount = useAmountFormatter();
+  const sentContent = findLastSentVersion(record, changeOrder.id)?.content;
+  if (!sentContent || !isEditedSince(changeOrder, sentContent)) return null;
+  const sentMinor = sentContent.costs.totalMinor;
+  return (
+    <Notice
+      tone="warning"
+      title={
+        sentMinor === changeOrder.totalMinor
+          ? t('The client has an earlier version')
+          : t('The client has the earlier price')
+      }
+      message={t('You sent this at {amount} and edited it afterward.', {
+        amount: formatAmount(sentMinor),
+      })}
+    >
+      <Button
+        label={t('Send it again')}
+        onPress={() => router.navigate(getSendUrl(record.job.id, [changeOrder.id]))}
+      />
+    </Notice>
+  );
+}
+
+/** The amount and status of a change order, with whatever qualifies that status. */
 export function ChangeOrderStatusNotice({ changeOrder }: ChangeOrderProps): ReactNode {
+  const t = useTranslator();
   const locale = useLocale();
-  const { status, cancellation, approvalNote } = changeOrder;
+  const tags = listChangeOrderTags(useJobRecord(), changeOrder, locale);
+  const { status, cancellation } = changeOrder;
   return (
     <>
       <Row canWrap isJustified>
         <ChangeOrderAmount changeOrder={changeOrder} variant="display" />
-        <Column>
-          <ChangeOrderStatusChip status={status} />
-        </Column>
+        <ChangeOrderChips status={status} tags={tags} />
       </Row>
       {cancellation && (
         <Notice
           tone="neutral"
-          title={`${CHANGE_ORDER_STATUS_LABELS[status]} ${formatLocalTime(cancellation.cancelledAtUtc, cancellation.utcOffsetMinutes, locale)}`}
-          message={cancellation.reason || 'No reason was given.'}
+          title={formatCancellationTime(status, cancellation, locale)}
+          message={cancellation.reason || t('No reason was given.')}
         />
       )}
-      {approvalNote && (
-        <Notice
-          tone="info"
-          title="Approval noted"
-          message={`${formatApproval(approvalNote, locale)} This note is not a signature.`}
-        >
-          {status === 'pending' && <RemoveNoteButton changeOrder={changeOrder} />}
-        </Notice>
-      )}
+      {status === 'pending' && <EditedSinceSentNotice changeOrder={changeOrder} />}
+      <ApprovalNotice changeOrder={changeOrder} />
     </>
   );
 }

@@ -4,13 +4,14 @@ import { StyleSheet } from 'react-native';
 import { AmountTable } from '../../../common/job/AmountTable';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import type { ChangeOrderContent } from '../../../domain/changeOrder/changeOrderContent';
-import { listStoredPhotos } from '../../../domain/changeOrder/changeOrderPhotos';
 import {
   buildPriceTable,
   formatPaymentEffect,
   formatScheduleEffect,
 } from '../../../domain/changeOrder/changeOrderText';
-import { useLocale } from '../../../ui/LocaleContext';
+import { getById } from '../../../domain/job/jobRecord';
+import { applyPhotoSnapshot } from '../../../domain/photo/photo';
+import { useLocale, useTranslator } from '../../../ui/LocaleContext';
 import { Section } from '../../../ui/Section';
 import { Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
@@ -20,11 +21,13 @@ const PHOTO_HEIGHT = 160;
 
 /** The photos, scope, price and effects of a change order. */
 export function ChangeOrderTermsView({ content }: { content: ChangeOrderContent }): ReactNode {
+  const t = useTranslator();
   const record = useJobRecord();
   const locale = useLocale();
   const { terms } = content;
-  const photoIds = content.photos.map(({ stamp }) => stamp.photoId);
-  const photos = listStoredPhotos(record, photoIds);
+  const photos = content.photos.map((snapshot) =>
+    applyPhotoSnapshot(getById(record.photos, snapshot.stamp.photoId), snapshot),
+  );
   const { costRows, totalRow } = buildPriceTable(content, locale);
 
   return (
@@ -42,10 +45,10 @@ export function ChangeOrderTermsView({ content }: { content: ChangeOrderContent 
         </Row>
       )}
       <Text>{terms.description}</Text>
-      <Section title="Price" gap="sm">
+      <Section title={t('Price')} gap="sm">
         <AmountTable rows={[...costRows, totalRow]} />
       </Section>
-      <Section title="Schedule and payments" gap="sm">
+      <Section title={t('Schedule and payments')} gap="sm">
         <Text>{formatScheduleEffect(terms.scheduleChangeDays, locale)}</Text>
         <Text>{formatPaymentEffect(terms.paymentChange, locale)}</Text>
       </Section>

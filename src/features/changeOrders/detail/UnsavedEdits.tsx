@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useDraftPreview } from '../../../common/drafts/useDraftPreview';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { getChangeOrderUrl } from '../../../common/navigation/changeOrderUrls';
+import { useTranslator } from '../../../ui/LocaleContext';
 import { Notice } from '../../../ui/Notice';
 import { ChangeOrderDraftCard } from '../ChangeOrderDraftCard';
 import { getEditDraftId } from '../changeOrderDrafts';
@@ -12,17 +13,18 @@ import type { ChangeOrderProps } from '../withChangeOrder';
 
 /** The draft of edits to a pending change order, if it has one. */
 export function UnsavedEdits({ changeOrder }: ChangeOrderProps): ReactNode {
+  const t = useTranslator();
   const { job } = useJobRecord();
   const draftId = getEditDraftId(job.id, changeOrder.id);
   const { values, hasReadFailed, reloadDraft } = useDraftPreview<ChangeOrderFormInput>(draftId);
 
   if (hasReadFailed) {
-    return <Notice tone="danger" message="Drafts could not be read. Tap Edit to retry." />;
+    return <Notice tone="danger" message={t('Drafts could not be read. Tap Edit to retry.')} />;
   }
   if (!values) return null;
   return (
     <ChangeOrderDraftCard
-      title="Unsaved edits"
+      title={t('Unsaved edits')}
       draftId={draftId}
       draft={values}
       onResume={() => router.navigate(getChangeOrderUrl(job.id, changeOrder.id, 'edit'))}

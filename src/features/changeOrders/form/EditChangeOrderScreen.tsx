@@ -5,9 +5,9 @@ import { useStoredDraft } from '../../../common/drafts/useStoredDraft';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { useAppDispatch } from '../../../store/hooks';
 import { useLocale } from '../../../ui/LocaleContext';
-import { Notice } from '../../../ui/Notice';
 import { getEditDraftId } from '../changeOrderDrafts';
 import { editChangeOrder } from '../changeOrderThunks';
+import { EditNotice } from '../EditNotice';
 import { type ChangeOrderProps, withChangeOrder } from '../withChangeOrder';
 import { ChangeOrderForm } from './ChangeOrderForm';
 import { type ChangeOrderFormInput, convertChangeOrderToInput } from './changeOrderFormInput';
@@ -27,14 +27,7 @@ function EditChangeOrder({ changeOrder }: ChangeOrderProps): ReactNode {
       subtitle={load.value ? 'Continuing your draft' : undefined}
       draftId={draftId}
       initialInput={load.value ?? convertChangeOrderToInput(changeOrder, job.currency, locale)}
-      notice={
-        changeOrder.approvalNote && (
-          <Notice
-            tone="warning"
-            message="The noted approval is for these terms. Changing them removes the note."
-          />
-        )
-      }
+      notice={<EditNotice changeOrder={changeOrder} />}
       onSave={(id, input) => dispatch(editChangeOrder(job.id, id, input))}
     />
   );

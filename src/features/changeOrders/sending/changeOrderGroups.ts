@@ -1,7 +1,11 @@
 import { compact } from 'es-toolkit';
 
 import type { ChangeOrderGroup } from '../../../documents/documentInputs';
-import { type ChangeOrder, filterByStatus } from '../../../domain/changeOrder/changeOrder';
+import {
+  type ChangeOrder,
+  filterByIds,
+  filterByStatus,
+} from '../../../domain/changeOrder/changeOrder';
 import { buildChangeOrderReview } from '../../../domain/changeOrder/changeOrderReview';
 import { getSignedChangeOrder } from '../../../domain/changeOrder/signedChangeOrder';
 import { getById, type JobRecord } from '../../../domain/job/jobRecord';
@@ -36,7 +40,7 @@ export function listChangeOrderGroups(
   profile: Profile,
   keyFingerprint: string,
 ): ChangeOrderGroup[] {
-  const selectedChangeOrders = record.changeOrders.filter(({ id }) => changeOrderIds.includes(id));
+  const selectedChangeOrders = filterByIds(record.changeOrders, changeOrderIds);
   const signatureIds = compact(selectedChangeOrders.map(({ signatureId }) => signatureId));
   // A signature's totals include its voided change orders, so a copy must always show those.
   const changeOrders = record.changeOrders.filter(
@@ -48,7 +52,7 @@ export function listChangeOrderGroups(
   const pendingChangeOrders = filterByStatus(changeOrders, 'pending');
   if (pendingChangeOrders.length === 0) return signedGroups;
 
-  const { summary, changeOrderContents: items } = buildChangeOrderReview(
+  const { summary, changeOrderContents } = buildChangeOrderReview(
     record,
     pendingChangeOrders,
     profile,
@@ -56,7 +60,7 @@ export function listChangeOrderGroups(
   );
   const pendingGroup: ChangeOrderGroup = {
     summary,
-    entries: items.map((content) => ({
+    entries: changeOrderContents.map((content) => ({
       content,
       changeOrder: getById(pendingChangeOrders, content.changeOrderId),
     })),

@@ -1,53 +1,73 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
-import type { ReactNode } from 'react';
-
+import { type ReactNode, useState } from 'react';
+import { ClientScreen } from '../../../common/clientScreen/ClientScreen';
+import { ExitButton } from '../../../common/clientScreen/ExitButton';
 import { navigateBack } from '../../../common/navigation/routes';
+import { SignaturePadModal } from '../../../common/signaturePad/SignaturePadModal';
+import { formatPriceChange } from '../../../domain/changeOrder/approvalText';
 import type { ChangeOrderReview } from '../../../domain/changeOrder/changeOrderContent';
-import { formatMoney } from '../../../domain/money/money';
 import { getConsentText } from '../../../domain/signature/consentTexts';
-import { formatCount } from '../../../domain/text/countText';
+import type { Signature } from '../../../domain/signature/signature';
+import { useAppDispatch } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
-import { Header } from '../../../ui/Header';
-import { useLocale } from '../../../ui/LocaleContext';
-import { Screen } from '../../../ui/Screen';
+import { useLocale, useTranslator } from '../../../ui/LocaleContext';
 import { Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
 import { ReviewList } from './ReviewList';
+import { signChangeOrders } from './signingThunks';
 
 interface ClientReviewScreenProps {
   review: ChangeOrderReview;
-  onSign: () => void;
+  onSigned: (signature: Signature) => void;
 }
 
-export function ClientReviewScreen({ review, onSign }: ClientReviewScreenProps): ReactNode {
+export function ClientReviewScreen({ review, onSigned }: ClientReviewScreenProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const t = useTranslator();
   const locale = useLocale();
+  const [isPadOpen, setIsPadOpen] = useState(false);
   const { thisChangeMinor, job } = review.summary;
+  const count = review.changeOrderContents.length;
+  const amount = formatPriceChange(thisChangeMinor, job.currency, locale);
+
+  const footer = (
+    <>
+      <Row accessible canWrap isJustified>
+        <Text variant="bodyLarge">
+          {t('{count, plural, one {# change} other {# changes}}', { count })}
+        </Text>
+        <Text variant="title">{amount}</Text>
+      </Row>
+      <Row canWrap>
+        <ExitButton label={t('Sign later')} onExit={navigateBack} />
+        <Button
+          variant="primary"
+          icon={PenLine}
+          label={t('Sign')}
+          canGrow
+          onPress={() => setIsPadOpen(true)}
+        />
+      </Row>
+    </>
+  );
   return (
-    <Screen
-      isScrollable={false}
-      header={<Header title="Review and sign" onBack={navigateBack} />}
-      footer={
-        <>
-          <Row accessible canWrap isJustified>
-            <Text variant="bodyLarge">
-              {formatCount(review.changeOrderContents.length, 'change')}
-            </Text>
-            <Text variant="title">
-              {thisChangeMinor > 0 && '+'}
-              {formatMoney(thisChangeMinor, job.currency, locale)}
-            </Text>
-          </Row>
-          <Row canWrap>
-            <Button label="Sign later" canGrow onPress={navigateBack} />
-            <Button variant="primary" icon={PenLine} label="Sign" canGrow onPress={onSign} />
-          </Row>
-        </>
-      }
-    >
+    <ClientScreen title={t('Review and sign')} isScrollable={false} footer={footer}>
       <ReviewList
         review={review}
         footer={<Text variant="bodyLarge">{getConsentText('client', locale)}</Text>}
       />
-    </Screen>
+      {isPadOpen && (
+        <SignaturePadModal
+          role="client"
+          summary={t('Approve {count, plural, one {# change} other {# changes}}, {amount}', {
+            count,
+            amount,
+          })}
+          defaultSignerName={job.clientName}
+          onAccept={async (input) => onSigned(await dispatch(signChangeOrders(review, input)))}
+          onCancel={() => setIsPadOpen(false)}
+        />
+      )}
+    </ClientScreen>
   );
 }

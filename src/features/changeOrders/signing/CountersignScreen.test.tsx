@@ -5,9 +5,11 @@ import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { signOnPad } from '../../../../test/flows/signing';
 import { renderApp } from '../../../../test/renderApp';
 import { type JobScenario, saveFirstJob } from '../../../../test/scenarios/JobScenario';
+import { readStoredRecord } from '../../../../test/scenarios/readStoredRecord';
 import { pressButton } from '../../../../test/userActions';
 import { getCountersignUrl } from '../../../common/navigation/changeOrderUrls';
 import { updateJob } from '../../../store/jobThunks';
+import { updateSettings } from '../../../store/settingsThunks';
 import { cancelChangeOrder } from '../changeOrderThunks';
 
 async function saveJobWithTwoSignedChangeOrders() {
@@ -47,6 +49,20 @@ it('confirms the countersignature', async () => {
   await signOnPad('Sam Ortega');
 
   expect(await screen.findByRole('heading', { name: 'Countersigned' })).toBeOnTheScreen();
+});
+
+it('seals a saved signature as saved, after one tap', async () => {
+  const { job, signatureId } = await saveJobWithTwoSignedChangeOrders();
+  await job.store.dispatch(
+    updateSettings({ signerName: 'Sam Ortega', savedSignatureSvg: 'M8 8L99 99' }),
+  );
+  await openCountersign(job, signatureId);
+
+  await pressButton('Use saved signature of Sam Ortega');
+  await screen.findByRole('heading', { name: 'Countersigned' });
+
+  const { signatures } = await readStoredRecord(job.services, job.id);
+  expect(signatures[1]?.payload).toMatchObject({ method: 'saved', strokesSvg: 'M8 8L99 99' });
 });
 
 it('offers nothing to sign when signatureId is unknown', async () => {

@@ -2,15 +2,19 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 
 import { navigateBack } from '../../../common/navigation/routes';
+import { useTranslator } from '../../../ui/LocaleContext';
 import { MessageScreen } from '../../../ui/MessageScreen';
 
 export function NothingToSignScreen(): ReactNode {
+  const t = useTranslator();
   return (
     <MessageScreen
-      headerTitle="Signature"
+      headerTitle={t('Signature')}
       icon={FileX}
-      title="Nothing to sign here"
-      message="A change order is already signed, closed or not in this job. Go back and choose again."
+      title={t('Nothing to sign here')}
+      message={t(
+        'A change order is already signed, closed or not in this job. Go back and choose again.',
+      )}
       onBack={navigateBack}
     />
   );

@@ -8,6 +8,7 @@ import type {
 import type { Photo, PhotoSnapshot } from '../../../domain/photo/photo';
 import { FullScreenModal } from '../../../ui/FullScreenModal';
 import { List } from '../../../ui/List';
+import { useTranslator } from '../../../ui/LocaleContext';
 import { Section } from '../../../ui/Section';
 import { ReviewParties } from './ReviewParties';
 import { ReviewPhoto } from './ReviewPhoto';
@@ -15,20 +16,20 @@ import { ReviewSummary } from './ReviewSummary';
 import { ReviewTerms } from './ReviewTerms';
 
 type ReviewRow = { key: string } & (
-  | { type: 'heading' | 'terms'; item: ChangeOrderContent }
+  | { type: 'heading' | 'terms'; content: ChangeOrderContent }
   | { type: 'photo'; snapshot: PhotoSnapshot }
   | { type: 'summary' | 'footer' }
 );
 
-function listChangeOrderRows(changeOrderContent: ChangeOrderContent): ReviewRow[] {
+function listChangeOrderRows(content: ChangeOrderContent): ReviewRow[] {
   return [
-    { type: 'heading', key: `${changeOrderContent.number}/heading`, item: changeOrderContent },
-    ...changeOrderContent.photos.map((snapshot, index): ReviewRow => ({
+    { type: 'heading', key: `${content.changeOrderId}/heading`, content },
+    ...content.photos.map((snapshot, index): ReviewRow => ({
       type: 'photo',
-      key: `${changeOrderContent.number}/${index}`,
+      key: `${content.changeOrderId}/${index}`,
       snapshot,
     })),
-    { type: 'terms', key: `${changeOrderContent.number}/terms`, item: changeOrderContent },
+    { type: 'terms', key: `${content.changeOrderId}/terms`, content },
   ];
 }
 
@@ -40,12 +41,13 @@ interface ReviewListProps {
 
 /** Shows a review in large type. Its photos open read-only, because the client holds the phone. */
 export function ReviewList({
-  review: { summary, changeOrderContents: items },
+  review: { summary, changeOrderContents },
   footer,
 }: ReviewListProps): ReactNode {
+  const t = useTranslator();
   const [openPhoto, setOpenPhoto] = useState<Photo | null>(null);
   const rows: ReviewRow[] = [
-    ...items.flatMap(listChangeOrderRows),
+    ...changeOrderContents.flatMap(listChangeOrderRows),
     { type: 'summary', key: 'summary' },
     { type: 'footer', key: 'footer' },
   ];
@@ -53,11 +55,11 @@ export function ReviewList({
   function renderRow(row: ReviewRow): ReactNode {
     switch (row.type) {
       case 'heading':
-        return <Section title={`Change order ${row.item.number}`} />;
+        return <Section title={t('Change order {number}', { number: row.content.number })} />;
       case 'photo':
         return <ReviewPhoto snapshot={row.snapshot} onOpen={setOpenPhoto} />;
       case 'terms':
-        return <ReviewTerms item={row.item} />;
+        return <ReviewTerms content={row.content} />;
       case 'summary':
         return <ReviewSummary summary={summary} />;
       case 'footer':

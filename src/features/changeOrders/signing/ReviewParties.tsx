@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { ChangeOrderSummaryContent } from '../../../domain/changeOrder/changeOrderContent';
 import { TRADE_LABELS } from '../../../domain/profile/trade';
+import { useTranslator } from '../../../ui/LocaleContext';
 import { Column } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
 
@@ -17,28 +18,29 @@ function Party({ name, details }: { name: string; details: string[] }): ReactNod
 }
 
 export function ReviewParties({ summary }: { summary: ChangeOrderSummaryContent }): ReactNode {
+  const t = useTranslator();
   const { business, job } = summary;
   return (
     <>
       <Party
         name={business.businessName}
         details={[
-          TRADE_LABELS[business.trade],
+          t(TRADE_LABELS[business.trade]),
           business.address,
           business.phone,
           business.email,
-          business.licenseNumber && `License ${business.licenseNumber}`,
+          business.licenseNumber && t('License {number}', { number: business.licenseNumber }),
         ]}
       />
       <Party
-        name={`For ${job.clientName}`}
+        name={t('For {name}', { name: job.clientName })}
         details={[
           job.title,
-          job.trade === business.trade ? '' : TRADE_LABELS[job.trade],
+          job.trade === business.trade ? '' : t(TRADE_LABELS[job.trade]),
           job.siteLabel,
           job.address,
-          job.reference && `Ref. ${job.reference}`,
-          `Prices in ${job.currency}`,
+          job.reference && t('Ref. {reference}', { reference: job.reference }),
+          t('Prices in {currency}', { currency: job.currency }),
         ]}
       />
     </>

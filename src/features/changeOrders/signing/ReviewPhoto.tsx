@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { PhotoImage } from '../../../common/photo/PhotoImage';
 import { PhotoTag } from '../../../common/photo/PhotoTag';
-import { StoredImage } from '../../../common/photo/StoredImage';
 import { getById } from '../../../domain/job/jobRecord';
-import type { Photo, PhotoSnapshot } from '../../../domain/photo/photo';
+import { applyPhotoSnapshot, type Photo, type PhotoSnapshot } from '../../../domain/photo/photo';
 import { calculateAspectRatio } from '../../../domain/photo/photoGeometry';
-import { formatCaptureTime } from '../../../domain/photo/photoText';
-import { useLocale } from '../../../ui/LocaleContext';
+import { formatPhotoTime } from '../../../domain/photo/photoText';
+import { useLocale, useTranslator } from '../../../ui/LocaleContext';
 import { Column } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
 import { colors, radii } from '../../../ui/theme';
@@ -22,22 +22,29 @@ interface ReviewPhotoProps {
   onOpen: (photo: Photo) => void;
 }
 
-export function ReviewPhoto({ snapshot: { stamp, caption }, onOpen }: ReviewPhotoProps): ReactNode {
+export function ReviewPhoto({ snapshot, onOpen }: ReviewPhotoProps): ReactNode {
+  const t = useTranslator();
   const locale = useLocale();
-  const photo = getById(useJobRecord().photos, stamp.photoId);
+  const { stamp, caption } = snapshot;
+  const photo = applyPhotoSnapshot(getById(useJobRecord().photos, stamp.photoId), snapshot);
   return (
     <Column gap="xs">
-      <Touchable accessibilityLabel="Open photo" onPress={() => onOpen(photo)} style={styles.frame}>
-        <StoredImage
-          path={photo.displayFilePath}
-          accessibilityLabel="Photo of this change"
+      <Touchable
+        accessibilityLabel={t('Open photo')}
+        onPress={() => onOpen(photo)}
+        style={styles.frame}
+      >
+        <PhotoImage
+          photo={photo}
+          size="display"
+          accessibilityLabel={t('Photo of this change')}
           contentFit="contain"
           style={{ aspectRatio: Math.max(calculateAspectRatio(stamp), MIN_ASPECT_RATIO) }}
         />
-        <PhotoTag label="Tap to zoom" side="right" />
+        <PhotoTag label={t('Tap to zoom')} side="right" />
       </Touchable>
       {!!caption && <Text variant="bodyLarge">{caption}</Text>}
-      <Text color="textSecondary">Taken {formatCaptureTime(stamp, locale)}</Text>
+      <Text color="textSecondary">{formatPhotoTime(stamp, locale)}</Text>
     </Column>
   );
 }

@@ -17,10 +17,10 @@ import { Text } from '../../../ui/Text';
 import { colors, radii, spacing } from '../../../ui/theme';
 
 /** The scope, prices and effects of one change order. */
-export function ReviewTerms({ item }: { item: ChangeOrderContent }): ReactNode {
+export function ReviewTerms({ content }: { content: ChangeOrderContent }): ReactNode {
   const locale = useLocale();
-  const { terms } = item;
-  const { costRows, totalRow } = buildPriceTable(item, locale);
+  const { terms } = content;
+  const { costRows, totalRow } = buildPriceTable(content, locale);
 
   return (
     <Column gap="lg">

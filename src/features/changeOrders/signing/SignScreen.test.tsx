@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
-import { signOnPad } from '../../../../test/flows/signing';
+import { holdExitButton, signOnPad } from '../../../../test/flows/signing';
 import { renderApp } from '../../../../test/renderApp';
 import { type JobScenario, saveFirstJob } from '../../../../test/scenarios/JobScenario';
 import { readStoredRecord } from '../../../../test/scenarios/readStoredRecord';
@@ -71,13 +71,51 @@ it('opens a photo without the controls that change it', async () => {
 it('leaves the change orders pending on Sign later', async () => {
   const { readRecord } = await openReviewOfTwoChangeOrders();
 
-  await pressButton('Sign later');
+  await holdExitButton('Sign later');
   await screen.findByRole('tab', { name: 'Photos' });
 
   expect((await readRecord()).changeOrders).toMatchObject([
     { status: 'pending' },
     { status: 'pending' },
   ]);
+});
+
+describe('while the client holds the phone', () => {
+  it.each(['Back', 'Sign later'])('a tap on %s only asks', async (buttonName) => {
+    await openReviewOfTwoChangeOrders();
+    await screen.findByRole('heading', { name: 'Review and sign' });
+
+    await pressButton(buttonName);
+    await pressButton('Stay here');
+
+    expect(screen.queryByRole('tab', { name: 'Photos' })).not.toBeOnTheScreen();
+  });
+
+  it("the system's Back leaves only after the contractor confirms", async () => {
+    await openReviewOfTwoChangeOrders();
+    await screen.findByRole('heading', { name: 'Review and sign' });
+
+    act(() => router.back());
+    await pressButton('I am the contractor');
+
+    expect(await screen.findByRole('tab', { name: 'Photos' })).toBeOnTheScreen();
+  });
+
+  it('a screen reader leaves without holding', async () => {
+    await openReviewOfTwoChangeOrders();
+
+    fireEvent(await screen.findByRole('button', { name: 'Sign later' }), 'accessibilityTap');
+
+    expect(await screen.findByRole('tab', { name: 'Photos' })).toBeOnTheScreen();
+  });
+
+  it('the pad shows what is signed', async () => {
+    await openReviewOfTwoChangeOrders();
+
+    await pressButton('Sign');
+
+    expect(screen.getByRole('heading', { name: 'Approve 2 changes, +$415.00' })).toBeOnTheScreen();
+  });
 });
 
 it('authorizes several change orders with one signature', async () => {
@@ -109,6 +147,8 @@ it('lets the contractor countersign at once', async () => {
   await openReviewOfTwoChangeOrders();
   await signAsClient();
 
+  await holdExitButton('Countersign');
+  await screen.findByRole('heading', { name: 'What the client signed' });
   await pressButton('Countersign');
   await signOnPad('Sam Ortega');
 
@@ -119,7 +159,7 @@ it('returns to the job on Done', async () => {
   await openReviewOfTwoChangeOrders();
   await signAsClient();
 
-  await pressButton('Done');
+  await holdExitButton('Done');
 
   expect(await screen.findByRole('tab', { name: 'Photos' })).toBeOnTheScreen();
 });
@@ -127,7 +167,8 @@ it('returns to the job on Done', async () => {
 it("returns to the job, not the finished flow, on Back from the client's copy", async () => {
   await openReviewOfTwoChangeOrders();
   await signAsClient();
-  await pressButton('Send signed copy');
+  await holdExitButton('Send copy');
+  await screen.findByRole('button', { name: 'E-mail' });
 
   await pressButton('Back');
 

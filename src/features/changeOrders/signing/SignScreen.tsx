@@ -1,47 +1,58 @@
-import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-
+import { ClientSession } from '../../../common/clientScreen/ClientSession';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
-import { SignaturePadModal } from '../../../common/signaturePad/SignaturePadModal';
+import { useClientLocale } from '../../../common/locale/localeHooks';
+import { navigateBack } from '../../../common/navigation/routes';
+import { filterPendingByIds } from '../../../domain/changeOrder/changeOrder';
 import type { ChangeOrderReview } from '../../../domain/changeOrder/changeOrderContent';
+import { buildChangeOrderReview } from '../../../domain/changeOrder/changeOrderReview';
 import { findSignedReview } from '../../../domain/changeOrder/signedReview';
-import { useAppDispatch } from '../../../store/hooks';
+import { useAppSelector } from '../../../store/hooks';
+import { selectKeyFingerprint, selectProfile } from '../../../store/sessionSlice';
+import { useLocale } from '../../../ui/LocaleContext';
+import { UnsavedEditGate } from '../UnsavedEditGate';
+import { useChangeOrderIds } from '../useChangeOrderIds';
 import { ClientReviewScreen } from './ClientReviewScreen';
 import { NothingToSignScreen } from './NothingToSignScreen';
-import { SignedScreen } from './SignedScreen';
-import { signChangeOrders } from './signingThunks';
-import { usePendingReview } from './usePendingReview';
+import { ThankYouScreen } from './ThankYouScreen';
 
 /** The review, the pad and the confirmation share one route, so Back cannot reopen a finished step. */
-export function SignScreen(): ReactNode {
-  const { ids } = useLocalSearchParams<{ ids?: string }>();
-  const dispatch = useAppDispatch();
+function ClientSigning({ review }: { review: ChangeOrderReview }): ReactNode {
   const record = useJobRecord();
-  const pendingReview = usePendingReview(new Set(ids?.split(',')));
-  // The review that was on screen when the pad opened. A later change to the job cannot alter it.
-  const [reviewToSign, setReviewToSign] = useState<ChangeOrderReview | null>(null);
+  const contractorLocale = useLocale();
   const [signatureId, setSignatureId] = useState<string | null>(null);
-
   const signedReview = signatureId === null ? null : findSignedReview(record, signatureId);
-  if (signedReview) return <SignedScreen signedReview={signedReview} />;
-
-  const review = reviewToSign ?? pendingReview;
-  if (!review) return <NothingToSignScreen />;
   return (
-    <>
-      <ClientReviewScreen review={review} onSign={() => setReviewToSign(review)} />
-      {reviewToSign && (
-        <SignaturePadModal
-          role="client"
-          defaultSignerName={reviewToSign.summary.job.clientName}
-          summary="Approve the changes"
-          onAccept={async (input) => {
-            const signature = await dispatch(signChangeOrders(reviewToSign, input));
-            setSignatureId(signature.id);
-          }}
-          onCancel={() => setReviewToSign(null)}
-        />
+    <ClientSession locale={useClientLocale(record.job)} onExit={navigateBack}>
+      {signedReview ? (
+        <ThankYouScreen signedReview={signedReview} contractorLocale={contractorLocale} />
+      ) : (
+        <ClientReviewScreen review={review} onSigned={({ id }) => setSignatureId(id)} />
       )}
-    </>
+    </ClientSession>
+  );
+}
+
+/** Takes the client's signature, provided that every id in the URL names a pending change order. */
+export function SignScreen(): ReactNode {
+  const changeOrderIds = useChangeOrderIds();
+  const record = useJobRecord();
+  const profile = useAppSelector(selectProfile);
+  const keyFingerprint = useAppSelector(selectKeyFingerprint);
+  // A later change to the job cannot alter what the client is reading.
+  const [review] = useState(() =>
+    buildChangeOrderReview(
+      record,
+      filterPendingByIds(record.changeOrders, changeOrderIds),
+      profile,
+      keyFingerprint,
+    ),
+  );
+
+  if (review.changeOrderContents.length < changeOrderIds.length) return <NothingToSignScreen />;
+  return (
+    <UnsavedEditGate changeOrderIds={changeOrderIds}>
+      <ClientSigning review={review} />
+    </UnsavedEditGate>
   );
 }

@@ -3,7 +3,11 @@ import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { type JobScenario, saveFirstJob } from '../../../../test/scenarios/JobScenario';
 import { hashPayload } from '../../../crypto/hash';
 import { verifySeal } from '../../../crypto/seal';
+import { getReviewLocale } from '../../../domain/changeOrder/changeOrderContent';
 import { buildChangeOrderReview } from '../../../domain/changeOrder/changeOrderReview';
+import { getSignedChangeOrder } from '../../../domain/changeOrder/signedChangeOrder';
+import { getById } from '../../../domain/job/jobRecord';
+import { updateJob } from '../../../store/jobThunks';
 import { saveCaption } from '../../../store/photoThunks';
 import { selectKeyFingerprint, selectProfile } from '../../../store/sessionSlice';
 import { cancelChangeOrder } from '../changeOrderThunks';
@@ -30,7 +34,7 @@ async function saveReviewedJob() {
 async function saveSignedJob() {
   const job = await saveFirstJob(createFakeServices());
   const changeOrder = await job.addChangeOrder();
-  return { job, item: changeOrder, clientSignature: await job.signPendingChangeOrders() };
+  return { job, changeOrder, clientSignature: await job.signPendingChangeOrders() };
 }
 
 function countersignAsContractor(job: JobScenario, clientSignatureId: string) {
@@ -63,6 +67,24 @@ describe('signChangeOrders', () => {
 
     expect(payload.signedContentHashes).toEqual(expectedHashes);
   });
+
+  it.each([
+    { clientLanguage: 'es', laterLanguage: 'en', expectedLocale: 'es-US' },
+    { clientLanguage: 'en', laterLanguage: 'es', expectedLocale: 'en-US' },
+  ] as const)(
+    'keeps the language $clientLanguage after the job changes to $laterLanguage',
+    async ({ clientLanguage, laterLanguage, expectedLocale }) => {
+      const job = await saveFirstJob(createFakeServices(), { clientLanguage });
+      const { id } = await job.addChangeOrder();
+      await job.signPendingChangeOrders();
+
+      await job.store.dispatch(updateJob(job.id, { clientLanguage: laterLanguage }));
+
+      const record = await job.loadRecord();
+      const { summary } = getSignedChangeOrder(record, getById(record.changeOrders, id));
+      expect(getReviewLocale(summary, `${laterLanguage}-US`)).toBe(expectedLocale);
+    },
+  );
 
   it('rejects when the job changed after the review', async () => {
     const { job, photo, review } = await saveReviewedJob();
@@ -120,6 +142,19 @@ describe('countersignChangeOrders', () => {
     ]);
   });
 
+  it('does not apply to a change order that another client signature covers', async () => {
+    const { job, clientSignature } = await saveSignedJob();
+    await job.addChangeOrder();
+    await job.signPendingChangeOrders();
+
+    const { id } = await countersignAsContractor(job, clientSignature.id);
+
+    expect((await job.loadRecord()).changeOrders).toMatchObject([
+      { status: 'authorized', contractorSignatureId: id },
+      { status: 'authorized', contractorSignatureId: null },
+    ]);
+  });
+
   it('rejects a second countersignature', async () => {
     const { job, clientSignature } = await saveSignedJob();
     await countersignAsContractor(job, clientSignature.id);
@@ -130,8 +165,8 @@ describe('countersignChangeOrders', () => {
   });
 
   it('rejects when every signed change order is voided', async () => {
-    const { job, item, clientSignature } = await saveSignedJob();
-    await job.store.dispatch(cancelChangeOrder(job.id, item.id, 'voided', 'Not needed'));
+    const { job, changeOrder, clientSignature } = await saveSignedJob();
+    await job.store.dispatch(cancelChangeOrder(job.id, changeOrder.id, 'voided', 'Not needed'));
 
     await expect(countersignAsContractor(job, clientSignature.id)).rejects.toThrow(
       'cannot be countersigned',

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,30 +5,29 @@ import { StyleSheet } from 'react-native';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
 import { getChangeOrderUrl } from '../../../common/navigation/changeOrderUrls';
-import { StoredImage } from '../../../common/photo/StoredImage';
+import { PhotoImage } from '../../../common/photo/PhotoImage';
 import { CHANGE_ORDER_STATUS_LABELS } from '../../../domain/changeOrder/changeOrder';
 import { listStoredPhotos } from '../../../domain/changeOrder/changeOrderPhotos';
 import { TouchableCard } from '../../../ui/Card';
+import { useLocale, useTranslator } from '../../../ui/LocaleContext';
 import { Column, Row } from '../../../ui/Stacks';
-import { StatusChip } from '../../../ui/StatusChip';
 import { Text } from '../../../ui/Text';
 import { colors, radii, sizes } from '../../../ui/theme';
 import { ChangeOrderAmount } from '../ChangeOrderAmount';
-import { ChangeOrderStatusChip } from '../ChangeOrderStatusChip';
+import { ChangeOrderChips } from '../ChangeOrderChips';
+import { listChangeOrderTags } from '../changeOrderTags';
 import type { ChangeOrderProps } from '../withChangeOrder';
 
 export function ChangeOrderCard({ changeOrder }: ChangeOrderProps): ReactNode {
+  const t = useTranslator();
   const record = useJobRecord();
   const formatAmount = useAmountFormatter();
-  const { id, number, status, terms, approvalNote } = changeOrder;
+  const { id, number, status, terms } = changeOrder;
   const [photo] = listStoredPhotos(record, changeOrder.photoIds);
-  const tags = compact([
-    terms.kind === 'credit' && 'Credit',
-    status === 'pending' && approvalNote && 'Approval noted',
-  ]);
+  const tags = listChangeOrderTags(record, changeOrder, useLocale());
   const accessibilityLabelParts = [
-    `Change order ${number}`,
-    CHANGE_ORDER_STATUS_LABELS[status],
+    t('Change order {number}', { number }),
+    t(CHANGE_ORDER_STATUS_LABELS[status]),
     ...tags,
     formatAmount(changeOrder.totalMinor),
     terms.description,
@@ -42,9 +40,10 @@ export function ChangeOrderCard({ changeOrder }: ChangeOrderProps): ReactNode {
     >
       <Row gap="md">
         {photo && (
-          <StoredImage
-            path={photo.thumbnailFilePath}
-            accessibilityLabel="First photo"
+          <PhotoImage
+            photo={photo}
+            size="thumbnail"
+            accessibilityLabel={t('First photo')}
             style={styles.thumbnail}
           />
         )}
@@ -56,12 +55,7 @@ export function ChangeOrderCard({ changeOrder }: ChangeOrderProps): ReactNode {
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {terms.description}
           </Text>
-          <Row gap="xs" canWrap>
-            <ChangeOrderStatusChip status={status} />
-            {tags.map((tag) => (
-              <StatusChip key={tag} tone="info" label={tag} />
-            ))}
-          </Row>
+          <ChangeOrderChips status={status} tags={tags} />
         </Column>
       </Row>
     </TouchableCard>

@@ -10,15 +10,16 @@ import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
 import { navigateBack } from '../../../common/navigation/routes';
 import { filterByStatus } from '../../../domain/changeOrder/changeOrder';
 import { sumTotalsMinor } from '../../../domain/changeOrder/changeOrderCosts';
-import { formatCount } from '../../../domain/text/countText';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Header } from '../../../ui/Header';
 import { List } from '../../../ui/List';
+import { useTranslator } from '../../../ui/LocaleContext';
 import { Screen } from '../../../ui/Screen';
 import { SelectionRow } from '../../../ui/SelectionRow';
 import {
   type BatchAction,
+  NOTE_APPROVAL_ACTION,
   SEND_PENDING_ACTION,
   SEND_SIGNED_ACTION,
   SIGN_ACTION,
@@ -28,9 +29,13 @@ const TRUNCATION_OPTIONS = { length: 70, omission: '…' };
 
 /** Lists the change orders that `action` applies to, all selected at first. */
 function ChangeOrderSelection({ action }: { action: BatchAction }): ReactNode {
-  const { job, changeOrders } = useJobRecord();
+  const t = useTranslator();
+  const record = useJobRecord();
+  const { job, changeOrders } = record;
   const formatAmount = useAmountFormatter();
-  const [excludedIds, setExcludedIds] = useState<ReadonlySet<string>>(new Set());
+  const [excludedIds, setExcludedIds] = useState<ReadonlySet<string>>(
+    () => new Set(action.listUnselectedIds?.(record)),
+  );
   const items = filterByStatus(changeOrders, action.status);
   const selectedChangeOrders = items.filter(({ id }) => !excludedIds.has(id));
   const selectedIds = selectedChangeOrders.map(({ id }) => id);
@@ -44,7 +49,11 @@ function ChangeOrderSelection({ action }: { action: BatchAction }): ReactNode {
     <Screen
       isScrollable={false}
       header={
-        <Header title={action.title} subtitle="Choose the change orders" onBack={navigateBack} />
+        <Header
+          title={t(action.title)}
+          subtitle={t('Choose the change orders')}
+          onBack={navigateBack}
+        />
       }
       footer={
         <>
@@ -53,7 +62,7 @@ function ChangeOrderSelection({ action }: { action: BatchAction }): ReactNode {
           />
           <Button
             variant="primary"
-            label={`${action.verb} ${formatCount(selectedIds.length, 'change order')}`}
+            label={t(action.confirmLabel, { count: selectedIds.length })}
             isDisabled={selectedIds.length === 0}
             onPress={() => router.replace(action.getUrl(job.id, selectedIds))}
           />
@@ -67,14 +76,18 @@ function ChangeOrderSelection({ action }: { action: BatchAction }): ReactNode {
           items.length > 0 && (
             <SelectionRow
               role="checkbox"
-              label="Select all"
+              label={t('Select all')}
               isSelected={areAllSelected}
               onPress={toggleAll}
             />
           )
         }
         emptyState={
-          <EmptyState icon={ListChecks} title="Nothing to choose" message="Go back to the job." />
+          <EmptyState
+            icon={ListChecks}
+            title={t('Nothing to choose')}
+            message={t('Go back to the job.')}
+          />
         }
         renderItem={({ id, number, totalMinor, terms }) => (
           <SelectionRow
@@ -100,4 +113,8 @@ export function SendPendingSelectionScreen(): ReactNode {
 
 export function SendSignedSelectionScreen(): ReactNode {
   return <ChangeOrderSelection action={SEND_SIGNED_ACTION} />;
+}
+
+export function ApprovalSelectionScreen(): ReactNode {
+  return <ChangeOrderSelection action={NOTE_APPROVAL_ACTION} />;
 }

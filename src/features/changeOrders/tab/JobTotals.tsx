@@ -7,11 +7,12 @@ import { listJobTotalRows } from '../../../documents/parts/totals';
 import { filterByStatus } from '../../../domain/changeOrder/changeOrder';
 import { sumTotalsMinor } from '../../../domain/changeOrder/changeOrderCosts';
 import { Button } from '../../../ui/Button';
-import { useLocale } from '../../../ui/LocaleContext';
+import { useLocale, useTranslator } from '../../../ui/LocaleContext';
 import { SEND_SIGNED_ACTION, startBatchAction } from './batchActions';
 
 /** What the client has agreed to pay so far. */
 export function JobTotals(): ReactNode {
+  const t = useTranslator();
   const record = useJobRecord();
   const locale = useLocale();
   const authorizedChangeOrders = filterByStatus(record.changeOrders, 'authorized');
@@ -24,7 +25,7 @@ export function JobTotals(): ReactNode {
         <Button
           variant="tertiary"
           icon={Send}
-          label="Send signed copy"
+          label={t('Send signed copy')}
           onPress={() => startBatchAction(record, SEND_SIGNED_ACTION)}
         />
       )}

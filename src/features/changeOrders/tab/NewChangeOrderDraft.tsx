@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useDraftPreview } from '../../../common/drafts/useDraftPreview';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { getNewChangeOrderUrl } from '../../../common/navigation/changeOrderUrls';
+import { useTranslator } from '../../../ui/LocaleContext';
 import { Notice } from '../../../ui/Notice';
 import { ChangeOrderDraftCard } from '../ChangeOrderDraftCard';
 import { getNewChangeOrderDraftId, hasUnsavedInput } from '../changeOrderDrafts';
@@ -11,17 +12,20 @@ import type { ChangeOrderFormInput } from '../form/changeOrderFormInput';
 
 /** The job's draft of a new change order, if it has one. */
 export function NewChangeOrderDraft(): ReactNode {
+  const t = useTranslator();
   const record = useJobRecord();
   const draftId = getNewChangeOrderDraftId(record.job.id);
   const { values, hasReadFailed, reloadDraft } = useDraftPreview<ChangeOrderFormInput>(draftId);
 
   if (hasReadFailed) {
-    return <Notice tone="danger" message="Drafts could not be read. Tap + UNEXPECTED to retry." />;
+    return (
+      <Notice tone="danger" message={t('Drafts could not be read. Tap + UNEXPECTED to retry.')} />
+    );
   }
   if (!values || !hasUnsavedInput(record, values)) return null;
   return (
     <ChangeOrderDraftCard
-      title="Draft"
+      title={t('Draft')}
       draftId={draftId}
       draft={values}
       onResume={() => router.navigate(getNewChangeOrderUrl(record.job.id))}

@@ -48,6 +48,16 @@ it('shows no new total for a job without a price', async () => {
   expect(screen.queryByText('New total')).not.toBeOnTheScreen();
 });
 
+it('lists pending change orders before newer ones that are closed', async () => {
+  const job = await saveJobWithTwoPendingChangeOrders();
+  const { id } = await job.addChangeOrder();
+  await job.store.dispatch(cancelChangeOrder(job.id, id, 'declined', ''));
+
+  await openUnexpectedTab(job);
+
+  expect(screen.root).toHaveTextContent(/Pending \(2\)#2.*#1.*Declined or voided \(1\)#3/);
+});
+
 it('preselects every pending change order for signing', async () => {
   await openUnexpectedTab(await saveJobWithTwoPendingChangeOrders());
 

@@ -7,13 +7,18 @@ import { getNewChangeOrderUrl } from '../../../common/navigation/changeOrderUrls
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { List } from '../../../ui/List';
+import { useTranslator } from '../../../ui/LocaleContext';
 import { Screen } from '../../../ui/Screen';
+import { Section } from '../../../ui/Section';
 import { ChangeOrderCard } from './ChangeOrderCard';
+import { listSectionRows } from './changeOrderRows';
 import { JobTotals } from './JobTotals';
 import { NewChangeOrderDraft } from './NewChangeOrderDraft';
 import { PendingChangeOrdersNotice } from './PendingChangeOrdersNotice';
+import { TwiceSignedNotice } from './TwiceSignedNotice';
 
 export function UnexpectedTab(): ReactNode {
+  const t = useTranslator();
   const { job, changeOrders } = useJobRecord();
   return (
     <Screen
@@ -21,27 +26,37 @@ export function UnexpectedTab(): ReactNode {
       footer={
         <Button
           variant="primary"
-          label="+ UNEXPECTED"
+          label={t('+ UNEXPECTED')}
           onPress={() => router.navigate(getNewChangeOrderUrl(job.id))}
         />
       }
     >
       <List
-        items={changeOrders.toReversed()}
-        getKey={({ id }) => id}
-        renderItem={(changeOrder) => <ChangeOrderCard changeOrder={changeOrder} />}
+        items={listSectionRows(changeOrders, t)}
+        getKey={({ key }) => key}
+        getItemType={({ type }) => type}
+        renderItem={(row) =>
+          row.type === 'heading' ? (
+            <Section title={row.title} />
+          ) : (
+            <ChangeOrderCard changeOrder={row.changeOrder} />
+          )
+        }
         header={
           <>
             <NewChangeOrderDraft />
             {changeOrders.length > 0 && <JobTotals />}
+            <TwiceSignedNotice />
             <PendingChangeOrdersNotice />
           </>
         }
         emptyState={
           <EmptyState
             icon={FilePlus}
-            title="No change orders yet"
-            message="Hidden damage, or a request for more work? Photograph it, price it and have the client sign before you start."
+            title={t('No change orders yet')}
+            message={t(
+              'Hidden damage, or a request for more work? Photograph it, price it and have the client sign before you start.',
+            )}
           />
         }
       />

@@ -1,43 +1,81 @@
+import { difference } from 'es-toolkit';
 import { type Href, router } from 'expo-router';
 
-import { getSendUrl, getSignUrl } from '../../../common/navigation/changeOrderUrls';
+import {
+  getApprovalNoteUrl,
+  getSendUrl,
+  getSignUrl,
+} from '../../../common/navigation/changeOrderUrls';
 import { getJobUrl, type JobSubpath } from '../../../common/navigation/routes';
+import { isNoteOutdated } from '../../../domain/changeOrder/approvalNotes';
 import { type ChangeOrderStatus, filterByStatus } from '../../../domain/changeOrder/changeOrder';
+import { groupSentVersions } from '../../../domain/changeOrder/sentContent';
 import type { JobRecord } from '../../../domain/job/jobRecord';
+import { defineMessage, type Message } from '../../../domain/text/translation';
 
 /** An operation on one or more selected change orders. */
 export interface BatchAction {
-  title: string;
-  verb: string;
+  title: Message;
+  /** Takes `count`. */
+  confirmLabel: Message;
   /** The status of the change orders that it applies to. */
   status: ChangeOrderStatus;
   /** The route at which the change orders are chosen. */
   selectionPath: JobSubpath;
   getUrl: (jobId: string, changeOrderIds: readonly string[]) => Href;
+  /** Lists the ids that start unselected. By default none does. */
+  listUnselectedIds?: (record: JobRecord) => string[];
 }
 
+const SEND_LABEL = defineMessage(
+  'Send {count, plural, one {# change order} other {# change orders}}',
+);
+
 export const SIGN_ACTION: BatchAction = {
-  title: 'Get signature',
-  verb: 'Sign',
+  title: defineMessage('Get signature'),
+  confirmLabel: defineMessage('Sign {count, plural, one {# change order} other {# change orders}}'),
   status: 'pending',
   selectionPath: 'change-orders/select/sign',
   getUrl: getSignUrl,
 };
 
 export const SEND_PENDING_ACTION: BatchAction = {
-  title: 'Send for approval',
-  verb: 'Send',
+  title: defineMessage('Send for approval'),
+  confirmLabel: SEND_LABEL,
   status: 'pending',
   selectionPath: 'change-orders/select/send-pending',
   getUrl: getSendUrl,
 };
 
 export const SEND_SIGNED_ACTION: BatchAction = {
-  title: 'Send signed copy',
-  verb: 'Send',
+  title: defineMessage('Send signed copy'),
+  confirmLabel: SEND_LABEL,
   status: 'authorized',
   selectionPath: 'change-orders/select/send-signed',
   getUrl: getSendUrl,
+};
+
+/** A yes most likely answers the change orders that were sent and have no yes yet. */
+function listUnlikelyApprovalIds(record: JobRecord): string[] {
+  const sentVersions = groupSentVersions(record);
+  const pendingChangeOrders = filterByStatus(record.changeOrders, 'pending');
+  const unanswered = pendingChangeOrders.filter(
+    (changeOrder) => !changeOrder.approvalNote || isNoteOutdated(record, changeOrder),
+  );
+  const sentAndUnanswered = unanswered.filter(({ id }) => sentVersions[id]);
+  const likely = sentAndUnanswered.length > 0 ? sentAndUnanswered : unanswered;
+  return difference(pendingChangeOrders, likely).map(({ id }) => id);
+}
+
+export const NOTE_APPROVAL_ACTION: BatchAction = {
+  title: defineMessage('Note an approval'),
+  confirmLabel: defineMessage(
+    'Note a yes for {count, plural, one {# change order} other {# change orders}}',
+  ),
+  status: 'pending',
+  selectionPath: 'change-orders/select/approval',
+  getUrl: getApprovalNoteUrl,
+  listUnselectedIds: listUnlikelyApprovalIds,
 };
 
 /** Opens the selection of `action`, or skips it when only one change order qualifies. */

@@ -5,6 +5,7 @@ import type { JobRecord } from '../../../domain/job/jobRecord';
 import type { PlaintextFile } from '../../../storage/encryptedFiles';
 import type { StorageContext } from '../../../storage/StorageContext';
 import { formatChangeOrdersCsv } from './changeOrdersCsv';
+import { formatDeliveriesCsv } from './deliveriesCsv';
 import type { FileFault } from './FileFault';
 import { formatPhotosCsv, formatReadingsCsv } from './measurementCsvs';
 import { type ArchiveSubject, formatReadme } from './readmeText';
@@ -17,6 +18,7 @@ export function estimateArchiveByteCount(record: JobRecord): number {
   return (
     sumBy(record.photos, ({ stamp }) => stamp.imageByteCount) +
     sumBy(record.certificates, ({ pdf, textPdf }) => pdf.byteCount + textPdf.byteCount) +
+    sumBy(record.attachments, ({ payload }) => payload.byteCount) +
     JSON.stringify(record).length * BYTES_PER_RECORD_CHARACTER
   );
 }
@@ -39,6 +41,9 @@ async function* generateListedFiles(
   yield createTextFile(context, 'photos.csv', formatPhotosCsv(record));
   yield createTextFile(context, 'readings.csv', formatReadingsCsv(record));
   yield createTextFile(context, 'change-orders.csv', formatChangeOrdersCsv(record));
+  if (record.deliveries.length > 0) {
+    yield createTextFile(context, 'deliveries.csv', formatDeliveriesCsv(record));
+  }
   yield createTextFile(context, 'README.txt', formatReadme(subject, faults));
 }
 

@@ -29,7 +29,8 @@ export const CHECK_STEPS: CheckStep[] = [
     explanation: `
 A fingerprint is the first 32 hex digits of SHA-256 of the raw Ed25519 key.
 Compare every name printed here with a fingerprint that you already trust.`,
-    isApplicable: ({ photos, signatures }) => photos.length + signatures.length > 0,
+    isApplicable: ({ photos, signatures, attachments }) =>
+      photos.length + signatures.length + attachments.length > 0,
     command: String.raw`
 for pem in keys/*.pem; do
   fingerprint=$(openssl pkey -pubin -in "$pem" -outform DER |
@@ -104,5 +105,37 @@ for json in records/certificate-*.json; do
       echo "$signature: OK" || echo "$signature: FAILED"
   done
 done`,
+  },
+  {
+    title: 'Each returned page and screenshot is unchanged since it was sealed',
+    explanation: `
+The .sig file signs SHA-256 of the file followed by its .json file, which lists
+the files in content/ that it answers.`,
+    isApplicable: ({ attachments }) => attachments.length > 0,
+    command: String.raw`
+for file in $(find attachments -name '*.jpg' -o -name '*.pdf' | sort); do
+  json=$(echo "$file" | sed 's/...$/json/')
+  sig=$(echo "$file" | sed 's/...$/sig/')
+  cat "$file" "$json" | openssl dgst -sha256 -binary > hash.tmp${VERIFY_HASH_COMMAND}
+    echo "$file: OK" || echo "$file: FAILED"
+  for hash in $(grep -oE '[0-9a-f]{64}' "$json"); do
+    echo "$hash  content/$hash.json" | sha256sum -c -
+  done
+done
+rm -f hash.tmp`,
+  },
+  {
+    title: 'Each page that a signature on paper names is here',
+    explanation: 'The signature names them by seal hash.',
+    isApplicable: ({ signatures }) => signatures.some(({ payload }) => payload.paper),
+    command: String.raw`
+for file in $(find attachments -name '*.jpg' -o -name '*.pdf'); do
+  cat "$file" "$(echo "$file" | sed 's/...$/json/')" | sha256sum
+done > seals.tmp
+for seal in $(grep -oh '"attachmentSealHashes":[^]]*' records/signature-*.json |
+  grep -oE '[0-9a-f]{64}'); do
+  grep -q "^$seal" seals.tmp && echo "$seal: OK" || echo "$seal: FAILED"
+done
+rm -f seals.tmp`,
   },
 ];

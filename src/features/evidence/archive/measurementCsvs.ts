@@ -6,6 +6,8 @@ import { listPhotoPairs } from '../../../domain/photo/photoPair';
 import { collectInvalidReadingIds, hasCondensationRisk } from '../../../domain/reading/reading';
 import { roundDown } from '../../../domain/rounding';
 import { formatCsv } from '../../../domain/text/csv';
+import { getTranslator } from '../../../domain/text/translation';
+import { ARCHIVE_LOCALE } from './archiveLocale';
 import { getPhotoBasePath } from './archivePaths';
 
 const DECIMAL_COUNT = 2;
@@ -16,14 +18,16 @@ function roundMeasurement(value: number | null | undefined): number | null {
 }
 
 export function formatPhotosCsv({ photos, readings }: JobRecord): string {
+  const t = getTranslator(ARCHIVE_LOCALE);
   const invalidReadingIds = collectInvalidReadingIds(readings);
-  const pairNumbers = new Map(listPhotoPairs(photos).map(({ id }, index) => [id, index + 1]));
+  const pairNumbers = new Map(listPhotoPairs(photos).map(({ id, numberText }) => [id, numberText]));
   return formatCsv(photos, {
     File: (photo, index) => `${getPhotoBasePath(photo, index)}.jpg`,
-    Kind: ({ stamp }) => PHOTO_KIND_LABELS[stamp.kind],
+    Kind: ({ stamp }) => t(PHOTO_KIND_LABELS[stamp.kind]),
     Pair: ({ stamp }) => stamp.pairId && pairNumbers.get(stamp.pairId),
     'Caption (not sealed)': ({ caption }) => caption,
-    'Taken (UTC)': ({ stamp }) => stamp.capturedAtUtc,
+    'Taken (UTC)': ({ stamp }) => (stamp.importedFile ? null : stamp.capturedAtUtc),
+    'Imported (UTC)': ({ stamp }) => stamp.importedFile && stamp.capturedAtUtc,
     'UTC offset (minutes)': ({ stamp }) => stamp.utcOffsetMinutes,
     Latitude: ({ stamp }) => stamp.lat,
     Longitude: ({ stamp }) => stamp.lng,

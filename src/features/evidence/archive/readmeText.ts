@@ -2,7 +2,9 @@ import { compact, uniq } from 'es-toolkit';
 
 import type { JobRecord } from '../../../domain/job/jobRecord';
 import { formatFingerprint } from '../../../domain/seal';
+import { getTranslator } from '../../../domain/text/translation';
 import { formatUtcTime } from '../../../domain/time';
+import { ARCHIVE_LOCALE } from './archiveLocale';
 import { CHECK_STEPS, type CheckStep } from './checkSteps';
 import { FAULT_DESCRIPTIONS, type FileFault } from './FileFault';
 
@@ -14,21 +16,32 @@ export interface ArchiveSubject {
 
 const CONTENTS_TEXT = `
 - photos/ has the original photos (.jpg), each with its stamp of time,
-  position, heading and reading (.json) and its seal (.sig).
+  position, heading and reading (.json) and its seal (.sig). A stamp with
+  "importedFile" is of a photo from the phone's library: its time is that of the
+  import, and "importedFile" holds what the file itself claimed.
 - records/ has the signatures and certificates (.json), each with its seal
   (.sig). A signature holds a name, the drawn strokes, a time and a consent.
-- content/ has what each signer was shown, in files named by their SHA-256.
+  With "method":"saved" the contractor applied stored strokes. With
+  "method":"paper" it has no strokes, names its pages in attachments/, and its
+  time is when they were attached.
+- attachments/ has the pages that the client signed on paper and screenshots of
+  a yes (.jpg or .pdf). Each has a record (.json) that lists the sent content
+  that it answers, and a seal (.sig).
+- content/ has what each signer was shown and what was sent for approval, in
+  files named by their SHA-256. Only content that a signature lists is signed.
   Amounts there are in the currency's smallest unit, such as cents.
 - documents/ has each certificate PDF as issued, and its small copy for texting.
 - keys/ has the public key of each phone that sealed something here.
-- photos.csv, readings.csv and change-orders.csv open in a spreadsheet.
+- photos.csv, readings.csv and change-orders.csv open in a spreadsheet. So does
+  deliveries.csv, which lists each send when there was one.
 
 A folder is absent when the job has nothing for it.`;
 
 const SHOWN_TEXT = `
 - Each photo and its stamp are unchanged since a key in keys/ sealed them.
 - So is each signature, with the prices, photos and wording that it covers.
-- So is each certificate, with the two signatures on it.`;
+- So is each certificate, with the two signatures on it.
+- So is each returned page and screenshot, with the content that it answers.`;
 
 const NOT_SHOWN_TEXT = `
 - Whose key it is. Anyone can make a key and seal files with it. Compare each
@@ -37,6 +50,9 @@ const NOT_SHOWN_TEXT = `
 - That times and positions are true. They are the phone's own report, and the
   holder of a key can seal new content at any time. Readings were typed in.
 - Who drew a signature, or that a photo shows the site named here.
+- That the client signed a returned page, or that it shows the content that its
+  record lists. The contractor attached it. Read it and compare.
+- That anything sent was received.
 - That nothing is missing. A photo or record that no other file refers to could
   have been left out.
 - That this file, the tables or the PDFs are unchanged. They carry no seal.
@@ -53,10 +69,12 @@ function formatSection(title: string, body: string): string {
 }
 
 function formatMetadata({ record, businessName, exportedAtUtc }: ArchiveSubject): string {
-  const { job, photos, signatures, certificates } = record;
+  const { job, photos, signatures, certificates, attachments } = record;
   const keyFingerprints = uniq([
     ...photos.map(({ stamp }) => stamp.keyFingerprint),
-    ...[...signatures, ...certificates].map(({ payload }) => payload.keyFingerprint),
+    ...[...signatures, ...certificates, ...attachments].map(
+      ({ payload }) => payload.keyFingerprint,
+    ),
   ]);
   const fields = [
     { label: 'Business', value: businessName },
@@ -75,7 +93,8 @@ function formatMetadata({ record, businessName, exportedAtUtc }: ArchiveSubject)
 }
 
 function formatFaults(faults: readonly FileFault[]): string {
-  const lines = faults.map(({ path, reason }) => `- ${path}: ${FAULT_DESCRIPTIONS[reason]}`);
+  const t = getTranslator(ARCHIVE_LOCALE);
+  const lines = faults.map(({ path, reason }) => `- ${path}: ${t(FAULT_DESCRIPTIONS[reason])}`);
   return `${lines.join('\n')}\n\nA check below that depends on one of these files says FAILED.`;
 }
 

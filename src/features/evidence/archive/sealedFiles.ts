@@ -1,6 +1,10 @@
 import { encodeCanonicalJson, hashBytes, hashPayload } from '../../../crypto/hash';
 import { calculateKeyFingerprint } from '../../../crypto/keys';
 import { verifySeal } from '../../../crypto/seal';
+import {
+  ATTACHMENT_EXTENSIONS,
+  type SealedAttachment,
+} from '../../../domain/approval/sealedAttachment';
 import type { Bytes } from '../../../domain/bytes';
 import type { StoredPdf } from '../../../domain/certificate/certificate';
 import type { JobRecord } from '../../../domain/job/jobRecord';
@@ -11,6 +15,7 @@ import { readEncryptedFile } from '../../../storage/encryptedFiles';
 import { readCheckedOriginal } from '../../../storage/photoOriginal';
 import type { StorageContext } from '../../../storage/StorageContext';
 import {
+  getAttachmentBasePath,
   getCertificateName,
   getContentPath,
   getPhotoBasePath,
@@ -54,6 +59,21 @@ async function loadPhotoFiles(
   return [
     { path: `${basePath}.jpg`, bytes: imageBytes, isAltered: sealStatus === 'altered' },
     ...buildSealFiles(context.services, basePath, { payload: photo.stamp, seal: photo.seal }),
+  ];
+}
+
+async function loadAttachmentFiles(
+  context: StorageContext,
+  basePath: string,
+  attachment: SealedAttachment,
+): Promise<SealedFile[]> {
+  const { services } = context;
+  const { payload, seal, filePath } = attachment;
+  const bytes = await readEncryptedFile(context, filePath).catch(() => null);
+  const isAltered = bytes !== null && !(await verifySeal(services, seal, payload, bytes));
+  return [
+    { path: `${basePath}.${ATTACHMENT_EXTENSIONS[payload.mimeType]}`, bytes, isAltered },
+    ...buildSealFiles(services, basePath, attachment),
   ];
 }
 
@@ -102,9 +122,12 @@ export async function* generateSealedFiles(
   record: JobRecord,
 ): AsyncGenerator<SealedFile> {
   const { services } = context;
-  const { photos, signatures, signedContents, certificates } = record;
+  const { photos, signatures, signedContents, certificates, attachments } = record;
   for (const [index, photo] of photos.entries()) {
     yield* await loadPhotoFiles(context, getPhotoBasePath(photo, index), photo);
+  }
+  for (const [index, attachment] of attachments.entries()) {
+    yield* await loadAttachmentFiles(context, getAttachmentBasePath(attachment, index), attachment);
   }
   for (const signature of signatures) {
     yield* await buildRecordFiles(services, getSignatureBasePath(record, signature), signature);
@@ -113,13 +136,17 @@ export async function* generateSealedFiles(
     yield await buildContentFile(services, contentHash, content);
   }
   for (const certificate of certificates) {
-    const name = getCertificateName(certificate);
+    const name = getCertificateName(record, certificate);
     const { content } = certificate.payload;
     yield* await buildRecordFiles(services, `records/${name}`, certificate);
-    yield await buildContentFile(services, await hashPayload(services, content), content);
+    const contentHash = await hashPayload(services, content);
+    // Content that was sent for a signature on paper has been written above.
+    if (!signedContents[contentHash]) yield await buildContentFile(services, contentHash, content);
     yield await loadPdfFile(context, name, certificate.pdf);
     yield await loadPdfFile(context, `${name}-small`, certificate.textPdf);
   }
-  const publicKeys = [...photos, ...signatures, ...certificates].map(({ seal }) => seal.publicKey);
+  const publicKeys = [...photos, ...signatures, ...certificates, ...attachments].map(
+    ({ seal }) => seal.publicKey,
+  );
   for (const publicKey of new Set(publicKeys)) yield await buildKeyFile(services, publicKey);
 }

@@ -16,6 +16,7 @@ import {
   currencySchema,
   dateSchema,
   integerSchema,
+  languageSchema,
   numberSchema,
   payloadHeaderFields,
   textSchema,
@@ -37,6 +38,9 @@ export const changeOrderSchema: ObjectSchema<ChangeOrder> = object({
     approverName: textSchema,
     method: createKeySchema(APPROVAL_METHOD_LABELS),
     approvedOn: dateSchema,
+    contentHash: textSchema.nullable(),
+    totalMinor: integerSchema,
+    attachmentIds: createListSchema(textSchema),
   })
     .defined()
     .nullable(),
@@ -71,6 +75,7 @@ export const changeOrderContentSchema: ObjectSchema<ChangeOrderContent> = object
 export const changeOrderSummarySchema: ObjectSchema<ChangeOrderSummaryContent> = object({
   ...payloadHeaderFields,
   type: createEnumSchema(['changeOrderSummary']),
+  language: languageSchema.optional(),
   business: businessSchema,
   job: jobSnapshotSchema,
   changeOrderNumbers: createListSchema(integerSchema),

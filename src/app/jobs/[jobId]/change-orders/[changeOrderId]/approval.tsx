@@ -1,1 +1,0 @@
-export { ApprovalNoteScreen as default } from '../../../../../features/changeOrders/detail/ApprovalNoteScreen';

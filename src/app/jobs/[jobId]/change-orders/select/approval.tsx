@@ -1,0 +1,1 @@
+export { ApprovalSelectionScreen as default } from '../../../../../features/changeOrders/tab/ChangeOrderSelectionScreens';

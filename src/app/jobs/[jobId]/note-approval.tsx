@@ -1,0 +1,1 @@
+export { ApprovalNoteScreen as default } from '../../../features/changeOrders/remote/ApprovalNoteScreen';

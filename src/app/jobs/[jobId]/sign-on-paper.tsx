@@ -1,0 +1,1 @@
+export { PaperSignatureScreen as default } from '../../../features/changeOrders/remote/PaperSignatureScreen';

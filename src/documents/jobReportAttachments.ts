@@ -1,0 +1,76 @@
+import { html, type SafeHtml } from '@remix-run/html-template';
+import {
+  listReportedAttachments,
+  type ReportedAttachment,
+} from '../domain/approval/reportedAttachments';
+import type { SealedAttachment } from '../domain/approval/sealedAttachment';
+import type { JobRecord } from '../domain/job/jobRecord';
+import { formatShortHash } from '../domain/seal';
+import { getTranslator, type Translator } from '../domain/text/translation';
+import { formatLocalTime } from '../domain/time';
+import { getNumberValues } from './changeOrderWording';
+import type { DocumentOptions } from './documentInputs';
+import { renderSection } from './parts/blockFlow';
+
+function formatHeading(
+  { attachment, changeOrderNumbers }: ReportedAttachment,
+  t: Translator,
+): string {
+  if (changeOrderNumbers.length === 0) return t('Signed on paper: certificate');
+  const values = getNumberValues(changeOrderNumbers);
+  return attachment.payload.kind === 'signedPage'
+    ? t(
+        'Signed on paper: {count, plural, one {change order} other {change orders}} {numbers}',
+        values,
+      )
+    : t(
+        'Approval without a signature: {count, plural, one {change order} other {change orders}} {numbers}',
+        values,
+      );
+}
+
+function renderFile(
+  { id, payload }: SealedAttachment,
+  heading: string,
+  { photoUris, locale }: DocumentOptions,
+): SafeHtml {
+  const t = getTranslator(locale);
+  if (payload.mimeType === 'application/pdf') {
+    return html`<p class="notice prose">
+      ${t('The client returned a PDF, which cannot be printed here. The contractor has it, and it is in the evidence ZIP.')}
+    </p>`;
+  }
+  const uri = photoUris.get(id);
+  if (uri === undefined)
+    return html`<p class="notice prose">${t('This image could not be read.')}</p>`;
+  return html`<div class="photo-frame attachment-frame">
+    <img src="${uri}" alt="${heading}" />
+  </div>`;
+}
+
+function renderAttachment(reported: ReportedAttachment, options: DocumentOptions): SafeHtml {
+  const t = getTranslator(options.locale);
+  const { payload, seal } = reported.attachment;
+  const heading = formatHeading(reported, t);
+  const sealText = t('Attached by the contractor on {time}. Seal {seal}.', {
+    time: formatLocalTime(payload.attachedAtUtc, payload.utcOffsetMinutes, options.locale),
+    seal: formatShortHash(seal.sealHash),
+  });
+  return html`<article class="item">
+    <div class="item-heading"><h3>${heading}</h3></div>
+    <p class="item-note secondary">${sealText}</p>
+    ${renderFile(reported.attachment, heading, options)}
+  </article>`;
+}
+
+/** Renders the pages and screenshots that the client returned, large enough to read. */
+export function renderAttachmentSection(
+  record: JobRecord,
+  options: DocumentOptions,
+): SafeHtml | null {
+  const t = getTranslator(options.locale);
+  return renderSection(
+    t('Returned by the client'),
+    listReportedAttachments(record).map((reported) => renderAttachment(reported, options)),
+  );
+}

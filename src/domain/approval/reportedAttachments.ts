@@ -1,0 +1,24 @@
+import { findStoredReview } from '../changeOrder/changeOrderReview';
+import type { JobRecord } from '../job/jobRecord';
+import type { SealedAttachment } from './sealedAttachment';
+
+/** An attachment, with the numbers of the change orders that it approves. A certificate's page has none. */
+export interface ReportedAttachment {
+  attachment: SealedAttachment;
+  changeOrderNumbers: number[];
+}
+
+/** Lists every signed page, and each screenshot whose note has not been removed. */
+export function listReportedAttachments(record: JobRecord): ReportedAttachment[] {
+  return record.attachments.flatMap((attachment) => {
+    const { kind, contentHashes } = attachment.payload;
+    if (kind === 'signedPage') {
+      const summary = findStoredReview(record, contentHashes)?.summary;
+      return { attachment, changeOrderNumbers: summary?.changeOrderNumbers ?? [] };
+    }
+    const changeOrderNumbers = record.changeOrders
+      .filter(({ approvalNote }) => approvalNote?.attachmentIds.includes(attachment.id))
+      .map(({ number }) => number);
+    return changeOrderNumbers.length > 0 ? { attachment, changeOrderNumbers } : [];
+  });
+}

@@ -1,0 +1,78 @@
+import { groupBy, isEqual, uniqBy } from 'es-toolkit';
+import type { Delivery } from '../approval/delivery';
+import { UserFacingError } from '../errors';
+import type { JobRecord } from '../job/jobRecord';
+import { indexById } from '../job/recordEntries';
+import { translateMessage } from '../text/appTranslation';
+import { type ChangeOrder, filterByStatus } from './changeOrder';
+import type { ChangeOrderContent, ChangeOrderReview } from './changeOrderContent';
+import { findStoredReview } from './changeOrderReview';
+
+/** One change order as one delivery showed it. */
+export interface SentVersion {
+  delivery: Delivery;
+  contentHash: string;
+  content: ChangeOrderContent;
+}
+
+/** Change orders that were sent together for approval, exactly as they were sent. */
+export interface SentReview {
+  delivery: Delivery;
+  review: ChangeOrderReview;
+}
+
+/** Lists every send of each change order, oldest first, by change order id. */
+export function groupSentVersions({
+  deliveries,
+  signedContents,
+}: JobRecord): Partial<Record<string, SentVersion[]>> {
+  const versions = deliveries.flatMap((delivery) =>
+    delivery.contentHashes.flatMap((contentHash) => {
+      const content = signedContents[contentHash];
+      return content?.type === 'changeOrder' ? { delivery, contentHash, content } : [];
+    }),
+  );
+  return groupBy(versions, ({ content }) => content.changeOrderId);
+}
+
+export function findLastSentVersion(
+  record: JobRecord,
+  changeOrderId: string,
+): SentVersion | undefined {
+  return groupSentVersions(record)[changeOrderId]?.at(-1);
+}
+
+export function isEditedSince(changeOrder: ChangeOrder, content: ChangeOrderContent): boolean {
+  return !isEqual(changeOrder.terms, content.terms);
+}
+
+/**
+ * Lists what the client can still sign on paper, newest first. Content that was sent several times
+ * appears once, with its first delivery.
+ */
+export function listSignableReviews(record: JobRecord): SentReview[] {
+  const pendingById = indexById(filterByStatus(record.changeOrders, 'pending'));
+  const deliveries = record.deliveries.filter(({ purpose }) => purpose === 'approval');
+  return uniqBy(deliveries, ({ contentHashes }) => contentHashes.join())
+    .flatMap((delivery) => {
+      const review = findStoredReview(record, delivery.contentHashes);
+      return review?.changeOrderContents.some(({ changeOrderId }) => pendingById.has(changeOrderId))
+        ? { delivery, review }
+        : [];
+    })
+    .toReversed();
+}
+
+/** A job's currency can change until something is signed, so sent content can have another. */
+export function assertJobCurrency(
+  { job }: JobRecord,
+  { number, currency }: ChangeOrderContent,
+): void {
+  if (currency === job.currency) return;
+  throw new UserFacingError(`content.currency must be ${job.currency}, received ${currency}`, {
+    userMessage: translateMessage(
+      'Change order {number} was sent in {sentCurrency}, and the job is now in {currency}. Send it again.',
+      { number, sentCurrency: currency, currency: job.currency },
+    ),
+  });
+}

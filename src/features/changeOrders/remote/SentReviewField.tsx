@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { getNumberValues } from '../../../documents/changeOrderWording';
+import { formatDelivery } from '../../../domain/approval/deliveryText';
+import type { SentReview } from '../../../domain/changeOrder/sentContent';
+import { formatMoney } from '../../../domain/money/money';
+import { Field } from '../../../ui/Field';
+import { useLocale, useTranslator } from '../../../ui/LocaleContext';
+import { SelectionRow } from '../../../ui/SelectionRow';
+interface SentReviewFieldProps {
+  sentReviews: readonly SentReview[];
+  value: SentReview;
+  onChange: (sentReview: SentReview) => void;
+}
+
+/** Chooses which of the sent documents came back. */
+export function SentReviewField({ sentReviews, value, onChange }: SentReviewFieldProps): ReactNode {
+  const t = useTranslator();
+  const locale = useLocale();
+  return (
+    <Field label={t('What the client signed')}>
+      {sentReviews.map((sentReview) => {
+        const { job, changeOrderNumbers, thisChangeMinor } = sentReview.review.summary;
+        return (
+          <SelectionRow
+            key={sentReview.delivery.id}
+            role="radio"
+            label={t(
+              '{count, plural, one {Change order} other {Change orders}} {numbers}: {amount}',
+              {
+                ...getNumberValues(changeOrderNumbers),
+                amount: formatMoney(thisChangeMinor, job.currency, locale),
+              },
+            )}
+            detail={formatDelivery(sentReview.delivery, locale)}
+            isSelected={sentReview === value}
+            onPress={() => onChange(sentReview)}
+          />
+        );
+      })}
+    </Field>
+  );
+}
