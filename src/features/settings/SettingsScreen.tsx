@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
@@ -67,6 +68,11 @@ export function SettingsScreen(): ReactNode {
           label={t('Rate and units')}
           detail={describePreferences(profile, locale)}
           onPress={() => router.navigate('/settings/preferences')}
+        />
+        <NavigationRow
+          icon={FileSpreadsheet}
+          label={t('Export for a bookkeeper')}
+          onPress={() => router.navigate('/settings/bookkeeping')}
         />
       </Section>
       <SavedSignatureSection />
