@@ -3,8 +3,8 @@ import { formatApprovalNote, formatCancellationTime } from '../../domain/changeO
 import { CHANGE_ORDER_STATUS_LABELS, type ChangeOrder } from '../../domain/changeOrder/changeOrder';
 import type { ChangeOrderContent } from '../../domain/changeOrder/changeOrderContent';
 import type { JobRecord } from '../../domain/job/jobRecord';
-import { formatMoney } from '../../domain/money/money';
 import { getTranslator } from '../../domain/text/translation';
+import { formatChangeOrderTotal } from './changeOrderTerms';
 import { renderInlineList, splitLines } from './userText';
 
 /** Renders the number, status and total of a change order. A closed one's total is struck out. */
@@ -14,7 +14,7 @@ export function renderStatusHeading(
   locale: string,
 ): SafeHtml {
   const t = getTranslator(locale);
-  const total = formatMoney(content.costs.totalMinor, content.currency, locale);
+  const total = formatChangeOrderTotal(content, locale);
   return html`<div class="item-heading split">
     <h3>
       ${t('Change order {number}', { number: content.number })}

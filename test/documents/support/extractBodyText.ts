@@ -4,5 +4,6 @@ export function extractBodyText(html: string): string {
     .slice(html.indexOf('<body'))
     .replace(/<\/?bdi\s*>/g, '')
     .replace(/<[^>]*>/g, ' ')
+    .replaceAll('&#39;', "'")
     .replace(/\s+/g, ' ');
 }

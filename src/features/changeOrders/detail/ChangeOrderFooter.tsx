@@ -14,7 +14,7 @@ import { Row } from '../../../ui/Stacks';
 import type { ChangeOrderProps } from '../withChangeOrder';
 
 export function ChangeOrderFooter({
-  changeOrder: { id, status, signatureId },
+  changeOrder: { id, status, signatureId, cancellation },
 }: ChangeOrderProps): ReactNode {
   const t = useTranslator();
   const { job } = useJobRecord();
@@ -22,7 +22,7 @@ export function ChangeOrderFooter({
     <Row canWrap>
       <Button
         icon={Copy}
-        label={t('Duplicate')}
+        label={cancellation ? t('Redo') : t('Duplicate')}
         canGrow
         // The form and the new change order each replace their predecessor, so the stack does not grow.
         onPress={() => router.replace(getChangeOrderUrl(job.id, id, 'duplicate'))}

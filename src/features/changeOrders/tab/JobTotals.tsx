@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { AmountTable } from '../../../common/job/AmountTable';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { BalanceRow } from '../../../common/payment/BalanceRow';
 import { listJobTotalRows } from '../../../documents/parts/totals';
 import { filterByStatus } from '../../../domain/changeOrder/changeOrder';
 import { sumTotalsMinor } from '../../../domain/changeOrder/changeOrderCosts';
@@ -21,6 +22,7 @@ export function JobTotals(): ReactNode {
   return (
     <>
       <AmountTable rows={listJobTotalRows(record.job, authorizedMinor, locale)} />
+      <BalanceRow />
       {authorizedChangeOrders.length > 0 && (
         <Button
           variant="tertiary"

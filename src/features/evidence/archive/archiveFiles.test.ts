@@ -143,13 +143,14 @@ describe('faults', () => {
   it('include a record that fails its seal', async () => {
     const { store, job, certificate } = await saveSealedJob();
     const certificates = [
-      { ...certificate, payload: { ...certificate.payload, utcOffsetMinutes: 0 } },
+      certificate,
+      { ...certificate, id: 'altered', payload: { ...certificate.payload, utcOffsetMinutes: 0 } },
     ];
     await store.dispatch(updateJobRecord(job.id, (record) => ({ ...record, certificates })));
 
     const { zip } = await exportArchive(job);
 
-    expect(zip.faults).toEqual([{ path: 'records/certificate-v1.json', reason: 'altered' }]);
+    expect(zip.faults).toEqual([{ path: 'records/certificate-v1-2.json', reason: 'altered' }]);
   });
 });
 

@@ -132,18 +132,18 @@ export async function* generateSealedFiles(
   for (const signature of signatures) {
     yield* await buildRecordFiles(services, getSignatureBasePath(record, signature), signature);
   }
-  for (const [contentHash, content] of Object.entries(signedContents)) {
-    yield await buildContentFile(services, contentHash, content);
-  }
+  // A certificate's content is in signedContents too when it was sent for a signature on paper.
+  const contentsByHash = new Map<string, object>(Object.entries(signedContents));
   for (const certificate of certificates) {
     const name = getCertificateName(record, certificate);
     const { content } = certificate.payload;
     yield* await buildRecordFiles(services, `records/${name}`, certificate);
-    const contentHash = await hashPayload(services, content);
-    // Content that was sent for a signature on paper has been written above.
-    if (!signedContents[contentHash]) yield await buildContentFile(services, contentHash, content);
+    contentsByHash.set(await hashPayload(services, content), content);
     yield await loadPdfFile(context, name, certificate.pdf);
     yield await loadPdfFile(context, `${name}-small`, certificate.textPdf);
+  }
+  for (const [contentHash, content] of contentsByHash) {
+    yield await buildContentFile(services, contentHash, content);
   }
   const publicKeys = [...photos, ...signatures, ...certificates, ...attachments].map(
     ({ seal }) => seal.publicKey,
