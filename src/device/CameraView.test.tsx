@@ -1,8 +1,10 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { type CameraCapturedPicture, CameraView as ExpoCameraView } from 'expo-camera';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 
-import type { CameraHandle, CameraViewProps } from '../services/camera';
+import { flushEffects } from '../../test/flushEffects';
+import type { CameraCapabilities, CameraHandle, CameraViewProps } from '../services/camera';
 import { CameraView } from './CameraView';
 
 function renderCameraView(props: Partial<CameraViewProps> = {}) {
@@ -11,6 +13,7 @@ function renderCameraView(props: Partial<CameraViewProps> = {}) {
     <CameraView
       ref={ref}
       zoom={0}
+      lens="standard"
       isTorchOn={false}
       onReady={jest.fn()}
       onMountError={jest.fn()}
@@ -19,6 +22,18 @@ function renderCameraView(props: Partial<CameraViewProps> = {}) {
   );
   return ref;
 }
+
+function getExpoView() {
+  return screen.UNSAFE_getByType(ExpoCameraView);
+}
+
+async function startCamera(lensNames = ['Back Camera', 'Back Ultra Wide Camera']) {
+  jest.spyOn(ExpoCameraView.prototype, 'getAvailableLensesAsync').mockResolvedValue(lensNames);
+  fireEvent(getExpoView(), 'cameraReady');
+  await flushEffects();
+}
+
+afterEach(() => jest.restoreAllMocks());
 
 function mockPicture(picture: Partial<CameraCapturedPicture>) {
   jest
@@ -44,8 +59,10 @@ it('rejects when the capture resolves without a URI', async () => {
   await expect(ref.current?.takePicture()).rejects.toThrow('returned no uri');
 });
 
-it('passes zoom and torch to the camera', () => {
+it('passes zoom and torch to the camera', async () => {
   renderCameraView({ zoom: 0.25, isTorchOn: true });
+
+  await startCamera();
 
   expect(screen.UNSAFE_getByType(ExpoCameraView).props).toMatchObject({
     zoom: 0.25,
@@ -59,5 +76,65 @@ it('captures a 4:3 frame that is oriented by gravity', () => {
   expect(screen.UNSAFE_getByType(ExpoCameraView).props).toMatchObject({
     ratio: '4:3',
     responsiveOrientationWhenOrientationLocked: true,
+  });
+});
+
+it('keeps the torch off until the camera is ready', () => {
+  renderCameraView({ isTorchOn: true });
+
+  expect(getExpoView().props).toMatchObject({ enableTorch: false });
+});
+
+it.each([
+  ['ios', 'Back Ultra Wide Camera', ['standard', 'ultraWide']],
+  ['ios', 'Back Dual Wide Camera', ['standard']],
+  ['android', 'Back Ultra Wide Camera', ['standard']],
+] as const)(
+  'on %s with a "%s" reports the lenses %j',
+  async (platform, lensName, expectedLenses) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    const onReady = jest.fn();
+    renderCameraView({ onReady });
+
+    await startCamera([lensName]);
+
+    expect(onReady).toHaveBeenCalledWith(expect.objectContaining({ lenses: expectedLenses }));
+  },
+);
+
+it('changes the view at each zoom step of a 4× camera on Android', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const onReady = jest.fn<undefined, [CameraCapabilities]>();
+  renderCameraView({ onReady });
+
+  await startCamera();
+
+  // The formula of expo-camera's ExpoCameraView.kt.
+  const magnifications = onReady.mock.lastCall?.[0].zoomSteps.map((zoom) => Math.max(1, zoom * 4));
+  expect(magnifications).toEqual([1, 1.2, 1.6, 2.2, 3, 4]);
+});
+
+describe('with the ultra-wide lens and the torch on iOS', () => {
+  async function startUltraWideCamera() {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    renderCameraView({ lens: 'ultraWide', isTorchOn: true });
+    await startCamera();
+  }
+
+  it('selects the lens by name, with the torch off', async () => {
+    await startUltraWideCamera();
+
+    expect(getExpoView().props).toMatchObject({
+      selectedLens: 'Back Ultra Wide Camera',
+      enableTorch: false,
+    });
+  });
+
+  it('turns the torch on once the lens is attached', async () => {
+    await startUltraWideCamera();
+
+    fireEvent(getExpoView(), 'availableLensesChanged');
+
+    expect(getExpoView().props).toMatchObject({ enableTorch: true });
   });
 });

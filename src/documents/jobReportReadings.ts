@@ -14,6 +14,7 @@ const READINGS_PER_TABLE = 18;
 function formatNote(reading: LoggedReading, locale: string): string {
   const t = getTranslator(locale);
   if (reading.isInvalid) return t('Entered in error');
+  if (reading.marginC < 0) return t('Below the dew point');
   return hasCondensationRisk(reading) ? t('Condensation risk') : '';
 }
 

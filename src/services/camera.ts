@@ -1,5 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 
+import type { Lens } from '../domain/photo/photo';
 import type { Permission } from './permission';
 
 export interface CapturedImage {
@@ -15,13 +16,21 @@ export interface CameraHandle {
   takePicture: () => Promise<CapturedImage>;
 }
 
+export interface CameraCapabilities {
+  lenses: readonly Lens[];
+  /** Raw zoom settings, ascending from 0, of which each changes the view. */
+  zoomSteps: readonly number[];
+}
+
 export interface CameraViewProps {
   ref: Ref<CameraHandle>;
   /** The raw zoom setting, 0 to 1. */
   zoom: number;
+  /** One of those that `onReady` reported. */
+  lens: Lens;
   isTorchOn: boolean;
   /** May fire more than once, and on iOS also after `onMountError`. */
-  onReady: () => void;
+  onReady: (capabilities: CameraCapabilities) => void;
   onMountError: () => void;
 }
 

@@ -8,7 +8,7 @@ import { createFakeServices, type FakeServices } from '../fakes/createFakeServic
 import { flushEffects } from '../flushEffects';
 import { renderApp } from '../renderApp';
 import { type PhotoOptions, saveFirstJob } from '../scenarios/JobScenario';
-import { pressButton } from '../userActions';
+import { pressButton, pressControl } from '../userActions';
 
 /** Two seconds of samples, after which the smoothed pose equals the reported one. */
 const SETTLING_SAMPLE_COUNT = 20;
@@ -64,6 +64,17 @@ export async function pressButtonTwice(name: string) {
     fireEvent.press(button);
     fireEvent.press(button);
   });
+}
+
+/** Taps the button `name` with a finger at the shutter's position, `timestampMs` into the test. */
+export async function tapShutterPosition(name: string, timestampMs: number) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  fireEvent.press(button, { nativeEvent: { pageX: 180, pageY: 600 }, timeStamp: timestampMs });
+}
+
+export async function turnOnRapidMode() {
+  await pressControl('switch', 'Rapid mode');
+  await screen.findByRole('switch', { name: 'Rapid mode', checked: true });
 }
 
 export async function waitForReview() {

@@ -1,11 +1,12 @@
 import { type ReactNode, useImperativeHandle } from 'react';
 
 import type { Bytes } from '../../../src/domain/bytes';
+import { LENSES } from '../../../src/domain/photo/photo';
 import { isLandscape } from '../../../src/domain/photo/photoGeometry';
 import type { CameraViewProps, CapturedImage } from '../../../src/services/camera';
 import { createCanvasContext, encodeJpeg, loadImage } from '../canvas';
 import { useDeviceState } from '../deviceState';
-import { type Picture } from '../picture';
+import type { Picture } from '../picture';
 import { writeTemporaryFile } from './fileSystem';
 
 const MAX_MAGNIFICATION = 4;
@@ -36,13 +37,14 @@ async function capturePicture(picture: Picture, effects: Effects): Promise<Captu
 export function CameraView({
   ref,
   zoom,
+  lens,
   isTorchOn,
   onReady,
   onMountError,
 }: CameraViewProps): ReactNode {
   const { picture, rollDeg } = useDeviceState();
   const effects: Effects = {
-    scale: 1 + zoom * (MAX_MAGNIFICATION - 1),
+    scale: (lens === 'ultraWide' ? 0.5 : 1) * (1 + zoom * (MAX_MAGNIFICATION - 1)),
     filter: isTorchOn ? 'brightness(1.2)' : 'none',
   };
   // The screen is locked to portrait, so the picture turns against the phone's roll.
@@ -57,7 +59,7 @@ export function CameraView({
         src={picture.url}
         className={isLandscape(picture) ? 'sideways' : undefined}
         style={{ ...effects, rotate: isLandscape(picture) ? sidewaysRotation : 'none' }}
-        onLoad={onReady}
+        onLoad={() => onReady({ lenses: LENSES, zoomSteps: [0, 0.15, 0.3, 0.5] })}
         onError={onMountError}
       />
     </div>

@@ -3,7 +3,8 @@ import { createStore, del, delMany, get, getMany, keys, promisifyRequest, set } 
 
 import type { FileReader, FileSystem, FileWriter } from '../../../src/services/fileSystem';
 
-const TEMPORARY_DIRECTORY_URI = 'file:///temporary/';
+/** A temporary file is named by an object URL, so that an image view can show it by its URI. */
+const TEMPORARY_DIRECTORY_URI = `blob:${window.location.origin}/`;
 
 /** Maps each file's URI to a Blob. A directory is only a prefix of those URIs. */
 const store = createStore('file-system', 'files');
@@ -16,8 +17,9 @@ export async function readBlob(uri: string): Promise<Blob> {
 
 /** Stores the output of the camera or the file picker, and returns its URI. */
 export async function writeTemporaryFile(content: BufferSource): Promise<string> {
-  const uri = TEMPORARY_DIRECTORY_URI + crypto.randomUUID();
-  await set(uri, new Blob([content]), store);
+  const blob = new Blob([content]);
+  const uri = URL.createObjectURL(blob);
+  await set(uri, blob, store);
   return uri;
 }
 
@@ -83,7 +85,10 @@ export const fileSystem: FileSystem = {
   openWriter,
   getFileSize: async (uri) => (await get<Blob>(uri, store))?.size ?? null,
   moveFile,
-  deleteFile: (uri) => del(uri, store),
+  deleteFile(uri) {
+    URL.revokeObjectURL(uri);
+    return del(uri, store);
+  },
   deleteDirectory: async (uri) => delMany(await listDescendantUris(uri), store),
   listDirectory,
   async getDirectorySize(uri) {

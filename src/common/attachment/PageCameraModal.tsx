@@ -66,6 +66,7 @@ export function PageCameraModal({ onCapture, onClose }: PageCameraModalProps): R
                   <CameraView
                     ref={cameraRef}
                     zoom={0}
+                    lens="standard"
                     isTorchOn={false}
                     onReady={() =>
                       setStatus((current) => (current === 'failed' ? current : 'ready'))

@@ -21,14 +21,14 @@ async function changePermissionInSettings(services: FakeServices, status: Permis
 it('mounts the camera once the request is granted', async () => {
   await openCamera('undetermined', 'granted');
 
-  await pressButton('Allow camera');
+  await pressButton('Continue');
 
   expect(await screen.findByTestId('camera-view')).toBeOnTheScreen();
 });
 
 it('leads to system settings once the request is refused', async () => {
   const services = await openCamera('undetermined', 'blocked');
-  await pressButton('Allow camera');
+  await pressButton('Continue');
 
   await pressButton('Open settings');
 
@@ -57,7 +57,7 @@ it('offers the request when the permission cannot be read', async () => {
 
   await openBeforeCamera(services);
 
-  expect(await screen.findByRole('button', { name: 'Allow camera' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Continue' })).toBeOnTheScreen();
 });
 
 it('unmounts the camera while another route is on top', async () => {

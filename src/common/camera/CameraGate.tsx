@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 
 import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
+import { useTranslator } from '../../ui/LocaleContext';
 import { ErrorNotice } from '../../ui/Notice';
 import { useAsyncAction } from '../async/useAsyncAction';
 import { CameraMessage } from './CameraMessage';
 import { useForegroundPermission } from './useForegroundPermission';
-
-const SETTINGS_INSTRUCTION = "Turn on Camera for this app in your phone's settings.";
 
 interface CameraGateProps {
   /** A sentence that says what the camera is needed for. */
@@ -21,11 +20,13 @@ interface CameraGateProps {
  * in the foreground. Without permission, it fills its parent with the way to grant it.
  */
 export function CameraGate({ reason, children }: CameraGateProps): ReactNode {
+  const t = useTranslator();
+  const settingsInstruction = t("Turn on Camera for this app in your phone's settings.");
   const { camera, system } = useServices();
   const isFocused = useIsFocused();
   const { status, requestPermission } = useForegroundPermission(camera);
-  const request = useAsyncAction(requestPermission, SETTINGS_INSTRUCTION);
-  const settings = useAsyncAction(system.openSettings, SETTINGS_INSTRUCTION);
+  const request = useAsyncAction(requestPermission, settingsInstruction);
+  const settings = useAsyncAction(system.openSettings, settingsInstruction);
 
   if (status === null) return null;
   if (status === 'granted') return isFocused && children;
@@ -33,14 +34,14 @@ export function CameraGate({ reason, children }: CameraGateProps): ReactNode {
   const isBlocked = status === 'blocked';
   return (
     <CameraMessage
-      title="Camera access is off"
-      message={isBlocked ? `${reason} ${SETTINGS_INSTRUCTION}` : reason}
+      title={t('Camera access is off')}
+      message={isBlocked ? `${reason} ${settingsInstruction}` : reason}
     >
       <ErrorNotice message={request.errorMessage ?? settings.errorMessage} />
       {!isBlocked && (
         <Button
           variant="primary"
-          label="Allow camera"
+          label={t('Continue')}
           isPending={request.isPending}
           onPress={request.runAction}
         />
@@ -48,7 +49,7 @@ export function CameraGate({ reason, children }: CameraGateProps): ReactNode {
       {status !== 'undetermined' && (
         <Button
           variant={isBlocked ? 'primary' : 'secondaryOnDark'}
-          label="Open settings"
+          label={t('Open settings')}
           onPress={settings.runAction}
         />
       )}

@@ -72,3 +72,14 @@ it('does not offer a permission request that the system would ignore', async () 
   await screen.findByText('No GPS');
   expect(screen.queryByRole('button', { name: 'Allow location' })).not.toBeOnTheScreen();
 });
+
+it('explains a blocked permission, and opens the settings', async () => {
+  const services = createFakeServices();
+  services.location.setPermission('blocked');
+  await openBeforeCamera(services);
+
+  await pressButton('Open settings');
+
+  expect(screen.getByText('Location is blocked for this app')).toBeOnTheScreen();
+  expect(services.system.openSettings).toHaveBeenCalledTimes(1);
+});

@@ -4,42 +4,61 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { DisplayFormat } from '../../domain/photo/stampText';
-import { type EnvReading, isMarginUnsafe } from '../../domain/reading/reading';
-import { formatMargin, formatTemperature } from '../../domain/reading/temperature';
-import { formatLocalTime } from '../../domain/time';
+import {
+  findCurrentReading,
+  findLatestValidReading,
+  hasCondensationRisk,
+  type LoggedReading,
+} from '../../domain/reading/reading';
+import { formatReadingAge, formatReadingSummary } from '../../domain/reading/readingText';
 import { Icon } from '../../ui/Icon';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Column, Row } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
 import { type ColorName, colors, MAX_BAR_FONT_SCALE, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useClockSelector } from '../async/useClockSelector';
 import { useJobRecord } from '../job/JobRecordContext';
 import { useDisplayFormat } from '../locale/localeHooks';
 import { getJobUrl } from '../navigation/routes';
 
-function listReadingLines(
-  reading: EnvReading | undefined,
-  { locale, tempUnit }: DisplayFormat,
-): string[] {
-  if (!reading) return ['No reading yet'];
-  const marginLabel = isMarginUnsafe(reading.marginC) ? 'low margin' : 'margin';
-  return [
-    `${formatTemperature(reading.ambientC, tempUnit)} · ${reading.rhPct}% · ${marginLabel} ${formatMargin(reading.marginC, tempUnit)}`,
-    formatLocalTime(reading.takenAtUtc, reading.utcOffsetMinutes, locale),
-  ];
+interface ReadingStatus {
+  currentReading: LoggedReading | null;
+  lines: string[];
+}
+
+function useReadingStatus(readings: readonly LoggedReading[]): ReadingStatus {
+  const t = useTranslator();
+  const format = useDisplayFormat();
+  const latestReading = findLatestValidReading(readings);
+  const currentReading = useClockSelector((timeMs) => findCurrentReading(readings, timeMs));
+  const age = useClockSelector(
+    (timeMs) => latestReading && formatReadingAge(latestReading, timeMs, format.locale),
+  );
+
+  if (!latestReading || age === null) {
+    return {
+      currentReading,
+      lines: [readings.length > 0 ? t('No current reading') : t('No reading yet')],
+    };
+  }
+  const ageText = currentReading ? age : t('{age} · not current', { age });
+  return { currentReading, lines: [formatReadingSummary(latestReading, format), ageText] };
 }
 
 /** The job header's latest reading. It opens the log, and links to a new reading. */
 export function LatestReadingBar(): ReactNode {
+  const t = useTranslator();
   const { job, readings } = useJobRecord();
-  const reading = readings.at(-1);
-  const lines = listReadingLines(reading, useDisplayFormat());
-  const isUnsafe = reading !== undefined && isMarginUnsafe(reading.marginC);
+  const { currentReading, lines } = useReadingStatus(readings);
+  if (job.isReadingPromptDismissed && !currentReading) return null;
+
+  const isUnsafe = currentReading !== null && hasCondensationRisk(currentReading);
   const color: ColorName = isUnsafe ? 'dangerOnDark' : 'textSecondaryOnDark';
   return (
     <Row style={styles.bar}>
       <Touchable
-        accessibilityLabel={`Readings log. ${lines.join(', ')}`}
+        accessibilityLabel={t('Readings log. {summary}', { summary: lines.join(', ') })}
         onPress={() => router.navigate(getJobUrl(job.id, 'readings'))}
         style={styles.summary}
       >
@@ -60,16 +79,17 @@ export function LatestReadingBar(): ReactNode {
         </Row>
       </Touchable>
       <Touchable
-        accessibilityLabel="Update reading"
+        accessibilityLabel={t('Update reading')}
         onPress={() => router.navigate(getJobUrl(job.id, 'readings/new'))}
+        style={currentReading && styles.narrowLink}
       >
         <Text
           variant="captionStrong"
           color="textOnDark"
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.link}
+          style={styles.linkText}
         >
-          {reading ? 'Update\nreading' : 'Update reading'}
+          {t('Update reading')}
         </Text>
       </Touchable>
     </Row>
@@ -79,5 +99,6 @@ export function LatestReadingBar(): ReactNode {
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.lg, backgroundColor: colors.surfaceDarkRaised },
   summary: { flex: 1 },
-  link: { textAlign: 'right', textDecorationLine: 'underline' },
+  narrowLink: { maxWidth: '26%' },
+  linkText: { textAlign: 'right', textDecorationLine: 'underline' },
 });

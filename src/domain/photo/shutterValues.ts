@@ -2,31 +2,21 @@ import { round } from 'es-toolkit';
 
 import { UNKNOWN_POSE } from '../pose/cameraPose';
 import { findCurrentEstimate, type PoseEstimate } from '../pose/poseEstimate';
+import { findCurrentFix, type TimedFix } from '../pose/positionTrack';
 import type { PositionFix } from '../pose/sensorSamples';
 import { createReadingSnapshot, findCurrentReading, type LoggedReading } from '../reading/reading';
 import { formatIsoTime } from '../time';
-import type { Photo, ShutterValues, StampPose, StampPosition } from './photo';
-
-/** An older fix may be from the previous site. */
-const MAX_FIX_AGE_MS = 60_000;
-/** Android may time a fix by satellite, which can be ahead of an offline phone's clock. */
-const MAX_FIX_CLOCK_SKEW_MS = 30_000;
+import type { Lens, ShutterValues, StampPose, StampPosition } from './photo';
 
 /** The latest value from each source, of any age. */
 export interface ShutterInputs {
   timeMs: number;
   utcOffsetMinutes: number;
-  fix: PositionFix | null;
+  fix: TimedFix | null;
   poseEstimate: PoseEstimate | null;
   zoom: number;
+  lens: Lens;
   readings: readonly LoggedReading[];
-}
-
-/** Returns `fix` if it is recent enough at `timeMs` to be sealed. */
-export function findCurrentFix(fix: PositionFix | null, timeMs: number): PositionFix | null {
-  if (!fix) return null;
-  const ageMs = timeMs - fix.fixedAtMs;
-  return ageMs >= -MAX_FIX_CLOCK_SKEW_MS && ageMs <= MAX_FIX_AGE_MS ? fix : null;
 }
 
 function createStampPosition(fix: PositionFix | null): StampPosition {
@@ -55,7 +45,7 @@ function roundPose({ headingDeg, headingAxis, pitchDeg, rollDeg }: StampPose): S
 
 /** Returns the values to seal for a shutter press at `timeMs`. A stale input is sealed as null. */
 export function createShutterValues(inputs: ShutterInputs): ShutterValues {
-  const { timeMs, utcOffsetMinutes, fix, poseEstimate, zoom, readings } = inputs;
+  const { timeMs, utcOffsetMinutes, fix, poseEstimate, zoom, lens, readings } = inputs;
   const reading = findCurrentReading(readings, timeMs);
   return {
     capturedAtUtc: formatIsoTime(timeMs),
@@ -63,12 +53,7 @@ export function createShutterValues(inputs: ShutterInputs): ShutterValues {
     ...createStampPosition(findCurrentFix(fix, timeMs)),
     ...roundPose(findCurrentEstimate(poseEstimate, timeMs)?.stampPose ?? UNKNOWN_POSE),
     zoom,
+    ...(lens !== 'standard' && { lens }),
     reading: reading && createReadingSnapshot(reading),
   };
-}
-
-/** Returns the last of `photos` if it is dated after `capturedAtUtc`, which means a clock was wrong. */
-export function findLaterPhoto(photos: readonly Photo[], capturedAtUtc: string): Photo | null {
-  const lastPhoto = photos.at(-1);
-  return lastPhoto && lastPhoto.stamp.capturedAtUtc > capturedAtUtc ? lastPhoto : null;
 }

@@ -24,6 +24,11 @@ it.each<[StampRowId, Partial<ShutterValues>, Omit<StampRow, 'id'>]>([
   ],
   ['heading', { headingDeg: 359.7 }, { label: 'Heading', value: '0° N magnetic' }],
   ['heading', { headingDeg: null }, { label: 'Heading', value: 'unavailable' }],
+  [
+    'heading',
+    { headingDeg: 270, headingAxis: 'topEdge', pitchDeg: 75 },
+    { label: 'Heading', value: '90° E magnetic, bottom edge' },
+  ],
   ['lens', { lens: 'ultraWide' }, { label: 'Lens', value: '0.5× ultra wide' }],
   ['reading', { reading: null }, { label: 'Reading', value: 'no current reading' }],
 ])('formats the %s row of %j', (id, overrides, expectedRow) => {

@@ -1,3 +1,4 @@
+import { calculateFacingDeg, isHeadingReversed } from '../pose/cameraPose';
 import { calculateReadingAgeMinutes } from '../reading/reading';
 import { listReadingRows, type ReadingRow } from '../reading/readingText';
 import type { TempUnit } from '../reading/temperature';
@@ -92,11 +93,13 @@ function listPositionRows(position: StampPosition, locale: string): StampRow[] {
   ];
 }
 
-function formatStampHeading({ headingDeg, headingAxis }: StampPose, locale: string): string {
+function formatStampHeading(pose: StampPose, locale: string): string {
   const t = getTranslator(locale);
+  const headingDeg = calculateFacingDeg(pose);
   if (headingDeg === null) return t('[heading] unavailable');
   const heading = formatHeading(headingDeg, locale);
-  return headingAxis === 'topEdge'
+  if (isHeadingReversed(pose)) return t('{heading} magnetic, bottom edge', { heading });
+  return pose.headingAxis === 'topEdge'
     ? t('{heading} magnetic, top edge', { heading })
     : t('{heading} magnetic', { heading });
 }

@@ -1,10 +1,12 @@
 import { compact } from 'es-toolkit';
-
 import { isLandscape } from '../photo/photoGeometry';
+import { getTranslator, type Translator } from '../text/translation';
 import type { PhotoFraming } from './overlayRotation';
-import { type Alignment, ALIGNMENT_TOLERANCE_DEG, type AngleAlignment } from './poseAlignment';
+import { ALIGNMENT_TOLERANCE_DEG, type AngleAlignment, type PoseAlignment } from './poseAlignment';
+import { isSteepPitch, roundToQuarterTurn } from './poseCorrection';
 
-const MAX_SAME_GRIP_ROLL_DELTA_DEG = 45;
+/** Beyond this turn the subject is out of view, so the other hints are left out. */
+const MAX_IN_VIEW_TURN_DEG = 45;
 
 export type HintDirection =
   'aligned' | 'left' | 'right' | 'up' | 'down' | 'clockwise' | 'counterclockwise';
@@ -14,53 +16,75 @@ export interface AimingHint {
   text: string;
 }
 
-/** Whether the phone has the same edge up as it had for the Before photo. */
-export function isOrientationMatched({ roll }: Alignment): boolean {
-  return roll !== null && Math.abs(roll.deltaDeg) <= MAX_SAME_GRIP_ROLL_DELTA_DEG;
+function getTurnHint({ deltaDeg, isAligned }: AngleAlignment, t: Translator): AimingHint {
+  if (isAligned) return { direction: 'aligned', text: t('Heading OK') };
+  return deltaDeg > 0
+    ? { direction: 'right', text: t('Turn right {angleDeg}°', { angleDeg: deltaDeg }) }
+    : { direction: 'left', text: t('Turn left {angleDeg}°', { angleDeg: -deltaDeg }) };
 }
 
-function getHeadingHint({ deltaDeg, isAligned }: AngleAlignment): AimingHint {
-  if (isAligned) return { direction: 'aligned', text: 'Heading OK' };
-  const direction = deltaDeg > 0 ? 'right' : 'left';
-  return { direction, text: `Turn ${direction} ${Math.abs(deltaDeg)}°` };
-}
-
-function getPitchHint({ deltaDeg, isAligned }: AngleAlignment): AimingHint {
-  if (isAligned) return { direction: 'aligned', text: 'Tilt OK' };
-  const direction = deltaDeg > 0 ? 'up' : 'down';
-  return { direction, text: `Tilt ${direction} ${Math.abs(deltaDeg)}°` };
+function getTiltHint({ deltaDeg, isAligned }: AngleAlignment, t: Translator): AimingHint {
+  if (isAligned) return { direction: 'aligned', text: t('Tilt OK') };
+  return deltaDeg > 0
+    ? { direction: 'up', text: t('Tilt up {angleDeg}°', { angleDeg: deltaDeg }) }
+    : { direction: 'down', text: t('Tilt down {angleDeg}°', { angleDeg: -deltaDeg }) };
 }
 
 /** Upright and sideways both count as level. */
-function isLevel(rollDeg: number): boolean {
-  return Math.abs(rollDeg - 90 * Math.round(rollDeg / 90)) <= ALIGNMENT_TOLERANCE_DEG;
+function isLevel({ rollDeg }: PhotoFraming): boolean {
+  return (
+    rollDeg === null || Math.abs(rollDeg - roundToQuarterTurn(rollDeg)) <= ALIGNMENT_TOLERANCE_DEG
+  );
 }
 
-function findRollHint(alignment: Alignment, before: PhotoFraming): AimingHint | null {
-  const { heading, roll } = alignment;
-  const sidewaysText = 'Turn the phone sideways';
-  if (!roll || before.rollDeg === null) {
-    // Over a floor or ceiling, a matching heading means that the phone is already turned.
-    const shouldTurn = isLandscape(before) && !heading?.isAligned;
-    return shouldTurn ? { direction: 'counterclockwise', text: sidewaysText } : null;
-  }
-  if (roll.isAligned) return { direction: 'aligned', text: 'Level OK' };
-
-  const direction = roll.deltaDeg > 0 ? 'clockwise' : 'counterclockwise';
-  if (!isOrientationMatched(alignment)) {
-    const portraitText = `Turn the phone ${Math.abs(before.rollDeg) > 90 ? 'upside down' : 'upright'}`;
-    return { direction, text: isLandscape(before) ? sidewaysText : portraitText };
-  }
-  const leanText = `Lean ${roll.deltaDeg > 0 ? 'right' : 'left'} ${Math.abs(roll.deltaDeg)}°`;
-  return { direction, text: isLevel(before.rollDeg) ? 'Level the phone' : leanText };
+function getLeanHint(
+  { deltaDeg, isAligned }: AngleAlignment,
+  before: PhotoFraming,
+  t: Translator,
+): AimingHint {
+  if (isAligned) return { direction: 'aligned', text: t('Level OK') };
+  const hint: AimingHint =
+    deltaDeg > 0
+      ? { direction: 'clockwise', text: t('Lean right {angleDeg}°', { angleDeg: deltaDeg }) }
+      : {
+          direction: 'counterclockwise',
+          text: t('Lean left {angleDeg}°', { angleDeg: -deltaDeg }),
+        };
+  return isLevel(before) ? { ...hint, text: t('Level the phone') } : hint;
 }
 
-/** Lists what to do to match the Before photo. An angle that is unknown has no hint. */
-export function listAimingHints(alignment: Alignment, before: PhotoFraming): AimingHint[] {
-  const { heading, pitch } = alignment;
+function formatGripInstruction(before: PhotoFraming, t: Translator): string {
+  if (isLandscape(before)) return t('Turn the phone sideways');
+  return Math.abs(before.rollDeg ?? 0) > 90
+    ? t('Turn the phone upside down')
+    : t('Turn the phone upright');
+}
+
+/** Lists what to do to match the Before photo. `alignment` is null when either pose is unknown. */
+export function listAimingHints(
+  alignment: PoseAlignment | null,
+  before: PhotoFraming,
+  locale: string,
+): AimingHint[] {
+  const t = getTranslator(locale);
+  const gripText = formatGripInstruction(before, t);
+  const sidewaysHint: AimingHint | null = isLandscape(before)
+    ? { direction: 'counterclockwise', text: gripText }
+    : null;
+  if (!alignment) return compact([sidewaysHint]);
+
+  const { turn, tilt, lean, isGripMatched } = alignment;
+  if (!isGripMatched) {
+    return [{ direction: lean.deltaDeg > 0 ? 'clockwise' : 'counterclockwise', text: gripText }];
+  }
+  // Over a floor or ceiling, only a matching heading shows that the phone is already sideways.
+  const steepGripHint = isSteepPitch(before.pitchDeg ?? 0) ? sidewaysHint : null;
+  if (turn && Math.abs(turn.deltaDeg) > MAX_IN_VIEW_TURN_DEG) {
+    return compact([getTurnHint(turn, t), steepGripHint]);
+  }
   return compact([
-    heading && getHeadingHint(heading),
-    pitch && getPitchHint(pitch),
-    findRollHint(alignment, before),
+    turn ? getTurnHint(turn, t) : steepGripHint,
+    getTiltHint(tilt, t),
+    getLeanHint(lean, before, t),
   ]);
 }

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { calculateDeviceRotation } from '../../../dev/preview/deviceRotation';
-import { calculateCameraPose, convertToPose } from './cameraPose';
-import { calculateAngleDeltaDeg } from './poseAlignment';
+import { calculateCameraPose, calculateFacingDeg, convertToPose } from './cameraPose';
+import { calculateAngleDeltaDeg } from './poseCorrection';
 
 const UPRIGHT = { x: 0, y: 1, z: 0 };
 
@@ -61,14 +61,25 @@ describe('calculateCameraPose', () => {
   });
 
   it.each([
-    [-69, 'camera'],
-    [-71, 'topEdge'],
-    [69, 'camera'],
-    [71, 'topEdge'],
+    [-84, 'camera'],
+    [-86, 'topEdge'],
+    [84, 'camera'],
+    [86, 'topEdge'],
   ])('at pitch %i° uses the %s axis', (pitchDeg, expectedAxis) => {
     const rotation = calculateDeviceRotation({ headingDeg: 90, pitchDeg, rollDeg: 0 });
 
     expect(calculateCameraPose(rotation).headingAxis).toBe(expectedAxis);
+  });
+
+  it.each([
+    [75, 0],
+    [75, -90],
+    [88, 0],
+    [-88, 0],
+  ])('displays east for a user who faces east at pitch %i° and roll %i°', (pitchDeg, rollDeg) => {
+    const rotation = calculateDeviceRotation({ headingDeg: 90, pitchDeg, rollDeg });
+
+    expect(calculateFacingDeg(calculateCameraPose(rotation))).toBeCloseTo(90);
   });
 
   it.each([

@@ -1,11 +1,10 @@
 import type { HeadingAxis, StampPose } from '../photo/photo';
+import { DEGREES_PER_RADIAN } from './quaternion';
 import type { DeviceRotation, Vector3 } from './sensorSamples';
-import { calculateCrossProduct, normalizeVector } from './vector';
+import { calculateCrossProduct, calculateDotProduct, normalizeVector } from './vector';
 
-const DEGREES_PER_RADIAN = 180 / Math.PI;
-const MAX_CAMERA_AXIS_PITCH_DEG = 70;
 /** An axis within 5° of vertical has no usable heading, and there is no usable roll around it. */
-const MAX_VERTICAL_COMPONENT = Math.cos(5 / DEGREES_PER_RADIAN);
+const MAX_AXIS_PITCH_DEG = 85;
 
 export const UNKNOWN_POSE: StampPose = {
   headingDeg: null,
@@ -21,6 +20,14 @@ export interface Orientation {
   magneticField: Vector3 | null;
 }
 
+/** A whole rotation. Near vertical, heading and roll are meaningful only together. */
+export interface Attitude {
+  /** Of the camera axis. Null without a magnetometer. */
+  headingDeg: number | null;
+  pitchDeg: number;
+  rollDeg: number;
+}
+
 /** Returns the up and north rows of the rotation's matrix. */
 export function convertToOrientation({ alpha, beta, gamma }: DeviceRotation): Orientation {
   const { cos, sin } = Math;
@@ -34,54 +41,74 @@ export function convertToOrientation({ alpha, beta, gamma }: DeviceRotation): Or
   };
 }
 
-export function getHeadingAxis(pitchDeg: number): HeadingAxis {
-  return Math.abs(pitchDeg) > MAX_CAMERA_AXIS_PITCH_DEG ? 'topEdge' : 'camera';
-}
-
-/** The back camera points along −z, and the top edge along y. */
-function projectOntoAxis(vector: Vector3, axis: HeadingAxis): number {
-  return axis === 'camera' ? -vector.z : vector.y;
-}
-
-function isAxisVertical(unitUp: Vector3, axis: HeadingAxis): boolean {
-  return Math.abs(projectOntoAxis(unitUp, axis)) > MAX_VERTICAL_COMPONENT;
+export function isVerticalPitch(pitchDeg: number): boolean {
+  return Math.abs(pitchDeg) > MAX_AXIS_PITCH_DEG;
 }
 
 function calculateAngleDeg(y: number, x: number): number {
   return Math.atan2(y, x) * DEGREES_PER_RADIAN;
 }
 
-function calculateHeadingDeg(
-  unitUp: Vector3,
-  magneticField: Vector3,
-  axis: HeadingAxis,
-): number | null {
-  const east = normalizeVector(calculateCrossProduct(magneticField, unitUp));
-  if (!east || isAxisVertical(unitUp, axis)) return null;
-  const north = calculateCrossProduct(unitUp, east);
-  return (calculateAngleDeg(projectOntoAxis(east, axis), projectOntoAxis(north, axis)) + 360) % 360;
+/** Returns the compass direction of `axis`, which is in device axes. */
+function calculateAzimuthDeg({ up, magneticField }: Orientation, axis: Vector3): number | null {
+  const east = magneticField && normalizeVector(calculateCrossProduct(magneticField, up));
+  const north = east && normalizeVector(calculateCrossProduct(up, east));
+  if (!east || !north) return null;
+  return (
+    (calculateAngleDeg(calculateDotProduct(east, axis), calculateDotProduct(north, axis)) + 360) %
+    360
+  );
 }
 
-/**
- * Measures heading along `fixedAxis`, or by default along the axis that suits the pitch. Roll is
- * null with the top-edge axis, where the heading already describes that rotation.
- */
-export function convertToPose(
-  { up, magneticField }: Orientation,
-  fixedAxis?: HeadingAxis,
-): StampPose {
-  const unitUp = normalizeVector(up);
-  if (!unitUp) return UNKNOWN_POSE;
-  const pitchDeg = calculateAngleDeg(-unitUp.z, Math.hypot(unitUp.x, unitUp.y));
-  const axis = fixedAxis ?? getHeadingAxis(pitchDeg);
-  const headingDeg = magneticField && calculateHeadingDeg(unitUp, magneticField, axis);
-  const hasRoll = axis === 'camera' && !isAxisVertical(unitUp, axis);
+function calculateTopEdgeHeadingDeg(orientation: Orientation): number | null {
+  const { x, y, z } = orientation.up;
+  const isTopEdgeVertical = isVerticalPitch(calculateAngleDeg(y, Math.hypot(x, z)));
+  return isTopEdgeVertical ? null : calculateAzimuthDeg(orientation, { x: 0, y: 1, z: 0 });
+}
+
+/** Returns null while the accelerometer reports zeros. The back camera points along −z. */
+export function convertToAttitude(orientation: Orientation): Attitude | null {
+  const up = normalizeVector(orientation.up);
+  if (!up) return null;
+  const roll = Math.atan2(-up.x, up.y);
+  // The horizontal line across the screen has an azimuth at every pitch, unlike the camera axis.
+  const rightAzimuthDeg = calculateAzimuthDeg(orientation, {
+    x: Math.cos(roll),
+    y: Math.sin(roll),
+    z: 0,
+  });
+  return {
+    headingDeg: rightAzimuthDeg === null ? null : (rightAzimuthDeg + 270) % 360,
+    pitchDeg: calculateAngleDeg(-up.z, Math.hypot(up.x, up.y)),
+    rollDeg: roll * DEGREES_PER_RADIAN,
+  };
+}
+
+/** Measures heading along `fixedAxis`. The default is the camera axis, unless that is vertical. */
+export function convertToPose(orientation: Orientation, fixedAxis?: HeadingAxis): StampPose {
+  const attitude = convertToAttitude(orientation);
+  if (!attitude) return UNKNOWN_POSE;
+  const isVertical = isVerticalPitch(attitude.pitchDeg);
+  const axis = fixedAxis ?? (isVertical ? 'topEdge' : 'camera');
+  const cameraHeadingDeg = isVertical ? null : attitude.headingDeg;
+  const headingDeg = axis === 'camera' ? cameraHeadingDeg : calculateTopEdgeHeadingDeg(orientation);
   return {
     headingDeg,
     headingAxis: headingDeg === null ? null : axis,
-    pitchDeg,
-    rollDeg: hasRoll ? calculateAngleDeg(-unitUp.x, unitUp.y) : null,
+    pitchDeg: attitude.pitchDeg,
+    rollDeg: isVertical ? null : attitude.rollDeg,
   };
+}
+
+/** Under a ceiling the top edge points behind the user, so the bottom edge's heading is shown. */
+export function isHeadingReversed({ headingAxis, pitchDeg }: StampPose): boolean {
+  return headingAxis === 'topEdge' && pitchDeg !== null && pitchDeg > 0;
+}
+
+/** Returns the heading to display: the direction that the user faced. */
+export function calculateFacingDeg(pose: StampPose): number | null {
+  if (pose.headingDeg === null) return null;
+  return isHeadingReversed(pose) ? (pose.headingDeg + 180) % 360 : pose.headingDeg;
 }
 
 /** Returns the direction of the back camera for a rotation in Android's convention. */

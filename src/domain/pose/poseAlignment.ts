@@ -1,4 +1,4 @@
-import type { StampPose } from '../photo/photo';
+import { calculateAngleDeltaDeg, type PoseCorrection } from './poseCorrection';
 
 export const ALIGNMENT_TOLERANCE_DEG = 5;
 /** An aligned angle stays aligned up to this delta, so noise at the tolerance changes nothing. */
@@ -12,45 +12,34 @@ export interface AngleAlignment {
   isAligned: boolean;
 }
 
-/** An angle is null when either pose lacks it. */
-export interface Alignment {
-  heading: AngleAlignment | null;
-  pitch: AngleAlignment | null;
-  roll: AngleAlignment | null;
+/** A `PoseCorrection` as it is displayed. */
+export interface PoseAlignment extends Pick<PoseCorrection, 'gripRollDeg' | 'isGripMatched'> {
+  turn: AngleAlignment | null;
+  tilt: AngleAlignment;
+  lean: AngleAlignment;
 }
 
-export const UNKNOWN_ALIGNMENT: Alignment = { heading: null, pitch: null, roll: null };
-
-/** Returns the shortest turn from `fromDeg` to `toDeg`: −180 to 180, positive clockwise. */
-export function calculateAngleDeltaDeg(fromDeg: number, toDeg: number): number {
-  const differenceDeg = toDeg - fromDeg;
-  return differenceDeg - 360 * Math.round(differenceDeg / 360);
-}
-
-function compareAngles(
-  liveDeg: number | null,
-  beforeDeg: number | null,
-  previous: AngleAlignment | null,
-): AngleAlignment | null {
-  if (liveDeg === null || beforeDeg === null) return null;
-  const exactDeltaDeg = calculateAngleDeltaDeg(liveDeg, beforeDeg);
-  const changeDeg = previous ? calculateAngleDeltaDeg(previous.deltaDeg, exactDeltaDeg) : Infinity;
-  if (Math.abs(changeDeg) < MIN_DELTA_CHANGE_DEG) return previous;
-
+function roundDelta(exactDeltaDeg: number, previous?: AngleAlignment | null): AngleAlignment {
+  if (
+    previous &&
+    Math.abs(calculateAngleDeltaDeg(previous.deltaDeg, exactDeltaDeg)) < MIN_DELTA_CHANGE_DEG
+  ) {
+    return previous;
+  }
   const deltaDeg = Math.round(exactDeltaDeg);
   const maxDeltaDeg = previous?.isAligned ? ALIGNMENT_RELEASE_DEG : ALIGNMENT_TOLERANCE_DEG;
   return { deltaDeg, isAligned: Math.abs(deltaDeg) <= maxDeltaDeg };
 }
 
-/** Compares the live pose with a Before photo's, with hysteresis relative to `previous`. */
-export function calculateAlignment(
-  livePose: StampPose,
-  beforePose: StampPose,
-  previous = UNKNOWN_ALIGNMENT,
-): Alignment {
+/** Rounds a correction and applies the tolerance, with hysteresis relative to `previous`. */
+export function calculatePoseAlignment(
+  { turnDeg, tiltDeg, leanDeg, ...grip }: PoseCorrection,
+  previous?: PoseAlignment | null,
+): PoseAlignment {
   return {
-    heading: compareAngles(livePose.headingDeg, beforePose.headingDeg, previous.heading),
-    pitch: compareAngles(livePose.pitchDeg, beforePose.pitchDeg, previous.pitch),
-    roll: compareAngles(livePose.rollDeg, beforePose.rollDeg, previous.roll),
+    ...grip,
+    turn: turnDeg === null ? null : roundDelta(turnDeg, previous?.turn),
+    tilt: roundDelta(tiltDeg, previous?.tilt),
+    lean: roundDelta(leanDeg, previous?.lean),
   };
 }

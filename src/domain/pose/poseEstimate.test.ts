@@ -1,5 +1,5 @@
 import { calculateDeviceRotation } from '../../../dev/preview/deviceRotation';
-import { UNKNOWN_POSE } from './cameraPose';
+import type { TargetPose } from './poseCorrection';
 import { updatePoseEstimate } from './poseEstimate';
 import type { MotionSample } from './sensorSamples';
 
@@ -11,8 +11,8 @@ function buildSample(headingDeg: number, pitchDeg = 0): MotionSample {
 }
 
 function estimateFromSamples(first: MotionSample, second: MotionSample, intervalMs = 100) {
-  const previous = updatePoseEstimate(null, first, 0, UNKNOWN_POSE);
-  return updatePoseEstimate(previous, second, intervalMs, UNKNOWN_POSE);
+  const previous = updatePoseEstimate(null, first, 0, null);
+  return updatePoseEstimate(previous, second, intervalMs, null);
 }
 
 it('smooths across north without passing through south', () => {
@@ -42,16 +42,16 @@ it('stamps the smoothed pose on a phone without a gyroscope', () => {
   expect(estimate.stampPose.pitchDeg).toBeCloseTo(0);
 });
 
-it.each([
-  { headingAxis: 'topEdge', beforePitchDeg: -72, livePitchDeg: -68 },
-  { headingAxis: 'camera', beforePitchDeg: -68, livePitchDeg: -72 },
-] as const)(
-  'reuses the $headingAxis axis of the Before photo',
-  ({ headingAxis, beforePitchDeg, livePitchDeg }) => {
-    const beforePose = { headingDeg: 90, headingAxis, pitchDeg: beforePitchDeg, rollDeg: null };
+it('stamps the heading of a level phone when the Before photo is of a floor', () => {
+  const target: TargetPose = {
+    headingDeg: 90,
+    headingAxis: 'topEdge',
+    pitchDeg: -90,
+    rollDeg: null,
+    gripRollDeg: 0,
+  };
 
-    const estimate = updatePoseEstimate(null, buildSample(90, livePitchDeg), 0, beforePose);
+  const { stampPose } = updatePoseEstimate(null, buildSample(90, 0), 0, target);
 
-    expect(estimate.stampPose.headingAxis).toBe(headingAxis);
-  },
-);
+  expect(stampPose).toMatchObject({ headingDeg: expect.closeTo(90), headingAxis: 'camera' });
+});

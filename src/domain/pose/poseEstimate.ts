@@ -1,12 +1,13 @@
-import type { HeadingAxis, StampPose } from '../photo/photo';
+import type { StampPose } from '../photo/photo';
 import {
   calculateCameraPose,
+  convertToAttitude,
   convertToOrientation,
   convertToPose,
-  getHeadingAxis,
   type Orientation,
 } from './cameraPose';
-import { type Alignment, calculateAlignment } from './poseAlignment';
+import { calculatePoseAlignment, type PoseAlignment } from './poseAlignment';
+import { calculatePoseCorrection, type TargetPose } from './poseCorrection';
 import type { MotionSample } from './sensorSamples';
 import { interpolateVectors } from './vector';
 
@@ -20,7 +21,8 @@ export interface PoseEstimate {
   stampPose: StampPose;
   smoothedOrientation: Orientation;
   smoothedPose: StampPose;
-  alignment: Alignment;
+  /** Null without a target pose. */
+  alignment: PoseAlignment | null;
 }
 
 /** Returns `estimate` unless the sensors have stopped reporting. */
@@ -42,31 +44,27 @@ function smoothOrientation(previous: Orientation, next: Orientation): Orientatio
   };
 }
 
-/** Without a magnetometer the stamp has no axis, but its pitch still decides whether roll applies. */
-function findFixedAxis({ headingAxis, pitchDeg }: StampPose): HeadingAxis | undefined {
-  return headingAxis ?? (pitchDeg === null ? undefined : getHeadingAxis(pitchDeg));
-}
-
-/** Adds a sample. `beforePose` is the pose to line up with, or `UNKNOWN_POSE` when there is none. */
+/** Adds a sample. `target` is the pose to line up with. */
 export function updatePoseEstimate(
   lastEstimate: PoseEstimate | null,
   sample: MotionSample,
   timeMs: number,
-  beforePose: StampPose,
+  target: TargetPose | null,
 ): PoseEstimate {
   const previous = findCurrentEstimate(lastEstimate, timeMs);
-  const fixedAxis = findFixedAxis(beforePose);
   const isFused = sample.source === 'rotation';
   const orientation = isFused ? convertToOrientation(sample.rotation) : sample;
   const smoothedOrientation = previous
     ? smoothOrientation(previous.smoothedOrientation, orientation)
     : orientation;
-  const smoothedPose = convertToPose(smoothedOrientation, fixedAxis);
+  const smoothedPose = convertToPose(smoothedOrientation);
+  const attitude = convertToAttitude(smoothedOrientation);
+  const correction = attitude && target && calculatePoseCorrection(attitude, target);
   return {
     sampledAtMs: timeMs,
-    stampPose: isFused ? calculateCameraPose(sample.rotation, fixedAxis) : smoothedPose,
+    stampPose: isFused ? calculateCameraPose(sample.rotation) : smoothedPose,
     smoothedOrientation,
     smoothedPose,
-    alignment: calculateAlignment(smoothedPose, beforePose, previous?.alignment),
+    alignment: correction && calculatePoseAlignment(correction, previous?.alignment),
   };
 }

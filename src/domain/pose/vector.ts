@@ -4,6 +4,10 @@ export function calculateCrossProduct(a: Vector3, b: Vector3): Vector3 {
   return { x: a.y * b.z - a.z * b.y, y: a.z * b.x - a.x * b.z, z: a.x * b.y - a.y * b.x };
 }
 
+export function calculateDotProduct(a: Vector3, b: Vector3): number {
+  return a.x * b.x + a.y * b.y + a.z * b.z;
+}
+
 /** Returns the unit vector in the same direction, or null for a vector of length zero. */
 export function normalizeVector({ x, y, z }: Vector3): Vector3 | null {
   const length = Math.hypot(x, y, z);

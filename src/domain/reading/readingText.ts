@@ -1,5 +1,12 @@
 import { getTranslator } from '../text/translation';
-import { hasCondensationRisk, type LoggedReading } from './reading';
+import { formatLocalTime } from '../time';
+import {
+  calculateReadingAgeMinutes,
+  type EnvReading,
+  hasCondensationRisk,
+  isMarginUnsafe,
+  type LoggedReading,
+} from './reading';
 import { formatMargin, formatTemperature, type TempUnit } from './temperature';
 
 interface ReadingFormat {
@@ -43,4 +50,36 @@ export function listReadingRows(reading: LoggedReading, format: ReadingFormat): 
     },
     createMarginRow(reading, format),
   ];
+}
+
+/** "20.0 °C · 50% · margin 8.7 °C". */
+export function formatReadingSummary(
+  reading: EnvReading,
+  { locale, tempUnit }: ReadingFormat,
+): string {
+  const t = getTranslator(locale);
+  const values = {
+    temperature: formatTemperature(reading.ambientC, tempUnit),
+    rhPct: reading.rhPct,
+    margin: formatMargin(reading.marginC, tempUnit),
+  };
+  if (reading.marginC < 0) return t('{temperature} · {rhPct}% · below the dew point', values);
+  return isMarginUnsafe(reading.marginC)
+    ? t('{temperature} · {rhPct}% · low margin {margin}', values)
+    : t('{temperature} · {rhPct}% · margin {margin}', values);
+}
+
+/** "58 min ago", "4 days ago". A reading that is dated after `timeMs` shows its own time. */
+export function formatReadingAge(reading: EnvReading, timeMs: number, locale: string): string {
+  const t = getTranslator(locale);
+  const minuteCount = calculateReadingAgeMinutes(reading, timeMs);
+  if (minuteCount < 0) return formatLocalTime(reading.takenAtUtc, reading.utcOffsetMinutes, locale);
+
+  const hourCount = Math.floor(minuteCount / 60);
+  const dayCount = Math.floor(hourCount / 24);
+  if (dayCount > 0)
+    return t('{dayCount, plural, one {# day ago} other {# days ago}}', { dayCount });
+  if (hourCount > 0)
+    return t('{hourCount, plural, one {# hour ago} other {# hours ago}}', { hourCount });
+  return t('{minuteCount, plural, =0 {Just now} other {# min ago}}', { minuteCount });
 }

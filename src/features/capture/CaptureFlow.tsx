@@ -1,61 +1,57 @@
-import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import type { ReactNode } from 'react';
-
-import { CameraGate } from '../../common/camera/CameraGate';
-import { useJobRecord } from '../../common/job/JobRecordContext';
-import { navigateBack } from '../../common/navigation/routes';
-import { PHOTO_KIND_LABELS } from '../../domain/photo/photo';
-import { Header } from '../../ui/Header';
-import { Screen } from '../../ui/Screen';
-import { CameraButton } from './CameraButton';
+import { StyleSheet, View } from 'react-native';
+import { useAppDispatch } from '../../store/hooks';
+import { keepPhoto, type UnsavedPhoto } from '../../store/newPhotoThunks';
+import { Column } from '../../ui/Stacks';
 import type { CaptureRequest } from './captureRequest';
-import { PhotoReview } from './PhotoReview';
-import { useCameraSettings } from './useCameraSettings';
-import { usePhotoCapture } from './usePhotoCapture';
-import { Viewfinder } from './Viewfinder';
+import { PhotoReview } from './review/PhotoReview';
+import { PendingExit } from './saving/PendingExit';
+import { useDeferredExit } from './saving/useDeferredExit';
+import type { SaveQueue } from './saving/useSaveQueue';
+import { useCaptureSession } from './useCaptureSession';
+import { CameraScreen } from './viewfinder/CameraScreen';
 
-/** Alternates between the camera and the review. The camera's settings survive a retake. */
-export function CaptureFlow({ request }: { request: CaptureRequest }): ReactNode {
-  const { job } = useJobRecord();
-  const { capture, failureCount, review } = usePhotoCapture(job.id, request);
-  const { settings, onChangeSettings } = useCameraSettings(request.before);
+interface CaptureFlowProps {
+  request: CaptureRequest;
+  saveQueue: SaveQueue;
+}
 
-  if (review) return <PhotoReview review={review} />;
+/** The camera, with the review on top of it. The camera stays mounted, so it is ready for the next shot. */
+export function CaptureFlow({ request, saveQueue }: CaptureFlowProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const session = useCaptureSession(request, saveQueue);
+  const exit = useDeferredExit(session);
+  const { reviewedPhoto, shots } = session;
 
-  const rotateButton = request.before && (
-    <CameraButton
-      icon={RotateCwSquare}
-      label="Rotate"
-      accessibilityLabel="Rotate overlay"
-      isDisabled={settings.isLocked}
-      onPress={() =>
-        onChangeSettings({ overlayRotationDeg: (settings.overlayRotationDeg + 180) % 360 })
-      }
-    />
-  );
+  async function keepAndExit(unsavedPhoto: UnsavedPhoto): Promise<void> {
+    // Queued photos go first, so that the job lists photos in shooting order.
+    await saveQueue.waitUntilIdle();
+    await dispatch(keepPhoto(unsavedPhoto));
+    session.closeReview();
+    exit.requestExit();
+  }
+
   return (
-    <Screen
-      isDark
-      isScrollable={false}
-      header={
-        <Header
-          title={`${PHOTO_KIND_LABELS[request.kind]} photo`}
-          subtitle={job.clientName}
-          onBack={navigateBack}
-          actions={rotateButton}
-        />
-      }
-    >
-      <CameraGate reason="The app needs the camera to take photos of your work.">
-        {/* iOS rejects every capture while one is stuck, so a failure remounts the camera. */}
-        <Viewfinder
-          key={failureCount}
-          before={request.before}
-          capture={capture}
-          settings={settings}
-          onChangeSettings={onChangeSettings}
-        />
-      </CameraGate>
-    </Screen>
+    <Column isFlexible>
+      <Column isFlexible aria-hidden={reviewedPhoto !== null || exit.isRequested}>
+        <CameraScreen session={session} />
+      </Column>
+      {reviewedPhoto && (
+        <View style={StyleSheet.absoluteFill}>
+          <PhotoReview
+            unsavedPhoto={reviewedPhoto}
+            before={shots.pair?.before ?? null}
+            isNextShotExpected={request.kind === 'after' && request.pairId === undefined}
+            exit={exit}
+            onDiscard={session.closeReview}
+            onKeep={keepAndExit}
+            onKeepAndNext={shots.hasNextShot ? session.enqueuePhoto : undefined}
+          />
+        </View>
+      )}
+      {!reviewedPhoto && exit.isRequested && (
+        <PendingExit saveQueue={saveQueue} onCancel={exit.cancelExit} />
+      )}
+    </Column>
   );
 }

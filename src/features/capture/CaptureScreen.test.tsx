@@ -13,7 +13,7 @@ import { renderApp } from '../../../test/renderApp';
 import { delayNextPicture } from '../../../test/scenarios/cameraFiles';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { readStoredRecord } from '../../../test/scenarios/readStoredRecord';
-import { pressButton } from '../../../test/userActions';
+import { pressButton, pressControl } from '../../../test/userActions';
 
 async function openCaptureUrl(query: string) {
   const services = createFakeServices();
@@ -104,3 +104,13 @@ it.each(['kind=panorama', 'kind=after&pairId=unknown'])(
     expect(await screen.findByText('This photo cannot be taken')).toBeOnTheScreen();
   },
 );
+
+it('seals the 0.5× lens', async () => {
+  const { services, job } = await openBeforeCamera();
+  await pressControl('switch', '0.5× lens');
+
+  await takeAndKeepPhoto();
+
+  const { photos } = await readStoredRecord(services, job.id);
+  expect(photos).toMatchObject([{ stamp: { lens: 'ultraWide' } }]);
+});

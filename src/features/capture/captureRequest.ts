@@ -1,13 +1,14 @@
 import { mixed, object, string } from 'yup';
-
 import { type Photo, PHOTO_KIND_LABELS, type PhotoKind } from '../../domain/photo/photo';
-import { listPhotoPairs } from '../../domain/photo/photoPair';
+import { findPhotoPair, listPhotoPairs, type PhotoPair } from '../../domain/photo/photoPair';
 
-/** The photo that the capture route was opened to take. */
+/** The photos that the capture route was opened to take. */
 export interface CaptureRequest {
   kind: PhotoKind;
-  /** The photo to line up with. Null unless `kind` is "after". */
-  before: Photo | null;
+  /** The pairs to take After photos of, in order. Empty for other kinds. */
+  pairs: PhotoPair[];
+  /** The pair to start with. Absent for "Shoot Afters", which starts with the first. */
+  pairId?: string;
   photoId?: string;
 }
 
@@ -21,14 +22,23 @@ const paramsSchema = object({
   photoId: string().uuid(),
 }).strict();
 
-/** Returns null when the URL parameters are invalid, or name a pair that is not among `photos`. */
+/** A retake stands alone. Any other After photo can be followed by those of the other open pairs. */
+function listRequestedPairs(photos: readonly Photo[], pairId: string | undefined): PhotoPair[] {
+  const openPairs = listPhotoPairs(photos).filter(({ after }) => after === null);
+  if (pairId === undefined) return openPairs;
+  const pair = findPhotoPair(photos, pairId);
+  if (!pair) return [];
+  return pair.after ? [pair] : openPairs;
+}
+
+/** Returns null when the URL parameters are invalid, or leave an After photo without a pair. */
 export function parseCaptureRequest(
   params: unknown,
   photos: readonly Photo[],
 ): CaptureRequest | null {
   if (!paramsSchema.isValidSync(params)) return null;
   const { kind, pairId, photoId } = params;
-  if (kind !== 'after') return { kind, before: null, photoId };
-  const pair = listPhotoPairs(photos).find(({ id, after }) => (pairId ? id === pairId : !after));
-  return pair ? { kind, before: pair.before, photoId } : null;
+  if (kind !== 'after') return { kind, pairs: [], photoId };
+  const pairs = listRequestedPairs(photos, pairId);
+  return pairs.length > 0 ? { kind, pairs, pairId, photoId } : null;
 }

@@ -4,6 +4,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { FormTextField } from '../../common/forms/FormFields';
 import { useDisplayFormat } from '../../common/locale/localeHooks';
 import { Button } from '../../ui/Button';
+import { useTranslator } from '../../ui/LocaleContext';
 import type { ReadingFormInput, ReadingFormOutput } from './readingSchema';
 
 const MINUS_SIGN_PATTERN = /^[-−–]/;
@@ -16,6 +17,7 @@ interface TemperatureFieldProps {
 
 /** Has a sign button, because the iOS decimal keypad has no minus key. */
 export function TemperatureField({ form, name, label }: TemperatureFieldProps): ReactNode {
+  const t = useTranslator();
   const { tempUnit } = useDisplayFormat();
 
   function toggleSign(): void {
@@ -37,7 +39,7 @@ export function TemperatureField({ form, name, label }: TemperatureFieldProps): 
         <Button
           variant="tertiary"
           label="+ / −"
-          accessibilityLabel={`${label}: change sign`}
+          accessibilityLabel={t('{label}: change sign', { label })}
           onPress={toggleSign}
         />
       }

@@ -14,6 +14,7 @@ import {
   formatTemperature,
   type TempUnit,
 } from '../../domain/reading/temperature';
+import { translateMessage } from '../../domain/text/appTranslation';
 
 const MAX_DECIMAL_COUNT = 2;
 
@@ -23,10 +24,11 @@ export type ReadingFormOutput = Measurements & { label: string };
 export type ReadingFormInput = Record<keyof ReadingFormOutput, string>;
 
 function createTemperatureSchema(tempUnit: TempUnit, locale: string): NumberSchema<number> {
-  const range = [MIN_TEMPERATURE_C, MAX_TEMPERATURE_C].map((valueC) =>
-    formatTemperature(valueC, tempUnit),
-  );
-  const rangeMessage = `Enter a temperature from ${range.join(' to ')}.`;
+  const getRangeMessage = (): string =>
+    translateMessage('Enter a temperature from {min} to {max}.', {
+      min: formatTemperature(MIN_TEMPERATURE_C, tempUnit),
+      max: formatTemperature(MAX_TEMPERATURE_C, tempUnit),
+    });
   return createNumberSchema({
     locale,
     maxDecimalCount: MAX_DECIMAL_COUNT,
@@ -35,16 +37,20 @@ function createTemperatureSchema(tempUnit: TempUnit, locale: string): NumberSche
     .transform((value: number | null) =>
       value === null ? null : convertToCelsius(value, tempUnit),
     )
-    .required(rangeMessage)
-    .min(MIN_TEMPERATURE_C, rangeMessage)
-    .max(MAX_TEMPERATURE_C, rangeMessage);
+    .required(getRangeMessage)
+    .min(MIN_TEMPERATURE_C, getRangeMessage)
+    .max(MAX_TEMPERATURE_C, getRangeMessage);
 }
 
 export function createReadingSchema(
   tempUnit: TempUnit,
   locale: string,
 ): ObjectSchema<ReadingFormOutput> {
-  const humidityMessage = `Enter a humidity from ${MIN_RH_PCT} to ${MAX_RH_PCT}%.`;
+  const getHumidityMessage = (): string =>
+    translateMessage('Enter a humidity from {min} to {max}%.', {
+      min: MIN_RH_PCT,
+      max: MAX_RH_PCT,
+    });
   return object({
     ambientC: createTemperatureSchema(tempUnit, locale),
     rhPct: createNumberSchema({
@@ -52,9 +58,9 @@ export function createReadingSchema(
       maxDecimalCount: MAX_DECIMAL_COUNT,
       unitPattern: /%?\s*(?:RH)?$/i,
     })
-      .required(humidityMessage)
-      .min(MIN_RH_PCT, humidityMessage)
-      .max(MAX_RH_PCT, humidityMessage),
+      .required(getHumidityMessage)
+      .min(MIN_RH_PCT, getHumidityMessage)
+      .max(MAX_RH_PCT, getHumidityMessage),
     surfaceC: createTemperatureSchema(tempUnit, locale),
     label: createTextSchema(MAX_TEXT_LENGTHS.readingLabel),
   });

@@ -3,6 +3,7 @@ import {
   type EnvReading,
   type Measurements,
 } from '../../domain/reading/reading';
+import { addReading, setReadingInvalid } from '../../domain/reading/readingLog';
 import type { AppThunk } from '../../store/createAppStore';
 import { updateJobRecord } from '../../store/jobRecordThunks';
 
@@ -21,12 +22,19 @@ export function saveReading(
       takenAtUtc: timeUtc,
       utcOffsetMinutes,
     };
-    await dispatch(
-      updateJobRecord(jobId, (record) => ({
-        ...record,
-        readings: [...record.readings, { ...reading, isInvalid: false }],
-      })),
-    );
+    await dispatch(updateJobRecord(jobId, (record) => addReading(record, reading)));
     return reading;
+  };
+}
+
+export function saveReadingValidity(
+  jobId: string,
+  readingId: string,
+  isInvalid: boolean,
+): AppThunk {
+  return async (dispatch) => {
+    await dispatch(
+      updateJobRecord(jobId, (record) => setReadingInvalid(record, readingId, isInvalid)),
+    );
   };
 }

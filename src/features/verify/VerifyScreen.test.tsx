@@ -217,7 +217,7 @@ it('starts the scanner once camera permission is granted', async () => {
   services.camera.setPermission('undetermined', 'granted');
   await openVerify(services);
 
-  await pressButton('Allow camera');
+  await pressButton('Continue');
 
   expect(await screen.findByTestId('qr-scanner')).toBeOnTheScreen();
 });

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon, type IconComponent } from '../../../ui/Icon';
+import { colors, radii, sizes, spacing } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+import { CameraText } from './CameraText';
+
+/** `label` is a short word below the icon. A button without one needs `accessibilityLabel`. */
+type CameraButtonLabels =
+  | { label: string; accessibilityLabel?: string }
+  | { label?: undefined; accessibilityLabel: string };
+
+interface CameraButtonProps {
+  icon?: IconComponent;
+  /** Makes the control a switch. */
+  isOn?: boolean;
+  isDisabled?: boolean;
+  /** See `Touchable`. */
+  isRepeatable?: boolean;
+  onPress: () => void;
+}
+
+export function CameraButton({
+  icon,
+  label = '',
+  accessibilityLabel = label,
+  isOn,
+  isDisabled = false,
+  isRepeatable,
+  onPress,
+}: CameraButtonProps & CameraButtonLabels): ReactNode {
+  const enabledColor = isOn ? 'text' : 'textOnDark';
+  const color = isDisabled ? 'outline' : enabledColor;
+  return (
+    <Touchable
+      role={isOn === undefined ? 'button' : 'switch'}
+      accessibilityLabel={accessibilityLabel}
+      aria-checked={isOn}
+      disabled={isDisabled}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
+      style={[styles.button, isOn && styles.on]}
+    >
+      {icon && <Icon icon={icon} color={color} />}
+      {!!label && <CameraText color={color}>{label}</CameraText>}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minWidth: sizes.primaryAction,
+    alignItems: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.md,
+    backgroundColor: colors.surfaceDarkRaised,
+  },
+  on: { backgroundColor: colors.surface },
+});

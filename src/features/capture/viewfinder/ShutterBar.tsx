@@ -1,0 +1,101 @@
+import Check from 'lucide-react-native/icons/check';
+import Layers from 'lucide-react-native/icons/layers';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAsyncAction } from '../../../common/async/useAsyncAction';
+import { navigateBack } from '../../../common/navigation/routes';
+import type { Photo } from '../../../domain/photo/photo';
+import { useAppDispatch } from '../../../store/hooks';
+import { deletePhoto } from '../../../store/photoThunks';
+import { updateSettings } from '../../../store/settingsThunks';
+import { useTranslator } from '../../../ui/LocaleContext';
+import { ErrorNotice } from '../../../ui/Notice';
+import { Row } from '../../../ui/Stacks';
+import { spacing } from '../../../ui/theme';
+import type { CaptureSession } from '../useCaptureSession';
+import { CameraButton } from './CameraButton';
+import { LastPhotoButton } from './LastPhotoButton';
+
+interface ShutterBarProps {
+  session: CaptureSession;
+  /** The shutter. */
+  children: ReactNode;
+}
+
+/** Skip between pairs, or Done once there is a photo. */
+function ForwardButton({
+  session: { shots, savedPhotos },
+}: {
+  session: CaptureSession;
+}): ReactNode {
+  const t = useTranslator();
+  if (shots.pair && shots.hasNextShot) {
+    return (
+      <CameraButton
+        icon={SkipForward}
+        label={t('Skip')}
+        accessibilityLabel={t('Skip this pair')}
+        isRepeatable
+        onPress={shots.selectNextPair}
+      />
+    );
+  }
+  if (shots.isFinished || savedPhotos.length === 0) return null;
+  return <CameraButton icon={Check} label={t('Done')} onPress={navigateBack} />;
+}
+
+/** The bottom row of the camera. Undo deletes a photo, so it lies farthest from the shutter. */
+export function ShutterBar({ session, children }: ShutterBarProps): ReactNode {
+  const t = useTranslator();
+  const dispatch = useAppDispatch();
+  const { shots, saveQueue, savedPhotos, capture, isRapid } = session;
+  const lastPhoto = savedPhotos.at(-1);
+  const rapidToggle = useAsyncAction(() => dispatch(updateSettings({ isRapidModeOn: !isRapid })));
+  const undo = useAsyncAction(async ({ id, stamp }: Photo) => {
+    await dispatch(deletePhoto(stamp.jobId, id));
+    shots.selectPair(stamp.pairId);
+  }, t('The photo was not removed. Try again.'));
+
+  return (
+    <>
+      <ErrorNotice message={undo.errorMessage ?? rapidToggle.errorMessage} />
+      <Row style={styles.bar}>
+        <Row gap="xs" isFlexible isJustified canWrap>
+          {lastPhoto && (
+            <CameraButton
+              icon={Undo2}
+              label={t('Undo')}
+              accessibilityLabel={t('Undo last photo')}
+              isDisabled={undo.isPending || capture.isPending || saveQueue.unsavedCount > 0}
+              onPress={() => undo.runAction(lastPhoto)}
+            />
+          )}
+          {lastPhoto && (
+            <LastPhotoButton
+              photo={lastPhoto}
+              savedCount={savedPhotos.length}
+              isSaving={saveQueue.unsavedCount > 0 && saveQueue.errorMessage === null}
+            />
+          )}
+        </Row>
+        {children}
+        <Row gap="xs" isFlexible isJustified canWrap>
+          {!shots.isSingleShot && (
+            <CameraButton
+              icon={Layers}
+              label={t('Rapid')}
+              accessibilityLabel={t('Rapid mode')}
+              isOn={isRapid}
+              onPress={rapidToggle.runAction}
+            />
+          )}
+          <ForwardButton session={session} />
+        </Row>
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { padding: spacing.sm } });

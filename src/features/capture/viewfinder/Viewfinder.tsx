@@ -1,0 +1,91 @@
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { CameraStartError } from '../../../common/camera/CameraStartError';
+import type { ShutterValues } from '../../../domain/photo/photo';
+import type { CameraHandle } from '../../../services/camera';
+import { useServices } from '../../../services/ServicesContext';
+import { Column } from '../../../ui/Stacks';
+import type { CaptureSession } from '../useCaptureSession';
+import { AimingHints } from './AimingHints';
+import { BeforeOverlay } from './BeforeOverlay';
+import { CaptureFrame } from './CaptureFrame';
+import { ClockPrompt } from './ClockPrompt';
+import { FramingControls } from './FramingControls';
+import { KindSwitch } from './KindSwitch';
+import { LocationPrompt } from './LocationPrompt';
+import { OverlayControls } from './OverlayControls';
+import { PoseProvider } from './PoseProvider';
+import { ReadingPrompt } from './ReadingPrompt';
+import { SessionNotices } from './SessionNotices';
+import { ShutterBar } from './ShutterBar';
+import { ShutterButton } from './ShutterButton';
+import { StampStrip } from './StampStrip';
+import type { CameraSettingsProps } from './useCameraSettings';
+import { useCameraStatus } from './useCameraStatus';
+
+interface ViewfinderProps extends CameraSettingsProps {
+  session: CaptureSession;
+}
+
+/** The live camera and its controls. The camera runs only while this is mounted. */
+export function Viewfinder({ session, ...settingsProps }: ViewfinderProps): ReactNode {
+  const { shots, capture, saveQueue } = session;
+  const { settings } = settingsProps;
+  const { CameraView } = useServices().camera;
+  const cameraRef = useRef<CameraHandle>(null);
+  const { status, capabilities, reportReady, reportFailure, restartCamera } = useCameraStatus();
+  const lens = capabilities.lenses.includes(settings.lens) ? settings.lens : 'standard';
+  const before = shots.pair?.before ?? null;
+
+  function takePhoto(shutterValues: ShutterValues): void {
+    if (cameraRef.current) capture.runAction(cameraRef.current, shutterValues);
+  }
+
+  if (status === 'failed') return <CameraStartError onRetry={restartCamera} />;
+  return (
+    <PoseProvider
+      beforePose={before?.stamp}
+      overlayRotationDeg={settings.overlayRotationDeg}
+      isPaused={session.reviewedPhoto !== null}
+    >
+      <StampStrip />
+      <ClockPrompt />
+      <LocationPrompt />
+      <Column isFlexible>
+        <CaptureFrame>
+          <CameraView
+            ref={cameraRef}
+            zoom={settings.zoom}
+            lens={lens}
+            isTorchOn={settings.isTorchOn}
+            onReady={reportReady}
+            onMountError={reportFailure}
+          />
+          {before && <BeforeOverlay before={before} settings={settings} />}
+        </CaptureFrame>
+        {/* One column above the picture: its parts neither overlap nor resize the frame. */}
+        <Column style={StyleSheet.absoluteFill}>
+          <ReadingPrompt />
+          <Column isFlexible>{before && <AimingHints beforeStamp={before.stamp} />}</Column>
+          <FramingControls before={before} capabilities={capabilities} {...settingsProps} />
+        </Column>
+        <SessionNotices session={session} />
+      </Column>
+      {shots.kind === 'after' ? (
+        <OverlayControls {...settingsProps} />
+      ) : (
+        !shots.isSingleShot && <KindSwitch shots={shots} />
+      )}
+      <ShutterBar session={session}>
+        <ShutterButton
+          zoom={settings.zoom}
+          lens={lens}
+          isRapid={session.isRapid}
+          isBusy={status === 'starting' || capture.isPending}
+          isDisabled={shots.isFinished || !saveQueue.canAddPhoto}
+          onPress={takePhoto}
+        />
+      </ShutterBar>
+    </PoseProvider>
+  );
+}
