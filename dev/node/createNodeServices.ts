@@ -4,6 +4,7 @@ import { noop } from 'es-toolkit';
 import type { Services } from '../../src/services/Services';
 import type { Composer } from '../../src/services/sharing';
 import { systemClock } from '../../src/services/systemClock';
+import { createDirectoryAccess } from '../directoryAccess';
 import { convertToJpeg } from './convertToJpeg';
 import { nodeCodecs } from './nodeCodecs';
 import { createNodeFileSystem } from './nodeFileSystem';
@@ -25,12 +26,13 @@ function createUnavailableComposer(composerName: string): Composer {
 
 /** Services for scripts, with all storage under `rootDirectory`. Those that need a phone throw. */
 export function createNodeServices(rootDirectory: string): Services {
+  const fileSystem = createNodeFileSystem(rootDirectory);
   return {
     crypto,
     codecs: nodeCodecs,
     secureStore: createNodeKeyValueStore(path.join(rootDirectory, 'secure-store')),
     keyValueStore: createNodeKeyValueStore(path.join(rootDirectory, 'key-value-store')),
-    fileSystem: createNodeFileSystem(rootDirectory),
+    fileSystem,
     camera: {
       getPermission: createUnsupported('camera.getPermission'),
       requestPermission: createUnsupported('camera.requestPermission'),
@@ -68,7 +70,10 @@ export function createNodeServices(rootDirectory: string): Services {
       openShareSheet: createUnsupported('sharing.openShareSheet'),
     },
     filePicker: {
+      ...createDirectoryAccess(fileSystem),
       pickFile: createUnsupported('filePicker.pickFile'),
+      pickFiles: createUnsupported('filePicker.pickFiles'),
+      pickDirectory: createUnsupported('filePicker.pickDirectory'),
       copyToPickedDirectory: createUnsupported('filePicker.copyToPickedDirectory'),
     },
     DatePicker: createUnsupported('DatePicker'),

@@ -1,6 +1,6 @@
 import { normalizePassphrase } from '../domain/backup/passphrase';
 import type { CryptoServices } from './CryptoServices';
-import { AES_GCM_256 } from './keys';
+import { AES_GCM_256, importEncryptionKey } from './keys';
 
 export const KDF_ALGORITHM = 'PBKDF2-HMAC-SHA256';
 export const MIN_ITERATION_COUNT = 600_000;
@@ -16,24 +16,26 @@ export interface KdfParameters {
 /** An AES-256-GCM key, with the parameters that derive it from its passphrase. */
 export interface PassphraseKey {
   kdf: KdfParameters;
+  /** The raw key in base64. */
+  keyMaterial: string;
   encryptionKey: CryptoKey;
 }
 
 export async function derivePassphraseKey(
-  { crypto, codecs }: CryptoServices,
+  services: CryptoServices,
   passphrase: string,
   kdf: KdfParameters,
 ): Promise<PassphraseKey> {
+  const { crypto, codecs } = services;
   const passphraseBytes = codecs.convertToBytes(normalizePassphrase(passphrase), 'utf8');
   const salt = codecs.convertToBytes(kdf.salt, 'hex');
-  const encryptionKey = await crypto.subtle.deriveKey(
+  const keyBits = await crypto.subtle.deriveBits(
     { name: 'PBKDF2', hash: 'SHA-256', salt, iterations: kdf.iterationCount },
-    await crypto.subtle.importKey('raw', passphraseBytes, 'PBKDF2', false, ['deriveKey']),
-    AES_GCM_256,
-    false,
-    ['encrypt', 'decrypt'],
+    await crypto.subtle.importKey('raw', passphraseBytes, 'PBKDF2', false, ['deriveBits']),
+    AES_GCM_256.length,
   );
-  return { kdf, encryptionKey };
+  const keyMaterial = codecs.convertToText(new Uint8Array(keyBits), 'base64');
+  return { kdf, keyMaterial, encryptionKey: await importEncryptionKey(services, keyMaterial) };
 }
 
 /** Derives a key with a new random salt. */

@@ -116,3 +116,56 @@ describe('copyToPickedDirectory', () => {
     );
   });
 });
+
+describe('copyToDirectory', () => {
+  async function failCopyAfterCreating(name: string) {
+    jest.spyOn(File.prototype, 'copy').mockImplementation(() => {
+      createFile(pickedDirectory, name, 'con');
+      return Promise.reject(new Error('No space left on device'));
+    });
+    await Promise.allSettled([
+      filePicker.copyToDirectory(createAttachment('content'), pickedDirectory.uri),
+    ]);
+  }
+
+  it('deletes its failed copy', async () => {
+    await failCopyAfterCreating('backup.tar');
+
+    expect(pickedDirectory.list()).toEqual([]);
+  });
+
+  it('keeps another file that the first listing lacked', async () => {
+    await failCopyAfterCreating('taxes.pdf');
+
+    expect(pickedDirectory.list()).toHaveLength(1);
+  });
+});
+
+describe('listFiles', () => {
+  it('omits subdirectories', async () => {
+    createFile(pickedDirectory, 'part.tar', 'content');
+    new Directory(pickedDirectory, 'Photos').create();
+
+    expect(await filePicker.listFiles(pickedDirectory.uri)).toEqual([
+      { uri: 'file:///external/part.tar', byteCount: 7, isCopy: false },
+    ]);
+  });
+
+  it('reports no size for an iCloud placeholder', async () => {
+    createFile(pickedDirectory, '.part.tar.icloud', 'plist');
+
+    expect(await filePicker.listFiles(pickedDirectory.uri)).toMatchObject([{ byteCount: null }]);
+  });
+});
+
+describe('pickFiles', () => {
+  it.each([
+    ['ios', true],
+    ['android', false],
+  ] as const)('on %s sets isCopy to %s', async (platform, isCopy) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    pickFileAsync.mockResolvedValue({ result: [createFile(pickedDirectory, 'a.tar', 'content')] });
+
+    expect(await filePicker.pickFiles()).toMatchObject([{ isCopy }]);
+  });
+});

@@ -1,18 +1,27 @@
+/* eslint-disable @typescript-eslint/require-await -- `async` turns a synchronous native error into a rejection. */
 import { differenceBy } from 'es-toolkit';
 import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { randomUUID } from 'react-native-quick-crypto';
 
-import type { FilePicker } from '../services/pickers';
-import { deleteIfPresent } from './deleteIfPresent';
-import { pickedFilesDirectory } from './temporaryFiles';
+import type { FilePicker, PickedDirectory, PickedFile } from '../services/pickers';
+import type { Attachment } from '../services/sharing';
+import { yieldToUi } from '../services/yieldToUi';
+import { copyToCache, isOpaqueUri, openPickedFile } from './openPickedFile';
+import { trackSystemScreen } from './systemScreens';
+
+// Inside a picked directory, only objects from `list` are used. On Android,
+// `new File(directory, name)` resolves to the directory itself, which `delete` would then erase.
 
 /** The codes with which the directory picker rejects on cancel, on Android and on iOS. */
 const CANCELLATION_CODES = new Set<unknown>(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED']);
 
-async function pickDirectory(): Promise<Directory | null> {
+const ICLOUD_PLACEHOLDER_EXTENSION = '.icloud';
+
+async function pickDirectory(initialUri?: string): Promise<PickedDirectory | null> {
   try {
-    return await Directory.pickDirectoryAsync();
+    const { uri, name } = await trackSystemScreen(Directory.pickDirectoryAsync(initialUri));
+    // Android puts the volume before a top-level directory: "primary:Backups".
+    return { uri, name: isOpaqueUri(uri) ? '' : name.replace(/^[^:]*:/, '') };
   } catch (error) {
     if (error instanceof Error && 'code' in error && CANCELLATION_CODES.has(error.code)) {
       return null;
@@ -21,39 +30,67 @@ async function pickDirectory(): Promise<Directory | null> {
   }
 }
 
-async function copyToCache(source: File): Promise<string> {
-  pickedFilesDirectory.create({ intermediates: true, idempotent: true });
-  const copy = new File(pickedFilesDirectory, randomUUID());
+function listChildFiles(directoryUri: string): File[] {
+  return new Directory(directoryUri).list().filter((entry) => entry instanceof File);
+}
+
+async function listFiles(directoryUri: string): Promise<PickedFile[]> {
+  const files: PickedFile[] = [];
+  for (const file of listChildFiles(directoryUri)) {
+    // On Android each `size` is a blocking provider query.
+    await yieldToUi();
+    const byteCount = file.uri.endsWith(ICLOUD_PLACEHOLDER_EXTENSION) ? null : file.size;
+    files.push({ uri: file.uri, byteCount, isCopy: false });
+  }
+  return files;
+}
+
+async function copyToDirectory(
+  { uri, fileName }: Attachment,
+  directoryUri: string,
+): Promise<PickedFile> {
+  const source = new File(uri);
+  const previousFiles = listChildFiles(directoryUri);
+  // A content:// URI need not contain the file's name, so the copy is found by comparing listings.
+  const listNewFiles = (): File[] =>
+    differenceBy(listChildFiles(directoryUri), previousFiles, (file) => file.uri);
   try {
-    await source.copy(copy);
-    return copy.uri;
+    await source.copy(new Directory(directoryUri));
+    const copy = listNewFiles().find((file) => file.size === source.size);
+    if (!copy) throw new Error(`Directory ${directoryUri} has no new file of ${source.size} bytes`);
+    return { uri: copy.uri, byteCount: source.size, isCopy: false };
   } catch (error) {
-    deleteIfPresent(copy);
+    // An incomplete first listing makes the user's own files look new, so the name must match too.
+    const failedCopy = listNewFiles().find((file) => file.name === fileName);
+    if (failedCopy && failedCopy.size < source.size) failedCopy.delete();
     throw error;
   }
 }
 
 export const filePicker: FilePicker = {
   async pickFile(mimeType) {
-    const { result: file } = await File.pickFileAsync({ mimeTypes: [mimeType] });
+    const { result: file } = await trackSystemScreen(File.pickFileAsync({ mimeTypes: [mimeType] }));
     if (!file) return null;
-    // iOS returns a local copy. Android returns the original's content:// URI, whose file handle
-    // garbage collection can close during a read.
+    // iOS returns a local copy, and Android the original's content:// URI.
     return Platform.OS === 'ios' ? file.uri : copyToCache(file);
   },
 
-  async copyToPickedDirectory({ uri }) {
+  async pickFiles() {
+    const { result: files } = await trackSystemScreen(File.pickFileAsync({ multipleFiles: true }));
+    const isCopy = Platform.OS === 'ios';
+    return (files ?? []).map(({ uri, size }) => ({ uri, byteCount: size, isCopy }));
+  },
+
+  pickDirectory,
+  isDirectoryAccessible: async (directoryUri) => new Directory(directoryUri).exists,
+  listFiles,
+  openReader: openPickedFile,
+  copyToDirectory,
+
+  async copyToPickedDirectory(file) {
     const directory = await pickDirectory();
     if (!directory) return 'cancelled';
-
-    const source = new File(uri);
-    const previousEntries = directory.list();
-    await source.copy(directory);
-    // A content:// URI need not contain the file's name, so the copy is found by comparing listings.
-    const newEntries = differenceBy(directory.list(), previousEntries, (entry) => entry.uri);
-    if (!newEntries.some((entry) => entry.size === source.size)) {
-      throw new Error(`Directory ${directory.uri} has no new file of ${source.size} bytes`);
-    }
+    await copyToDirectory(file, directory.uri);
     return 'copied';
   },
 };

@@ -90,6 +90,16 @@ export class JobRepository {
     await this.index.deleteSummaries([jobId]).catch(ignoreCleanupError);
   }
 
+  /** Deletes the corrupt revisions of a restored job, which would otherwise block its cleanup. */
+  async deleteCorruptRevisions(jobId: string): Promise<void> {
+    const [, ...olderRevisions] = await this.revisionStore.listRevisions(jobId);
+    for (const revision of olderRevisions) {
+      if (!(await this.revisionStore.isRevisionCorrupt(jobId, revision))) continue;
+      await this.revisionStore.deleteRevision(jobId, revision);
+      await this.cleanUpJob(jobId);
+    }
+  }
+
   /** Lists the stored jobs whose newest revision the index does not reflect. It decrypts nothing. */
   async listStaleJobIds(): Promise<string[]> {
     const revisionsByJobId = await this.revisionStore.listAllRevisions();

@@ -1,3 +1,4 @@
+import { decryptBytes } from '../crypto/encryption';
 import type { JobRecord } from '../domain/job/jobRecord';
 import { migrateJobRecord, type StoredJobRecord } from '../domain/job/migrateJobRecord';
 import type { FileSystem } from '../services/fileSystem';
@@ -60,6 +61,17 @@ export class RevisionStore {
       if (error instanceof NewerFormatError) throw error;
       return null;
     }
+  }
+
+  /** True when the file can be read but fails authentication. A failed read may be transient. */
+  async isRevisionCorrupt(jobId: string, revision: number): Promise<boolean> {
+    const { services, encryptionKey } = this.context;
+    const path = getRecordPath(jobId, revision);
+    const ciphertext = await this.fileSystem.readFile(this.getUri(path)).catch(() => null);
+    if (!ciphertext) return false;
+    return (
+      (await decryptBytes(services, encryptionKey, path, ciphertext).catch(() => null)) === null
+    );
   }
 
   stageRevision(jobRevision: JobRevision): Promise<void> {

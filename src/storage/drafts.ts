@@ -7,6 +7,11 @@ export interface DraftId {
   formName: string;
 }
 
+/** The values of each draft of one job, by form name. */
+export type JobDrafts = Record<string, unknown>;
+
+const DRAFT_KEY_PATTERN = /^drafts\/([^/]+)\/(.+)$/;
+
 function getDraftKey({ jobId, formName }: DraftId): string {
   return `drafts/${jobId}/${formName}`;
 }
@@ -14,6 +19,19 @@ function getDraftKey({ jobId, formName }: DraftId): string {
 /** Resolves null when there is no draft. */
 export function readDraft(context: StorageContext, draftId: DraftId): Promise<unknown> {
   return readEncryptedValue(context, getDraftKey(draftId));
+}
+
+/** Resolves the drafts of each job that has any, by job id. */
+export async function readAllDrafts(context: StorageContext): Promise<Map<string, JobDrafts>> {
+  const draftsByJobId = new Map<string, JobDrafts>();
+  for (const key of await context.services.keyValueStore.getAllKeys()) {
+    const [, jobId, formName] = DRAFT_KEY_PATTERN.exec(key) ?? [];
+    if (jobId === undefined || formName === undefined) continue;
+    const values = await readDraft(context, { jobId, formName });
+    if (values !== null)
+      draftsByJobId.set(jobId, { ...draftsByJobId.get(jobId), [formName]: values });
+  }
+  return draftsByJobId;
 }
 
 export function writeDraft(

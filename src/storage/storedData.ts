@@ -1,4 +1,5 @@
 import type { Services } from '../services/Services';
+import { LEDGER_DIRECTORY } from './backup/ledgerPaths';
 import {
   FILES_DIRECTORY,
   getDocumentUri,
@@ -19,20 +20,25 @@ export async function hasJobData({ fileSystem }: Services): Promise<boolean> {
   return false;
 }
 
-/** Deletes everything. The secure-store value goes last, so that an interruption is detected. */
-export async function deleteStoredData(services: Services): Promise<void> {
-  const { fileSystem, keyValueStore, images } = services;
+/** Deletes whatever the phone's encryption key protects. */
+export async function deleteEncryptedData({ fileSystem, keyValueStore }: Services): Promise<void> {
   for (const directory of [
     RECORDS_DIRECTORY,
     FILES_DIRECTORY,
     STAGING_DIRECTORY,
     INDEX_DIRECTORY,
+    LEDGER_DIRECTORY,
   ]) {
     await fileSystem.deleteDirectory(getDocumentUri(fileSystem, directory));
   }
   await keyValueStore.clear();
+}
+
+/** Deletes everything. The secure-store value goes last, so that an interruption is detected. */
+export async function deleteStoredData(services: Services): Promise<void> {
+  await deleteEncryptedData(services);
   await deleteTemporaryFiles(services);
   await deleteAllSharedFiles(services);
-  await images.clearCaches();
+  await services.images.clearCaches();
   await deleteStoredKeys(services);
 }

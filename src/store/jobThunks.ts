@@ -1,6 +1,7 @@
 import type { Job, JobDetails } from '../domain/job/job';
 import { changeJobCurrency } from '../domain/job/jobCurrency';
 import { createJobRecord } from '../domain/job/jobRecord';
+import { deleteStoredJob } from '../storage/deletedJobs';
 import type { AppThunk } from './createAppStore';
 import { jobDeleted, jobSaved } from './jobActions';
 import { updateJobRecord } from './jobRecordThunks';
@@ -48,7 +49,7 @@ export function updateJob(
 export function deleteJob(jobId: string): AppThunk {
   return (dispatch, _getState, { storage }) =>
     storage.enqueueTask(async () => {
-      await storage.unlocked.jobs.deleteJob(jobId);
+      await deleteStoredJob(storage.unlocked, jobId);
       dispatch(jobDeleted({ jobId }));
     });
 }

@@ -1,11 +1,13 @@
-import { throttle } from 'es-toolkit';
+import { throttle, union } from 'es-toolkit';
 
+import { calculateKeyFingerprint, generateKeyMaterial, importEncryptionKey } from '../crypto/keys';
 import { getUserMessage } from '../domain/errors';
 import { translateMessage } from '../domain/text/appTranslation';
 import { createCleanupErrorHandler, logError } from '../storage/errorLog';
-import { readSettings } from '../storage/settings';
+import { readSettings, writeSettings } from '../storage/settings';
 import { deleteExpiredSharedFiles } from '../storage/sharedFiles';
 import { SettingsReadError } from '../storage/storageErrors';
+import { readKeyMaterial } from '../storage/storedKeys';
 import { deleteTemporaryFiles } from '../storage/temporaryFiles';
 import type { AppThunk } from './createAppStore';
 import {
@@ -22,8 +24,8 @@ function loadSession(): AppThunk<Promise<Session>> {
   return async (dispatch, _getState, { services, storage }) => {
     try {
       const keyStatus = await storage.loadKeys();
-      if (keyStatus === 'keyMissing') return { status: 'keyMissing' };
       if (keyStatus === 'empty') return { status: 'needsSetup' };
+      if (keyStatus !== 'unlocked') return { status: keyStatus };
 
       const { jobs, signingKey } = storage.unlocked;
       const [settings, summaries] = await Promise.all([
@@ -88,6 +90,27 @@ export function deleteAllData(): AppThunk {
 export function resetSettings(): AppThunk {
   return async (dispatch, _getState, { services, storage }) => {
     await storage.enqueueTask(() => services.keyValueStore.clear());
+    await dispatch(launchApp());
+  };
+}
+
+/** Generates a key pair in place of one that failed the check at launch, and lists the old one. */
+export function replaceInvalidSigningKey(): AppThunk {
+  return async (dispatch, _getState, { services, storage }) => {
+    await storage.enqueueTask(async () => {
+      const { encryptionKey, publicKey } = await readKeyMaterial(services);
+      const context = {
+        services,
+        encryptionKey: await importEncryptionKey(services, encryptionKey),
+      };
+      const settings = await readSettings(context);
+      if (settings) {
+        const fingerprint = await calculateKeyFingerprint(services, publicKey);
+        const earlierKeyFingerprints = union(settings.earlierKeyFingerprints, [fingerprint]);
+        await writeSettings(context, { ...settings, earlierKeyFingerprints });
+      }
+      await storage.replaceSigningKey(await generateKeyMaterial(services));
+    });
     await dispatch(launchApp());
   };
 }

@@ -18,6 +18,8 @@ export type Session =
   | { status: 'settingsUnreadable' }
   /** Job data is stored, but its key is not. */
   | { status: 'keyMissing' }
+  /** The stored private key does not match the stored public key. */
+  | { status: 'signingKeyInvalid' }
   /** A new install, or lost settings. Keys and jobs may exist. */
   | { status: 'needsSetup' }
   | ReadySession;

@@ -16,6 +16,7 @@ import { createFakeServices } from '../fakes/createFakeServices';
 import expectedRecord from '../fixtures/version1/expected-record.json';
 import { renderApp } from '../renderApp';
 import { writePickedFile } from '../scenarios/backups';
+import { JobScenario } from '../scenarios/JobScenario';
 import { getUnlockedStorage, launchStore } from '../scenarios/launchStore';
 import { readStoredRecord } from '../scenarios/readStoredRecord';
 
@@ -124,4 +125,33 @@ it('resumes the draft in the version 1 store', async () => {
   });
 
   expect(await screen.findByLabelText('Description')).toHaveDisplayValue('Replace the exhaust fan');
+});
+
+it('merges the version 1 backup with later work on the version 1 store', async () => {
+  const services = await installStore();
+  const job = new JobScenario(services, await launchStore(services), expectedRecord.job.id);
+  await job.addPhoto();
+  const previousRecord = await job.loadRecord();
+  const uri = await writePickedFile(
+    services,
+    readFileSync(path.join(FIXTURE_DIRECTORY, 'backup.tar')),
+  );
+
+  await job.store.dispatch(restoreBackup(uri, FIXTURE_PASSPHRASE));
+
+  expect(await readStoredRecord(services, job.id)).toEqual(previousRecord);
+});
+
+it('repairs the corrupt newest revision of the version 1 store from the version 1 backup', async () => {
+  const services = await installStore();
+  await services.fileSystem.corruptFile(`records/${expectedRecord.job.id}.14`);
+  const store = await launchStore(services);
+  const uri = await writePickedFile(
+    services,
+    readFileSync(path.join(FIXTURE_DIRECTORY, 'backup.tar')),
+  );
+
+  await store.dispatch(restoreBackup(uri, FIXTURE_PASSPHRASE));
+
+  expect(await readStoredRecord(services, expectedRecord.job.id)).toMatchObject(MIGRATED_RECORD);
 });

@@ -4,7 +4,7 @@ import { noop } from 'es-toolkit';
 import { nodeCodecs } from '../../dev/node/nodeCodecs';
 import type { MotionSample, PositionFix } from '../../src/domain/pose/sensorSamples';
 import type { Images } from '../../src/services/images';
-import type { DatePickerProps, FilePicker } from '../../src/services/pickers';
+import type { DatePickerProps } from '../../src/services/pickers';
 import type { HtmlPreviewProps, Printer } from '../../src/services/printer';
 import type { QrReader } from '../../src/services/qrReader';
 import type { Services } from '../../src/services/Services';
@@ -14,15 +14,13 @@ import { createFakeAppLock } from './fakeAppLock';
 import { createFakeCamera } from './fakeCamera';
 import { createFakeClock } from './fakeClock';
 import { FakeEventSource } from './FakeEventSource';
+import { createFakeFilePicker } from './fakeFilePicker';
 import { FakeFileSystem } from './FakeFileSystem';
 import { createFakeJpeg } from './fakeJpeg';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { createFakePermission } from './fakePermission';
 import { createFakePhotoLibrary } from './fakePhotoLibrary';
 import { FakeView } from './FakeView';
-
-/** Where `copyToPickedDirectory` puts its copies. It is outside the app's directories. */
-export const PICKED_DIRECTORY_URI = 'file:///picked/';
 
 /** `jest.fn`, typed from the service call that it stands in for. */
 function createMock<Call extends (...args: never[]) => unknown>(
@@ -85,18 +83,7 @@ export function createFakeServices() {
       emailComposer: createFakeComposer(),
       openShareSheet: createMock<Sharing['openShareSheet']>(() => Promise.resolve()),
     },
-    filePicker: {
-      pickFile: createMock<FilePicker['pickFile']>(() => Promise.resolve(null)),
-      copyToPickedDirectory: createMock<FilePicker['copyToPickedDirectory']>(
-        async ({ uri, fileName }) => {
-          await fileSystem.writeFile(
-            PICKED_DIRECTORY_URI + fileName,
-            await fileSystem.readFile(uri),
-          );
-          return 'copied';
-        },
-      ),
-    },
+    filePicker: createFakeFilePicker(fileSystem),
     DatePicker,
     clock: createFakeClock(),
     appLock: createFakeAppLock(),

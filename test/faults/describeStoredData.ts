@@ -3,6 +3,7 @@ import { difference, sortBy } from 'es-toolkit';
 import { listFilePaths } from '../../src/domain/job/jobRecord';
 import type { JobSummary } from '../../src/domain/job/jobSummary';
 import type { UnlockedStorage } from '../../src/storage/AppStorage';
+import { getLedgerPath } from '../../src/storage/backup/ledgerPaths';
 import { readEncryptedFile } from '../../src/storage/encryptedFiles';
 import { getRecordPath } from '../../src/storage/paths';
 import { selectJobSummaries, selectUnreadableJobIds } from '../../src/store/jobListSlice';
@@ -18,6 +19,7 @@ async function describeJob(storage: UnlockedStorage, summary: JobSummary) {
   return {
     ownedPaths: [
       ...filePaths,
+      getLedgerPath(summary.id),
       getRecordPath(summary.id, revision),
       getRecordPath(summary.id, baseRevision ?? revision),
     ],

@@ -11,11 +11,11 @@ export const FAULTS = ['full disk', 'short write', 'killed process'] as const;
 
 export type Fault = (typeof FAULTS)[number];
 
-const WRITE_METHOD_NAMES = ['writeFile', 'openWriter', 'setItem'];
+const WRITE_METHOD_NAMES = ['writeFile', 'openWriter', 'writeChunk', 'setItem', 'copyToDirectory'];
 
 type StorageMethod = (...args: unknown[]) => Promise<unknown>;
 
-/** Wraps the three stores of `services`. Calls are counted from `armFault` on. */
+/** Wraps the stores of `services`, the picked directory and open files. Calls are counted from `armFault` on. */
 export function injectFault(services: Services, fault: Fault, faultyCallIndex: number) {
   let isArmed = false;
   let callCount = 0;
@@ -43,8 +43,12 @@ export function injectFault(services: Services, fault: Fault, faultyCallIndex: n
       get(target, name) {
         const member: unknown = Reflect.get(target, name);
         if (typeof member !== 'function') return member;
-        return (...args: unknown[]) =>
-          callMethod(member.bind(target) as StorageMethod, String(name), args);
+        return async (...args: unknown[]) => {
+          const result = await callMethod(member.bind(target) as StorageMethod, String(name), args);
+          return name === 'openReader' || name === 'openWriter'
+            ? wrapStore(result as object)
+            : result;
+        };
       },
     });
   }
@@ -52,6 +56,7 @@ export function injectFault(services: Services, fault: Fault, faultyCallIndex: n
   const faultyServices: Services = {
     ...services,
     fileSystem: wrapStore(services.fileSystem),
+    filePicker: wrapStore(services.filePicker),
     keyValueStore: wrapStore(services.keyValueStore),
     secureStore: wrapStore(services.secureStore),
   };

@@ -18,18 +18,32 @@ function cloneServices(original: FakeServices): FakeServices {
   return clone;
 }
 
-async function runOperation(
-  oldServices: FakeServices,
-  operation: Operation,
-  fault: Fault,
-  callIndex: number,
-) {
+interface Sweep {
+  oldServices: FakeServices;
+  operation: Operation;
+  fault: Fault;
+}
+
+async function runOperation({ oldServices, operation, fault }: Sweep, callIndex: number) {
   const services = cloneServices(oldServices);
   const { faultyServices, armFault, hasFaultOccurred } = injectFault(services, fault, callIndex);
   const store = await launchStore(faultyServices);
   armFault();
   const [{ status }] = await Promise.allSettled([operation(store, faultyServices)]);
-  return { status, hasFaultOccurred: hasFaultOccurred(), data: await describeStoredData(services) };
+  return { services, status, hasFaultOccurred: hasFaultOccurred() };
+}
+
+/** Runs the operation once for each of its storage calls, and resolves the distinct inspection results. */
+export async function sweepStorageCalls<Result>(
+  sweep: Sweep,
+  inspectPhone: (services: FakeServices, status: 'fulfilled' | 'rejected') => Promise<Result>,
+): Promise<Result[]> {
+  const results = new Set<Result>();
+  for (let callIndex = 0; ; callIndex++) {
+    const { services, status, hasFaultOccurred } = await runOperation(sweep, callIndex);
+    results.add(await inspectPhone(services, status));
+    if (!hasFaultOccurred) return [...results];
+  }
 }
 
 /**
@@ -41,21 +55,14 @@ export async function runFaultSweep(
   fault: Fault,
 ): Promise<string[]> {
   const oldServices = createFakeServices();
-  const operation = await setUpOperation(oldServices);
+  const sweep = { oldServices, operation: await setUpOperation(oldServices), fault };
   const dataLabels = new Map([
     [await describeStoredData(cloneServices(oldServices)), 'old data'],
-    [(await runOperation(oldServices, operation, fault, Infinity)).data, 'new data'],
+    [await describeStoredData((await runOperation(sweep, Infinity)).services), 'new data'],
   ]);
-
-  const outcomes = new Set<string>();
-  for (let callIndex = 0; ; callIndex++) {
-    const { status, data, hasFaultOccurred } = await runOperation(
-      oldServices,
-      operation,
-      fault,
-      callIndex,
-    );
-    outcomes.add(`${status}, ${dataLabels.get(data) ?? data}`);
-    if (!hasFaultOccurred) return [...outcomes].sort();
-  }
+  const outcomes = await sweepStorageCalls(sweep, async (services, status) => {
+    const data = await describeStoredData(services);
+    return `${status}, ${dataLabels.get(data) ?? data}`;
+  });
+  return outcomes.sort();
 }

@@ -3,7 +3,7 @@ import { deleteAllData } from '../../src/store/launchThunks';
 import { deletePhoto } from '../../src/store/photoThunks';
 import { completeSetup } from '../../src/store/setupThunks';
 import { buildProfile } from '../builders/buildProfile';
-import { createBackupBytes, restoreBackupBytes } from '../scenarios/backups';
+import { backUpJobs, movePickedDirectory, restorePickedDirectory } from '../scenarios/backups';
 import { JobScenario, saveFirstJob, saveJob } from '../scenarios/JobScenario';
 import { saveSealedJob } from '../scenarios/saveSealedJob';
 import { FAULTS } from './injectFault';
@@ -37,9 +37,11 @@ const OPERATION_SETUPS: Record<string, OperationSetup> = {
   issuing: createJobOperationSetup((job) => job.issueCertificate()),
   'deleting a job': createJobOperationSetup((job) => job.store.dispatch(deleteJob(job.id))),
   'restoring a job': async (oldServices) => {
-    const backupBytes = await createBackupBytes(await saveSealedJob());
+    const oldPhone = await saveSealedJob();
+    await backUpJobs(oldPhone);
+    await movePickedDirectory(oldPhone.services, oldServices);
     await saveFirstJob(oldServices, { clientName: 'Other client' });
-    return (store, services) => restoreBackupBytes({ services, store }, backupBytes);
+    return (store, services) => restorePickedDirectory({ services, store });
   },
   'deleting all data': createJobOperationSetup((job) => job.store.dispatch(deleteAllData())),
 };

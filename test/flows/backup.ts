@@ -3,20 +3,21 @@ import type { FakeServices } from '../fakes/createFakeServices';
 import { PASSPHRASE, writePickedFile } from '../scenarios/backups';
 import { enterText, pressButton } from '../userActions';
 
-/** Starts on the backup form. "Save to a folder" is the next step. */
-export async function submitBackupForm(passphrase = PASSPHRASE) {
+export async function enterNewPassphrase(passphrase = PASSPHRASE) {
   await enterText('Passphrase', passphrase);
   await enterText('Passphrase again', passphrase);
-  await pressButton('Make backup');
 }
 
 /** Starts on the restore screen, and picks a file that holds `bytes`. */
 export async function chooseBackupFile(services: FakeServices, bytes: Bytes) {
-  services.filePicker.pickFile.mockImplementationOnce(() => writePickedFile(services, bytes));
-  await pressButton('Choose backup file');
+  services.filePicker.pickFiles.mockImplementationOnce(async () => [
+    { uri: await writePickedFile(services, bytes), byteCount: bytes.length, isCopy: true },
+  ]);
+  await pressButton('Choose files');
 }
 
-export async function submitRestoreForm(passphrase = PASSPHRASE) {
+/** The list of the backup's jobs is the next step. */
+export async function submitBackupPassphrase(passphrase = PASSPHRASE) {
   await enterText('Passphrase', passphrase);
-  await pressButton('Restore');
+  await pressButton('Open backup');
 }

@@ -1,49 +1,141 @@
+import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'es-toolkit';
-
-import { createPassphraseKey } from '../../src/crypto/passphraseKey';
-import type { DateRange } from '../../src/domain/backup/backupCoverage';
+import { loadBackupStatus } from '../../src/common/backup/backupStatusThunks';
+import {
+  createPassphraseKey,
+  derivePassphraseKey,
+  type KdfParameters,
+  type PassphraseKey,
+} from '../../src/crypto/passphraseKey';
 import type { Bytes } from '../../src/domain/bytes';
-import { applyBackup } from '../../src/features/backup/applyBackup';
-import { exportBackup } from '../../src/features/backup/backupThunks';
+import { applyBackup, listDefaultJobIds } from '../../src/features/backup/applyBackup';
+import { runBackup, startBackupSet, transferJob } from '../../src/features/backup/backupThunks';
+import { openPickedBackup } from '../../src/features/backup/restoreThunks';
 import type { Services } from '../../src/services/Services';
-import { deleteBackupFile } from '../../src/storage/backup/backupFile';
-import { validateBackup } from '../../src/storage/backup/validateBackup';
+import type { Attachment } from '../../src/services/sharing';
+import type { BackupMonitor } from '../../src/storage/backup/BackupMonitor';
 import type { AppStore } from '../../src/store/createAppStore';
+import { selectJobSummaries } from '../../src/store/jobListSlice';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { PICKED_DIRECTORY_URI } from '../fakes/fakeFilePicker';
+import { JobScenario } from './JobScenario';
+import { launchStore } from './launchStore';
 
 export const PASSPHRASE = 'copper flashing on the ridge';
 
-interface RunningApp {
+export const PICKED_DESTINATION = {
+  type: 'directory',
+  uri: PICKED_DIRECTORY_URI,
+  name: 'USB drive',
+} as const;
+
+export interface RunningApp {
   services: Services;
   store: AppStore;
 }
 
-/** The key of `PASSPHRASE`. Deriving it is slow by design, so a test file does so once. */
+/** The key of `PASSPHRASE`, for tests that type it. Deriving it is slow, so a test file does so once. */
 export const getBackupKey = once(() => createPassphraseKey(createFakeServices(), PASSPHRASE));
 
-/** Resolves the content of a backup, by default of all jobs. */
-export async function createBackupBytes(
-  { services, store }: RunningApp,
-  range: DateRange | null = null,
-) {
-  const { file } = await store.dispatch(exportBackup(await getBackupKey(), range));
-  const bytes = await services.fileSystem.readFile(file.uri);
-  await deleteBackupFile(services, file);
-  return bytes;
+/** Derives with one iteration, whatever `kdf` says. */
+export async function deriveFastKey(kdf: KdfParameters): Promise<PassphraseKey> {
+  const key = await derivePassphraseKey(createFakeServices(), PASSPHRASE, {
+    ...kdf,
+    iterationCount: 1,
+  });
+  return { ...key, kdf };
+}
+
+export function createFastKey() {
+  const salt = randomBytes(16).toString('hex');
+  return deriveFastKey({ algorithm: 'PBKDF2-HMAC-SHA256', iterationCount: 600_000, salt });
+}
+
+export async function launchPhone(services = createFakeServices()) {
+  return { services, store: await launchStore(services) };
+}
+
+export function loadStatus({ store }: Pick<RunningApp, 'store'>) {
+  return store.dispatch(loadBackupStatus(selectJobSummaries(store.getState())));
+}
+
+/** Adds what is new to the app's set, which it starts in the picked directory if there is none. */
+export async function backUpJobs(app: RunningApp, monitor?: BackupMonitor) {
+  const { backupSet } = await loadStatus(app);
+  if (!backupSet)
+    await app.store.dispatch(startBackupSet(await createFastKey(), PICKED_DESTINATION));
+  return app.store.dispatch(runBackup(() => Promise.resolve(), monitor));
+}
+
+/** Resolves the URIs of the files in the picked directory, oldest first. */
+export async function listPartUris({ fileSystem }: Services) {
+  return (await fileSystem.listDirectory(PICKED_DIRECTORY_URI)).map(
+    (name) => PICKED_DIRECTORY_URI + name,
+  );
+}
+
+/** Runs a backup, and resolves the content of the last part that it adds. */
+export async function createPartBytes(app: RunningApp) {
+  await backUpJobs(app);
+  return app.services.fileSystem.readFile(String((await listPartUris(app.services)).at(-1)));
+}
+
+/** Starts a new set, and resolves the content of its one part. */
+export async function createBackupBytes(app: RunningApp, key?: PassphraseKey) {
+  await app.store.dispatch(startBackupSet(key ?? (await createFastKey()), PICKED_DESTINATION));
+  return createPartBytes(app);
+}
+
+/** Resolves the parts that "Send to another phone" shares. */
+export async function createTransferParts({ services, store, id }: JobScenario) {
+  const parts: Bytes[] = [];
+  async function sharePart({ uri }: Attachment) {
+    parts.push(await services.fileSystem.readFile(uri));
+  }
+  await store.dispatch(transferJob(id, { key: await createFastKey(), sharePart }));
+  return parts;
 }
 
 /** Stores `bytes` where the file picker puts its copy, and resolves the URI. */
 export async function writePickedFile({ fileSystem }: Services, bytes: Bytes) {
-  const uri = `${fileSystem.cacheDirectoryUri}PickedFiles/copy`;
+  const uri = `${fileSystem.cacheDirectoryUri}PickedFiles/${randomUUID()}`;
   await fileSystem.writeFile(uri, bytes);
   return uri;
 }
 
-export async function validateBackupBytes(services: Services, bytes: Bytes) {
-  const uri = await writePickedFile(services, bytes);
-  return validateBackup(services, { uri, key: await getBackupKey() });
+/** Opens the files in the picked directory. */
+export async function openPickedDirectory({ services, store }: RunningApp) {
+  const files = await services.filePicker.listFiles(PICKED_DIRECTORY_URI);
+  return store.dispatch(
+    openPickedBackup({ files, destination: PICKED_DESTINATION }, deriveFastKey),
+  );
 }
 
-export async function restoreBackupBytes({ services, store }: RunningApp, bytes: Bytes) {
-  return store.dispatch(applyBackup(await validateBackupBytes(services, bytes)));
+export async function restorePickedDirectory(app: RunningApp) {
+  const backup = await openPickedDirectory(app);
+  return app.store.dispatch(applyBackup(backup, listDefaultJobIds(backup)));
+}
+
+/** Copies the picked directory of `source` to `target`, as moving a drive between phones does. */
+export async function movePickedDirectory(source: Services, target: Services) {
+  for (const uri of await listPartUris(source)) {
+    await target.fileSystem.writeFile(uri, await source.fileSystem.readFile(uri));
+  }
+}
+
+export async function openBackupBytes({ services, store }: RunningApp, ...parts: Bytes[]) {
+  const files = await Promise.all(
+    parts.map(async (bytes) => ({
+      uri: await writePickedFile(services, bytes),
+      byteCount: bytes.length,
+      isCopy: true,
+    })),
+  );
+  return store.dispatch(openPickedBackup({ files, destination: { type: 'share' } }, deriveFastKey));
+}
+
+/** Restores `parts` together, with the default choice of jobs. */
+export async function restoreBackupBytes(app: RunningApp, ...parts: Bytes[]) {
+  const backup = await openBackupBytes(app, ...parts);
+  return app.store.dispatch(applyBackup(backup, listDefaultJobIds(backup)));
 }

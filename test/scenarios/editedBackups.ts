@@ -3,11 +3,11 @@ import { packTar, unpackTar } from 'modern-tar';
 
 import { decryptBytes, encryptBytes } from '../../src/crypto/encryption';
 import type { Bytes } from '../../src/domain/bytes';
-import { ENTRY_NAMES } from '../../src/storage/backup/backupFormat';
-import { encodeJsonEntry } from '../../src/storage/backup/jsonEntries';
+import type { PartHeader } from '../../src/storage/backup/backupFormat';
+import { encodeJsonEntry, parseJsonEntry } from '../../src/storage/backup/jsonEntries';
 import type { TarEntry } from '../../src/storage/backup/writeTarFile';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { getBackupKey } from './backups';
+import { deriveFastKey } from './backups';
 
 const services = createFakeServices();
 
@@ -20,7 +20,7 @@ async function unpackEntries(backup: Bytes): Promise<TarEntry[]> {
 }
 
 /** Resolves a well-formed tar file of the entries that `edit` returns. */
-export async function editEntries(
+async function editEntries(
   backup: Bytes,
   edit: (entries: TarEntry[]) => TarEntry[] | Promise<TarEntry[]>,
 ) {
@@ -31,7 +31,7 @@ export async function editEntries(
 }
 
 /** Replaces the stored bytes of each entry whose name starts with `namePrefix`. */
-export function editEntryBytes(
+function editEntryBytes(
   backup: Bytes,
   namePrefix: string,
   edit: (entry: TarEntry) => Bytes | Promise<Bytes>,
@@ -47,10 +47,20 @@ function setJsonField(json: Bytes, fieldPath: string, value: unknown) {
   return encodeJsonEntry(services.codecs, set(content, fieldPath, value));
 }
 
-export function setHeaderField(backup: Bytes, fieldPath: string, value: unknown) {
-  return editEntryBytes(backup, ENTRY_NAMES.header, ({ bytes }) =>
-    setJsonField(bytes, fieldPath, value),
+export function flipEntryBit(backup: Bytes, namePrefix: string) {
+  return editEntryBytes(backup, namePrefix, ({ bytes }) =>
+    bytes.with(-1, Number(bytes.at(-1)) ^ 1),
   );
+}
+
+/** Edits the header and its copy, unless `namePrefix` selects one of them. */
+export function setHeaderField(
+  backup: Bytes,
+  fieldPath: string,
+  value: unknown,
+  namePrefix = 'before-after-backup.',
+) {
+  return editEntryBytes(backup, namePrefix, ({ bytes }) => setJsonField(bytes, fieldPath, value));
 }
 
 /** The edited entry still authenticates, as if a faulty writer had produced it. */
@@ -60,7 +70,9 @@ export async function setEncryptedField(
   fieldPath: string,
   value: unknown,
 ) {
-  const { encryptionKey } = await getBackupKey();
+  const [header] = await unpackEntries(backup);
+  const { kdf } = parseJsonEntry(services.codecs, header?.bytes ?? backup) as PartHeader;
+  const { encryptionKey } = await deriveFastKey(kdf);
   return editEntryBytes(backup, namePrefix, async ({ name, bytes }) => {
     const json = await decryptBytes(services, encryptionKey, name, bytes);
     return encryptBytes(services, encryptionKey, name, setJsonField(json, fieldPath, value));

@@ -1,31 +1,30 @@
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
-import { type ReactNode, useMemo } from 'react';
-
-import { isBackupOverdue } from '../../domain/backup/backupCoverage';
-import { useAppSelector } from '../../store/hooks';
-import { selectJobSummaries } from '../../store/jobListSlice';
-import { selectSettings } from '../../store/sessionSlice';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { formatPendingJobs, isBackupOverdue } from '../../domain/backup/backupStatus';
+import { useLocale, useTranslator } from '../../ui/LocaleContext';
 import { NavigationRow } from '../../ui/NavigationRow';
+import { useBackupStatus } from './useBackupStatus';
 import { useForegroundTimeMs } from './useForegroundTimeMs';
 
-/** Renders nothing until signed work has gone a week without a backup. */
+/** Says what is in no backup, and warns once that is overdue. Renders nothing when all is backed up. */
 export function BackupReminder(): ReactNode {
-  const summaries = useAppSelector(selectJobSummaries);
-  const { lastBackupAtUtc } = useAppSelector(selectSettings);
+  const t = useTranslator();
+  const locale = useLocale();
   const timeMs = useForegroundTimeMs();
-  const isOverdue = useMemo(
-    () => isBackupOverdue(summaries, lastBackupAtUtc, timeMs),
-    [summaries, lastBackupAtUtc, timeMs],
-  );
+  const { status } = useBackupStatus();
+  if (!status || status.pendingJobs.length === 0) return null;
+
+  const { pendingJobs, backupSet } = status;
+  const isOverdue = isBackupOverdue(pendingJobs, backupSet?.completedAtMs ?? null, timeMs);
   return (
-    isOverdue && (
-      <NavigationRow
-        icon={Archive}
-        label="Time to back up"
-        detail="Signed work has gone a week without a backup."
-        onPress={() => router.navigate('/settings/backup')}
-      />
-    )
+    <NavigationRow
+      icon={isOverdue ? TriangleAlert : Archive}
+      color={isOverdue ? 'danger' : 'textSecondary'}
+      label={isOverdue ? t('Time to back up') : t('In no backup yet')}
+      detail={formatPendingJobs(pendingJobs, locale)}
+      onPress={() => router.navigate('/settings/backup')}
+    />
   );
 }

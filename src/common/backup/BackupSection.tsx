@@ -1,51 +1,38 @@
 import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import { type ReactNode, useCallback } from 'react';
-
-import { formatByteCount } from '../../domain/text/byteCountText';
-import { formatDate } from '../../domain/time';
-import { useServices } from '../../services/ServicesContext';
-import { measureStoredByteCount } from '../../storage/backup/storedByteCount';
-import { useAppSelector } from '../../store/hooks';
-import { selectJobSummaries } from '../../store/jobListSlice';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import type { ReactNode } from 'react';
+import type { BackupStatus } from '../../domain/backup/backupStatus';
 import { DetailList } from '../../ui/DetailList';
-import { useLocale } from '../../ui/LocaleContext';
+import { useTranslator } from '../../ui/LocaleContext';
 import { NavigationRow } from '../../ui/NavigationRow';
 import { Section } from '../../ui/Section';
-import { useAsyncValue } from '../async/useAsyncValue';
-import { useLastBackupDate } from './useLastBackupDate';
+import { Text } from '../../ui/Text';
+import { useBackupDetails } from './useBackupDetails';
+import { useBackupStatus } from './useBackupStatus';
 
-const UNMEASURED_TEXTS = { loading: 'Measuring…', failed: 'Not available' };
-
-function BackupDetails(): ReactNode {
-  const services = useServices();
-  const locale = useLocale();
-  const lastBackupDate = useLastBackupDate();
-  const size = useAsyncValue(useCallback(() => measureStoredByteCount(services), [services]));
-  const dateText = lastBackupDate === null ? 'None yet' : formatDate(lastBackupDate, locale);
-  const sizeText =
-    size.status === 'loaded' ? formatByteCount(size.value) : UNMEASURED_TEXTS[size.status];
-  return (
-    <DetailList
-      details={[
-        { label: 'Last backup', value: dateText },
-        { label: 'Storage used', value: sizeText },
-      ]}
-    />
-  );
+function BackupDetails({ status }: { status: BackupStatus }): ReactNode {
+  return <DetailList details={useBackupDetails(status)} />;
 }
 
 export function BackupSection(): ReactNode {
-  // A restore changes `jobCount`, which remounts `BackupDetails` to measure the storage again.
-  const jobCount = useAppSelector(selectJobSummaries).length;
+  const t = useTranslator();
+  const { status, retryLoad } = useBackupStatus();
   return (
-    <Section title="Backup">
-      <BackupDetails key={jobCount} />
+    <Section title={t('Backup')}>
+      {status && <BackupDetails status={status} />}
+      {retryLoad && <Text color="textSecondary">{t('The backup status could not be read.')}</Text>}
       <NavigationRow
         icon={ArchiveRestore}
-        label="Restore a backup"
-        detail="Add missing jobs, repair damage"
+        label={t('Restore a backup')}
+        detail={t('Or receive a job from another phone')}
         onPress={() => router.navigate('/restore')}
+      />
+      <NavigationRow
+        icon={HardDrive}
+        label={t('Storage')}
+        detail={t('Jobs by size, and which are backed up')}
+        onPress={() => router.navigate('/settings/storage')}
       />
     </Section>
   );

@@ -1,38 +1,58 @@
-import type { JobSummary } from '../job/jobSummary';
-import { type IsoDate, MS_PER_DAY, MS_PER_MINUTE } from '../time';
+import { difference } from 'es-toolkit';
 
-const REMINDER_DELAY_MS = 7 * MS_PER_DAY;
-
-/** Local dates, both included. */
-export interface DateRange {
-  fromDate: IsoDate;
-  toDate: IsoDate;
+/** Identifies a job's record and drafts by their content, so that no clock is involved. */
+export interface JobHashes {
+  recordHash: string;
+  /** Empty for a job without drafts. */
+  draftsHash: string;
 }
 
-export function isInDateRange(timeMs: number, range: DateRange, utcOffsetMinutes: number): boolean {
-  const localTimeMs = timeMs + utcOffsetMinutes * MS_PER_MINUTE;
-  return (
-    localTimeMs >= Date.parse(range.fromDate) && localTimeMs < Date.parse(range.toDate) + MS_PER_DAY
+/** The state of a job on the phone. */
+export interface JobContent extends JobHashes {
+  jobId: string;
+  revision: number;
+  updatedAtMs: number;
+  filePaths: string[];
+}
+
+/** What one part holds of one job. */
+export interface JobCopy extends JobHashes {
+  partId: string;
+  filePaths: string[];
+}
+
+/** A comparison of a job with its copies. It can be checked again without opening either. */
+export interface JobCoverage extends Pick<JobContent, 'revision' | 'updatedAtMs' | 'draftsHash'> {
+  /** Whether the parts of `partIds` hold all of that revision, with its files and drafts. */
+  isComplete: boolean;
+  partIds: string[];
+}
+
+export function hasCurrentCopy(hashes: JobHashes, copies: readonly JobCopy[]): boolean {
+  return copies.some(
+    ({ recordHash, draftsHash }) =>
+      recordHash === hashes.recordHash && draftsHash === hashes.draftsHash,
   );
 }
 
-export function isAfterLastBackup(timeMs: number, lastBackupAtUtc: string | null): boolean {
-  return lastBackupAtUtc === null || timeMs > Date.parse(lastBackupAtUtc);
+export function listUncopiedPaths(
+  filePaths: readonly string[],
+  copies: readonly JobCopy[],
+): string[] {
+  return difference(
+    filePaths,
+    copies.flatMap((copy) => copy.filePaths),
+  );
 }
 
-/** Whether a signature has been in no backup for at least 7 days at `timeMs`. */
-export function isBackupOverdue(
-  summaries: readonly Pick<JobSummary, 'signatureTimesMs'>[],
-  lastBackupAtUtc: string | null,
-  timeMs: number,
-): boolean {
-  // A date in the future comes from a wrong clock, and would cover every later signature.
-  const isDateValid = lastBackupAtUtc !== null && Date.parse(lastBackupAtUtc) <= timeMs;
-  const coveredUntilUtc = isDateValid ? lastBackupAtUtc : null;
-  return summaries.some(({ signatureTimesMs }) =>
-    signatureTimesMs.some(
-      (signedAtMs) =>
-        timeMs - signedAtMs >= REMINDER_DELAY_MS && isAfterLastBackup(signedAtMs, coveredUntilUtc),
-    ),
-  );
+export function calculateCoverage(content: JobContent, copies: readonly JobCopy[]): JobCoverage {
+  const { revision, updatedAtMs, draftsHash, filePaths } = content;
+  return {
+    revision,
+    updatedAtMs,
+    draftsHash,
+    isComplete:
+      hasCurrentCopy(content, copies) && listUncopiedPaths(filePaths, copies).length === 0,
+    partIds: copies.map(({ partId }) => partId),
+  };
 }

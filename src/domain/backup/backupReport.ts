@@ -1,52 +1,54 @@
-import type { JobRecord } from '../job/jobRecord';
-import { type Photo, PHOTO_KIND_LABELS } from '../photo/photo';
-import { formatUtcTime } from '../time';
+import { defineMessage, getTranslator } from '../text/translation';
+import { describeMissingItem, type MissingItem } from './missingItems';
 
-/** One row of a backup's or a restore's report, in the user's words. */
+/** What a backup could not read of one job. */
+export interface OmittedJob {
+  id: string;
+  /** Null when the job has neither a readable record nor a summary. */
+  clientName: string | null;
+  /** "fallback" when only an older revision is readable. */
+  recordStatus: 'intact' | 'fallback' | 'unreadable';
+  missingItems: MissingItem[];
+}
+
+export interface BackupReport {
+  partCount: number;
+  jobCount: number;
+  byteCount: number;
+  /** Earlier parts that the destination turned out to lack. */
+  missingPartCount: number;
+  omittedJobs: OmittedJob[];
+}
+
+/** One job in a backup's or a restore's report, in the user's words. */
 export interface ReportItem {
-  /** The id of the job, photo or certificate. */
   id: string;
   jobName: string;
-  description: string;
+  lines: string[];
 }
 
-/** `clientName` is absent when the job has neither a readable record nor a summary. */
-export function describeUnreadableJob(jobId: string, clientName?: string): ReportItem {
-  const jobName = clientName ?? `Job ${jobId.slice(0, 8).toUpperCase()}`;
-  return { id: jobId, jobName, description: 'The whole job' };
+export function formatReportedJobName(
+  { id, clientName }: Pick<OmittedJob, 'id' | 'clientName'>,
+  locale: string,
+): string {
+  const t = getTranslator(locale);
+  return clientName ?? t('Job {code}', { code: id.slice(0, 8).toUpperCase() });
 }
 
-export function describeUnreadableRevision({ job }: JobRecord): ReportItem {
-  return { id: job.id, jobName: job.clientName, description: 'The latest change' };
-}
+const RECORD_STATUS_MESSAGES = {
+  intact: [],
+  fallback: [defineMessage('The latest change')],
+  unreadable: [defineMessage('The whole job')],
+};
 
-function describePhoto({ stamp, caption }: Photo): string {
-  const name = `${PHOTO_KIND_LABELS[stamp.kind]} photo${caption && ` "${caption}"`}`;
-  return `${name}, ${formatUtcTime(stamp.capturedAtUtc)}`;
-}
-
-/** Names each photo and certificate of `record` that has a file in `unreadablePaths`. */
-export function describeUnreadableFiles(
-  record: JobRecord,
-  unreadablePaths: ReadonlySet<string>,
-): ReportItem[] {
-  const jobName = record.job.clientName;
-  const photoItems = record.photos
-    .filter(({ filePath, displayFilePath, thumbnailFilePath }) =>
-      [filePath, displayFilePath, thumbnailFilePath].some((path) => unreadablePaths.has(path)),
-    )
-    .map((photo) => {
-      const suffix = unreadablePaths.has(photo.filePath) ? '' : ' (small copy only)';
-      return { id: photo.id, jobName, description: describePhoto(photo) + suffix };
-    });
-  const certificateItems = record.certificates
-    .filter(({ pdf, textPdf }) =>
-      [pdf, textPdf].some(({ pdfPath }) => unreadablePaths.has(pdfPath)),
-    )
-    .map(({ id, payload }) => ({
-      id,
-      jobName,
-      description: `PDF of certificate version ${payload.content.version}`,
-    }));
-  return [...photoItems, ...certificateItems];
+export function describeOmittedJob(job: OmittedJob, locale: string): ReportItem {
+  const t = getTranslator(locale);
+  return {
+    id: job.id,
+    jobName: formatReportedJobName(job, locale),
+    lines: [
+      ...RECORD_STATUS_MESSAGES[job.recordStatus].map((message) => t(message)),
+      ...job.missingItems.map((item) => describeMissingItem(item, locale)),
+    ],
+  };
 }

@@ -1,48 +1,140 @@
-import { compact } from 'es-toolkit';
-
-import { formatCount } from '../text/countText';
-import type { DateRange } from './backupCoverage';
-import type { ReportItem } from './backupReport';
+import { compact, sortBy } from 'es-toolkit';
+import type { ReplacedText } from '../job/replacedTexts';
+import { defineMessage, getTranslator, type Message } from '../text/translation';
+import { formatReportedJobName, type ReportItem } from './backupReport';
+import { describeMissingItem, type MissingItem } from './missingItems';
 
 /**
- * What a restore does with one record. Each "kept" outcome leaves the phone's readable record. The
- * backup's copy was changed later for "keptOlder", and has other signatures for "keptDiverged".
+ * What a restore did with one job. It is "repaired" when the phone's newest revision was unreadable,
+ * "damaged" when the backup has no readable copy, and "deleted" when it was left deleted.
  */
-export type RecordOutcome = 'added' | 'repaired' | 'kept' | 'keptOlder' | 'keptDiverged';
+export type JobOutcome = 'added' | 'merged' | 'repaired' | 'unchanged' | 'damaged' | 'deleted';
 
 export interface RestoredJob {
   id: string;
-  clientName: string;
-  outcome: RecordOutcome;
+  clientName: string | null;
+  outcome: JobOutcome;
+  /** The newest copy in the backup is unreadable, so an older one was used. */
+  isNewestCopyDamaged: boolean;
   repairedFileCount: number;
+  replacedTexts: ReplacedText[];
+  /** Absent from the phone, and unreadable in the parts that should hold them. */
+  damagedItems: MissingItem[];
+  /** Absent from the phone and from the restored parts. */
+  missingItems: MissingItem[];
 }
+
+/** "absent" when the backup has no signing key, and "kept" when the phone keeps another one. */
+export type KeyOutcome = 'absent' | 'same' | 'adopted' | 'kept';
 
 export interface RestoreReport {
-  backupCreatedAtUtc: string;
-  /** Null for a backup of all jobs. */
-  range: DateRange | null;
+  /** Null when no manifest is readable. */
+  backupCreatedAtUtc: string | null;
+  keyOutcome: KeyOutcome;
+  hasAdoptedSettings: boolean;
   jobs: RestoredJob[];
-  /** Records and files that were already unreadable when the backup was made. */
-  omittedEntryCount: number;
+  missingPartNumbers: number[];
+  unreadablePartCount: number;
+  otherPassphrasePartCount: number;
 }
 
-const OUTCOME_DESCRIPTIONS: Partial<Record<RecordOutcome, string>> = {
-  repaired: 'Could not be read, so it is now as it was in the backup.',
-  keptOlder: 'The backup has a newer copy. To use it, delete this job and restore again.',
-  keptDiverged:
-    "The backup has signed work that this job lacks. To use it, export this job's evidence, delete the job and restore again.",
+const OUTCOME_MESSAGES: Record<JobOutcome, Message | null> = {
+  added: defineMessage('Added.'),
+  merged: defineMessage("Merged: it now has this phone's work and the backup's."),
+  repaired: defineMessage('Repaired: it could not be read on this phone.'),
+  unchanged: null,
+  damaged: defineMessage('Damaged in the backup, so nothing of it was restored.'),
+  deleted: defineMessage('You deleted this job, so it was left out. Choose it to bring it back.'),
 };
 
-/** Names the jobs that were repaired, or that the user may want to replace. */
-export function describeRestoredJobs(jobs: readonly RestoredJob[]): ReportItem[] {
-  return jobs
-    .map(({ id, clientName, outcome, repairedFileCount }) => ({
-      id,
-      jobName: clientName,
-      description: compact([
-        OUTCOME_DESCRIPTIONS[outcome],
-        repairedFileCount > 0 && `${formatCount(repairedFileCount, 'file')} repaired.`,
-      ]).join(' '),
+export function createRestoredJob(
+  { id, clientName }: Pick<RestoredJob, 'id' | 'clientName'>,
+  outcome: JobOutcome,
+): RestoredJob {
+  return {
+    id,
+    clientName,
+    outcome,
+    isNewestCopyDamaged: false,
+    repairedFileCount: 0,
+    replacedTexts: [],
+    damagedItems: [],
+    missingItems: [],
+  };
+}
+
+/** Combines the results for one job from two parts. `later` is that of the older part. */
+export function combineRestoredJobs(earlier: RestoredJob, later: RestoredJob): RestoredJob {
+  if (later.outcome === 'damaged') return earlier;
+  if (earlier.outcome === 'damaged') return { ...later, isNewestCopyDamaged: true };
+  return {
+    ...later,
+    outcome: earlier.outcome === 'unchanged' ? later.outcome : earlier.outcome,
+    isNewestCopyDamaged: earlier.isNewestCopyDamaged,
+    // The files that an added or merged record brings from older parts are not repairs.
+    repairedFileCount:
+      earlier.repairedFileCount + (earlier.outcome === 'unchanged' ? later.repairedFileCount : 0),
+    replacedTexts: [...earlier.replacedTexts, ...later.replacedTexts],
+  };
+}
+
+function isJobIncomplete(job: RestoredJob): boolean {
+  return (
+    job.outcome === 'damaged' ||
+    job.isNewestCopyDamaged ||
+    job.damagedItems.length + job.missingItems.length > 0
+  );
+}
+
+export function isRestoreIncomplete(report: RestoreReport): boolean {
+  return report.unreadablePartCount > 0 || report.jobs.some(isJobIncomplete);
+}
+
+function listReportLines(job: RestoredJob, locale: string): string[] {
+  const t = getTranslator(locale);
+  const outcomeMessage = OUTCOME_MESSAGES[job.outcome];
+  const count = job.repairedFileCount;
+  return compact([
+    outcomeMessage !== null && t(outcomeMessage),
+    job.isNewestCopyDamaged && t('Its latest changes are damaged in the backup.'),
+    count > 0 && t('{count, plural, one {# file} other {# files}} repaired.', { count }),
+    ...job.replacedTexts.map(({ label, replacedText, currentText }) =>
+      t('{label}: "{replacedText}" is now "{currentText}"', {
+        label: t(label),
+        replacedText,
+        currentText,
+      }),
+    ),
+    ...job.damagedItems.map((item) =>
+      t('Damaged: {item}', { item: describeMissingItem(item, locale) }),
+    ),
+    ...job.missingItems.map((item) =>
+      t('In a missing part: {item}', { item: describeMissingItem(item, locale) }),
+    ),
+  ]);
+}
+
+/** Describes each job that the restore changed or could not complete. Incomplete ones come first. */
+export function describeRestoredJobs(jobs: readonly RestoredJob[], locale: string): ReportItem[] {
+  const sortedJobs = sortBy(jobs, [
+    (job) => !isJobIncomplete(job),
+    ({ outcome }) => outcome === 'added',
+  ]);
+  return sortedJobs
+    .map((job) => ({
+      id: job.id,
+      jobName: formatReportedJobName(job, locale),
+      lines: listReportLines(job, locale),
     }))
-    .filter(({ description }) => description !== '');
+    .filter(({ lines }) => lines.length > 0);
+}
+
+/** Formats ascending `partNumbers` with each run as a range: "1–3, 7". */
+export function formatPartNumbers(partNumbers: readonly number[]): string {
+  const numberSet = new Set(partNumbers);
+  const firstNumbers = partNumbers.filter((number) => !numberSet.has(number - 1));
+  const lastNumbers = partNumbers.filter((number) => !numberSet.has(number + 1));
+  return firstNumbers
+    .map((first, index) => [...new Set([first, lastNumbers[index]])].join('–'))
+    .join(', ');
 }

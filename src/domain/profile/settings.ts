@@ -9,8 +9,8 @@ export interface Settings {
   appLanguage: Language | null;
   /** Whether the app asks for the phone's biometrics or passcode before it shows anything. */
   isLockOn: boolean;
-  /** The start time of the last confirmed backup that left no changed job out. */
-  lastBackupAtUtc: string | null;
+  /** The fingerprints of the owner's other keys, which sealed restored work. */
+  earlierKeyFingerprints: string[];
   /** Whether the shutter keeps a photo without its review. */
   isRapidModeOn: boolean;
   /** The name that the contractor last signed with. */
@@ -30,7 +30,7 @@ export function createSettings(profile: Profile): Settings {
     profile,
     appLanguage: null,
     isLockOn: false,
-    lastBackupAtUtc: null,
+    earlierKeyFingerprints: [],
     isRapidModeOn: false,
     signerName: '',
     savedSignatureSvg: null,

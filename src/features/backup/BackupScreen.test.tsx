@@ -1,125 +1,166 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Mutex } from 'es-toolkit';
-
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { submitBackupForm } from '../../../test/flows/backup';
+import { createFakeJpeg } from '../../../test/fakes/fakeJpeg';
+import { enterNewPassphrase } from '../../../test/flows/backup';
 import { renderApp } from '../../../test/renderApp';
-import { saveFirstJob } from '../../../test/scenarios/JobScenario';
-import { enterText, pickDate, pressButton, pressControl } from '../../../test/userActions';
+import {
+  backUpJobs,
+  getBackupKey,
+  PASSPHRASE,
+  PICKED_DESTINATION,
+} from '../../../test/scenarios/backups';
+import { saveFirstJob, saveJob } from '../../../test/scenarios/JobScenario';
+import { enterText, pressButton } from '../../../test/userActions';
+import { getJobUrl } from '../../common/navigation/routes';
+import type { BackupDestination } from '../../domain/backup/backupSet';
+import { startBackupSet } from './backupThunks';
 
-const WEEK_MS = 7 * 86_400_000;
+const DAY_MS = 86_400_000;
 
-async function openBackup() {
+async function setUpJobWithPhoto() {
   const services = createFakeServices();
-  await saveFirstJob(services);
+  const job = await saveFirstJob(services);
+  await job.addPhoto({ image: { bytes: createFakeJpeg(2_000_000), widthPx: 4, heightPx: 3 } });
+  return { services, job };
+}
+
+async function openBackupScreen(destination: BackupDestination, elapsedDayCount = 0) {
+  const { services, job } = await setUpJobWithPhoto();
+  await job.store.dispatch(startBackupSet(await getBackupKey(), destination));
+  services.clock.advanceTime(elapsedDayCount * DAY_MS);
   await renderApp({ services });
-  await pressButton('Settings');
-  await pressButton('Back up');
+  await pressButton('In no backup yet');
   return services;
 }
 
-async function openJobsWeekAfterSigning() {
-  const services = createFakeServices();
-  const job = await saveFirstJob(services);
-  await job.addChangeOrder();
-  await job.signPendingChangeOrders();
-  await renderApp({ services });
-  services.clock.advanceTime(WEEK_MS);
-  await services.system.foregroundChanges.emitEvent(true);
-}
+it('counts what is in no backup on Jobs', async () => {
+  await renderApp(await setUpJobWithPhoto());
 
-it('shows the date in Settings after a saved backup', async () => {
-  await openBackup();
-
-  await submitBackupForm();
-  await pressButton('Save to a folder');
-  await pressButton('Done');
-
-  expect(await screen.findByText('Mar 1, 2027')).toBeOnTheScreen();
+  expect(await screen.findByText('1 job, 1 photo')).toBeOnTheScreen();
 });
 
-it('shows the storage used in Settings', async () => {
-  const services = createFakeServices();
-  const job = await saveFirstJob(services);
-  await job.addPhoto({ image: { bytes: new Uint8Array(2_000_000), widthPx: 4, heightPx: 3 } });
+it('removes the reminder for year-old photos after the first backup', async () => {
+  const { services } = await setUpJobWithPhoto();
   await renderApp({ services });
+  services.clock.advanceTime(365 * DAY_MS);
+  await services.system.foregroundChanges.emitEvent(true);
+  services.clock.advanceTime(60_000);
 
-  await pressButton('Settings');
+  await pressButton('Time to back up');
+  await enterNewPassphrase();
+  await pressButton('Start backup');
+  await pressButton('Done');
 
-  expect(await screen.findByText('2.0 MB')).toBeOnTheScreen();
+  await screen.findByRole('heading', { name: 'Jobs' });
+  await waitFor(() => expect(screen.queryByText('1 job, 1 photo')).not.toBeOnTheScreen());
+});
+
+it('starts no backup when the passcode is refused', async () => {
+  const { services } = await setUpJobWithPhoto();
+  services.appLock.hasPasscode.mockResolvedValue(true);
+  services.appLock.authenticate.mockResolvedValue(false);
+  await renderApp({ services, url: '/settings/backup' });
+
+  await enterNewPassphrase();
+  await pressButton('Start backup');
+
+  await waitFor(() => expect(services.appLock.authenticate).toHaveBeenCalled());
+  expect(services.filePicker.pickDirectory).not.toHaveBeenCalled();
 });
 
 it('shows the typed passphrase on request', async () => {
-  await openBackup();
+  const { services } = await setUpJobWithPhoto();
+  await renderApp({ services, url: '/settings/backup' });
   await enterText('Passphrase', 'cedar shingle');
 
-  await pressButton('Show passphrase');
+  await pressButton('Show Passphrase');
 
   expect(screen.getByText('You typed: cedar shingle')).toBeOnTheScreen();
 });
 
-it('counts the jobs in the date range', async () => {
-  await openBackup();
-  await pressControl('radio', 'Date range');
+it('makes a later backup in two taps from Jobs', async () => {
+  await openBackupScreen(PICKED_DESTINATION);
 
-  await pickDate('Last changed from', '2027-02-01');
-  await pickDate('Last changed until', '2027-02-28');
+  await pressButton('Back up now');
 
-  expect(await screen.findByText('Includes 0 of 1 job.')).toBeOnTheScreen();
+  expect(await screen.findByText('Backup saved')).toBeOnTheScreen();
 });
 
-it('returns to the filled form on Cancel', async () => {
-  const services = await openBackup();
-  const freeSpaceMutex = new Mutex();
-  await freeSpaceMutex.acquire();
-  services.fileSystem.getFreeByteCount = () => freeSpaceMutex.acquire().then(() => 1e10);
-  await submitBackupForm('cedar shingle');
+it('shows a failed copy', async () => {
+  const services = await openBackupScreen(PICKED_DESTINATION);
+  services.filePicker.copyToDirectory.mockRejectedValueOnce(new Error('EIO'));
 
-  await pressButton('Cancel');
-  freeSpaceMutex.release();
+  await pressButton('Back up now');
 
-  expect(await screen.findByLabelText('Passphrase')).toHaveDisplayValue('cedar shingle');
+  expect(await screen.findByText(/The folder did not take the backup/)).toBeOnTheScreen();
 });
 
-it('retries a failed copy without exporting again', async () => {
-  const services = await openBackup();
-  const openWriter = jest.spyOn(services.fileSystem, 'openWriter');
-  services.filePicker.copyToPickedDirectory.mockRejectedValueOnce(new Error('EIO'));
-  await submitBackupForm();
-  await pressButton('Save to a folder');
-  await screen.findByText(/The backup was not saved/);
+describe('through the share sheet', () => {
+  it('saves a part once the user confirms it', async () => {
+    await openBackupScreen({ type: 'share' });
 
-  await pressButton('Save to a folder');
-  await screen.findByText('Backup saved');
+    await pressButton('Back up now');
+    await pressButton('Yes, it arrived');
 
-  expect(openWriter).toHaveBeenCalledTimes(1);
+    expect(await screen.findByText('Backup saved')).toBeOnTheScreen();
+  });
+
+  it('does not count a part that the user leaves unconfirmed', async () => {
+    await openBackupScreen({ type: 'share' });
+    await pressButton('Back up now');
+    await screen.findByText('Did the file arrive?');
+
+    await pressButton('Back');
+
+    await screen.findByRole('button', { name: 'Back up now' });
+    expect(screen.getByText('1 job, 1 photo')).toBeOnTheScreen();
+  });
 });
 
-it('deletes the temporary file when an unsaved backup is discarded', async () => {
-  const services = await openBackup();
-  await submitBackupForm();
-  await screen.findByText('Checked, but not saved yet');
+it.each([
+  [PASSPHRASE, 'That is the right passphrase.'],
+  ['another passphrase', 'That is not the passphrase of this backup.'],
+])('checks "%s" after 90 days', async (passphrase, expectedText) => {
+  await openBackupScreen(PICKED_DESTINATION, 90);
 
-  await pressButton('Back');
-  await pressButton('Discard');
+  await pressButton('Check your passphrase');
+  await enterText('Passphrase', passphrase);
+  await pressButton('Check');
 
-  await waitFor(() => expect(services.fileSystem.listUris('file:///cache/')).toEqual([]));
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-it('shows a reminder when the app returns a week after a signature', async () => {
-  await openJobsWeekAfterSigning();
+it('lists jobs by size, with their backup state, under Storage', async () => {
+  const { services, job } = await setUpJobWithPhoto();
+  await backUpJobs(job);
+  await saveJob(services, job.store, { clientName: 'Small job' });
+  await renderApp({ services, url: '/settings' });
 
-  expect(screen.getByRole('button', { name: 'Time to back up' })).toBeOnTheScreen();
+  await pressButton('Storage');
+
+  const [firstCard, secondCard] = await screen.findAllByRole('button', { name: /backed up$/i });
+  expect(firstCard).toHaveAccessibleName(/^Dana Whitfield.*2\.0 MB, Backed up$/);
+  expect(secondCard).toHaveAccessibleName(/^Small job.*Not backed up$/);
 });
 
-it('removes the reminder after a saved backup', async () => {
-  await openJobsWeekAfterSigning();
-  await pressButton('Time to back up');
+it('says that a job is backed up before it is deleted', async () => {
+  const { services, job } = await setUpJobWithPhoto();
+  await backUpJobs(job);
+  await renderApp({ services, url: getJobUrl(job.id, 'details') });
 
-  await submitBackupForm();
-  await pressButton('Save to a folder');
-  await pressButton('Done');
-  await screen.findByRole('heading', { name: 'Jobs' });
+  await pressButton('Delete job');
 
-  expect(screen.queryByRole('button', { name: 'Time to back up' })).not.toBeOnTheScreen();
+  expect(await screen.findByText('This job is backed up')).toBeOnTheScreen();
+});
+
+it('shares one job for another phone', async () => {
+  const { services, job } = await setUpJobWithPhoto();
+  await renderApp({ services, url: getJobUrl(job.id, 'details') });
+
+  await pressButton('Send job to another phone');
+  await enterNewPassphrase();
+  await pressButton('Share job');
+  await pressButton('Yes, it arrived');
+
+  expect(await screen.findByText('Job shared')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { type FieldValues, useWatch } from 'react-hook-form';
 
 import { type FieldBinding, FormTextField } from '../../common/forms/FormFields';
 import { IconButton } from '../../ui/IconButton';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Column } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
 import type { TextFieldProps } from '../../ui/TextField';
@@ -18,12 +19,14 @@ type PassphraseFieldProps = Pick<TextFieldProps, 'label' | 'hint' | 'isLast'>;
 export function PassphraseField<Input extends FieldValues, Output>(
   props: FieldBinding<Input, Output> & PassphraseFieldProps,
 ): ReactNode {
+  const { label } = props;
+  const t = useTranslator();
   const passphrase: string = useWatch({ control: props.control, name: props.name });
   const [isShown, setIsShown] = useState(false);
   const toggle = (
     <IconButton
       icon={isShown ? EyeOff : Eye}
-      accessibilityLabel={`${isShown ? 'Hide' : 'Show'} ${props.label.toLowerCase()}`}
+      accessibilityLabel={isShown ? t('Hide {label}', { label }) : t('Show {label}', { label })}
       onPress={() => setIsShown(!isShown)}
     />
   );
@@ -32,7 +35,7 @@ export function PassphraseField<Input extends FieldValues, Output>(
       <FormTextField {...props} content="passphrase" accessory={toggle} />
       {isShown && (
         <Text variant="caption" color="textSecondary">
-          You typed: <Text variant="code">{passphrase}</Text>
+          {t('You typed:')} <Text variant="code">{passphrase}</Text>
         </Text>
       )}
     </Column>

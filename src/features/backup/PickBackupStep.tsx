@@ -2,32 +2,47 @@ import { noop } from 'es-toolkit';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
-
 import { ActionScreen } from '../../common/async/ActionScreen';
 import { useAsyncAction } from '../../common/async/useAsyncAction';
 import { useAppDispatch } from '../../store/hooks';
+import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { pickBackup } from './restoreThunks';
-
-const FAILURE_MESSAGE =
-  'The file could not be opened. Check that the phone has room for a copy of it, then try again.';
+import { useTranslator } from '../../ui/LocaleContext';
+import { pickBackup, type PickedBackup, type PickerKind } from './restoreThunks';
 
 interface PickBackupStepProps {
   /** Receives null when the picker is cancelled. */
-  onPicked: (uri: string | null) => void;
+  onPicked: (backup: PickedBackup | null) => void;
 }
 
 export function PickBackupStep({ onPicked }: PickBackupStepProps): ReactNode {
+  const t = useTranslator();
   const dispatch = useAppDispatch();
-  const pick = useAsyncAction(() => dispatch(pickBackup()).then(onPicked), FAILURE_MESSAGE);
-  // The picker's copy cannot be cancelled, and the screen has to outlive it to delete it.
-  usePreventRemove(pick.isPending, noop);
+  const picking = useAsyncAction(
+    (kind: PickerKind) => dispatch(pickBackup(kind)).then(onPicked),
+    t('The backup could not be opened. Try again.'),
+  );
+  // The picker's copies cannot be cancelled, and the screen has to outlive them to delete them.
+  usePreventRemove(picking.isPending, noop);
   return (
-    <ActionScreen title="Restore a backup" actionLabel="Choose backup file" action={pick}>
+    <ActionScreen
+      title={t('Restore a backup')}
+      actionLabel={t('Choose backup folder')}
+      action={{ ...picking, runAction: () => picking.runAction('directory') }}
+      secondaryAction={
+        <Button
+          label={t('Choose files')}
+          isDisabled={picking.isPending}
+          onPress={() => picking.runAction('files')}
+        />
+      }
+    >
       <EmptyState
         icon={ArchiveRestore}
-        title="Bring your jobs back"
-        message="Missing jobs are added and damaged ones repaired. Your other jobs stay as they are. With several backups, start with the newest."
+        title={t('Bring your jobs back')}
+        message={t(
+          'The backup is merged with what is on this phone, so you keep both. Restore files in any order, as often as you like. For a job from another phone, choose its files.',
+        )}
       />
     </ActionScreen>
   );

@@ -1,19 +1,20 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
-
 import { TaskProgressBar } from '../../common/async/TaskProgressBar';
+import { defineMessage, type Message } from '../../domain/text/translation';
 import type { BackupStage } from '../../storage/backup/BackupMonitor';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Screen } from '../../ui/Screen';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 
-const STAGE_LABELS: Record<BackupStage, string> = {
-  preparing: 'Getting ready',
-  writing: 'Making the backup',
-  validating: 'Checking the backup',
-  restoring: 'Restoring your jobs',
+const STAGE_LABELS: Record<BackupStage, Message> = {
+  preparing: defineMessage('Getting ready'),
+  writing: defineMessage('Copying your work'),
+  validating: defineMessage('Checking the backup'),
+  restoring: defineMessage('Restoring your jobs'),
 };
 
 interface ProgressScreenProps {
@@ -21,8 +22,6 @@ interface ProgressScreenProps {
   stage: BackupStage;
   fraction: number;
   onCancel: () => void;
-  /** A dialog. */
-  children?: ReactNode;
 }
 
 export function ProgressScreen({
@@ -30,25 +29,24 @@ export function ProgressScreen({
   stage,
   fraction,
   onCancel,
-  children,
 }: ProgressScreenProps): ReactNode {
-  useAnnouncement(STAGE_LABELS[stage]);
+  const t = useTranslator();
+  useAnnouncement(t(STAGE_LABELS[stage]));
   return (
     <Screen
       header={<Header title={title} />}
       footer={
         <>
-          <TaskProgressBar label={STAGE_LABELS[stage]} fraction={fraction} />
-          <Button label="Cancel" isDisabled={stage === 'restoring'} onPress={onCancel} />
+          <TaskProgressBar label={t(STAGE_LABELS[stage])} fraction={fraction} />
+          <Button label={t('Stop')} onPress={onCancel} />
         </>
       }
     >
       <EmptyState
         icon={Hourglass}
-        title="Keep the app open"
-        message="With many photos this can take a few minutes."
+        title={t('Keep the app open')}
+        message={t('With many photos this can take a few minutes. Stopping loses nothing.')}
       />
-      {children}
     </Screen>
   );
 }

@@ -1,83 +1,96 @@
-import { sumBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-
+import { type ReactNode, useMemo } from 'react';
 import {
   describeRestoredJobs,
-  type RecordOutcome,
-  type RestoredJob,
+  isRestoreIncomplete,
+  type JobOutcome,
   type RestoreReport,
 } from '../../domain/backup/restoreReport';
-import { formatCount } from '../../domain/text/countText';
-import { formatDate, formatLocalTime } from '../../domain/time';
+import { defineMessage, type Message } from '../../domain/text/translation';
+import { formatLocalTime } from '../../domain/time';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectSession } from '../../store/sessionSlice';
 import { Button } from '../../ui/Button';
-import { type Detail, DetailList } from '../../ui/DetailList';
+import { DetailList } from '../../ui/DetailList';
 import { Header } from '../../ui/Header';
-import { useLocale } from '../../ui/LocaleContext';
+import { useLocale, useTranslator } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { ReportList } from './ReportList';
+import { RestoreNotices } from './RestoreNotices';
 
-const SUCCESS_TITLE = 'Restore finished';
-
-function listTotals(jobs: readonly RestoredJob[]): Detail[] {
-  function countJobs(...outcomes: RecordOutcome[]): string {
-    return String(jobs.filter(({ outcome }) => outcomes.includes(outcome)).length);
-  }
-  const repairedFileCount = sumBy(jobs, (job) => job.repairedFileCount);
-  return [
-    { label: 'Jobs added', value: countJobs('added') },
-    { label: 'Jobs already here', value: countJobs('kept', 'keptOlder', 'keptDiverged') },
-    { label: 'Jobs repaired', value: countJobs('repaired') },
-    { label: 'Photo and PDF files repaired', value: String(repairedFileCount) },
-  ];
-}
+const OUTCOME_LABELS: Record<JobOutcome, Message> = {
+  added: defineMessage('Jobs added'),
+  merged: defineMessage('Jobs merged'),
+  repaired: defineMessage('Jobs repaired'),
+  unchanged: defineMessage('Jobs already here'),
+  damaged: defineMessage('Jobs damaged'),
+  deleted: defineMessage('Jobs left deleted'),
+};
 
 function FinishButton(): ReactNode {
-  return useAppSelector(selectSession).status === 'needsPermissions' ? (
-    <Button variant="primary" label="Continue" onPress={() => router.replace('/permissions')} />
-  ) : (
-    <Button variant="primary" label="See jobs" onPress={() => router.dismissTo('/')} />
+  const t = useTranslator();
+  const { status } = useAppSelector(selectSession);
+  if (status === 'ready') {
+    return <Button variant="primary" label={t('See jobs')} onPress={() => router.dismissTo('/')} />;
+  }
+  const nextUrl = status === 'needsPermissions' ? '/permissions' : '/setup';
+  return (
+    <Button variant="primary" label={t('Continue')} onPress={() => router.dismissTo(nextUrl)} />
   );
 }
 
-export function RestoreReportStep({ report }: { report: RestoreReport }): ReactNode {
-  const { backupCreatedAtUtc, range, jobs, omittedEntryCount } = report;
+function ResultNotice({ report }: { report: RestoreReport }): ReactNode {
+  const t = useTranslator();
   const locale = useLocale();
-  const utcOffsetMinutes = useServices().clock.getUtcOffsetMinutes(Date.parse(backupCreatedAtUtc));
-  const backupTime = formatLocalTime(backupCreatedAtUtc, utcOffsetMinutes, locale);
-  useAnnouncement(SUCCESS_TITLE);
+  const { clock } = useServices();
+  const { backupCreatedAtUtc: timeUtc } = report;
+  const isIncomplete = isRestoreIncomplete(report);
+  const title = isIncomplete ? t('Not everything was restored') : t('Restore finished');
+  const time =
+    timeUtc && formatLocalTime(timeUtc, clock.getUtcOffsetMinutes(Date.parse(timeUtc)), locale);
+  useAnnouncement(title);
   return (
-    <Screen
-      isScrollable={false}
-      header={<Header title="Restore a backup" />}
-      footer={<FinishButton />}
-    >
-      <ReportList items={describeRestoredJobs(jobs)}>
-        <Notice
-          tone="success"
-          title={SUCCESS_TITLE}
-          message={`From your backup of ${backupTime}.`}
-        />
-        <DetailList details={listTotals(jobs)} />
-        {range && (
-          <Notice
-            tone="warning"
-            title="This backup has only some jobs"
-            message={`It holds those changed from ${formatDate(range.fromDate, locale)} to ${formatDate(range.toDate, locale)}. Restore your older backups too.`}
-          />
-        )}
-        {omittedEntryCount > 0 && (
-          <Notice
-            tone="warning"
-            title={`${formatCount(omittedEntryCount, 'file')} not in this backup`}
-            message="Some data was already damaged when it was made. Restoring an older backup too can bring that back."
-          />
-        )}
+    <Notice
+      tone={isIncomplete ? 'warning' : 'success'}
+      title={title}
+      message={
+        time ? t('From a backup of {time}.', { time }) : t('The date of this backup is not known.')
+      }
+    />
+  );
+}
+
+interface RestoreReportStepProps {
+  report: RestoreReport;
+  onRestoreMore: () => void;
+}
+
+export function RestoreReportStep({ report, onRestoreMore }: RestoreReportStepProps): ReactNode {
+  const t = useTranslator();
+  const locale = useLocale();
+  const items = useMemo(() => describeRestoredJobs(report.jobs, locale), [report, locale]);
+  const totals = Object.entries(countBy(report.jobs, ({ outcome }) => outcome)).map(
+    ([outcome, count]) => ({
+      label: t(OUTCOME_LABELS[outcome as JobOutcome]),
+      value: String(count),
+    }),
+  );
+  const footer = (
+    <>
+      <FinishButton />
+      <Button variant="tertiary" label={t('Restore more')} onPress={onRestoreMore} />
+    </>
+  );
+  return (
+    <Screen isScrollable={false} header={<Header title={t('Restore a backup')} />} footer={footer}>
+      <ReportList items={items}>
+        <ResultNotice report={report} />
+        <RestoreNotices report={report} />
+        <DetailList details={totals} />
       </ReportList>
     </Screen>
   );

@@ -1,21 +1,36 @@
 import { type ReactNode, useEffect, useState } from 'react';
-
 import type { RestoreReport } from '../../domain/backup/restoreReport';
 import { useServices } from '../../services/ServicesContext';
-import { deleteTemporaryFile } from '../../storage/temporaryFiles';
+import type { RestorableBackup } from './applyBackup';
+import { OpenBackupStep } from './OpenBackupStep';
 import { PickBackupStep } from './PickBackupStep';
-import { RestoreFormStep } from './RestoreFormStep';
+import { RestoreJobsStep } from './RestoreJobsStep';
 import { RestoreReportStep } from './RestoreReportStep';
+import { deletePickedCopies, type PickedBackup } from './restoreThunks';
 
 export function RestoreScreen(): ReactNode {
   const services = useServices();
-  const [uri, setUri] = useState<string | null>(null);
+  const [pickedBackup, setPickedBackup] = useState<PickedBackup | null>(null);
+  const [backup, setBackup] = useState<RestorableBackup | null>(null);
   const [report, setReport] = useState<RestoreReport | null>(null);
   useEffect(() => {
-    if (uri !== null) return () => void deleteTemporaryFile(services, uri);
-  }, [services, uri]);
+    if (pickedBackup) return () => void deletePickedCopies(services, pickedBackup);
+  }, [services, pickedBackup]);
 
-  if (report) return <RestoreReportStep report={report} />;
-  if (uri === null) return <PickBackupStep onPicked={setUri} />;
-  return <RestoreFormStep uri={uri} onRestored={setReport} onChangeFile={() => setUri(null)} />;
+  function resetSteps(finalReport: RestoreReport | null): void {
+    setPickedBackup(null);
+    setBackup(null);
+    setReport(finalReport);
+  }
+
+  if (report) return <RestoreReportStep report={report} onRestoreMore={() => resetSteps(null)} />;
+  if (backup) return <RestoreJobsStep backup={backup} onRestored={resetSteps} />;
+  if (!pickedBackup) return <PickBackupStep onPicked={setPickedBackup} />;
+  return (
+    <OpenBackupStep
+      pickedBackup={pickedBackup}
+      onOpened={setBackup}
+      onPickAgain={() => resetSteps(null)}
+    />
+  );
 }

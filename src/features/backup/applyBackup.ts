@@ -1,76 +1,126 @@
-import { isSubset, noop, sumBy } from 'es-toolkit';
-
-import type { RestoreReport } from '../../domain/backup/restoreReport';
-import type { BackupMonitor } from '../../storage/backup/BackupMonitor';
+import { noop, sum } from 'es-toolkit';
+import type { BackupDestination } from '../../domain/backup/backupSet';
+import { createRestoredJob, type RestoreReport } from '../../domain/backup/restoreReport';
+import type { FileSystem } from '../../services/fileSystem';
+import { yieldToUi } from '../../services/yieldToUi';
+import { adoptBackupSet } from '../../storage/backup/adoptBackupSet';
+import { BackupLedger } from '../../storage/backup/BackupLedger';
+import { type BackupMonitor, startStage } from '../../storage/backup/BackupMonitor';
+import type { BackupJob, OpenedBackup } from '../../storage/backup/openBackup';
 import { assertRequiredSpace } from '../../storage/backup/requiredSpace';
-import { restoreJobs } from '../../storage/backup/restoreJobs';
-import type { ValidatedBackup } from '../../storage/backup/validateBackup';
-import { hasJobData } from '../../storage/storedData';
-import type { AppThunk, RootState } from '../../store/createAppStore';
+import { restoreParts } from '../../storage/backup/restoreParts';
+import { updateDeletedJobIds } from '../../storage/deletedJobs';
+import type { StoredJob } from '../../storage/JobRepository';
+import { FILES_DIRECTORY, getDocumentUri } from '../../storage/paths';
+import type { AppThunk } from '../../store/createAppStore';
 import { jobLoaded } from '../../store/jobActions';
 import { indexRepaired, indexRepairFailed, selectJobSummaries } from '../../store/jobListSlice';
 import { selectLoadedJob } from '../../store/loadedJobsSlice';
-import { selectSession } from '../../store/sessionSlice';
-import { storeInitialSettings } from '../../store/setupThunks';
+import { finishSetupFromBackup, restoreIdentity } from './identityThunks';
+import { measureJobFiles } from './jobSizes';
 
-function selectJobIds(state: RootState): string[] {
-  return selectJobSummaries(state).map(({ id }) => id);
+/** An estimate for a job's record, ledger file and summary. */
+const RECORD_BYTE_COUNT = 50_000;
+
+/** An opened backup, with where it was picked and what is left out of it by default. */
+export interface RestorableBackup extends OpenedBackup {
+  destination: BackupDestination;
+  /** Jobs that the user deleted, here or on the phone that made the backup. */
+  deletedJobIds: ReadonlySet<string>;
 }
 
-/** A repair replaces files that are already stored, so only the added jobs need space. */
-function calculateAddedByteCount({ jobSizes }: ValidatedBackup, state: RootState): number {
-  const storedJobIds = new Set(selectJobIds(state));
-  return sumBy(jobSizes, ({ jobId, byteCount }) => (storedJobIds.has(jobId) ? 0 : byteCount));
+export function listDefaultJobIds({ jobs, deletedJobIds }: RestorableBackup): Set<string> {
+  return new Set(jobs.map(({ id }) => id).filter((id) => !deletedJobIds.has(id)));
 }
 
-/** Updates the store once: an action for each job would cost time in proportion to the list. */
-function reloadJobs(jobIds: readonly string[]): AppThunk {
-  return async (dispatch, getState, { storage }) => {
-    const { jobs } = storage.unlocked;
-    const fallbackJobIds = jobIds.filter((jobId) => selectLoadedJob(getState(), jobId)?.isFallback);
-    try {
-      for (const jobId of fallbackJobIds) dispatch(jobLoaded(await jobs.readJob(jobId)));
-      dispatch(indexRepaired(await jobs.repairIndex(noop)));
-    } catch {
-      dispatch(indexRepairFailed());
-    }
-  };
+/** Files that are already stored are at most replaced, so they need no further space. */
+export async function assertJobsFit(
+  fileSystem: FileSystem,
+  jobs: readonly BackupJob[],
+): Promise<void> {
+  const storedIds = new Set(
+    await fileSystem.listDirectory(getDocumentUri(fileSystem, FILES_DIRECTORY)),
+  );
+  let byteCount = 0;
+  for (const { id, fileSizes } of jobs) {
+    await yieldToUi();
+    const fileByteCount = sum([...fileSizes.values()]);
+    byteCount += storedIds.has(id)
+      ? Math.max(0, fileByteCount - (await measureJobFiles(fileSystem, id)))
+      : fileByteCount + RECORD_BYTE_COUNT;
+  }
+  await assertRequiredSpace(fileSystem, byteCount);
 }
 
-/** Ends Setup with the business details of the backup. */
-function restoreSettings({ manifest, settings }: ValidatedBackup): AppThunk {
-  return async (dispatch, getState) => {
-    const hasEveryJob =
-      manifest.range === null && isSubset(manifest.jobIds, selectJobIds(getState()));
-    const lastBackupAtUtc = hasEveryJob ? manifest.createdAtUtc : null;
-    await dispatch(storeInitialSettings({ ...settings, lastBackupAtUtc }));
-  };
+/** Updates the list once: an action for each job would cost time in proportion to the list. */
+function reloadJobList(): AppThunk {
+  return (dispatch, _getState, { storage }) =>
+    storage.enqueueTask(async () => {
+      try {
+        dispatch(indexRepaired(await storage.unlocked.jobs.repairIndex(noop)));
+      } catch {
+        dispatch(indexRepairFailed());
+      }
+    });
+}
+
+/** Only the owner's own backup passes on its set and its deletions. */
+function prepareLedger(
+  backup: RestorableBackup,
+  jobIds: ReadonlySet<string>,
+  isOwnBackup: boolean,
+): AppThunk<Promise<BackupLedger>> {
+  return (_dispatch, getState, { storage }) =>
+    storage.enqueueTask(async () => {
+      const ledger = await storage.loadLedger();
+      ledger.coverageIndex.retainJobs(new Set(selectJobSummaries(getState()).map(({ id }) => id)));
+      await ledger.coverageIndex.saveShards();
+      if (isOwnBackup) await adoptBackupSet(ledger, backup, backup.destination);
+      const addedIds = isOwnBackup ? [...backup.deletedJobIds] : [];
+      await updateDeletedJobIds(storage.unlocked, { addedIds, removedIds: [...jobIds] });
+      return ledger;
+    });
 }
 
 /**
- * Writes a validated backup to this phone. During Setup the signing key is stored first and the
- * settings last, so an interrupted restore relaunches into Setup with the backup's key in place.
+ * Merges the jobs of `jobIds` into this phone. During Setup the signing key is stored first and the
+ * settings last, so an interrupted restore relaunches into Setup, from where it can be resumed.
  */
 export function applyBackup(
-  backup: ValidatedBackup,
+  backup: RestorableBackup,
+  jobIds: ReadonlySet<string>,
   monitor?: BackupMonitor,
 ): AppThunk<Promise<RestoreReport>> {
-  const { manifest, signingKey, omittedEntryCount } = backup;
   return (dispatch, getState, { services, storage }) =>
-    storage.enqueueTask(async () => {
-      const byteCount = calculateAddedByteCount(backup, getState());
-      await assertRequiredSpace(services.fileSystem, byteCount, 'Free some space and try again.');
-      const isSetup = selectSession(getState()).status === 'needsSetup';
-      if (isSetup && !(await hasJobData(services))) await storage.createKeys(signingKey);
-      const jobs = await restoreJobs(storage.unlocked, backup, monitor).finally(() =>
-        dispatch(reloadJobs(manifest.jobIds)),
+    storage.enqueueBackupTask(async () => {
+      const jobs = backup.jobs.filter(({ id }) => jobIds.has(id));
+      await assertJobsFit(services.fileSystem, jobs);
+      const { initialSettings, ...identity } = await dispatch(restoreIdentity(backup));
+      const isOwnBackup = ['same', 'adopted'].includes(identity.keyOutcome);
+      const ledger = await dispatch(prepareLedger(backup, jobIds, isOwnBackup));
+      function onJobSaved(storedJob: StoredJob): void {
+        if (selectLoadedJob(getState(), storedJob.record.job.id)) dispatch(jobLoaded(storedJob));
+      }
+      const stageMonitor = startStage(monitor, 'restoring');
+      const result = await restoreParts(
+        storage,
+        backup.parts,
+        { jobs, ledger, onJobSaved },
+        stageMonitor,
+      ).finally(() => dispatch(reloadJobList()));
+      if (initialSettings)
+        await dispatch(finishSetupFromBackup(initialSettings, backup.logicalTimeMs));
+
+      const deletedJobs = backup.jobs.filter(
+        ({ id }) => backup.deletedJobIds.has(id) && !jobIds.has(id),
       );
-      if (isSetup) await dispatch(restoreSettings(backup));
       return {
-        backupCreatedAtUtc: manifest.createdAtUtc,
-        range: manifest.range,
-        jobs,
-        omittedEntryCount,
+        ...identity,
+        backupCreatedAtUtc: backup.createdAtUtc,
+        jobs: [...result.jobs, ...deletedJobs.map((job) => createRestoredJob(job, 'deleted'))],
+        missingPartNumbers: backup.missingPartNumbers,
+        unreadablePartCount: backup.unreadablePartCount + result.failedPartCount,
+        otherPassphrasePartCount: backup.otherPassphrasePartCount,
       };
     });
 }

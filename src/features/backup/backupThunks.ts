@@ -1,113 +1,136 @@
-import { createPassphraseKey, type PassphraseKey } from '../../crypto/passphraseKey';
-import { type DateRange, isAfterLastBackup } from '../../domain/backup/backupCoverage';
-import type { ReportItem } from '../../domain/backup/backupReport';
-import { UserFacingError } from '../../domain/errors';
-import { InvalidBackupError, ReadBackError } from '../../storage/backup/backupErrors';
+import { derivePassphraseKey, type PassphraseKey } from '../../crypto/passphraseKey';
+import { PartCopyError } from '../../domain/backup/backupErrors';
+import type { BackupReport } from '../../domain/backup/backupReport';
 import {
-  type BackupFile,
-  createBackupFile,
-  deleteBackupFile,
-} from '../../storage/backup/backupFile';
-import type { BackupMonitor } from '../../storage/backup/BackupMonitor';
-import { planBackup } from '../../storage/backup/planBackup';
-import { assertRequiredSpace } from '../../storage/backup/requiredSpace';
-import { validateBackup } from '../../storage/backup/validateBackup';
-import { writeBackup } from '../../storage/backup/writeBackup';
+  type BackupDestination,
+  type BackupSet,
+  listPresentParts,
+} from '../../domain/backup/backupSet';
+import { getById } from '../../domain/job/jobRecord';
+import { indexById } from '../../domain/job/recordEntries';
+import type { FilePicker } from '../../services/pickers';
+import type { Attachment } from '../../services/sharing';
+import { type BackupMonitor, startStage } from '../../storage/backup/BackupMonitor';
+import { exportTransfer } from '../../storage/backup/exportTransfer';
+import { locateParts } from '../../storage/backup/locateParts';
+import type { PartDeliverer } from '../../storage/backup/PartExporter';
+import { updateBackupSet } from '../../storage/backup/updateBackupSet';
 import type { AppThunk } from '../../store/createAppStore';
+import { selectJobSummaries } from '../../store/jobListSlice';
 import { selectSettings } from '../../store/sessionSlice';
-import { updateSettings } from '../../store/settingsThunks';
 
-const STORAGE_RECOVERY_MESSAGE = 'Free some space, or back up a shorter date range.';
+/** Opens the share sheet for a part, and resolves once the user confirms that it was saved. */
+export type PartSharer = (file: Attachment) => Promise<void>;
 
-interface BackupRequest {
-  passphrase: string;
-  /** Null for all jobs. */
-  range: DateRange | null;
+function updateSet(changes: Partial<BackupSet>): AppThunk {
+  return (_dispatch, _getState, { storage }) =>
+    storage.enqueueTask(async () => (await storage.loadLedger()).updateSet(changes));
 }
 
-/** A backup in the cache directory. It counts only once `saveBackup` has copied it. */
-export interface ExportedBackup {
-  file: BackupFile;
-  byteCount: number;
-  jobCount: number;
-  createdAtUtc: string;
-  omittedItems: ReportItem[];
-  /** Jobs outside the date range that changed after the previous backup. */
-  excludedChangedJobCount: number;
+/** Resolves null when the user cancels the directory picker. */
+export async function pickDestination(
+  filePicker: FilePicker,
+  type: BackupDestination['type'],
+  initialUri?: string,
+): Promise<BackupDestination | null> {
+  if (type === 'share') return { type };
+  const directory = await filePicker.pickDirectory(initialUri);
+  return directory && { type, ...directory };
 }
 
-/** Writes a backup under `key`, without reading it back. A failure leaves no file. */
-export function exportBackup(
-  key: PassphraseKey,
-  range: DateRange | null,
-  monitor?: BackupMonitor,
-): AppThunk<Promise<ExportedBackup>> {
-  return (_dispatch, getState, { services, storage }) =>
-    storage.enqueueTask(async () => {
-      const settings = selectSettings(getState());
-      const createdAtUtc = services.clock.getCurrentTime().timeUtc;
-      const plan = await planBackup(storage.unlocked, range, monitor);
-      await assertRequiredSpace(
-        services.fileSystem,
-        plan.estimatedByteCount,
-        STORAGE_RECOVERY_MESSAGE,
-      );
-      const excludedChangedJobCount = plan.excludedJobs.filter(({ updatedAtMs }) =>
-        isAfterLastBackup(updatedAtMs, settings.lastBackupAtUtc),
-      ).length;
-      const jobCount = plan.includedJobs.length;
-      const file = createBackupFile(services);
-      try {
-        const options = { uri: file.uri, key, plan, settings, createdAtUtc };
-        const omittedItems = await writeBackup(storage.unlocked, options, monitor);
-        const byteCount = (await services.fileSystem.getFileSize(file.uri)) ?? 0;
-        return { file, byteCount, jobCount, createdAtUtc, omittedItems, excludedChangedJobCount };
-      } catch (error) {
-        await deleteBackupFile(services, file);
-        throw error;
-      }
-    });
+/** Replaces the current set, whose files stay as they are, with an empty one. */
+export function startBackupSet(key: PassphraseKey, destination: BackupDestination): AppThunk {
+  return (_dispatch, _getState, { storage }) =>
+    storage.enqueueBackupTask(() =>
+      storage.enqueueTask(async () => (await storage.loadLedger()).startSet(key, destination)),
+    );
 }
 
-/** Derives a key, writes a backup and validates it as a restore would. A failure leaves no file. */
-export function prepareBackup(
-  { passphrase, range }: BackupRequest,
-  monitor?: BackupMonitor,
-): AppThunk<Promise<ExportedBackup>> {
-  return async (dispatch, _getState, { services }) => {
-    const key = await createPassphraseKey(services, passphrase);
-    const backup = await dispatch(exportBackup(key, range, monitor));
+/** Stores `destination`, and marks the parts that a directory lacks. Resolves how many are newly missing. */
+export function setDestination(destination: BackupDestination): AppThunk<Promise<number>> {
+  return async (dispatch, _getState, { services, storage }) => {
+    const { backupSet } = (await storage.loadLedger()).getActiveSet();
+    const parts =
+      destination.type === 'directory'
+        ? await locateParts(
+            services,
+            backupSet.parts,
+            await services.filePicker.listFiles(destination.uri),
+          )
+        : backupSet.parts;
+    await dispatch(updateSet({ destination, parts }));
+    const previousParts = indexById(listPresentParts(backupSet));
+    return parts.filter(({ id, isMissing }) => isMissing && previousParts.has(id)).length;
+  };
+}
+
+/** Asks for a directory again when access to it has ended. Resolves null on cancel. */
+async function accessDestination(
+  filePicker: FilePicker,
+  destination: BackupDestination,
+): Promise<BackupDestination | null> {
+  if (destination.type === 'share' || (await filePicker.isDirectoryAccessible(destination.uri))) {
+    return destination;
+  }
+  return pickDestination(filePicker, 'directory', destination.uri);
+}
+
+function createDeliverer(
+  filePicker: FilePicker,
+  destination: BackupDestination,
+  sharePart: PartSharer,
+): PartDeliverer {
+  return async (file) => {
+    if (destination.type === 'share') return sharePart(file).then(() => null);
     try {
-      await validateBackup(services, { uri: backup.file.uri, key }, monitor);
-      return backup;
+      return (await filePicker.copyToDirectory(file, destination.uri)).uri;
     } catch (error) {
-      await deleteBackupFile(services, backup.file);
-      throw error instanceof InvalidBackupError ? new ReadBackError(error) : error;
+      throw new PartCopyError(destination.uri, error);
     }
   };
 }
 
-function recordBackupTime(lastBackupAtUtc: string): AppThunk {
-  return (dispatch) =>
-    dispatch(updateSettings({ lastBackupAtUtc })).catch((cause: unknown) => {
-      throw new UserFacingError(`Storing lastBackupAtUtc ${lastBackupAtUtc} failed`, {
-        cause,
-        userMessage:
-          'The backup is safe in your folder, but this phone could not note its date. Check its free storage.',
-      });
+/** Adds what is new to the current set. Resolves null when the user cancels the directory picker. */
+export function runBackup(
+  sharePart: PartSharer,
+  monitor?: BackupMonitor,
+): AppThunk<Promise<BackupReport | null>> {
+  return (dispatch, getState, { services: { filePicker }, storage }) =>
+    storage.enqueueBackupTask(async () => {
+      const { backupSet } = (await storage.loadLedger()).getActiveSet();
+      const destination = await accessDestination(filePicker, backupSet.destination);
+      if (!destination) return null;
+      const missingPartCount = await dispatch(setDestination(destination));
+      const options = {
+        settings: selectSettings(getState()),
+        deliverPart: createDeliverer(filePicker, destination, sharePart),
+      };
+      const report = await updateBackupSet(storage, options, startStage(monitor, 'writing'));
+      return { ...report, missingPartCount };
     });
 }
 
-/**
- * Copies `backup` to a directory that the user picks, then deletes it from the cache. After a
- * cancelled or failed copy the file stays, for another call or for `deleteBackupFile`.
- */
-export function saveBackup(backup: ExportedBackup): AppThunk<Promise<'copied' | 'cancelled'>> {
-  return async (dispatch, _getState, { services }) => {
-    const result = await services.filePicker.copyToPickedDirectory(backup.file);
-    if (result === 'cancelled') return result;
-    if (backup.excludedChangedJobCount === 0) await dispatch(recordBackupTime(backup.createdAtUtc));
-    await deleteBackupFile(services, backup.file);
-    return result;
+/** Resolves whether `passphrase` is that of the current set, and if so postpones the next check. */
+export function checkPassphrase(passphrase: string): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { services, storage }) => {
+    const { key } = (await storage.loadLedger()).getActiveSet();
+    const { keyMaterial } = await derivePassphraseKey(services, passphrase, key.kdf);
+    if (keyMaterial !== key.keyMaterial) return false;
+    await dispatch(updateSet({ passphraseTypedAtMs: services.clock.getCurrentTime().timeMs }));
+    return true;
   };
+}
+
+/** Shares one job under `key`, for another phone to merge. */
+export function transferJob(
+  jobId: string,
+  { key, sharePart }: { key: PassphraseKey; sharePart: PartSharer },
+  monitor?: BackupMonitor,
+): AppThunk<Promise<BackupReport>> {
+  return (_dispatch, getState, { services, storage }) =>
+    storage.enqueueBackupTask(() => {
+      const job = getById(selectJobSummaries(getState()), jobId);
+      const deliverPart = createDeliverer(services.filePicker, { type: 'share' }, sharePart);
+      return exportTransfer(storage, { job, key, deliverPart }, startStage(monitor, 'writing'));
+    });
 }

@@ -9,7 +9,7 @@ interface BackupProgress {
   stage: BackupStage | null;
   fraction: number;
   /** Also resolves when `task` is cancelled. */
-  runTask: (task: (monitor: BackupMonitor) => Promise<void>) => Promise<void>;
+  runTask: (task: (monitor: Required<BackupMonitor>) => Promise<void>) => Promise<void>;
   cancelTask: () => void;
 }
 
@@ -17,7 +17,7 @@ export function useBackupMonitor(): BackupProgress {
   const [stage, setStage] = useState<BackupStage | null>(null);
   const { fraction, createMonitor, cancelTask } = useTaskMonitor();
 
-  async function runTask(task: (monitor: BackupMonitor) => Promise<void>): Promise<void> {
+  async function runTask(task: (monitor: Required<BackupMonitor>) => Promise<void>): Promise<void> {
     setStage('preparing');
     try {
       await task({ ...createMonitor(), onStage: setStage });

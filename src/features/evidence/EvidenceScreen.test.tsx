@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Mutex } from 'es-toolkit';
 
-import { createFakeServices, PICKED_DIRECTORY_URI } from '../../../test/fakes/createFakeServices';
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { PICKED_DIRECTORY_URI } from '../../../test/fakes/fakeFilePicker';
 import { renderApp } from '../../../test/renderApp';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { pressButton } from '../../../test/userActions';

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
@@ -17,7 +18,7 @@ import { TRADE_LABELS } from '../../domain/profile/trade';
 import { Button } from '../../ui/Button';
 import { type Detail, DetailList } from '../../ui/DetailList';
 import { Header } from '../../ui/Header';
-import { useLocale } from '../../ui/LocaleContext';
+import { useLocale, useTranslator } from '../../ui/LocaleContext';
 import { NavigationRow } from '../../ui/NavigationRow';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
@@ -42,6 +43,7 @@ function listJobDetails({ job, changeOrders }: JobRecord, locale: string): Detai
 }
 
 export function JobDetailsScreen(): ReactNode {
+  const t = useTranslator();
   const record = useJobRecord();
   const locale = useLocale();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -72,6 +74,12 @@ export function JobDetailsScreen(): ReactNode {
           label="Export evidence"
           detail="Originals and seals, for a lawyer or adjuster"
           onPress={() => router.navigate(getJobUrl(jobId, 'evidence'))}
+        />
+        <NavigationRow
+          icon={Smartphone}
+          label={t('Send job to another phone')}
+          detail={t('A second phone can add to it and send it back')}
+          onPress={() => router.navigate(getJobUrl(jobId, 'transfer'))}
         />
         <NavigationRow
           icon={Trash}

@@ -15,11 +15,18 @@ import { Screen } from '../../ui/Screen';
 interface LaunchErrorScreenProps {
   title: string;
   message: string;
+  /** The main action, where trying again is unlikely to help. */
+  recovery?: { label: string; onPress: () => void };
   /** A less destructive recovery than deleting all data. */
   children?: ReactNode;
 }
 
-export function LaunchErrorScreen({ title, message, children }: LaunchErrorScreenProps): ReactNode {
+export function LaunchErrorScreen({
+  title,
+  message,
+  recovery,
+  children,
+}: LaunchErrorScreenProps): ReactNode {
   const t = useTranslator();
   const dispatch = useAppDispatch();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -28,8 +35,9 @@ export function LaunchErrorScreen({ title, message, children }: LaunchErrorScree
       header={<Header title={APP_NAME} />}
       footer={
         <>
+          {recovery && <Button variant="primary" {...recovery} />}
           <Button
-            variant="primary"
+            variant={recovery ? 'secondary' : 'primary'}
             label={t('Try again')}
             onPress={() => void dispatch(launchApp())}
           />

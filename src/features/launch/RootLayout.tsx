@@ -12,6 +12,7 @@ import { Header } from '../../ui/Header';
 import { LoadingState } from '../../ui/LoadingState';
 import { useTranslator } from '../../ui/LocaleContext';
 import { Screen } from '../../ui/Screen';
+import { InvalidSigningKeyScreen } from './InvalidSigningKeyScreen';
 import { LaunchErrorScreen } from './LaunchErrorScreen';
 import { UnreadableSettingsScreen } from './UnreadableSettingsScreen';
 
@@ -37,16 +38,7 @@ export function RootLayout(): ReactNode {
     );
   }
   if (session.status === 'settingsUnreadable') return <UnreadableSettingsScreen />;
-  if (session.status === 'keyMissing') {
-    return (
-      <LaunchErrorScreen
-        title={t('The key to your jobs is missing')}
-        message={t(
-          'Jobs are stored on this phone, but the key that unlocks them is gone. This can happen after moving to a new phone. Delete the locked data, then restore your backup from Setup.',
-        )}
-      />
-    );
-  }
+  if (session.status === 'signingKeyInvalid') return <InvalidSigningKeyScreen />;
   return (
     <Coverable>
       <Stack screenOptions={STACK_OPTIONS}>
@@ -61,6 +53,9 @@ export function RootLayout(): ReactNode {
         </Stack.Protected>
         <Stack.Protected guard={session.status === 'needsPermissions'}>
           <Stack.Screen name="permissions" />
+        </Stack.Protected>
+        <Stack.Protected guard={session.status === 'keyMissing'}>
+          <Stack.Screen name="key-missing" />
         </Stack.Protected>
       </Stack>
     </Coverable>

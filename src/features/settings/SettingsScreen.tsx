@@ -16,7 +16,7 @@ import type { Profile } from '../../domain/profile/profile';
 import { formatFingerprintLines } from '../../domain/seal';
 import { getTranslator } from '../../domain/text/translation';
 import { useAppSelector } from '../../store/hooks';
-import { selectKeyFingerprint, selectProfile } from '../../store/sessionSlice';
+import { selectKeyFingerprint, selectProfile, selectSettings } from '../../store/sessionSlice';
 import { Button } from '../../ui/Button';
 import { Header } from '../../ui/Header';
 import { useLocale, useTranslator } from '../../ui/LocaleContext';
@@ -42,6 +42,7 @@ export function SettingsScreen(): ReactNode {
   const t = useTranslator();
   const profile = useAppSelector(selectProfile);
   const keyFingerprint = useAppSelector(selectKeyFingerprint);
+  const { earlierKeyFingerprints } = useAppSelector(selectSettings);
   const locale = useLocale();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   return (
@@ -88,6 +89,18 @@ export function SettingsScreen(): ReactNode {
           )}
         </Text>
       </Section>
+      {earlierKeyFingerprints.length > 0 && (
+        <Section title={t('Earlier fingerprints')} gap="sm">
+          {earlierKeyFingerprints.map((fingerprint) => (
+            <Text key={fingerprint} selectable variant="code">
+              {formatFingerprintLines(fingerprint)}
+            </Text>
+          ))}
+          <Text variant="caption" color="textSecondary">
+            {t('Work that was sealed with an earlier key keeps that fingerprint.')}
+          </Text>
+        </Section>
+      )}
       <Section title={t('This phone')}>
         <NavigationRow
           icon={Trash}

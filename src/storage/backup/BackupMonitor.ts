@@ -1,4 +1,6 @@
-import { reportProgress, type TaskMonitor } from '../../services/TaskMonitor';
+import { sumBy } from 'es-toolkit';
+import { createStageMonitor, type TaskMonitor } from '../../services/TaskMonitor';
+import type { OpenedPart } from './openPart';
 
 export type BackupStage = 'preparing' | 'writing' | 'validating' | 'restoring';
 
@@ -7,11 +9,23 @@ export interface BackupMonitor extends TaskMonitor {
   onStage: (stage: BackupStage) => void;
 }
 
-export function reportStageProgress(
-  monitor: BackupMonitor | undefined,
-  stage: BackupStage,
-  fraction: number,
-): Promise<void> {
+/** Reports that `stage` begins, and returns the monitor for its progress. */
+export function startStage(monitor: BackupMonitor | undefined, stage: BackupStage): TaskMonitor {
   monitor?.onStage(stage);
-  return reportProgress(monitor ?? {}, fraction);
+  monitor?.onProgress?.(0);
+  return monitor ?? {};
+}
+
+/** Gives each part a share of `monitor` in proportion to its size. */
+export function assignPartMonitors(
+  parts: readonly OpenedPart[],
+  monitor: TaskMonitor,
+): [OpenedPart, TaskMonitor][] {
+  const totalByteCount = sumBy(parts, ({ source }) => source.byteCount);
+  let endFraction = 0;
+  return parts.map((part) => {
+    const startFraction = endFraction;
+    endFraction += part.source.byteCount / totalByteCount;
+    return [part, createStageMonitor(monitor, startFraction, endFraction)];
+  });
 }

@@ -1,91 +1,119 @@
-import { createTarDecoder, type ParsedTarEntry } from 'modern-tar';
-
+import { noop } from 'es-toolkit';
+import { InvalidBackupError } from '../../domain/backup/backupErrors';
 import { type Bytes, concatBytes } from '../../domain/bytes';
-import type { FileReader, FileSystem } from '../../services/fileSystem';
-import { InvalidBackupError } from './backupErrors';
-import { isEncryptedEntryName } from './backupFormat';
+import type { FileReader } from '../../services/fileSystem';
+import { yieldToUi } from '../../services/yieldToUi';
+import { MAX_ENTRY_BYTE_COUNT } from './backupFormat';
+import type { TarEntry } from './writeTarFile';
 
-const CHUNK_BYTE_COUNT = 1_048_576;
+const BLOCK_BYTE_COUNT = 512;
+/** A file without a tar header in its first bytes is not searched further. */
+const MAX_FIRST_HEADER_OFFSET = 4096;
 
-/** The errors of modern-tar differ only by message. */
-function throwDecodingError(error: unknown): never {
-  if (error instanceof InvalidBackupError) throw error;
-  const reason = String(error).includes('truncated') ? 'truncated' : 'altered';
-  throw new InvalidBackupError(reason, 'Decoding the tar file failed', error);
+/** The start and end offsets of the fields of a ustar header. */
+const FIELDS = {
+  name: [0, 100],
+  size: [124, 136],
+  checksum: [148, 156],
+  magic: [257, 262],
+} as const;
+const SPACE_CHARACTER_CODE = 32;
+
+/** A tar file that can be opened any number of times. */
+export interface TarSource {
+  byteCount: number;
+  openReader: () => Promise<FileReader>;
 }
 
-/** Reads the entries of a backup's tar file in order. It holds one entry in memory at a time. */
+function readField(block: Bytes, [start, end]: readonly [number, number]): string {
+  return String.fromCharCode(...block.subarray(start, end)).replace(/\0[^]*/, '');
+}
+
+/** Returns null for any block other than an intact header of an entry of acceptable size. */
+function parseHeader(block: Bytes): { name: string; size: number } | null {
+  if (readField(block, FIELDS.magic) !== 'ustar') return null;
+  const checksum = new Uint8Array(block)
+    .fill(SPACE_CHARACTER_CODE, ...FIELDS.checksum)
+    .reduce((total, byte) => total + byte, 0);
+  if (checksum !== Number.parseInt(readField(block, FIELDS.checksum), 8)) return null;
+  const size = Number.parseInt(readField(block, FIELDS.size), 8);
+  const isSizeValid = size >= 0 && size <= MAX_ENTRY_BYTE_COUNT;
+  return isSizeValid ? { name: readField(block, FIELDS.name), size } : null;
+}
+
+function throwReadError(cause: unknown): never {
+  throw new InvalidBackupError('readFailed', 'Reading the tar file failed', cause);
+}
+
+/**
+ * Reads the entries of a tar file in order, one in memory at a time. After a damaged header it
+ * searches for the next intact one, which modern-tar's decoder cannot do.
+ */
 export class TarReader {
-  private readonly entries: ReadableStreamDefaultReader<ParsedTarEntry>;
-  private isStopped = false;
+  readByteCount = 0;
+  private hasFoundHeader = false;
+  private peekedEntry: TarEntry | null = null;
 
-  constructor(private readonly file: FileReader) {
-    const chunks = new ReadableStream<Bytes>({ pull: (controller) => this.pullChunk(controller) });
-    this.entries = chunks.pipeThrough(createTarDecoder({ strict: true })).getReader();
-    // A failed decoder applies no backpressure, so it would buffer the rest of the file.
-    this.entries.closed.catch(() => {
-      this.isStopped = true;
-    });
+  constructor(private readonly file: FileReader) {}
+
+  /** Resolves the next complete entry without consuming it, or null at the end of the file. */
+  async peekEntry(): Promise<TarEntry | null> {
+    this.peekedEntry ??= await this.findEntry();
+    return this.peekedEntry;
   }
 
-  /** Reads the next entry, which must be a regular file named `expectedName`. */
-  async readEntry(expectedName: string, maxByteCount: number): Promise<Bytes> {
-    const { value: entry } = await this.entries.read().catch(throwDecodingError);
-    if (!entry) throw new InvalidBackupError('missingEntry', `Entry ${expectedName} is absent`);
-    const { name, type, size } = entry.header;
-    if (name !== expectedName) {
-      const reason = isEncryptedEntryName(name) ? 'missingEntry' : 'unexpectedEntry';
-      throw new InvalidBackupError(reason, `Expected entry ${expectedName}, received ${name}`);
-    }
-    if (type !== 'file') {
-      throw new InvalidBackupError('unexpectedEntry', `Entry ${name} is not a regular file`);
-    }
-    if (size > maxByteCount) {
-      const message = `Entry ${name} has ${size} bytes, more than maxByteCount ${maxByteCount}`;
-      throw new InvalidBackupError('excessiveSize', message);
-    }
-    return readBody(entry).catch(throwDecodingError);
-  }
-
-  /** Rejects unless the end-of-archive marker is next. */
-  async assertEnd(): Promise<void> {
-    const { value: entry } = await this.entries.read().catch(throwDecodingError);
-    if (entry) {
-      throw new InvalidBackupError('unexpectedEntry', `Entry ${entry.header.name} is not listed`);
+  /** Consumes and yields entries for as long as their names satisfy `isExpectedName`. */
+  async *readEntries(
+    isExpectedName: (name: string) => boolean = () => true,
+  ): AsyncGenerator<TarEntry> {
+    let entry = await this.peekEntry();
+    while (entry && isExpectedName(entry.name)) {
+      this.peekedEntry = null;
+      yield entry;
+      entry = await this.peekEntry();
     }
   }
 
-  close(): Promise<void> {
-    this.isStopped = true;
-    return this.file.close();
+  private async findEntry(): Promise<TarEntry | null> {
+    while (this.hasFoundHeader || this.readByteCount < MAX_FIRST_HEADER_OFFSET) {
+      await yieldToUi();
+      const block = await this.readBytes(BLOCK_BYTE_COUNT);
+      if (block.length < BLOCK_BYTE_COUNT) return null;
+      const header = parseHeader(block);
+      if (!header) continue;
+      this.hasFoundHeader = true;
+      const { name, size } = header;
+      const body = await this.readBytes(Math.ceil(size / BLOCK_BYTE_COUNT) * BLOCK_BYTE_COUNT);
+      return body.length < size ? null : { name, bytes: body.subarray(0, size) };
+    }
+    return null;
   }
 
-  private async pullChunk(controller: ReadableStreamDefaultController<Bytes>): Promise<void> {
-    if (this.isStopped) return;
-    const chunk = await this.file.readChunk(CHUNK_BYTE_COUNT).catch((error: unknown) => {
-      throw new InvalidBackupError('readFailed', 'Reading the tar file failed', error);
-    });
-    if (chunk.length > 0) controller.enqueue(chunk);
-    else controller.close();
+  /** Resolves fewer than `byteCount` bytes only at the end of the file. */
+  private async readBytes(byteCount: number): Promise<Bytes> {
+    const chunks: Bytes[] = [];
+    const endOffset = this.readByteCount + byteCount;
+    while (this.readByteCount < endOffset) {
+      const chunk = await this.file.readChunk(endOffset - this.readByteCount).catch(throwReadError);
+      this.readByteCount += chunk.length;
+      if (chunk.length === byteCount) return chunk;
+      if (chunk.length === 0) break;
+      chunks.push(chunk);
+    }
+    return concatBytes(chunks);
   }
 }
 
-async function readBody({ body }: ParsedTarEntry): Promise<Bytes> {
-  const chunks: Uint8Array[] = [];
-  for await (const chunk of body) chunks.push(chunk);
-  return concatBytes(chunks);
-}
-
-/** Opens the tar file at `uri`, and closes it when `task` settles. */
+/** Opens `source`, and closes it when `task` settles. */
 export async function runWithTarReader<Result>(
-  fileSystem: FileSystem,
-  uri: string,
+  source: TarSource,
   task: (tarReader: TarReader) => Promise<Result>,
 ): Promise<Result> {
-  const tarReader = new TarReader(await fileSystem.openReader(uri));
+  const file = await source.openReader().catch(throwReadError);
   try {
-    return await task(tarReader);
+    return await task(new TarReader(file));
   } finally {
-    await tarReader.close();
+    // A failed close of a file that was only read loses nothing.
+    await file.close().catch(noop);
   }
 }

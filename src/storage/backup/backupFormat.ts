@@ -1,61 +1,80 @@
 import { uniq } from 'es-toolkit';
-
-import type { SigningKeyMaterial } from '../../crypto/keys';
 import type { KdfParameters } from '../../crypto/passphraseKey';
-import type { DateRange } from '../../domain/backup/backupCoverage';
 import { type JobRecord, listFilePaths } from '../../domain/job/jobRecord';
-import type { Settings } from '../../domain/profile/settings';
 import { UUID_SOURCE } from '../../domain/uuid';
 
-/** `docs/backup-format.md` specifies this version. */
-export const BACKUP_FORMAT_VERSION = 1;
+/** `docs/backup-format.md` specifies this version, and version 1. */
+export const BACKUP_FORMAT_VERSION = 2;
 
-/** The names of the first four entries, in their order. */
+/** The entries that precede the jobs, in their order. Only the first two are not encrypted. */
 export const ENTRY_NAMES = {
   header: 'before-after-backup.json',
+  headerCopy: 'before-after-backup.copy.json',
   manifest: 'manifest',
   signingKey: 'signing-key',
   settings: 'settings',
 } as const;
 
-export const MAX_HEADER_BYTE_COUNT = 4096;
 export const MAX_ENTRY_BYTE_COUNT = 100_000_000;
 export const MAX_ITERATION_COUNT = 10_000_000;
 
-const ENTRY_NAME_PATTERN = new RegExp(
-  `^(?:manifest|signing-key|settings|records/${UUID_SOURCE}|files/${UUID_SOURCE}/${UUID_SOURCE})$`,
-);
+const FILE_ENTRY_PATTERN = new RegExp(`^files/(${UUID_SOURCE})/${UUID_SOURCE}$`);
+const RECORD_ENTRY_PATTERN = new RegExp(`^records/(${UUID_SOURCE})$`);
 
-/** The only entry that is not encrypted. */
-export interface BackupHeader {
-  formatVersion: typeof BACKUP_FORMAT_VERSION;
+export interface PartHeader {
+  formatVersion: number;
   kdf: KdfParameters;
+  /** Absent in version 1. */
+  partId?: string;
 }
 
-export interface BackupManifest {
+export interface ManifestJob {
+  id: string;
+  /** Null only in a listing rebuilt from a part whose record is damaged. */
+  clientName: string | null;
+  title: string;
+  /** The size in bytes of each file that the part carries, by path. */
+  fileSizes: Record<string, number>;
+}
+
+export interface PartManifest {
+  /** A "transfer" carries one job to another phone, without the signing key and the settings. */
+  kind: 'set' | 'transfer';
+  partId: string;
+  partNumber: number;
   createdAtUtc: string;
-  /** Null for a backup of all jobs. */
-  range: DateRange | null;
+  /** Orders parts whatever the clock says: the greater of now and the previous part's plus one. */
+  logicalTimeMs: number;
+  /** The number of each earlier part that the set depends on, by id. */
+  earlierParts: Record<string, number>;
+  deletedJobIds: string[];
   /** In the order of their entries. */
+  jobs: ManifestJob[];
+}
+
+export interface Version1Manifest {
+  createdAtUtc: string;
   jobIds: string[];
-}
-
-/** The encrypted entries that precede the jobs. */
-export interface BackupMetadata {
-  manifest: BackupManifest;
-  signingKey: SigningKeyMaterial;
-  settings: Settings;
-}
-
-export function isEncryptedEntryName(name: string): boolean {
-  return ENTRY_NAME_PATTERN.test(name);
 }
 
 export function getRecordEntryName(jobId: string): string {
   return `records/${jobId}`;
 }
 
-/** Lists the names of the entries that follow the entry of `record`, in their order. */
+export function getDraftsEntryName(jobId: string): string {
+  return `drafts/${jobId}`;
+}
+
+/** Returns the job id in the name of a record entry, or undefined for any other name. */
+export function parseRecordEntryName(name: string): string | undefined {
+  return RECORD_ENTRY_PATTERN.exec(name)?.[1];
+}
+
+/** Returns the job id in the name of a file entry, or undefined for any other name. */
+export function parseFileEntryName(name: string): string | undefined {
+  return FILE_ENTRY_PATTERN.exec(name)?.[1];
+}
+
 export function listFileEntryNames(record: JobRecord): string[] {
-  return uniq(listFilePaths(record)).sort();
+  return uniq(listFilePaths(record));
 }

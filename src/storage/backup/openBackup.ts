@@ -1,43 +1,115 @@
-import { derivePassphraseKey, type PassphraseKey } from '../../crypto/passphraseKey';
+import { memoize, orderBy, sortBy, uniq } from 'es-toolkit';
+import { InvalidBackupError, type InvalidBackupReason } from '../../domain/backup/backupErrors';
+import type { PickedFile } from '../../services/pickers';
 import type { Services } from '../../services/Services';
-import { InvalidBackupError } from './backupErrors';
-import { type BackupStage, type BackupMonitor, reportStageProgress } from './BackupMonitor';
-import { BackupReader } from './BackupReader';
-import { readBackupHeader } from './readBackupHeader';
-import { runWithTarReader } from './TarReader';
+import { createStageMonitor, reportProgress, type TaskMonitor } from '../../services/TaskMonitor';
+import type { ManifestJob } from './backupFormat';
+import { type KeyDeriver, type OpenedPart, openPart, type PartMetadata } from './openPart';
+import { PART_NAME_PATTERN } from './partFile';
 
-/** A backup file and its key. It holds no file handle. */
-export interface OpenedBackup {
-  uri: string;
-  key: PassphraseKey;
+/** A job of a backup, across all its parts. */
+export interface BackupJob extends Omit<ManifestJob, 'fileSizes'> {
+  fileSizes: Map<string, number>;
 }
 
-/** Runs `task` as one pass over `backup`, and reports each entry to `monitor` under `stage`. */
-export async function runWithBackupReader<Result>(
-  services: Services,
-  { uri, key }: OpenedBackup,
-  { stage, monitor }: { stage: BackupStage; monitor?: BackupMonitor },
-  task: (reader: BackupReader) => Promise<Result>,
-): Promise<Result> {
-  const totalByteCount = await services.fileSystem.getFileSize(uri);
-  if (totalByteCount === null) throw new InvalidBackupError('readFailed', `${uri} is absent`);
-  const onEntryRead = (readByteCount: number): Promise<void> =>
-    reportStageProgress(monitor, stage, readByteCount / totalByteCount);
-  return runWithTarReader(services.fileSystem, uri, (tarReader) =>
-    task(new BackupReader(services, key, tarReader, onEntryRead)),
-  );
+/** The picked files that the passphrase opens. They may belong to several sets. */
+export interface OpenedBackup extends PartMetadata {
+  /** Newest first. */
+  parts: OpenedPart[];
+  jobs: BackupJob[];
+  missingPartNumbers: number[];
+  unreadablePartCount: number;
+  otherPassphrasePartCount: number;
 }
 
-/** Derives the key of the backup at `uri`, and rejects when `passphrase` is wrong. */
+/** When no file opens, the reason that comes first here is the most useful to the user. */
+const REASONS_BY_PRIORITY: InvalidBackupReason[] = [
+  'wrongPassphrase',
+  'readFailed',
+  'excessiveIterationCount',
+  'altered',
+];
+
+/** Takes each field from the newer of the two parts in which it is readable. */
+function combineMetadata(left: PartMetadata, right: PartMetadata): PartMetadata {
+  const [older, newer] = left.logicalTimeMs > right.logicalTimeMs ? [right, left] : [left, right];
+  return {
+    createdAtUtc: newer.createdAtUtc,
+    logicalTimeMs: newer.logicalTimeMs,
+    manifest: newer.manifest?.kind === 'set' ? newer.manifest : (older.manifest ?? newer.manifest),
+    signingKey: newer.signingKey ?? older.signingKey,
+    settings: newer.settings ?? older.settings,
+  };
+}
+
+function listBackupJobs(parts: readonly OpenedPart[]): BackupJob[] {
+  const jobsById = new Map<string, BackupJob>();
+  for (const { fileSizes, ...details } of parts.flatMap(({ jobs }) => jobs)) {
+    const job = jobsById.get(details.id) ?? { ...details, fileSizes: new Map<string, number>() };
+    for (const [path, byteCount] of Object.entries(fileSizes)) job.fileSizes.set(path, byteCount);
+    jobsById.set(job.id, job);
+  }
+  return [...jobsById.values()];
+}
+
+function listMissingPartNumbers(parts: OpenedPart[], setMetadata: PartMetadata[]): number[] {
+  const openedIds = new Set(parts.map(({ id }) => id));
+  const missingParts = setMetadata
+    .flatMap(({ manifest }) => Object.entries(manifest?.earlierParts ?? {}))
+    .filter(([id]) => !openedIds.has(id));
+  return uniq(sortBy(missingParts, [([, number]) => number]).map(([, number]) => number));
+}
+
+function getFailureReason(error: unknown, { uri }: PickedFile): InvalidBackupReason {
+  if (!(error instanceof InvalidBackupError) || error.reason === 'newerFormat') throw error;
+  return error.reason === 'notBackup' && PART_NAME_PATTERN.test(uri) ? 'altered' : error.reason;
+}
+
+/**
+ * Reads the start of each file, and ignores those that are not backups. It writes nothing, and
+ * rejects with `InvalidBackupError` when no file opens.
+ */
 export async function openBackup(
   services: Services,
-  uri: string,
-  passphrase: string,
+  files: readonly PickedFile[],
+  deriveKey: KeyDeriver,
+  monitor: TaskMonitor = {},
 ): Promise<OpenedBackup> {
-  const { kdf } = await readBackupHeader(services, uri);
-  const backup = { uri, key: await derivePassphraseKey(services, passphrase, kdf) };
-  await runWithBackupReader(services, backup, { stage: 'validating' }, (reader) =>
-    reader.readMetadata(),
-  );
-  return backup;
+  const getKey = memoize(deriveKey, { getCacheKey: (kdf) => `${kdf.salt}/${kdf.iterationCount}` });
+  const unsortedParts: OpenedPart[] = [];
+  const metadataBySalt = new Map<string, PartMetadata>();
+  const reasons: InvalidBackupReason[] = [];
+  for (const [index, file] of files.entries()) {
+    const fileMonitor = createStageMonitor(
+      monitor,
+      index / files.length,
+      (index + 1) / files.length,
+    );
+    await reportProgress(fileMonitor, 0);
+    try {
+      const { part, metadata } = await openPart(services, file, getKey, fileMonitor);
+      const { salt } = part.key.kdf;
+      unsortedParts.push(part);
+      metadataBySalt.set(salt, combineMetadata(metadataBySalt.get(salt) ?? metadata, metadata));
+    } catch (error) {
+      const reason = getFailureReason(error, file);
+      if (reason !== 'notBackup') reasons.push(reason);
+    }
+  }
+  if (unsortedParts.length === 0) {
+    const reason = REASONS_BY_PRIORITY.find((candidate) => reasons.includes(candidate));
+    throw new InvalidBackupError(reason ?? 'notBackup', `None of ${files.length} files opened`);
+  }
+
+  const parts = orderBy(unsortedParts, ['logicalTimeMs'], ['desc']);
+  const setMetadata = [...metadataBySalt.values()];
+  const otherPassphrasePartCount = reasons.filter((reason) => reason === 'wrongPassphrase').length;
+  return {
+    ...setMetadata.reduce(combineMetadata),
+    parts,
+    jobs: listBackupJobs(parts),
+    missingPartNumbers: listMissingPartNumbers(parts, setMetadata),
+    unreadablePartCount: reasons.length - otherPassphrasePartCount,
+    otherPassphrasePartCount,
+  };
 }

@@ -1,6 +1,5 @@
 import { type JobRecord, listFilePaths } from '../../domain/job/jobRecord';
-import { getJobFilesPath } from '../paths';
-import { isEncryptedEntryName } from './backupFormat';
+import { parseFileEntryName } from './backupFormat';
 
 function listJobIds({
   job,
@@ -23,9 +22,8 @@ function listJobIds({
 
 /** Whether `record` names no other job, and no file outside the directory of job `jobId`. */
 export function belongsToJob(record: JobRecord, jobId: string): boolean {
-  const pathPrefix = `${getJobFilesPath(jobId)}/`;
   return (
     listJobIds(record).every((id) => id === jobId) &&
-    listFilePaths(record).every((path) => path.startsWith(pathPrefix) && isEncryptedEntryName(path))
+    listFilePaths(record).every((path) => parseFileEntryName(path) === jobId)
   );
 }

@@ -1,21 +1,33 @@
-import { differenceBy } from 'es-toolkit';
-
+import { isEqual } from 'es-toolkit';
 import { encryptBytes } from '../../crypto/encryption';
-import type { RecordOutcome, RestoredJob } from '../../domain/backup/restoreReport';
+import type { JobOutcome } from '../../domain/backup/restoreReport';
 import { type JobRecord, listFilePaths } from '../../domain/job/jobRecord';
+import { mergeJobRecords } from '../../domain/job/mergeJobRecords';
+import { listReplacedTexts, type ReplacedText } from '../../domain/job/replacedTexts';
+import type { FileSystem } from '../../services/fileSystem';
 import type { UnlockedStorage } from '../AppStorage';
 import { type PlaintextFile, readEncryptedFile } from '../encryptedFiles';
+import { createCleanupErrorHandler } from '../errorLog';
 import type { StoredJob } from '../JobRepository';
-import { getDocumentUri } from '../paths';
+import { getDocumentUri, getFilePath, getJobFilesPath } from '../paths';
 import { JobNotFoundError, UnreadableJobError } from '../storageErrors';
 import { runWithTemporaryFile } from '../temporaryFiles';
+import type { PartJob } from './PartReader';
 
-interface BackupJob {
-  record: JobRecord;
-  files: AsyncIterable<PlaintextFile>;
+export interface JobRestoration {
+  storedJob: StoredJob;
+  outcome: JobOutcome;
+  replacedTexts: ReplacedText[];
+  repairedFileCount: number;
+  /** The files that authenticated in the part. */
+  intactPaths: string[];
+  /** The files that the job still lacks. */
+  absentPaths: string[];
 }
 
-async function findStoredJob(
+type FileTally = Pick<JobRestoration, 'repairedFileCount' | 'intactPaths'>;
+
+export async function findStoredJob(
   { jobs }: UnlockedStorage,
   jobId: string,
 ): Promise<StoredJob | 'absent' | 'unreadable'> {
@@ -26,6 +38,16 @@ async function findStoredJob(
     if (error instanceof UnreadableJobError) return 'unreadable';
     throw error;
   }
+}
+
+export async function listExistingPaths(
+  fileSystem: FileSystem,
+  jobId: string,
+): Promise<Set<string>> {
+  const fileIds = await fileSystem.listDirectory(
+    getDocumentUri(fileSystem, getJobFilesPath(jobId)),
+  );
+  return new Set(fileIds.map((fileId) => getFilePath(jobId, fileId)));
 }
 
 async function isFileReadable(storage: UnlockedStorage, path: string): Promise<boolean> {
@@ -46,56 +68,76 @@ async function replaceFile(
   });
 }
 
-/** Replaces the unreadable files of `storedRecord` from `files`, and resolves their count. */
-async function repairFiles(
-  storage: UnlockedStorage,
-  storedRecord: JobRecord,
-  files: BackupJob['files'],
-): Promise<number> {
-  const referencedPaths = new Set(listFilePaths(storedRecord));
-  let repairedFileCount = 0;
-  for await (const file of files) {
-    if (!referencedPaths.has(file.path) || (await isFileReadable(storage, file.path))) continue;
-    await replaceFile(storage, file);
-    repairedFileCount += 1;
-  }
-  return repairedFileCount;
+function classifyOutcome(
+  foundJob: StoredJob | 'absent' | 'unreadable',
+  mergedRecord: JobRecord,
+): JobOutcome {
+  if (foundJob === 'absent') return 'added';
+  if (foundJob === 'unreadable' || foundJob.isFallback) return 'repaired';
+  return isEqual(foundJob.record, mergedRecord) ? 'unchanged' : 'merged';
 }
 
-function isNewer(record: JobRecord, otherRecord: JobRecord): boolean {
-  return Date.parse(record.job.updatedAt) > Date.parse(otherRecord.job.updatedAt);
+/** Prefers `backupRecord` to an equal merge, because the ledger knows it by the hash of its JSON. */
+function mergeWithBackup(base: StoredJob | null, backupRecord: JobRecord): JobRecord {
+  if (!base) return backupRecord;
+  const mergedRecord = mergeJobRecords(base.record, backupRecord);
+  return isEqual(mergedRecord, backupRecord) ? backupRecord : mergedRecord;
 }
 
-function classifyKeptRecord(storedRecord: JobRecord, backupRecord: JobRecord): RecordOutcome {
-  if (isNewer(backupRecord, storedRecord)) return 'keptOlder';
-  const missingSignatures = differenceBy(
-    backupRecord.signatures,
-    storedRecord.signatures,
-    ({ id }) => id,
-  );
-  return missingSignatures.length > 0 ? 'keptDiverged' : 'kept';
-}
-
-/** Adds or repairs one job, and consumes all of `files`. A readable newest revision is kept. */
+/**
+ * Merges one part's copy of a job into the phone's, and stores each of its files that the merged
+ * record needs. It must be called inside `AppStorage.enqueueTask`.
+ */
 export async function restoreJob(
   storage: UnlockedStorage,
-  { record, files }: BackupJob,
-): Promise<RestoredJob> {
-  const { id, clientName } = record.job;
-  const storedJob = await findStoredJob(storage, id);
-  if (storedJob === 'absent') {
-    await storage.jobs.saveJob({ record, files, isIndexDeferred: true }, null);
-    return { id, clientName, outcome: 'added', repairedFileCount: 0 };
+  partJob: Pick<PartJob, 'record' | 'files'>,
+): Promise<JobRestoration> {
+  const { services, jobs } = storage;
+  const jobId = partJob.record.job.id;
+  const foundJob = await findStoredJob(storage, jobId);
+  const base = typeof foundJob === 'string' ? null : foundJob;
+  const record = mergeWithBackup(base, partJob.record);
+  const outcome = classifyOutcome(foundJob, record);
+  const neededPaths = new Set(listFilePaths(record));
+  const basePaths = new Set(base && listFilePaths(base.record));
+  const existingPaths = await listExistingPaths(services.fileSystem, jobId);
+  const tally: FileTally = { repairedFileCount: 0, intactPaths: [] };
+
+  /** Repairs a file that the phone should already have. Resolves false for a new file. */
+  async function repairKnownFile(file: PlaintextFile): Promise<boolean> {
+    const { path } = file;
+    tally.intactPaths.push(path);
+    if (!neededPaths.has(path)) return true;
+    const isStored = existingPaths.has(path);
+    existingPaths.add(path);
+    if (!isStored && !basePaths.has(path)) return false;
+    if (isStored && (await isFileReadable(storage, path))) return true;
+    await replaceFile(storage, file);
+    tally.repairedFileCount += 1;
+    return true;
   }
-  if (storedJob === 'unreadable' || (storedJob.isFallback && !isNewer(storedJob.record, record))) {
-    const repairedFileCount = await repairFiles(storage, record, files);
-    await storage.jobs.saveJob({ record }, storedJob === 'unreadable' ? null : storedJob);
-    return { id, clientName, outcome: 'repaired', repairedFileCount };
+
+  async function* filterNewFiles(): AsyncGenerator<PlaintextFile> {
+    for await (const file of partJob.files) if (!(await repairKnownFile(file))) yield file;
   }
+
+  async function storeJob(): Promise<StoredJob> {
+    if (base && outcome === 'unchanged') {
+      for await (const file of partJob.files) await repairKnownFile(file);
+      return base;
+    }
+    const isIndexDeferred = outcome === 'added';
+    return jobs.saveJob({ record, files: filterNewFiles(), isIndexDeferred }, base);
+  }
+
+  const storedJob = await storeJob();
+  if (outcome !== 'added')
+    await jobs.deleteCorruptRevisions(jobId).catch(createCleanupErrorHandler(services));
   return {
-    id,
-    clientName: storedJob.record.job.clientName,
-    outcome: classifyKeptRecord(storedJob.record, record),
-    repairedFileCount: await repairFiles(storage, storedJob.record, files),
+    ...tally,
+    storedJob,
+    outcome,
+    replacedTexts: base && outcome !== 'unchanged' ? listReplacedTexts(base.record, record) : [],
+    absentPaths: [...neededPaths].filter((path) => !existingPaths.has(path)),
   };
 }

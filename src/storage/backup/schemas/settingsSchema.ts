@@ -2,8 +2,8 @@ import { object, type ObjectSchema } from 'yup';
 import type { Settings } from '../../../domain/profile/settings';
 import {
   booleanSchema,
+  createListSchema,
   currencySchema,
-  dateSchema,
   integerSchema,
   languageSchema,
   paperSizeSchema,
@@ -22,7 +22,7 @@ export const settingsSchema: ObjectSchema<Settings> = object({
   }),
   appLanguage: languageSchema.nullable(),
   isLockOn: booleanSchema,
-  lastBackupAtUtc: dateSchema.nullable(),
+  earlierKeyFingerprints: createListSchema(textSchema),
   isRapidModeOn: booleanSchema,
   signerName: textSchema,
   savedSignatureSvg: textSchema.nullable(),

@@ -1,0 +1,1 @@
+export { TransferJobScreen as default } from '../../../features/backup/TransferJobScreen';

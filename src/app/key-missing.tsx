@@ -1,0 +1,1 @@
+export { KeyMissingScreen as default } from '../features/launch/KeyMissingScreen';

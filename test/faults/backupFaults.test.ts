@@ -1,0 +1,100 @@
+import { isEqual } from 'es-toolkit';
+import { saveDraft } from '../../src/common/drafts/draftThunks';
+import { isRestoreIncomplete } from '../../src/domain/backup/restoreReport';
+import { listFilePaths } from '../../src/domain/job/jobRecord';
+import type { Services } from '../../src/services/Services';
+import { readDraft } from '../../src/storage/drafts';
+import { readEncryptedFile } from '../../src/storage/encryptedFiles';
+import type { AppStore } from '../../src/store/createAppStore';
+import { loadJobRecord } from '../../src/store/jobRecordThunks';
+import { selectKeyFingerprint } from '../../src/store/sessionSlice';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import {
+  backUpJobs,
+  launchPhone,
+  loadStatus,
+  movePickedDirectory,
+  restorePickedDirectory,
+  type RunningApp,
+} from '../scenarios/backups';
+import { JobScenario, saveFirstJob } from '../scenarios/JobScenario';
+import { getUnlockedStorage } from '../scenarios/launchStore';
+import { FAULTS } from './injectFault';
+import { sweepStorageCalls } from './runFaultSweep';
+
+const DRAFT = { text: 'Exhaust fan' };
+
+/** A job with a photo in the first part, and a second photo and a draft that are in no part yet. */
+async function saveChangedJob(services: FakeServices) {
+  const job = await saveFirstJob(services);
+  await job.addPhoto();
+  await backUpJobs(job);
+  await job.addPhoto();
+  await job.store.dispatch(saveDraft({ jobId: job.id, formName: 'form' }, DRAFT));
+  return job;
+}
+
+/** Whether `phone` has the record, files, draft and key of `job`. Rejects for an unreadable file. */
+async function hasWholeJob(phone: RunningApp, job: JobScenario) {
+  const storage = getUnlockedStorage(phone.store);
+  const record = await phone.store.dispatch(loadJobRecord(job.id));
+  await Promise.all(listFilePaths(record).map((path) => readEncryptedFile(storage, path)));
+  return (
+    isEqual(record, await job.loadRecord()) &&
+    isEqual(await readDraft(storage, { jobId: job.id, formName: 'form' }), DRAFT) &&
+    selectKeyFingerprint(phone.store.getState()) === selectKeyFingerprint(job.store.getState())
+  );
+}
+
+describe.each(FAULTS)('after a %s at any storage call', (fault) => {
+  it('a backup is complete if it claims to be, and otherwise once it is run again', async () => {
+    const oldServices = createFakeServices();
+    const job = await saveChangedJob(oldServices);
+
+    const results = await sweepStorageCalls(
+      { oldServices, fault, operation: (store, services) => backUpJobs({ store, services }) },
+      async (services, status) => {
+        const phone = await launchPhone(services);
+        const isPending = (await loadStatus(phone)).pendingJobs.length > 0;
+        if (isPending && status === 'rejected') await backUpJobs(phone);
+        const newPhone = await launchPhone();
+        await movePickedDirectory(services, newPhone.services);
+        return (
+          !isRestoreIncomplete(await restorePickedDirectory(newPhone)) && hasWholeJob(newPhone, job)
+        );
+      },
+    );
+
+    expect(results).toEqual([true]);
+  });
+
+  async function sweepRestore(oldServices: FakeServices, job: JobScenario) {
+    await backUpJobs(job);
+    await movePickedDirectory(job.services, oldServices);
+    async function operation(store: AppStore, services: Services) {
+      const report = await restorePickedDirectory({ store, services });
+      if (isRestoreIncomplete(report))
+        throw new Error('The report says that the restore is incomplete');
+    }
+    return sweepStorageCalls({ oldServices, fault, operation }, async (services, status) => {
+      const phone = await launchPhone(services);
+      if (status === 'rejected') await restorePickedDirectory(phone);
+      return hasWholeJob(phone, job);
+    });
+  }
+
+  it('a restore onto a new phone is complete if it claims to be, and otherwise once it is run again', async () => {
+    const job = await saveChangedJob(createFakeServices());
+
+    expect(await sweepRestore(createFakeServices(), job)).toEqual([true]);
+  });
+
+  it('a merge is complete if it claims to be, and otherwise once it is run again', async () => {
+    const job = await saveChangedJob(createFakeServices());
+    const phone = await launchPhone();
+    await movePickedDirectory(job.services, phone.services);
+    await restorePickedDirectory(phone);
+
+    expect(await sweepRestore(phone.services, job)).toEqual([true]);
+  });
+});
