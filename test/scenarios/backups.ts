@@ -1,5 +1,6 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID, webcrypto } from 'node:crypto';
 import { once } from 'es-toolkit';
+import { nodeCodecs } from '../../dev/node/nodeCodecs';
 import { loadBackupStatus } from '../../src/common/backup/backupStatusThunks';
 import {
   createPassphraseKey,
@@ -29,17 +30,19 @@ export const PICKED_DESTINATION = {
   name: 'USB drive',
 } as const;
 
+const cryptoServices = { crypto: webcrypto as Crypto, codecs: nodeCodecs };
+
 export interface RunningApp {
   services: Services;
   store: AppStore;
 }
 
 /** The key of `PASSPHRASE`, for tests that type it. Deriving it is slow, so a test file does so once. */
-export const getBackupKey = once(() => createPassphraseKey(createFakeServices(), PASSPHRASE));
+export const getBackupKey = once(() => createPassphraseKey(cryptoServices, PASSPHRASE));
 
 /** Derives with one iteration, whatever `kdf` says. */
 export async function deriveFastKey(kdf: KdfParameters): Promise<PassphraseKey> {
-  const key = await derivePassphraseKey(createFakeServices(), PASSPHRASE, {
+  const key = await derivePassphraseKey(cryptoServices, PASSPHRASE, {
     ...kdf,
     iterationCount: 1,
   });

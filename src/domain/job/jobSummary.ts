@@ -41,7 +41,6 @@ export interface JobSummary extends Pick<Job, (typeof SUMMARY_JOB_FIELDS)[number
   coverFilePath: string | null;
   /** What Verify looks a scanned QR up by. */
   certificates: { id: string; payloadHash: string }[];
-  signatureTimesMs: number[];
 }
 
 function createSearchText({ job, photos, changeOrders }: JobRecord): string {
@@ -83,6 +82,5 @@ export function createJobSummary(record: JobRecord, revision: number): JobSummar
       id: certificate.id,
       payloadHash: certificate.seal.sealHash,
     })),
-    signatureTimesMs: record.signatures.map(({ payload }) => Date.parse(payload.signedAtUtc)),
   };
 }
