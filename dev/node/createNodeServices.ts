@@ -77,6 +77,10 @@ export function createNodeServices(rootDirectory: string): Services {
       copyToPickedDirectory: createUnsupported('filePicker.copyToPickedDirectory'),
     },
     DatePicker: createUnsupported('DatePicker'),
+    links: {
+      openUrl: createUnsupported('links.openUrl'),
+      openMap: createUnsupported('links.openMap'),
+    },
     clock: systemClock,
     appLock: {
       hasPasscode: () => Promise.resolve(false),

@@ -8,6 +8,7 @@ import { filePicker } from './services/filePicker';
 import { fileSystem } from './services/fileSystem';
 import { images } from './services/images';
 import { createKeyValueStore } from './services/keyValueStore';
+import { links } from './services/links';
 import { location } from './services/location';
 import { motion } from './services/motion';
 import { photoLibrary } from './services/photoLibrary';
@@ -34,6 +35,7 @@ export function createPreviewServices(): Services {
     sharing,
     filePicker,
     DatePicker,
+    links,
     clock: systemClock,
     system,
     appLock,

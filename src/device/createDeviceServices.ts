@@ -10,6 +10,7 @@ import { DatePicker } from './DatePicker';
 import { filePicker } from './filePicker';
 import { fileSystem } from './fileSystem';
 import { images } from './images';
+import { links } from './links';
 import { location } from './location';
 import { motion } from './motion';
 import { photoLibrary } from './photoLibrary';
@@ -38,6 +39,7 @@ export function createDeviceServices(): Services {
     sharing,
     filePicker,
     DatePicker,
+    links,
     clock: createClock(),
     system,
     appLock,

@@ -4,6 +4,7 @@ import type { Codecs } from './codecs';
 import type { FileSystem } from './fileSystem';
 import type { Images } from './images';
 import type { KeyValueStore, SecureStore } from './keyValueStores';
+import type { Links } from './links';
 import type { PhotoLibrary } from './photoLibrary';
 import type { DatePicker, FilePicker } from './pickers';
 import type { Printer } from './printer';
@@ -30,6 +31,7 @@ export interface Services {
   sharing: Sharing;
   filePicker: FilePicker;
   DatePicker: DatePicker;
+  links: Links;
   clock: Clock;
   system: System;
   appLock: AppLock;

@@ -4,6 +4,7 @@ import { noop } from 'es-toolkit';
 import { nodeCodecs } from '../../dev/node/nodeCodecs';
 import type { MotionSample, PositionFix } from '../../src/domain/pose/sensorSamples';
 import type { Images } from '../../src/services/images';
+import type { Links } from '../../src/services/links';
 import type { DatePickerProps } from '../../src/services/pickers';
 import type { HtmlPreviewProps, Printer } from '../../src/services/printer';
 import type { QrReader } from '../../src/services/qrReader';
@@ -85,6 +86,10 @@ export function createFakeServices() {
     },
     filePicker: createFakeFilePicker(fileSystem),
     DatePicker,
+    links: {
+      openUrl: createMock<Links['openUrl']>(() => Promise.resolve()),
+      openMap: createMock<Links['openMap']>(() => Promise.resolve()),
+    },
     clock: createFakeClock(),
     appLock: createFakeAppLock(),
     system: {

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices, type FakeServices } from '../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../test/renderApp';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
-import { enterText, pressButton } from '../../../test/userActions';
+import { enterText, pressButton, pressControl } from '../../../test/userActions';
+import { getJobUrl } from '../../common/navigation/routes';
 
 async function openJobDetails(services: FakeServices) {
   await renderApp({ services });
@@ -59,4 +60,32 @@ it('returns to the job list after deleting the job', async () => {
   await pressButton('Delete permanently');
 
   expect(await screen.findByText('No jobs yet')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Call', 'tel:5550104477'],
+  ['Send a text', 'sms:5550104477'],
+  ['Send an e-mail', 'mailto:dana@example.com,lee@example.com'],
+])('opens "%s" as %s', async (label, expectedUrl) => {
+  const services = createFakeServices();
+  const job = await saveFirstJob(services, {
+    clientPhone: '(555) 010-4477 ext. 12',
+    clientEmail: 'dana@example.com, lee@example.com',
+  });
+  await renderApp({ services, url: getJobUrl(job.id, 'details') });
+
+  await pressButton(label);
+
+  expect(services.links.openUrl).toHaveBeenCalledWith(expectedUrl);
+});
+
+it('lists an archived job under Archived', async () => {
+  const services = createFakeServices();
+  const job = await saveFirstJob(services);
+  await renderApp({ services, url: getJobUrl(job.id, 'details') });
+
+  await pressButton('Archive job');
+  await pressControl('radio', 'Archived');
+
+  expect(screen.getByRole('button', { name: /^Dana Whitfield, Open, Archived/ })).toBeOnTheScreen();
 });

@@ -11,11 +11,13 @@ import { useAppSelector } from '../../store/hooks';
 import { selectLoadedJob } from '../../store/loadedJobsSlice';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
 import { Column } from '../../ui/Stacks';
 import { JobTabBar } from './JobTabBar';
 
 export function JobTabsLayout(): ReactNode {
+  const t = useTranslator();
   const { job } = useJobRecord();
   const isFallback = useAppSelector((state) => selectLoadedJob(state, job.id)?.isFallback);
   return (
@@ -29,7 +31,7 @@ export function JobTabsLayout(): ReactNode {
           <IconButton
             icon={Ellipsis}
             color="textOnDark"
-            accessibilityLabel="Job details"
+            accessibilityLabel={t('Job details')}
             onPress={() => router.navigate(getJobUrl(job.id, 'details'))}
           />
         }
@@ -37,7 +39,9 @@ export function JobTabsLayout(): ReactNode {
       {isFallback && (
         <Notice
           tone="danger"
-          message="The last change to this job could not be read. This is the version before it."
+          message={t(
+            'The last change to this job could not be read. This is the version before it.',
+          )}
         />
       )}
       <LatestReadingBar />
@@ -46,9 +50,9 @@ export function JobTabsLayout(): ReactNode {
         tabBar={(props) => <JobTabBar {...props} />}
         screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
       >
-        <Tabs.Screen name="index" options={{ title: 'Photos' }} />
-        <Tabs.Screen name="unexpected" options={{ title: 'Unexpected' }} />
-        <Tabs.Screen name="completion" options={{ title: 'Certificate' }} />
+        <Tabs.Screen name="index" options={{ title: t('Photos') }} />
+        <Tabs.Screen name="unexpected" options={{ title: t('Unexpected') }} />
+        <Tabs.Screen name="completion" options={{ title: t('Certificate') }} />
       </Tabs>
     </Column>
   );
