@@ -5,6 +5,7 @@ import { deleteJobDrafts } from './drafts';
 import { getDocumentUri, getFilePath, getJobFilesPath } from './paths';
 import type { JobRevision, RevisionStore } from './RevisionStore';
 import type { StorageContext } from './StorageContext';
+import { deleteJobSuggestions } from './suggestions';
 
 async function deleteUnreferencedFiles(
   { services: { fileSystem } }: StorageContext,
@@ -52,6 +53,7 @@ export async function cleanUpJob(
     const { fileSystem } = context.services;
     await fileSystem.deleteDirectory(getDocumentUri(fileSystem, getJobFilesPath(jobId)));
     await deleteJobDrafts(context, jobId);
+    await deleteJobSuggestions(context, jobId);
   }
   await revisionStore.deleteStagedRecord(jobId);
 }

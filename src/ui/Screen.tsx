@@ -21,6 +21,8 @@ interface ScreenProps {
   /** False for a child that scrolls itself or fills the screen; it then gets no padding. */
   isScrollable?: boolean;
   scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
+  /** The room in dp between the text cursor and the footer while the keyboard is open. */
+  fieldClearance?: number;
   isDark?: boolean;
   children: ReactNode;
 }
@@ -31,6 +33,7 @@ export function Screen({
   footer,
   isScrollable = true,
   scrollViewRef,
+  fieldClearance = FIELD_CLEARANCE,
   isDark = false,
   children,
 }: ScreenProps): ReactNode {
@@ -45,7 +48,7 @@ export function Screen({
           ref={scrollViewRef}
           style={styles.flexible}
           contentContainerStyle={styles.content}
-          bottomOffset={footerHeight + FIELD_CLEARANCE}
+          bottomOffset={footerHeight + fieldClearance}
           keyboardShouldPersistTaps="handled"
         >
           {children}

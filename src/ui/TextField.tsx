@@ -18,6 +18,7 @@ const CONTENT_PROPS = {
   },
   name: { autoCapitalize: 'words', autoCorrect: false },
   code: { autoCapitalize: 'characters', autoCorrect: false },
+  unit: { autoCapitalize: 'none', autoCorrect: false },
   phone: { inputMode: 'tel' },
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
   decimal: { inputMode: 'decimal' },

@@ -6,6 +6,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { LoadingState } from '../../ui/LoadingState';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Screen } from '../../ui/Screen';
 import type { AsyncValue } from '../async/useAsyncValue';
 import { navigateBack } from '../navigation/routes';
@@ -17,23 +18,27 @@ interface DraftLoadScreenProps {
 
 /** Replaces a form while its draft is loading or could not be read. */
 export function DraftLoadScreen({ title, load }: DraftLoadScreenProps): ReactNode {
+  const t = useTranslator();
   const header = <Header title={title} onBack={navigateBack} />;
   if (load.status === 'loading') {
     return (
       <Screen header={header}>
-        <LoadingState message="Opening…" />
+        <LoadingState message={t('Opening…')} />
       </Screen>
     );
   }
   return (
     <Screen
       header={header}
-      footer={<Button variant="primary" label="Try again" onPress={load.retryLoad} />}
+      footer={<Button variant="primary" label={t('Try again')} onPress={load.retryLoad} />}
     >
       <EmptyState
         icon={FileExclamationPoint}
-        title="Drafts could not be read"
-        message={getUserMessage(load.error, 'Nothing was lost. Try again, or restart the phone.')}
+        title={t('Drafts could not be read')}
+        message={getUserMessage(
+          load.error,
+          t('Nothing was lost. Try again, or restart the phone.'),
+        )}
       />
     </Screen>
   );

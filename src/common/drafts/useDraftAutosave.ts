@@ -5,10 +5,9 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useServices } from '../../services/ServicesContext';
 import type { DraftId } from '../../storage/drafts';
 import { useAppDispatch } from '../../store/hooks';
+import { useTranslator } from '../../ui/LocaleContext';
 import { discardDraft, saveDraft } from './draftThunks';
 import { type DraftStatus, DraftWriter } from './DraftWriter';
-
-const WRITE_FAILURE_MESSAGE = 'The draft could not be saved. Check the free storage on this phone.';
 
 export interface DraftAutosave {
   status: DraftStatus;
@@ -27,6 +26,7 @@ export function useDraftAutosave<Values extends FieldValues>(
   draftId: DraftId,
   { subscribe, getValues }: Pick<UseFormReturn<Values>, 'subscribe' | 'getValues'>,
 ): DraftAutosave {
+  const t = useTranslator();
   const dispatch = useAppDispatch();
   const { system } = useServices();
   const [status, setStatus] = useState<DraftStatus>('saved');
@@ -59,7 +59,10 @@ export function useDraftAutosave<Values extends FieldValues>(
 
   return {
     status,
-    errorMessage: status === 'failed' ? WRITE_FAILURE_MESSAGE : null,
+    errorMessage:
+      status === 'failed'
+        ? t('The draft could not be saved. Finish this form before you leave it.')
+        : null,
     flushDraft: () => writer.flushWrite(),
     deleteDraft,
   };

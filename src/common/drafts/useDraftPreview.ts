@@ -5,7 +5,7 @@ import type { DraftId } from '../../storage/drafts';
 import { useAppDispatch } from '../../store/hooks';
 import { loadDraft } from './draftThunks';
 
-interface DraftPreview<Values> {
+export interface DraftPreview<Values> {
   /** Null while loading and when there is no draft. */
   values: Values | null;
   hasReadFailed: boolean;

@@ -5,6 +5,7 @@ import { DiscardDraftButton } from '../../common/drafts/DiscardDraftButton';
 import type { DraftId } from '../../storage/drafts';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Row } from '../../ui/Stacks';
 import { StatusChip } from '../../ui/StatusChip';
 import { Text } from '../../ui/Text';
@@ -25,13 +26,14 @@ export function ChangeOrderDraftCard({
   onResume,
   onDiscarded,
 }: ChangeOrderDraftCardProps): ReactNode {
+  const t = useTranslator();
   return (
     <Card>
       <StatusChip tone="info" icon={Pencil} label={title} />
-      <Text numberOfLines={2}>{draft.description.trim() || 'No description yet'}</Text>
+      <Text numberOfLines={2}>{draft.description.trim() || t('No description yet')}</Text>
       <Row canWrap>
         <DiscardDraftButton draftId={draftId} onDiscarded={onDiscarded} />
-        <Button label="Resume" canGrow onPress={onResume} />
+        <Button label={t('Resume')} canGrow onPress={onResume} />
       </Row>
     </Card>
   );

@@ -14,6 +14,7 @@ import { killAppAfterDraftWrite, listDraftKeys } from '../../../test/flows/draft
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { enterText, pressButton } from '../../../test/userActions';
 import { saveDraft } from '../../common/drafts/draftThunks';
+import { createSettings } from '../../domain/profile/settings';
 import { getNewChangeOrderDraftId, hasUnsavedInput } from './changeOrderDrafts';
 import { createEmptyChangeOrderInput } from './form/changeOrderFormInput';
 
@@ -35,18 +36,28 @@ it.each([
   { photoId: 'kept', expected: true },
   { photoId: 'cancelled', expected: false },
 ])(
-  'counts a draft with only a $photoId photo as unfinished: $expected',
+  'counts a draft with only a $photoId photo as unsaved input: $expected',
   ({ photoId, expected }) => {
     const record = buildJobRecord({ photos: [{ ...buildPhoto(), id: 'kept' }] });
-    const emptyInput = createEmptyChangeOrderInput('item', record, buildProfile(), 'en-US');
+    const emptyInput = createEmptyChangeOrderInput(
+      'id',
+      record,
+      createSettings(buildProfile()),
+      'en-US',
+    );
 
     expect(hasUnsavedInput(record, { ...emptyInput, photoIds: [photoId] })).toBe(expected);
   },
 );
 
-it('does not count a draft with only a tax rate as unfinished', () => {
+it('does not count a draft with only a tax rate as unsaved input', () => {
   const record = buildJobRecord();
-  const emptyInput = createEmptyChangeOrderInput('item', record, buildProfile(), 'en-US');
+  const emptyInput = createEmptyChangeOrderInput(
+    'id',
+    record,
+    createSettings(buildProfile()),
+    'en-US',
+  );
 
   expect(hasUnsavedInput(record, { ...emptyInput, taxBase: 'all', taxRatePct: '8' })).toBe(false);
 });

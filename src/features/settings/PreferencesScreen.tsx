@@ -8,19 +8,26 @@ import { createMoneySchema, formatMoneyInput } from '../../common/forms/numberSc
 import { useSchemaForm } from '../../common/forms/useSchemaForm';
 import { useLocaleInfo } from '../../common/locale/localeHooks';
 import { currencySchema, listCurrencyOptions } from '../../common/profile/profileFields';
+import { TaxFields } from '../../common/tax/TaxFields';
+import {
+  convertOutputToTax,
+  convertTaxToInput,
+  createTaxFieldSchemas,
+  type TaxOutput,
+} from '../../common/tax/taxInput';
 import type { CurrencyCode } from '../../domain/money/currency';
 import { PAPER_SIZE_LABELS, type PaperSize } from '../../domain/pdf/paperSize';
 import type { Profile } from '../../domain/profile/profile';
 import type { TempUnit } from '../../domain/reading/temperature';
 import { defineMessage } from '../../domain/text/translation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectProfile } from '../../store/sessionSlice';
+import { selectSettings } from '../../store/sessionSlice';
 import { updateSettings } from '../../store/settingsThunks';
 import { listOptions } from '../../ui/ChoiceGroup';
 import { useLocale, useTranslator } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
 
-type Preferences = Pick<Profile, 'currency' | 'defaultRate' | 'tempUnit' | 'paperSize'>;
+type Preferences = TaxOutput & Pick<Profile, 'currency' | 'defaultRate' | 'tempUnit' | 'paperSize'>;
 
 const TEMP_UNIT_LABELS = { F: defineMessage('Fahrenheit'), C: defineMessage('Celsius') };
 
@@ -31,6 +38,7 @@ function createPreferencesSchema(locale: string): ObjectSchema<Preferences> {
       .nullable()
       .defined()
       .when('currency', ([currency]) => createMoneySchema(currency as CurrencyCode, locale)),
+    ...createTaxFieldSchemas(locale),
     tempUnit: string<TempUnit>().required(),
     paperSize: string<PaperSize>().required(),
   });
@@ -39,26 +47,26 @@ function createPreferencesSchema(locale: string): ObjectSchema<Preferences> {
 export function PreferencesScreen(): ReactNode {
   const t = useTranslator();
   const dispatch = useAppDispatch();
-  const profile = useAppSelector(selectProfile);
+  const { profile, defaultTax } = useAppSelector(selectSettings);
   const currencyOptions = listCurrencyOptions(useLocale());
   const { locale } = useLocaleInfo();
   const form = useSchemaForm(createPreferencesSchema(locale), {
     currency: profile.currency,
     defaultRate: formatMoneyInput(profile.defaultRate, profile.currency, locale),
+    ...convertTaxToInput(defaultTax, locale),
     tempUnit: profile.tempUnit,
     paperSize: profile.paperSize,
   });
   const { control } = form;
   const currency = useWatch({ control, name: 'currency' });
 
+  function savePreferences({ taxBase, taxRatePct, ...profileFields }: Preferences): Promise<void> {
+    const tax = convertOutputToTax({ taxBase, taxRatePct });
+    return dispatch(updateSettings({ profile: { ...profile, ...profileFields }, defaultTax: tax }));
+  }
+
   return (
-    <FormScreen
-      title={t('Rate and units')}
-      form={form}
-      onSave={(preferences) =>
-        dispatch(updateSettings({ profile: { ...profile, ...preferences } }))
-      }
-    >
+    <FormScreen title={t('Rate and units')} form={form} onSave={savePreferences}>
       <FormSelectField
         control={control}
         name="currency"
@@ -79,8 +87,15 @@ export function PreferencesScreen(): ReactNode {
         control={control}
         name="defaultRate"
         label={t('Default hourly rate ({currency})', { currency })}
-        hint={t('Filled in on each new change order.')}
+        hint={t('A job that already charged labor keeps its own rate.')}
         content="decimal"
+      />
+      <TaxFields
+        control={control}
+        baseName="taxBase"
+        rateName="taxRatePct"
+        label={t('Default tax')}
+        hint={t('A job that already charged tax keeps its own.')}
       />
       <FormChoiceField
         control={control}

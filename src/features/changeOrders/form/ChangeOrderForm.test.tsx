@@ -3,9 +3,16 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { takeAndKeepPhoto } from '../../../../test/flows/capture';
-import { fillChangeOrderForm, openNewChangeOrderForm } from '../../../../test/flows/changeOrders';
+import {
+  fillChangeOrderForm,
+  openChangeOrder,
+  openNewChangeOrderForm,
+} from '../../../../test/flows/changeOrders';
+import { renderApp } from '../../../../test/renderApp';
 import { saveFirstJob } from '../../../../test/scenarios/JobScenario';
 import { enterText, pressButton, pressControl } from '../../../../test/userActions';
+import { getChangeOrderUrl } from '../../../common/navigation/changeOrderUrls';
+import { cancelChangeOrder } from '../changeOrderThunks';
 
 async function openFilledForm() {
   const services = createFakeServices();
@@ -45,6 +52,15 @@ it('takes a removed material out of the total', async () => {
   expect(screen.getByText('$170.00')).toBeOnTheScreen();
 });
 
+it('restores a removed material on Undo', async () => {
+  await openFilledForm();
+  await pressButton('Remove material 1');
+
+  await pressButton('Undo');
+
+  expect(screen.getByText('$207.50')).toBeOnTheScreen();
+});
+
 it('lists the change order after Save as pending', async () => {
   await openFilledForm();
 
@@ -72,6 +88,49 @@ it('attaches a kept photo', async () => {
   await takeAndKeepPhoto();
 
   expect(await screen.findByRole('img', { name: 'Photo 1' })).toBeOnTheScreen();
+});
+
+it('restores a removed photo on Undo', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addChangeOrder({}, [(await job.addPhoto({ kind: 'unexpected' })).id]);
+  await openChangeOrder(job);
+  await pressButton('Edit');
+  await pressButton('Remove photo 1');
+
+  await pressButton('Undo');
+
+  expect(screen.getByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
+});
+
+it('attaches a photo that is already in the job', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addPhoto({ kind: 'before' });
+  await openNewChangeOrderForm(job);
+
+  await pressButton('From job');
+  await pressControl('checkbox', /Before/);
+  await pressButton('Use 1 photo');
+
+  expect(await screen.findByRole('img', { name: 'Photo 1' })).toBeOnTheScreen();
+});
+
+it('attaches an imported photo', async () => {
+  const { photoLibrary } = await openFilledForm();
+  photoLibrary.selectFiles([{}]);
+
+  await pressButton('Import');
+
+  expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
+});
+
+it('keeps the photos when a voided change order is redone', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  const { id } = await job.addChangeOrder({}, [(await job.addPhoto({ kind: 'unexpected' })).id]);
+  await job.store.dispatch(cancelChangeOrder(job.id, id, 'voided', 'Wrong price'));
+
+  await renderApp({ services: job.services, url: getChangeOrderUrl(job.id, id, 'duplicate') });
+
+  expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
 });
 
 it('expands More options when it holds an error', async () => {

@@ -1,28 +1,36 @@
-import { noop } from 'es-toolkit';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { useAsyncAction } from '../../../common/async/useAsyncAction';
 import { useDraftAutosave } from '../../../common/drafts/useDraftAutosave';
 import { useDraftGuard } from '../../../common/drafts/useDraftGuard';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { getSignUrl } from '../../../common/navigation/changeOrderUrls';
 import { navigateBack } from '../../../common/navigation/routes';
+import { isNewTax } from '../../../domain/changeOrder/changeOrderDefaults';
+import { useServices } from '../../../services/ServicesContext';
 import type { DraftId } from '../../../storage/drafts';
-import { CollapsibleSection } from '../../../ui/CollapsibleSection';
+import { createCleanupErrorHandler } from '../../../storage/errorLog';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectSettings } from '../../../store/sessionSlice';
+import { updateSettings } from '../../../store/settingsThunks';
 import { Header } from '../../../ui/Header';
 import { ErrorNotice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import type { ChangeOrderInput } from '../changeOrderThunks';
+import { useAutocomplete } from '../suggestions/useAutocomplete';
 import { ChangeOrderFormFooter } from './ChangeOrderFormFooter';
-import { hasOptionalTerms, type ChangeOrderFormInput } from './changeOrderFormInput';
-import { convertOutputToTerms, type ChangeOrderFormOutput } from './changeOrderSchema';
+import type { ChangeOrderFormInput } from './changeOrderFormInput';
+import { DescriptionField } from './DescriptionField';
 import { MaterialFields } from './MaterialFields';
-import { hasOptionalFieldError, OptionalFields } from './OptionalFields';
+import { hasOptionalFieldError, hasOptionalTerms, OptionalFields } from './OptionalFields';
 import { PhotoField } from './PhotoField';
+import { PriceFields } from './PriceFields';
 import { useChangeOrderForm } from './useChangeOrderForm';
-import { WorkFields } from './WorkFields';
+import { type LeaveForm, type Submission, useChangeOrderSubmit } from './useChangeOrderSubmit';
+import { useUndoNotice } from './useUndoNotice';
 
-type LeaveForm = (changeOrderId: string) => void;
+/** Keeps the first suggestion below a text field in view while the keyboard is open. */
+const SUGGESTION_CLEARANCE = 136;
 
 interface ChangeOrderFormProps {
   title: string;
@@ -46,30 +54,32 @@ export function ChangeOrderForm({
   onSave,
   onSavedAsPending = navigateBack,
 }: ChangeOrderFormProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const services = useServices();
+  const record = useJobRecord();
+  const { defaultTax } = useAppSelector(selectSettings);
   const form = useChangeOrderForm(initialInput);
   const autosave = useDraftAutosave(draftId, form);
   const { discardDialog, allowLeaving } = useDraftGuard(autosave);
+  const { undoNotice, offerUndo } = useUndoNotice();
+  const autocomplete = useAutocomplete(form, offerUndo);
   const [areOptionsExpanded, setAreOptionsExpanded] = useState(hasOptionalTerms(initialInput));
 
-  async function saveChangeOrder(
-    output: ChangeOrderFormOutput,
-    leaveForm: LeaveForm,
-  ): Promise<void> {
-    await onSave(output.id, { terms: convertOutputToTerms(output), photoIds: output.photoIds });
+  async function saveChangeOrder({ id, terms, photoIds, leaveForm }: Submission): Promise<void> {
+    await onSave(id, { terms, photoIds });
     // The save has succeeded, and a remaining draft has the change order's id, so it cannot add another.
-    await autosave.deleteDraft().catch(noop);
+    const logCleanupError = createCleanupErrorHandler(services);
+    await autosave.deleteDraft().catch(logCleanupError);
+    if (isNewTax(terms.tax, record, defaultTax)) {
+      await dispatch(updateSettings({ defaultTax: terms.tax })).catch(logCleanupError);
+    }
     allowLeaving();
-    leaveForm(output.id);
+    leaveForm(id);
   }
 
-  const save = useAsyncAction((leaveForm: LeaveForm) =>
-    form.handleSubmit(
-      (output) => saveChangeOrder(output, leaveForm),
-      (errors) => {
-        if (hasOptionalFieldError(errors)) setAreOptionsExpanded(true);
-      },
-    )(),
-  );
+  const { submit, warningDialog } = useChangeOrderSubmit(form, saveChangeOrder, (errors) => {
+    if (hasOptionalFieldError(errors)) setAreOptionsExpanded(true);
+  });
 
   function openSigning(changeOrderId: string): void {
     router.replace(getSignUrl(draftId.jobId, [changeOrderId]));
@@ -77,31 +87,32 @@ export function ChangeOrderForm({
 
   return (
     <Screen
+      fieldClearance={SUGGESTION_CLEARANCE}
       header={<Header title={title} subtitle={subtitle} onBack={navigateBack} />}
       footer={
         <>
-          <ErrorNotice message={save.errorMessage ?? autosave.errorMessage} />
+          <ErrorNotice message={submit.errorMessage ?? autosave.errorMessage} />
+          {undoNotice}
           <ChangeOrderFormFooter
-            control={form.control}
-            isSaving={save.isPending}
-            onSaveAsPending={() => save.runAction(onSavedAsPending)}
-            onGetSignature={() => save.runAction(openSigning)}
+            form={form}
+            isSaving={submit.isPending}
+            onSaveAsPending={() => submit.runAction(onSavedAsPending)}
+            onGetSignature={() => submit.runAction(openSigning)}
           />
         </>
       }
     >
       {notice}
-      <PhotoField control={form.control} />
-      <WorkFields control={form.control} />
-      <MaterialFields control={form.control} />
-      <CollapsibleSection
-        title="More options"
-        summary="Credit, tax, schedule and payments"
+      <PhotoField form={form} offerUndo={offerUndo} />
+      <DescriptionField form={form} autocomplete={autocomplete} offerUndo={offerUndo} />
+      <PriceFields form={form} />
+      <MaterialFields form={form} autocomplete={autocomplete} offerUndo={offerUndo} />
+      <OptionalFields
+        form={form}
         isExpanded={areOptionsExpanded}
         onToggle={setAreOptionsExpanded}
-      >
-        <OptionalFields control={form.control} />
-      </CollapsibleSection>
+      />
+      {warningDialog}
       {discardDialog}
     </Screen>
   );

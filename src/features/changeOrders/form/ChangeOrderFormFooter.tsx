@@ -5,11 +5,14 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AmountTable } from '../../../common/job/AmountTable';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
+import { useLocaleInfo } from '../../../common/locale/localeHooks';
 import { formatTotalLimitMessage } from '../../../domain/changeOrder/changeOrderLimits';
-import type { AmountRow } from '../../../domain/changeOrder/changeOrderText';
+import { type AmountRow, buildPriceTable } from '../../../domain/changeOrder/changeOrderText';
+import { useAppSelector } from '../../../store/hooks';
+import { selectSettings } from '../../../store/sessionSlice';
 import { Button } from '../../../ui/Button';
 import { FieldError } from '../../../ui/Field';
-import { useLocale } from '../../../ui/LocaleContext';
+import { useLocale, useTranslator } from '../../../ui/LocaleContext';
 import { Column, Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
 import { calculateLiveCosts, type LiveCosts } from './liveCosts';
@@ -21,40 +24,48 @@ interface ChangeOrderFormFooterProps extends ChangeOrderFieldsProps {
   onGetSignature: () => void;
 }
 
-function createTotalRow(
-  liveCosts: LiveCosts,
-  formatAmount: (amountMinor: number) => string,
-): AmountRow {
-  if (liveCosts.status !== 'valid') return { label: 'Total', amount: '—' };
-  const { totalMinor, taxMinor } = liveCosts.costs;
-  return {
-    label: totalMinor < 0 ? 'Total credit' : 'Total',
-    detail: taxMinor === 0 ? undefined : `Includes ${formatAmount(taxMinor)} tax`,
-    amount: formatAmount(totalMinor),
-  };
+/** States the tax, or its absence where the user normally charges it. */
+function useTotalRow(liveCosts: LiveCosts): AmountRow {
+  const t = useTranslator();
+  const locale = useLocale();
+  const { currency } = useJobRecord().job;
+  const { defaultTax } = useAppSelector(selectSettings);
+  const formatAmount = useAmountFormatter();
+  if (liveCosts.status !== 'valid') return { label: t('Total'), amount: '—' };
+
+  const { terms, costs } = liveCosts;
+  const { totalRow } = buildPriceTable({ terms, costs, currency }, locale);
+  if (costs.taxMinor !== 0) {
+    return {
+      ...totalRow,
+      detail: t('Includes {amount} tax', { amount: formatAmount(costs.taxMinor) }),
+    };
+  }
+  const isTaxExpected = costs.totalMinor !== 0 && (terms.tax ?? defaultTax) !== null;
+  return isTaxExpected ? { ...totalRow, detail: t('Includes no tax') } : totalRow;
 }
 
 /** The live total and the two ways to save. It shrinks to one row while the keyboard is visible. */
 export function ChangeOrderFormFooter({
-  control,
+  form: { control },
   isSaving,
   onSaveAsPending,
   onGetSignature,
 }: ChangeOrderFormFooterProps): ReactNode {
+  const t = useTranslator();
   const { currency } = useJobRecord().job;
-  const locale = useLocale();
-  const formatAmount = useAmountFormatter();
+  const { locale } = useLocaleInfo();
   const liveCosts = useWatch({
     control,
     compute: (input) => calculateLiveCosts(input, currency, locale),
   });
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const isTooLarge = liveCosts.status === 'tooLarge';
-  const totalRow = createTotalRow(liveCosts, formatAmount);
+  const totalRow = useTotalRow(liveCosts);
   const signatureButton = (
     <Button
       variant="primary"
-      label="Get signature"
+      label={t('Get signature')}
       canGrow
       isDisabled={isTooLarge || isSaving}
       onPress={onGetSignature}
@@ -83,7 +94,7 @@ export function ChangeOrderFormFooter({
       )}
       <Row canWrap>
         <Button
-          label="Save as pending"
+          label={t('Save as pending')}
           canGrow
           isDisabled={isTooLarge || isSaving}
           onPress={onSaveAsPending}

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { DraftLoadScreen } from '../../../common/drafts/DraftLoadScreen';
-import { useStoredDraft } from '../../../common/drafts/useStoredDraft';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { useLocaleInfo } from '../../../common/locale/localeHooks';
 import {
   getChangeOrderUrl,
   getNewChangeOrderUrl,
@@ -12,39 +12,47 @@ import { navigateBack } from '../../../common/navigation/routes';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppDispatch } from '../../../store/hooks';
 import { Header } from '../../../ui/Header';
-import { useLocale } from '../../../ui/LocaleContext';
+import { useTranslator } from '../../../ui/LocaleContext';
 import { Screen } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { ChangeOrderDraftCard } from '../ChangeOrderDraftCard';
-import { getNewChangeOrderDraftId, hasUnsavedInput } from '../changeOrderDrafts';
+import {
+  getNewChangeOrderDraftId,
+  hasUnsavedInput,
+  useStoredChangeOrderDraft,
+} from '../changeOrderDrafts';
 import { createChangeOrder } from '../changeOrderThunks';
 import { type ChangeOrderProps, withChangeOrder } from '../withChangeOrder';
 import { ChangeOrderForm } from './ChangeOrderForm';
-import { type ChangeOrderFormInput, convertChangeOrderToInput } from './changeOrderFormInput';
+import { convertChangeOrderToInput } from './changeOrderFormInput';
 
-const TITLE = 'Duplicate';
-
-/** Starts a new change order with the terms of `source`. Its photos show other damage, so none are copied. */
+/**
+ * Starts a new change order with the terms of `source`. A declined or voided one is redone for the
+ * same damage, so its photos are copied too. A duplicate of any other is for other damage.
+ */
 function DuplicateChangeOrder({ changeOrder: source }: ChangeOrderProps): ReactNode {
+  const t = useTranslator();
   const dispatch = useAppDispatch();
   const { crypto } = useServices();
   const record = useJobRecord();
-  const locale = useLocale();
+  const { locale } = useLocaleInfo();
   const [newId] = useState(() => crypto.randomUUID());
   const [isDraftDiscarded, setIsDraftDiscarded] = useState(false);
   const { job } = record;
   const draftId = getNewChangeOrderDraftId(job.id);
-  const load = useStoredDraft<ChangeOrderFormInput>(draftId);
+  const load = useStoredChangeOrderDraft(draftId);
+  const isRedo = source.cancellation !== null;
+  const title = isRedo ? t('Redo') : t('Duplicate');
 
-  if (load.status !== 'loaded') return <DraftLoadScreen title={TITLE} load={load} />;
+  if (load.status !== 'loaded') return <DraftLoadScreen title={title} load={load} />;
   if (load.value && hasUnsavedInput(record, load.value) && !isDraftDiscarded) {
     return (
-      <Screen header={<Header title={TITLE} onBack={navigateBack} />}>
+      <Screen header={<Header title={title} onBack={navigateBack} />}>
         <Text>
-          Another change order is not saved yet. Resume it, or discard it to make the duplicate.
+          {t('Another change order is not saved yet. Resume it, or discard it to start this one.')}
         </Text>
         <ChangeOrderDraftCard
-          title="Draft"
+          title={t('Draft')}
           draftId={draftId}
           draft={load.value}
           onResume={() => router.replace(getNewChangeOrderUrl(job.id))}
@@ -53,11 +61,11 @@ function DuplicateChangeOrder({ changeOrder: source }: ChangeOrderProps): ReactN
       </Screen>
     );
   }
-  const duplicate = { id: newId, photoIds: [], terms: source.terms };
+  const duplicate = { id: newId, photoIds: isRedo ? source.photoIds : [], terms: source.terms };
   return (
     <ChangeOrderForm
-      title={TITLE}
-      subtitle={`From change order ${source.number}`}
+      title={title}
+      subtitle={t('From change order {number}', { number: source.number })}
       draftId={draftId}
       initialInput={convertChangeOrderToInput(duplicate, job.currency, locale)}
       onSave={(id, input) => dispatch(createChangeOrder(job.id, { ...input, id }))}

@@ -1,82 +1,66 @@
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
-
-import { FormTextField } from '../../../common/forms/FormFields';
-import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { MAX_MATERIAL_LINE_COUNT } from '../../../domain/limits';
 import { Button } from '../../../ui/Button';
-import { Card } from '../../../ui/Card';
-import { IconButton } from '../../../ui/IconButton';
+import { useTranslator } from '../../../ui/LocaleContext';
 import { Notice } from '../../../ui/Notice';
 import { Column } from '../../../ui/Stacks';
+import { MaterialSuggestions } from '../suggestions/MaterialSuggestions';
+import type { Autocomplete } from '../suggestions/useAutocomplete';
 import { BLANK_MATERIAL_LINE } from './changeOrderFormInput';
-import { MATERIAL_LIMIT_MESSAGE } from './changeOrderSchema';
-import { FieldPair } from './FieldPair';
+import { formatMaterialLimitMessage } from './changeOrderSchema';
+import { MaterialLineFields } from './MaterialLineFields';
 import type { ChangeOrderFieldsProps } from './useChangeOrderForm';
+import type { OfferUndo } from './useUndoNotice';
 
-interface MaterialLineFieldsProps extends ChangeOrderFieldsProps {
-  index: number;
-  onRemove: () => void;
+interface MaterialFieldsProps extends ChangeOrderFieldsProps {
+  autocomplete: Autocomplete;
+  offerUndo: OfferUndo;
 }
 
-function MaterialLineFields({ control, index, onRemove }: MaterialLineFieldsProps): ReactNode {
-  const { job } = useJobRecord();
-  return (
-    <Card>
-      <FormTextField
-        control={control}
-        name={`materials.${index}.name`}
-        label={`Material ${index + 1}`}
-        content="sentence"
-        accessory={
-          <IconButton
-            icon={Trash}
-            accessibilityLabel={`Remove material ${index + 1}`}
-            onPress={onRemove}
-          />
-        }
-      />
-      <FieldPair>
-        <FormTextField
-          control={control}
-          name={`materials.${index}.qty`}
-          label="Quantity"
-          content="decimal"
-        />
-        <FormTextField
-          control={control}
-          name={`materials.${index}.unitCostMinor`}
-          label={`Unit cost (${job.currency})`}
-          content="decimal"
-        />
-      </FieldPair>
-    </Card>
-  );
-}
+export function MaterialFields({ form, autocomplete, offerUndo }: MaterialFieldsProps): ReactNode {
+  const t = useTranslator();
+  const { fields, append, insert, remove } = useFieldArray({
+    control: form.control,
+    name: 'materials',
+  });
 
-export function MaterialFields({ control }: ChangeOrderFieldsProps): ReactNode {
-  const { fields, append, remove } = useFieldArray({ control, name: 'materials' });
+  function removeLine(index: number): void {
+    const line = { ...form.getValues(`materials.${index}`) };
+    remove(index);
+    offerUndo(t('Material {number} removed', { number: index + 1 }), () =>
+      insert(index, line, { shouldFocus: false }),
+    );
+  }
+
   return (
     <Column gap="sm">
       {fields.map(({ id }, index) => (
         <MaterialLineFields
           key={id}
-          control={control}
+          form={form}
           index={index}
-          onRemove={() => remove(index)}
+          suggestions={
+            autocomplete.fieldName === `materials.${index}.name` && (
+              <MaterialSuggestions form={form} index={index} autocomplete={autocomplete} />
+            )
+          }
+          onRemove={() => removeLine(index)}
         />
       ))}
       {fields.length < MAX_MATERIAL_LINE_COUNT ? (
         <Button
           variant="tertiary"
           icon={Plus}
-          label="Add material"
+          label={t('Add material')}
           onPress={() => append(BLANK_MATERIAL_LINE)}
         />
       ) : (
-        <Notice tone="neutral" message={MATERIAL_LIMIT_MESSAGE} />
+        <Notice
+          tone={fields.length > MAX_MATERIAL_LINE_COUNT ? 'danger' : 'neutral'}
+          message={formatMaterialLimitMessage()}
+        />
       )}
     </Column>
   );

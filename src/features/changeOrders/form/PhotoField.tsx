@@ -1,37 +1,35 @@
-import { without } from 'es-toolkit';
-import { router } from 'expo-router';
-import Camera from 'lucide-react-native/icons/camera';
+import { uniq, without } from 'es-toolkit';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
-
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
-import { getUnexpectedCaptureUrl } from '../../../common/navigation/captureUrls';
-import { formatPhotoLimitMessage } from '../../../domain/changeOrder/changeOrderLimits';
 import { listStoredPhotos } from '../../../domain/changeOrder/changeOrderPhotos';
-import { MAX_CHANGE_ORDER_PHOTO_COUNT } from '../../../domain/limits';
-import { useServices } from '../../../services/ServicesContext';
-import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
-import { Notice } from '../../../ui/Notice';
+import { useTranslator } from '../../../ui/LocaleContext';
 import { Column, Row } from '../../../ui/Stacks';
 import { colors, radii, sizes } from '../../../ui/theme';
 import { ChangeOrderPhoto } from '../ChangeOrderPhoto';
+import { PhotoSourceButtons } from './PhotoSourceButtons';
 import type { ChangeOrderFieldsProps } from './useChangeOrderForm';
+import type { OfferUndo } from './useUndoNotice';
 
-export function PhotoField({ control }: ChangeOrderFieldsProps): ReactNode {
-  const { crypto } = useServices();
+interface PhotoFieldProps extends ChangeOrderFieldsProps {
+  offerUndo: OfferUndo;
+}
+
+export function PhotoField({ form, offerUndo }: PhotoFieldProps): ReactNode {
+  const t = useTranslator();
   const record = useJobRecord();
-  const { field } = useController({ control, name: 'photoIds' });
-  const photos = listStoredPhotos(record, field.value);
+  const photoIds = useWatch({ control: form.control, name: 'photoIds' });
+  const photos = listStoredPhotos(record, photoIds);
 
-  /** The id enters the draft first, so a kept photo is attached even if the process is killed. */
-  function openCamera(): void {
-    const photoId = crypto.randomUUID();
-    field.onChange([...field.value, photoId]);
-    Keyboard.dismiss();
-    router.navigate(getUnexpectedCaptureUrl(record.job.id, photoId));
+  function detachPhoto(photoId: string): void {
+    const index = photoIds.indexOf(photoId);
+    form.setValue('photoIds', without(photoIds, photoId));
+    offerUndo(t('Photo removed. It stays in the job.'), () =>
+      form.setValue('photoIds', uniq(form.getValues('photoIds').toSpliced(index, 0, photoId))),
+    );
   }
 
   return (
@@ -43,18 +41,14 @@ export function PhotoField({ control }: ChangeOrderFieldsProps): ReactNode {
               <ChangeOrderPhoto photo={photo} photoNumber={index + 1} style={styles.photo} />
               <IconButton
                 icon={X}
-                accessibilityLabel={`Remove photo ${index + 1}`}
-                onPress={() => field.onChange(without(field.value, photo.id))}
+                accessibilityLabel={t('Remove photo {number}', { number: index + 1 })}
+                onPress={() => detachPhoto(photo.id)}
               />
             </Row>
           ))}
         </Row>
       )}
-      {photos.length < MAX_CHANGE_ORDER_PHOTO_COUNT ? (
-        <Button icon={Camera} label="Add photo" onPress={openCamera} />
-      ) : (
-        <Notice tone="neutral" message={formatPhotoLimitMessage()} />
-      )}
+      <PhotoSourceButtons form={form} attachedPhotos={photos} />
     </Column>
   );
 }

@@ -1,71 +1,110 @@
 import { formatMoneyInput } from '../../../common/forms/numberSchemas';
+import { convertTaxToInput, type TaxInput } from '../../../common/tax/taxInput';
 import type { ChangeOrder } from '../../../domain/changeOrder/changeOrder';
-import type { ChangeOrderTerms, Tax } from '../../../domain/changeOrder/changeOrderTerms';
+import {
+  findInitialRateMinor,
+  findInitialTax,
+  type PricingSettings,
+} from '../../../domain/changeOrder/changeOrderDefaults';
+import type { ChangeOrderTerms, MaterialLine } from '../../../domain/changeOrder/changeOrderTerms';
 import type { JobRecord } from '../../../domain/job/jobRecord';
 import type { CurrencyCode } from '../../../domain/money/currency';
-import type { Profile } from '../../../domain/profile/profile';
-import { formatPlainNumber } from '../../../domain/text/numberText';
+import { formatHours, formatQuantity } from '../../../domain/money/quantity';
+import type { WorkTerms } from '../../../domain/suggestion/suggestion';
+import { hasVisibleCharacter } from '../../../domain/text/typedText';
 
-export type TaxBase = Tax['base'] | 'none';
 export type ScheduleDirection = 'none' | 'later' | 'earlier';
-type MaterialLineInput = Record<'name' | 'qty' | 'unitCostMinor', string>;
+
+export interface MaterialLineInput {
+  name: string;
+  /** Empty means 1. */
+  qty: string;
+  unit: string;
+  unitCost: string;
+  isUntaxed: boolean;
+}
+
+/** The fields that a suggestion fills in. */
+export interface WorkInput {
+  description: string;
+  kind: ChangeOrderTerms['kind'];
+  flatPrice: string;
+  laborHours: string;
+  hourlyRate: string;
+  materials: MaterialLineInput[];
+}
 
 /** The change order form as typed. A draft stores exactly this. */
-export interface ChangeOrderFormInput {
+export interface ChangeOrderFormInput extends WorkInput, TaxInput {
   /** The id of the change order, chosen before it is saved so that a draft is never saved twice. */
   id: string;
   /** May include the ids of cancelled captures and deleted photos. */
   photoIds: string[];
-  description: string;
-  kind: ChangeOrderTerms['kind'];
-  laborHours: string;
-  rateMinor: string;
-  materials: MaterialLineInput[];
-  taxBase: TaxBase;
-  taxRatePct: string;
   scheduleDirection: ScheduleDirection;
   scheduleDays: string;
   paymentChange: string;
 }
 
-export const BLANK_MATERIAL_LINE: MaterialLineInput = { name: '', qty: '', unitCostMinor: '' };
+export const BLANK_MATERIAL_LINE: MaterialLineInput = {
+  name: '',
+  qty: '',
+  unit: '',
+  unitCost: '',
+  isUntaxed: false,
+};
 
-function convertTaxToInput(
-  tax: Tax | null,
-  locale: string,
-): Pick<ChangeOrderFormInput, 'taxBase' | 'taxRatePct'> {
-  return tax
-    ? { taxBase: tax.base, taxRatePct: formatPlainNumber(tax.ratePct, locale) }
-    : { taxBase: 'none', taxRatePct: '' };
-}
-
-/** The default rate is in the profile's currency, so a job in another currency does not get it. */
-function findInitialRateMinor({ job, changeOrders }: JobRecord, profile: Profile): number | null {
-  const lastLaborChangeOrder = changeOrders.findLast(({ terms }) => terms.laborHours > 0);
-  if (lastLaborChangeOrder) return lastLaborChangeOrder.terms.rateMinor;
-  return profile.currency === job.currency ? profile.defaultRate : null;
-}
-
-/** Prefills the hourly rate and the tax that the job last used. */
+/** Prefills the hourly rate and the tax. */
 export function createEmptyChangeOrderInput(
   id: string,
   record: JobRecord,
-  profile: Profile,
+  { profile, defaultTax }: PricingSettings,
   locale: string,
 ): ChangeOrderFormInput {
-  const rateMinor = findInitialRateMinor(record, profile);
   return {
     id,
     photoIds: [],
     description: '',
     kind: 'charge',
+    flatPrice: '',
     laborHours: '',
-    rateMinor: formatMoneyInput(rateMinor, record.job.currency, locale),
+    hourlyRate: formatMoneyInput(
+      findInitialRateMinor(record, profile),
+      record.job.currency,
+      locale,
+    ),
     materials: [BLANK_MATERIAL_LINE],
-    ...convertTaxToInput(record.changeOrders.at(-1)?.terms.tax ?? null, locale),
+    ...convertTaxToInput(findInitialTax(record, defaultTax), locale),
     scheduleDirection: 'none',
     scheduleDays: '',
     paymentChange: '',
+  };
+}
+
+export function convertMaterialToInput(
+  { name, qty, unit = '', unitCostMinor, isUntaxed = false }: MaterialLine,
+  currencyCode: CurrencyCode,
+  locale: string,
+): MaterialLineInput {
+  const unitCost = formatMoneyInput(unitCostMinor, currencyCode, locale);
+  return { name, qty: formatQuantity(qty, locale), unit, unitCost, isUntaxed };
+}
+
+export function convertWorkToInput(
+  terms: WorkTerms,
+  currencyCode: CurrencyCode,
+  locale: string,
+): WorkInput {
+  const hasRate = terms.laborHours > 0 || terms.rateMinor > 0;
+  const materials = terms.materials.map((line) =>
+    convertMaterialToInput(line, currencyCode, locale),
+  );
+  return {
+    description: terms.description,
+    kind: terms.kind,
+    flatPrice: formatMoneyInput(terms.flatPriceMinor ?? null, currencyCode, locale),
+    laborHours: terms.laborHours === 0 ? '' : formatHours(terms.laborHours, locale),
+    hourlyRate: formatMoneyInput(hasRate ? terms.rateMinor : null, currencyCode, locale),
+    materials: materials.length > 0 ? materials : [BLANK_MATERIAL_LINE],
   };
 }
 
@@ -79,34 +118,25 @@ export function convertChangeOrderToInput(
   currencyCode: CurrencyCode,
   locale: string,
 ): ChangeOrderFormInput {
-  const formatNonZero = (value: number): string =>
-    value === 0 ? '' : formatPlainNumber(value, locale);
-  const hasRate = terms.laborHours > 0 || terms.rateMinor > 0;
-  const materials = terms.materials.map(({ name, qty, unitCostMinor }) => ({
-    name,
-    qty: formatPlainNumber(qty, locale),
-    unitCostMinor: formatMoneyInput(unitCostMinor, currencyCode, locale),
-  }));
+  const { scheduleChangeDays } = terms;
   return {
     id,
     photoIds,
-    description: terms.description,
-    kind: terms.kind,
-    laborHours: formatNonZero(terms.laborHours),
-    rateMinor: formatMoneyInput(hasRate ? terms.rateMinor : null, currencyCode, locale),
-    materials: materials.length > 0 ? materials : [BLANK_MATERIAL_LINE],
+    ...convertWorkToInput(terms, currencyCode, locale),
     ...convertTaxToInput(terms.tax, locale),
-    scheduleDirection: getScheduleDirection(terms.scheduleChangeDays),
-    scheduleDays: formatNonZero(Math.abs(terms.scheduleChangeDays)),
+    scheduleDirection: getScheduleDirection(scheduleChangeDays),
+    scheduleDays: scheduleChangeDays === 0 ? '' : String(Math.abs(scheduleChangeDays)),
     paymentChange: terms.paymentChange,
   };
 }
 
-export function hasOptionalTerms(input: ChangeOrderFormInput): boolean {
-  return (
-    input.kind === 'credit' ||
-    input.taxBase !== 'none' ||
-    input.scheduleDirection !== 'none' ||
-    input.paymentChange !== ''
-  );
+/** Whether any price field has text. The hourly rate is prefilled, so it does not count. */
+export function hasPriceInput({ flatPrice, laborHours, materials }: WorkInput): boolean {
+  const materialTexts = materials.flatMap(({ name, qty, unit, unitCost }) => [
+    name,
+    qty,
+    unit,
+    unitCost,
+  ]);
+  return [flatPrice, laborHours, ...materialTexts].some(hasVisibleCharacter);
 }

@@ -1,19 +1,18 @@
-import type { NumberSchema } from 'yup';
-
-import { createMoneySchema, createNumberSchema } from '../../../common/forms/numberSchemas';
 import {
-  MAX_LABOR_HOURS,
-  MAX_MATERIAL_QUANTITY,
-  MAX_SCHEDULE_CHANGE_DAYS,
-  MAX_TAX_RATE_PCT,
-} from '../../../domain/limits';
+  createHoursSchema,
+  createMoneySchema,
+  createNumberSchema,
+  type OptionalNumberSchema,
+} from '../../../common/forms/numberSchemas';
+import { createTaxRateSchema } from '../../../common/tax/taxInput';
+import { MAX_MATERIAL_QUANTITY, MAX_SCHEDULE_CHANGE_DAYS } from '../../../domain/limits';
 import type { CurrencyCode } from '../../../domain/money/currency';
+import { PER_UNIT_PATTERN } from '../../../domain/money/currencyPattern';
 import { MAX_QUANTITY_DECIMALS } from '../../../domain/money/quantity';
-
-export type OptionalNumberSchema = NumberSchema<number | null>;
+import { translateMessage } from '../../../domain/text/appTranslation';
 
 export type ChangeOrderNumberSchemas = Record<
-  'hours' | 'money' | 'quantity' | 'taxRate' | 'days',
+  'flatPrice' | 'hours' | 'money' | 'quantity' | 'taxRate' | 'days',
   OptionalNumberSchema
 >;
 
@@ -22,23 +21,29 @@ export function createChangeOrderNumberSchemas(
   currencyCode: CurrencyCode,
   locale: string,
 ): ChangeOrderNumberSchemas {
-  const format = { locale, maxDecimalCount: MAX_QUANTITY_DECIMALS };
-  const hoursMessage = `Enter 0 to ${MAX_LABOR_HOURS} hours.`;
-  const taxRateMessage = `Enter a tax rate from 0 to ${MAX_TAX_RATE_PCT}%.`;
-  const daysMessage = `Enter 1 to ${MAX_SCHEDULE_CHANGE_DAYS} days.`;
+  const money = createMoneySchema(currencyCode, locale);
+  const formatDaysMessage = (): string =>
+    translateMessage('Enter 1 to {max} days.', { max: MAX_SCHEDULE_CHANGE_DAYS });
   return {
-    hours: createNumberSchema({ ...format, unitPattern: /(?:h|hrs?|hours?)\.?$/i })
-      .min(0, hoursMessage)
-      .max(MAX_LABOR_HOURS, hoursMessage),
-    money: createMoneySchema(currencyCode, locale),
-    quantity: createNumberSchema(format)
-      .moreThan(0, 'Enter a quantity above zero.')
-      .max(MAX_MATERIAL_QUANTITY, `Enter at most ${MAX_MATERIAL_QUANTITY}.`),
-    taxRate: createNumberSchema({ ...format, unitPattern: /%$/ })
-      .min(0, taxRateMessage)
-      .max(MAX_TAX_RATE_PCT, taxRateMessage),
-    days: createNumberSchema({ locale, maxDecimalCount: 0, unitPattern: /(?:d|days?)$/i })
-      .min(1, daysMessage)
-      .max(MAX_SCHEDULE_CHANGE_DAYS, daysMessage),
+    flatPrice: money.test(
+      'isNotPerUnit',
+      () => translateMessage('This is a rate. Enter the whole price, or use the fields below.'),
+      (_amountMinor, { originalValue }) => !PER_UNIT_PATTERN.test(String(originalValue).trim()),
+    ),
+    hours: createHoursSchema(locale),
+    money,
+    quantity: createNumberSchema({
+      locale,
+      maxDecimalCount: MAX_QUANTITY_DECIMALS,
+      unitPattern: /^[x×]|[x×]$/i,
+    })
+      .moreThan(0, () => translateMessage('Enter a quantity above zero.'))
+      .max(MAX_MATERIAL_QUANTITY, () =>
+        translateMessage('Enter at most {max}.', { max: MAX_MATERIAL_QUANTITY }),
+      ),
+    taxRate: createTaxRateSchema(locale),
+    days: createNumberSchema({ locale, maxDecimalCount: 0, unitPattern: /(?:d|days?|d[ií]as?)$/i })
+      .min(1, formatDaysMessage)
+      .max(MAX_SCHEDULE_CHANGE_DAYS, formatDaysMessage),
   };
 }

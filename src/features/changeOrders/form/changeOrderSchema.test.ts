@@ -1,14 +1,15 @@
 import { buildTerms } from '../../../../test/builders/buildChangeOrder';
 import { buildChangeOrderFormInput } from '../../../../test/builders/buildChangeOrderFormInput';
-import type { ChangeOrderTerms } from '../../../domain/changeOrder/changeOrderTerms';
+import type { ChangeOrderTerms, MaterialLine } from '../../../domain/changeOrder/changeOrderTerms';
 import {
   BLANK_MATERIAL_LINE,
   type ChangeOrderFormInput,
   convertChangeOrderToInput,
+  type MaterialLineInput,
 } from './changeOrderFormInput';
 import { convertOutputToTerms, createChangeOrderSchema } from './changeOrderSchema';
 
-const LINE = { name: 'Plywood', qty: '3', unitCostMinor: '12.50' };
+const LINE = { ...BLANK_MATERIAL_LINE, name: 'Plywood', qty: '3', unitCost: '12.50' };
 
 function parseTerms(overrides: Partial<ChangeOrderFormInput>) {
   const output = createChangeOrderSchema('USD', 'en-US').validateSync(
@@ -22,19 +23,41 @@ it.each<[Partial<ChangeOrderFormInput>, Partial<ChangeOrderTerms>]>([
   [{ laborHours: '2 hrs' }, { laborHours: 2 }],
   [{ laborHours: '1,5 Hours' }, { laborHours: 1.5 }],
   [
-    { laborHours: '', rateMinor: '' },
+    { laborHours: '', hourlyRate: '' },
     { laborHours: 0, rateMinor: 0 },
   ],
   [
-    { laborHours: '0', rateMinor: '' },
+    { laborHours: '0', hourlyRate: '' },
     { laborHours: 0, rateMinor: 0 },
   ],
-  [{ rateMinor: '$1,250.00' }, { rateMinor: 125_000 }],
+  [{ hourlyRate: '$1,250.00' }, { rateMinor: 125_000 }],
   [{ taxBase: 'all', taxRatePct: '8.875%' }, { tax: { base: 'all', ratePct: 8.875 } }],
+  [{ taxBase: 'all', taxRatePct: '6,625' }, { tax: { base: 'all', ratePct: 6.625 } }],
+  [{ flatPrice: '$350' }, { flatPriceMinor: 35_000 }],
   [{ scheduleDirection: 'later', scheduleDays: '3 days' }, { scheduleChangeDays: 3 }],
   [{ scheduleDirection: 'earlier', scheduleDays: '1 day' }, { scheduleChangeDays: -1 }],
 ])('parses %j as %j', (input, expectedTerms) => {
   expect(parseTerms(input)).toMatchObject(expectedTerms);
+});
+
+it('omits each optional term that has its default', () => {
+  expect(parseTerms({ flatPrice: '0' })).toStrictEqual(buildTerms());
+});
+
+it.each<[Partial<MaterialLineInput>, Partial<MaterialLine>]>([
+  [{ qty: '' }, { qty: 1 }],
+  [{ qty: '3x' }, { qty: 3 }],
+  [
+    { qty: '3/4', unit: ' sheet ' },
+    { qty: 0.75, unit: 'sheet' },
+  ],
+  [{ qty: '1 1/2 sq ft' }, { qty: 1.5, unit: 'sq ft' }],
+  [{ qty: '12m²' }, { qty: 12, unit: 'm²' }],
+  [{ isUntaxed: true }, { qty: 3, isUntaxed: true }],
+])('parses the material %j as %j', (lineInput, expectedFields) => {
+  expect(parseTerms({ materials: [{ ...LINE, ...lineInput }] }).materials).toStrictEqual([
+    { name: 'Plywood', unitCostMinor: 1250, ...expectedFields },
+  ]);
 });
 
 it('ignores a blank material line', () => {
@@ -54,13 +77,19 @@ it('ignores the hidden day count while the schedule is unchanged', () => {
 it.each<[string, Partial<ChangeOrderFormInput>]>([
   ['Describe the work.', { description: ' ' }],
   ['Use 2000 characters or fewer. This has 2001.', { description: 'x'.repeat(2001) }],
-  ['Enter the hourly rate.', { laborHours: '2', rateMinor: '' }],
+  ['Enter the hourly rate.', { laborHours: '2', hourlyRate: '' }],
   ['Enter 0 to 10000 hours.', { laborHours: '10001' }],
   ['This could mean 1250 or 1.25. Type the one you mean.', { laborHours: '1,250' }],
-  ['Use at most two decimals.', { rateMinor: '12.505' }],
+  ['Use at most two decimals.', { hourlyRate: '12.505' }],
   ['Name this material.', { materials: [{ ...LINE, name: '' }] }],
-  ['Enter the quantity.', { materials: [{ ...LINE, qty: '' }] }],
-  ['Enter the unit cost.', { materials: [{ ...LINE, unitCostMinor: '' }] }],
+  ['This is not a number.', { materials: [{ ...LINE, qty: '1O' }] }],
+  ['This is not a number.', { materials: [{ ...LINE, qty: '5k' }] }],
+  ['This is not a number.', { materials: [{ ...LINE, qty: '1e3' }] }],
+  ['This is not a number.', { materials: [{ ...LINE, qty: '3 rolls', unit: 'sheet' }] }],
+  ['What do the small digits mean?', { materials: [{ ...LINE, qty: '10² ft' }] }],
+  ['This is a rate.', { flatPrice: '$85/hr' }],
+  ['Type it like 1.5, 1:30 or 45 min.', { laborHours: '1:5' }],
+  ['Enter the unit cost.', { materials: [{ ...LINE, unitCost: '' }] }],
   ['Enter a quantity above zero.', { materials: [{ ...LINE, qty: '0' }] }],
   ['Enter at most 1000000.', { materials: [{ ...LINE, qty: '1000001' }] }],
   [
@@ -85,7 +114,12 @@ it.each([
 ] as const)('reads stored %s terms back unchanged in %s', (currencyCode, locale) => {
   const terms = buildTerms({
     kind: 'credit',
-    laborHours: 1.125,
+    flatPriceMinor: 35_000,
+    laborHours: 80 / 60,
+    materials: [
+      { name: 'Gravel', qty: 1.125, unit: 'ton', unitCostMinor: 4500 },
+      { name: 'Permit', qty: 1 / 3, unitCostMinor: 7500, isUntaxed: true },
+    ],
     tax: { base: 'materials', ratePct: 8.875 },
     scheduleChangeDays: -2,
     paymentChange: 'Deducted from the final payment',

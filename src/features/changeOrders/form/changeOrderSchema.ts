@@ -1,53 +1,38 @@
-import { array, object, type ObjectSchema, string, type TestConfig } from 'yup';
-
+import { compact } from 'es-toolkit';
+import { array, object, type ObjectSchema, string } from 'yup';
+import { requireWithChoice } from '../../../common/forms/numberSchemas';
 import { createTextSchema } from '../../../common/forms/textSchemas';
-import type { ChangeOrderTerms, MaterialLine } from '../../../domain/changeOrder/changeOrderTerms';
+import {
+  convertOutputToTax,
+  createTaxFieldSchemas,
+  type TaxOutput,
+} from '../../../common/tax/taxInput';
+import type { CostTerms } from '../../../domain/changeOrder/changeOrderCosts';
+import type { ChangeOrderTerms } from '../../../domain/changeOrder/changeOrderTerms';
 import { MAX_MATERIAL_LINE_COUNT, MAX_TEXT_LENGTHS } from '../../../domain/limits';
 import type { CurrencyCode } from '../../../domain/money/currency';
-import type { ChangeOrderFormInput, ScheduleDirection, TaxBase } from './changeOrderFormInput';
+import { translateMessage } from '../../../domain/text/appTranslation';
+import { defineMessage } from '../../../domain/text/translation';
+import type { ChangeOrderFormInput, ScheduleDirection } from './changeOrderFormInput';
+import { createChangeOrderNumberSchemas } from './changeOrderNumberSchemas';
 import {
-  createChangeOrderNumberSchemas,
-  type OptionalNumberSchema,
-} from './changeOrderNumberSchemas';
+  convertOutputToMaterial,
+  createMaterialLineSchema,
+  type MaterialLineOutput,
+} from './materialLineSchema';
 
-export const MATERIAL_LIMIT_MESSAGE = `A change order holds at most ${MAX_MATERIAL_LINE_COUNT} materials.`;
+type NumberFieldName = 'flatPrice' | 'laborHours' | 'hourlyRate' | 'taxRatePct' | 'scheduleDays';
 
-interface ParsedMaterialLine {
-  name: string;
-  qty: number | null;
-  unitCostMinor: number | null;
-}
-
-type NumberFieldName = 'laborHours' | 'rateMinor' | 'taxRatePct' | 'scheduleDays';
-
-/** The change order form with its numbers parsed. An empty or hidden number is null. */
+/** The form with its numbers parsed, and amounts in minor units. An empty or hidden number is null. */
 export type ChangeOrderFormOutput = Omit<ChangeOrderFormInput, NumberFieldName | 'materials'> &
-  Record<NumberFieldName, number | null> & { materials: ParsedMaterialLine[] };
+  Record<NumberFieldName, number | null> & { materials: MaterialLineOutput[] };
 
-function isBlank(value: unknown): boolean {
-  return value === '' || value === null;
-}
+export type PriceOutput = TaxOutput &
+  Pick<ChangeOrderFormOutput, 'kind' | 'flatPrice' | 'laborHours' | 'hourlyRate' | 'materials'>;
 
-/** Requires a field of a material line, unless the whole line is blank. */
-function createLineFieldTest(message: string): TestConfig {
-  return {
-    name: 'requiredInLine',
-    message,
-    test: (value, { parent }: { parent: ParsedMaterialLine }) =>
-      !isBlank(value) || [parent.name, parent.qty, parent.unitCostMinor].every(isBlank),
-  };
-}
-
-/** Requires a number, but ignores its hidden field while `choiceName` has the value "none". */
-function requireWithChoice(
-  numberSchema: OptionalNumberSchema,
-  choiceName: 'taxBase' | 'scheduleDirection',
-  message: string,
-): OptionalNumberSchema {
-  return numberSchema.when(choiceName, {
-    is: 'none',
-    then: (schema) => schema.transform(() => null),
-    otherwise: (schema) => schema.required(message),
+export function formatMaterialLimitMessage(): string {
+  return translateMessage('A change order holds at most {count} materials.', {
+    count: MAX_MATERIAL_LINE_COUNT,
   });
 }
 
@@ -55,53 +40,53 @@ export function createChangeOrderSchema(
   currencyCode: CurrencyCode,
   locale: string,
 ): ObjectSchema<ChangeOrderFormOutput> {
-  const { hours, money, quantity, taxRate, days } = createChangeOrderNumberSchemas(
-    currencyCode,
-    locale,
-  );
-  const materialLineSchema = object({
-    name: createTextSchema(MAX_TEXT_LENGTHS.materialName).test(
-      createLineFieldTest('Name this material.'),
-    ),
-    qty: quantity.test(createLineFieldTest('Enter the quantity.')),
-    unitCostMinor: money.test(createLineFieldTest('Enter the unit cost.')),
-  });
+  const numberSchemas = createChangeOrderNumberSchemas(currencyCode, locale);
+  const { flatPrice, hours, money, days } = numberSchemas;
   return object({
     id: string().required(),
     photoIds: array(string().required()).required(),
-    description: createTextSchema(MAX_TEXT_LENGTHS.description).required('Describe the work.'),
+    description: createTextSchema(MAX_TEXT_LENGTHS.description).required(() =>
+      translateMessage('Describe the work.'),
+    ),
     kind: string<ChangeOrderTerms['kind']>().required(),
+    flatPrice,
     laborHours: hours,
-    rateMinor: money.when('laborHours', {
+    hourlyRate: money.when('laborHours', {
       is: (laborHours: number | null) => laborHours !== null && laborHours > 0,
-      then: (schema) => schema.required('Enter the hourly rate.'),
+      then: (schema) => schema.required(() => translateMessage('Enter the hourly rate.')),
     }),
-    materials: array(materialLineSchema)
+    materials: array(createMaterialLineSchema(numberSchemas))
       .required()
-      .max(MAX_MATERIAL_LINE_COUNT, MATERIAL_LIMIT_MESSAGE),
-    taxBase: string<TaxBase>().required(),
-    taxRatePct: requireWithChoice(taxRate, 'taxBase', 'Enter the tax rate.'),
+      .max(MAX_MATERIAL_LINE_COUNT, formatMaterialLimitMessage),
+    ...createTaxFieldSchemas(locale),
     scheduleDirection: string<ScheduleDirection>().required(),
-    scheduleDays: requireWithChoice(days, 'scheduleDirection', 'Enter the number of days.'),
+    scheduleDays: requireWithChoice(
+      days,
+      'scheduleDirection',
+      defineMessage('Enter the number of days.'),
+    ),
     paymentChange: createTextSchema(MAX_TEXT_LENGTHS.paymentChange),
   });
 }
 
-function isLineFilled(line: ParsedMaterialLine): line is MaterialLine {
-  return line.qty !== null && line.unitCostMinor !== null;
+export function convertOutputToCostTerms(output: PriceOutput): CostTerms {
+  const flatPriceMinor = output.flatPrice ?? 0;
+  return {
+    kind: output.kind,
+    ...(flatPriceMinor > 0 && { flatPriceMinor }),
+    laborHours: output.laborHours ?? 0,
+    rateMinor: output.hourlyRate ?? 0,
+    materials: compact(output.materials.map(convertOutputToMaterial)),
+    tax: convertOutputToTax(output),
+  };
 }
 
 export function convertOutputToTerms(output: ChangeOrderFormOutput): ChangeOrderTerms {
-  const { taxBase, taxRatePct, scheduleDirection } = output;
   const scheduleDays = output.scheduleDays ?? 0;
   return {
     description: output.description,
-    kind: output.kind,
-    laborHours: output.laborHours ?? 0,
-    rateMinor: output.rateMinor ?? 0,
-    materials: output.materials.filter(isLineFilled),
-    tax: taxBase === 'none' ? null : { base: taxBase, ratePct: taxRatePct ?? 0 },
-    scheduleChangeDays: scheduleDirection === 'earlier' ? -scheduleDays : scheduleDays,
+    ...convertOutputToCostTerms(output),
+    scheduleChangeDays: output.scheduleDirection === 'earlier' ? -scheduleDays : scheduleDays,
     paymentChange: output.paymentChange,
   };
 }

@@ -1,50 +1,50 @@
 import { ValidationError } from 'yup';
-
 import type { ChangeOrderCosts, CostTerms } from '../../../domain/changeOrder/changeOrderCosts';
 import { calculateCostsWithinLimit } from '../../../domain/changeOrder/changeOrderLimits';
 import type { CurrencyCode } from '../../../domain/money/currency';
 import type { ChangeOrderFormInput } from './changeOrderFormInput';
 import {
-  createChangeOrderNumberSchemas,
   type ChangeOrderNumberSchemas,
-  type OptionalNumberSchema,
+  createChangeOrderNumberSchemas,
 } from './changeOrderNumberSchemas';
+import { convertOutputToCostTerms, type PriceOutput } from './changeOrderSchema';
+import { separateUnit } from './materialLineSchema';
 
 export type LiveCosts =
-  { status: 'valid'; costs: ChangeOrderCosts } | { status: 'invalidNumber' | 'tooLarge' };
+  | { status: 'valid'; terms: CostTerms; costs: ChangeOrderCosts }
+  | { status: 'invalidNumber' | 'tooLarge' };
 
-function parseField(schema: OptionalNumberSchema, text: string): number {
-  return schema.validateSync(text) ?? 0;
-}
-
-/** Throws a `ValidationError` for an invalid number. */
-function parseCostTerms(
-  { kind, laborHours, rateMinor, materials, taxBase, taxRatePct }: ChangeOrderFormInput,
-  { hours, money, quantity, taxRate }: ChangeOrderNumberSchemas,
-): CostTerms {
+/** Requires no field, and throws a `ValidationError` for an invalid number. */
+function parsePriceFields(
+  input: ChangeOrderFormInput,
+  { flatPrice, hours, money, quantity, taxRate }: ChangeOrderNumberSchemas,
+): PriceOutput {
   return {
-    kind,
-    laborHours: parseField(hours, laborHours),
-    rateMinor: parseField(money, rateMinor),
-    materials: materials.map(({ name, qty, unitCostMinor }) => ({
-      name,
-      qty: parseField(quantity, qty),
-      unitCostMinor: parseField(money, unitCostMinor),
+    kind: input.kind,
+    flatPrice: flatPrice.validateSync(input.flatPrice),
+    laborHours: hours.validateSync(input.laborHours),
+    hourlyRate: money.validateSync(input.hourlyRate),
+    materials: input.materials.map(separateUnit).map((line) => ({
+      ...line,
+      qty: quantity.validateSync(line.qty),
+      unitCost: money.validateSync(line.unitCost),
     })),
-    tax: taxBase === 'none' ? null : { base: taxBase, ratePct: parseField(taxRate, taxRatePct) },
+    taxBase: input.taxBase,
+    taxRatePct: input.taxBase === 'none' ? null : taxRate.validateSync(input.taxRatePct),
   };
 }
 
-/** Calculates the costs of a form that is still being typed. An empty number counts as zero. */
+/** Calculates the costs of a form that is still being typed. An empty amount counts as zero. */
 export function calculateLiveCosts(
   input: ChangeOrderFormInput,
   currencyCode: CurrencyCode,
   locale: string,
 ): LiveCosts {
   try {
-    const terms = parseCostTerms(input, createChangeOrderNumberSchemas(currencyCode, locale));
+    const schemas = createChangeOrderNumberSchemas(currencyCode, locale);
+    const terms = convertOutputToCostTerms(parsePriceFields(input, schemas));
     const costs = calculateCostsWithinLimit(terms, currencyCode);
-    return costs ? { status: 'valid', costs } : { status: 'tooLarge' };
+    return costs ? { status: 'valid', terms, costs } : { status: 'tooLarge' };
   } catch (error) {
     if (ValidationError.isError(error)) return { status: 'invalidNumber' };
     throw error;

@@ -1,21 +1,25 @@
 import { useEffect, useMemo } from 'react';
-import type { Control, UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 
 import { useSchemaForm } from '../../../common/forms/useSchemaForm';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
-import { useLocale } from '../../../ui/LocaleContext';
+import { useLocaleInfo } from '../../../common/locale/localeHooks';
 import type { ChangeOrderFormInput } from './changeOrderFormInput';
 import { type ChangeOrderFormOutput, createChangeOrderSchema } from './changeOrderSchema';
 
+export type ChangeOrderFormMethods = UseFormReturn<
+  ChangeOrderFormInput,
+  unknown,
+  ChangeOrderFormOutput
+>;
+
 export interface ChangeOrderFieldsProps {
-  control: Control<ChangeOrderFormInput, unknown, ChangeOrderFormOutput>;
+  form: ChangeOrderFormMethods;
 }
 
-export function useChangeOrderForm(
-  initialInput: ChangeOrderFormInput,
-): UseFormReturn<ChangeOrderFormInput, unknown, ChangeOrderFormOutput> {
+export function useChangeOrderForm(initialInput: ChangeOrderFormInput): ChangeOrderFormMethods {
   const { currency } = useJobRecord().job;
-  const locale = useLocale();
+  const { locale } = useLocaleInfo();
   const schema = useMemo(() => createChangeOrderSchema(currency, locale), [currency, locale]);
   const form = useSchemaForm(schema, initialInput);
   const { subscribe, trigger } = form;
@@ -26,8 +30,8 @@ export function useChangeOrderForm(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ isSubmitted, type }) => {
-          if (isSubmitted && type === 'change') void trigger();
+        callback: ({ isSubmitted }) => {
+          if (isSubmitted) void trigger();
         },
       }),
     [subscribe, trigger],
