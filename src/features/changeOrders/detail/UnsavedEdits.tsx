@@ -1,14 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useDraftPreview } from '../../../common/drafts/useDraftPreview';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { getChangeOrderUrl } from '../../../common/navigation/changeOrderUrls';
 import { useTranslator } from '../../../ui/LocaleContext';
 import { Notice } from '../../../ui/Notice';
 import { ChangeOrderDraftCard } from '../ChangeOrderDraftCard';
-import { getEditDraftId } from '../changeOrderDrafts';
-import type { ChangeOrderFormInput } from '../form/changeOrderFormInput';
+import { getEditDraftId, useChangeOrderDraftPreview } from '../changeOrderDrafts';
 import type { ChangeOrderProps } from '../withChangeOrder';
 
 /** The draft of edits to a pending change order, if it has one. */
@@ -16,7 +14,7 @@ export function UnsavedEdits({ changeOrder }: ChangeOrderProps): ReactNode {
   const t = useTranslator();
   const { job } = useJobRecord();
   const draftId = getEditDraftId(job.id, changeOrder.id);
-  const { values, hasReadFailed, reloadDraft } = useDraftPreview<ChangeOrderFormInput>(draftId);
+  const { values, hasReadFailed, reloadDraft } = useChangeOrderDraftPreview(draftId);
 
   if (hasReadFailed) {
     return <Notice tone="danger" message={t('Drafts could not be read. Tap Edit to retry.')} />;

@@ -1,21 +1,23 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useDraftPreview } from '../../../common/drafts/useDraftPreview';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { getNewChangeOrderUrl } from '../../../common/navigation/changeOrderUrls';
 import { useTranslator } from '../../../ui/LocaleContext';
 import { Notice } from '../../../ui/Notice';
 import { ChangeOrderDraftCard } from '../ChangeOrderDraftCard';
-import { getNewChangeOrderDraftId, hasUnsavedInput } from '../changeOrderDrafts';
-import type { ChangeOrderFormInput } from '../form/changeOrderFormInput';
+import {
+  getNewChangeOrderDraftId,
+  hasUnsavedInput,
+  useChangeOrderDraftPreview,
+} from '../changeOrderDrafts';
 
 /** The job's draft of a new change order, if it has one. */
 export function NewChangeOrderDraft(): ReactNode {
   const t = useTranslator();
   const record = useJobRecord();
   const draftId = getNewChangeOrderDraftId(record.job.id);
-  const { values, hasReadFailed, reloadDraft } = useDraftPreview<ChangeOrderFormInput>(draftId);
+  const { values, hasReadFailed, reloadDraft } = useChangeOrderDraftPreview(draftId);
 
   if (hasReadFailed) {
     return (
