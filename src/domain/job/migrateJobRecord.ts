@@ -3,6 +3,7 @@ import type { ChangeOrder } from '../changeOrder/changeOrder';
 import type { Photo } from '../photo/photo';
 import { assignPairNumbers } from '../photo/photoPair';
 import type { EnvReading } from '../reading/reading';
+import { replaceLoneSurrogates, replaceNestedLoneSurrogates } from '../text/typedText';
 import { initializeEditClocks } from './editClocks';
 import type { Job } from './job';
 import type { JobRecord } from './jobRecord';
@@ -28,7 +29,13 @@ interface Version1JobRecord extends Pick<
 export type StoredJobRecord = Version1JobRecord | JobRecord;
 
 function migratePhoto(photo: Version1Photo): Photo {
-  return { ...photo, markup: [], pairNumber: null, currentAfterId: null };
+  return {
+    ...photo,
+    caption: replaceLoneSurrogates(photo.caption),
+    markup: [],
+    pairNumber: null,
+    currentAfterId: null,
+  };
 }
 
 function migrateChangeOrder({ closure, ...changeOrder }: Version1ChangeOrder): ChangeOrder {
@@ -43,7 +50,9 @@ function migrateChangeOrder({ closure, ...changeOrder }: Version1ChangeOrder): C
     totalMinor: changeOrder.totalMinor,
     attachmentIds: [],
   };
-  return { ...changeOrder, cancellation, approvalNote };
+  const isSigned = changeOrder.signatureId !== null;
+  const terms = isSigned ? changeOrder.terms : replaceNestedLoneSurrogates(changeOrder.terms);
+  return { ...changeOrder, terms, cancellation, approvalNote };
 }
 
 /** Converts a record of any released version to the current shape. No sealed payload changes. */
@@ -51,8 +60,11 @@ export function migrateJobRecord(record: StoredJobRecord): JobRecord {
   if ('editClocks' in record) return record;
   return initializeEditClocks({
     ...record,
-    job: { ...record.job, clientLanguage: 'en', isArchived: false },
-    readings: record.readings.map((reading) => ({ ...reading, isInvalid: false })),
+    job: { ...replaceNestedLoneSurrogates(record.job), clientLanguage: 'en', isArchived: false },
+    readings: record.readings.map((reading) => ({
+      ...replaceNestedLoneSurrogates(reading),
+      isInvalid: false,
+    })),
     photos: assignPairNumbers(record.photos.map(migratePhoto)),
     changeOrders: record.changeOrders.map(migrateChangeOrder),
     attachments: [],

@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit';
 import type { Tax } from '../changeOrder/changeOrderTerms';
 import type { Language } from '../text/language';
+import { replaceNestedLoneSurrogates } from '../text/typedText';
 import type { Profile } from './profile';
 
 export interface Settings {
@@ -44,5 +45,8 @@ export function createSettings(profile: Profile): Settings {
 /** Converts the settings of any released version. Each missing field takes its default. */
 export function migrateSettings(storedSettings: Pick<Settings, 'profile'>): Settings {
   const defaults = createSettings(storedSettings.profile);
-  return pick({ ...defaults, ...storedSettings }, Object.keys(defaults) as (keyof Settings)[]);
+  return pick(
+    { ...defaults, ...replaceNestedLoneSurrogates(storedSettings) },
+    Object.keys(defaults) as (keyof Settings)[],
+  );
 }

@@ -1,3 +1,5 @@
+import { cloneDeepWith } from 'es-toolkit';
+
 /**
  * Converts the digits, dashes and spaces of other scripts and keyboards to ASCII, and removes the
  * invisible characters that pasted text carries.
@@ -19,5 +21,12 @@ export function hasVisibleCharacter(text: string): boolean {
 export function replaceLoneSurrogates(text: string): string {
   return text.replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g, (match) =>
     match.length === 2 ? match : '\uFFFD',
+  );
+}
+
+/** Copies `value` with `replaceLoneSurrogates` applied to every string in it. */
+export function replaceNestedLoneSurrogates<Value>(value: Value): Value {
+  return cloneDeepWith(value, (nestedValue) =>
+    typeof nestedValue === 'string' ? replaceLoneSurrogates(nestedValue) : undefined,
   );
 }
