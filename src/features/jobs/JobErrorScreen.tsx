@@ -29,7 +29,7 @@ export function JobErrorScreen({ jobId, error, onRetry }: JobErrorScreenProps): 
       <EmptyState
         icon={FileX}
         title={t('This job did not open')}
-        message={getUserMessage(error, t("The phone's storage could not be read."))}
+        message={getUserMessage(error, t('Try again.'))}
       />
       {error instanceof UnreadableJobError && (
         <>

@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { JOB_STATUS_LABELS } from '../../domain/job/job';
 import {
   ATTENTION_LABELS,
@@ -8,14 +8,18 @@ import {
   type JobFilter,
 } from '../../domain/job/jobSearch';
 import type { JobSummary } from '../../domain/job/jobSummary';
-import { defineMessage } from '../../domain/text/translation';
+import { defineMessage, type Message } from '../../domain/text/translation';
 import { ChoiceGroup, listOptions } from '../../ui/ChoiceGroup';
 import { useTranslator } from '../../ui/LocaleContext';
 import { SearchField } from '../../ui/SearchField';
-import { Column } from '../../ui/Stacks';
+import { spacing } from '../../ui/theme';
 
-const STATUS_LABELS = { all: defineMessage('[jobs] All'), ...JOB_STATUS_LABELS };
-const OTHER_CATEGORY_LABELS = { ...ATTENTION_LABELS, archived: defineMessage('Archived') };
+const CATEGORY_LABELS: Record<JobCategory, Message> = {
+  all: defineMessage('[jobs] All'),
+  ...ATTENTION_LABELS,
+  ...JOB_STATUS_LABELS,
+  archived: defineMessage('Archived'),
+};
 
 interface JobFilterControlsProps {
   summaries: readonly JobSummary[];
@@ -30,16 +34,17 @@ export function JobFilterControls({
   onChange,
 }: JobFilterControlsProps): ReactNode {
   const t = useTranslator();
-  const otherOptions = useMemo(
+  const options = useMemo(
     () =>
-      listOptions(OTHER_CATEGORY_LABELS, t).filter(
+      listOptions(CATEGORY_LABELS, t).filter(
         ({ value }) =>
+          value === 'all' ||
+          value in JOB_STATUS_LABELS ||
           value === filter.status ||
           summaries.some(createJobPredicate({ query: '', status: value })),
       ),
     [summaries, filter.status, t],
   );
-  const selectCategory = (status: JobCategory): void => onChange({ ...filter, status });
 
   return (
     <>
@@ -48,28 +53,26 @@ export function JobFilterControls({
         value={filter.query}
         onChangeText={(query) => onChange({ ...filter, query })}
       />
-      <Column gap="xs">
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.categories}
+      >
         <ChoiceGroup
-          accessibilityLabel={t('Status')}
-          options={listOptions(STATUS_LABELS, t)}
+          accessibilityLabel={t('Filter')}
+          options={options}
           value={filter.status}
-          onChange={selectCategory}
+          onChange={(status) => onChange({ ...filter, status })}
         />
-        {otherOptions.length > 0 && (
-          <ScrollView
-            horizontal
-            keyboardShouldPersistTaps="handled"
-            showsHorizontalScrollIndicator={false}
-          >
-            <ChoiceGroup
-              accessibilityLabel={t('More filters')}
-              options={otherOptions}
-              value={filter.status}
-              onChange={selectCategory}
-            />
-          </ScrollView>
-        )}
-      </Column>
+      </ScrollView>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The row runs to the screen's edges, where a cut-off option shows that it scrolls.
+  scroller: { marginHorizontal: -spacing.lg },
+  categories: { flexDirection: 'column', minWidth: '100%', paddingHorizontal: spacing.lg },
+});

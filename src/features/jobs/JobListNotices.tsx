@@ -25,7 +25,7 @@ export function JobListNotices(): ReactNode {
       {indexRepair.status === 'failed' && (
         <Notice
           tone="danger"
-          message={t("The phone's storage could not be read, so this list may be incomplete.")}
+          message={t('The list could not be checked against your jobs, so it may be incomplete.')}
         >
           <Button label={t('Try again')} onPress={() => void dispatch(launchApp())} />
         </Notice>
