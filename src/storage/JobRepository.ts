@@ -4,7 +4,7 @@ import { type JobRecord, listFilePaths } from '../domain/job/jobRecord';
 import { createJobSummary, type JobSummary } from '../domain/job/jobSummary';
 import { yieldToUi } from '../services/yieldToUi';
 import { type PlaintextFile, writeEncryptedFile } from './encryptedFiles';
-import { ignoreCleanupError } from './ignoreCleanupError';
+import { createCleanupErrorHandler } from './errorLog';
 import { cleanUpJob } from './jobCleanup';
 import { JobIndex } from './JobIndex';
 import { type JobRevision, RevisionStore } from './RevisionStore';
@@ -34,10 +34,12 @@ export interface RepairedIndex {
 export class JobRepository {
   private readonly revisionStore: RevisionStore;
   private readonly index: JobIndex;
+  private readonly logCleanupError: (error: unknown) => Promise<void>;
 
   constructor(private readonly context: StorageContext) {
     this.revisionStore = new RevisionStore(context);
     this.index = new JobIndex(context);
+    this.logCleanupError = createCleanupErrorHandler(context.services);
   }
 
   /** Loads the index, which can be stale until `repairIndex` has run. */
@@ -72,10 +74,10 @@ export class JobRepository {
       for await (const file of files) await writeEncryptedFile(this.context, file);
       await this.revisionStore.commitRevision(jobId, newRevision.revision);
     } catch (error) {
-      await this.cleanUpJob(jobId).catch(ignoreCleanupError);
+      await this.cleanUpJob(jobId).catch(this.logCleanupError);
       throw error;
     }
-    if (!isIndexDeferred) await this.finishSave(newRevision, base).catch(ignoreCleanupError);
+    if (!isIndexDeferred) await this.finishSave(newRevision, base).catch(this.logCleanupError);
     return { ...newRevision, isFallback: false };
   }
 
@@ -86,8 +88,8 @@ export class JobRepository {
     if (newestRevision !== undefined) {
       await this.revisionStore.moveRevisionToStaging(jobId, newestRevision);
     }
-    await this.cleanUpJob(jobId).catch(ignoreCleanupError);
-    await this.index.deleteSummaries([jobId]).catch(ignoreCleanupError);
+    await this.cleanUpJob(jobId).catch(this.logCleanupError);
+    await this.index.deleteSummaries([jobId]).catch(this.logCleanupError);
   }
 
   /** Deletes the corrupt revisions of a restored job, which would otherwise block its cleanup. */
@@ -118,14 +120,14 @@ export class JobRepository {
 
     const stagedIds = await this.revisionStore.listStagedJobIds();
     for (const jobId of [...stagedIds, ...staleIds.filter((id) => indexedRevisions.has(id))]) {
-      await this.cleanUpJob(jobId).catch(ignoreCleanupError);
+      await this.cleanUpJob(jobId).catch(this.logCleanupError);
     }
 
     const summaries = await this.readSummaries(staleIds, onProgress);
     const repairedIds = summaries.map(({ id }) => id);
-    await this.index.deleteSummaries(deletedIds).catch(ignoreCleanupError);
-    await this.index.saveSummaries(summaries).catch(ignoreCleanupError);
-    await this.index.deleteVersion1Index().catch(ignoreCleanupError);
+    await this.index.deleteSummaries(deletedIds).catch(this.logCleanupError);
+    await this.index.saveSummaries(summaries).catch(this.logCleanupError);
+    await this.index.deleteVersion1Index().catch(this.logCleanupError);
     return {
       summaries: this.index.listSummaries(),
       unreadableJobIds: difference(staleIds, repairedIds).filter((id) => !indexedRevisions.has(id)),

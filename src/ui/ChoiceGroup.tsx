@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { translateMessage } from '../domain/text/appTranslation';
 import type { Message, Translator } from '../domain/text/translation';
 import { Row } from './Stacks';
 import { Text } from './Text';
@@ -16,7 +15,7 @@ export interface Option<Value extends string> {
 /** Converts a map of labels by value to translated options, in the map's order. */
 export function listOptions<Value extends string>(
   labels: Record<Value, Message>,
-  t: Translator = translateMessage,
+  t: Translator,
 ): Option<Value>[] {
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: t(labels[value]) }));
 }

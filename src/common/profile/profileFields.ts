@@ -4,10 +4,10 @@ import { string } from 'yup';
 import { MAX_TEXT_LENGTHS } from '../../domain/limits';
 import { CURRENCY_CODES, type CurrencyCode } from '../../domain/money/currency';
 import currencyNames from '../../domain/money/currencyNames.json';
-import { TRADE_LABELS, TRADES } from '../../domain/profile/trade';
+import { TRADES } from '../../domain/profile/trade';
 import { translateMessage } from '../../domain/text/appTranslation';
 import { getLanguage } from '../../domain/text/language';
-import { listOptions, type Option } from '../../ui/ChoiceGroup';
+import type { Option } from '../../ui/ChoiceGroup';
 import { createTextSchema } from '../forms/textSchemas';
 
 const COMMON_CURRENCY_CODES: CurrencyCode[] = [
@@ -37,5 +37,3 @@ export const businessNameSchema = createTextSchema(MAX_TEXT_LENGTHS.name).requir
 );
 export const tradeSchema = string().oneOf(TRADES).required();
 export const currencySchema = string().oneOf(CURRENCY_CODES).required();
-
-export const TRADE_OPTIONS = listOptions(TRADE_LABELS);

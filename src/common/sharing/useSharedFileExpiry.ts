@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useServices } from '../../services/ServicesContext';
-import { ignoreCleanupError } from '../../storage/ignoreCleanupError';
+import { createCleanupErrorHandler } from '../../storage/errorLog';
 import { deleteExpiredSharedFiles } from '../../storage/sharedFiles';
 
 const CHECK_INTERVAL_MS = 60_000;
@@ -11,7 +11,7 @@ export function useSharedFileExpiry(): void {
   const services = useServices();
   useEffect(() => {
     const intervalId = setInterval(() => {
-      deleteExpiredSharedFiles(services).catch(ignoreCleanupError);
+      deleteExpiredSharedFiles(services).catch(createCleanupErrorHandler(services));
     }, CHECK_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, [services]);

@@ -1,3 +1,5 @@
+import { defineMessage, type Message } from '../text/translation';
+
 export type PaperSize = 'letter' | 'a4';
 
 export const PAPER_DIMENSIONS: Record<PaperSize, { widthPt: number; heightPt: number }> = {
@@ -15,4 +17,7 @@ export function getRegionPaperSize(regionCode: string | null): PaperSize {
   return regionCode === null || LETTER_REGION_CODES.includes(regionCode) ? 'letter' : 'a4';
 }
 
-export const PAPER_SIZE_LABELS: Record<PaperSize, string> = { letter: 'Letter', a4: 'A4' };
+export const PAPER_SIZE_LABELS: Record<PaperSize, Message> = {
+  letter: defineMessage('[paper size] Letter'),
+  a4: defineMessage('A4'),
+};
