@@ -29,7 +29,7 @@ async function openBackupScreen(destination: BackupDestination, elapsedDayCount 
   await job.store.dispatch(startBackupSet(await getBackupKey(), destination));
   services.clock.advanceTime(elapsedDayCount * DAY_MS);
   await renderApp({ services });
-  await pressButton('In no backup yet');
+  await pressButton(/^(In no backup yet|Time to back up)$/);
   return services;
 }
 

@@ -7,7 +7,7 @@ import {
   type JobOutcome,
   type RestoreReport,
 } from '../../domain/backup/restoreReport';
-import { defineMessage, type Message } from '../../domain/text/translation';
+import { defineMessage, type Message, type Translator } from '../../domain/text/translation';
 import { formatLocalTime } from '../../domain/time';
 import { useServices } from '../../services/ServicesContext';
 import { useAppSelector } from '../../store/hooks';
@@ -18,6 +18,7 @@ import { Header } from '../../ui/Header';
 import { useLocale, useTranslator } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import type { Tone } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { ReportList } from './ReportList';
 import { RestoreNotices } from './RestoreNotices';
@@ -43,19 +44,27 @@ function FinishButton(): ReactNode {
   );
 }
 
+function describeResult(report: RestoreReport, t: Translator): { title: string; tone: Tone } {
+  if (isRestoreIncomplete(report))
+    return { title: t('Not everything was restored'), tone: 'warning' };
+  // The missing parts may have been restored earlier, or may hold whole jobs.
+  return report.missingPartNumbers.length + report.otherPassphrasePartCount > 0
+    ? { title: t('Part of a backup was restored'), tone: 'info' }
+    : { title: t('Restore finished'), tone: 'success' };
+}
+
 function ResultNotice({ report }: { report: RestoreReport }): ReactNode {
   const t = useTranslator();
   const locale = useLocale();
   const { clock } = useServices();
   const { backupCreatedAtUtc: timeUtc } = report;
-  const isIncomplete = isRestoreIncomplete(report);
-  const title = isIncomplete ? t('Not everything was restored') : t('Restore finished');
+  const { title, tone } = describeResult(report, t);
   const time =
     timeUtc && formatLocalTime(timeUtc, clock.getUtcOffsetMinutes(Date.parse(timeUtc)), locale);
   useAnnouncement(title);
   return (
     <Notice
-      tone={isIncomplete ? 'warning' : 'success'}
+      tone={tone}
       title={title}
       message={
         time ? t('From a backup of {time}.', { time }) : t('The date of this backup is not known.')

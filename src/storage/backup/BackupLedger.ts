@@ -32,6 +32,8 @@ export interface ActiveSet {
  */
 export class BackupLedger {
   readonly coverageIndex: CoverageIndex;
+  /** Uncopied photo counts by summary. Every change to the ledger discards them. */
+  photoCountCache = new WeakMap<JobSummary, number>();
   private activeSet: ActiveSet | null = null;
   private presentPartIds = new Set<string>();
 
@@ -125,6 +127,7 @@ export class BackupLedger {
 
   private activateSet(activeSet: ActiveSet): void {
     this.activeSet = activeSet;
+    this.photoCountCache = new WeakMap();
     this.presentPartIds = new Set(listPresentParts(activeSet.backupSet).map(({ id }) => id));
   }
 
@@ -145,9 +148,10 @@ export class BackupLedger {
     return salt === this.backupSet?.salt ? copies : [];
   }
 
-  private writeCopies(jobId: string, copies: JobCopy[]): Promise<void> {
+  private async writeCopies(jobId: string, copies: JobCopy[]): Promise<void> {
     const text = serializeVersionedJson({ salt: this.backupSet?.salt, copies });
     const bytes = this.context.services.codecs.convertToBytes(text, 'utf8');
-    return writeEncryptedFile(this.context, { path: getLedgerPath(jobId), bytes });
+    await writeEncryptedFile(this.context, { path: getLedgerPath(jobId), bytes });
+    this.photoCountCache = new WeakMap();
   }
 }

@@ -9,7 +9,7 @@ import { BackupLedger } from './BackupLedger';
 import { hashDrafts } from './jobContent';
 
 /** Selects the jobs of which something is in no backup. It opens no record. */
-export async function filterPendingSummaries(
+async function filterPendingSummaries(
   services: Services,
   ledger: BackupLedger,
   summaries: readonly JobSummary[],
@@ -27,12 +27,21 @@ export async function filterPendingSummaries(
 async function countUncopiedPhotos(
   { jobs }: UnlockedStorage,
   ledger: BackupLedger,
-  { id, photoCount }: PendingJob,
+  summary: JobSummary,
 ): Promise<number> {
-  const storedJob = await jobs.readJob(id).catch(() => null);
-  if (!storedJob) return photoCount;
+  const { photoCountCache } = ledger;
+  const cachedCount = photoCountCache.get(summary);
+  if (cachedCount !== undefined) return cachedCount;
+  await yieldToUi();
+  const storedJob = await jobs.readJob(summary.id).catch(() => null);
+  if (!storedJob) return summary.photoCount;
   const originalPaths = storedJob.record.photos.map(({ filePath }) => filePath);
-  return listUncopiedPaths(originalPaths, await ledger.readPresentCopies(id)).length;
+  const uncopiedPaths = listUncopiedPaths(
+    originalPaths,
+    await ledger.readPresentCopies(summary.id),
+  );
+  photoCountCache.set(summary, uncopiedPaths.length);
+  return uncopiedPaths.length;
 }
 
 /** Opens only the jobs that are partly backed up, which are those edited since the last backup. */
@@ -50,14 +59,13 @@ export async function readBackupStatus(
         await readAllDrafts(storage),
       )
     : summaries;
-  const pendingJobs = pendingSummaries.map(({ id, updatedAtMs, photoCount }) => ({
-    id,
-    updatedAtMs,
-    photoCount,
-  }));
-  for (const job of pendingJobs.filter(({ id }) => ledger.hasCopies(id))) {
-    await yieldToUi();
-    job.photoCount = await countUncopiedPhotos(storage, ledger, job);
+  const pendingJobs: PendingJob[] = [];
+  for (const summary of pendingSummaries) {
+    const { id, updatedAtMs } = summary;
+    const photoCount = ledger.hasCopies(id)
+      ? await countUncopiedPhotos(storage, ledger, summary)
+      : summary.photoCount;
+    pendingJobs.push({ id, updatedAtMs, photoCount });
   }
   return { backupSet, pendingJobs };
 }
