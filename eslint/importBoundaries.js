@@ -32,6 +32,7 @@ const DEVICE_PACKAGES = [
   'expo-camera',
   'expo-file-system',
   'expo-haptics',
+  'expo-image-manipulator',
   'expo-image-picker',
   'expo-keep-awake',
   'expo-linking',
@@ -48,6 +49,7 @@ const DEVICE_PACKAGES = [
   'react-native-compressor',
   'react-native-quick-base64',
   'react-native-quick-crypto',
+  'react-native-share',
   'react-native-view-shot',
   'react-native-webview',
 ];

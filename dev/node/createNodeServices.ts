@@ -53,9 +53,12 @@ export function createNodeServices(rootDirectory: string): Services {
         return loadSkia();
       },
       captureView: createUnsupported('images.captureView'),
-      clearCaches: createUnsupported('images.clearCaches'),
+      clearCaches: () => Promise.resolve(),
     },
-    photoLibrary: { pickPhotos: createUnsupported('photoLibrary.pickPhotos'), convertToJpeg },
+    photoLibrary: {
+      pickPhotos: createUnsupported('photoLibrary.pickPhotos'),
+      convertToJpeg: (uri, options) => convertToJpeg(fileSystem, uri, options),
+    },
     printer: {
       async printPdf(html, paperSize) {
         // Imported on first use: loading Playwright needs WebAssembly, which `--jitless` disables.
@@ -68,6 +71,7 @@ export function createNodeServices(rootDirectory: string): Services {
       textComposer: createUnavailableComposer('textComposer'),
       emailComposer: createUnavailableComposer('emailComposer'),
       openShareSheet: createUnsupported('sharing.openShareSheet'),
+      shareImages: createUnsupported('sharing.shareImages'),
     },
     filePicker: {
       ...createDirectoryAccess(fileSystem),

@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { File } from 'expo-file-system';
 import { Image, type ImageRef } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
@@ -5,8 +6,11 @@ import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { CapturedImage } from '../services/camera';
 import type { PhotoLibrary } from '../services/photoLibrary';
+
+const IOS_DISMISSAL_DURATION_MS = 600;
 
 async function saveJpeg(image: ImageRef, quality: number): Promise<CapturedImage> {
   const context = ImageManipulator.manipulate(image);
@@ -29,6 +33,8 @@ export const photoLibrary: PhotoLibrary = {
       orderedSelection: true,
       selectionLimit: maxPhotoCount,
     });
+    // The iOS picker can resolve while it is still closing, and until then no modal can open.
+    if (Platform.OS === 'ios') await delay(IOS_DISMISSAL_DURATION_MS);
     return (assets ?? []).map(({ uri, fileName, exif }) => ({
       uri,
       fileName: fileName ?? new File(uri).name,

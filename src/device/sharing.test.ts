@@ -3,6 +3,7 @@ import { composeAsync, MailComposerStatus } from 'expo-mail-composer';
 import { shareAsync } from 'expo-sharing';
 import { sendSMSAsync } from 'expo-sms';
 import { Platform } from 'react-native';
+import Share from 'react-native-share';
 
 import type { Message } from '../services/sharing';
 import { sharing } from './sharing';
@@ -10,6 +11,7 @@ import { sharing } from './sharing';
 jest.mock('expo-mail-composer');
 jest.mock('expo-sharing');
 jest.mock('expo-sms');
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 const FILE_URI = 'file:///cache/shared/Certificate.pdf';
 const CONTENT_URI = 'content://app.provider/shared/Certificate.pdf';
@@ -86,4 +88,13 @@ it('opens the share sheet with the file URI and MIME type', async () => {
   await sharing.openShareSheet(ATTACHMENT);
 
   expect(shareAsync).toHaveBeenCalledWith(FILE_URI, { mimeType: 'application/pdf' });
+});
+
+it('shares several images in one sheet that resolves on cancel', async () => {
+  const openSheet = jest.spyOn(Share, 'open');
+  const urls = ['file:///cache/shared/1.jpg', 'file:///cache/shared/2.jpg'];
+
+  await sharing.shareImages(urls.map((uri) => ({ ...ATTACHMENT, uri })));
+
+  expect(openSheet.mock.calls).toEqual([[{ urls, type: 'image/jpeg', failOnCancel: false }]]);
 });

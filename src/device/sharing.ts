@@ -3,6 +3,7 @@ import * as MailComposer from 'expo-mail-composer';
 import { shareAsync } from 'expo-sharing';
 import * as Sms from 'expo-sms';
 import { Platform } from 'react-native';
+import Share from 'react-native-share';
 
 import type { Composer, ComposeResult, Sharing } from '../services/sharing';
 
@@ -50,4 +51,9 @@ export const sharing: Sharing = {
   textComposer,
   emailComposer,
   openShareSheet: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
+  // expo-sharing takes only one file.
+  async shareImages(attachments) {
+    const urls = attachments.map(({ uri }) => uri);
+    await Share.open({ urls, type: 'image/jpeg', failOnCancel: false });
+  },
 };

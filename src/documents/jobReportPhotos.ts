@@ -23,8 +23,8 @@ function createTitledPhoto(title: string, photo: Photo): TitledPhoto {
   return { title, photo: createPhotoSnapshot(photo) };
 }
 
-function listPairPhotos({ before, after, earlierAfters }: PhotoPair, index: number): TitledPhoto[] {
-  const pairName = `Pair ${index + 1}`;
+function listPairPhotos({ numberText, before, after, earlierAfters }: PhotoPair): TitledPhoto[] {
+  const pairName = `Pair ${numberText}`;
   return compact([
     createTitledPhoto(after ? `${pairName}: Before` : `${pairName}: Before only`, before),
     after && createTitledPhoto(`${pairName}: After`, after),
@@ -65,7 +65,7 @@ function renderRow(photos: TitledPhoto[], maxHeightPx: number, options: Document
 /** Renders every Before and After photo of `record`. Each pair starts a row. */
 export function renderPairSection(record: JobRecord, options: DocumentOptions): SafeHtml | null {
   const rows = listPhotoPairs(record.photos)
-    .flatMap((pair, index) => chunk(listPairPhotos(pair, index), PHOTOS_PER_ROW))
+    .flatMap((pair) => chunk(listPairPhotos(pair), PHOTOS_PER_ROW))
     .map((row, index) =>
       renderRow(row, index === 0 ? MAX_FIRST_PHOTO_HEIGHT_PX : MAX_PHOTO_HEIGHT_PX, options),
     );

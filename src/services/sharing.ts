@@ -29,4 +29,6 @@ export interface Sharing {
   emailComposer: Composer;
   /** Resolves when the sheet closes, whether or not anything was shared. */
   openShareSheet: (attachment: Attachment) => Promise<void>;
+  /** Like `openShareSheet`, for one or more JPEG files in one sheet. */
+  shareImages: (attachments: readonly Attachment[]) => Promise<void>;
 }

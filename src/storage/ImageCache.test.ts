@@ -11,14 +11,15 @@ it.each([
   'reads $expectedReadCount times for two images of $byteCount bytes and one repeat',
   async ({ byteCount, expectedReadCount }) => {
     const services = createFakeServices();
-    const storage = getUnlockedStorage(await setUpStore(services));
+    const store = await setUpStore(services);
+    const storage = getUnlockedStorage(store);
     await writeEncryptedFile(storage, { path: 'first', bytes: new Uint8Array(byteCount) });
     await writeEncryptedFile(storage, { path: 'second', bytes: new Uint8Array(byteCount) });
     const readFileSpy = jest.spyOn(services.fileSystem, 'readFile');
 
-    await storage.imageCache.loadUri('first');
-    await storage.imageCache.loadUri('second');
-    await storage.imageCache.loadUri('first');
+    await store.dispatch(loadImageUri('first'));
+    await store.dispatch(loadImageUri('second'));
+    await store.dispatch(loadImageUri('first'));
 
     expect(readFileSpy).toHaveBeenCalledTimes(expectedReadCount);
   },

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
+import type { Bytes } from '../domain/bytes';
 import { createJpegDataUri } from '../services/dataUri';
-import { readEncryptedFile } from './encryptedFiles';
 import type { StorageContext } from './StorageContext';
 
 /** About 400 thumbnails, or 20 full-screen photos. */
@@ -16,11 +16,11 @@ export class ImageCache {
 
   constructor(private readonly context: StorageContext) {}
 
-  async loadUri(path: string): Promise<string> {
+  /** Calls `readJpeg` only when `path` is not cached. */
+  async loadUri(path: string, readJpeg: () => Promise<Bytes>): Promise<string> {
     const cachedUri = this.dataUris.get(path);
     if (cachedUri) return cachedUri;
-    const jpegBytes = await readEncryptedFile(this.context, path);
-    const dataUri = createJpegDataUri(this.context.services.codecs, jpegBytes);
+    const dataUri = createJpegDataUri(this.context.services.codecs, await readJpeg());
     this.dataUris.set(path, dataUri);
     return dataUri;
   }

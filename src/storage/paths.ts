@@ -14,6 +14,11 @@ export function getFilePath(jobId: string, fileId: string): string {
   return `${getJobFilesPath(jobId)}/${fileId}`;
 }
 
+/** Returns the `jobId` of a path from `getFilePath`. */
+export function getFileJobId(filePath: string): string {
+  return filePath.split('/')[1] ?? '';
+}
+
 export function getRecordPath(jobId: string, revision: number): string {
   return `${RECORDS_DIRECTORY}/${jobId}.${revision}`;
 }

@@ -39,6 +39,5 @@ export async function deleteStoredData(services: Services): Promise<void> {
   await deleteEncryptedData(services);
   await deleteTemporaryFiles(services);
   await deleteAllSharedFiles(services);
-  await services.images.clearCaches();
   await deleteStoredKeys(services);
 }

@@ -36,4 +36,6 @@ export async function runWithTemporaryFile<Result>(
 export async function deleteTemporaryFiles(services: Services): Promise<void> {
   await services.fileSystem.deleteDirectory(getWorkDirectoryUri(services));
   await services.fileSystem.deleteNativeTemporaryFiles();
+  // An interrupted import can leave a photo in the image library's disk cache.
+  await services.images.clearCaches();
 }

@@ -6,6 +6,7 @@ import type { ResizeOptions } from '../services/images';
 import type { PickedPhoto } from '../services/photoLibrary';
 import type { Services } from '../services/Services';
 import { CancelledError, reportProgress, type TaskMonitor } from '../services/TaskMonitor';
+import { logError } from '../storage/errorLog';
 import { assertFreeSpace } from '../storage/freeSpace';
 import { deleteTemporaryFile } from '../storage/temporaryFiles';
 import type { AppThunk } from './createAppStore';
@@ -79,6 +80,7 @@ export function importPhotos(
         result.photoIds.push(await dispatch(importPhoto(target, pickedPhoto)));
       } catch (error) {
         if (error instanceof CancelledError) continue;
+        logError(services, 'action', error);
         const reason = getUserMessage(error, translateMessage('This photo could not be saved.'));
         result.failures.push({ fileName: pickedPhoto.fileName, reason });
       } finally {

@@ -10,8 +10,8 @@ import { deleteTemporaryFile, runWithTemporaryFile } from '../storage/temporaryF
 import type { AppThunk } from './createAppStore';
 import { updateJobRecord } from './jobRecordThunks';
 
-const DISPLAY_COPY_OPTIONS: ResizeOptions = { maxSidePx: 2048, quality: 0.8 };
-const THUMBNAIL_OPTIONS: ResizeOptions = { maxSidePx: 560, quality: 0.7 };
+export const DISPLAY_COPY_OPTIONS: ResizeOptions = { maxSidePx: 2048, quality: 0.8 };
+export const THUMBNAIL_OPTIONS: ResizeOptions = { maxSidePx: 560, quality: 0.7 };
 
 /** Where a new photo belongs. */
 export interface PhotoTarget extends Pick<PhotoStamp, 'jobId' | 'kind' | 'pairId'> {

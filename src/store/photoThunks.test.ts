@@ -1,9 +1,10 @@
+import { buildTextShape } from '../../test/builders/buildMarkup';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
-import { saveFirstJob } from '../../test/scenarios/JobScenario';
+import { JobScenario, saveFirstJob } from '../../test/scenarios/JobScenario';
 import { getById } from '../domain/job/jobRecord';
 import { listPhotoPairs } from '../domain/photo/photoPair';
 import { cancelChangeOrder } from '../features/changeOrders/changeOrderThunks';
-import { checkPhotoSeal, deletePhoto, saveCaption } from './photoThunks';
+import { checkPhotoSeal, deletePhoto, saveCaption, saveMarkup } from './photoThunks';
 
 async function saveJobWithPhoto() {
   const services = createFakeServices();
@@ -74,7 +75,7 @@ describe('deletePhoto', () => {
     await job.store.dispatch(cancelChangeOrder(job.id, changeOrder.id, 'voided', 'Not needed'));
 
     await expect(job.store.dispatch(deletePhoto(job.id, photo.id))).rejects.toMatchObject({
-      userMessage: 'The client signed change order 1 with this photo, so it stays on record.',
+      userMessage: 'The client signed or received change order 1, so its photos stay on record.',
     });
   });
 
@@ -84,7 +85,7 @@ describe('deletePhoto', () => {
     await job.issueCertificate();
 
     await expect(job.store.dispatch(deletePhoto(job.id, pair[kind].id))).rejects.toMatchObject({
-      userMessage: 'This photo is on version 1 of the signed certificate, so it stays on record.',
+      userMessage: 'The photos on version 1 of the signed certificate stay on record.',
     });
   });
 
@@ -93,7 +94,7 @@ describe('deletePhoto', () => {
     const { before } = await job.addPhotoPair();
 
     await expect(job.store.dispatch(deletePhoto(job.id, before.id))).rejects.toMatchObject({
-      userMessage: 'An After photo needs its Before. Delete every After photo of this pair first.',
+      userMessage: 'An After photo needs its Before. Delete every After photo of the pair first.',
     });
   });
 
@@ -115,5 +116,37 @@ describe('deletePhoto', () => {
     await job.store.dispatch(deletePhoto(job.id, reshoot.id));
 
     expect(listPhotoPairs((await job.loadRecord()).photos)).toMatchObject([{ after }]);
+  });
+});
+
+describe('saveMarkup', () => {
+  async function listSignedPhotos(job: JobScenario) {
+    const { signedContents } = await job.loadRecord();
+    return Object.values(signedContents)
+      .filter((content) => content.type === 'changeOrder')
+      .flatMap(({ photos }) => photos);
+  }
+
+  it('leaves signed content with the markup that the signer saw', async () => {
+    const { job, photo } = await saveJobWithPhoto();
+    await job.store.dispatch(saveMarkup(job.id, photo.id, [buildTextShape('Signed')]));
+    await job.addChangeOrder({}, [photo.id]);
+    await job.signPendingChangeOrders();
+
+    await job.store.dispatch(saveMarkup(job.id, photo.id, [buildTextShape('Later')]));
+
+    expect(await listSignedPhotos(job)).toMatchObject([{ markup: [{ text: 'Signed' }] }]);
+  });
+
+  it('omits cleared markup from signed content', async () => {
+    const { job, photo } = await saveJobWithPhoto();
+    await job.store.dispatch(saveMarkup(job.id, photo.id, []));
+    await job.addChangeOrder({}, [photo.id]);
+
+    await job.signPendingChangeOrders();
+
+    expect((await listSignedPhotos(job)).map(Object.keys)).toEqual([
+      ['stamp', 'sealHash', 'caption'],
+    ]);
   });
 });

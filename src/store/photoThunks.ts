@@ -1,6 +1,6 @@
 import type { Markup } from '../domain/photo/markup';
 import type { Photo } from '../domain/photo/photo';
-import { removePhoto } from '../domain/photo/photoDeletion';
+import { removePhotos } from '../domain/photo/photoDeletion';
 import { editPhoto, setCurrentAfter } from '../domain/photo/photoEdits';
 import { readCheckedOriginal, type SealStatus } from '../storage/photoOriginal';
 import type { AppThunk } from './createAppStore';
@@ -32,9 +32,13 @@ export function saveCurrentAfter(jobId: string, afterPhotoId: string): AppThunk 
   };
 }
 
-/** Deletes a photo and its files. Rejects when signed content or an After photo depends on it. */
-export function deletePhoto(jobId: string, photoId: string): AppThunk {
+/** Deletes photos and their files, or none when signed content or an After photo depends on one. */
+export function deletePhotos(jobId: string, photoIds: readonly string[]): AppThunk {
   return async (dispatch) => {
-    await dispatch(updateJobRecord(jobId, (record) => removePhoto(record, photoId)));
+    await dispatch(updateJobRecord(jobId, (record) => removePhotos(record, photoIds)));
   };
+}
+
+export function deletePhoto(jobId: string, photoId: string): AppThunk {
+  return deletePhotos(jobId, [photoId]);
 }

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useFocusEffect, useIsFocused } from 'expo-router';
+import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from './theme';
@@ -33,10 +33,24 @@ export function List<Item>({
   // FlashList measures at each render, and gets zero sizes while its screen has `display: none`.
   // A render on focus measures the rows again before they are drawn.
   const isFocused = useIsFocused();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const scrollOffsetRef = useRef(0);
+
+  // Those zero sizes also scroll the list to its top.
+  useFocusEffect(
+    useCallback(() => {
+      const offset = scrollOffsetRef.current;
+      if (offset > 0) listRef.current?.scrollToOffset({ offset, animated: false });
+    }, []),
+  );
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
+      onScroll={({ nativeEvent }) => {
+        if (isFocused) scrollOffsetRef.current = nativeEvent.contentOffset.y;
+      }}
       extraData={isFocused}
       keyExtractor={getKey}
       getItemType={getItemType}

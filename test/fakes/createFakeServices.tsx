@@ -83,6 +83,7 @@ export function createFakeServices() {
       textComposer: createFakeComposer(),
       emailComposer: createFakeComposer(),
       openShareSheet: createMock<Sharing['openShareSheet']>(() => Promise.resolve()),
+      shareImages: createMock<Sharing['shareImages']>(() => Promise.resolve()),
     },
     filePicker: createFakeFilePicker(fileSystem),
     DatePicker,

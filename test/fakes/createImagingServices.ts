@@ -1,5 +1,6 @@
 import { TextDecoder } from 'node:util';
 
+import { convertToJpeg } from '../../dev/node/convertToJpeg';
 import { loadSkia } from '../../dev/node/loadSkia';
 import { resizeJpegBytes } from '../../dev/node/resizeJpeg';
 import { createFakeServices, type FakeServices } from './createFakeServices';
@@ -12,6 +13,9 @@ export function createImagingServices(): FakeServices {
   services.images.loadSkia.mockImplementation(loadSkia);
   services.images.resizeJpeg.mockImplementation(async (uri, options) =>
     resizeJpegBytes(await services.fileSystem.readFile(uri), options),
+  );
+  services.photoLibrary.convertToJpeg.mockImplementation((uri, options) =>
+    convertToJpeg(services.fileSystem, uri, options),
   );
   return services;
 }

@@ -13,4 +13,7 @@ export const sharing: Sharing = {
   textComposer: downloadComposer,
   emailComposer: downloadComposer,
   openShareSheet: downloadAttachment,
+  async shareImages(attachments) {
+    for (const attachment of attachments) await downloadAttachment(attachment);
+  },
 };

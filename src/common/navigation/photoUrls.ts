@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 import type { Photo } from '../../domain/photo/photo';
 import type { PhotoPair } from '../../domain/photo/photoPair';
 
-export function getPhotoUrl({ id, stamp }: Photo, subpath?: 'caption'): Href {
+export function getPhotoUrl({ id, stamp }: Photo, subpath?: 'caption' | 'markup'): Href {
   const pathname = '/jobs/[jobId]/photos/[photoId]';
   return {
     pathname: subpath ? `${pathname}/${subpath}` : pathname,
@@ -18,4 +18,8 @@ export function getPairUrl(
     pathname: `/jobs/[jobId]/pairs/[pairId]/${subpath}`,
     params: { jobId: before.stamp.jobId, pairId: id },
   };
+}
+
+export function getSharePhotosUrl(jobId: string, photoIds: readonly string[]): Href {
+  return { pathname: '/jobs/[jobId]/share-photos', params: { jobId, ids: photoIds.join(',') } };
 }

@@ -1,4 +1,4 @@
-import { chunk, xor } from 'es-toolkit';
+import { xor } from 'es-toolkit';
 import Images from 'lucide-react-native/icons/images';
 import { type ReactNode, useState } from 'react';
 
@@ -11,7 +11,8 @@ import { List } from '../../ui/List';
 import { useTranslator } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { GRID_COLUMN_COUNT, PhotoGridRow } from './PhotoGridRow';
+import { listGridRows } from './gridRows';
+import { PhotoGridRow } from './PhotoGridRow';
 import { PhotoTile } from './PhotoTile';
 
 interface JobPhotoPickerProps {
@@ -75,9 +76,9 @@ export function JobPhotoPicker({
         }
       >
         <List
-          items={chunk(photos, GRID_COLUMN_COUNT)}
-          getKey={(rowPhotos) => rowPhotos.map(({ id }) => id).join()}
-          renderItem={(rowPhotos) => <PhotoGridRow photos={rowPhotos} renderTile={renderTile} />}
+          items={listGridRows(photos)}
+          getKey={({ key }) => key}
+          renderItem={(row) => <PhotoGridRow photos={row.photos} renderTile={renderTile} />}
           gap="sm"
           emptyState={
             <EmptyState

@@ -2,8 +2,7 @@ import { range } from 'es-toolkit';
 import { Fragment, type ReactNode } from 'react';
 import type { Photo } from '../../domain/photo/photo';
 import { Column, Row } from '../../ui/Stacks';
-
-export const GRID_COLUMN_COUNT = 3;
+import { GRID_COLUMN_COUNT } from './gridRows';
 
 interface PhotoGridRowProps {
   /** At most `GRID_COLUMN_COUNT`. */

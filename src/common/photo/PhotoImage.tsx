@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Photo } from '../../domain/photo/photo';
@@ -23,7 +23,7 @@ interface PhotoImageProps extends Pick<
 }
 
 /** How every screen shows a photo: with its markup, and labeled when it was imported. */
-export function PhotoImage({
+export const PhotoImage = memo(function PhotoImage({
   photo,
   size,
   contentFit = 'cover',
@@ -58,7 +58,7 @@ export function PhotoImage({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },

@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.xs / 2,
     backgroundColor: colors.surfaceDark,
   },
   left: { left: 0 },

@@ -9,7 +9,7 @@ import { formatPhotoTime } from '../../domain/photo/photoText';
 import { Icon } from '../../ui/Icon';
 import { useLocale, useTranslator } from '../../ui/LocaleContext';
 import { Text } from '../../ui/Text';
-import { borderWidths, colors, radii, spacing } from '../../ui/theme';
+import { borderWidths, colors, radii } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { PhotoImage } from './PhotoImage';
 import { PhotoTag } from './PhotoTag';
@@ -20,7 +20,6 @@ interface PhotoTileProps {
   tag?: string;
   /** Shown below the photo. */
   title?: string;
-  aspectRatio?: number;
   /** Makes the tile a checkbox. */
   isSelected?: boolean;
   onPress: () => void;
@@ -32,7 +31,6 @@ export function PhotoTile({
   photo,
   tag,
   title,
-  aspectRatio = 1,
   isSelected,
   ...pressHandlers
 }: PhotoTileProps): ReactNode {
@@ -49,7 +47,7 @@ export function PhotoTile({
       style={styles.tile}
       {...pressHandlers}
     >
-      <View style={[styles.frame, { aspectRatio }]}>
+      <View style={styles.frame}>
         <PhotoImage
           photo={photo}
           size="thumbnail"
@@ -75,13 +73,17 @@ export function PhotoTile({
 
 const styles = StyleSheet.create({
   tile: { flex: 1, alignSelf: 'flex-start' },
-  frame: { overflow: 'hidden', borderRadius: radii.sm, backgroundColor: colors.surfaceMuted },
+  frame: {
+    aspectRatio: 1,
+    overflow: 'hidden',
+    borderRadius: radii.sm,
+    backgroundColor: colors.surfaceMuted,
+  },
   selectedOutline: { borderWidth: borderWidths.accent, borderColor: colors.primary },
   checkbox: {
     position: 'absolute',
+    top: 0,
     right: 0,
-    bottom: 0,
-    padding: spacing.xs,
     backgroundColor: colors.surface,
   },
   selectedCheckbox: { backgroundColor: colors.primary },

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '../../ui/Icon';
+import { useTranslator } from '../../ui/LocaleContext';
 import { colors } from '../../ui/theme';
 import { UncachedImage, type UncachedImageProps } from '../../ui/UncachedImage';
 import { useImageUri } from './useImageUri';
@@ -14,8 +15,9 @@ interface StoredImageProps extends Omit<UncachedImageProps, 'uri' | 'style'> {
   style: StyleProp<ViewStyle>;
 }
 
-/** Decrypts and shows a stored JPEG, or a marker when it is unreadable. */
+/** Decrypts and shows a stored JPEG, or a marker when it is unreadable. A photo uses `PhotoImage`. */
 export function StoredImage({ path, style, ...imageProps }: StoredImageProps): ReactNode {
+  const t = useTranslator();
   const image = useImageUri(path);
   return (
     <View style={[styles.frame, style]}>
@@ -26,7 +28,7 @@ export function StoredImage({ path, style, ...imageProps }: StoredImageProps): R
         <View
           accessible
           role="img"
-          accessibilityLabel="Photo could not be read"
+          accessibilityLabel={t('Photo could not be read')}
           style={styles.unreadable}
         >
           <Icon icon={ImageOff} color="danger" />

@@ -26,8 +26,11 @@ function renderLabel({
   </g>`;
 }
 
-/** Renders `markup` as an SVG that fits its box as `object-fit: contain` fits the photo. */
-export function renderMarkupSvg(markup: Markup, imageSize: ImageSize): SafeHtml {
+/**
+ * Renders `markup` as an SVG that fits its box as `object-fit: contain` fits the photo. With
+ * `photoUrl`, the SVG also shows the photo.
+ */
+export function renderMarkupSvg(markup: Markup, imageSize: ImageSize, photoUrl?: string): SafeHtml {
   const { width, height, strokes, labels } = calculateMarkupGeometry(markup, imageSize);
   const paths = strokes.map(
     (stroke) =>
@@ -39,6 +42,7 @@ export function renderMarkupSvg(markup: Markup, imageSize: ImageSize): SafeHtml 
     viewBox="0 0 ${width} ${height}"
     font-family="Helvetica, Arial, sans-serif"
   >
+    ${photoUrl && html`<image href="${photoUrl}" width="${width}" height="${height}" />`}
     <g fill="none" stroke-linecap="round" stroke-linejoin="round">${paths}</g>
     ${labels.map(renderLabel)}
   </svg>`;

@@ -1,49 +1,115 @@
-import { without } from 'es-toolkit';
-
+import { difference, union } from 'es-toolkit';
 import { listWorkPhotos } from '../certificate/certificatePhotos';
 import { UserFacingError } from '../errors';
-import { getById, type JobRecord } from '../job/jobRecord';
+import type { JobRecord } from '../job/jobRecord';
+import { translateMessage } from '../text/appTranslation';
 import type { Photo, PhotoSnapshot } from './photo';
-import { isPairComplete, listPhotoPairs } from './photoPair';
+import { listPhotoPairs } from './photoPair';
 
-/** Returns the on-screen reason why `photo` cannot be deleted, or null when it can. */
-export function findDeletionRestriction(record: JobRecord, photo: Photo): string | null {
-  const isSamePhoto = ({ stamp }: PhotoSnapshot): boolean => stamp.photoId === photo.id;
-
-  const certificateContent = record.certificates
-    .map(({ payload }) => payload.content)
-    .find((content) => listWorkPhotos(content).some(isSamePhoto));
-  if (certificateContent) {
-    return `This photo is on version ${certificateContent.version} of the signed certificate, so it stays on record.`;
+/** Maps the id of each photo in signed or sent content to the on-screen reason why it stays. */
+function collectSignedPhotoReasons({
+  signedContents,
+  certificates,
+}: JobRecord): Map<string, string> {
+  const reasons = new Map<string, string>();
+  function addReason(snapshots: readonly PhotoSnapshot[], reason: string): void {
+    for (const { stamp } of snapshots) reasons.set(stamp.photoId, reason);
   }
 
-  const signedChangeOrder = Object.values(record.signedContents)
-    .filter((content) => content.type === 'changeOrder')
-    .find(({ photos }) => photos.some(isSamePhoto));
-  if (signedChangeOrder) {
-    return `The client signed change order ${signedChangeOrder.number} with this photo, so it stays on record.`;
+  for (const content of Object.values(signedContents)) {
+    if (content.type !== 'changeOrder') continue;
+    addReason(
+      content.photos,
+      translateMessage(
+        'The client signed or received change order {number}, so its photos stay on record.',
+        { number: content.number },
+      ),
+    );
   }
-
-  const pair = listPhotoPairs(record.photos).find(({ before }) => before.id === photo.id);
-  if (pair && isPairComplete(pair)) {
-    return 'An After photo needs its Before. Delete every After photo of this pair first.';
+  for (const { payload } of certificates) {
+    addReason(
+      listWorkPhotos(payload.content),
+      translateMessage(
+        'The photos on version {version} of the signed certificate stay on record.',
+        {
+          version: payload.content.version,
+        },
+      ),
+    );
   }
-  return null;
+  return reasons;
 }
 
-/** Removes a photo from the job and from its change orders. Throws when deletion is restricted. */
-export function removePhoto(record: JobRecord, photoId: string): JobRecord {
-  const photo = getById(record.photos, photoId);
-  const restriction = findDeletionRestriction(record, photo);
-  if (restriction !== null) {
-    throw new UserFacingError(`Photo ${photoId} is still referenced`, { userMessage: restriction });
+/** Maps each of `photoIds` that cannot be deleted together with the others to the on-screen reason. */
+function findDeletionRestrictions(
+  record: JobRecord,
+  photoIds: readonly string[],
+): Map<string, string> {
+  const selectedIds = new Set(photoIds);
+  const restrictions = new Map(
+    [...collectSignedPhotoReasons(record)].filter(([id]) => selectedIds.has(id)),
+  );
+  const isKept = ({ id }: Photo): boolean => !selectedIds.has(id) || restrictions.has(id);
+  for (const { before, after, earlierAfters } of listPhotoPairs(record.photos)) {
+    if (after && !isKept(before) && [after, ...earlierAfters].some(isKept)) {
+      restrictions.set(
+        before.id,
+        translateMessage(
+          'An After photo needs its Before. Delete every After photo of the pair first.',
+        ),
+      );
+    }
   }
+  return restrictions;
+}
+
+/** Lists the earlier After photos of each pair whose Before and current After are in `photoIds`. */
+function listDependentAfterIds(photos: readonly Photo[], photoIds: readonly string[]): string[] {
+  const selectedIds = new Set(photoIds);
+  return listPhotoPairs(photos)
+    .filter(({ before, after }) => after && selectedIds.has(before.id) && selectedIds.has(after.id))
+    .flatMap(({ earlierAfters }) => earlierAfters.map(({ id }) => id));
+}
+
+interface DeletionPlan {
+  deletableIds: string[];
+  /** How many of `deletableIds` were not selected. */
+  earlierAfterCount: number;
+  /** The reason for each selected photo that stays, by its id. */
+  restrictions: Map<string, string>;
+}
+
+/** Deleting both photos of a pair also deletes its earlier After photos, which the grid hides. */
+export function planDeletion(record: JobRecord, selectedIds: readonly string[]): DeletionPlan {
+  const candidateIds = union(selectedIds, listDependentAfterIds(record.photos, selectedIds));
+  const restrictions = findDeletionRestrictions(record, candidateIds);
+  const unrestrictedIds = selectedIds.filter((id) => !restrictions.has(id));
+  const deletableIds = union(
+    unrestrictedIds,
+    listDependentAfterIds(record.photos, unrestrictedIds),
+  );
+  for (const id of difference(candidateIds, selectedIds)) restrictions.delete(id);
+  return {
+    deletableIds,
+    earlierAfterCount: deletableIds.length - unrestrictedIds.length,
+    restrictions,
+  };
+}
+
+/** Removes photos from the job and from its change orders. Throws when any of them is restricted. */
+export function removePhotos(record: JobRecord, photoIds: readonly string[]): JobRecord {
+  const [restriction] = findDeletionRestrictions(record, photoIds);
+  if (restriction) {
+    const [photoId, userMessage] = restriction;
+    throw new UserFacingError(`Photo ${photoId} is still referenced`, { userMessage });
+  }
+  const removedIds = new Set(photoIds);
   return {
     ...record,
-    photos: without(record.photos, photo),
+    photos: record.photos.filter(({ id }) => !removedIds.has(id)),
     changeOrders: record.changeOrders.map((changeOrder) => ({
       ...changeOrder,
-      photoIds: without(changeOrder.photoIds, photoId),
+      photoIds: changeOrder.photoIds.filter((id) => !removedIds.has(id)),
     })),
   };
 }

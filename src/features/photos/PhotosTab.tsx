@@ -1,41 +1,88 @@
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
-import type { ReactNode } from 'react';
+import Hammer from 'lucide-react-native/icons/hammer';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { useJobRecord } from '../../common/job/JobRecordContext';
 import { getCaptureUrl } from '../../common/navigation/captureUrls';
-import { isPairComplete, listPhotoPairs } from '../../domain/photo/photoPair';
-import { Button } from '../../ui/Button';
+import { getNewChangeOrderUrl } from '../../common/navigation/changeOrderUrls';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/Stacks';
-import { JobPhotoList } from './list/JobPhotoList';
+import { ToolButton } from '../../ui/ToolButton';
+import { PhotoList } from './list/PhotoList';
+import {
+  countPhotosByFilter,
+  listPhotoRows,
+  listRowPhotos,
+  type PhotoFilter,
+} from './list/photoRows';
+import { PhotoToolbar } from './list/PhotoToolbar';
+import { SelectionActions } from './list/SelectionActions';
+import { usePhotoSelection } from './list/usePhotoSelection';
+
+function AddActions({ isBeforePrimary }: { isBeforePrimary: boolean }): ReactNode {
+  const t = useTranslator();
+  const { job } = useJobRecord();
+  return (
+    <Row gap="xs" canWrap>
+      <ToolButton
+        icon={TriangleAlert}
+        label={t('+ UNEXPECTED')}
+        onPress={() => router.navigate(getNewChangeOrderUrl(job.id))}
+      />
+      <ToolButton
+        icon={Hammer}
+        label={t('Add Progress')}
+        onPress={() => router.navigate(getCaptureUrl(job.id, 'progress'))}
+      />
+      <ToolButton
+        variant={isBeforePrimary ? 'primary' : 'secondary'}
+        icon={Camera}
+        label={t('Add Before')}
+        onPress={() => router.navigate(getCaptureUrl(job.id, 'before'))}
+      />
+    </Row>
+  );
+}
 
 export function PhotosTab(): ReactNode {
-  const { job, photos } = useJobRecord();
-  const arePairsComplete = listPhotoPairs(photos).every(isPairComplete);
-  // A new key returns the list to its top, where a new pair or photo count appears.
-  const listKey = photos.findLast(({ stamp }) => stamp.kind !== 'after')?.id;
+  const { photos } = useJobRecord();
+  const selection = usePhotoSelection();
+  const { selectedIds, selectPhotos, endSelection } = selection;
+  const [filter, setFilter] = useState<PhotoFilter>('all');
+  const photoCounts = useMemo(() => countPhotosByFilter(photos), [photos]);
+  const rows = useMemo(() => listPhotoRows(photos, filter), [photos, filter]);
+  if (filter !== 'all' && photoCounts[filter] === 0) setFilter('all');
   return (
     <Screen
       isScrollable={false}
       footer={
-        <Row canWrap>
-          <Button
-            label="Add Progress"
-            canGrow
-            onPress={() => router.navigate(getCaptureUrl(job.id, 'progress'))}
-          />
-          <Button
-            variant={arePairsComplete ? 'primary' : 'secondary'}
-            icon={Camera}
-            label="Add Before"
-            canGrow
-            onPress={() => router.navigate(getCaptureUrl(job.id, 'before'))}
-          />
-        </Row>
+        selectedIds ? (
+          <SelectionActions photoIds={[...selectedIds]} onEndSelection={endSelection} />
+        ) : (
+          <AddActions isBeforePrimary={photoCounts.missingAfter === 0} />
+        )
       }
     >
-      <JobPhotoList key={listKey} photos={photos} />
+      {photos.length > 0 && (
+        <PhotoToolbar
+          filter={filter}
+          photoCounts={photoCounts}
+          isSelecting={selectedIds !== null}
+          onChangeFilter={setFilter}
+          onStartSelection={() => selectPhotos([])}
+          onSelectAll={() => selectPhotos(listRowPhotos(rows).map(({ id }) => id))}
+        />
+      )}
+      {/* A new key scrolls to the top, which only a change of filter may do. */}
+      <PhotoList
+        key={filter}
+        rows={rows}
+        missingAfterCount={photoCounts.missingAfter}
+        selection={selection}
+      />
     </Screen>
   );
 }

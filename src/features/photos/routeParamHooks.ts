@@ -1,11 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
 
 import { useJobRecord } from '../../common/job/JobRecordContext';
 import type { Photo } from '../../domain/photo/photo';
 import {
   type CompletePhotoPair,
+  findPhotoPair,
   isPairComplete,
-  listPhotoPairs,
 } from '../../domain/photo/photoPair';
 
 /** Returns the photo that the route's `photoId` names, if the job has it. */
@@ -18,5 +19,6 @@ export function useRoutePhoto(): Photo | undefined {
 export function useRoutePair(): CompletePhotoPair | undefined {
   const { pairId } = useLocalSearchParams<{ pairId: string }>();
   const { photos } = useJobRecord();
-  return listPhotoPairs(photos.filter(({ stamp }) => stamp.pairId === pairId)).find(isPairComplete);
+  const pair = useMemo(() => findPhotoPair(photos, pairId), [photos, pairId]);
+  return pair && isPairComplete(pair) ? pair : undefined;
 }

@@ -2,7 +2,7 @@ import type { Bytes } from '../../../domain/bytes';
 import { defineMessage } from '../../../domain/text/translation';
 import { withGraphics } from '../../../imaging/graphics/Graphics';
 import type { Services } from '../../../services/Services';
-import { runWithTemporaryFile } from '../../../storage/temporaryFiles';
+import { deleteTemporaryFile, runWithTemporaryFile } from '../../../storage/temporaryFiles';
 import { assertEqual, type ContractCheck } from './ContractCheck';
 
 /** 64×32 stored pixels with EXIF orientation 6. Upright, it is red above blue. */
@@ -41,6 +41,19 @@ async function checkResizing(services: Services): Promise<void> {
   await assertRedAboveBlue(services, resizedBytes);
 }
 
+async function checkImporting(services: Services): Promise<void> {
+  const bytes = services.codecs.convertToBytes(SIDEWAYS_JPEG_BASE64, 'base64');
+  const image = await runWithTemporaryFile(services, { bytes, extension: 'jpg' }, (uri) =>
+    services.photoLibrary.convertToJpeg(uri, { maxSidePx: 32, quality: 0.8 }),
+  );
+  const jpegBytes = await services.fileSystem
+    .readFile(image.uri)
+    .finally(() => deleteTemporaryFile(services, image.uri));
+  assertEqual('The reported size', [image.widthPx, image.heightPx], [16, 32]);
+  assertEqual('The stored size', readStoredJpegSize(jpegBytes), [16, 32]);
+  await assertRedAboveBlue(services, jpegBytes);
+}
+
 async function checkDrawing(services: Services): Promise<void> {
   const jpegBytes = await withGraphics(services.images, (graphics) => {
     const bitmap = graphics.decodeBitmap(
@@ -65,5 +78,6 @@ async function checkPrinting({ printer, codecs }: Services): Promise<void> {
 export const RENDERING_CHECKS = {
   drawing: { label: defineMessage('Drawing on photos'), runCheck: checkDrawing },
   resizing: { label: defineMessage('Resizing photos'), runCheck: checkResizing },
+  importing: { label: defineMessage('Importing photos'), runCheck: checkImporting },
   printing: { label: defineMessage('Making PDFs'), runCheck: checkPrinting },
 } satisfies Record<string, ContractCheck>;

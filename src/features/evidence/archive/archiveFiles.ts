@@ -7,6 +7,7 @@ import type { StorageContext } from '../../../storage/StorageContext';
 import { formatChangeOrdersCsv } from './changeOrdersCsv';
 import { formatDeliveriesCsv } from './deliveriesCsv';
 import type { FileFault } from './FileFault';
+import { listMarkupFiles } from './markupFiles';
 import { formatPhotosCsv, formatReadingsCsv } from './measurementCsvs';
 import { type ArchiveSubject, formatReadme } from './readmeText';
 import { generateSealedFiles } from './sealedFiles';
@@ -38,6 +39,7 @@ async function* generateListedFiles(
     if (bytes) yield { path, bytes };
     else faults.push({ path, reason: 'unreadable' });
   }
+  for (const { path, text } of listMarkupFiles(record)) yield createTextFile(context, path, text);
   yield createTextFile(context, 'photos.csv', formatPhotosCsv(record));
   yield createTextFile(context, 'readings.csv', formatReadingsCsv(record));
   yield createTextFile(context, 'change-orders.csv', formatChangeOrdersCsv(record));

@@ -17,7 +17,7 @@ function formatOrdinal(index: number): string {
 
 /** Without an extension: "photos/0001-before". `index` is the photo's in its record. */
 export function getPhotoBasePath({ stamp }: Photo, index: number): string {
-  return `photos/${formatOrdinal(index)}-${stamp.kind}`;
+  return `photos/${formatOrdinal(index)}-${stamp.kind}${stamp.importedFile ? '-imported' : ''}`;
 }
 
 /** Without an extension: "attachments/0001-signed-page". `index` is the attachment's in its record. */

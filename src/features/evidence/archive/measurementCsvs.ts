@@ -20,11 +20,15 @@ function roundMeasurement(value: number | null | undefined): number | null {
 export function formatPhotosCsv({ photos, readings }: JobRecord): string {
   const t = getTranslator(ARCHIVE_LOCALE);
   const invalidReadingIds = collectInvalidReadingIds(readings);
-  const pairNumbers = new Map(listPhotoPairs(photos).map(({ id, numberText }) => [id, numberText]));
+  // A spreadsheet would read a bare "3-2" as a date.
+  const pairNames = new Map(
+    listPhotoPairs(photos).map(({ id, numberText }) => [id, `Pair ${numberText}`]),
+  );
   return formatCsv(photos, {
     File: (photo, index) => `${getPhotoBasePath(photo, index)}.jpg`,
     Kind: ({ stamp }) => t(PHOTO_KIND_LABELS[stamp.kind]),
-    Pair: ({ stamp }) => stamp.pairId && pairNumbers.get(stamp.pairId),
+    Pair: ({ stamp }) => stamp.pairId && pairNames.get(stamp.pairId),
+    Source: ({ stamp }) => (stamp.importedFile ? 'Imported' : 'Camera'),
     'Caption (not sealed)': ({ caption }) => caption,
     'Taken (UTC)': ({ stamp }) => (stamp.importedFile ? null : stamp.capturedAtUtc),
     'Imported (UTC)': ({ stamp }) => stamp.importedFile && stamp.capturedAtUtc,
@@ -40,6 +44,9 @@ export function formatPhotosCsv({ photos, readings }: JobRecord): string {
       stamp.reading && roundDown(stamp.reading.marginC, DECIMAL_COUNT),
     'Reading entered in error': ({ stamp }) =>
       stamp.reading && invalidReadingIds.has(stamp.reading.id),
+    'File time (unverified)': ({ stamp }) => stamp.importedFile?.localTime,
+    'File latitude (unverified)': ({ stamp }) => stamp.importedFile?.lat,
+    'File longitude (unverified)': ({ stamp }) => stamp.importedFile?.lng,
     'Seal hash': ({ seal }) => seal.sealHash,
     'Key fingerprint': ({ stamp }) => stamp.keyFingerprint,
   });

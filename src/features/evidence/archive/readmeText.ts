@@ -18,7 +18,8 @@ const CONTENTS_TEXT = `
 - photos/ has the original photos (.jpg), each with its stamp of time,
   position, heading and reading (.json) and its seal (.sig). A stamp with
   "importedFile" is of a photo from the phone's library: its time is that of the
-  import, and "importedFile" holds what the file itself claimed.
+  import, and "importedFile" holds what the file itself claimed. A photo's
+  current markup (.svg) opens in a web browser, and is not sealed.
 - records/ has the signatures and certificates (.json), each with its seal
   (.sig). A signature holds a name, the drawn strokes, a time and a consent.
   With "method":"saved" the contractor applied stored strokes. With
@@ -49,6 +50,9 @@ const NOT_SHOWN_TEXT = `
   that the client received at the time.
 - That times and positions are true. They are the phone's own report, and the
   holder of a key can seal new content at any time. Readings were typed in.
+- When or where a photo with "imported" in its name was taken, or that it was
+  not edited before. It came from the phone's library, and was converted to
+  JPEG and sealed at the time in its stamp.
 - Who drew a signature, or that a photo shows the site named here.
 - That the client signed a returned page, or that it shows the content that its
   record lists. The contractor attached it. Read it and compare.

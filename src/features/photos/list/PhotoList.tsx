@@ -1,52 +1,82 @@
-import { range } from 'es-toolkit';
-import type { ReactElement, ReactNode } from 'react';
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import type { ReactNode } from 'react';
 
-import type { Photo } from '../../../domain/photo/photo';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { getShootAftersUrl } from '../../../common/navigation/captureUrls';
+import { PhotoGridRow } from '../../../common/photo/PhotoGridRow';
+import { PHOTO_KIND_LABELS } from '../../../domain/photo/photo';
+import { Button } from '../../../ui/Button';
 import { List } from '../../../ui/List';
+import { useTranslator } from '../../../ui/LocaleContext';
 import { Section } from '../../../ui/Section';
-import { Column, Row } from '../../../ui/Stacks';
-import { PairCard } from './PairCard';
-import { GRID_COLUMN_COUNT, type PhotoRow } from './photoRows';
-import { PhotoTile } from './PhotoTile';
+import { Row } from '../../../ui/Stacks';
+import { Text } from '../../../ui/Text';
+import { FirstPhotoGuide } from './FirstPhotoGuide';
+import { PairRow } from './PairRow';
+import type { PhotoRow } from './photoRows';
+import { SelectablePhotoTile } from './SelectablePhotoTile';
+import type { PhotoSelection } from './usePhotoSelection';
 
-function GridRow({ photos }: { photos: readonly Photo[] }): ReactNode {
+interface PhotoListProps {
+  rows: readonly PhotoRow[];
+  missingAfterCount: number;
+  selection: PhotoSelection;
+}
+
+function ShootAftersBar({ count, isDisabled }: { count: number; isDisabled: boolean }): ReactNode {
+  const t = useTranslator();
+  const { job } = useJobRecord();
   return (
-    <Row>
-      {range(GRID_COLUMN_COUNT).map((index) => {
-        const photo = photos[index];
-        return photo ? <PhotoTile key={index} photo={photo} /> : <Column key={index} isFlexible />;
-      })}
+    <Row canWrap isJustified>
+      <Text variant="bodyStrong">
+        {t('{count, plural, one {# After missing} other {# Afters missing}}', { count })}
+      </Text>
+      <Button
+        variant="primary"
+        icon={Camera}
+        label={t('Shoot Afters')}
+        isDisabled={isDisabled}
+        onPress={() => router.navigate(getShootAftersUrl(job.id))}
+      />
     </Row>
   );
 }
 
-function renderRow(row: PhotoRow): ReactNode {
-  switch (row.type) {
-    case 'heading':
-      return <Section title={row.title} />;
-    case 'pair':
-      return (
-        <PairCard pair={row.pair} pairNumber={row.pairNumber} isNextToShoot={row.isNextToShoot} />
-      );
-    case 'grid':
-      return <GridRow photos={row.photos} />;
+export function PhotoList({ rows, missingAfterCount, selection }: PhotoListProps): ReactNode {
+  const t = useTranslator();
+
+  function renderRow(row: PhotoRow): ReactNode {
+    switch (row.type) {
+      case 'heading':
+        return <Section title={t(PHOTO_KIND_LABELS[row.kind])} />;
+      case 'pair':
+        return (
+          <PairRow pair={row.pair} selection={selection} isOnlyOpenPair={missingAfterCount === 1} />
+        );
+      case 'grid':
+        return (
+          <PhotoGridRow
+            photos={row.photos}
+            renderTile={(photo) => <SelectablePhotoTile photo={photo} selection={selection} />}
+          />
+        );
+    }
   }
-}
 
-interface PhotoListProps {
-  rows: readonly PhotoRow[];
-  header?: ReactNode;
-  emptyState: ReactElement;
-}
-
-export function PhotoList({ rows, ...listProps }: PhotoListProps): ReactNode {
   return (
     <List
       items={rows}
       getKey={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={renderRow}
-      {...listProps}
+      gap="xs"
+      header={
+        missingAfterCount > 1 && (
+          <ShootAftersBar count={missingAfterCount} isDisabled={selection.selectedIds !== null} />
+        )
+      }
+      emptyState={<FirstPhotoGuide />}
     />
   );
 }

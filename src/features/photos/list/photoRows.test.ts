@@ -1,33 +1,55 @@
 import { buildPhoto } from '../../../../test/builders/buildPhoto';
-import { listPhotoRows } from './photoRows';
+import { countPhotosByFilter, listPhotoRows, sortForViewing } from './photoRows';
 
-it('lists the newest pair first and numbers pairs from the oldest', () => {
-  const photos = ['older', 'newer'].map((pairId) => buildPhoto({ kind: 'before', pairId }));
+const PHOTOS = [
+  buildPhoto({ photoId: 'unexpected', kind: 'unexpected' }),
+  buildPhoto({ photoId: 'before-a', kind: 'before', pairId: 'a' }),
+  buildPhoto({ photoId: 'before-b', kind: 'before', pairId: 'b' }),
+  buildPhoto({ photoId: 'progress', kind: 'progress' }),
+  buildPhoto({ photoId: 'earlier-a', kind: 'after', pairId: 'a' }),
+  buildPhoto({ photoId: 'after-a', kind: 'after', pairId: 'a' }),
+];
 
-  expect(listPhotoRows(photos)).toMatchObject([
-    { pair: { id: 'newer' }, pairNumber: 2 },
-    { pair: { id: 'older' }, pairNumber: 1 },
+it('lists the pairs in shooting order, then a section for each other kind', () => {
+  expect(listPhotoRows(PHOTOS, 'all')).toMatchObject([
+    { pair: { id: 'a' } },
+    { pair: { id: 'b' } },
+    { type: 'heading', kind: 'progress' },
+    { photos: [{ id: 'progress' }] },
+    { type: 'heading', kind: 'unexpected' },
+    { photos: [{ id: 'unexpected' }] },
   ]);
 });
 
-it('lists other photos in rows of three, newest first', () => {
+it('lists one kind in rows of three, in shooting order', () => {
   const photos = ['1', '2', '3', '4'].map((photoId) => buildPhoto({ kind: 'progress', photoId }));
 
-  expect(listPhotoRows(photos)).toMatchObject([
-    { title: 'Progress (4)' },
-    { photos: [{ id: '4' }, { id: '3' }, { id: '2' }] },
-    { photos: [{ id: '1' }] },
+  expect(listPhotoRows(photos, 'progress')).toMatchObject([
+    { photos: [{ id: '1' }, { id: '2' }, { id: '3' }] },
+    { photos: [{ id: '4' }] },
   ]);
 });
 
-it('gives unexpected photos their own section', () => {
-  const unexpectedPhoto = buildPhoto({ kind: 'unexpected' });
-  const progressPhoto = buildPhoto({ kind: 'progress' });
+it('lists only open pairs under the missingAfter filter', () => {
+  expect(listPhotoRows(PHOTOS, 'missingAfter')).toMatchObject([{ pair: { id: 'b' } }]);
+});
 
-  expect(listPhotoRows([unexpectedPhoto, progressPhoto])).toMatchObject([
-    { title: 'Progress (1)' },
-    { photos: [progressPhoto] },
-    { title: 'Unexpected (1)' },
-    { photos: [unexpectedPhoto] },
+it('counts the photos of each filter', () => {
+  expect(countPhotosByFilter(PHOTOS)).toEqual({
+    all: 6,
+    missingAfter: 1,
+    progress: 1,
+    unexpected: 1,
+  });
+});
+
+it('sorts every After photo next to its Before for the viewer', () => {
+  expect(sortForViewing(PHOTOS).map(({ id }) => id)).toEqual([
+    'before-a',
+    'earlier-a',
+    'after-a',
+    'before-b',
+    'progress',
+    'unexpected',
   ]);
 });

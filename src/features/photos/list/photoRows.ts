@@ -1,57 +1,69 @@
-import { chunk } from 'es-toolkit';
+import { compact, groupBy } from 'es-toolkit';
+import { listGridRows } from '../../../common/photo/gridRows';
+import type { Photo, PhotoKind } from '../../../domain/photo/photo';
+import { isPairComplete, listPhotoPairs, type PhotoPair } from '../../../domain/photo/photoPair';
 
-import { type Photo, PHOTO_KIND_LABELS } from '../../../domain/photo/photo';
-import { listPhotoPairs, type PhotoPair } from '../../../domain/photo/photoPair';
-
-export const GRID_COLUMN_COUNT = 3;
 const GRID_KINDS = ['progress', 'unexpected'] as const;
 
-export type GridKind = (typeof GRID_KINDS)[number];
+export const PHOTO_FILTERS = ['all', 'missingAfter', ...GRID_KINDS] as const;
 
-interface GridSection {
-  kind: GridKind;
-  title: string;
-  photos: Photo[];
-}
+export type PhotoFilter = (typeof PHOTO_FILTERS)[number];
 
 export type PhotoRow = { key: string } & (
-  | { type: 'heading'; title: string }
-  | { type: 'pair'; pair: PhotoPair; pairNumber: number; isNextToShoot: boolean }
+  | { type: 'heading'; kind: PhotoKind }
+  | { type: 'pair'; pair: PhotoPair }
   | { type: 'grid'; photos: Photo[] }
 );
 
-/** Groups the photos that belong to no pair by kind, leaving out a kind with none. */
-export function listGridSections(photos: readonly Photo[]): GridSection[] {
-  return GRID_KINDS.flatMap((kind) => {
-    const kindPhotos = photos.filter(({ stamp }) => stamp.kind === kind);
-    if (kindPhotos.length === 0) return [];
-    return { kind, title: `${PHOTO_KIND_LABELS[kind]} (${kindPhotos.length})`, photos: kindPhotos };
+function filterByKind(photos: readonly Photo[], kind: PhotoKind): Photo[] {
+  return photos.filter(({ stamp }) => stamp.kind === kind);
+}
+
+function listOpenPairs(photos: readonly Photo[]): PhotoPair[] {
+  return listPhotoPairs(photos).filter((pair) => !isPairComplete(pair));
+}
+
+function listPairRows(pairs: readonly PhotoPair[]): PhotoRow[] {
+  return pairs.map((pair) => ({ type: 'pair', key: pair.id, pair }));
+}
+
+function listKindRows(photos: readonly Photo[], kind: PhotoKind): PhotoRow[] {
+  return listGridRows(filterByKind(photos, kind)).map((row) => ({ type: 'grid', ...row }));
+}
+
+/** Lists the rows of the Photos tab: the pairs, then a grid for each other kind, in shooting order. */
+export function listPhotoRows(photos: readonly Photo[], filter: PhotoFilter): PhotoRow[] {
+  if (filter === 'missingAfter') return listPairRows(listOpenPairs(photos));
+  if (filter !== 'all') return listKindRows(photos, filter);
+  const sectionRows = GRID_KINDS.flatMap((kind): PhotoRow[] => {
+    const rows = listKindRows(photos, kind);
+    return rows.length === 0 ? [] : [{ type: 'heading', key: kind, kind }, ...rows];
+  });
+  return [...listPairRows(listPhotoPairs(photos)), ...sectionRows];
+}
+
+/** Lists the photos that `rows` show. */
+export function listRowPhotos(rows: readonly PhotoRow[]): Photo[] {
+  return rows.flatMap((row) => {
+    if (row.type === 'pair') return compact([row.pair.before, row.pair.after]);
+    return row.type === 'grid' ? row.photos : [];
   });
 }
 
-/** Splits `photos` into grid rows, newest first. */
-export function listGridRows(photos: readonly Photo[]): PhotoRow[] {
-  return chunk(photos.toReversed(), GRID_COLUMN_COUNT).map((rowPhotos) => ({
-    type: 'grid',
-    key: rowPhotos.map(({ id }) => id).join(),
-    photos: rowPhotos,
-  }));
+export function countPhotosByFilter(photos: readonly Photo[]): Record<PhotoFilter, number> {
+  return {
+    all: photos.length,
+    missingAfter: listOpenPairs(photos).length,
+    progress: filterByKind(photos, 'progress').length,
+    unexpected: filterByKind(photos, 'unexpected').length,
+  };
 }
 
-/** Lists the rows of the Photos tab: the pairs, then a grid for each other kind, newest first. */
-export function listPhotoRows(photos: readonly Photo[]): PhotoRow[] {
-  const pairs = listPhotoPairs(photos);
-  const nextPair = pairs.findLast(({ after }) => !after);
-  const pairRows = pairs.map((pair, index): PhotoRow => ({
-    type: 'pair',
-    key: pair.id,
-    pair,
-    pairNumber: index + 1,
-    isNextToShoot: pair === nextPair,
-  }));
-  const sectionRows = listGridSections(photos).flatMap((section): PhotoRow[] => [
-    { type: 'heading', key: section.kind, title: section.title },
-    ...listGridRows(section.photos),
-  ]);
-  return [...pairRows.toReversed(), ...sectionRows];
+/** Sorts `photos` as the tab does, with every After photo of a pair following its Before. */
+export function sortForViewing(photos: readonly Photo[]): Photo[] {
+  const aftersByPairId = groupBy(filterByKind(photos, 'after'), ({ stamp }) => stamp.pairId ?? '');
+  return [
+    ...listPhotoPairs(photos).flatMap(({ id, before }) => [before, ...(aftersByPairId[id] ?? [])]),
+    ...GRID_KINDS.flatMap((kind) => filterByKind(photos, kind)),
+  ];
 }

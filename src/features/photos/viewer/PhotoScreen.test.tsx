@@ -48,20 +48,18 @@ it('shows a caption after it is saved', async () => {
   const { job } = await saveJobWithProgressPhoto();
   await openProgressPhoto(job);
 
-  await pressButton('Add caption');
+  await pressButton('Caption');
   await enterText('Caption', 'Membrane before tile');
   await pressButton('Save');
 
-  expect(await screen.findByRole('button', { name: 'Edit caption' })).toHaveTextContent(
-    /Membrane before tile/,
-  );
+  expect(await screen.findByText('Membrane before tile')).toBeOnTheScreen();
 });
 
 it('returns to the tab without the photo after a confirmed deletion', async () => {
   const { job } = await saveJobWithProgressPhoto();
   await openProgressPhoto(job);
 
-  await pressButton('Delete photo');
+  await pressButton('Delete');
   await pressButton('Delete permanently');
 
   expect(await screen.findByText('Start with the Before photo')).toBeOnTheScreen();
@@ -72,9 +70,9 @@ it('names the unsigned change order that a deletion affects', async () => {
   await job.addChangeOrder({}, [photo.id]);
   await openProgressPhoto(job);
 
-  await pressButton('Delete photo');
+  await pressButton('Delete');
 
-  expect(screen.getByText(/It is also removed from change order 1\./)).toBeOnTheScreen();
+  expect(screen.getByText(/It also affects change order 1\./)).toBeOnTheScreen();
 });
 
 it('says why a signed photo cannot be deleted', async () => {
@@ -83,9 +81,9 @@ it('says why a signed photo cannot be deleted', async () => {
   await job.signPendingChangeOrders();
   await openProgressPhoto(job);
 
-  await pressButton('Delete photo');
+  await pressButton('Delete');
 
-  expect(screen.getByText(/^The client signed change order 1/)).toBeOnTheScreen();
+  expect(screen.getByText(/^The client signed or received change order 1/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Delete permanently' })).not.toBeOnTheScreen();
 });
 
@@ -95,4 +93,23 @@ it('explains an unknown photoId', async () => {
   await renderApp({ services, url: `/jobs/${id}/photos/unknown` });
 
   expect(await screen.findByText('This photo is no longer in the job')).toBeOnTheScreen();
+});
+
+it('shows the stamp of the next photo', async () => {
+  const { job } = await saveJobWithProgressPhoto();
+  await job.addPhoto({ kind: 'unexpected', lat: 1, lng: 2 });
+  await openProgressPhoto(job);
+
+  await pressButton('Next photo');
+
+  expect(await screen.findByText('1.000000, 2.000000')).toBeOnTheScreen();
+});
+
+it('claims only the import for the seal of an imported photo', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addPhoto({ importedFile: { localTime: null, lat: null, lng: null } });
+
+  await openProgressPhoto(job);
+
+  expect(await screen.findByText('Unchanged since its import')).toBeOnTheScreen();
 });

@@ -1,44 +1,87 @@
-import { router } from 'expo-router';
+import { compact } from 'es-toolkit';
+import { router, useLocalSearchParams } from 'expo-router';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
-import { getPhotoUrl } from '../../../common/navigation/photoUrls';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { getPhotoUrl, getSharePhotosUrl } from '../../../common/navigation/photoUrls';
 import { navigateBack } from '../../../common/navigation/routes';
 import { PhotoViewer } from '../../../common/photo/PhotoViewer';
-import { IconButton } from '../../../ui/IconButton';
-import { NavigationRow } from '../../../ui/NavigationRow';
+import { type Photo, PHOTO_KIND_LABELS } from '../../../domain/photo/photo';
+import { findPhotoPair } from '../../../domain/photo/photoPair';
+import { useTranslator } from '../../../ui/LocaleContext';
+import { Notice } from '../../../ui/Notice';
+import { Row } from '../../../ui/Stacks';
+import { Text } from '../../../ui/Text';
+import { ToolButton } from '../../../ui/ToolButton';
+import { DeletePhotosDialog } from '../DeletePhotosDialog';
+import { sortForViewing } from '../list/photoRows';
+import { MakeCurrentButton } from '../MakeCurrentButton';
 import { PhotoNotFoundScreen } from '../PhotoNotFoundScreen';
-import { useRoutePhoto } from '../routeParamHooks';
-import { DeletePhotoDialog } from './DeletePhotoDialog';
 
+function PhotoActions({ photo, onDelete }: { photo: Photo; onDelete: () => void }): ReactNode {
+  const t = useTranslator();
+  return (
+    <Row gap="xs" canWrap>
+      <ToolButton icon={Trash} label={t('Delete')} onPress={onDelete} />
+      <ToolButton
+        icon={MessageSquareText}
+        label={t('Caption')}
+        onPress={() => router.navigate(getPhotoUrl(photo, 'caption'))}
+      />
+      <ToolButton
+        icon={Pencil}
+        label={t('Mark up')}
+        onPress={() => router.navigate(getPhotoUrl(photo, 'markup'))}
+      />
+      <ToolButton
+        variant="primary"
+        icon={Share2}
+        label={t('Share')}
+        onPress={() => router.navigate(getSharePhotosUrl(photo.stamp.jobId, [photo.id]))}
+      />
+    </Row>
+  );
+}
+
+/** Opens on the route's `photoId`, and swipes through all of the job's photos. */
 export function PhotoScreen(): ReactNode {
-  const photo = useRoutePhoto();
+  const t = useTranslator();
+  const { photos } = useJobRecord();
+  const sortedPhotos = useMemo(() => sortForViewing(photos), [photos]);
+  const [photoId, setPhotoId] = useState(useLocalSearchParams<{ photoId: string }>().photoId);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const photo = sortedPhotos.find(({ id }) => id === photoId);
   if (!photo) return <PhotoNotFoundScreen />;
+
+  const pair = findPhotoPair(photos, photo.stamp.pairId);
+  const pairName = pair && t('Pair {number}', { number: pair.numberText });
   return (
     <>
       <PhotoViewer
         photo={photo}
+        photos={sortedPhotos}
+        onChangePhoto={({ id }) => setPhotoId(id)}
         onBack={navigateBack}
-        action={
-          <IconButton
-            icon={Trash}
-            color="textOnDark"
-            accessibilityLabel="Delete photo"
-            onPress={() => setIsConfirmingDeletion(true)}
-          />
-        }
+        title={compact([t(PHOTO_KIND_LABELS[photo.stamp.kind]), pairName]).join(' · ')}
+        footer={<PhotoActions photo={photo} onDelete={() => setIsConfirmingDeletion(true)} />}
       >
-        <NavigationRow
-          icon={Pencil}
-          label={photo.caption ? 'Edit caption' : 'Add caption'}
-          detail={photo.caption}
-          onPress={() => router.navigate(getPhotoUrl(photo, 'caption'))}
-        />
+        {!!photo.caption && <Text variant="bodyStrong">{photo.caption}</Text>}
+        {pair?.earlierAfters.includes(photo) && (
+          <Notice tone="neutral" message={t('This pair shows a different After photo.')}>
+            <MakeCurrentButton key={photo.id} photo={photo} />
+          </Notice>
+        )}
       </PhotoViewer>
       {isConfirmingDeletion && (
-        <DeletePhotoDialog photo={photo} onCancel={() => setIsConfirmingDeletion(false)} />
+        <DeletePhotosDialog
+          photoIds={[photo.id]}
+          onDeleted={navigateBack}
+          onCancel={() => setIsConfirmingDeletion(false)}
+        />
       )}
     </>
   );

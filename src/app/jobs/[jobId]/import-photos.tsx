@@ -1,0 +1,1 @@
+export { ImportPhotosScreen as default } from '../../../features/photos/import/ImportPhotosScreen';

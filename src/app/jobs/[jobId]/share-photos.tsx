@@ -1,0 +1,1 @@
+export { SharePhotosScreen as default } from '../../../features/photos/share/SharePhotosScreen';
