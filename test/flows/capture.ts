@@ -78,7 +78,7 @@ export async function turnOnRapidMode() {
 }
 
 export async function waitForReview() {
-  await screen.findByText('Retake');
+  await screen.findByText('Keep');
   await flushEffects();
 }
 
@@ -90,7 +90,7 @@ export async function takePhoto() {
 /** Presses Keep and waits until the review has closed. */
 export async function keepReviewedPhoto() {
   await pressButton('Keep');
-  await waitFor(() => expect(screen.queryByText('Retake')).not.toBeOnTheScreen());
+  await waitFor(() => expect(screen.queryByText('Keep')).not.toBeOnTheScreen());
   await flushEffects();
 }
 
