@@ -52,7 +52,9 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: DARK_SURFACE_COLOR,
     },
-    // Without it, expo-sensors samples about five times a second on Android 12 and later.
+    // Without it, expo-sensors samples about five times a second on Android 12 and later: hints
+    // lag, and a sealed heading can be 200 ms old. With it, sensors run at their maximum rate, so
+    // they are on only while the viewfinder is visible.
     permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
     blockedPermissions: isDevelopmentBuild
       ? UNUSED_ANDROID_PERMISSIONS

@@ -46,6 +46,7 @@ export function createNodeServices(rootDirectory: string): Services {
       watchPosition: createUnsupported('location.watchPosition'),
     },
     motion: { watchMotion: createUnsupported('motion.watchMotion') },
+    haptics: { playTick: noop },
     images: {
       resizeJpeg,
       async loadSkia() {

@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import type { Services } from '../../src/services/Services';
 import { systemClock } from '../../src/services/systemClock';
 import { appLock } from './services/appLock';
@@ -29,6 +31,7 @@ export function createPreviewServices(): Services {
     qrReader,
     location,
     motion,
+    haptics: { playTick: noop },
     images,
     photoLibrary,
     printer,

@@ -6,7 +6,14 @@ import type { Unsubscribe } from '../../src/services/sensors';
 import type { Pose } from './deviceRotation';
 import { createScenePicture, type Picture } from './picture';
 
-export const LOCATION_STATES = ['good', 'low accuracy', 'mocked', 'no fix', 'denied'] as const;
+export const LOCATION_STATES = [
+  'good',
+  'low accuracy',
+  'mocked',
+  'no fix',
+  'denied',
+  'blocked',
+] as const;
 export type LocationState = (typeof LOCATION_STATES)[number];
 
 export const PASSCODE_STATES = ['accepted', 'refused', 'not set'] as const;

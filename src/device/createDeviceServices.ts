@@ -9,6 +9,7 @@ import { codecs } from './codecs';
 import { DatePicker } from './DatePicker';
 import { filePicker } from './filePicker';
 import { fileSystem } from './fileSystem';
+import { haptics } from './haptics';
 import { images } from './images';
 import { links } from './links';
 import { location } from './location';
@@ -33,6 +34,7 @@ export function createDeviceServices(): Services {
     qrReader,
     location,
     motion,
+    haptics,
     images,
     photoLibrary,
     printer,

@@ -2,6 +2,7 @@ import type { AppLock } from './appLock';
 import type { Camera } from './camera';
 import type { Codecs } from './codecs';
 import type { FileSystem } from './fileSystem';
+import type { Haptics } from './haptics';
 import type { Images } from './images';
 import type { KeyValueStore, SecureStore } from './keyValueStores';
 import type { Links } from './links';
@@ -25,6 +26,7 @@ export interface Services {
   qrReader: QrReader;
   location: Location;
   motion: Motion;
+  haptics: Haptics;
   images: Images;
   photoLibrary: PhotoLibrary;
   printer: Printer;

@@ -61,6 +61,7 @@ export function createFakeServices() {
     qrReader: { readQrTexts: createMock<QrReader['readQrTexts']>(() => Promise.resolve([])) },
     location: { ...createFakePermission(), watchPosition: fixes.addListener, fixes },
     motion: { watchMotion: samples.addListener, samples },
+    haptics: { playTick: jest.fn() },
     images: {
       resizeJpeg: createMock<Images['resizeJpeg']>(async (uri) => {
         await fileSystem.readFile(uri);

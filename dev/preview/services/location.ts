@@ -12,10 +12,13 @@ const FIX_QUALITIES: Record<LocationState, Pick<PositionFix, 'accuracyM' | 'isMo
   mocked: { accuracyM: 5, isMocked: true },
   'no fix': null,
   denied: null,
+  blocked: null,
 };
 
 function getPermission(): Promise<PermissionStatus> {
-  return Promise.resolve(getDeviceState().locationState === 'denied' ? 'denied' : 'granted');
+  const { locationState } = getDeviceState();
+  const isRefused = locationState === 'denied' || locationState === 'blocked';
+  return Promise.resolve(isRefused ? locationState : 'granted');
 }
 
 export const location: Location = {

@@ -55,6 +55,8 @@ export function useCaptureSession(request: CaptureRequest, saveQueue: SaveQueue)
     try {
       const unsavedPhoto = await dispatch(capturePhoto(camera, target, shutterValues));
       if (isRapid) {
+        // After the exposure, which a vibration could blur.
+        services.haptics.playTick();
         enqueuePhoto(unsavedPhoto);
       } else {
         openReview(unsavedPhoto);

@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: spacing.xs,
     borderRadius: radii.md,
-    backgroundColor: colors.surfaceDarkRaised,
+    backgroundColor: colors.scrim,
   },
   on: { backgroundColor: colors.surface },
 });

@@ -20,7 +20,7 @@ function formatTitle({ kind, pair, pairIndex, pairCount }: ShotSequence, t: Tran
   if (!pair || (pairCount === 1 && !pair.before.caption)) return t(PHOTO_NAMES[kind]);
   const values = { position: pairIndex + 1, pairCount, caption: pair.before.caption };
   return values.caption
-    ? t('After {position} of {pairCount}, {caption}', values)
+    ? t('After {position} of {pairCount},\n{caption}', values)
     : t('After {position} of {pairCount}', values);
 }
 

@@ -62,7 +62,7 @@ export function ShutterBar({ session, children }: ShutterBarProps): ReactNode {
     <>
       <ErrorNotice message={undo.errorMessage ?? rapidToggle.errorMessage} />
       <Row style={styles.bar}>
-        <Row gap="xs" isFlexible isJustified canWrap>
+        <Row gap="xs" isFlexible canWrap>
           {lastPhoto && (
             <CameraButton
               icon={Undo2}
@@ -81,7 +81,8 @@ export function ShutterBar({ session, children }: ShutterBarProps): ReactNode {
           )}
         </Row>
         {children}
-        <Row gap="xs" isFlexible isJustified canWrap>
+        <Row gap="xs" isFlexible canWrap style={styles.end}>
+          <ForwardButton session={session} />
           {!shots.isSingleShot && (
             <CameraButton
               icon={Layers}
@@ -91,11 +92,13 @@ export function ShutterBar({ session, children }: ShutterBarProps): ReactNode {
               onPress={rapidToggle.runAction}
             />
           )}
-          <ForwardButton session={session} />
         </Row>
       </Row>
     </>
   );
 }
 
-const styles = StyleSheet.create({ bar: { padding: spacing.sm } });
+const styles = StyleSheet.create({
+  bar: { padding: spacing.sm },
+  end: { justifyContent: 'flex-end' },
+});
