@@ -10,7 +10,12 @@ import {
 } from '../../src/crypto/passphraseKey';
 import type { Bytes } from '../../src/domain/bytes';
 import { applyBackup, listDefaultJobIds } from '../../src/features/backup/applyBackup';
-import { runBackup, startBackupSet, transferJob } from '../../src/features/backup/backupThunks';
+import {
+  runBackup,
+  setDestination,
+  startBackupSet,
+  transferJob,
+} from '../../src/features/backup/backupThunks';
 import { openPickedBackup } from '../../src/features/backup/restoreThunks';
 import type { Services } from '../../src/services/Services';
 import type { Attachment } from '../../src/services/sharing';
@@ -20,7 +25,7 @@ import { selectJobSummaries } from '../../src/store/jobListSlice';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { PICKED_DIRECTORY_URI } from '../fakes/fakeFilePicker';
 import { JobScenario } from './JobScenario';
-import { launchStore } from './launchStore';
+import { launchStore, setUpStore } from './launchStore';
 
 export const PASSPHRASE = 'copper flashing on the ridge';
 
@@ -67,6 +72,9 @@ export async function backUpJobs(app: RunningApp, monitor?: BackupMonitor) {
   const { backupSet } = await loadStatus(app);
   if (!backupSet)
     await app.store.dispatch(startBackupSet(await createFastKey(), PICKED_DESTINATION));
+  // A set that the phone took over from single parts would go through the share sheet.
+  if (backupSet?.destination.type === 'share')
+    await app.store.dispatch(setDestination(PICKED_DESTINATION));
   return app.store.dispatch(runBackup(() => Promise.resolve(), monitor));
 }
 
@@ -141,4 +149,12 @@ export async function openBackupBytes({ services, store }: RunningApp, ...parts:
 export async function restoreBackupBytes(app: RunningApp, ...parts: Bytes[]) {
   const backup = await openBackupBytes(app, ...parts);
   return app.store.dispatch(applyBackup(backup, listDefaultJobIds(backup)));
+}
+
+/** Sends `job` to a phone that has its own key. */
+export async function sendToSecondPhone(job: JobScenario) {
+  const services = createFakeServices();
+  const copy = new JobScenario(services, await setUpStore(services), job.id);
+  await restoreBackupBytes(copy, ...(await createTransferParts(job)));
+  return { clock: services.clock, copy };
 }

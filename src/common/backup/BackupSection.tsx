@@ -31,7 +31,7 @@ export function BackupSection(): ReactNode {
       <NavigationRow
         icon={HardDrive}
         label={t('Storage')}
-        detail={t('Jobs by size, and which are backed up')}
+        detail={t('Jobs by size and backup state')}
         onPress={() => router.navigate('/settings/storage')}
       />
     </Section>

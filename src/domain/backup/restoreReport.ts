@@ -17,6 +17,8 @@ export interface RestoredJob {
   /** The newest copy in the backup is unreadable, so an older one was used. */
   isNewestCopyDamaged: boolean;
   repairedFileCount: number;
+  /** Entries of the phone's copy that had been deleted in the backup's. */
+  removedEntryCount: number;
   replacedTexts: ReplacedText[];
   /** Absent from the phone, and unreadable in the parts that should hold them. */
   damagedItems: MissingItem[];
@@ -57,6 +59,7 @@ export function createRestoredJob(
     outcome,
     isNewestCopyDamaged: false,
     repairedFileCount: 0,
+    removedEntryCount: 0,
     replacedTexts: [],
     damagedItems: [],
     missingItems: [],
@@ -74,6 +77,7 @@ export function combineRestoredJobs(earlier: RestoredJob, later: RestoredJob): R
     // The files that an added or merged record brings from older parts are not repairs.
     repairedFileCount:
       earlier.repairedFileCount + (earlier.outcome === 'unchanged' ? later.repairedFileCount : 0),
+    removedEntryCount: earlier.removedEntryCount + later.removedEntryCount,
     replacedTexts: [...earlier.replacedTexts, ...later.replacedTexts],
   };
 }
@@ -98,6 +102,11 @@ function listReportLines(job: RestoredJob, locale: string): string[] {
     outcomeMessage !== null && t(outcomeMessage),
     job.isNewestCopyDamaged && t('Its latest changes are damaged in the backup.'),
     count > 0 && t('{count, plural, one {# file} other {# files}} repaired.', { count }),
+    job.removedEntryCount > 0 &&
+      t(
+        '{count, plural, one {# item was} other {# items were}} deleted in the other copy, and now here too.',
+        { count: job.removedEntryCount },
+      ),
     ...job.replacedTexts.map(({ label, replacedText, currentText }) =>
       t('{label}: "{replacedText}" is now "{currentText}"', {
         label: t(label),

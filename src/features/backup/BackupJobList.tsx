@@ -37,7 +37,7 @@ export function BackupJobList({ backup, selectedIds, onChange }: BackupJobListPr
   const normalizedQuery = normalizeName(query);
   const header = (
     <>
-      <Text>{t('Choose the jobs to restore. Nothing on this phone is removed.')}</Text>
+      <Text>{t('Choose the jobs to restore.')}</Text>
       {rows.length >= MIN_SEARCHABLE_JOB_COUNT && (
         <SearchField label={t('Search jobs')} value={query} onChangeText={setQuery} />
       )}

@@ -41,7 +41,7 @@ export function DestinationDialog({
         isPending={change.isPending}
         onPress={change.runAction}
       />
-      <Button label={t('Cancel')} onPress={onCancel} />
+      <Button variant="tertiary" label={t('Cancel')} onPress={onCancel} />
     </Dialog>
   );
 }

@@ -5,9 +5,10 @@ import {
   createPartBytes,
   createTransferParts,
   restoreBackupBytes,
+  sendToSecondPhone,
 } from '../../../test/scenarios/backups';
 import { JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
-import { getUnlockedStorage, setUpStore } from '../../../test/scenarios/launchStore';
+import { getUnlockedStorage } from '../../../test/scenarios/launchStore';
 import { listFilePaths } from '../../domain/job/jobRecord';
 import { readEncryptedFile } from '../../storage/encryptedFiles';
 
@@ -42,10 +43,8 @@ const stepList = fc.array(fc.tuple(actionName, phoneName, phoneName), {
 });
 
 async function copyToNewPhone(job: JobScenario, clockErrorMs: number) {
-  const services = createFakeServices();
-  services.clock.advanceTime(clockErrorMs);
-  const copy = new JobScenario(services, await setUpStore(services), job.id);
-  await ACTIONS.receiveJob(copy, job);
+  const { clock, copy } = await sendToSecondPhone(job);
+  clock.advanceTime(clockErrorMs);
   return copy;
 }
 

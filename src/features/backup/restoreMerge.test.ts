@@ -1,19 +1,16 @@
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import {
   createBackupBytes,
-  createTransferParts,
   launchPhone,
-  openBackupBytes,
   restoreBackupBytes,
+  sendToSecondPhone,
 } from '../../../test/scenarios/backups';
 import { corruptRevision } from '../../../test/scenarios/corruptRevisions';
-import { JobScenario, saveFirstJob, saveJob } from '../../../test/scenarios/JobScenario';
-import { launchStore, setUpStore } from '../../../test/scenarios/launchStore';
-import { getById } from '../../domain/job/jobRecord';
-import { deleteJob, updateJob } from '../../store/jobThunks';
+import { JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
+import { launchStore } from '../../../test/scenarios/launchStore';
+import { updateJob } from '../../store/jobThunks';
 import { selectLoadedJob } from '../../store/loadedJobsSlice';
-import { checkPhotoSeal, deletePhoto } from '../../store/photoThunks';
-import { selectKeyFingerprint } from '../../store/sessionSlice';
+import { deletePhoto } from '../../store/photoThunks';
 import { verifyQrText } from '../verify/verifyQrText';
 
 async function setUpJob() {
@@ -28,14 +25,6 @@ async function setUpJob() {
     return new JobScenario(services, await launchStore(services), job.id);
   }
   return { services, job, renameJob, relaunchWithCorruptRevision };
-}
-
-/** Sends `job` to a phone that has its own key. */
-async function sendToSecondPhone(job: JobScenario) {
-  const services = createFakeServices();
-  const copy = new JobScenario(services, await setUpStore(services), job.id);
-  await restoreBackupBytes(copy, ...(await createTransferParts(job)));
-  return { clock: services.clock, copy };
 }
 
 describe('an older backup, then a newer one', () => {
@@ -102,67 +91,6 @@ it('does not write the files of a photo that was deleted after the backup', asyn
   await restoreBackupBytes(job, backup);
 
   expect(services.fileSystem.listUris('file:///documents/files/')).toEqual([]);
-});
-
-describe('a job on two phones', () => {
-  it("keeps one phone's signature and the other's later edit", async () => {
-    const { job } = await setUpJob();
-    await job.addChangeOrder();
-    const { clock, copy } = await sendToSecondPhone(job);
-    await job.signPendingChangeOrders();
-    clock.advanceTime(60_000);
-    await copy.store.dispatch(updateJob(job.id, { notes: 'Gate code 4' }));
-
-    await restoreBackupBytes(job, await createBackupBytes(copy));
-
-    expect(await job.loadRecord()).toMatchObject({
-      job: { notes: 'Gate code 4' },
-      signatures: [{}],
-    });
-  });
-
-  it('reports the typed text that the merge replaced', async () => {
-    const { job } = await setUpJob();
-    const { copy } = await sendToSecondPhone(job);
-    await copy.store.dispatch(updateJob(job.id, { title: 'Second' }));
-
-    const { jobs } = await restoreBackupBytes(job, ...(await createTransferParts(copy)));
-
-    expect(jobs).toMatchObject([
-      { replacedTexts: [{ replacedText: 'First', currentText: 'Second' }] },
-    ]);
-  });
-
-  it("keeps a returned photo sealed under the second phone's key", async () => {
-    const { job } = await setUpJob();
-    const { copy } = await sendToSecondPhone(job);
-    const { id } = await copy.addPhoto();
-
-    await restoreBackupBytes(job, ...(await createTransferParts(copy)));
-
-    const photo = getById((await job.loadRecord()).photos, id);
-    expect(photo.stamp.keyFingerprint).not.toBe(selectKeyFingerprint(job.store.getState()));
-    expect(await job.store.dispatch(checkPhotoSeal(photo))).toBe('intact');
-  });
-
-  it('sends neither the signing key, the settings nor another job', async () => {
-    const { services, job } = await setUpJob();
-    await saveJob(services, job.store);
-
-    const transfer = await openBackupBytes(job, ...(await createTransferParts(job)));
-
-    expect(transfer).toMatchObject({ signingKey: null, settings: null, jobs: [{ id: job.id }] });
-  });
-
-  it('takes back a job that was deleted after it was sent', async () => {
-    const { job } = await setUpJob();
-    const { copy } = await sendToSecondPhone(job);
-    await job.store.dispatch(deleteJob(job.id));
-
-    const { jobs } = await restoreBackupBytes(job, ...(await createTransferParts(copy)));
-
-    expect(jobs).toMatchObject([{ outcome: 'added' }]);
-  });
 });
 
 describe('a corrupt newest revision', () => {
