@@ -5,6 +5,7 @@ import * as Sms from 'expo-sms';
 import { Platform } from 'react-native';
 import Share from 'react-native-share';
 
+import { splitEmailAddresses } from '../domain/text/contactText';
 import type { Composer, ComposeResult, Sharing } from '../services/sharing';
 
 const RESULT_BY_MAIL_STATUS: Record<MailComposer.MailComposerStatus, ComposeResult> = {
@@ -37,7 +38,7 @@ const emailComposer: Composer = {
 
   async composeMessage({ recipient, subject, body, attachment }) {
     const { status } = await MailComposer.composeAsync({
-      recipients: listRecipients(recipient),
+      recipients: splitEmailAddresses(recipient),
       subject,
       body,
       attachments: [attachment.uri],

@@ -6,7 +6,7 @@ export interface Attachment {
 }
 
 export interface Message {
-  /** A phone number or e-mail address. Empty when the job has none. */
+  /** A phone number, or e-mail addresses separated by commas. Empty when the job has none. */
   recipient: string;
   /** Ignored by the text composer. */
   subject: string;

@@ -1,10 +1,10 @@
-import { buf as calculateCrc32 } from 'crc-32';
 import { Zip, type ZipInputFile } from 'fflate';
 
 import { concatBytes } from '../../../domain/bytes';
 import type { FileSystem } from '../../../services/fileSystem';
 import type { PlaintextFile } from '../../../storage/encryptedFiles';
 import { StorageFullError } from '../../../storage/storageErrors';
+import { calculateCrc32 } from './crc32';
 
 /** CRC-32 is computed in JavaScript, so a whole photo at once would block the UI. */
 const SLICE_BYTE_COUNT = 256 * 1024;
@@ -19,7 +19,7 @@ async function* generateZipChunks(files: AsyncIterable<PlaintextFile>): AsyncGen
   });
 
   for await (const { path, bytes } of files) {
-    // Without a JIT, the crc-32 package is nearly twice as fast as fflate's ZipPassThrough.
+    // fflate's ZipPassThrough would use its own, slower CRC-32.
     const entry: ZipInputFile = { filename: path, size: bytes.length, crc: 0, compression: 0 };
     zip.add(entry);
     for (let offset = 0; offset < bytes.length; offset += SLICE_BYTE_COUNT) {
