@@ -3,13 +3,13 @@ import { randomUUID } from 'node:crypto';
 import type { Bytes } from '../../src/domain/bytes';
 import type { Certificate, CertificateTexts } from '../../src/domain/certificate/certificate';
 import { buildCertificateContent } from '../../src/domain/certificate/certificateContent';
+import { listCompletePairs } from '../../src/domain/certificate/certificatePhotos';
 import { type ChangeOrder, filterByStatus } from '../../src/domain/changeOrder/changeOrder';
 import { buildChangeOrderReview } from '../../src/domain/changeOrder/changeOrderReview';
 import type { ChangeOrderTerms } from '../../src/domain/changeOrder/changeOrderTerms';
 import type { JobDetails } from '../../src/domain/job/job';
 import { getById, type JobRecord } from '../../src/domain/job/jobRecord';
 import type { Photo, PhotoKind, ShutterValues } from '../../src/domain/photo/photo';
-import { isPairComplete, listPhotoPairs } from '../../src/domain/photo/photoPair';
 import type { EnvReading, Measurements } from '../../src/domain/reading/reading';
 import type { Signature, SignatureInput } from '../../src/domain/signature/signature';
 import { issueCertificate } from '../../src/features/certificates/issueCertificate';
@@ -107,12 +107,11 @@ export class JobScenario {
     return this.store.dispatch(signChangeOrders(review, this.buildCurrentSignature(input)));
   }
 
-  /** Issues the next version with the job's first complete pair. */
+  /** Issues the next version with the job's first complete pair, or else as a work sign-off. */
   async issueCertificate(textOverrides: Partial<CertificateTexts> = {}): Promise<Certificate> {
     const record = await this.loadRecord();
     const state = this.store.getState();
-    const pair = listPhotoPairs(record.photos).find(isPairComplete);
-    if (!pair) throw new Error(`Job ${this.id} has no complete photo pair`);
+    const pair = listCompletePairs(record)[0] ?? null;
     const texts = { workSummary: '', warranty: '', outstandingItems: '', ...textOverrides };
     const options = {
       pair,

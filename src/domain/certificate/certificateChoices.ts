@@ -1,32 +1,121 @@
 import type { JobRecord } from '../job/jobRecord';
-import type { CompletePhotoPair } from '../photo/photoPair';
+import { calculateBalance } from '../payment/balance';
+import type { Settings } from '../profile/settings';
 import type { IsoDate } from '../time';
-import type { CertificateTexts } from './certificate';
-import { listCompletePairs } from './certificatePhotos';
+import type { CertificateContent, CertificateKind, CertifiedBalance } from './certificate';
+import type { CertificateOptions } from './certificateContent';
+import { listCertifiedPairs, listCompletePairs } from './certificatePhotos';
+import { type CertificateTextName, getCertificateTexts } from './certificateText';
+import { findLatestCertificate } from './certificateVersions';
+import { listSigningCopies } from './signingCopies';
 
 /** What the contractor decides. The rest of a certificate's content follows from the job. */
-export interface CertificateChoices extends CertificateTexts {
+export interface CertificateChoices extends Record<CertificateTextName, string> {
   /** Empty until a pair is chosen. */
   pairId: string;
+  furtherPairIds: string[];
+  signOffPhotoIds: string[];
   /** Empty until a date is chosen. */
   completedOn: IsoDate;
+  /** The job's own completion date when these choices were made. */
+  jobCompletedOn: IsoDate | null;
+  hasReadingsLog: boolean;
+  hasBalance: boolean;
 }
 
-export function findCompletePair(
-  record: JobRecord,
-  pairId: string | null,
-): CompletePhotoPair | undefined {
-  return listCompletePairs(record).find(({ id }) => id === pairId);
-}
+/** A version 1 draft has only the pair, the date and three texts. */
+export type CertificateDraft = Partial<CertificateChoices>;
 
-/** A re-issue starts from the pair and texts of the latest version. */
-export function getInitialChoices({ certificates }: JobRecord): CertificateChoices {
-  const content = certificates.at(-1)?.payload.content;
+/** The setting that holds each text which a new certificate starts with. */
+export const SAVED_TEXT_SETTINGS = {
+  warranty: 'defaultWarranty',
+  terms: 'defaultTerms',
+  paymentInstructions: 'paymentInstructions',
+} as const;
+
+export type SavedTextName = keyof typeof SAVED_TEXT_SETTINGS;
+export type SavedTexts = Pick<Settings, (typeof SAVED_TEXT_SETTINGS)[SavedTextName]>;
+
+function getDefaultChoices({ job }: JobRecord, savedTexts: SavedTexts): CertificateChoices {
   return {
-    pairId: content?.beforePhoto?.stamp.pairId ?? '',
+    pairId: '',
+    furtherPairIds: [],
+    signOffPhotoIds: [],
     completedOn: '',
-    workSummary: content?.workSummary ?? '',
-    warranty: content?.warranty ?? '',
-    outstandingItems: content?.outstandingItems ?? '',
+    jobCompletedOn: job.completedOn,
+    workSummary: '',
+    warranty: savedTexts.defaultWarranty,
+    outstandingItems: '',
+    terms: savedTexts.defaultTerms,
+    paymentInstructions: savedTexts.paymentInstructions,
+    hasReadingsLog: false,
+    hasBalance: false,
+  };
+}
+
+function extractChoices(content: CertificateContent): CertificateDraft {
+  const { signOffPhotos = [], readings, balance } = content;
+  const { paymentInstructions, ...texts } = getCertificateTexts(content);
+  const [pairId = '', ...furtherPairIds] = listCertifiedPairs(content).map(
+    ({ beforePhoto }) => beforePhoto.stamp.pairId ?? '',
+  );
+  return {
+    ...texts,
+    pairId,
+    furtherPairIds,
+    signOffPhotoIds: signOffPhotos.map(({ stamp }) => stamp.photoId),
+    hasReadingsLog: readings !== undefined,
+    ...(balance && { hasBalance: true, paymentInstructions }),
+  };
+}
+
+/**
+ * Returns the saved texts, under the choices of what was last signed, under `draft`. The draft's
+ * date is dropped when the job has since been marked complete or reopened.
+ */
+export function getInitialChoices(
+  record: JobRecord,
+  savedTexts: SavedTexts,
+  draft: CertificateDraft | null,
+): CertificateChoices {
+  const lastSigned = listSigningCopies(record).at(-1) ?? findLatestCertificate(record)?.payload;
+  const { completedOn = '', jobCompletedOn = null, ...draftChoices } = draft ?? {};
+  return {
+    ...getDefaultChoices(record, savedTexts),
+    ...(lastSigned && extractChoices(lastSigned.content)),
+    ...draftChoices,
+    ...(jobCompletedOn === record.job.completedOn && { completedOn }),
+  };
+}
+
+/** Returns null for a job without a price. */
+function buildBalance(record: JobRecord, paymentInstructions: string): CertifiedBalance | null {
+  const { paidMinor, balanceMinor } = calculateBalance(record);
+  if (balanceMinor === null) return null;
+  return {
+    paidMinor,
+    dueMinor: balanceMinor,
+    paymentInstructions: balanceMinor > 0 ? paymentInstructions : '',
+  };
+}
+
+/** Applies `choices` to the job. Its first pair stands in for one that is unchosen or deleted. */
+export function resolveChoices(
+  record: JobRecord,
+  choices: CertificateChoices,
+  kind: CertificateKind,
+  today: IsoDate,
+): CertificateOptions {
+  const pairs = kind === 'certificate' ? listCompletePairs(record) : [];
+  const pair = pairs.find(({ id }) => id === choices.pairId) ?? pairs[0] ?? null;
+  return {
+    pair,
+    furtherPairs: pairs.filter(({ id }) => id !== pair?.id && choices.furtherPairIds.includes(id)),
+    signOffPhotos: record.photos.filter(({ id }) => choices.signOffPhotoIds.includes(id)),
+    texts: choices,
+    terms: choices.terms,
+    completedOn: choices.completedOn || (record.job.completedOn ?? today),
+    hasReadingsLog: choices.hasReadingsLog,
+    balance: choices.hasBalance ? buildBalance(record, choices.paymentInstructions) : null,
   };
 }

@@ -1,3 +1,5 @@
+import { unionBy } from 'es-toolkit';
+
 import { UserFacingError } from '../errors';
 import type { Job } from '../job/job';
 import type { JobRecord } from '../job/jobRecord';
@@ -45,18 +47,18 @@ export function assertContentIsCurrent(record: JobRecord, content: CertificateCo
   if (listChangedParts(record, content).length > 0) throw createOutdatedContentError(record);
 }
 
-/** Adds `certificate` with its `newSignatures`. Throws unless it is the job's next version. */
+/** Adds `certificate` with its `signatures`. Throws unless it is the job's next version. */
 export function certifyJob(
   record: JobRecord,
   certificate: Certificate,
-  newSignatures: readonly Signature[],
+  signatures: readonly Signature[],
 ): JobRecord {
   const { version, completedOn } = certificate.payload.content;
   if (version !== getHighestVersion(record) + 1) throw createOutdatedContentError(record);
   return {
     ...record,
     job: { ...record.job, status: 'certified', completedOn },
-    signatures: [...record.signatures, ...newSignatures],
+    signatures: unionBy(record.signatures, signatures, ({ id }) => id),
     certificates: [...record.certificates, certificate],
   };
 }

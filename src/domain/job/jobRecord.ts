@@ -1,6 +1,6 @@
 import type { Delivery } from '../approval/delivery';
 import type { SealedAttachment } from '../approval/sealedAttachment';
-import type { Certificate } from '../certificate/certificate';
+import type { Certificate, CertificateContent } from '../certificate/certificate';
 import type { ChangeOrder } from '../changeOrder/changeOrder';
 import type {
   ChangeOrderContent,
@@ -19,8 +19,11 @@ export interface JobRecord {
   readings: LoggedReading[];
   changeOrders: ChangeOrder[];
   signatures: Signature[];
-  /** What change-order signatures cover, by hash. A certificate holds its own content. */
-  signedContents: Record<string, ChangeOrderContent | ChangeOrderSummaryContent>;
+  /** What was signed or sent for signing, by hash. An issued certificate holds its own content. */
+  signedContents: Record<
+    string,
+    ChangeOrderContent | ChangeOrderSummaryContent | CertificateContent
+  >;
   certificates: Certificate[];
   attachments: SealedAttachment[];
   deliveries: Delivery[];

@@ -2,16 +2,17 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QrCode from 'react-native-qrcode-svg';
 
+import { listTotalDetails } from '../../common/certificate/totalDetails';
 import type { Certificate } from '../../domain/certificate/certificate';
 import { formatCertificateReference } from '../../domain/certificate/certificateText';
+import { getHeadlineTotal } from '../../domain/certificate/certificateTotals';
 import { formatFingerprintLines } from '../../domain/seal';
 import { DetailList } from '../../ui/DetailList';
 import { FullScreenModal } from '../../ui/FullScreenModal';
 import { Header } from '../../ui/Header';
-import { useLocale } from '../../ui/LocaleContext';
+import { useLocale, useTranslator } from '../../ui/LocaleContext';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { listCertificateDetails } from './certificateDetails';
 
 const MAX_QR_SIZE = 420;
 
@@ -24,6 +25,7 @@ interface CertificateQrModalProps {
 }
 
 export function CertificateQrModal({ certificate, onClose }: CertificateQrModalProps): ReactNode {
+  const t = useTranslator();
   const locale = useLocale();
   const [size, setSize] = useState(MAX_QR_SIZE);
   const { content } = certificate.payload;
@@ -33,7 +35,7 @@ export function CertificateQrModal({ certificate, onClose }: CertificateQrModalP
       <Screen
         header={
           <Header
-            title="QR code"
+            title={t('QR code')}
             subtitle={formatCertificateReference(content, locale)}
             onBack={onClose}
           />
@@ -42,17 +44,18 @@ export function CertificateQrModal({ certificate, onClose }: CertificateQrModalP
         <View
           accessible
           role="img"
-          accessibilityLabel="Verification QR code"
+          accessibilityLabel={t('Verification QR code')}
           style={styles.frame}
           onLayout={({ nativeEvent }) => setSize(nativeEvent.layout.width)}
         >
           <QrCode value={certificate.qrText} size={size} quietZone={size * QUIET_ZONE_FRACTION} />
         </View>
-        <Text>Scan it with Verify on any phone that has this app.</Text>
+        <Text>{t('Scan it with Verify on any phone that has this app.')}</Text>
         <DetailList
           details={[
-            ...listCertificateDetails(content, locale),
-            { label: 'Key fingerprint', value: fingerprint, isCode: true },
+            { label: t('Client'), value: content.job.clientName },
+            ...listTotalDetails([getHeadlineTotal(content)], content.job.currency, locale),
+            { label: t('Key fingerprint'), value: fingerprint, isCode: true },
           ]}
         />
       </Screen>

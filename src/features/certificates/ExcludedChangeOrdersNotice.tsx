@@ -4,11 +4,12 @@ import { useJobRecord } from '../../common/job/JobRecordContext';
 import { useAmountFormatter } from '../../common/job/useAmountFormatter';
 import { filterByStatus } from '../../domain/changeOrder/changeOrder';
 import { sumTotalsMinor } from '../../domain/changeOrder/changeOrderCosts';
-import { formatCount } from '../../domain/text/countText';
+import { useTranslator } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
 
 /** Warns of the change orders that a certificate would leave out. Renders nothing when there are none. */
 export function ExcludedChangeOrdersNotice({ children }: { children?: ReactNode }): ReactNode {
+  const t = useTranslator();
   const { changeOrders } = useJobRecord();
   const formatAmount = useAmountFormatter();
   const pendingChangeOrders = filterByStatus(changeOrders, 'pending');
@@ -17,8 +18,11 @@ export function ExcludedChangeOrdersNotice({ children }: { children?: ReactNode 
   return (
     <Notice
       tone="warning"
-      title={`${formatCount(pendingChangeOrders.length, 'pending change order')} not included`}
-      message={`${amount} stays off the certificate until the client signs.`}
+      title={t(
+        '{count, plural, one {# pending change order} other {# pending change orders}} not included',
+        { count: pendingChangeOrders.length },
+      )}
+      message={t('{amount} stays off the certificate until the client signs.', { amount })}
     >
       {children}
     </Notice>

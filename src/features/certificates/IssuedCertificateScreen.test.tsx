@@ -101,7 +101,7 @@ it('offers e-mail instead of a text that is over the limit', async () => {
   expect(screen.getByText('Too large to text. Use e-mail.')).toBeOnTheScreen();
 });
 
-it('says so when the stored PDF is unreadable', async () => {
+it('shows an error when the stored PDF is unreadable', async () => {
   const { services, job, certificate } = await saveCertificate();
   await services.fileSystem.corruptFile(certificate.pdf.pdfPath);
   await openVersion(job, certificate);
@@ -118,4 +118,14 @@ it('marks a version that a later one replaced', async () => {
   await openVersion(job, certificate);
 
   expect(screen.getByText('Replaced by version 2.')).toBeOnTheScreen();
+});
+
+it('shows "Changed since issue" after a change order is signed', async () => {
+  const { job, certificate } = await saveCertificate();
+  await job.addChangeOrder();
+  await job.signPendingChangeOrders();
+
+  await openVersion(job, certificate);
+
+  expect(screen.getByText('Changed since issue')).toBeOnTheScreen();
 });

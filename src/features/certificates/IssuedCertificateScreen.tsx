@@ -1,21 +1,29 @@
 import { useLocalSearchParams } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { IssuedCertificateNotices } from '../../common/certificate/CertificateNotices';
 import { useJobRecord } from '../../common/job/JobRecordContext';
 import { navigateBack } from '../../common/navigation/routes';
 import { DocumentView } from '../../common/printing/DocumentView';
 import { previewDocument } from '../../common/printing/renderDocument';
 import { useDocumentTask } from '../../common/printing/useDocumentTask';
 import { SendControls } from '../../common/sharing/SendControls';
-import type { OutgoingPdf } from '../../common/sharing/sendDocument';
-import type { Certificate, StoredPdf } from '../../domain/certificate/certificate';
-import { formatDate, getLocalDate } from '../../domain/time';
+import type { OutgoingDocument, OutgoingPdf } from '../../common/sharing/sendDocument';
+import {
+  type Certificate,
+  getCertificateKind,
+  getIssueDate,
+  type StoredPdf,
+} from '../../domain/certificate/certificate';
+import { getHeadlineTotal } from '../../domain/certificate/certificateTotals';
+import { getHighestVersion, isSuperseded } from '../../domain/certificate/certificateVersions';
+import { formatDate } from '../../domain/time';
 import { useAppDispatch } from '../../store/hooks';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
-import { useLocale } from '../../ui/LocaleContext';
+import { useLocale, useTranslator } from '../../ui/LocaleContext';
 import { MessageScreen } from '../../ui/MessageScreen';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -24,58 +32,75 @@ import { CertificateQrModal } from './CertificateQrModal';
 import { readIssuedPdf } from './certificateThunks';
 import { buildIssuedDocument, createPrintableCertificate } from './printableCertificate';
 
-/** Shows the sealed content, and sends the PDFs that were stored when it was issued. */
-function IssuedCertificate({ certificate }: { certificate: Certificate }): ReactNode {
+/** Sends the PDFs that were stored when `certificate` was issued. */
+function CertificateSendControls({ certificate }: { certificate: Certificate }): ReactNode {
   const dispatch = useAppDispatch();
-  const record = useJobRecord();
-  const locale = useLocale();
-  const [isQrOpen, setIsQrOpen] = useState(false);
-  const printable = useMemo(
-    () => ({
-      ...createPrintableCertificate(record, buildIssuedDocument(certificate, record.signatures)),
-      printFormat: certificate.printFormat,
-    }),
-    [record, certificate],
-  );
-  const preview = useDocumentTask(previewDocument, printable);
-
-  const { payload } = certificate;
-  const { version } = payload.content;
-  const latestVersion = record.certificates.length;
-  const issuedOn = formatDate(getLocalDate(payload.issuedAtUtc, payload.utcOffsetMinutes), locale);
+  const { payload, printFormat, pdf, textPdf } = certificate;
+  const { content } = payload;
   const createOutgoingPdf = (storedPdf: StoredPdf): OutgoingPdf => ({
     byteCount: storedPdf.byteCount,
     loadBytes: () => dispatch(readIssuedPdf(storedPdf)),
   });
-  const pdfs = {
-    text: createOutgoingPdf(certificate.textPdf),
-    email: createOutgoingPdf(certificate.pdf),
+  const outgoing: OutgoingDocument = {
+    ...createCertificateMessage(payload, printFormat.locale),
+    pdfs: { text: createOutgoingPdf(textPdf), email: createOutgoingPdf(pdf) },
+    subjects: [
+      { purpose: 'copy', contents: [content], totalMinor: getHeadlineTotal(content).amountMinor },
+    ],
   };
+
+  return <SendControls outgoing={outgoing} />;
+}
+
+function IssuedCertificate({ certificate }: { certificate: Certificate }): ReactNode {
+  const t = useTranslator();
+  const locale = useLocale();
+  const record = useJobRecord();
+  const [isQrOpen, setIsQrOpen] = useState(false);
+  // Built once, because each send changes the record and would prepare the pages again.
+  const [printable] = useState(() => ({
+    ...createPrintableCertificate(record, buildIssuedDocument(certificate, record.signatures)),
+    printFormat: certificate.printFormat,
+  }));
+  const preview = useDocumentTask(previewDocument, printable);
+  const { payload } = certificate;
+  const header = (
+    <Header
+      title={
+        getCertificateKind(payload.content) === 'workSignOff'
+          ? t('Work sign-off')
+          : t('Certificate')
+      }
+      subtitle={t('Version {version} · Issued {date}', {
+        version: payload.content.version,
+        date: formatDate(getIssueDate(payload), locale),
+      })}
+      onBack={navigateBack}
+      actions={
+        <IconButton
+          icon={QrCode}
+          color="textOnDark"
+          accessibilityLabel={t('Show QR code')}
+          onPress={() => setIsQrOpen(true)}
+        />
+      }
+    />
+  );
 
   return (
     <Screen
       isScrollable={false}
-      header={
-        <Header
-          title="Certificate"
-          subtitle={`Version ${version} · Issued ${issuedOn}`}
-          onBack={navigateBack}
-          actions={
-            <IconButton
-              icon={QrCode}
-              color="textOnDark"
-              accessibilityLabel="Show QR code"
-              onPress={() => setIsQrOpen(true)}
-            />
-          }
-        />
-      }
-      footer={<SendControls outgoing={{ ...createCertificateMessage(payload), pdfs }} />}
+      header={header}
+      footer={<CertificateSendControls certificate={certificate} />}
     >
-      {version < latestVersion && (
-        <Notice tone="warning" message={`Replaced by version ${latestVersion}.`} />
+      {isSuperseded(record, certificate) && (
+        <Notice
+          tone="warning"
+          message={t('Replaced by version {version}.', { version: getHighestVersion(record) })}
+        />
       )}
-      <DocumentView task={preview} accessibilityLabel="Issued certificate" />
+      <IssuedCertificateNotices record={record} certificate={certificate} />
+      <DocumentView task={preview} accessibilityLabel={t('Issued certificate')} />
       {isQrOpen && (
         <CertificateQrModal certificate={certificate} onClose={() => setIsQrOpen(false)} />
       )}
@@ -84,16 +109,17 @@ function IssuedCertificate({ certificate }: { certificate: Certificate }): React
 }
 
 export function IssuedCertificateScreen(): ReactNode {
+  const t = useTranslator();
   const { certId } = useLocalSearchParams<{ certId: string }>();
   const certificate = useJobRecord().certificates.find(({ id }) => id === certId);
-  if (certificate) return <IssuedCertificate certificate={certificate} />;
+  if (certificate) return <IssuedCertificate key={certId} certificate={certificate} />;
   return (
     <MessageScreen
-      headerTitle="Certificate"
+      headerTitle={t('Certificate')}
       icon={FileX}
       onBack={navigateBack}
-      title="Certificate not found"
-      message="The job's Certificate tab lists every issued version."
+      title={t('Certificate not found')}
+      message={t("The job's Certificate tab lists every issued version.")}
     />
   );
 }

@@ -1,21 +1,72 @@
 import { createDocumentMessage } from '../../common/sharing/documentMessage';
 import type { DocumentMessage } from '../../common/sharing/sendDocument';
-import type { CertificatePayload } from '../../domain/certificate/certificate';
-import { formatCertificateReference } from '../../domain/certificate/certificateText';
-import { getLocalDate } from '../../domain/time';
+import {
+  type CertificateContent,
+  type CertificatePayload,
+  getCertificateKind,
+  getIssueDate,
+} from '../../domain/certificate/certificate';
+import {
+  formatCertificateReference,
+  formatCertificateTitle,
+  getCertificateLocale,
+} from '../../domain/certificate/certificateText';
+import { getHeadlineTotal } from '../../domain/certificate/certificateTotals';
+import { formatTotalRow } from '../../domain/pdf/documentSummary';
+import { getTranslator, type MessageValues, type Translator } from '../../domain/text/translation';
 
-export function createCertificateMessage({
-  content,
-  issuedAtUtc,
-  utcOffsetMinutes,
-}: CertificatePayload): DocumentMessage {
-  const { business, job, version } = content;
+function getMessageValues(content: CertificateContent, locale: string): MessageValues {
+  return {
+    title: formatCertificateTitle(content, locale),
+    reference: formatCertificateReference(content, locale),
+  };
+}
+
+function formatDocumentName(content: CertificateContent, t: Translator): string {
+  const { version } = content;
+  const name =
+    getCertificateKind(content) === 'workSignOff' ? t('Work sign-off') : t('Certificate');
+  return version === 1 ? name : t('{name} version {version}', { name, version });
+}
+
+/** The message is in the language of the certificate, with the formats of `phoneLocale`. */
+export function createCertificateMessage(
+  payload: CertificatePayload,
+  phoneLocale: string,
+): DocumentMessage {
+  const { content } = payload;
+  const locale = getCertificateLocale(content, phoneLocale);
+  const t = getTranslator(locale);
   return createDocumentMessage({
-    locale: 'en-US',
-    documentName: version === 1 ? 'certificate' : `certificate version ${version}`,
-    introduction: `Your certificate of completion (${formatCertificateReference(content, 'en')}) is attached. Please keep it for your records.`,
-    business,
-    job,
-    date: getLocalDate(issuedAtUtc, utcOffsetMinutes),
+    locale,
+    documentName: formatDocumentName(content, t),
+    introduction: t(
+      'Your {title} ({reference}) is attached. Please keep it for your records.',
+      getMessageValues(content, locale),
+    ),
+    business: content.business,
+    job: content.job,
+    date: getIssueDate(payload),
+  });
+}
+
+/** Asks the client to sign on paper, and states the amount. */
+export function createSigningCopyMessage(
+  content: CertificateContent,
+  phoneLocale: string,
+): DocumentMessage {
+  const locale = getCertificateLocale(content, phoneLocale);
+  const t = getTranslator(locale);
+  const { label, amount } = formatTotalRow(getHeadlineTotal(content), content.job.currency, locale);
+  return createDocumentMessage({
+    locale,
+    documentName: t('{name} to sign', { name: formatDocumentName(content, t) }),
+    introduction: t(
+      'Please review the attached {title} ({reference}). {label}: {amount}. If you accept the work, sign page 1 and send back a photo or scan of it.',
+      { ...getMessageValues(content, locale), label, amount },
+    ),
+    business: content.business,
+    job: content.job,
+    date: content.completedOn,
   });
 }

@@ -1,11 +1,11 @@
 import { printDocument, type PrintedDocument } from '../../common/printing/printDocument';
 import { getPrintFormat } from '../../common/printing/renderDocument';
 import { hashBytes } from '../../crypto/hash';
+import { addAttachments } from '../../domain/approval/sealedAttachment';
 import type { Bytes } from '../../domain/bytes';
 import type { Certificate, StoredPdf } from '../../domain/certificate/certificate';
 import { assertContentIsCurrent, certifyJob } from '../../domain/certificate/jobCompletion';
 import type { JobRecord } from '../../domain/job/jobRecord';
-import { assertSignerRole } from '../../domain/signature/signature';
 import type { Services } from '../../services/Services';
 import type { TaskMonitor } from '../../services/TaskMonitor';
 import { getFilePath } from '../../storage/paths';
@@ -19,7 +19,11 @@ import {
   type SignedCertificateContent,
 } from './sealCertificate';
 
-async function describePdf(services: Services, jobId: string, pdfBytes: Bytes): Promise<StoredPdf> {
+async function createStoredPdf(
+  services: Services,
+  jobId: string,
+  pdfBytes: Bytes,
+): Promise<StoredPdf> {
   return {
     pdfPath: getFilePath(jobId, services.crypto.randomUUID()),
     pdfHash: await hashBytes(services, pdfBytes),
@@ -27,29 +31,39 @@ async function describePdf(services: Services, jobId: string, pdfBytes: Bytes): 
   };
 }
 
+/** What the client signed on paper is issued as it was sent, whatever has changed since. */
+function assertIsIssuable(
+  record: JobRecord,
+  { content, signedPages }: SignedCertificateContent,
+): void {
+  if (!signedPages) assertContentIsCurrent(record, content);
+}
+
 function storeCertificate(
   sealed: SealedCertificate,
   { pdfBytes }: PrintedDocument,
+  signed: SignedCertificateContent,
 ): AppThunk<Promise<Certificate>> {
   return async (dispatch, _getState, { services }) => {
-    const { content } = sealed.certificate.payload;
-    const jobId = content.job.id;
+    const jobId = signed.content.job.id;
+    const { attachments = [], newFiles = [] } = signed.signedPages ?? {};
     const certificate: Certificate = {
       ...sealed.certificate,
       printFormat: dispatch(getPrintFormat()),
-      pdf: await describePdf(services, jobId, pdfBytes.email),
-      textPdf: await describePdf(services, jobId, pdfBytes.text),
+      pdf: await createStoredPdf(services, jobId, pdfBytes.email),
+      textPdf: await createStoredPdf(services, jobId, pdfBytes.text),
     };
 
     function addCertificate(record: JobRecord): JobRecord {
       // Printing runs outside the write queue, so the record can have changed meanwhile.
-      assertContentIsCurrent(record, content);
-      return certifyJob(record, certificate, sealed.signatures);
+      assertIsIssuable(record, signed);
+      return certifyJob(addAttachments(record, attachments), certificate, sealed.signatures);
     }
     await dispatch(
       updateJobRecord(jobId, addCertificate, [
         { path: certificate.pdf.pdfPath, bytes: pdfBytes.email },
         { path: certificate.textPdf.pdfPath, bytes: pdfBytes.text },
+        ...newFiles,
       ]),
     );
     return certificate;
@@ -63,10 +77,8 @@ export function issueCertificate(
 ): AppThunk<Promise<Certificate>> {
   return async (dispatch, _getState, { services, storage }) => {
     const { content } = signed;
-    assertSignerRole(signed.contractorSignature, 'contractor');
-    assertSignerRole(signed.clientSignature, 'client');
     const record = await dispatch(loadJobRecord(content.job.id));
-    assertContentIsCurrent(record, content);
+    assertIsIssuable(record, signed);
     await dispatch(assertPhotosAreIntact(record, content));
 
     const sealed = await sealCertificate(services, storage.unlocked.signingKey, signed);
@@ -75,6 +87,6 @@ export function issueCertificate(
     const printable = createPrintableCertificate(record, issuedDocument);
     const printed = await dispatch(printDocument(printable, monitor));
     assertPhotosArePrinted(printed.unreadablePhotoIds);
-    return dispatch(storeCertificate(sealed, printed));
+    return dispatch(storeCertificate(sealed, printed, signed));
   };
 }

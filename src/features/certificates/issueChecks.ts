@@ -2,38 +2,49 @@ import type { CertificateContent } from '../../domain/certificate/certificate';
 import { listWorkPhotos } from '../../domain/certificate/certificatePhotos';
 import { UserFacingError } from '../../domain/errors';
 import { getById, type JobRecord } from '../../domain/job/jobRecord';
-import { PHOTO_KIND_LABELS } from '../../domain/photo/photo';
+import { PHOTO_NAMES } from '../../domain/photo/photo';
+import { translateMessage } from '../../domain/text/appTranslation';
 import { yieldToUi } from '../../services/yieldToUi';
+import type { SealStatus } from '../../storage/photoOriginal';
 import type { AppThunk } from '../../store/createAppStore';
 import { checkPhotoSeal } from '../../store/photoThunks';
 
-/** Rejects unless every original that Verify will check matches its seal. */
-export function assertPhotosAreIntact(
-  record: JobRecord,
-  certificateContent: CertificateContent,
-): AppThunk {
-  const checks = [
-    ...listWorkPhotos(certificateContent).map(({ stamp }) => ({
+interface PhotoCheck {
+  photoId: string;
+  formatUserMessage: (sealStatus: SealStatus) => string;
+}
+
+function listPhotoChecks(content: CertificateContent): PhotoCheck[] {
+  const workPhotoChecks = listWorkPhotos(content).map(({ stamp }): PhotoCheck => ({
+    photoId: stamp.photoId,
+    formatUserMessage: (sealStatus) =>
+      translateMessage(
+        '{sealStatus, select, altered {The original {photoName} no longer matches its seal.} other {The original {photoName} could not be read.}} Choose other photos, or restore a backup.',
+        { sealStatus, photoName: translateMessage(PHOTO_NAMES[stamp.kind]) },
+      ),
+  }));
+  const changeOrderChecks = content.items.flatMap(({ content: { number, photos } }) =>
+    photos.map(({ stamp }): PhotoCheck => ({
       photoId: stamp.photoId,
-      subject: `The original ${PHOTO_KIND_LABELS[stamp.kind]} photo`,
-      recoveryMessage: 'Choose another pair, or restore a backup.',
+      formatUserMessage: (sealStatus) =>
+        translateMessage(
+          '{sealStatus, select, altered {The photo of change order {number} no longer matches its seal.} other {The photo of change order {number} could not be read.}} Restore a backup, or void that change order and add it again.',
+          { sealStatus, number },
+        ),
     })),
-    ...certificateContent.items.flatMap(({ content }) =>
-      content.photos.map(({ stamp }) => ({
-        photoId: stamp.photoId,
-        subject: `The photo of change order ${content.number}`,
-        recoveryMessage: 'Restore a backup, or void that change order and add it again.',
-      })),
-    ),
-  ];
+  );
+  return [...workPhotoChecks, ...changeOrderChecks];
+}
+
+/** Rejects unless every original that Verify will check matches its seal. */
+export function assertPhotosAreIntact(record: JobRecord, content: CertificateContent): AppThunk {
   return async (dispatch) => {
-    for (const { photoId, subject, recoveryMessage } of checks) {
+    for (const { photoId, formatUserMessage } of listPhotoChecks(content)) {
       await yieldToUi();
       const sealStatus = await dispatch(checkPhotoSeal(getById(record.photos, photoId)));
       if (sealStatus === 'intact') continue;
-      const problem = sealStatus === 'altered' ? 'no longer matches its seal' : 'could not be read';
       throw new UserFacingError(`The original of photo ${photoId} is ${sealStatus}`, {
-        userMessage: `${subject} ${problem}. ${recoveryMessage}`,
+        userMessage: formatUserMessage(sealStatus),
       });
     }
   };
@@ -43,6 +54,8 @@ export function assertPhotosAreIntact(
 export function assertPhotosArePrinted(unreadablePhotoIds: readonly string[]): void {
   if (unreadablePhotoIds.length === 0) return;
   throw new UserFacingError(`Photos ${unreadablePhotoIds.join(', ')} have no decodable copy`, {
-    userMessage: 'The phone could not resize the photos. Close other apps, then try again.',
+    userMessage: translateMessage(
+      'The phone could not resize the photos. Close other apps, then try again.',
+    ),
   });
 }

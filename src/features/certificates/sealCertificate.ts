@@ -1,3 +1,4 @@
+import type { SealedFiles } from '../../common/attachment/sealAttachments';
 import { createQrText } from '../../crypto/certificateQr';
 import { hashPayload } from '../../crypto/hash';
 import type { SigningKey } from '../../crypto/keys';
@@ -9,14 +10,25 @@ import type {
   CertificatePayload,
 } from '../../domain/certificate/certificate';
 import { createPayloadHeader } from '../../domain/seal';
-import type { Signature, SignatureInput } from '../../domain/signature/signature';
+import {
+  assertSignerRole,
+  type Signature,
+  type SignatureInput,
+  type SignerRole,
+} from '../../domain/signature/signature';
 import type { Services } from '../../services/Services';
+
+/** Null until that party has signed. */
+export type SignaturesByRole = Record<SignerRole, SignatureInput | null>;
 
 /** The content that both parties reviewed, with their signatures. */
 export interface SignedCertificateContent {
   content: CertificateContent;
-  contractorSignature: SignatureInput;
+  /** Already sealed when the client signed on paper. */
+  contractorSignature: SignatureInput | Signature;
   clientSignature: SignatureInput;
+  /** Present when the client signed on paper. */
+  signedPages?: SealedFiles;
 }
 
 export interface SealedCertificate {
@@ -35,18 +47,17 @@ export async function sealCertificate(
     jobId: content.job.id,
     signedContentHashes: [await hashPayload(services, content)],
   };
-  const contractorSignature = await sealSignature(
-    services,
-    signingKey,
-    signed.contractorSignature,
-    coverage,
-  );
-  const clientSignature = await sealSignature(
-    services,
-    signingKey,
-    signed.clientSignature,
-    coverage,
-  );
+  async function sealSignatureOf(
+    role: SignerRole,
+    input: SignatureInput | Signature,
+  ): Promise<Signature> {
+    const signature =
+      'seal' in input ? input : await sealSignature(services, signingKey, input, coverage);
+    assertSignerRole(signature.payload, role);
+    return signature;
+  }
+  const contractorSignature = await sealSignatureOf('contractor', signed.contractorSignature);
+  const clientSignature = await sealSignatureOf('client', signed.clientSignature);
 
   const { timeUtc, utcOffsetMinutes } = services.clock.getCurrentTime();
   const payload: CertificatePayload = {

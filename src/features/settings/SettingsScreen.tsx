@@ -3,6 +3,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Ruler from 'lucide-react-native/icons/ruler';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 
@@ -69,6 +70,12 @@ export function SettingsScreen(): ReactNode {
           label={t('Rate and units')}
           detail={describePreferences(profile, locale)}
           onPress={() => router.navigate('/settings/preferences')}
+        />
+        <NavigationRow
+          icon={ScrollText}
+          label={t('Warranty and terms')}
+          detail={t('What each new certificate starts with')}
+          onPress={() => router.navigate('/settings/saved-texts')}
         />
         <NavigationRow
           icon={FileSpreadsheet}

@@ -258,8 +258,8 @@ it("names the business of another phone's PDF before Setup, with no camera permi
   const { store, certificate } = await saveSealedJob();
   const services = createFakeServices();
   services.camera.setPermission('blocked');
-  await setPickedFile(services, await store.dispatch(readIssuedPdf(certificate.pdf)));
   await openVerify(services);
+  await setPickedFile(services, await store.dispatch(readIssuedPdf(certificate.pdf)));
 
   await pressButton('Open a PDF');
 

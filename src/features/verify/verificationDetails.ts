@@ -1,3 +1,4 @@
+import { listTotalDetails } from '../../common/certificate/totalDetails';
 import type { Certificate, CertificateContent } from '../../domain/certificate/certificate';
 import type { CertificateQr } from '../../domain/certificate/certificateQr';
 import {
@@ -5,13 +6,8 @@ import {
   formatCertificateTitle,
 } from '../../domain/certificate/certificateText';
 import { listCertificateTotals } from '../../domain/certificate/certificateTotals';
-import type { CurrencyCode } from '../../domain/money/currency';
 import { formatMoney } from '../../domain/money/money';
-import {
-  DOCUMENT_KIND_LABELS,
-  formatTotalRows,
-  type NamedTotal,
-} from '../../domain/pdf/documentSummary';
+import { DOCUMENT_KIND_LABELS } from '../../domain/pdf/documentSummary';
 import type { PdfSealPayload } from '../../domain/pdf/pdfSealPayload';
 import { TRADE_LABELS } from '../../domain/profile/trade';
 import { formatFingerprintLines, formatShortHash } from '../../domain/seal';
@@ -22,13 +18,6 @@ import type { SignedClaim } from './Verification';
 
 function omitEmptyDetails(details: Detail[]): Detail[] {
   return details.filter(({ value }) => value !== '');
-}
-
-function listTotalDetails(totals: NamedTotal[], currency: CurrencyCode, locale: string): Detail[] {
-  return formatTotalRows(totals, currency, locale).map(({ label, amount }) => ({
-    label,
-    value: amount,
-  }));
 }
 
 export function listSealDetails({ payload, seal }: Certificate, locale: string): Detail[] {

@@ -2,9 +2,10 @@ import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { corruptAllRevisions } from '../../../test/scenarios/corruptRevisions';
 import { deleteJobIndex } from '../../../test/scenarios/deleteJobIndex';
 import { editQr, signWithOtherKey } from '../../../test/scenarios/editedQrs';
-import { saveJob } from '../../../test/scenarios/JobScenario';
+import { saveFirstJob, saveJob } from '../../../test/scenarios/JobScenario';
 import { launchStore, setUpStore } from '../../../test/scenarios/launchStore';
 import { replaceSigningKey } from '../../../test/scenarios/replaceSigningKey';
+import { saveJobWithSharedVersion } from '../../../test/scenarios/saveJobWithSharedVersion';
 import { saveSealedJob } from '../../../test/scenarios/saveSealedJob';
 import { type QrSummary, serializeQr } from '../../domain/certificate/certificateQr';
 import { createAppStore } from '../../store/createAppStore';
@@ -178,3 +179,22 @@ describe("another phone's certificate", () => {
     });
   });
 });
+
+it('matches a work sign-off that has no photo', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  const { qrText } = await job.issueCertificate();
+
+  expect((await job.store.dispatch(verifyQrText(qrText))).status).toBe('matched');
+});
+
+it.each([0, 1] as const)(
+  'matches certificate %i of two with one version, as not superseded',
+  async (index) => {
+    const { job, certificates } = await saveJobWithSharedVersion();
+
+    expect(await job.store.dispatch(verifyQrText(certificates[index].qrText))).toMatchObject({
+      status: 'matched',
+      isSuperseded: false,
+    });
+  },
+);

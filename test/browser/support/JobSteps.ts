@@ -101,16 +101,15 @@ export class JobSteps {
     await this.openTab('Certificate');
     await this.pressButton('Generate certificate');
     await this.fillFields({ Warranty: 'Two years on workmanship.' });
-    await this.pressButton('Go to signing');
-    await expect(this.phone.getByRole('button', { name: 'Sign as client' })).toBeInViewport();
     await this.pressButton('Sign as contractor');
     await this.fillFields({ "Signer's name": 'Sam Ortega' });
     await this.pressButton('Continue');
     await drawSignature(this.page, 'contractor');
     await this.pressButton('Accept');
-    await this.pressButton('Sign as client');
+    await this.pressButton('Hand to client');
+    await this.pressButton('Sign');
     await drawSignature(this.page);
     await this.pressButton('Accept');
-    await this.pressButton('Generate');
+    await this.phone.getByRole('button', { name: 'Contractor: generate' }).click({ delay: 900 });
   }
 }

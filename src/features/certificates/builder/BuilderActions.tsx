@@ -1,80 +1,68 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Eye from 'lucide-react-native/icons/eye';
-import FileBadge from 'lucide-react-native/icons/file-badge';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
-
 import type { CertificateContent } from '../../../domain/certificate/certificate';
+import type { Translator } from '../../../domain/text/translation';
 import { Button } from '../../../ui/Button';
 import { FieldError } from '../../../ui/Field';
+import { useTranslator } from '../../../ui/LocaleContext';
 import { Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
-import type { SignedCertificateContent } from '../sealCertificate';
-import { PreviewModal } from './PreviewModal';
-import type { SignaturesByRole } from './useCertificateSignatures';
+import { PreviewModal } from '../PreviewModal';
+import type { SignaturesByRole } from '../sealCertificate';
+import { SIGNER_LABELS } from './signerLabels';
+import type { CertificateSigning } from './useCertificateSigning';
 
-function formatMissingSignatures({ contractor, client }: SignaturesByRole): string {
-  if (contractor) return 'The client still needs to sign.';
-  if (client) return 'The contractor still needs to sign.';
-  return 'Contractor and client need to sign.';
+function formatMissingSignatures({ contractor, client }: SignaturesByRole, t: Translator): string {
+  if (contractor && client) return t('Both have signed.');
+  if (contractor) return t('The client still needs to sign.');
+  if (client) return t('The contractor still needs to sign.');
+  return t('Contractor and client need to sign.');
 }
 
 interface BuilderActionsProps {
   content: CertificateContent;
-  signatures: SignaturesByRole;
-  wereSignaturesCleared: boolean;
-  onShowSignatures: () => void;
-  onGenerate: (signed: SignedCertificateContent) => void;
+  signing: CertificateSigning;
+  onGenerate: () => void;
 }
 
-/** Preview and Generate, under the reason why Generate is disabled. */
-export function BuilderActions({
-  content,
-  signatures,
-  wereSignaturesCleared,
-  onShowSignatures,
-  onGenerate,
-}: BuilderActionsProps): ReactNode {
+/** Preview, the next signature and Generate, with the reason why Generate is disabled. */
+export function BuilderActions({ content, signing, onGenerate }: BuilderActionsProps): ReactNode {
+  const t = useTranslator();
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
-  const { contractor: contractorSignature, client: clientSignature } = signatures;
-  const isSigned = contractorSignature !== null && clientSignature !== null;
+  const { signatures, nextRole } = signing;
 
   function openPreview(): void {
     Keyboard.dismiss();
     setIsPreviewOpen(true);
   }
 
-  function generateCertificate(): void {
-    if (isSigned) onGenerate({ content, contractorSignature, clientSignature });
-  }
-
   return (
     <>
-      {wereSignaturesCleared && (
-        <FieldError message="The certificate changed, so its signatures were cleared." />
+      {signing.wereCleared && (
+        <FieldError message={t('The content changed, so its signatures were cleared.')} />
       )}
-      {!isSigned && (
-        <Row isJustified>
-          <Text variant="caption" color="textSecondary">
-            {formatMissingSignatures(signatures)}
-          </Text>
-          <Button
-            variant="tertiary"
-            icon={ArrowDown}
-            label="Go to signing"
-            onPress={onShowSignatures}
-          />
-        </Row>
-      )}
+      <Row isJustified>
+        <Text variant="caption" color="textSecondary">
+          {formatMissingSignatures(signatures, t)}
+        </Text>
+        <Button variant="tertiary" icon={Eye} label={t('Preview')} onPress={openPreview} />
+      </Row>
       <Row canWrap>
-        <Button canGrow icon={Eye} label="Preview" onPress={openPreview} />
+        {nextRole && (
+          <Button
+            canGrow
+            variant="primary"
+            label={t(SIGNER_LABELS[nextRole].sign)}
+            onPress={() => signing.startSigning(nextRole)}
+          />
+        )}
         <Button
           canGrow
-          variant="primary"
-          icon={FileBadge}
-          label="Generate"
-          isDisabled={!isSigned}
-          onPress={generateCertificate}
+          variant={nextRole ? 'secondary' : 'primary'}
+          label={t('Generate')}
+          isDisabled={nextRole !== undefined}
+          onPress={onGenerate}
         />
       </Row>
       {isPreviewOpen && (

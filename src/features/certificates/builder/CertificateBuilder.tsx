@@ -1,104 +1,100 @@
-import { noop } from 'es-toolkit';
-import { router } from 'expo-router';
-import { type ReactNode, useRef } from 'react';
-import { Keyboard } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-
+import type { ReactNode } from 'react';
 import { TaskProgressBar } from '../../../common/async/TaskProgressBar';
-import { useAsyncAction } from '../../../common/async/useAsyncAction';
-import { useTaskMonitor } from '../../../common/async/useTaskMonitor';
 import { useDraftAutosave } from '../../../common/drafts/useDraftAutosave';
-import { useDraftGuard } from '../../../common/drafts/useDraftGuard';
-import { getCertificateUrl } from '../../../common/navigation/certificateUrls';
 import { navigateBack } from '../../../common/navigation/routes';
-import type { CertificateChoices } from '../../../domain/certificate/certificateChoices';
+import type { CertificateKind } from '../../../domain/certificate/certificate';
+import type { CertificateDraft } from '../../../domain/certificate/certificateChoices';
 import { formatCertificateReference } from '../../../domain/certificate/certificateText';
-import type { CompletePhotoPair } from '../../../domain/photo/photoPair';
 import type { DraftId } from '../../../storage/drafts';
-import { useAppDispatch } from '../../../store/hooks';
 import { Header } from '../../../ui/Header';
-import { useLocale } from '../../../ui/LocaleContext';
+import { useLocale, useTranslator } from '../../../ui/LocaleContext';
 import { ErrorNotice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { Column } from '../../../ui/Stacks';
-import { issueCertificate } from '../issueCertificate';
-import type { SignedCertificateContent } from '../sealCertificate';
+import { Handover } from '../handover/Handover';
 import { BuilderActions } from './BuilderActions';
 import { ContentFields } from './ContentFields';
 import { SignatureSection } from './SignatureSection';
 import { useCertificateForm } from './useCertificateForm';
-import { useCertificateSignatures } from './useCertificateSignatures';
-
-const DISCARD_MESSAGE = 'The certificate has not been generated, so its signatures will be lost.';
+import { useCertificateSigning } from './useCertificateSigning';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useSubmission } from './useSubmission';
 
 interface CertificateBuilderProps {
+  title: string;
+  kind: CertificateKind;
   draftId: DraftId;
-  draft: CertificateChoices | null;
-  firstPair: CompletePhotoPair;
+  draft: CertificateDraft | null;
 }
 
+/** The contractor's form, which the client's screens replace while the client signs. */
 export function CertificateBuilder({
+  title,
+  kind,
   draftId,
   draft,
-  firstPair,
 }: CertificateBuilderProps): ReactNode {
-  const dispatch = useAppDispatch();
-  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const { form, pair, content } = useCertificateForm(draft, firstPair);
-  const { signatures, hasSignature, wereCleared, addSignature } = useCertificateSignatures(content);
+  const t = useTranslator();
+  const locale = useLocale();
+  const certificateForm = useCertificateForm(kind, draft);
+  const { form, content, isEdited } = certificateForm;
+  const signing = useCertificateSigning(certificateForm);
   const autosave = useDraftAutosave(draftId, form);
-  const { discardDialog, allowLeaving } = useDraftGuard(
+  const { leaveDialog, allowLeaving } = useLeaveGuard({
+    isEnabled: (isEdited || signing.hasSignature) && signing.activeRole !== 'client',
+    hasSignature: signing.hasSignature,
+    draftId,
+    initialDraft: draft,
     autosave,
-    hasSignature ? DISCARD_MESSAGE : undefined,
-  );
-  const { fraction, createMonitor } = useTaskMonitor();
-  const issuing = useAsyncAction(async (signed: SignedCertificateContent) => {
-    Keyboard.dismiss();
-    const monitor = createMonitor();
-    const certificate = await dispatch(issueCertificate(signed, monitor));
-    // A draft that stays behind holds the issued choices, which a re-issue starts from anyway.
-    autosave.deleteDraft().catch(noop);
-    if (monitor.signal.aborted) return;
-    allowLeaving();
-    router.replace(getCertificateUrl(draftId.jobId, certificate.id));
   });
+  const submission = useSubmission(content, signing.signatures, { autosave, allowLeaving });
 
-  const footer = issuing.isPending ? (
-    <TaskProgressBar label="Sealing and printing…" fraction={fraction} />
+  if (signing.activeRole === 'client') {
+    return (
+      <Handover
+        content={content}
+        signatures={signing.signatures}
+        onSign={signing.addSignature}
+        onExit={signing.stopSigning}
+        onGenerate={submission.generateCertificate}
+      />
+    );
+  }
+
+  const { isPending, fraction, errorMessage } = submission;
+  const footer = isPending ? (
+    <TaskProgressBar label={t('Sealing and printing…')} fraction={fraction} />
   ) : (
     <>
-      <ErrorNotice message={issuing.errorMessage ?? autosave.errorMessage} />
+      <ErrorNotice message={errorMessage ?? autosave.errorMessage} />
       <BuilderActions
         content={content}
-        signatures={signatures}
-        wereSignaturesCleared={wereCleared}
-        onShowSignatures={() => scrollViewRef.current?.scrollToEnd()}
-        onGenerate={issuing.runAction}
+        signing={signing}
+        onGenerate={submission.generateCertificate}
       />
     </>
   );
+  const subtitle = formatCertificateReference(content, locale);
 
-  const subtitle = formatCertificateReference(content, useLocale());
   return (
     <Screen
-      header={<Header title="New certificate" subtitle={subtitle} onBack={navigateBack} />}
+      header={<Header title={title} subtitle={subtitle} onBack={navigateBack} />}
       footer={footer}
-      scrollViewRef={scrollViewRef}
     >
       <Column
         gap="lg"
-        aria-hidden={issuing.isPending}
-        style={{ pointerEvents: issuing.isPending ? 'none' : 'auto' }}
+        aria-hidden={isPending}
+        style={{ pointerEvents: isPending ? 'none' : 'auto' }}
       >
-        <ContentFields form={form} pair={pair} content={content} />
+        <ContentFields {...certificateForm} />
         <SignatureSection
-          form={form}
           content={content}
-          signatures={signatures}
-          onSign={addSignature}
+          signing={signing}
+          onSendCopy={submission.sendSigningCopy}
         />
       </Column>
-      {discardDialog}
+      {signing.dateDialog}
+      {leaveDialog}
     </Screen>
   );
 }

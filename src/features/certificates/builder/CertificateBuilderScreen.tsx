@@ -1,33 +1,31 @@
-import FileX from 'lucide-react-native/icons/file-x';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-
 import { DraftLoadScreen } from '../../../common/drafts/DraftLoadScreen';
 import { useStoredDraft } from '../../../common/drafts/useStoredDraft';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
-import { navigateBack } from '../../../common/navigation/routes';
-import type { CertificateChoices } from '../../../domain/certificate/certificateChoices';
+import type { CertificateKind } from '../../../domain/certificate/certificate';
+import type { CertificateDraft } from '../../../domain/certificate/certificateChoices';
 import { listCompletePairs } from '../../../domain/certificate/certificatePhotos';
-import { MessageScreen } from '../../../ui/MessageScreen';
+import { useTranslator } from '../../../ui/LocaleContext';
 import { CertificateBuilder } from './CertificateBuilder';
 
-/** Mounts the builder once the job has a pair and the draft has loaded. */
+/** Mounts the builder once the draft has loaded. A job without a pair gets a work sign-off. */
 export function CertificateBuilderScreen(): ReactNode {
+  const t = useTranslator();
   const record = useJobRecord();
+  const params = useLocalSearchParams<{ kind?: CertificateKind }>();
   const draftId = { jobId: record.job.id, formName: 'certificate' };
-  const draft = useStoredDraft<CertificateChoices>(draftId);
-  const [firstPair] = listCompletePairs(record);
+  const draft = useStoredDraft<CertificateDraft>(draftId);
+  const isSignOff = params.kind === 'workSignOff' || listCompletePairs(record).length === 0;
+  const title = isSignOff ? t('Work sign-off') : t('New certificate');
 
-  if (!firstPair) {
-    return (
-      <MessageScreen
-        headerTitle="New certificate"
-        icon={FileX}
-        onBack={navigateBack}
-        title="No Before and After pair yet"
-        message="Take both photos on the job's Photos tab, then generate the certificate."
-      />
-    );
-  }
-  if (draft.status !== 'loaded') return <DraftLoadScreen title="New certificate" load={draft} />;
-  return <CertificateBuilder draftId={draftId} draft={draft.value} firstPair={firstPair} />;
+  if (draft.status !== 'loaded') return <DraftLoadScreen title={title} load={draft} />;
+  return (
+    <CertificateBuilder
+      title={title}
+      kind={isSignOff ? 'workSignOff' : 'certificate'}
+      draftId={draftId}
+      draft={draft.value}
+    />
+  );
 }

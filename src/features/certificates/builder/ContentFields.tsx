@@ -1,47 +1,40 @@
 import type { ReactNode } from 'react';
-
 import { DateField } from '../../../common/forms/DateField';
-import { FormTextField } from '../../../common/forms/FormFields';
-import { MAX_TEXT_LENGTHS } from '../../../domain/limits';
+import { useTranslator } from '../../../ui/LocaleContext';
 import { Section } from '../../../ui/Section';
+import { CertificateAmounts } from '../CertificateAmounts';
 import { ExcludedChangeOrdersNotice } from '../ExcludedChangeOrdersNotice';
-import { AuthorizedChangeOrders } from './AuthorizedChangeOrders';
-import { PairField } from './PairField';
+import { CertificateTextField } from './CertificateTextField';
+import { FrontPagePhotoField } from './FrontPagePhotoField';
+import { MoreOptions } from './MoreOptions';
 import type { CertificateForm } from './useCertificateForm';
 
-const TEXT_FIELDS = [
-  { name: 'workSummary', label: 'Work summary' },
-  { name: 'warranty', label: 'Warranty' },
-  { name: 'outstandingItems', label: 'Outstanding items' },
-] as const;
+const TEXT_NAMES = ['workSummary', 'warranty', 'outstandingItems'] as const;
 
-export function ContentFields({ form, pair, content }: CertificateForm): ReactNode {
+export function ContentFields(certificateForm: CertificateForm): ReactNode {
+  const t = useTranslator();
+  const { form, content } = certificateForm;
+
   return (
     <>
-      <Section title="Photos on page 1" gap="md">
-        <PairField value={pair} onChange={({ id }) => form.setValue('pairId', id)} />
+      <Section title={t('Photos on page 1')} gap="md">
+        <FrontPagePhotoField {...certificateForm} />
       </Section>
-      <Section title="Change orders on page 2" gap="md">
-        <AuthorizedChangeOrders content={content} />
+      <Section title={t('Price and change orders')} gap="md">
+        <CertificateAmounts content={content} />
         <ExcludedChangeOrdersNotice />
       </Section>
-      <Section title="Details" gap="md">
+      <Section title={t('Details')} gap="md">
         <DateField
-          label="Completion date"
+          label={t('Completion date')}
           value={content.completedOn}
           onChange={(date) => form.setValue('completedOn', date)}
         />
-        {TEXT_FIELDS.map(({ name, label }) => (
-          <FormTextField
-            key={name}
-            control={form.control}
-            name={name}
-            label={label}
-            hint={`Optional. Up to ${MAX_TEXT_LENGTHS[name]} characters.`}
-            content="paragraph"
-          />
+        {TEXT_NAMES.map((name) => (
+          <CertificateTextField key={name} name={name} {...certificateForm} />
         ))}
       </Section>
+      <MoreOptions {...certificateForm} />
     </>
   );
 }

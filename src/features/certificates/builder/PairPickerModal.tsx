@@ -1,61 +1,58 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-
-import { useJobRecord } from '../../../common/job/JobRecordContext';
-import {
-  type CompletePhotoPair,
-  isPairComplete,
-  listPhotoPairs,
-} from '../../../domain/photo/photoPair';
+import { Pressable } from 'react-native';
+import { CaptionedPhotoRow } from '../../../common/certificate/CaptionedPhotoRow';
+import type { CompletePhotoPair } from '../../../domain/photo/photoPair';
 import { Card } from '../../../ui/Card';
 import { FullScreenModal } from '../../../ui/FullScreenModal';
 import { Header } from '../../../ui/Header';
-import { Icon } from '../../../ui/Icon';
 import { List } from '../../../ui/List';
+import { useTranslator } from '../../../ui/LocaleContext';
 import { Screen } from '../../../ui/Screen';
-import { Row } from '../../../ui/Stacks';
-import { Text } from '../../../ui/Text';
-import { Touchable } from '../../../ui/Touchable';
-import { PairThumbnails } from './PairThumbnails';
+import { SelectionRow } from '../../../ui/SelectionRow';
 
 interface PairPickerModalProps {
-  selectedPairId: string;
-  onSelect: (pair: CompletePhotoPair) => void;
+  title: string;
+  role: 'radio' | 'checkbox';
+  pairs: readonly CompletePhotoPair[];
+  selectedPairIds: readonly string[];
+  footer?: ReactNode;
+  onPressPair: (pairId: string) => void;
   onClose: () => void;
 }
 
-/** Lists the complete pairs under the numbers that they have among all pairs. */
 export function PairPickerModal({
-  selectedPairId,
-  onSelect,
+  title,
+  role,
+  pairs,
+  selectedPairIds,
+  footer,
+  onPressPair,
   onClose,
 }: PairPickerModalProps): ReactNode {
-  const options = listPhotoPairs(useJobRecord().photos).flatMap((pair, index) =>
-    isPairComplete(pair) ? { pair, label: `Pair ${index + 1}` } : [],
-  );
+  const t = useTranslator();
+
   return (
     <FullScreenModal onClose={onClose}>
-      <Screen header={<Header title="Choose a pair" onBack={onClose} />} isScrollable={false}>
+      <Screen
+        header={<Header title={title} onBack={onClose} />}
+        footer={footer}
+        isScrollable={false}
+      >
         <List
-          items={options}
-          getKey={({ pair }) => pair.id}
-          renderItem={({ pair, label }) => (
-            <Touchable
-              role="radio"
-              accessibilityLabel={label}
-              accessibilityHint={pair.before.caption}
-              aria-checked={pair.id === selectedPairId}
-              onPress={() => onSelect(pair)}
-            >
-              <Card>
-                <Row>
-                  <Icon icon={pair.id === selectedPairId ? CircleCheck : Circle} />
-                  <Text variant="heading">{label}</Text>
-                </Row>
-                <PairThumbnails pair={pair} />
-              </Card>
-            </Touchable>
+          items={pairs}
+          getKey={({ id }) => id}
+          renderItem={({ id, numberText, before, after }) => (
+            <Card>
+              <SelectionRow
+                role={role}
+                label={t('Pair {number}', { number: numberText })}
+                isSelected={selectedPairIds.includes(id)}
+                onPress={() => onPressPair(id)}
+              />
+              <Pressable accessible={false} onPress={() => onPressPair(id)}>
+                <CaptionedPhotoRow photos={[before, after]} />
+              </Pressable>
+            </Card>
           )}
         />
       </Screen>

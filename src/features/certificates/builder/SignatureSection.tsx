@@ -1,91 +1,101 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
-
-import { useJobRecord } from '../../../common/job/JobRecordContext';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
+import { SavedSignatureButton } from '../../../common/signaturePad/SavedSignatureButton';
 import { SignatureImage } from '../../../common/signaturePad/SignatureImage';
 import { SignaturePadModal } from '../../../common/signaturePad/SignaturePadModal';
+import type { CertificateContent } from '../../../domain/certificate/certificate';
 import type { SignatureInput, SignerRole } from '../../../domain/signature/signature';
-import { getDefaultContractorName } from '../../../domain/signature/signatureLookup';
 import { Button } from '../../../ui/Button';
-import { DetailList } from '../../../ui/DetailList';
 import { Field } from '../../../ui/Field';
-import { useLocale } from '../../../ui/LocaleContext';
+import { useLocale, useTranslator } from '../../../ui/LocaleContext';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
-import { listCertificateDetails } from '../certificateDetails';
-import type { CertificateForm } from './useCertificateForm';
-import type { SignaturesByRole } from './useCertificateSignatures';
+import { formatSigningSummary } from '../signingSummary';
+import { SIGNER_LABELS } from './signerLabels';
+import type { CertificateSigning } from './useCertificateSigning';
 
-const ROLES: SignerRole[] = ['contractor', 'client'];
+interface SignerFieldProps {
+  role: SignerRole;
+  signing: CertificateSigning;
+  /** Other ways to sign, shown until `role` has signed. */
+  children: ReactNode;
+}
 
-const ROLE_TEXTS: Record<SignerRole, { label: string }> = {
-  contractor: { label: 'Contractor' },
-  client: { label: 'Client' },
-};
+/** The footer has the button of the party that signs next. */
+function SignerField({ role, signing, children }: SignerFieldProps): ReactNode {
+  const t = useTranslator();
+  const signature = signing.signatures[role];
+  const labels = SIGNER_LABELS[role];
 
-interface SignatureSectionProps extends Pick<CertificateForm, 'form' | 'content'> {
-  signatures: SignaturesByRole;
-  onSign: (signature: SignatureInput) => void;
+  return (
+    <Field label={t(labels.name)}>
+      {signature ? (
+        <SignatureImage signature={signature} />
+      ) : (
+        <Text color="textSecondary">{t('Not signed yet.')}</Text>
+      )}
+      {role !== signing.nextRole && (
+        <Button
+          icon={PenLine}
+          label={t(signature ? labels.signAgain : labels.sign)}
+          onPress={() => signing.startSigning(role)}
+        />
+      )}
+      {!signature && children}
+    </Field>
+  );
+}
+
+interface SignatureSectionProps {
+  content: CertificateContent;
+  signing: CertificateSigning;
+  onSendCopy: () => void;
 }
 
 /** What both parties agree to, above their signatures. */
 export function SignatureSection({
-  form,
   content,
-  signatures,
-  onSign,
+  signing,
+  onSendCopy,
 }: SignatureSectionProps): ReactNode {
-  const record = useJobRecord();
+  const t = useTranslator();
   const locale = useLocale();
-  const [padRole, setPadRole] = useState<SignerRole | null>(null);
-  const nextRole = ROLES.find((role) => !signatures[role]);
-  const defaultNames = {
-    contractor: getDefaultContractorName(record.signatures),
-    client: content.job.clientName,
-  };
-
-  // Any later edit clears the signature, so signed content has always passed validation.
-  async function openPad(role: SignerRole): Promise<void> {
-    await form.handleSubmit(() => {
-      Keyboard.dismiss();
-      setPadRole(role);
-    })();
-  }
+  const { contractor } = signing.signatures;
 
   function acceptSignature(signature: SignatureInput): void {
-    onSign(signature);
-    setPadRole(null);
+    signing.addSignature(signature);
+    signing.stopSigning();
   }
 
   return (
-    <Section title="Review and sign" gap="md">
-      <Text variant="bodyLarge">{content.completionStatement}</Text>
-      <DetailList
-        details={[
-          ...listCertificateDetails(content, locale),
-          { label: 'Outstanding items', value: content.outstandingItems || 'None' },
-        ]}
-      />
-      <Text color="textSecondary">Preview shows every page that you are signing.</Text>
-      {ROLES.map((role) => (
-        <Field key={role} label={ROLE_TEXTS[role].label}>
-          {signatures[role] && <SignatureImage signature={signatures[role]} />}
-          <Button
-            variant={role === nextRole ? 'primary' : 'secondary'}
-            icon={PenLine}
-            label={signatures[role] ? `Sign again as ${role}` : `Sign as ${role}`}
-            onPress={() => void openPad(role)}
-          />
-        </Field>
-      ))}
-      {padRole && (
+    <Section title={t('Signatures')} gap="md">
+      <Text>{content.completionStatement}</Text>
+      <SignerField role="contractor" signing={signing}>
+        <SavedSignatureButton
+          onSign={(signature) => signing.checkContent(() => signing.addSignature(signature))}
+        />
+      </SignerField>
+      <SignerField role="client" signing={signing}>
+        <Button
+          icon={Send}
+          label={t('Send to sign on paper')}
+          isDisabled={!contractor}
+          onPress={onSendCopy}
+        />
+        <Text variant="caption" color="textSecondary">
+          {t(
+            'For a client who is away. You sign first, and attach their signed page when it comes back.',
+          )}
+        </Text>
+      </SignerField>
+      {signing.activeRole === 'contractor' && (
         <SignaturePadModal
-          role={padRole}
-          defaultSignerName={signatures[padRole]?.signerName ?? defaultNames[padRole]}
-          summary="Certificate of completion"
+          role="contractor"
+          summary={formatSigningSummary(content, 'contractor', locale)}
+          defaultSignerName={contractor?.signerName ?? ''}
           onAccept={acceptSignature}
-          onCancel={() => setPadRole(null)}
+          onCancel={signing.stopSigning}
         />
       )}
     </Section>

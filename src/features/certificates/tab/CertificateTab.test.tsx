@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { findPreviewHtml, openCertificateTab } from '../../../../test/flows/certificates';
 import { saveFirstJob } from '../../../../test/scenarios/JobScenario';
+import { saveJobWithSharedVersion } from '../../../../test/scenarios/saveJobWithSharedVersion';
 import { pickDate, pressButton } from '../../../../test/userActions';
 import { updateJob } from '../../../store/jobThunks';
 import { markWorkComplete } from '../certificateThunks';
@@ -59,7 +60,7 @@ it('leads from the pending warning to the Unexpected tab', async () => {
   expect(await screen.findByRole('tab', { name: 'Unexpected', selected: true })).toBeOnTheScreen();
 });
 
-it('says when the job has changed since the latest version', async () => {
+it('shows "Changed since issue" after the address is edited', async () => {
   const job = await saveFirstJob(createFakeServices());
   await job.addPhotoPair();
   await job.issueCertificate();
@@ -67,7 +68,7 @@ it('says when the job has changed since the latest version', async () => {
 
   await openCertificateTab(job);
 
-  expect(screen.getByText('The job has changed since version 1')).toBeOnTheScreen();
+  expect(screen.getByText('Changed since issue')).toBeOnTheScreen();
 });
 
 it('opens an earlier version', async () => {
@@ -80,4 +81,12 @@ it('opens an earlier version', async () => {
   await pressButton('Version 1 (replaced)');
 
   expect(await findPreviewHtml()).toContain('One year');
+});
+
+it('lists two certificates of one version under their seals', async () => {
+  const { job } = await saveJobWithSharedVersion();
+
+  await openCertificateTab(job);
+
+  expect(screen.getAllByRole('button', { name: /^Version 1, seal \w{4} \w{4}$/ })).toHaveLength(2);
 });

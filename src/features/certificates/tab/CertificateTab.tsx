@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import FileBadge from 'lucide-react-native/icons/file-badge';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Send from 'lucide-react-native/icons/send';
-import { type ReactNode, useMemo } from 'react';
-
+import type { ReactNode } from 'react';
+import { IssuedCertificateNotices } from '../../../common/certificate/CertificateNotices';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
-import { getCertificateUrl } from '../../../common/navigation/certificateUrls';
-import { getJobUrl, type JobSubpath } from '../../../common/navigation/routes';
+import { getJobUrl } from '../../../common/navigation/routes';
 import { BalanceRow } from '../../../common/payment/BalanceRow';
 import { listChangedParts } from '../../../domain/certificate/certificateChanges';
 import { listCompletePairs } from '../../../domain/certificate/certificatePhotos';
+import { findLatestCertificate } from '../../../domain/certificate/certificateVersions';
+import { listSigningCopies } from '../../../domain/certificate/signingCopies';
 import { Button } from '../../../ui/Button';
+import { useTranslator } from '../../../ui/LocaleContext';
 import { NavigationRow } from '../../../ui/NavigationRow';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
@@ -19,65 +18,80 @@ import { ExcludedChangeOrdersNotice } from '../ExcludedChangeOrdersNotice';
 import { CertificateOutline } from './CertificateOutline';
 import { CompletionCard } from './CompletionCard';
 import { IssuedVersionList } from './IssuedVersionList';
-import { JobChangedNotice } from './JobChangedNotice';
 import { MissingPairNotice } from './MissingPairNotice';
+import { SigningCopyList } from './SigningCopyList';
+import { listTabActions, type TabAction } from './tabActions';
 
-export function CertificateTab(): ReactNode {
-  const record = useJobRecord();
-  const latest = record.certificates.at(-1);
-  const changedParts = useMemo(
-    () => (latest ? listChangedParts(record, latest.payload.content) : []),
-    [record, latest],
-  );
-  const isUpToDate = latest !== undefined && changedParts.length === 0;
-  const hasPair = listCompletePairs(record).length > 0;
-  const openRoute = (subpath: JobSubpath): void =>
-    router.navigate(getJobUrl(record.job.id, subpath));
+function MainActionButton({ icon, label, url }: TabAction): ReactNode {
+  const t = useTranslator();
 
-  const footer = isUpToDate ? (
-    <Button
-      variant="primary"
-      icon={Send}
-      label="Send certificate"
-      onPress={() => router.navigate(getCertificateUrl(record.job.id, latest.id))}
-    />
-  ) : (
-    <Button
-      variant="primary"
-      icon={latest ? RefreshCw : FileBadge}
-      label={latest ? 'Re-issue certificate' : 'Generate certificate'}
-      isDisabled={!hasPair}
-      onPress={() => openRoute('certificate')}
-    />
-  );
+  function openRoute(): void {
+    if (url) router.navigate(url);
+  }
 
   return (
-    <Screen footer={footer}>
-      {!hasPair && <MissingPairNotice />}
+    <Button variant="primary" icon={icon} label={t(label)} isDisabled={!url} onPress={openRoute} />
+  );
+}
+
+function MoreSection({ actions }: { actions: readonly TabAction[] }): ReactNode {
+  const t = useTranslator();
+  const { job } = useJobRecord();
+
+  return (
+    <Section title={t('More')}>
+      {actions.map(
+        ({ icon, label, detail, url }) =>
+          url && (
+            <NavigationRow
+              key={t(label)}
+              icon={icon}
+              label={t(label)}
+              detail={detail && t(detail)}
+              onPress={() => router.navigate(url)}
+            />
+          ),
+      )}
+      <BalanceRow />
+      <NavigationRow
+        icon={ClipboardList}
+        label={t('Job report')}
+        detail={t('Photos, readings and change orders. Needs no signature.')}
+        onPress={() => router.navigate(getJobUrl(job.id, 'report'))}
+      />
+    </Section>
+  );
+}
+
+export function CertificateTab(): ReactNode {
+  const t = useTranslator();
+  const record = useJobRecord();
+  const latestCertificate = findLatestCertificate(record);
+  const signingCopies = listSigningCopies(record);
+  const currentCopy = signingCopies.findLast(
+    ({ content }) => listChangedParts(record, content).length === 0,
+  );
+  const [mainAction, ...otherActions] = listTabActions(record, currentCopy);
+  const hasPair = listCompletePairs(record).length > 0;
+  const isUnsigned = !latestCertificate && signingCopies.length === 0;
+
+  return (
+    <Screen footer={mainAction && <MainActionButton {...mainAction} />}>
+      {isUnsigned && !hasPair && <MissingPairNotice />}
+      {latestCertificate && (
+        <IssuedCertificateNotices record={record} certificate={latestCertificate} />
+      )}
+      <SigningCopyList signingCopies={signingCopies} mainCopy={currentCopy} />
       <CompletionCard />
-      <JobChangedNotice version={record.certificates.length} changedParts={changedParts} />
       <ExcludedChangeOrdersNotice>
-        <Button label="Review change orders" onPress={() => openRoute('unexpected')} />
-      </ExcludedChangeOrdersNotice>
-      {hasPair && !latest && <CertificateOutline />}
-      {latest && <IssuedVersionList />}
-      <Section title="More">
-        <BalanceRow />
-        <NavigationRow
-          icon={ClipboardList}
-          label="Job report"
-          detail="Every photo, reading and change order. Needs no signature."
-          onPress={() => openRoute('report')}
+        <Button
+          label={t('Review change orders')}
+          onPress={() => router.navigate(getJobUrl(record.job.id, 'unexpected'))}
         />
-        {isUpToDate && (
-          <NavigationRow
-            icon={RefreshCw}
-            label="Re-issue certificate"
-            detail="Makes the next version, with new signatures."
-            onPress={() => openRoute('certificate')}
-          />
-        )}
-      </Section>
+      </ExcludedChangeOrdersNotice>
+      {isUnsigned && hasPair && <CertificateOutline />}
+      {latestCertificate && <IssuedVersionList />}
+      <MoreSection actions={otherActions} />
     </Screen>
   );
 }

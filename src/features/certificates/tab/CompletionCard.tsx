@@ -9,7 +9,7 @@ import { formatDate } from '../../../domain/time';
 import { useAppDispatch } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
-import { useLocale } from '../../../ui/LocaleContext';
+import { useLocale, useTranslator } from '../../../ui/LocaleContext';
 import { ErrorNotice } from '../../../ui/Notice';
 import { Column, Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
@@ -20,6 +20,7 @@ import { MarkCompleteDialog } from './MarkCompleteDialog';
 export function CompletionCard(): ReactNode {
   const dispatch = useAppDispatch();
   const { id, status, completedOn } = useJobRecord().job;
+  const t = useTranslator();
   const locale = useLocale();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const reopening = useAsyncAction(() => dispatch(reopenJob(id)));
@@ -28,23 +29,29 @@ export function CompletionCard(): ReactNode {
       <Column gap="xs">
         <Row canWrap isJustified>
           <Text variant="heading">
-            {status === 'certified' ? 'Certificate issued' : 'Not issued yet'}
+            {status === 'certified' ? t('Signed and sealed') : t('Not issued yet')}
           </Text>
           <JobStatusChip status={status} />
         </Row>
         <Text color="textSecondary">
-          {completedOn ? `Work completed ${formatDate(completedOn, locale)}` : 'Work in progress'}
+          {completedOn
+            ? t('Work completed {date}', { date: formatDate(completedOn, locale) })
+            : t('Work in progress')}
         </Text>
       </Column>
       <ErrorNotice message={reopening.errorMessage} />
       {status === 'open' && (
-        <Button icon={Check} label="Mark work complete" onPress={() => setIsDialogOpen(true)} />
+        <Button
+          icon={Check}
+          label={t('Mark work complete')}
+          onPress={() => setIsDialogOpen(true)}
+        />
       )}
       {status === 'completed' && (
         <Button
           variant="tertiary"
           icon={Undo}
-          label="Reopen job"
+          label={t('Reopen job')}
           isPending={reopening.isPending}
           onPress={reopening.runAction}
         />

@@ -7,6 +7,7 @@ import { getToday } from '../../../services/systemClock';
 import { useAppDispatch } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
+import { useTranslator } from '../../../ui/LocaleContext';
 import { ErrorNotice } from '../../../ui/Notice';
 import { markWorkComplete } from '../certificateThunks';
 
@@ -17,6 +18,7 @@ interface MarkCompleteDialogProps {
 
 export function MarkCompleteDialog({ jobId, onClose }: MarkCompleteDialogProps): ReactNode {
   const dispatch = useAppDispatch();
+  const t = useTranslator();
   const { clock } = useServices();
   const [completedOn, setCompletedOn] = useState(() => getToday(clock));
   const saving = useAsyncAction(async () => {
@@ -24,21 +26,26 @@ export function MarkCompleteDialog({ jobId, onClose }: MarkCompleteDialogProps):
     onClose();
   });
   return (
-    <Dialog title="When was the work finished?" onClose={onClose}>
+    <Dialog title={t('When was the work finished?')} onClose={onClose}>
       <DateField
-        label="Completion date"
-        hint="You can undo this until the certificate is issued."
+        label={t('Completion date')}
+        hint={t('You can undo this until the certificate is issued.')}
         value={completedOn}
         onChange={setCompletedOn}
       />
       <ErrorNotice message={saving.errorMessage} />
       <Button
         variant="primary"
-        label="Mark complete"
+        label={t('Mark complete')}
         isPending={saving.isPending}
         onPress={saving.runAction}
       />
-      <Button variant="tertiary" label="Cancel" isDisabled={saving.isPending} onPress={onClose} />
+      <Button
+        variant="tertiary"
+        label={t('Cancel')}
+        isDisabled={saving.isPending}
+        onPress={onClose}
+      />
     </Dialog>
   );
 }

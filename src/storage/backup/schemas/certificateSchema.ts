@@ -23,7 +23,7 @@ import { businessSchema, jobSnapshotSchema } from './partySchemas';
 import { photoSnapshotSchema } from './photoSchemas';
 import { readingSchema } from './readingSchema';
 
-const contentSchema: ObjectSchema<CertificateContent> = object({
+export const certificateContentSchema: ObjectSchema<CertificateContent> = object({
   ...payloadHeaderFields,
   type: createEnumSchema(['certificateContent']),
   kind: createEnumSchema(['workSignOff']).optional(),
@@ -69,7 +69,7 @@ export const certificateSchema: ObjectSchema<Certificate> = object({
     ...payloadHeaderFields,
     type: createEnumSchema(['certificate']),
     certId: textSchema,
-    content: contentSchema,
+    content: certificateContentSchema,
     contractorSignatureSealHash: textSchema,
     clientSignatureSealHash: textSchema,
     issuedAtUtc: dateSchema,

@@ -4,7 +4,7 @@ import { lazy, mixed, object, type ObjectSchema, type Schema } from 'yup';
 import { type Job, JOB_STATUS_LABELS } from '../../../domain/job/job';
 import type { JobRecord } from '../../../domain/job/jobRecord';
 import { attachmentSchema, deliverySchema } from './approvalSchemas';
-import { certificateSchema } from './certificateSchema';
+import { certificateContentSchema, certificateSchema } from './certificateSchema';
 import {
   changeOrderContentSchema,
   changeOrderSchema,
@@ -38,8 +38,9 @@ const jobSchema: ObjectSchema<Job> = jobSnapshotSchema.shape({
 });
 
 function selectContentSchema(content: unknown): Schema<JobRecord['signedContents'][string]> {
-  const isChangeOrder = isPlainObject(content) && content.type === 'changeOrder';
-  return isChangeOrder ? changeOrderContentSchema : changeOrderSummarySchema;
+  const type: unknown = isPlainObject(content) ? content.type : null;
+  if (type === 'certificateContent') return certificateContentSchema;
+  return type === 'changeOrder' ? changeOrderContentSchema : changeOrderSummarySchema;
 }
 
 /** yup has no schema for a dictionary, so the shape is built from the keys of each value. */

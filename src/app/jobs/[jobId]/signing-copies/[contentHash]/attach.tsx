@@ -1,0 +1,1 @@
+export { AttachSignedCopyScreen as default } from '../../../../../features/certificates/paper/AttachSignedCopyScreen';

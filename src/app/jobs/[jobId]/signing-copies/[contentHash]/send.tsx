@@ -1,0 +1,1 @@
+export { SendSigningCopyScreen as default } from '../../../../../features/certificates/paper/SendSigningCopyScreen';

@@ -1,0 +1,1 @@
+export { SavedTextsScreen as default } from '../../features/certificates/SavedTextsScreen';
