@@ -9,6 +9,7 @@ import { convertToJpeg } from './convertToJpeg';
 import { nodeCodecs } from './nodeCodecs';
 import { createNodeFileSystem } from './nodeFileSystem';
 import { createNodeKeyValueStore } from './nodeKeyValueStore';
+import { readQrTexts } from './readQrTexts';
 import { resizeJpeg } from './resizeJpeg';
 
 function createUnsupported(memberName: string): () => never {
@@ -39,7 +40,7 @@ export function createNodeServices(rootDirectory: string): Services {
       CameraView: createUnsupported('camera.CameraView'),
       QrScannerView: createUnsupported('camera.QrScannerView'),
     },
-    qrReader: { readQrTexts: createUnsupported('qrReader.readQrTexts') },
+    qrReader: { readQrTexts: async (uri) => readQrTexts(await fileSystem.readFile(uri)) },
     location: {
       getPermission: createUnsupported('location.getPermission'),
       requestPermission: createUnsupported('location.requestPermission'),

@@ -1,20 +1,31 @@
+import { readQrTexts } from '../../../dev/node/readQrTexts';
 import { createFakeServices, type FakeServices } from '../../../test/fakes/createFakeServices';
 import { createImagingServices } from '../../../test/fakes/createImagingServices';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { CHECK_NAMES, runContractCheck, runContractChecks } from './contractChecks';
+
+/** The default QR reader of the fakes ignores the image's content. */
+function createCheckedServices() {
+  const services = createImagingServices();
+  const { fileSystem, qrReader } = services;
+  qrReader.readQrTexts.mockImplementation(async (uri) =>
+    readQrTexts(await fileSystem.readFile(uri)),
+  );
+  return services;
+}
 
 function copyStoredData({ fileSystem, keyValueStore, secureStore }: FakeServices) {
   return [new Map(fileSystem.files), new Map(keyValueStore.values), new Map(secureStore.values)];
 }
 
 it.each(CHECK_NAMES)('passes %s with the Jest stand-ins', async (checkName) => {
-  const result = await runContractCheck(createImagingServices(), checkName);
+  const result = await runContractCheck(createCheckedServices(), checkName);
 
   expect(result).toEqual(expect.objectContaining({ hasPassed: true }));
 });
 
 it('leaves all stored data unchanged', async () => {
-  const services = createImagingServices();
+  const services = createCheckedServices();
   await saveFirstJob(services);
   const expectedData = copyStoredData(services);
 

@@ -3,10 +3,12 @@ import type { Href } from 'expo-router';
 import { Modal } from 'react-native';
 
 import { createFakeServices, type FakeServices } from '../../../test/fakes/createFakeServices';
+import { holdExitButton } from '../../../test/flows/signing';
 import { renderApp } from '../../../test/renderApp';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { launchStore } from '../../../test/scenarios/launchStore';
 import { enterText, pressButton } from '../../../test/userActions';
+import { getSignUrl } from '../../common/navigation/changeOrderUrls';
 import { hasJobData } from '../../storage/storedData';
 import { updateSettings } from '../../store/settingsThunks';
 
@@ -177,4 +179,24 @@ it('stays in Setup when the prompt is refused after the settings were lost', asy
   await screen.findByRole('button', { name: 'Continue', disabled: false });
 
   expect(screen.getByText('Set up your business')).toBeOnTheScreen();
+});
+
+describe('after a client screen', () => {
+  async function leaveClientScreen() {
+    const services = createFakeServices();
+    const job = await saveFirstJob(services);
+    const { id } = await job.addChangeOrder();
+    await (await launchStore(services)).dispatch(updateSettings({ isLockOn: true }));
+    await renderApp({ services, url: getSignUrl(job.id, [id]) });
+    services.appLock.authenticate.mockClear();
+    await holdExitButton('Sign later');
+    return services;
+  }
+
+  it('locks without prompting the client', async () => {
+    const services = await leaveClientScreen();
+
+    expect(await screen.findByText('Please hand the phone back')).toBeOnTheScreen();
+    expect(services.appLock.authenticate).not.toHaveBeenCalled();
+  });
 });

@@ -9,6 +9,10 @@ import { assertEqual, type ContractCheck } from './ContractCheck';
 const SIDEWAYS_JPEG_BASE64 =
   '/9j/4QAiRXhpZgAATU0AKgAAAAgAAQESAAMAAAABAAYAAAAAAAD/2wBDABALDA4MChAODQ4SERATGCgaGBYWGDEjJR0oOjM9PDkzODdASFxOQERXRTc4UG1RV19iZ2hnPk1xeXBkeFxlZ2P/2wBDARESEhgVGC8aGi9jQjhCY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2NjY2P/wAARCAAgAEADASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAX/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFwEBAQEBAAAAAAAAAAAAAAAAAAcFBv/EABQRAQAAAAAAAAAAAAAAAAAAAAD/2gAMAwEAAhEDEQA/AIoDLd4AAjgKgnIACwAl6jAAI4CoJyAA/9k=';
 
+/** A QR code with the text "diagnostics". */
+const QR_PNG_BASE64 =
+  'iVBORw0KGgoAAAANSUhEUgAAAOgAAADoAQMAAADfZzo7AAAABlBMVEX///8AAABVwtN+AAAACXBIWXMAAAsSAAALEgHS3X78AAAAsUlEQVRYhe2XQRLEIAgE5/+f7q0Iousme89oH6xQ7QmBqHQ4HF4NgQRiRL5WufIVGVsiD/Gd0QaW9BtZtrAXZL0/9QI+NlDlokW+toP+gY0lMqBo7zUXjlY1xppfe8HR5giLH/ScDkNLDm/V+cvaqp33tGludD/bYUzwG42NJVA+J26qHS+rWOn3kdzra6l3YtX+FlY9GePw3S11wTa2F/SC/8mGnQ3EcilxtYfD4ZV8ABr8OSp6hNO9AAAAAElFTkSuQmCC';
+
 /** Baseline, extended and progressive. */
 const START_OF_FRAME_MARKERS = [0xffc0, 0xffc1, 0xffc2];
 
@@ -54,6 +58,16 @@ async function checkImporting(services: Services): Promise<void> {
   await assertRedAboveBlue(services, jpegBytes);
 }
 
+async function checkQrReading(services: Services): Promise<void> {
+  const bytes = services.codecs.convertToBytes(QR_PNG_BASE64, 'base64');
+  const texts = await runWithTemporaryFile(
+    services,
+    { bytes, extension: 'png' },
+    services.qrReader.readQrTexts,
+  );
+  assertEqual('readQrTexts', texts, ['diagnostics']);
+}
+
 async function checkDrawing(services: Services): Promise<void> {
   const jpegBytes = await withGraphics(services.images, (graphics) => {
     const bitmap = graphics.decodeBitmap(
@@ -79,5 +93,6 @@ export const RENDERING_CHECKS = {
   drawing: { label: defineMessage('Drawing on photos'), runCheck: checkDrawing },
   resizing: { label: defineMessage('Resizing photos'), runCheck: checkResizing },
   importing: { label: defineMessage('Importing photos'), runCheck: checkImporting },
+  qrReading: { label: defineMessage('Reading QR images'), runCheck: checkQrReading },
   printing: { label: defineMessage('Making PDFs'), runCheck: checkPrinting },
 } satisfies Record<string, ContractCheck>;

@@ -52,21 +52,49 @@ async function checkStreams(fileSystem: FileSystem, uri: string): Promise<void> 
   );
 }
 
-async function checkFiles(services: Services): Promise<string> {
+async function runInTemporaryDirectory(
+  services: Services,
+  task: (directoryUri: string) => Promise<void>,
+): Promise<void> {
   const { fileSystem } = services;
   const directoryUri = createTemporaryUri(services, 'diagnostics');
   try {
-    await checkWriteAndMove(fileSystem, directoryUri);
-    await checkStreams(fileSystem, `${directoryUri}/stream`);
+    await task(directoryUri);
   } finally {
     await fileSystem.deleteDirectory(directoryUri);
   }
   assertEqual('listDirectory after deletion', await fileSystem.listDirectory(directoryUri), []);
+}
+
+async function checkFiles(services: Services): Promise<string> {
+  const { fileSystem } = services;
+  await runInTemporaryDirectory(services, async (directoryUri) => {
+    await checkWriteAndMove(fileSystem, directoryUri);
+    await checkStreams(fileSystem, `${directoryUri}/stream`);
+  });
   return `freeByteCount: ${await fileSystem.getFreeByteCount()}`;
+}
+
+/** A local directory stands in for a picked one, which only the user can grant. */
+function checkDirectoryCopy(services: Services): Promise<void> {
+  const { fileSystem, filePicker } = services;
+  return runInTemporaryDirectory(services, async (directoryUri) => {
+    const uri = `${directoryUri}/source/part.tar`;
+    await fileSystem.writeFile(uri, Uint8Array.of(1, 2, 3));
+    const attachment = { uri, fileName: 'part.tar', mimeType: 'application/x-tar' };
+    const copy = await filePicker.copyToDirectory(attachment, `${directoryUri}/`);
+    await fileSystem.deleteDirectory(`${directoryUri}/source`);
+    assertEqual('listFiles', await filePicker.listFiles(`${directoryUri}/`), [copy]);
+    const reader = await filePicker.openReader(copy.uri);
+    const chunk = await reader.readChunk(4);
+    await reader.close();
+    assertEqual('The content of the copy', [...chunk], [1, 2, 3]);
+  });
 }
 
 export const STORAGE_CHECKS = {
   files: { label: defineMessage('Files'), runCheck: checkFiles },
+  directoryCopy: { label: defineMessage('Copying backups'), runCheck: checkDirectoryCopy },
   secureStore: {
     label: defineMessage('Key storage'),
     runCheck: ({ secureStore }) => checkStore(secureStore),
