@@ -6,7 +6,7 @@ import type { CurrencyCode } from '../domain/money/currency';
 import { formatMoney } from '../domain/money/money';
 import { getTranslator, type Translator } from '../domain/text/translation';
 import { formatDate, getLocalDate } from '../domain/time';
-import { formatPaperConsent, getNumberValues } from './changeOrderWording';
+import { formatPaperConsent, getGroupPurpose, getNumberValues } from './changeOrderWording';
 import type { ChangeOrderGroup, CurrentTotals } from './documentInputs';
 import { renderSectionHeading } from './parts/blockFlow';
 import { renderSealNote } from './parts/sealNote';
@@ -86,7 +86,7 @@ function renderVoidedChangeOrder(
   return html`<p class="paragraph prose warning">${text}</p>`;
 }
 
-function renderCurrentTotals(
+export function renderCurrentTotals(
   { job, authorizedMinor, voidedChangeOrders }: CurrentTotals,
   locale: string,
 ): SafeHtml {
@@ -111,7 +111,7 @@ export function renderGroupClosing(
     ${renderTotals(listSummaryRows(group.summary, locale))} ${renderOmissionNotice(group, t)}
     ${renderVoidNotice(group, locale)} ${renderSectionHeading(t('Authorization'))}
     ${renderConsent(group, t)} ${renderSignatures(group, locale)}
-    ${shownTotals && renderCurrentTotals(shownTotals, locale)}
+    ${shownTotals && getGroupPurpose(group) === 'copy' ? renderCurrentTotals(shownTotals, locale) : null}
     ${renderSealNote([group.summary.keyFingerprint])}
   `;
 }

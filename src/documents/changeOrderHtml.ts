@@ -3,7 +3,7 @@ import { chunk } from 'es-toolkit';
 
 import { getReviewLocale } from '../domain/changeOrder/changeOrderContent';
 import { getTranslator, type Translator } from '../domain/text/translation';
-import { renderGroupClosing } from './changeOrderClosing';
+import { renderCurrentTotals, renderGroupClosing } from './changeOrderClosing';
 import { getGroupPurpose, getNumberValues, GROUP_PURPOSE_LABELS } from './changeOrderWording';
 import type {
   ChangeOrderDocument,
@@ -88,8 +88,13 @@ function renderGroup(
     reference: t('No. {numbers}', getNumberValues(numbers)),
   });
   const jobDetails = renderJobDetails(job, [{ label: t('Prepared'), date: createdOn }], locale);
+  // A void notice leads with the current totals. A signed copy closes with them.
+  const leadingTotals =
+    currentTotals && getGroupPurpose(group) === 'voidNotice'
+      ? renderCurrentTotals(currentTotals, locale)
+      : null;
   return renderBlockFlow(
-    html`${letterhead} ${jobDetails} ${renderPurpose(group, t)}`,
+    html`${letterhead} ${jobDetails} ${renderPurpose(group, t)} ${leadingTotals}`,
     group.entries.map((entry) => renderItem(entry, options)),
     renderGroupClosing(group, currentTotals, locale),
   );

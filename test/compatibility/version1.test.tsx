@@ -6,6 +6,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { screen } from '@testing-library/react-native';
 
+import { formatApprovalNote } from '../../src/domain/changeOrder/approvalText';
 import { listFilePaths } from '../../src/domain/job/jobRecord';
 import { restoreBackup } from '../../src/features/backup/restoreThunks';
 import { verifyQrText } from '../../src/features/verify/verifyQrText';
@@ -93,6 +94,18 @@ describe.each([
     const services = await installFixture();
 
     expect(await readStoredRecord(services, expectedRecord.job.id)).toMatchObject(MIGRATED_RECORD);
+  });
+
+  it('describes its approval note', async () => {
+    const record = await readStoredRecord(await installFixture(), expectedRecord.job.id);
+
+    expect(
+      record.changeOrders.map((changeOrder) => formatApprovalNote(record, changeOrder, 'en-US')),
+    ).toEqual([
+      null,
+      null,
+      'José Muñoz approved by text on Mar 1, 2027. This note is not a signature.',
+    ]);
   });
 
   it('has all 11 photo and PDF files', async () => {

@@ -1,5 +1,7 @@
+import { once } from 'es-toolkit';
 import { useState } from 'react';
 import type { DeliveryRoute } from '../../domain/approval/delivery';
+import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch } from '../../store/hooks';
 import { useTranslator } from '../../ui/LocaleContext';
 import { type AsyncAction, useAsyncAction } from '../async/useAsyncAction';
@@ -20,6 +22,7 @@ interface DocumentSending {
 export function useDocumentSending(outgoing: OutgoingDocument): DocumentSending {
   const dispatch = useAppDispatch();
   const t = useTranslator();
+  const { system } = useServices();
   const { job } = useJobRecord();
   const [lastAttempt, setLastAttempt] = useState<SendAttempt | null>(null);
   const [lastOutcome, setLastOutcome] = useState<DeliveryOutcome | null>(null);
@@ -29,20 +32,28 @@ export function useDocumentSending(outgoing: OutgoingDocument): DocumentSending 
     return dispatch(recordDelivery(job.id, outgoing.subjects ?? [], outcome));
   });
 
-  const sending = useAsyncAction(async (route: DeliveryRoute) => {
-    setLastAttempt(null);
+  /** Resolves null when the user cancelled. */
+  async function openRoute(route: DeliveryRoute): Promise<DeliveryOutcome | null> {
     if (route === 'shareSheet') {
       await dispatch(shareDocument(outgoing));
-      return recording.runAction({ route, isConfirmed: false });
+      return { route, isConfirmed: false };
     }
     const recipient = route === 'text' ? job.clientPhone : job.clientEmail;
     const result = await dispatch(sendDocument(outgoing, route, recipient));
     setLastAttempt({ channel: route, result });
-    if (result === 'cancelled') return;
-    recording.runAction({
-      route: result === 'shareSheet' ? result : route,
-      isConfirmed: result === 'sent',
+    if (result === 'cancelled') return null;
+    return { route: result === 'shareSheet' ? result : route, isConfirmed: result === 'sent' };
+  }
+
+  const sending = useAsyncAction(async (route: DeliveryRoute) => {
+    setLastAttempt(null);
+    const recordOnce = once(recording.runAction);
+    // Android can end this process while the other app is in front, so the record cannot wait.
+    const unsubscribe = system.watchForeground((isForeground) => {
+      if (!isForeground) recordOnce({ route, isConfirmed: false });
     });
+    const outcome = await openRoute(route).finally(unsubscribe);
+    if (outcome) recordOnce(outcome);
   }, t('No other app could be opened to send this. Try again.'));
 
   function retryRecording(): void {

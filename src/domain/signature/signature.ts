@@ -1,5 +1,5 @@
 import type { PayloadHeader, Seal } from '../seal';
-import type { IsoDate } from '../time';
+import { getLocalDate, type IsoDate } from '../time';
 
 /** The coordinate space of `strokesSvg`, independent of the pad's size on screen. */
 export const SIGNATURE_VIEW_BOX = { width: 600, height: 200 } as const;
@@ -52,4 +52,9 @@ export interface Signature {
 
 export function assertSignerRole({ role }: SignatureInput, expectedRole: SignerRole): void {
   if (role !== expectedRole) throw new Error(`role must be ${expectedRole}, received ${role}`);
+}
+
+/** For a signature on paper, this is the day of signing and not the day of attaching it. */
+export function getSigningDate({ paper, signedAtUtc, utcOffsetMinutes }: SignatureInput): IsoDate {
+  return paper?.signedOn ?? getLocalDate(signedAtUtc, utcOffsetMinutes);
 }

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { openChangeOrder, openUnexpectedTab } from '../../../../test/flows/changeOrders';
 import { saveFirstJob } from '../../../../test/scenarios/JobScenario';
@@ -58,6 +59,20 @@ it('records no send when the composer is cancelled', async () => {
   await screen.findByText('The text was canceled.');
 
   expect((await readRecord()).deliveries).toEqual([]);
+});
+
+it('records a send as soon as the composer puts the app in the background', async () => {
+  const { services, readRecord } = await openSendScreen();
+  const { composeMessage } = services.sharing.textComposer;
+  composeMessage.mockReturnValue(new Promise(noop));
+  await pressButton('Text');
+  await waitFor(() => expect(composeMessage).toHaveBeenCalled());
+
+  await services.system.foregroundChanges.emitEvent(false);
+
+  await waitFor(async () =>
+    expect((await readRecord()).deliveries).toMatchObject([{ isConfirmed: false }]),
+  );
 });
 
 it('records a send on a retry after the storage was full', async () => {

@@ -7,6 +7,7 @@ import { Button } from '../../../ui/Button';
 import { Header } from '../../../ui/Header';
 import { useTranslator } from '../../../ui/LocaleContext';
 import { Screen } from '../../../ui/Screen';
+import { Section } from '../../../ui/Section';
 import { SignatureView } from '../SignatureView';
 import { CountersignButtons } from './CountersignButtons';
 import { openSignedCopy } from './openSignedCopy';
@@ -43,7 +44,9 @@ export function SignedScreen({ signedReview }: { signedReview: SignedReview }): 
       <SignatureView signature={clientSignature} />
       {contractorSignature && <SignatureView signature={contractorSignature} />}
       {canCountersign(signedReview) && (
-        <CountersignButtons variant="secondary" signedReview={signedReview} />
+        <Section title={t('Your signature (optional)')} gap="md">
+          <CountersignButtons variant="secondary" signedReview={signedReview} />
+        </Section>
       )}
     </Screen>
   );

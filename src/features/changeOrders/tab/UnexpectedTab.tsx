@@ -45,9 +45,9 @@ export function UnexpectedTab(): ReactNode {
         header={
           <>
             <NewChangeOrderDraft />
+            <PendingChangeOrdersNotice />
             {changeOrders.length > 0 && <JobTotals />}
             <TwiceSignedNotice />
-            <PendingChangeOrdersNotice />
           </>
         }
         emptyState={
