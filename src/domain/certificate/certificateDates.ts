@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { JobRecord } from '../job/jobRecord';
 import type { Photo } from '../photo/photo';
-import type { Signature } from '../signature/signature';
+import { getSigningDate, type Signature } from '../signature/signature';
 import { getLocalDate, type IsoDate, MS_PER_MINUTE } from '../time';
 import type { CertificateContent } from './certificate';
 import { listWorkPhotos } from './certificatePhotos';
@@ -73,9 +73,10 @@ function findCompletionConflict(
   const datedPhotos = compact([photos.find(hasCaptureTime), ...listWorkPhotos(content)]);
   const photoDate = getLatestDate(datedPhotos.filter(hasCaptureTime).map(getCaptureTime));
   const sealHashes = new Set(content.items.map(({ signatureSealHash }) => signatureSealHash));
-  const signingDate = getLatestDate(
-    signatures.filter(({ seal }) => sealHashes.has(seal.sealHash)).map(getSigningTime),
-  );
+  const signingDates = signatures
+    .filter(({ seal }) => sealHashes.has(seal.sealHash))
+    .map(({ payload }) => getSigningDate(payload));
+  const signingDate = signingDates.sort().at(-1) ?? '';
   const latestEvent: DateConflict =
     signingDate > photoDate
       ? { cause: 'changeOrder', eventDate: signingDate }

@@ -6,6 +6,7 @@ import type { JobRecord } from '../../domain/job/jobRecord';
 import { indexById } from '../../domain/job/recordEntries';
 import { formatDecimalAmount } from '../../domain/money/money';
 import { calculateBalance } from '../../domain/payment/balance';
+import { getSigningDate } from '../../domain/signature/signature';
 import { type CsvColumns, formatCsv, formatCsvLines } from '../../domain/text/csv';
 import type { Translator } from '../../domain/text/translation';
 import { getLocalDate } from '../../domain/time';
@@ -86,8 +87,7 @@ export function createChangeOrdersTable(t: Translator): BookkeepingTable {
       [t('Materials')]: ({ job, costs }) => formatAmount(sum(costs.materialLinesMinor), job),
       [t('Tax')]: ({ job, costs }) => formatAmount(costs.taxMinor, job),
       [t('Total')]: ({ job, totalMinor }) => formatAmount(totalMinor, job),
-      [t('Signed')]: ({ signed }) =>
-        signed && getLocalDate(signed.signedAtUtc, signed.utcOffsetMinutes),
+      [t('Signed')]: ({ signed }) => signed && getSigningDate(signed),
     },
   );
 }
