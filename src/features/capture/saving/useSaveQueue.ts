@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { getUserMessage } from '../../../domain/errors';
 import { useServices } from '../../../services/ServicesContext';
+import { logError } from '../../../storage/errorLog';
 import { deleteTemporaryFile } from '../../../storage/temporaryFiles';
 import { useAppDispatch } from '../../../store/hooks';
 import { keepPhoto, type UnsavedPhoto } from '../../../store/newPhotoThunks';
@@ -32,9 +33,17 @@ export function useSaveQueue(): SaveQueue {
     items: [],
     failure: null,
   });
-  const [saver] = useState(
-    () => new SerialSaver<UnsavedPhoto>((photo) => dispatch(keepPhoto(photo)), setState),
-  );
+
+  async function savePhoto(unsavedPhoto: UnsavedPhoto): Promise<void> {
+    try {
+      await dispatch(keepPhoto(unsavedPhoto));
+    } catch (error) {
+      void logError(services, 'action', error);
+      throw error;
+    }
+  }
+
+  const [saver] = useState(() => new SerialSaver(savePhoto, setState));
 
   return {
     unsavedCount: items.length,

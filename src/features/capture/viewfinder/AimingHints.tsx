@@ -69,7 +69,7 @@ export function AimingHints({ beforeStamp }: { beforeStamp: PhotoStamp }): React
   const alignment = usePoseEstimate()?.alignment ?? null;
   const beforeHeadingDeg = calculateFacingDeg(beforeStamp);
   return (
-    <RotatedLayer rotationDeg={alignment ? -alignment.gripRollDeg : 0}>
+    <RotatedLayer testID="aiming-hints" rotationDeg={alignment ? -alignment.gripRollDeg : 0}>
       <Column gap="xs" style={styles.hints}>
         {beforeHeadingDeg !== null && (
           <Row style={styles.chip}>

@@ -115,6 +115,20 @@ describe('hints', () => {
     expect(screen.getByText('Heading OK')).toBeOnTheScreen();
   });
 
+  it('turn with a sideways phone, and fit the area below the reading prompt', async () => {
+    const { services } = await openAfterCamera({ image: LANDSCAPE_IMAGE, rollDeg: -90 });
+    const layout = { width: 360, height: 300 };
+    fireEvent(screen.getByTestId('aiming-hints'), 'layout', { nativeEvent: { layout } });
+
+    await aimPhone(services, { rollDeg: -90 });
+
+    expect(screen.getByText('No current reading')).toBeOnTheScreen();
+    expect(screen.getByTestId('aiming-hints')).toHaveStyle({
+      height: '120%',
+      transform: [{ rotate: '90deg' }],
+    });
+  });
+
   it('update without re-rendering the camera', async () => {
     const services = createFakeServices();
     const renderCamera = jest.spyOn(services.camera, 'CameraView');
