@@ -38,7 +38,7 @@ export class ReadBackError extends UserFacingError {
   constructor(entryName: string) {
     super(`Entry ${entryName} of the written part failed authentication`, {
       userMessage: translateMessage(
-        'A backup file did not pass its check, so it was not kept. Free some storage and try again.',
+        'A backup file did not pass its check, so it was not kept. Try again.',
       ),
     });
   }
