@@ -5,6 +5,7 @@ import type { Services } from '../../src/services/Services';
 import type { Composer } from '../../src/services/sharing';
 import { systemClock } from '../../src/services/systemClock';
 import { createDirectoryAccess } from '../directoryAccess';
+import { calculateSha256 } from './calculateSha256';
 import { convertToJpeg } from './convertToJpeg';
 import { nodeCodecs } from './nodeCodecs';
 import { createNodeFileSystem } from './nodeFileSystem';
@@ -30,6 +31,7 @@ export function createNodeServices(rootDirectory: string): Services {
   const fileSystem = createNodeFileSystem(rootDirectory);
   return {
     crypto,
+    calculateSha256,
     codecs: nodeCodecs,
     secureStore: createNodeKeyValueStore(path.join(rootDirectory, 'secure-store')),
     keyValueStore: createNodeKeyValueStore(path.join(rootDirectory, 'key-value-store')),

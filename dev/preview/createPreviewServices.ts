@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 
+import { concatBytes } from '../../src/domain/bytes';
 import type { Services } from '../../src/services/Services';
 import { systemClock } from '../../src/services/systemClock';
 import { appLock } from './services/appLock';
@@ -23,6 +24,8 @@ import { system } from './services/system';
 export function createPreviewServices(): Services {
   return {
     crypto,
+    calculateSha256: async (parts) =>
+      new Uint8Array(await crypto.subtle.digest('SHA-256', concatBytes(parts))),
     codecs,
     secureStore: createKeyValueStore('secure-store'),
     keyValueStore: createKeyValueStore('key-value-store'),

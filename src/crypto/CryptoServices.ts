@@ -1,3 +1,3 @@
 import type { Services } from '../services/Services';
 
-export type CryptoServices = Pick<Services, 'crypto' | 'codecs'>;
+export type CryptoServices = Pick<Services, 'crypto' | 'calculateSha256' | 'codecs'>;

@@ -1,6 +1,6 @@
 import canonicalize from 'canonicalize';
 
-import { type Bytes, concatBytes } from '../domain/bytes';
+import type { Bytes } from '../domain/bytes';
 import type { CryptoServices } from './CryptoServices';
 
 /** Encodes `payload` as RFC 8785 JSON in UTF-8. */
@@ -10,9 +10,12 @@ export function encodeCanonicalJson({ codecs }: CryptoServices, payload: object)
   return codecs.convertToBytes(json, 'utf8');
 }
 
-/** Returns the SHA-256 of `bytes` in hex. */
-export async function hashBytes({ crypto, codecs }: CryptoServices, bytes: Bytes): Promise<string> {
-  return codecs.convertToText(new Uint8Array(await crypto.subtle.digest('SHA-256', bytes)), 'hex');
+/** Returns the SHA-256 of `parts`, in order, in hex. */
+export async function hashBytes(
+  { calculateSha256, codecs }: CryptoServices,
+  ...parts: Bytes[]
+): Promise<string> {
+  return codecs.convertToText(await calculateSha256(parts), 'hex');
 }
 
 /** Hashes a photo's `imageBytes`, if given, followed by the canonical JSON of `payload`. */
@@ -22,5 +25,7 @@ export function hashPayload(
   imageBytes?: Bytes,
 ): Promise<string> {
   const payloadBytes = encodeCanonicalJson(services, payload);
-  return hashBytes(services, imageBytes ? concatBytes([imageBytes, payloadBytes]) : payloadBytes);
+  return imageBytes
+    ? hashBytes(services, imageBytes, payloadBytes)
+    : hashBytes(services, payloadBytes);
 }

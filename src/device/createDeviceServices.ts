@@ -3,6 +3,7 @@ import QuickCrypto from 'react-native-quick-crypto';
 
 import type { Services } from '../services/Services';
 import { appLock } from './appLock';
+import { calculateSha256 } from './calculateSha256';
 import { camera } from './camera';
 import { createClock } from './clock';
 import { codecs } from './codecs';
@@ -26,6 +27,7 @@ export function createDeviceServices(): Services {
   return {
     // The package implements WebCrypto but declares its own key and algorithm types.
     crypto: QuickCrypto as Crypto,
+    calculateSha256,
     codecs,
     secureStore,
     keyValueStore: AsyncStorage,

@@ -58,10 +58,12 @@ describe('textComposer', () => {
 
 describe('emailComposer', () => {
   it('attaches the file URI', async () => {
-    await sharing.emailComposer.composeMessage(buildMessage('client@example.com'));
+    await sharing.emailComposer.composeMessage(
+      buildMessage('client@example.com, office@example.com'),
+    );
 
     expect(composeAsync).toHaveBeenCalledWith({
-      recipients: ['client@example.com'],
+      recipients: ['client@example.com', 'office@example.com'],
       subject: 'Subject',
       body: 'Body',
       attachments: [FILE_URI],

@@ -1,3 +1,4 @@
+import type { Bytes } from '../domain/bytes';
 import type { AppLock } from './appLock';
 import type { Camera } from './camera';
 import type { Codecs } from './codecs';
@@ -18,6 +19,8 @@ import type { Clock, System } from './system';
 export interface Services {
   /** WebCrypto. Pass the whole object: its methods throw when destructured. */
   crypto: Crypto;
+  /** Hashes `parts` in order. WebCrypto would need them joined, which copies a whole photo. */
+  calculateSha256: (parts: readonly Bytes[]) => Promise<Bytes>;
   codecs: Codecs;
   secureStore: SecureStore;
   keyValueStore: KeyValueStore;

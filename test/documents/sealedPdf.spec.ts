@@ -3,6 +3,7 @@ import { writeFileSync } from 'node:fs';
 
 import { expect, test } from '@playwright/test';
 
+import { calculateSha256 } from '../../dev/node/calculateSha256';
 import { nodeCodecs } from '../../dev/node/nodeCodecs';
 import { printPdf } from '../../dev/node/printPdf';
 import { generateKeyMaterial, importSigningKey, type SigningKey } from '../../src/crypto/keys';
@@ -15,7 +16,7 @@ import { buildCertificateDocument } from './builders/buildCertificateDocument';
 import { buildDocumentOptions } from './builders/buildDocumentOptions';
 import { readPdfPages } from './support/readPdfPages';
 
-const services = { crypto, codecs: nodeCodecs };
+const services = { crypto, calculateSha256, codecs: nodeCodecs };
 
 let signingKey: SigningKey;
 let printedBytes: Bytes;

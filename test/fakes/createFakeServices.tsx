@@ -1,6 +1,7 @@
 import { webcrypto } from 'node:crypto';
 import { noop } from 'es-toolkit';
 
+import { calculateSha256 } from '../../dev/node/calculateSha256';
 import { nodeCodecs } from '../../dev/node/nodeCodecs';
 import type { MotionSample, PositionFix } from '../../src/domain/pose/sensorSamples';
 import type { Images } from '../../src/services/images';
@@ -53,6 +54,7 @@ export function createFakeServices() {
   const foregroundChanges = new FakeEventSource<boolean>();
   const services = {
     crypto: webcrypto as Crypto,
+    calculateSha256,
     codecs: nodeCodecs,
     secureStore: new FakeKeyValueStore(),
     keyValueStore: new FakeKeyValueStore(),

@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID, webcrypto } from 'node:crypto';
 import { once } from 'es-toolkit';
+import { calculateSha256 } from '../../dev/node/calculateSha256';
 import { nodeCodecs } from '../../dev/node/nodeCodecs';
 import { loadBackupStatus } from '../../src/common/backup/backupStatusThunks';
 import {
@@ -35,7 +36,7 @@ export const PICKED_DESTINATION = {
   name: 'USB drive',
 } as const;
 
-const cryptoServices = { crypto: webcrypto as Crypto, codecs: nodeCodecs };
+const cryptoServices = { crypto: webcrypto as Crypto, calculateSha256, codecs: nodeCodecs };
 
 export interface RunningApp {
   services: Services;
