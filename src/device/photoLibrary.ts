@@ -9,6 +9,7 @@ import {
 import { Platform } from 'react-native';
 import type { CapturedImage } from '../services/camera';
 import type { PhotoLibrary } from '../services/photoLibrary';
+import { trackSystemScreen } from './systemScreens';
 
 const IOS_DISMISSAL_DURATION_MS = 600;
 
@@ -24,15 +25,17 @@ async function saveJpeg(image: ImageRef, quality: number): Promise<CapturedImage
 export const photoLibrary: PhotoLibrary = {
   async pickPhotos(maxPhotoCount) {
     // With these options the picker copies each file without decoding it.
-    const { assets } = await launchImageLibraryAsync({
-      mediaTypes: 'images',
-      quality: 1,
-      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
-      exif: true,
-      allowsMultipleSelection: maxPhotoCount > 1,
-      orderedSelection: true,
-      selectionLimit: maxPhotoCount,
-    });
+    const { assets } = await trackSystemScreen(
+      launchImageLibraryAsync({
+        mediaTypes: 'images',
+        quality: 1,
+        preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+        exif: true,
+        allowsMultipleSelection: maxPhotoCount > 1,
+        orderedSelection: true,
+        selectionLimit: maxPhotoCount,
+      }),
+    );
     // The iOS picker can resolve while it is still closing, and until then no modal can open.
     if (Platform.OS === 'ios') await delay(IOS_DISMISSAL_DURATION_MS);
     return (assets ?? []).map(({ uri, fileName, exif }) => ({

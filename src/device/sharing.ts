@@ -7,6 +7,7 @@ import Share from 'react-native-share';
 
 import { splitEmailAddresses } from '../domain/text/contactText';
 import type { Composer, ComposeResult, Sharing } from '../services/sharing';
+import { trackSystemScreen } from './systemScreens';
 
 const RESULT_BY_MAIL_STATUS: Record<MailComposer.MailComposerStatus, ComposeResult> = {
   sent: 'sent',
@@ -26,9 +27,11 @@ const textComposer: Composer = {
   async composeMessage({ recipient, body, attachment }) {
     // Android passes the URI unchanged to the messaging app, which cannot read a file:// URI.
     const uri = Platform.OS === 'android' ? new File(attachment.uri).contentUri : attachment.uri;
-    const { result } = await Sms.sendSMSAsync(listRecipients(recipient), body, {
-      attachments: { uri, mimeType: attachment.mimeType, filename: attachment.fileName },
-    });
+    const { result } = await trackSystemScreen(
+      Sms.sendSMSAsync(listRecipients(recipient), body, {
+        attachments: { uri, mimeType: attachment.mimeType, filename: attachment.fileName },
+      }),
+    );
     return result;
   },
 };
@@ -37,12 +40,14 @@ const emailComposer: Composer = {
   isAvailable: MailComposer.isAvailableAsync,
 
   async composeMessage({ recipient, subject, body, attachment }) {
-    const { status } = await MailComposer.composeAsync({
-      recipients: splitEmailAddresses(recipient),
-      subject,
-      body,
-      attachments: [attachment.uri],
-    });
+    const { status } = await trackSystemScreen(
+      MailComposer.composeAsync({
+        recipients: splitEmailAddresses(recipient),
+        subject,
+        body,
+        attachments: [attachment.uri],
+      }),
+    );
     // Android's `status` is always "sent", also after a cancel.
     return Platform.OS === 'android' ? 'unknown' : RESULT_BY_MAIL_STATUS[status];
   },
@@ -51,10 +56,10 @@ const emailComposer: Composer = {
 export const sharing: Sharing = {
   textComposer,
   emailComposer,
-  openShareSheet: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
+  openShareSheet: ({ uri, mimeType }) => trackSystemScreen(shareAsync(uri, { mimeType })),
   // expo-sharing takes only one file.
   async shareImages(attachments) {
     const urls = attachments.map(({ uri }) => uri);
-    await Share.open({ urls, type: 'image/jpeg', failOnCancel: false });
+    await trackSystemScreen(Share.open({ urls, type: 'image/jpeg', failOnCancel: false }));
   },
 };

@@ -1,7 +1,7 @@
 import type { Bytes } from '../domain/bytes';
 import type { Services } from '../services/Services';
+import { createCleanupErrorHandler } from './errorLog';
 import { writeCompleteFile } from './freeSpace';
-import { ignoreCleanupError } from './ignoreCleanupError';
 
 function getWorkDirectoryUri({ fileSystem }: Services): string {
   return `${fileSystem.cacheDirectoryUri}work`;
@@ -13,8 +13,8 @@ export function createTemporaryUri(services: Services, extension: string): strin
 }
 
 /** Never rejects. */
-export function deleteTemporaryFile({ fileSystem }: Services, uri: string): Promise<void> {
-  return fileSystem.deleteFile(uri).catch(ignoreCleanupError);
+export function deleteTemporaryFile(services: Services, uri: string): Promise<void> {
+  return services.fileSystem.deleteFile(uri).catch(createCleanupErrorHandler(services));
 }
 
 /** Writes `bytes` to a file for a native module to read, and deletes it when `task` settles. */

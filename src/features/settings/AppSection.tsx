@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { DiagnosticsRow } from '../../common/diagnostics/DiagnosticsRow';
-import { PrivacyRow } from '../../common/profile/PrivacyRow';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsLockOn } from '../../store/sessionSlice';
 import { useTranslator } from '../../ui/LocaleContext';
@@ -22,7 +21,6 @@ export function AppSection(): ReactNode {
         detail={isLockOn ? t('[lock] On') : t('[lock] Off')}
         onPress={() => router.navigate('/settings/lock')}
       />
-      <PrivacyRow />
       <DiagnosticsRow />
     </Section>
   );
