@@ -26,14 +26,16 @@ function collectSignedPhotoReasons({
       ),
     );
   }
-  for (const { payload } of certificates) {
+  const certificateContents = [
+    ...Object.values(signedContents).filter((content) => content.type === 'certificateContent'),
+    ...certificates.map(({ payload }) => payload.content),
+  ];
+  for (const content of certificateContents) {
     addReason(
-      listWorkPhotos(payload.content),
+      listWorkPhotos(content),
       translateMessage(
         'The photos on version {version} of the signed certificate stay on record.',
-        {
-          version: payload.content.version,
-        },
+        { version: content.version },
       ),
     );
   }

@@ -9,6 +9,7 @@ import { calculateFinalPriceMinor } from '../../../domain/certificate/certificat
 import { listSigningCopies } from '../../../domain/certificate/signingCopies';
 import { jobRecordSchema } from '../../../storage/backup/schemas/jobRecordSchema';
 import { updateJob } from '../../../store/jobThunks';
+import { deletePhotos } from '../../../store/photoThunks';
 import { verifyQrText } from '../../verify/verifyQrText';
 import { issueSignedCopy } from './paperThunks';
 
@@ -94,5 +95,13 @@ it('makes Verify report a damaged signed page as a fault of the phone', async ()
   expect(await job.store.dispatch(verifyQrText(qrText))).toHaveProperty(
     'reason',
     'signedPageInvalid',
+  );
+});
+
+it('refuses to delete a photo of a waiting copy', async () => {
+  const { job, pair } = await saveJobWithSigningCopy();
+
+  await expect(job.store.dispatch(deletePhotos(job.id, [pair.after.id]))).rejects.toThrow(
+    'referenced',
   );
 });
