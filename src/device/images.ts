@@ -41,11 +41,12 @@ async function getScalingOptions(uri: string, maxSidePx: number): Promise<Scalin
 /** Both libraries are asked for base64, the only output for which they write no plaintext file. */
 export const images: Images = {
   async resizeJpeg(uri, { maxSidePx, quality }) {
-    // On iOS, unreadable input raises an Objective-C exception that terminates the app.
-    if (!new File(uri).size) throw new Error(`Image file ${uri} is absent or empty`);
     const scalingOptions = await getScalingOptions(uri, maxSidePx);
     // On iOS, compress blocks the JavaScript thread, so pending renders go first.
     await delay(0);
+    // On iOS, unreadable input raises an Objective-C exception that terminates the app. No await may
+    // follow this check, because Retake can delete the file at any time.
+    if (!new File(uri).size) throw new Error(`Image file ${uri} is absent or empty`);
     const base64 = await ImageCompressor.compress(uri, {
       ...scalingOptions,
       quality,

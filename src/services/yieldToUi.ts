@@ -1,15 +1,16 @@
 import { delay } from 'es-toolkit';
 
-const MAX_BLOCKING_MS = 30;
+/** Leaves time for one more item of a loop before the UI has waited 30 ms. */
+const YIELD_INTERVAL_MS = 16;
 
 let lastYieldTimeMs = 0;
 
 /**
  * Lets rendering and touches run between the items of a long loop. Awaiting native crypto or file
- * calls yields only to microtasks. A timer costs a frame, so one is set at most every 30 ms.
+ * calls yields only to microtasks. A timer costs a frame, so one is set at most every 16 ms.
  */
 export async function yieldToUi(): Promise<void> {
-  if (performance.now() - lastYieldTimeMs < MAX_BLOCKING_MS) return;
+  if (performance.now() - lastYieldTimeMs < YIELD_INTERVAL_MS) return;
   await delay(0);
   lastYieldTimeMs = performance.now();
 }

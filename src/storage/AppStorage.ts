@@ -23,6 +23,8 @@ export interface UnlockedStorage extends StorageContext {
   signingKey: SigningKey;
   jobs: JobRepository;
   imageCache: ImageCache;
+  /** Held from reading a stored alignment until its estimate is stored. It delays no other write. */
+  alignmentMutex: Mutex;
 }
 
 async function runExclusively<Result>(mutex: Mutex, task: () => Promise<Result>): Promise<Result> {
@@ -124,6 +126,7 @@ export class AppStorage {
       signingKey: await importSigningKey(services, keyMaterial),
       jobs: new JobRepository(context),
       imageCache: new ImageCache(context),
+      alignmentMutex: new Mutex(),
     };
   }
 }

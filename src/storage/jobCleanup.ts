@@ -1,6 +1,7 @@
 import { difference } from 'es-toolkit';
 
 import { listFilePaths } from '../domain/job/jobRecord';
+import { deleteJobAlignments } from './alignments';
 import { deleteJobDrafts } from './drafts';
 import { getDocumentUri, getFilePath, getJobFilesPath } from './paths';
 import type { JobRevision, RevisionStore } from './RevisionStore';
@@ -53,6 +54,7 @@ export async function cleanUpJob(
     const { fileSystem } = context.services;
     await fileSystem.deleteDirectory(getDocumentUri(fileSystem, getJobFilesPath(jobId)));
     await deleteJobDrafts(context, jobId);
+    await deleteJobAlignments(context, jobId);
     await deleteJobSuggestions(context, jobId);
   }
   await revisionStore.deleteStagedRecord(jobId);

@@ -32,16 +32,6 @@ export function getCenter({ xPx, yPx, widthPx, heightPx }: Rect): PixelPoint {
   return { xPx: xPx + widthPx / 2, yPx: yPx + heightPx / 2 };
 }
 
-/** Clockwise from the top left corner. */
-export function listCorners({ xPx, yPx, widthPx, heightPx }: Rect): PixelPoint[] {
-  return [
-    { xPx, yPx },
-    { xPx: xPx + widthPx, yPx },
-    { xPx: xPx + widthPx, yPx: yPx + heightPx },
-    { xPx, yPx: yPx + heightPx },
-  ];
-}
-
 export function calculateDistancePx(start: PixelPoint, end: PixelPoint): number {
   return Math.hypot(end.xPx - start.xPx, end.yPx - start.yPx);
 }
@@ -72,6 +62,19 @@ export function transformPoint(matrix: Matrix3, { xPx, yPx }: PixelPoint): Pixel
     xPx: (matrix[0] * xPx + matrix[1] * yPx + matrix[2]) / divisor,
     yPx: (matrix[3] * xPx + matrix[4] * yPx + matrix[5]) / divisor,
   };
+}
+
+/** Returns where `matrix` puts the corners of an image of `size`, clockwise from the top left. */
+export function transformCorners(
+  matrix: Matrix3,
+  { widthPx, heightPx }: ImageSize,
+): [PixelPoint, PixelPoint, PixelPoint, PixelPoint] {
+  return [
+    transformPoint(matrix, { xPx: 0, yPx: 0 }),
+    transformPoint(matrix, { xPx: widthPx, yPx: 0 }),
+    transformPoint(matrix, { xPx: widthPx, yPx: heightPx }),
+    transformPoint(matrix, { xPx: 0, yPx: heightPx }),
+  ];
 }
 
 /** Returns the matrix that stretches `source` onto `destination`. */

@@ -1,10 +1,10 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { buildTouchEvent } from '../../../../test/builders/buildTouchEvent';
-import { CompareSlider } from './CompareSlider';
+import { buildTouchEvent } from '../../../test/builders/buildTouchEvent';
+import { SplitSlider } from './SplitSlider';
 
 function renderSlider() {
-  render(<CompareSlider size={{ width: 400, height: 300 }} before={null} after={null} />);
+  render(<SplitSlider size={{ width: 400, height: 300 }} before={null} after={null} />);
   return screen.getByRole('adjustable', { name: 'Before and After divider' });
 }
 

@@ -3,16 +3,17 @@ import ChevronsLeftRight from 'lucide-react-native/icons/chevrons-left-right';
 import { type ReactNode, useState } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
-import type { Size } from '../../../ui/AspectFitFrame';
-import { Icon } from '../../../ui/Icon';
-import { borderWidths, colors, radii, sizes } from '../../../ui/theme';
-import { useDragHandlers } from '../../../ui/useDragHandlers';
+import type { Size } from '../../ui/AspectFitFrame';
+import { Icon } from '../../ui/Icon';
+import { useTranslator } from '../../ui/LocaleContext';
+import { borderWidths, colors, radii, sizes } from '../../ui/theme';
+import { useDragHandlers } from '../../ui/useDragHandlers';
 
 const INITIAL_POSITION_PCT = 50;
 const ACCESSIBILITY_STEP_PCT = 10;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-interface CompareSliderProps {
+interface SplitSliderProps {
   size: Size;
   /** Fills `size`, and is visible to the left of the divider. */
   before: ReactNode;
@@ -20,7 +21,8 @@ interface CompareSliderProps {
 }
 
 /** Overlays two images. A drag anywhere on them moves the divider and re-renders neither. */
-export function CompareSlider({ size, before, after }: CompareSliderProps): ReactNode {
+export function SplitSlider({ size, before, after }: SplitSliderProps): ReactNode {
+  const t = useTranslator();
   const [positionPct, setPositionPct] = useState(INITIAL_POSITION_PCT);
   const dragHandlers = useDragHandlers({ onStart: dragDivider, onMove: dragDivider });
 
@@ -38,8 +40,8 @@ export function CompareSlider({ size, before, after }: CompareSliderProps): Reac
       accessible
       // role="slider" does not set the adjustable trait on iOS.
       accessibilityRole="adjustable"
-      accessibilityLabel="Before and After divider"
-      aria-valuetext={`${Math.round(positionPct)}% Before`}
+      accessibilityLabel={t('Before and After divider')}
+      aria-valuetext={t('{percent}% Before', { percent: Math.round(positionPct) })}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={stepDivider}
       style={size}

@@ -1,0 +1,91 @@
+import { type ReactNode, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type Photo, PHOTO_NAMES } from '../../domain/photo/photo';
+import { calculateOverlayAspectRatio } from '../../domain/photo/photoGeometry';
+import { useAppDispatch } from '../../store/hooks';
+import { LabeledSwitch } from '../../ui/LabeledSwitch';
+import { useTranslator } from '../../ui/LocaleContext';
+import { MaxFontScaleContext } from '../../ui/MaxFontScaleContext';
+import { Row } from '../../ui/Stacks';
+import { Text } from '../../ui/Text';
+import { colors, MAX_BAR_FONT_SCALE, sizes, spacing } from '../../ui/theme';
+import { UncachedImage } from '../../ui/UncachedImage';
+import { useAsyncValue } from '../async/useAsyncValue';
+import { renderAlignedImages } from './derivedImageThunks';
+import { ImportedLabel } from './ImportedLabel';
+import { PairSlider } from './PairSlider';
+import { PhotoImage } from './PhotoImage';
+
+interface CompareSliderProps {
+  before: Photo;
+  after: Photo;
+}
+
+/** Shows `alignedUri`, which has the markup drawn in, or without one the photo as shot. */
+function ComparedImage({ photo, alignedUri }: { photo: Photo; alignedUri?: string }): ReactNode {
+  const t = useTranslator();
+  const imageProps = {
+    accessibilityLabel: t(PHOTO_NAMES[photo.stamp.kind]),
+    style: StyleSheet.absoluteFill,
+  };
+  if (!alignedUri)
+    return <PhotoImage photo={photo} size="display" contentFit="contain" {...imageProps} />;
+  return (
+    <>
+      <UncachedImage uri={alignedUri} {...imageProps} />
+      {photo.stamp.importedFile && <ImportedLabel />}
+    </>
+  );
+}
+
+function AligningSlider(props: CompareSliderProps): ReactNode {
+  const t = useTranslator();
+  const dispatch = useAppDispatch();
+  // Equal photos in new objects must not be drawn again.
+  const [{ before, after }] = useState(props);
+  const [isAsShot, setIsAsShot] = useState(false);
+  const rendering = useAsyncValue(
+    useCallback(() => dispatch(renderAlignedImages(before, after)), [dispatch, before, after]),
+  );
+  const alignedImages = rendering.status === 'loaded' ? rendering.value : null;
+  const shownImages = isAsShot ? null : alignedImages;
+  return (
+    <View style={styles.container}>
+      <PairSlider
+        aspectRatio={
+          shownImages?.aspectRatio ?? calculateOverlayAspectRatio(before.stamp, after.stamp)
+        }
+        beforeImage={<ComparedImage photo={before} alignedUri={shownImages?.beforeUri} />}
+        afterImage={<ComparedImage photo={after} alignedUri={shownImages?.afterUri} />}
+      />
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <Row gap="md" style={styles.statusBar}>
+          <Text variant="caption" color="textSecondaryOnDark" style={styles.status}>
+            {rendering.status === 'loading' && t('Lining up the photos…')}
+            {rendering.status !== 'loading' &&
+              (shownImages ? t('Lined up. Drag to compare.') : t('As shot. Drag to compare.'))}
+          </Text>
+          {alignedImages && (
+            <LabeledSwitch isDark label={t('As shot')} isOn={isAsShot} onChange={setIsAsShot} />
+          )}
+        </Row>
+      </MaxFontScaleContext>
+    </View>
+  );
+}
+
+/**
+ * Fills its parent with a stored pair: as shot at once, then aligned and cropped to the common area
+ * if the photos have enough in common.
+ */
+export function CompareSlider({ before, after }: CompareSliderProps): ReactNode {
+  const contentKey = JSON.stringify([before.id, before.markup, after.id, after.markup]);
+  return <AligningSlider key={contentKey} before={before} after={after} />;
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, backgroundColor: colors.surfaceDark },
+  statusBar: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
+  status: { flex: 1 },
+});
