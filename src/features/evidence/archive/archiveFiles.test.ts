@@ -187,7 +187,7 @@ describe('tables', () => {
     const { readTable } = await exportArchive(job);
 
     expect(readTable('photos.csv')).toMatchObject([
-      { File: 'photos/0001-before.jpg', Pair: '1', Longitude: '-74.005974', 'Air (°C)': '-5' },
+      { File: 'photos/0001-before.jpg', Pair: 'Pair 1', Longitude: '-74.005974', 'Air (°C)': '-5' },
     ]);
   });
 
