@@ -40,7 +40,7 @@ export function CameraButton({
       disabled={isDisabled}
       isRepeatable={isRepeatable}
       onPress={onPress}
-      style={[styles.button, isOn && styles.on]}
+      style={[styles.button, !!label && styles.labeled, isOn && styles.on]}
     >
       {icon && <Icon icon={icon} color={color} />}
       {!!label && <CameraText color={color}>{label}</CameraText>}
@@ -50,11 +50,11 @@ export function CameraButton({
 
 const styles = StyleSheet.create({
   button: {
-    minWidth: sizes.primaryAction,
     alignItems: 'center',
     padding: spacing.xs,
     borderRadius: radii.md,
     backgroundColor: colors.scrim,
   },
+  labeled: { minWidth: sizes.primaryAction },
   on: { backgroundColor: colors.surface },
 });

@@ -2,6 +2,7 @@ import Slider from '@react-native-community/slider';
 import { clamp } from 'es-toolkit';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -16,7 +17,7 @@ const MAX_OPACITY_PCT = 80;
 const BUTTON_STEP_PCT = 10;
 const SLIDER_STEP_PCT = 5;
 
-export function OverlayControls({
+function OpacityControl({
   settings: { overlayOpacityPct, isLocked },
   onChangeSettings,
 }: CameraSettingsProps): ReactNode {
@@ -28,7 +29,7 @@ export function OverlayControls({
   }
 
   return (
-    <Row style={styles.control}>
+    <Row gap="xs" isFlexible>
       <CameraButton
         icon={Minus}
         accessibilityLabel={t('Fainter overlay')}
@@ -62,7 +63,29 @@ export function OverlayControls({
   );
 }
 
+/** Chooses between the Before photo, with its opacity, and its outline. */
+export function OverlayControls({ settings, onChangeSettings }: CameraSettingsProps): ReactNode {
+  const t = useTranslator();
+  const { isOutlineOn, isLocked } = settings;
+  return (
+    <Row gap={isOutlineOn ? 'md' : 'xs'} style={styles.control}>
+      <CameraButton
+        icon={SquareDashed}
+        label={t('Outline')}
+        isOn={isOutlineOn}
+        isDisabled={isLocked}
+        onPress={() => onChangeSettings({ isOutlineOn: !isOutlineOn })}
+      />
+      {isOutlineOn ? (
+        <CameraText variant="caption">{t('Match the lines to what you see.')}</CameraText>
+      ) : (
+        <OpacityControl settings={settings} onChangeSettings={onChangeSettings} />
+      )}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
-  control: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
+  control: { paddingHorizontal: spacing.sm },
   slider: { flex: 1, height: sizes.touchTarget },
 });

@@ -15,6 +15,8 @@ interface Framing {
 export interface CameraSettings extends Framing {
   isTorchOn: boolean;
   overlayOpacityPct: number;
+  /** Shows the Before photo's main edges instead of the photo. */
+  isOutlineOn: boolean;
   /** Freezes zoom, lens and the overlay. */
   isLocked: boolean;
 }
@@ -39,6 +41,7 @@ export function useCameraSettings(before: Photo | null): CameraSettingsProps {
     ...getFraming(before),
     isTorchOn: false,
     overlayOpacityPct: DEFAULT_OVERLAY_OPACITY_PCT,
+    isOutlineOn: false,
     isLocked: false,
   });
 
