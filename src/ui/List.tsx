@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useFocusEffect, useIsFocused } from 'expo-router';
-import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from './theme';
@@ -36,13 +36,15 @@ export function List<Item>({
   const listRef = useRef<FlashListRef<Item>>(null);
   const scrollOffsetRef = useRef(0);
 
-  // Those zero sizes also scroll the list to its top.
-  useFocusEffect(
-    useCallback(() => {
-      const offset = scrollOffsetRef.current;
-      if (offset > 0) listRef.current?.scrollToOffset({ offset, animated: false });
-    }, []),
-  );
+  // Those zero sizes also scroll the list to its top. It has its full height again a frame later.
+  useEffect(() => {
+    const offset = scrollOffsetRef.current;
+    if (!isFocused || offset <= 0) return undefined;
+    const frameId = requestAnimationFrame(() =>
+      listRef.current?.scrollToOffset({ offset, animated: false }),
+    );
+    return () => cancelAnimationFrame(frameId);
+  }, [isFocused]);
 
   return (
     <FlashList

@@ -5,7 +5,7 @@ import { useTranslator } from '../../ui/LocaleContext';
 import { Text } from '../../ui/Text';
 import { colors, MAX_BAR_FONT_SCALE, spacing, typography } from '../../ui/theme';
 
-/** A label over the bottom left corner of an imported photo. */
+/** Covers the bottom left corner of a photo that came from the library. */
 export function ImportedLabel(): ReactNode {
   const t = useTranslator();
   return (

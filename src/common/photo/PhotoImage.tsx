@@ -2,10 +2,8 @@ import { memo, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Photo } from '../../domain/photo/photo';
-import { useTranslator } from '../../ui/LocaleContext';
-import { Text } from '../../ui/Text';
-import { colors, MAX_BAR_FONT_SCALE, spacing, typography } from '../../ui/theme';
 import type { UncachedImageProps } from '../../ui/UncachedImage';
+import { ImportedLabel } from './ImportedLabel';
 import { MarkupLayer } from './MarkupLayer';
 import { StoredImage } from './StoredImage';
 
@@ -30,7 +28,6 @@ export const PhotoImage = memo(function PhotoImage({
   style,
   ...imageProps
 }: PhotoImageProps): ReactNode {
-  const t = useTranslator();
   const { stamp, markup } = photo;
   return (
     <View style={[styles.frame, style]}>
@@ -43,32 +40,11 @@ export const PhotoImage = memo(function PhotoImage({
       {markup.length > 0 && (
         <MarkupLayer markup={markup} imageSize={stamp} contentFit={contentFit} />
       )}
-      {stamp.importedFile && (
-        <Text
-          variant="captionStrong"
-          color="warning"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          selectable={false}
-          style={styles.importedLabel}
-        >
-          {t('Imported')}
-        </Text>
-      )}
+      {stamp.importedFile && <ImportedLabel />}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
-  importedLabel: {
-    position: 'absolute',
-    bottom: 0,
-    left: 0,
-    maxWidth: '100%',
-    paddingHorizontal: spacing.xs,
-    fontSize: typography.overline.fontSize,
-    backgroundColor: colors.warningSurface,
-  },
 });

@@ -39,6 +39,7 @@ export interface JobSummary extends Pick<Job, (typeof SUMMARY_JOB_FIELDS)[number
   authorizedTotalMinor: number;
   /** The thumbnail of the most recent photo. */
   coverFilePath: string | null;
+  isCoverImported: boolean;
   /** What Verify looks a scanned QR up by. */
   certificates: { id: string; payloadHash: string }[];
 }
@@ -78,6 +79,7 @@ export function createJobSummary(record: JobRecord, revision: number): JobSummar
     pendingCount: filterByStatus(record.changeOrders, 'pending').length,
     authorizedTotalMinor: sumAuthorizedMinor(record.changeOrders),
     coverFilePath: record.photos.at(-1)?.thumbnailFilePath ?? null,
+    isCoverImported: record.photos.at(-1)?.stamp.importedFile !== undefined,
     certificates: record.certificates.map((certificate) => ({
       id: certificate.id,
       payloadHash: certificate.seal.sealHash,

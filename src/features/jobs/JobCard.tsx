@@ -76,7 +76,12 @@ export const JobCard = memo(function JobCard({ summary }: { summary: JobSummary 
       onPress={() => router.navigate(getJobUrl(summary.id))}
       style={[styles.card, isStacked && styles.stacked]}
     >
-      <JobCover filePath={summary.coverFilePath} label={photoCountText} isStacked={isStacked} />
+      <JobCover
+        filePath={summary.coverFilePath}
+        isImported={summary.isCoverImported}
+        label={photoCountText}
+        isStacked={isStacked}
+      />
       <Column gap="sm" isFlexible={!isStacked} style={styles.details}>
         <Column>
           <Text variant="heading" numberOfLines={2}>

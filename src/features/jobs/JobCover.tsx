@@ -2,6 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ImportedLabel } from '../../common/photo/ImportedLabel';
 import { StoredImage } from '../../common/photo/StoredImage';
 import { Icon } from '../../ui/Icon';
 import { useTranslator } from '../../ui/LocaleContext';
@@ -10,12 +11,13 @@ import { colors, sizes, spacing } from '../../ui/theme';
 
 interface JobCoverProps {
   filePath: string | null;
+  isImported: boolean;
   label: string;
   /** Spans the top of the card instead of its left edge, which leaves large text the full width. */
   isStacked: boolean;
 }
 
-export function JobCover({ filePath, label, isStacked }: JobCoverProps): ReactNode {
+export function JobCover({ filePath, isImported, label, isStacked }: JobCoverProps): ReactNode {
   const t = useTranslator();
   return (
     <View style={!isStacked && styles.narrow}>
@@ -29,6 +31,7 @@ export function JobCover({ filePath, label, isStacked }: JobCoverProps): ReactNo
         ) : (
           <Icon icon={Camera} color="outline" />
         )}
+        {isImported && <ImportedLabel />}
       </View>
       <Text variant="captionStrong" color="textOnDark" style={styles.label}>
         {label}
