@@ -2,12 +2,12 @@ const { readdirSync } = require('node:fs');
 const path = require('node:path');
 
 const DATA_LAYERS = ['store', 'storage', 'crypto', 'services', 'domain'];
-const SHARED_LAYERS = ['common', 'ui', 'documents', 'imaging', ...DATA_LAYERS];
+const LAYERS_BELOW_COMMON = ['ui', 'documents', 'imaging', ...DATA_LAYERS];
 
 /** The directories of `src/` that each one may import, besides itself. */
 const ALLOWED_IMPORTS = {
   app: ['features'],
-  common: SHARED_LAYERS,
+  common: LAYERS_BELOW_COMMON,
   ui: ['domain/text'],
   documents: ['domain'],
   imaging: ['services', 'domain'],
@@ -106,7 +106,9 @@ function createZone(directory, allowedDirectories) {
 
 const zones = [
   ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowed]) => createZone(directory, allowed)),
-  ...FEATURE_NAMES.map((featureName) => createZone(`features/${featureName}`, SHARED_LAYERS)),
+  ...FEATURE_NAMES.map((featureName) =>
+    createZone(`features/${featureName}`, ['common', ...LAYERS_BELOW_COMMON]),
+  ),
   {
     target: ['./src/*.{ts,tsx}', ...DEVELOPMENT_DIRECTORIES],
     from: './src/device',
