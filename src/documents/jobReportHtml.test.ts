@@ -6,6 +6,7 @@ import { buildSignature } from '../../test/builders/buildSignature';
 import { buildDocumentOptions } from '../../test/documents/builders/buildDocumentOptions';
 import { buildJobReportDocument } from '../../test/documents/builders/buildJobReportDocument';
 import { extractBodyText } from '../../test/documents/support/extractBodyText';
+import { saveSealedJob } from '../../test/scenarios/saveSealedJob';
 import type { ChangeOrder } from '../domain/changeOrder/changeOrder';
 import type { JobRecord } from '../domain/job/jobRecord';
 import { renderJobReportHtml } from './jobReportHtml';
@@ -180,4 +181,18 @@ describe('the whole report', () => {
       'Key fingerprint ABCD',
     ]);
   });
+});
+
+it('does not call a job certified once a further change order is signed', async () => {
+  const { job } = await saveSealedJob();
+  await job.addChangeOrder();
+  await job.signPendingChangeOrders();
+
+  const html = renderJobReportHtml(
+    buildJobReportDocument(await job.loadRecord()),
+    buildDocumentOptions(),
+  );
+
+  expect(html).toContain('Changed since issue');
+  expect(html).not.toContain('Certified');
 });

@@ -7,11 +7,14 @@ import path from 'node:path';
 import { screen } from '@testing-library/react-native';
 
 import { formatApprovalNote } from '../../src/domain/changeOrder/approvalText';
-import { listFilePaths } from '../../src/domain/job/jobRecord';
+import { getById, listFilePaths } from '../../src/domain/job/jobRecord';
 import { restoreBackup } from '../../src/features/backup/restoreThunks';
+import { readIssuedPdf } from '../../src/features/certificates/certificateThunks';
+import { comparePickedPdf } from '../../src/features/verify/comparePickedPdf';
 import { verifyQrText } from '../../src/features/verify/verifyQrText';
 import { readEncryptedFile } from '../../src/storage/encryptedFiles';
 import { selectJobSummaries } from '../../src/store/jobListSlice';
+import { loadJobRecord } from '../../src/store/jobRecordThunks';
 import { selectProfile } from '../../src/store/sessionSlice';
 import { createFakeServices } from '../fakes/createFakeServices';
 import expectedRecord from '../fixtures/version1/expected-record.json';
@@ -20,6 +23,7 @@ import { writePickedFile } from '../scenarios/backups';
 import { JobScenario } from '../scenarios/JobScenario';
 import { getUnlockedStorage, launchStore } from '../scenarios/launchStore';
 import { readStoredRecord } from '../scenarios/readStoredRecord';
+import { setPickedFile } from '../scenarios/setPickedFile';
 
 const FIXTURE_DIRECTORY = path.join(__dirname, '../fixtures/version1');
 const FIXTURE_PASSPHRASE = 'copper flashing on the ridge';
@@ -167,4 +171,26 @@ it('repairs the corrupt newest revision of the version 1 store from the version 
   await store.dispatch(restoreBackup(uri, FIXTURE_PASSPHRASE));
 
   expect(await readStoredRecord(services, expectedRecord.job.id)).toMatchObject(MIGRATED_RECORD);
+});
+
+it('finds the unsealed version 1 PDF identical by its hash', async () => {
+  const services = await installStore();
+  const store = await launchStore(services);
+  const record = await store.dispatch(loadJobRecord(expectedRecord.job.id));
+  const certificate = getById(record.certificates, String(expectedRecord.certificates[0]?.id));
+  await setPickedFile(services, await store.dispatch(readIssuedPdf(certificate.pdf)));
+
+  const comparison = await store.dispatch(comparePickedPdf({ record, certificate }));
+
+  expect(comparison).toEqual({ status: 'identical' });
+});
+
+it('accepts the version 1 QR on another phone', async () => {
+  const store = await launchStore(createFakeServices());
+
+  const verification = await store.dispatch(
+    verifyQrText(String(expectedRecord.certificates[0]?.qrText)),
+  );
+
+  expect(verification).toMatchObject({ status: 'foreign', qr: { totalMinor: 21_083 } });
 });

@@ -77,3 +77,15 @@ describe('photos that were imported after the work', () => {
     expect(findStartDate(buildRecordWithImports(), '2027-03-09')).toBeNull();
   });
 });
+
+it('accepts a change order that was signed on paper in time, and attached later', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addChangeOrder();
+  const paper = { signedOn: '2027-03-02', attachmentSealHashes: [] };
+  await job.signPendingChangeOrders({ signedAtUtc: '2027-03-07T15:00:00.000Z', paper });
+  const record = await job.loadRecord();
+
+  const content = buildContentOf(record, { completedOn: '2027-03-06' });
+
+  expect(findDateConflict(record, content, MARCH_9)).toBeNull();
+});

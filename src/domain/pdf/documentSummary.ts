@@ -22,7 +22,7 @@ export const TOTAL_LABELS = {
   pendingChanges: defineMessage('Changes to approve'),
   voidedChanges: defineMessage('Voided changes'),
   finalPrice: defineMessage('Final price'),
-  paid: defineMessage('Paid'),
+  paid: defineMessage('Payments received'),
   balanceDue: defineMessage('Balance due'),
   overpaid: defineMessage('Overpaid'),
 };

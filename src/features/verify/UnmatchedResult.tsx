@@ -40,7 +40,7 @@ function KeyConfirmationSection({
     <Section title={t('Confirm the key')} gap="md">
       <Text>
         {t(
-          'A seal does not prove who made it. Ask the contractor to show or read you the key fingerprint in Settings on their phone. It should be this one.',
+          'Ask the contractor to show or read you the key fingerprint in Settings on their phone. It should be this one.',
         )}
       </Text>
       <DetailList

@@ -132,7 +132,7 @@ export function getVerdict(
       return {
         tone: 'info',
         title: t('Not from this device'),
-        message: formatForeignMessage(verification, t),
+        message: `${formatForeignMessage(verification, t)} ${t('A seal does not prove who made it, so also confirm the key.')}`,
       };
     case 'ownPdf':
       return {

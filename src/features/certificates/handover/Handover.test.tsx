@@ -101,3 +101,11 @@ describe('an absent client', () => {
     expect(await findPreviewHtml()).toMatch(/signed on paper/i);
   });
 });
+
+it('shows the client the Before and After slider', async () => {
+  await openSignedBuilder();
+
+  await pressButton('Hand to client');
+
+  expect(await screen.findByLabelText('Before and After divider')).toBeOnTheScreen();
+});

@@ -20,7 +20,7 @@ import { CertificateAmounts } from '../CertificateAmounts';
 import { PreviewModal } from '../PreviewModal';
 import type { SignaturesByRole } from '../sealCertificate';
 import { formatSigningSummary } from '../signingSummary';
-import { WorkPhotos } from './WorkPhotos';
+import { FurtherPairsSection, WorkPhotos } from './WorkPhotos';
 
 function WorkHeading({ content }: { content: CertificateContent }): ReactNode {
   const t = useTranslator();
@@ -104,6 +104,7 @@ export function WorkReviewScreen({
         </Section>
       )}
       <CertificateTextSections content={content} names={['paymentInstructions', 'terms']} />
+      <FurtherPairsSection content={content} />
       <Section title={t('What you sign')} gap="md">
         <Text variant="bodyLarge">{content.completionStatement}</Text>
         <Button
