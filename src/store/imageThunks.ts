@@ -21,8 +21,9 @@ function rebuildPhotoCopy(path: string): AppThunk<Promise<Bytes>> {
       );
       if (!photo) throw new RangeError(`path ${path} is not a copy of any photo`);
       const { sealStatus, imageBytes } = await readCheckedOriginal(context, photo);
-      if (sealStatus !== 'intact')
+      if (sealStatus !== 'intact') {
         throw new Error(`The original of photo ${photo.id} is ${sealStatus}`);
+      }
 
       const options = path === photo.displayFilePath ? DISPLAY_COPY_OPTIONS : THUMBNAIL_OPTIONS;
       const bytes = await runWithTemporaryFile(

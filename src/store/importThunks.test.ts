@@ -2,7 +2,7 @@ import sharp from 'sharp';
 
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { createImagingServices } from '../../test/fakes/createImagingServices';
-import { JobScenario, saveFirstJob } from '../../test/scenarios/JobScenario';
+import { type JobScenario, saveFirstJob } from '../../test/scenarios/JobScenario';
 import { getUnlockedStorage } from '../../test/scenarios/launchStore';
 import { getById } from '../domain/job/jobRecord';
 import { listPhotoPairs } from '../domain/photo/photoPair';

@@ -80,7 +80,7 @@ export function importPhotos(
         result.photoIds.push(await dispatch(importPhoto(target, pickedPhoto)));
       } catch (error) {
         if (error instanceof CancelledError) continue;
-        logError(services, 'action', error);
+        await logError(services, 'action', error);
         const reason = getUserMessage(error, translateMessage('This photo could not be saved.'));
         result.failures.push({ fileName: pickedPhoto.fileName, reason });
       } finally {

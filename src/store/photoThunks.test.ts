@@ -1,6 +1,6 @@
 import { buildTextShape } from '../../test/builders/buildMarkup';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
-import { JobScenario, saveFirstJob } from '../../test/scenarios/JobScenario';
+import { type JobScenario, saveFirstJob } from '../../test/scenarios/JobScenario';
 import { getById } from '../domain/job/jobRecord';
 import { listPhotoPairs } from '../domain/photo/photoPair';
 import { cancelChangeOrder } from '../features/changeOrders/changeOrderThunks';

@@ -29,8 +29,9 @@ function ComparedImage({ photo, alignedUri }: { photo: Photo; alignedUri?: strin
     accessibilityLabel: t(PHOTO_NAMES[photo.stamp.kind]),
     style: StyleSheet.absoluteFill,
   };
-  if (!alignedUri)
+  if (!alignedUri) {
     return <PhotoImage photo={photo} size="display" contentFit="contain" {...imageProps} />;
+  }
   return (
     <>
       <UncachedImage uri={alignedUri} {...imageProps} />

@@ -6,6 +6,10 @@ import { calculateMarkupGeometry } from '../../domain/photo/markupGeometry';
 import type { ImageSize } from '../../domain/photo/photoGeometry';
 import { useTranslator } from '../../ui/LocaleContext';
 
+const SVG_FITS = { cover: 'xMidYMid slice', contain: 'xMidYMid meet' };
+/** Android falls back to its own sans-serif typeface. */
+const FONT_FAMILY = 'Helvetica';
+
 interface MarkupLayerProps {
   markup: Markup;
   imageSize: ImageSize;
@@ -29,7 +33,7 @@ export function MarkupLayer({ markup, imageSize, contentFit }: MarkupLayerProps)
         width="100%"
         height="100%"
         viewBox={`0 0 ${width} ${height}`}
-        preserveAspectRatio={contentFit === 'cover' ? 'xMidYMid slice' : 'xMidYMid meet'}
+        preserveAspectRatio={SVG_FITS[contentFit]}
       >
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           {strokes.map((stroke, index) => (
@@ -47,10 +51,9 @@ export function MarkupLayer({ markup, imageSize, contentFit }: MarkupLayerProps)
             {lines.map(({ text, baselineY }) => (
               <SvgText
                 key={baselineY}
-                x={centerX}
-                y={baselineY}
+                transform={[{ translateX: centerX }, { translateY: baselineY }]}
                 fill={textColor}
-                fontFamily="Helvetica"
+                fontFamily={FONT_FAMILY}
                 fontSize={fontSize}
                 fontWeight="bold"
                 textAnchor="middle"

@@ -36,6 +36,7 @@ export function renderMarkupSvg(markup: Markup, imageSize: ImageSize, photoUrl?:
     (stroke) =>
       html`<path d="${stroke.pathData}" stroke="${stroke.color}" stroke-width="${stroke.width}" />`,
   );
+  // The inner <svg> clips the strokes to the photo.
   return html`<svg
     xmlns="http://www.w3.org/2000/svg"
     class="markup"
@@ -43,7 +44,15 @@ export function renderMarkupSvg(markup: Markup, imageSize: ImageSize, photoUrl?:
     font-family="Helvetica, Arial, sans-serif"
   >
     ${photoUrl && html`<image href="${photoUrl}" width="${width}" height="${height}" />`}
-    <g fill="none" stroke-linecap="round" stroke-linejoin="round">${paths}</g>
+    <svg
+      width="${width}"
+      height="${height}"
+      fill="none"
+      stroke-linecap="round"
+      stroke-linejoin="round"
+    >
+      ${paths}
+    </svg>
     ${labels.map(renderLabel)}
   </svg>`;
 }

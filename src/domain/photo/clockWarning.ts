@@ -24,8 +24,9 @@ export function findClockWarning(
   if (timeMs < MIN_PLAUSIBLE_TIME_MS) {
     return t('The clock is set to the year {year}.', { year: new Date(timeMs).getUTCFullYear() });
   }
-  if (timeMs < Date.parse(job.createdAt))
+  if (timeMs < Date.parse(job.createdAt)) {
     return t('The clock is earlier than the start of this job.');
+  }
   if (fixedAtMs !== null && Math.abs(timeMs - fixedAtMs) > MAX_GPS_CLOCK_OFFSET_MS) {
     return t('The clock does not match GPS time.');
   }

@@ -5,7 +5,7 @@ import { createRectMatrix, getBounds } from '../../domain/photo/planeGeometry';
 import type { SharedPhotoContent, VisibleStamp } from '../../domain/photo/sharedPhoto';
 import { drawMarkup } from '../drawMarkup';
 import type { Canvas } from '../graphics/Canvas';
-import { Graphics } from '../graphics/Graphics';
+import { type Graphics } from '../graphics/Graphics';
 import type { TextOptions } from '../graphics/TextShaper';
 import { addGpsExif } from './gpsExif';
 

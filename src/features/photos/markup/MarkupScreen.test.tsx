@@ -3,7 +3,7 @@ import { buildTextShape } from '../../../../test/builders/buildMarkup';
 import { buildTouchEvent } from '../../../../test/builders/buildTouchEvent';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../../test/renderApp';
-import { JobScenario, saveFirstJob } from '../../../../test/scenarios/JobScenario';
+import { type JobScenario, saveFirstJob } from '../../../../test/scenarios/JobScenario';
 import { readStoredRecord } from '../../../../test/scenarios/readStoredRecord';
 import { enterText, pressButton, pressControl } from '../../../../test/userActions';
 import { getJobUrl } from '../../../common/navigation/routes';

@@ -5,7 +5,7 @@ import { buildPhoto } from '../../../../test/builders/buildPhoto';
 import { createImagingServices } from '../../../../test/fakes/createImagingServices';
 import { createSolidJpeg, decodePixels } from '../../../../test/images/pixels';
 import {
-  JobScenario,
+  type JobScenario,
   type PhotoOptions,
   saveFirstJob,
 } from '../../../../test/scenarios/JobScenario';
@@ -90,9 +90,11 @@ describe('renderSharedPhoto', () => {
   it('writes the position to EXIF when it is turned on', async () => {
     const { job, photo } = await saveJobWithBluePhoto({ lat: 40.712776, lng: -74.005974 });
 
-    const { exif } = await sharp(await renderJpeg(job, photo, { hasPosition: true })).metadata();
+    const { exif = Buffer.alloc(0) } = await sharp(
+      await renderJpeg(job, photo, { hasPosition: true }),
+    ).metadata();
 
-    expect(exif && readExif(exif).GPSInfo).toMatchObject({
+    expect(readExif(exif).GPSInfo).toMatchObject({
       GPSLatitudeRef: 'N',
       GPSLatitude: [40, 42, 45.9936],
       GPSLongitudeRef: 'W',
