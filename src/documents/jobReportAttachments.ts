@@ -41,8 +41,9 @@ function renderFile(
     </p>`;
   }
   const uri = photoUris.get(id);
-  if (uri === undefined)
+  if (uri === undefined) {
     return html`<p class="notice prose">${t('This image could not be read.')}</p>`;
+  }
   return html`<div class="photo-frame attachment-frame">
     <img src="${uri}" alt="${heading}" />
   </div>`;

@@ -14,7 +14,7 @@ import { selectKeyFingerprint, selectProfile } from '../../src/store/sessionSlic
 import { buildTerms } from '../builders/buildChangeOrder';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createFakeJpeg } from '../fakes/fakeJpeg';
-import { JobScenario, saveFirstJob } from './JobScenario';
+import { type JobScenario, saveFirstJob } from './JobScenario';
 
 export const PHONE_APPROVAL: ApprovalDetails = {
   approverName: 'Dana',

@@ -15,7 +15,7 @@ import { useAsyncAction } from '../async/useAsyncAction';
 
 interface SavedSignatureButtonProps {
   variant?: 'primary' | 'secondary';
-  onSign: (input: SignatureInput) => Promise<unknown> | void;
+  onSign: (input: SignatureInput) => Promise<void> | void;
 }
 
 /**

@@ -25,7 +25,10 @@ export function SignaturePadModal({
 
   function requestCancel(): void {
     if (acceptance.isPending) return;
-    if (!isSignature(form.getValues('strokes'))) return onCancel();
+    if (!isSignature(form.getValues('strokes'))) {
+      onCancel();
+      return;
+    }
     setIsEditingName(false);
     setIsConfirmingDiscard(true);
   }

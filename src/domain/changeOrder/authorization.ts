@@ -20,8 +20,9 @@ export function assertReviewIsCurrent(
 ): void {
   const changeOrderIds = review.changeOrderContents.map(({ changeOrderId }) => changeOrderId);
   const changeOrders = filterPendingByIds(record.changeOrders, changeOrderIds);
-  if (isEqual(review, buildChangeOrderReview(record, changeOrders, profile, keyFingerprint)))
+  if (isEqual(review, buildChangeOrderReview(record, changeOrders, profile, keyFingerprint))) {
     return;
+  }
   throw new UserFacingError(`review differs from the current record of job ${record.job.id}`, {
     userMessage: translateMessage(
       'These change orders were edited after they were shown. Review them again before signing.',

@@ -15,8 +15,9 @@ function formatProgressTag(
 ): string | null {
   const sentContent = findLastSentVersion(record, changeOrder.id)?.content;
   if (sentContent && isEditedSince(changeOrder, sentContent)) return t('Edited since sent');
-  if (changeOrder.approvalNote && !isNoteOutdated(record, changeOrder))
+  if (changeOrder.approvalNote && !isNoteOutdated(record, changeOrder)) {
     return t('Approved, not signed');
+  }
   return sentContent ? t('Sent') : null;
 }
 

@@ -1,3 +1,4 @@
+import { translateMessage } from '../../domain/text/appTranslation';
 import { createFileName } from '../../domain/text/fileName';
 import type { Services } from '../../services/Services';
 import type { Attachment } from '../../services/sharing';
@@ -54,7 +55,10 @@ export function exportEvidence(
     const isFallback = selectLoadedJob(getState(), jobId)?.isFallback;
     const faults: FileFault[] = isFallback ? [{ path: 'records/', reason: 'olderRevision' }] : [];
     const files = generateArchiveFiles(storage.unlocked, subject, faults);
-    const fileName = createFileName(['Evidence', record.job.clientName, getToday(clock)], 'zip');
+    const fileName = createFileName(
+      [translateMessage('Evidence'), record.job.clientName, getToday(clock)],
+      'zip',
+    );
 
     // In the shared directory, a long export would expire while it was being written.
     const temporaryUri = createTemporaryUri(services, 'zip');

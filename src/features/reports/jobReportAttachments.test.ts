@@ -1,6 +1,6 @@
 import { buildProfile } from '../../../test/builders/buildProfile';
 import { KEY_FINGERPRINT } from '../../../test/builders/constants';
-import { JobScenario } from '../../../test/scenarios/JobScenario';
+import { type JobScenario } from '../../../test/scenarios/JobScenario';
 import {
   buildImageFile,
   PHONE_APPROVAL,

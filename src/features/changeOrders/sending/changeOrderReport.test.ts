@@ -1,6 +1,6 @@
 import { extractBodyText } from '../../../../test/documents/support/extractBodyText';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
-import { JobScenario, saveFirstJob } from '../../../../test/scenarios/JobScenario';
+import { type JobScenario, saveFirstJob } from '../../../../test/scenarios/JobScenario';
 import {
   buildFlatTerms,
   createReportToSend,

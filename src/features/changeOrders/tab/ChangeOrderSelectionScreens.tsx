@@ -27,7 +27,7 @@ import {
 
 const TRUNCATION_OPTIONS = { length: 70, omission: '…' };
 
-/** Lists the change orders that `action` applies to, all selected at first. */
+/** Lists the change orders that `action` applies to. */
 function ChangeOrderSelection({ action }: { action: BatchAction }): ReactNode {
   const t = useTranslator();
   const record = useJobRecord();
@@ -36,10 +36,10 @@ function ChangeOrderSelection({ action }: { action: BatchAction }): ReactNode {
   const [excludedIds, setExcludedIds] = useState<ReadonlySet<string>>(
     () => new Set(action.listUnselectedIds?.(record)),
   );
-  const items = filterByStatus(changeOrders, action.status);
-  const selectedChangeOrders = items.filter(({ id }) => !excludedIds.has(id));
+  const candidates = filterByStatus(changeOrders, action.status);
+  const selectedChangeOrders = candidates.filter(({ id }) => !excludedIds.has(id));
   const selectedIds = selectedChangeOrders.map(({ id }) => id);
-  const areAllSelected = selectedChangeOrders.length === items.length;
+  const areAllSelected = selectedChangeOrders.length === candidates.length;
 
   function toggleAll(): void {
     setExcludedIds(new Set(areAllSelected ? selectedIds : []));
@@ -58,7 +58,9 @@ function ChangeOrderSelection({ action }: { action: BatchAction }): ReactNode {
       footer={
         <>
           <AmountTable
-            rows={[{ label: 'Total', amount: formatAmount(sumTotalsMinor(selectedChangeOrders)) }]}
+            rows={[
+              { label: t('Total'), amount: formatAmount(sumTotalsMinor(selectedChangeOrders)) },
+            ]}
           />
           <Button
             variant="primary"
@@ -70,10 +72,10 @@ function ChangeOrderSelection({ action }: { action: BatchAction }): ReactNode {
       }
     >
       <List
-        items={items}
+        items={candidates}
         getKey={({ id }) => id}
         header={
-          items.length > 0 && (
+          candidates.length > 0 && (
             <SelectionRow
               role="checkbox"
               label={t('Select all')}

@@ -45,7 +45,8 @@ export function calculateCrc32(bytes: Uint8Array, previousCrc = 0): number {
     register ^= words[index] ?? 0;
     register = (lowTable[register & 0xffff] ?? 0) ^ (highTable[register >>> 16] ?? 0);
   }
-  for (const byte of bytes.subarray(wordCount * WORD_BYTE_COUNT))
+  for (const byte of bytes.subarray(wordCount * WORD_BYTE_COUNT)) {
     register = shiftRegister(register ^ byte, 8);
+  }
   return ~register >>> 0;
 }
