@@ -26,8 +26,9 @@ function findGreatestCommonDivisor(left: number, right: number): number {
 
 /** Formats a quantity as a decimal, or as a fraction where no decimal is exact: "1.5", "1 1/3". */
 export function formatQuantity(quantity: number, locale: string): string {
-  if (hasAtMostDecimals(quantity, MAX_QUANTITY_DECIMALS))
+  if (hasAtMostDecimals(quantity, MAX_QUANTITY_DECIMALS)) {
     return formatPlainNumber(quantity, locale);
+  }
   const numerator = getNumerator(quantity) % QUANTITY_DENOMINATOR;
   const divisor = findGreatestCommonDivisor(numerator, QUANTITY_DENOMINATOR);
   const fractionText = `${numerator / divisor}/${QUANTITY_DENOMINATOR / divisor}`;

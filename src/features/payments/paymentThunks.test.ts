@@ -1,5 +1,5 @@
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
+import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { readStoredRecord } from '../../../test/scenarios/readStoredRecord';
 import { deletePayment, recordPayment, savePayment } from './paymentThunks';
 

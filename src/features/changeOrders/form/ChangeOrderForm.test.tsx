@@ -8,6 +8,7 @@ import {
   openChangeOrder,
   openNewChangeOrderForm,
 } from '../../../../test/flows/changeOrders';
+import { holdExitButton } from '../../../../test/flows/signing';
 import { renderApp } from '../../../../test/renderApp';
 import { saveFirstJob } from '../../../../test/scenarios/JobScenario';
 import { enterText, pressButton, pressControl } from '../../../../test/userActions';
@@ -76,7 +77,7 @@ it('returns to the tab, not the form, when the signature is skipped', async () =
   await pressButton('Get signature');
   await screen.findByText('No change to the completion date.');
 
-  await pressButton('Back');
+  await holdExitButton('Sign later');
 
   expect(await screen.findByRole('button', { name: /^Change order 1, Pending/ })).toBeOnTheScreen();
 });

@@ -77,8 +77,9 @@ function DefaultRateNotice({ form }: ChangeOrderFieldsProps): ReactNode {
   const schema = createMoneySchema(currency, locale).required();
   const rateMinor = schema.isValidSync(rateText) ? schema.cast(rateText) : null;
 
-  if (defaultRateMinor === null || rateMinor === null || rateMinor === defaultRateMinor)
+  if (defaultRateMinor === null || rateMinor === null || rateMinor === defaultRateMinor) {
     return null;
+  }
   const amount = formatAmount(defaultRateMinor);
   return (
     <Row>

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildProfile } from '../../../../test/builders/buildProfile';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { fillChangeOrderForm, openNewChangeOrderForm } from '../../../../test/flows/changeOrders';
-import { JobScenario, saveFirstJob, saveJob } from '../../../../test/scenarios/JobScenario';
+import { type JobScenario, saveFirstJob, saveJob } from '../../../../test/scenarios/JobScenario';
 import { enterText, pressButton, pressControl } from '../../../../test/userActions';
 import { updateSettings } from '../../../store/settingsThunks';
 

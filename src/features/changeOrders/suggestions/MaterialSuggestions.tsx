@@ -5,7 +5,6 @@ import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
 import { useLocaleInfo } from '../../../common/locale/localeHooks';
 import type { MaterialLine } from '../../../domain/changeOrder/changeOrderTerms';
 import { listMatchingSuggestions } from '../../../domain/suggestion/suggestion';
-import { useTranslator } from '../../../ui/LocaleContext';
 import { ErrorNotice } from '../../../ui/Notice';
 import { convertMaterialToInput } from '../form/changeOrderFormInput';
 import type { ChangeOrderFieldsProps } from '../form/useChangeOrderForm';
@@ -23,7 +22,6 @@ export function MaterialSuggestions({
   index,
   autocomplete,
 }: MaterialSuggestionsProps): ReactNode {
-  const t = useTranslator();
   const { locale } = useLocaleInfo();
   const { currency } = useJobRecord().job;
   const formatAmount = useAmountFormatter();
