@@ -131,5 +131,5 @@ it('stores no description as plaintext', async () => {
   const storedText = await services.keyValueStore.getItem('suggestions');
 
   expect(storedText).toMatch(/^[A-Za-z0-9+/=]+$/);
-  expect(atob(storedText ?? '')).not.toContain('Anti-slip');
+  expect(atob(String(storedText))).not.toContain('Anti-slip');
 });
