@@ -4,9 +4,9 @@ import { calculateAspectRatio } from '../../domain/photo/photoGeometry';
 import { renderFramedPhoto } from '../../imaging/framedPhoto';
 import { renderOutline } from '../../imaging/outline/renderOutline';
 import { createJpegDataUri } from '../../services/dataUri';
-import { readEncryptedFile } from '../../storage/encryptedFiles';
 import { loadAlignedFraming } from '../../store/alignmentThunks';
 import type { AppThunk } from '../../store/createAppStore';
+import { readPhotoCopy } from '../../store/imageThunks';
 
 /** JPEG data URIs of one size, in which the same pixel shows the same spot. */
 export interface AlignedImages {
@@ -19,8 +19,8 @@ function renderFramedUri(
   { displayFilePath, markup }: Photo,
   framing: CroppedView,
 ): AppThunk<Promise<string>> {
-  return async (_dispatch, _getState, { services, storage }) => {
-    const jpegBytes = await readEncryptedFile(storage.unlocked, displayFilePath);
+  return async (dispatch, _getState, { services }) => {
+    const jpegBytes = await dispatch(readPhotoCopy(displayFilePath));
     const framedBytes = await renderFramedPhoto(services.images, { jpegBytes, markup, framing });
     return createJpegDataUri(services.codecs, framedBytes);
   };
@@ -44,8 +44,8 @@ export function renderAlignedImages(
 
 /** Resolves the data URI of a transparent image of the photo's main edges. */
 export function renderOutlineUri(thumbnailFilePath: string): AppThunk<Promise<string>> {
-  return async (_dispatch, _getState, { services, storage }) => {
-    const jpegBytes = await readEncryptedFile(storage.unlocked, thumbnailFilePath);
+  return async (dispatch, _getState, { services }) => {
+    const jpegBytes = await dispatch(readPhotoCopy(thumbnailFilePath));
     const pngBytes = await renderOutline(services.images, jpegBytes);
     return `data:image/png;base64,${services.codecs.convertToText(pngBytes, 'base64')}`;
   };
