@@ -69,8 +69,9 @@ function listQueryWords(query: string): string[] {
 /** Matches `word` inside one word of a search text, across several ("vankirk"), or as a synonym. */
 function createWordPattern(word: string): RegExp {
   const spacedWord = Array.from(word).join(' ?');
-  if (/^\d+$/.test(word))
+  if (/^\d+$/.test(word)) {
     return new RegExp(word.length < MIN_INNER_DIGIT_COUNT ? `(?<!\\d)0*${word}` : spacedWord);
+  }
   const synonyms = SYNONYM_GROUPS.find((group) => group.includes(word)) ?? [];
   return new RegExp(
     [word, ` ${spacedWord}`, ...synonyms.map((synonym) => ` ${synonym} `)].join('|'),

@@ -1,7 +1,7 @@
 import { buildTerms } from '../../../test/builders/buildChangeOrder';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { copyToNewPhone, mergeCopies, mergeIntoPhone } from '../../../test/scenarios/jobCopies';
-import { JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
+import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { markWorkComplete } from '../../features/certificates/certificateThunks';
 import { cancelChangeOrder, editChangeOrder } from '../../features/changeOrders/changeOrderThunks';
 import { verifyQrText } from '../../features/verify/verifyQrText';

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { buildTerms } from '../../../test/builders/buildChangeOrder';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { copyToNewPhone, mergeIntoPhone } from '../../../test/scenarios/jobCopies';
-import { JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
+import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { cancelChangeOrder, editChangeOrder } from '../../features/changeOrders/changeOrderThunks';
 import { updateJob } from '../../store/jobThunks';
 import { deletePhoto, saveCaption } from '../../store/photoThunks';

@@ -26,8 +26,9 @@ function assertSignedChangeOrdersUnchanged(previousRecord: JobRecord, record: Jo
     if (previous.signatureId === null || changeOrder === previous) continue;
     const fixedFields: (keyof ChangeOrder)[] = [...SIGNED_CHANGE_ORDER_FIELDS];
     if (previous.contractorSignatureId !== null) fixedFields.push('contractorSignatureId');
-    if (previous.status === 'voided' || changeOrder?.status !== 'voided')
+    if (previous.status === 'voided' || changeOrder?.status !== 'voided') {
       fixedFields.push('status', 'cancellation');
+    }
     assertUnchanged(
       `changeOrders[${previous.id}]`,
       pick(previous, fixedFields),

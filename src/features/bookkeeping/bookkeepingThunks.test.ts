@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
+import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { updateJobRecord } from '../../store/jobRecordThunks';
 import { exportBookkeeping } from './bookkeepingThunks';
 

@@ -29,8 +29,9 @@ function EmptyJobList({ hasJobs }: { hasJobs: boolean }): ReactNode {
   const t = useTranslator();
   const indexRepair = useAppSelector(selectIndexRepair);
   const hasUnreadableJobs = useAppSelector(selectUnreadableJobIds).length > 0;
-  if (indexRepair.status === 'running')
+  if (indexRepair.status === 'running') {
     return <LoadingState message={t('Looking for your jobs…')} />;
+  }
   if (hasJobs) {
     return (
       <EmptyState
