@@ -143,6 +143,17 @@ describe('following a hint', () => {
     );
   }
 
+  /** Lists the corrections that, followed alone, do not reduce the error. */
+  function listIneffectiveHints(live: Pose, before: Pose) {
+    const corrections = listHints(live, before).filter(({ direction }) => direction !== 'aligned');
+    return corrections.filter(({ direction, text }) => {
+      // "Level the phone" names no angle, and appears beyond the tolerance of 5°.
+      const angleDeg = Number(/\d+/.exec(text)?.[0] ?? 5);
+      const initialError = calculateError(live, before, direction, 0);
+      return !(calculateError(live, before, direction, angleDeg) < initialError);
+    });
+  }
+
   const createAngles = (min: number, max: number) => fc.noBias(fc.integer({ min, max }));
   const uprightPoses = fc.record({
     headingDeg: createAngles(0, 90),
@@ -163,18 +174,9 @@ describe('following a hint', () => {
     ['a floor, starting from a wall', uprightPoses, floorPoses],
   ])('reduces the rotation error for %s', (_subject, livePoses, beforePoses) => {
     fc.assert(
-      fc.property(livePoses, beforePoses, (live, before) =>
-        listHints(live, before)
-          .filter(({ direction }) => direction !== 'aligned')
-          .every(({ direction, text }) => {
-            // "Level the phone" names no angle, and appears beyond the tolerance of 5°.
-            const angleDeg = Number(/\d+/.exec(text)?.[0] ?? 5);
-            return (
-              calculateError(live, before, direction, angleDeg) <
-              calculateError(live, before, direction, 0)
-            );
-          }),
-      ),
+      fc.property(livePoses, beforePoses, (live, before) => {
+        expect(listIneffectiveHints(live, before)).toEqual([]);
+      }),
       { seed: 1, numRuns: 500 },
     );
   });

@@ -77,9 +77,11 @@ export function formatReadingAge(reading: EnvReading, timeMs: number, locale: st
 
   const hourCount = Math.floor(minuteCount / 60);
   const dayCount = Math.floor(hourCount / 24);
-  if (dayCount > 0)
+  if (dayCount > 0) {
     return t('{dayCount, plural, one {# day ago} other {# days ago}}', { dayCount });
-  if (hourCount > 0)
+  }
+  if (hourCount > 0) {
     return t('{hourCount, plural, one {# hour ago} other {# hours ago}}', { hourCount });
+  }
   return t('{minuteCount, plural, =0 {Just now} other {# min ago}}', { minuteCount });
 }

@@ -26,7 +26,11 @@ async function openRapidCamera() {
 function delayNextSave({ images }: FakeServices) {
   let resolveResize: (bytes: Bytes) => void;
   images.resizeJpeg.mockReturnValueOnce(new Promise((resolve) => (resolveResize = resolve)));
-  return () => act(() => Promise.resolve(resolveResize(createFakeJpeg())));
+  return () =>
+    act(() => {
+      resolveResize(createFakeJpeg());
+      return Promise.resolve();
+    });
 }
 
 async function pressShutter(pressCount: number) {

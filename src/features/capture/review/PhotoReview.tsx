@@ -56,6 +56,7 @@ export function PhotoReview({
   const t = useTranslator();
   const { job } = useJobRecord();
   const { photo } = unsavedPhoto;
+  const pairCaption = before?.caption ?? '';
   const title = t(TITLES[photo.stamp.kind]);
   useAnnouncement(title);
 
@@ -70,7 +71,7 @@ export function PhotoReview({
   return (
     <Screen
       header={
-        <Header title={title} subtitle={before?.caption || job.clientName} onBack={navigateBack} />
+        <Header title={title} subtitle={pairCaption || job.clientName} onBack={navigateBack} />
       }
       footer={
         <>

@@ -29,8 +29,9 @@ export function useReviewedPhoto(): ReviewedPhotoControl {
   useEffect(() => {
     if (!reviewedPhoto) return;
     return () => {
-      if (releasedPhotoRef.current !== reviewedPhoto)
+      if (releasedPhotoRef.current !== reviewedPhoto) {
         void deleteTemporaryFile(services, reviewedPhoto.imageUri);
+      }
     };
   }, [services, reviewedPhoto]);
 

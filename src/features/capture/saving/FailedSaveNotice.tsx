@@ -11,8 +11,9 @@ export function FailedSaveNotice({ saveQueue }: { saveQueue: SaveQueue }): React
   const t = useTranslator();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
-  if (isDialogOpen)
+  if (isDialogOpen) {
     return <FailedSaveDialog saveQueue={saveQueue} onCancel={() => setIsDialogOpen(false)} />;
+  }
   return (
     <Notice
       tone="danger"

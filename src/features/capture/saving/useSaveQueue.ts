@@ -53,8 +53,9 @@ export function useSaveQueue(): SaveQueue {
     addPhoto: saver.addItem,
     retrySave: saver.retrySave,
     discardFailedPhotos() {
-      for (const { imageUri } of saver.removeFailedItems())
+      for (const { imageUri } of saver.removeFailedItems()) {
         void deleteTemporaryFile(services, imageUri);
+      }
     },
     waitUntilIdle: saver.waitUntilIdle,
   };

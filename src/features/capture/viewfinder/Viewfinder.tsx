@@ -71,11 +71,8 @@ export function Viewfinder({ session, ...settingsProps }: ViewfinderProps): Reac
         </Column>
         <SessionNotices session={session} />
       </Column>
-      {shots.kind === 'after' ? (
-        <OverlayControls {...settingsProps} />
-      ) : (
-        !shots.isSingleShot && <KindSwitch shots={shots} />
-      )}
+      {before && <OverlayControls {...settingsProps} />}
+      {shots.kind !== 'after' && !shots.isSingleShot && <KindSwitch shots={shots} />}
       <ShutterBar session={session}>
         <ShutterButton
           zoom={settings.zoom}
