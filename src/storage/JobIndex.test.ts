@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
-import { JobScenario, saveFirstJob, saveJob } from '../../test/scenarios/JobScenario';
+import { type JobScenario, saveFirstJob, saveJob } from '../../test/scenarios/JobScenario';
 import { getUnlockedStorage, launchStore } from '../../test/scenarios/launchStore';
 import { getById } from '../domain/job/jobRecord';
 import { selectJobSummaries } from '../store/jobListSlice';

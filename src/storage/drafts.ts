@@ -28,8 +28,9 @@ export async function readAllDrafts(context: StorageContext): Promise<Map<string
     const [, jobId, formName] = DRAFT_KEY_PATTERN.exec(key) ?? [];
     if (jobId === undefined || formName === undefined) continue;
     const values = await readDraft(context, { jobId, formName });
-    if (values !== null)
+    if (values !== null) {
       draftsByJobId.set(jobId, { ...draftsByJobId.get(jobId), [formName]: values });
+    }
   }
   return draftsByJobId;
 }

@@ -17,7 +17,7 @@ import {
   restorePickedDirectory,
   type RunningApp,
 } from '../scenarios/backups';
-import { JobScenario, saveFirstJob } from '../scenarios/JobScenario';
+import { type JobScenario, saveFirstJob } from '../scenarios/JobScenario';
 import { getUnlockedStorage } from '../scenarios/launchStore';
 import { FAULTS } from './injectFault';
 import { sweepStorageCalls } from './runFaultSweep';
@@ -73,8 +73,9 @@ describe.each(FAULTS)('after a %s at any storage call', (fault) => {
     await movePickedDirectory(job.services, oldServices);
     async function operation(store: AppStore, services: Services) {
       const report = await restorePickedDirectory({ store, services });
-      if (isRestoreIncomplete(report))
+      if (isRestoreIncomplete(report)) {
         throw new Error('The report says that the restore is incomplete');
+      }
     }
     return sweepStorageCalls({ oldServices, fault, operation }, async (services, status) => {
       const phone = await launchPhone(services);

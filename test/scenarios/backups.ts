@@ -71,11 +71,13 @@ export function loadStatus({ store }: Pick<RunningApp, 'store'>) {
 /** Adds what is new to the app's set, which it starts in the picked directory if there is none. */
 export async function backUpJobs(app: RunningApp, monitor?: BackupMonitor) {
   const { backupSet } = await loadStatus(app);
-  if (!backupSet)
+  if (!backupSet) {
     await app.store.dispatch(startBackupSet(await createFastKey(), PICKED_DESTINATION));
+  }
   // A set that the phone took over from single parts would go through the share sheet.
-  if (backupSet?.destination.type === 'share')
+  if (backupSet?.destination.type === 'share') {
     await app.store.dispatch(setDestination(PICKED_DESTINATION));
+  }
   return app.store.dispatch(runBackup(() => Promise.resolve(), monitor));
 }
 

@@ -26,7 +26,8 @@ export function useBackupStatus(): LoadedBackupStatus {
     ),
   );
   if (result.status === 'failed') return { status: null, retryLoad: result.retryLoad };
-  if (result.status === 'loaded' && result.value && result.value !== status)
+  if (result.status === 'loaded' && result.value && result.value !== status) {
     setStatus(result.value);
+  }
   return { status, retryLoad: null };
 }

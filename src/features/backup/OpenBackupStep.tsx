@@ -43,8 +43,9 @@ export function OpenBackupStep({
     t('The backup could not be opened. Try again.'),
   );
 
-  if (stage)
+  if (stage) {
     return <ProgressScreen title={title} stage={stage} fraction={fraction} onCancel={cancelTask} />;
+  }
   return (
     <ActionScreen title={title} actionLabel={t('Open backup')} action={opening}>
       <Text>{t('Enter the passphrase that was chosen for this backup.')}</Text>

@@ -27,8 +27,9 @@ export function PassphraseCheckDialog({
   const check = useAsyncAction(
     form.handleSubmit(async ({ passphrase }) => {
       if (await dispatch(checkPassphrase(passphrase))) onConfirmed();
-      else
+      else {
         form.setError('passphrase', { message: t('That is not the passphrase of this backup.') });
+      }
     }),
     t('The passphrase could not be checked. Try again.'),
   );

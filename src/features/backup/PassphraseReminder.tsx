@@ -16,8 +16,9 @@ export function PassphraseReminder({ backupSet, onForgotten }: PassphraseReminde
   const t = useTranslator();
   const timeMs = useForegroundTimeMs();
   const [step, setStep] = useState<'due' | 'checking' | 'confirmed'>('due');
-  if (step === 'confirmed')
+  if (step === 'confirmed') {
     return <Notice tone="success" message={t('That is the right passphrase.')} />;
+  }
   if (!isPassphraseCheckDue(backupSet, timeMs)) return null;
   return (
     <Notice

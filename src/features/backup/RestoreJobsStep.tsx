@@ -49,8 +49,9 @@ export function RestoreJobsStep({ backup, onRestored }: RestoreJobsStepProps): R
     onRestored(await dispatch(applyBackup(backup, jobIds, monitor)));
   }
 
-  if (stage)
+  if (stage) {
     return <ProgressScreen title={title} stage={stage} fraction={fraction} onCancel={cancelTask} />;
+  }
   return (
     <ActionScreen
       title={title}

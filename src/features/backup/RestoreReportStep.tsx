@@ -45,8 +45,9 @@ function FinishButton(): ReactNode {
 }
 
 function describeResult(report: RestoreReport, t: Translator): { title: string; tone: Tone } {
-  if (isRestoreIncomplete(report))
+  if (isRestoreIncomplete(report)) {
     return { title: t('Not everything was restored'), tone: 'warning' };
+  }
   // The missing parts may have been restored earlier, or may hold whole jobs.
   return report.missingPartNumbers.length + report.otherPassphrasePartCount > 0
     ? { title: t('Part of a backup was restored'), tone: 'info' }

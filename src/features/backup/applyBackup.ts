@@ -4,7 +4,7 @@ import { createRestoredJob, type RestoreReport } from '../../domain/backup/resto
 import type { FileSystem } from '../../services/fileSystem';
 import { yieldToUi } from '../../services/yieldToUi';
 import { adoptBackupSet } from '../../storage/backup/adoptBackupSet';
-import { BackupLedger } from '../../storage/backup/BackupLedger';
+import { type BackupLedger } from '../../storage/backup/BackupLedger';
 import { type BackupMonitor, startStage } from '../../storage/backup/BackupMonitor';
 import type { BackupJob, OpenedBackup } from '../../storage/backup/openBackup';
 import { assertRequiredSpace } from '../../storage/backup/requiredSpace';
@@ -108,8 +108,9 @@ export function applyBackup(
         { jobs, ledger, onJobSaved },
         stageMonitor,
       ).finally(() => dispatch(reloadJobList()));
-      if (initialSettings)
+      if (initialSettings) {
         await dispatch(finishSetupFromBackup(initialSettings, backup.logicalTimeMs));
+      }
 
       const deletedJobs = backup.jobs.filter(
         ({ id }) => backup.deletedJobIds.has(id) && !jobIds.has(id),

@@ -2,7 +2,7 @@ import { union, without } from 'es-toolkit';
 import { calculateKeyFingerprint, type SigningKeyMaterial } from '../../crypto/keys';
 import type { KeyOutcome, RestoreReport } from '../../domain/backup/restoreReport';
 import type { Settings } from '../../domain/profile/settings';
-import { AppStorage, type UnlockedStorage } from '../../storage/AppStorage';
+import { type AppStorage, type UnlockedStorage } from '../../storage/AppStorage';
 import { areSettingsSuperseded, recordAdoptedSettings } from '../../storage/backup/adoptedSettings';
 import type { OpenedBackup } from '../../storage/backup/openBackup';
 import { hasOwnSeals } from '../../storage/backup/ownSeals';

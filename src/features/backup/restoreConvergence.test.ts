@@ -7,7 +7,7 @@ import {
   restoreBackupBytes,
   sendToSecondPhone,
 } from '../../../test/scenarios/backups';
-import { JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
+import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { getUnlockedStorage } from '../../../test/scenarios/launchStore';
 import { listFilePaths } from '../../domain/job/jobRecord';
 import { readEncryptedFile } from '../../storage/encryptedFiles';

@@ -29,8 +29,9 @@ export async function deletePickedCopies(
   services: Services,
   { files }: PickedBackup,
 ): Promise<void> {
-  for (const { uri } of files.filter(({ isCopy }) => isCopy))
+  for (const { uri } of files.filter(({ isCopy }) => isCopy)) {
     await deleteTemporaryFile(services, uri);
+  }
 }
 
 async function showPicker(filePicker: FilePicker, kind: PickerKind): Promise<PickedBackup | null> {

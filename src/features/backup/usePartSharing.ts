@@ -34,7 +34,10 @@ export function usePartSharing(): PartSharing {
       new Promise<void>((confirmPart, reject) => {
         const cancelPart = (): void =>
           reject(new CancelledError(`Sharing ${file.fileName} was cancelled`));
-        if (signal.aborted) return cancelPart();
+        if (signal.aborted) {
+          cancelPart();
+          return;
+        }
         signal.addEventListener('abort', cancelPart);
         setPendingPart({ file, confirmPart });
         share.runAction(file);

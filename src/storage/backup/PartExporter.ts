@@ -5,7 +5,7 @@ import type { PendingJob } from '../../domain/backup/backupStatus';
 import { listMissingItems } from '../../domain/backup/missingItems';
 import type { Attachment } from '../../services/sharing';
 import { createStageMonitor, reportProgress, type TaskMonitor } from '../../services/TaskMonitor';
-import { AppStorage } from '../AppStorage';
+import { type AppStorage } from '../AppStorage';
 import type { StoredJob } from '../JobRepository';
 import { JobNotFoundError, UnreadableJobError } from '../storageErrors';
 import type { PartManifest } from './backupFormat';

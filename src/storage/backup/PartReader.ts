@@ -12,7 +12,7 @@ import { getDraftsEntryName, parseFileEntryName, parseRecordEntryName } from './
 import { decodeJsonEntry } from './jsonEntries';
 import { decodeRecordEntry } from './recordEntries';
 import { jobDraftsSchema } from './schemas/metadataSchemas';
-import { runWithTarReader, TarReader, type TarSource } from './TarReader';
+import { runWithTarReader, type TarReader, type TarSource } from './TarReader';
 import type { TarEntry } from './writeTarFile';
 
 /** What one part holds of one job. Its `files` can be read only until the next job is requested. */

@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import type { BackupDestination, BackupPart } from '../../domain/backup/backupSet';
-import { BackupLedger } from './BackupLedger';
+import { type BackupLedger } from './BackupLedger';
 import { calculateUriChecksum } from './locateParts';
 import type { OpenedBackup } from './openBackup';
 

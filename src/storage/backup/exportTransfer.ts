@@ -2,7 +2,7 @@ import type { PassphraseKey } from '../../crypto/passphraseKey';
 import type { BackupReport } from '../../domain/backup/backupReport';
 import type { JobSummary } from '../../domain/job/jobSummary';
 import type { TaskMonitor } from '../../services/TaskMonitor';
-import { AppStorage } from '../AppStorage';
+import { type AppStorage } from '../AppStorage';
 import { UnreadableJobError } from '../storageErrors';
 import type { PartManifest } from './backupFormat';
 import { type PartDeliverer, PartExporter } from './PartExporter';

@@ -17,14 +17,14 @@ import {
 } from './backupFormat';
 import { decodeJsonEntry } from './jsonEntries';
 import { createPickedSource, readPartHeaders } from './partHeaders';
-import { decryptEntry, PartReader, runWithPartReader } from './PartReader';
+import { decryptEntry, type PartReader, runWithPartReader } from './PartReader';
 import {
   manifestSchema,
   signingKeySchema,
   version1ManifestSchema,
 } from './schemas/metadataSchemas';
 import { settingsSchema } from './schemas/settingsSchema';
-import { runWithTarReader, TarReader, type TarSource } from './TarReader';
+import { runWithTarReader, type TarReader, type TarSource } from './TarReader';
 import type { TarEntry } from './writeTarFile';
 
 const METADATA_NAMES = new Set<string>([

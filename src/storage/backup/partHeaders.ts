@@ -12,7 +12,7 @@ import {
 } from './backupFormat';
 import { decodeJsonEntry } from './jsonEntries';
 import { formatVersionSchema, headerSchema } from './schemas/metadataSchemas';
-import { runWithTarReader, TarReader, type TarSource } from './TarReader';
+import { runWithTarReader, type TarReader, type TarSource } from './TarReader';
 
 const HEADER_NAMES = new Set<string>([ENTRY_NAMES.header, ENTRY_NAMES.headerCopy]);
 

@@ -5,7 +5,7 @@ import type { Services } from '../../services/Services';
 import { yieldToUi } from '../../services/yieldToUi';
 import type { UnlockedStorage } from '../AppStorage';
 import { type JobDrafts, readAllDrafts } from '../drafts';
-import { BackupLedger } from './BackupLedger';
+import { type BackupLedger } from './BackupLedger';
 import { hashDrafts } from './jobContent';
 
 /** Selects the jobs of which something is in no backup. It opens no record. */

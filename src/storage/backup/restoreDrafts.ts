@@ -3,7 +3,7 @@ import { indexById } from '../../domain/job/recordEntries';
 import type { Services } from '../../services/Services';
 import { deleteJobDrafts, type JobDrafts, writeDraft } from '../drafts';
 import type { StorageContext } from '../StorageContext';
-import { BackupLedger } from './BackupLedger';
+import { type BackupLedger } from './BackupLedger';
 import { hashDrafts } from './jobContent';
 import type { PartJob } from './PartReader';
 

@@ -149,8 +149,9 @@ export async function restoreJob(
   }
 
   const storedJob = await storeJob();
-  if (outcome !== 'added')
+  if (outcome !== 'added') {
     await jobs.deleteCorruptRevisions(jobId).catch(createCleanupErrorHandler(services));
+  }
   return {
     ...tally,
     storedJob,

@@ -1,7 +1,7 @@
 import { InvalidBackupError } from '../../domain/backup/backupErrors';
 import { createRestoredJob, type RestoredJob } from '../../domain/backup/restoreReport';
 import type { TaskMonitor } from '../../services/TaskMonitor';
-import { AppStorage } from '../AppStorage';
+import { type AppStorage } from '../AppStorage';
 import { readAllDrafts } from '../drafts';
 import { assignPartMonitors } from './BackupMonitor';
 import type { OpenedPart } from './openPart';

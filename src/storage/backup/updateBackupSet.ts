@@ -5,12 +5,12 @@ import { listPresentParts } from '../../domain/backup/backupSet';
 import type { Settings } from '../../domain/profile/settings';
 import type { TaskMonitor } from '../../services/TaskMonitor';
 import { yieldToUi } from '../../services/yieldToUi';
-import { AppStorage } from '../AppStorage';
+import { type AppStorage } from '../AppStorage';
 import { readDeletedJobIds } from '../deletedJobs';
 import { readAllDrafts } from '../drafts';
 import { readKeyMaterial } from '../storedKeys';
 import { ENTRY_NAMES } from './backupFormat';
-import { BackupLedger } from './BackupLedger';
+import { type BackupLedger } from './BackupLedger';
 import { encodeJsonEntry, hashJsonEntry } from './jsonEntries';
 import { calculateUriChecksum } from './locateParts';
 import {
