@@ -81,7 +81,6 @@ export function LatestReadingBar(): ReactNode {
       <Touchable
         accessibilityLabel={t('Update reading')}
         onPress={() => router.navigate(getJobUrl(job.id, 'readings/new'))}
-        style={currentReading && styles.narrowLink}
       >
         <Text
           variant="captionStrong"
@@ -89,7 +88,7 @@ export function LatestReadingBar(): ReactNode {
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.linkText}
         >
-          {t('Update reading')}
+          {lines.length > 1 ? t('Update\nreading') : t('Update reading')}
         </Text>
       </Touchable>
     </Row>
@@ -98,7 +97,6 @@ export function LatestReadingBar(): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.lg, backgroundColor: colors.surfaceDarkRaised },
-  summary: { flex: 1 },
-  narrowLink: { maxWidth: '26%' },
+  summary: { flex: 1, paddingVertical: spacing.xs },
   linkText: { textAlign: 'right', textDecorationLine: 'underline' },
 });
