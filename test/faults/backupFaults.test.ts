@@ -46,6 +46,16 @@ async function hasWholeJob(phone: RunningApp, job: JobScenario) {
   );
 }
 
+/** Repeats a backup only if it failed and left work pending, then restores it onto a new phone. */
+async function canRestoreAfterBackup(services: FakeServices, status: string, job: JobScenario) {
+  const phone = await launchPhone(services);
+  const isPending = (await loadStatus(phone)).pendingJobs.length > 0;
+  if (isPending && status === 'rejected') await backUpJobs(phone);
+  const newPhone = await launchPhone();
+  await movePickedDirectory(services, newPhone.services);
+  return !isRestoreIncomplete(await restorePickedDirectory(newPhone)) && hasWholeJob(newPhone, job);
+}
+
 describe.each(FAULTS)('after a %s at any storage call', (fault) => {
   it('a backup is complete if it claims to be, and otherwise once it is run again', async () => {
     const oldServices = createFakeServices();
@@ -53,16 +63,7 @@ describe.each(FAULTS)('after a %s at any storage call', (fault) => {
 
     const results = await sweepStorageCalls(
       { oldServices, fault, operation: (store, services) => backUpJobs({ store, services }) },
-      async (services, status) => {
-        const phone = await launchPhone(services);
-        const isPending = (await loadStatus(phone)).pendingJobs.length > 0;
-        if (isPending && status === 'rejected') await backUpJobs(phone);
-        const newPhone = await launchPhone();
-        await movePickedDirectory(services, newPhone.services);
-        return (
-          !isRestoreIncomplete(await restorePickedDirectory(newPhone)) && hasWholeJob(newPhone, job)
-        );
-      },
+      (services, status) => canRestoreAfterBackup(services, status, job),
     );
 
     expect(results).toEqual([true]);

@@ -28,6 +28,15 @@ async function listOmittedLines(app: RunningApp) {
   return report?.omittedJobs.flatMap((job) => describeOmittedJob(job, 'en-US').lines);
 }
 
+/** Aborts as soon as something has been written. */
+function createCancellingMonitor() {
+  const controller = new AbortController();
+  function onProgress(fraction: number) {
+    if (fraction > 0) controller.abort();
+  }
+  return { signal: controller.signal, onProgress, onStage: jest.fn() };
+}
+
 describe('a part', () => {
   it('is named after the local date and its number', async () => {
     const { services, job } = await setUpJob();
@@ -110,10 +119,8 @@ describe('a failed backup', () => {
 
   it('leaves no file when it is cancelled while writing', async () => {
     const { fileSystem, job } = await setUpJob();
-    const controller = new AbortController();
-    const onProgress = (fraction: number) => fraction > 0 && controller.abort();
 
-    const backup = backUpJobs(job, { signal: controller.signal, onProgress, onStage: jest.fn() });
+    const backup = backUpJobs(job, createCancellingMonitor());
 
     await expect(backup).rejects.toThrow(CancelledError);
     expect(fileSystem.listUris('file:///cache/')).toEqual([]);

@@ -128,7 +128,11 @@ it('lets a photo be saved during a backup, and leaves it pending', async () => {
   await job.addReading();
   await job.store.dispatch(setDestination({ type: 'share' }));
 
-  await job.store.dispatch(runBackup(async () => void (await job.addPhoto())));
+  await job.store.dispatch(
+    runBackup(async () => {
+      await job.addPhoto();
+    }),
+  );
 
   expect((await loadStatus(job)).pendingJobs).toMatchObject([{ photoCount: 1 }]);
 });

@@ -147,7 +147,7 @@ export class PartRestorer {
   /** Returns null unless `part` belongs to the phone's own set. */
   private getLedger({ key }: OpenedPart): BackupLedger | null {
     const { ledger } = this.options;
-    return ledger?.backupSet?.salt === key.kdf.salt ? ledger : null;
+    return ledger.backupSet?.salt === key.kdf.salt ? ledger : null;
   }
 
   private createResult(record: JobRecord, outcome: JobOutcome, absentPaths: string[]): RestoredJob {
