@@ -50,7 +50,6 @@ const DEVICE_PACKAGES = [
   'react-native-quick-base64',
   'react-native-quick-crypto',
   'react-native-share',
-  'react-native-view-shot',
   'react-native-webview',
 ];
 

@@ -56,7 +56,6 @@ export function createNodeServices(rootDirectory: string): Services {
         const { loadSkia } = await import('./loadSkia');
         return loadSkia();
       },
-      captureView: createUnsupported('images.captureView'),
       clearCaches: () => Promise.resolve(),
     },
     photoLibrary: {

@@ -1,14 +1,11 @@
 import { File, Paths } from 'expo-file-system';
-import { createRef } from 'react';
-import { Image as NativeImage, PixelRatio, Platform, type View } from 'react-native';
+import { Image as NativeImage, Platform } from 'react-native';
 import { Image as ImageCompressor } from 'react-native-compressor';
-import { captureRef } from 'react-native-view-shot';
 
 import { images } from './images';
 
 jest.mock('@shopify/react-native-skia', () => ({}));
 jest.mock('react-native-compressor', () => ({ Image: { compress: jest.fn() } }));
-jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('react-native-quick-crypto', () => ({
   stringToBuffer: (text: string) => Uint8Array.from(Buffer.from(text, 'base64')).buffer,
 }));
@@ -78,38 +75,4 @@ describe('resizeJpeg', () => {
 
     expect(compress).not.toHaveBeenCalled();
   });
-});
-
-describe('captureView', () => {
-  const options = { widthPx: 1500, heightPx: 1200, quality: 0.8 };
-
-  beforeEach(() => {
-    jest.mocked(captureRef).mockReset().mockResolvedValue(JPEG_BASE64);
-  });
-
-  it('returns the JPEG bytes', async () => {
-    await expect(images.captureView(createRef<View>(), options)).resolves.toEqual(JPEG_BYTES);
-  });
-
-  it.each([
-    { platform: 'ios', width: 500, height: 400 },
-    { platform: 'android', width: 1500, height: 1200 },
-  ] as const)(
-    'requests $width × $height on $platform at pixel ratio 3',
-    async ({ platform, width, height }) => {
-      jest.replaceProperty(Platform, 'OS', platform);
-      jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
-      const viewRef = createRef<View>();
-
-      await images.captureView(viewRef, options);
-
-      expect(captureRef).toHaveBeenCalledWith(viewRef, {
-        width,
-        height,
-        quality: 0.8,
-        format: 'jpg',
-        result: 'base64',
-      });
-    },
-  );
 });

@@ -1,9 +1,8 @@
 import { delay } from 'es-toolkit';
 import { File } from 'expo-file-system';
 import { Image as ExpoImage } from 'expo-image';
-import { Image as NativeImage, PixelRatio, Platform } from 'react-native';
+import { Image as NativeImage, Platform } from 'react-native';
 import { Image as ImageCompressor } from 'react-native-compressor';
-import { captureRef } from 'react-native-view-shot';
 
 import type { Bytes } from '../domain/bytes';
 import type { Images } from '../services/images';
@@ -38,7 +37,7 @@ async function getScalingOptions(uri: string, maxSidePx: number): Promise<Scalin
   return { compressionMethod: 'manual', maxWidth: sidePx, maxHeight: sidePx };
 }
 
-/** Both libraries are asked for base64, the only output for which they write no plaintext file. */
+/** The compressor is asked for base64, the only output for which it writes no plaintext file. */
 export const images: Images = {
   async resizeJpeg(uri, { maxSidePx, quality }) {
     const scalingOptions = await getScalingOptions(uri, maxSidePx);
@@ -52,19 +51,6 @@ export const images: Images = {
       quality,
       output: 'jpg',
       returnableOutputType: 'base64',
-    });
-    return decodeBase64Jpeg(base64);
-  },
-
-  async captureView(viewRef, { widthPx, heightPx, quality }) {
-    // captureRef takes its size in points on iOS and in pixels on Android.
-    const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
-    const base64 = await captureRef(viewRef, {
-      width: widthPx / pixelsPerUnit,
-      height: heightPx / pixelsPerUnit,
-      quality,
-      format: 'jpg',
-      result: 'base64',
     });
     return decodeBase64Jpeg(base64);
   },

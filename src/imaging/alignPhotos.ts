@@ -1,12 +1,12 @@
 import type { PairAlignment } from '../domain/photo/pairAlignment';
-import type { Images } from '../services/images';
+import type { SkiaLoader } from '../services/images';
 import { ALIGNMENT_LONG_SIDE_PX, estimateHomography } from './alignment/estimateHomography';
 import { decodeGrayImage } from './decodeGrayImage';
 import { withGraphics } from './graphics/Graphics';
 
 /** Resolves null when the two photos have too little in common. */
 export async function alignPhotos(
-  images: Images,
+  images: SkiaLoader,
   beforeJpeg: Uint8Array,
   afterJpeg: Uint8Array,
 ): Promise<PairAlignment | null> {

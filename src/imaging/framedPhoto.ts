@@ -8,7 +8,7 @@ import {
   type Rect,
   scaleToLongSide,
 } from '../domain/photo/planeGeometry';
-import type { Images } from '../services/images';
+import type { SkiaLoader } from '../services/images';
 import { yieldToUi } from '../services/yieldToUi';
 import { drawMarkup } from './drawMarkup';
 import { Canvas } from './graphics/Canvas';
@@ -42,7 +42,7 @@ export function drawFramedPhoto(
 }
 
 /** Returns a JPEG for the screen. A view transform cannot do this: Android drops its skew. */
-export function renderFramedPhoto(images: Images, photo: FramedPhoto): Promise<Bytes> {
+export function renderFramedPhoto(images: SkiaLoader, photo: FramedPhoto): Promise<Bytes> {
   return withGraphics(images, async (graphics) => {
     const canvas = graphics.createCanvas(scaleToLongSide(photo.framing.crop, SCREEN_LONG_SIDE_PX));
     await yieldToUi();

@@ -1,6 +1,3 @@
-import type { RefObject } from 'react';
-import type { View } from 'react-native';
-
 import type { Bytes } from '../domain/bytes';
 import type { SkiaRuntime } from './skia';
 
@@ -10,20 +7,13 @@ export interface ResizeOptions {
   quality: number;
 }
 
-export interface CaptureViewOptions {
-  widthPx: number;
-  heightPx: number;
-  /** 0 to 1. */
-  quality: number;
-}
-
 export interface Images {
   /** Returns a JPEG copy of the file at `uri`, never enlarged, with its pixels turned upright. */
   resizeJpeg: (uri: string, options: ResizeOptions) => Promise<Bytes>;
-  /** Renders a mounted view, which must have `collapsable={false}`, to a JPEG. */
-  captureView: (viewRef: RefObject<View | null>, options: CaptureViewOptions) => Promise<Bytes>;
   /** Loads the drawing library on first use. Draw through `withGraphics`, never with it directly. */
   loadSkia: () => Promise<SkiaRuntime>;
   /** Empties the image library's memory and disk caches. */
   clearCaches: () => Promise<void>;
 }
+
+export type SkiaLoader = Pick<Images, 'loadSkia'>;

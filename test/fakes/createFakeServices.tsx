@@ -69,7 +69,6 @@ export function createFakeServices() {
         await fileSystem.readFile(uri);
         return createFakeJpeg();
       }),
-      captureView: createMock<Images['captureView']>(() => Promise.resolve(createFakeJpeg())),
       loadSkia: createMock<Images['loadSkia']>(() =>
         Promise.reject(new Error('Drawing requires createImagingServices()')),
       ),

@@ -1,3 +1,4 @@
+import { mean } from 'es-toolkit';
 import sharp from 'sharp';
 
 import type { Bytes } from '../../src/domain/bytes';
@@ -35,4 +36,17 @@ export async function decodePixels(bytes: Uint8Array) {
   }
 
   return { widthPx: info.width, heightPx: info.height, getRgba, getRoundedColor };
+}
+
+/** The mean brightness difference of two images, from 0 to 255, once both are 64 × 64. */
+export async function calculateMeanDifference(
+  first: Uint8Array,
+  second: Uint8Array,
+): Promise<number> {
+  const reduceImage = (bytes: Uint8Array) =>
+    sharp(Buffer.from(bytes)).resize(64, 64, { fit: 'fill' }).grayscale().raw().toBuffer();
+  const [firstPixels, secondPixels] = await Promise.all([reduceImage(first), reduceImage(second)]);
+  return mean(
+    [...firstPixels].map((value, index) => Math.abs(value - secondPixels.readUInt8(index))),
+  );
 }

@@ -1,5 +1,3 @@
-import { toCanvas } from 'html-to-image';
-
 import type { Images } from '../../../src/services/images';
 import { encodeJpeg } from '../canvas';
 import { readBlob } from './fileSystem';
@@ -14,18 +12,6 @@ export const images: Images = {
       heightPx: Math.round(bitmap.height * scale),
       quality,
     });
-  },
-
-  async captureView(viewRef, options) {
-    const element = viewRef.current;
-    if (!(element instanceof HTMLElement)) throw new Error('viewRef is not attached to a view');
-    const canvas = await toCanvas(element, {
-      pixelRatio: options.widthPx / element.offsetWidth,
-      skipFonts: true,
-      // The copy that is drawn would otherwise keep the view's offset from its parent.
-      style: { position: 'relative', inset: '0', margin: '0', transform: 'none' },
-    });
-    return encodeJpeg(canvas, options);
   },
 
   loadSkia,

@@ -11,7 +11,7 @@ const FULL_AGREEMENT = 100;
 /** A vote is e to the power of this times its score, so the best shifts take nearly all of it. */
 const VOTE_SHARPNESS = 2.2;
 /** Unrelated edges often reach this score. A block that does no better casts only weak votes. */
-const CHANCE_SCORE = 1.5;
+const CHANCE_SCORE = 1;
 
 /**
  * Where in the After photo one block might be. A corner votes for one shift, a straight edge for a

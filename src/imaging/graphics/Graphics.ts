@@ -1,5 +1,5 @@
 import type { ImageSize } from '../../domain/photo/photoGeometry';
-import type { Images } from '../../services/images';
+import type { SkiaLoader } from '../../services/images';
 import type { SkData, SkImage } from '../../services/skia';
 import { type Bitmap, Canvas } from './Canvas';
 import { SkiaScope } from './SkiaScope';
@@ -64,7 +64,7 @@ export class Graphics {
  * the JavaScript thread, so draw one image at a time and yield between images.
  */
 export async function withGraphics<Result>(
-  images: Pick<Images, 'loadSkia'>,
+  images: SkiaLoader,
   drawImage: (graphics: Graphics) => Result | Promise<Result>,
 ): Promise<Result> {
   const scope = new SkiaScope(await images.loadSkia());

@@ -1,13 +1,33 @@
 import { orderBy, sumBy } from 'es-toolkit';
 import { yieldToUi } from '../../services/yieldToUi';
 import { detectEdges, DIRECTION_COUNT, type EdgeMap } from '../alignment/edgeMap';
-import type { GrayImage } from '../alignment/grayImage';
+import type { GrayImage, SummedImage } from '../alignment/grayImage';
 
-const MIN_CONTRAST = 10;
+/** Between sums of nine pixels. */
+const MIN_CONTRAST = 90;
+/** A line ends where it turns by more than about 17° in one pixel, as foliage does. */
+const MAX_DIRECTION_CHANGE = 3;
 /** Shorter lines are texture, such as gravel or wood grain. */
-const MIN_LINE_PIXEL_COUNT = 20;
+const MIN_LINE_PIXEL_COUNT = 16;
 /** No further line is added once this share of all pixels is on one. */
 const MAX_COVERED_FRACTION = 0.04;
+
+/** Blurs fine texture away by summing each square of 3 × 3 pixels. The border is repeated. */
+async function blurImage({ widthPx, heightPx, pixels: source }: GrayImage): Promise<SummedImage> {
+  const pixels = new Uint16Array(source.length);
+  for (let y = 0; y < heightPx; y++) {
+    for (const sourceY of [Math.max(y - 1, 0), y, Math.min(y + 1, heightPx - 1)]) {
+      const row = source.subarray(sourceY * widthPx, (sourceY + 1) * widthPx);
+      for (let x = 0, index = y * widthPx; x < widthPx; x++, index++) {
+        const middle = row[x] ?? 0;
+        pixels[index] =
+          (pixels[index] ?? 0) + (row[x - 1] ?? middle) + middle + (row[x + 1] ?? middle);
+      }
+    }
+    await yieldToUi();
+  }
+  return { widthPx, heightPx, pixels };
+}
 
 /** An edge is a few pixels wide. Returns the indexes of the strongest pixels across it. */
 async function thinEdges({
@@ -37,8 +57,18 @@ async function thinEdges({
   return indexes;
 }
 
-/** Groups pixels that touch into lines. Empties `remainingIndexes`. */
-async function extractLines(remainingIndexes: Set<number>, widthPx: number): Promise<number[][]> {
+function haveSimilarDirections(
+  { directions }: EdgeMap,
+  firstIndex: number,
+  secondIndex: number,
+): boolean {
+  const change = Math.abs((directions[firstIndex] ?? 0) - (directions[secondIndex] ?? 0));
+  return Math.min(change, DIRECTION_COUNT - change) <= MAX_DIRECTION_CHANGE;
+}
+
+/** Groups pixels that continue each other into lines. Empties `remainingIndexes`. */
+async function extractLines(remainingIndexes: Set<number>, edges: EdgeMap): Promise<number[][]> {
+  const { widthPx } = edges;
   const neighborOffsets = [-widthPx, 0, widthPx].flatMap((offset) => [
     offset - 1,
     offset,
@@ -51,7 +81,11 @@ async function extractLines(remainingIndexes: Set<number>, widthPx: number): Pro
     // The loop also visits the pixels that it appends.
     for (const index of line) {
       for (const offset of neighborOffsets) {
-        if (remainingIndexes.delete(index + offset)) line.push(index + offset);
+        const neighborIndex = index + offset;
+        if (!remainingIndexes.has(neighborIndex)) continue;
+        if (!haveSimilarDirections(edges, index, neighborIndex)) continue;
+        remainingIndexes.delete(neighborIndex);
+        line.push(neighborIndex);
       }
     }
     if (line.length < MIN_LINE_PIXEL_COUNT) continue;
@@ -63,8 +97,8 @@ async function extractLines(remainingIndexes: Set<number>, widthPx: number): Pro
 
 /** Returns the pixel indexes of the longest and clearest edges of `image`, one pixel wide. */
 export async function findMainEdges(image: GrayImage): Promise<number[]> {
-  const edges = await detectEdges(image, MIN_CONTRAST);
-  const lines = (await extractLines(await thinEdges(edges), image.widthPx)).map((indexes) => ({
+  const edges = await detectEdges(await blurImage(image), MIN_CONTRAST);
+  const lines = (await extractLines(await thinEdges(edges), edges)).map((indexes) => ({
     indexes,
     totalContrast: sumBy(indexes, (index) => Math.sqrt(edges.strengths[index] ?? 0)),
   }));

@@ -1,5 +1,5 @@
 import type { Bytes } from '../../domain/bytes';
-import type { Images } from '../../services/images';
+import type { SkiaLoader } from '../../services/images';
 import { yieldToUi } from '../../services/yieldToUi';
 import { decodeGrayImage } from '../decodeGrayImage';
 import { RGBA_CHANNEL_COUNT, withGraphics } from '../graphics/Graphics';
@@ -13,7 +13,7 @@ const LINE_RGBA = Uint8Array.of(255, 208, 0, 255);
 const BORDER_RGBA = Uint8Array.of(0, 0, 0, 110);
 
 /** Returns a transparent PNG, in the shape of the photo, of its main edges. */
-export function renderOutline(images: Images, jpegBytes: Uint8Array): Promise<Bytes> {
+export function renderOutline(images: SkiaLoader, jpegBytes: Uint8Array): Promise<Bytes> {
   return withGraphics(images, async (graphics) => {
     const image = await decodeGrayImage(graphics, jpegBytes, OUTLINE_LONG_SIDE_PX);
     const edgeIndexes = await findMainEdges(image);

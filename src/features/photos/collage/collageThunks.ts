@@ -1,54 +1,88 @@
 import type { Bytes } from '../../../domain/bytes';
-import { calculateCollageLayout } from '../../../domain/photo/collageLayout';
-import type { ImageSize } from '../../../domain/photo/photoGeometry';
+import { calculateCollageLayout, type CollageFormat } from '../../../domain/photo/collageLayout';
+import { type CroppedView, framePhotoAsShot } from '../../../domain/photo/pairAlignment';
+import { type Photo, PHOTO_KIND_LABELS } from '../../../domain/photo/photo';
 import type { CompletePhotoPair } from '../../../domain/photo/photoPair';
+import { formatCaptureDate } from '../../../domain/photo/photoText';
+import type { Profile } from '../../../domain/profile/profile';
+import { TRADE_LABELS } from '../../../domain/profile/trade';
+import { translateMessage } from '../../../domain/text/appTranslation';
 import { createFileName } from '../../../domain/text/fileName';
+import { getTranslator } from '../../../domain/text/translation';
 import { getLocalDate } from '../../../domain/time';
-import type { CaptureViewOptions } from '../../../services/images';
+import type { CollageBranding, CollagePanel } from '../../../imaging/collage/drawCollage';
+import { renderCollage } from '../../../imaging/collage/renderCollage';
+import { createJpegDataUri } from '../../../services/dataUri';
+import { readEncryptedFile } from '../../../storage/encryptedFiles';
+import { loadAlignedFraming } from '../../../store/alignmentThunks';
 import { writeAttachment } from '../../../store/attachmentThunks';
 import type { AppThunk } from '../../../store/createAppStore';
 import { selectProfile } from '../../../store/sessionSlice';
 
-const MAX_COLLAGE_BYTE_COUNT = 500_000;
-
-/** In order of preference: quality is lowered first, then size. */
-const ENCODINGS = [
-  { quality: 0.85, scale: 1 },
-  { quality: 0.7, scale: 1 },
-  { quality: 0.55, scale: 1 },
-  { quality: 0.55, scale: 0.75 },
-  { quality: 0.55, scale: 0.5 },
-  { quality: 0.55, scale: 0.35 },
-];
-
-type CaptureJpeg = (options: CaptureViewOptions) => Promise<Bytes>;
-
-async function captureWithinLimit(captureJpeg: CaptureJpeg, size: ImageSize): Promise<Bytes> {
-  for (const { quality, scale } of ENCODINGS) {
-    const bytes = await captureJpeg({
-      widthPx: Math.round(size.widthPx * scale),
-      heightPx: Math.round(size.heightPx * scale),
-      quality,
-    });
-    if (bytes.length < MAX_COLLAGE_BYTE_COUNT) return bytes;
-  }
-  throw new Error(`No encoding of the collage is under ${MAX_COLLAGE_BYTE_COUNT} bytes`);
+export interface CollageOptions {
+  format: CollageFormat;
+  isAsShot: boolean;
+  /** Of the text in the image. */
+  locale: string;
 }
 
-/**
- * Opens the share sheet with a JPEG under 500 KB. `captureJpeg` renders the pair's mounted
- * `Collage`, so the file has none of the photos' own metadata.
- */
-export function shareCollage(
-  { before, after }: CompletePhotoPair,
-  captureJpeg: CaptureJpeg,
-): AppThunk {
+export interface Collage {
+  jpegBytes: Bytes;
+  dataUri: string;
+}
+
+function createBranding({ businessName, trade }: Profile, locale: string): CollageBranding {
+  const t = getTranslator(locale);
+  return {
+    businessName,
+    tradeName: trade === 'other' ? '' : t(TRADE_LABELS[trade]),
+    accentColor: '#FFD000',
+    accentTextColor: '#14171A',
+  };
+}
+
+function loadPanel(
+  { stamp, markup, displayFilePath }: Photo,
+  alignedView: CroppedView | undefined,
+  locale: string,
+): AppThunk<Promise<CollagePanel>> {
+  const t = getTranslator(locale);
+  return async (_dispatch, _getState, { storage }) => ({
+    jpegBytes: await readEncryptedFile(storage.unlocked, displayFilePath),
+    markup,
+    framing: alignedView ?? framePhotoAsShot(stamp),
+    label: t(PHOTO_KIND_LABELS[stamp.kind]),
+    detail: stamp.importedFile ? t('Imported') : formatCaptureDate(stamp, locale),
+  });
+}
+
+/** Draws the before/after image. It shows nothing of the client, the job or the position. */
+export function createCollage(
+  pair: CompletePhotoPair,
+  { format, isAsShot, locale }: CollageOptions,
+): AppThunk<Promise<Collage>> {
   return async (dispatch, getState, { services }) => {
-    const layout = calculateCollageLayout(before.stamp, after.stamp);
-    const bytes = await captureWithinLimit(captureJpeg, layout);
+    // A pair whose thumbnails are unreadable can still be shared as shot.
+    const framing = isAsShot
+      ? null
+      : await dispatch(loadAlignedFraming(pair.before, pair.after)).catch(() => null);
+    const before = await dispatch(loadPanel(pair.before, framing?.before, locale));
+    const after = await dispatch(loadPanel(pair.after, framing?.after, locale));
+    const branding = createBranding(selectProfile(getState()), locale);
+    const layout = calculateCollageLayout(format, before.framing.crop, after.framing.crop);
+    const jpegBytes = await renderCollage(services.images, layout, { before, after, branding });
+    return { jpegBytes, dataUri: createJpegDataUri(services.codecs, jpegBytes) };
+  };
+}
+
+export function shareCollage({ after }: CompletePhotoPair, bytes: Bytes): AppThunk {
+  return async (dispatch, getState, { services }) => {
     const { businessName } = selectProfile(getState());
     const afterDate = getLocalDate(after.stamp.capturedAtUtc, after.stamp.utcOffsetMinutes);
-    const fileName = createFileName(['Before-After', businessName, afterDate], 'jpg');
+    const fileName = createFileName(
+      [translateMessage('Before-After'), businessName, afterDate],
+      'jpg',
+    );
     const attachment = await dispatch(writeAttachment({ fileName, mimeType: 'image/jpeg', bytes }));
     await services.sharing.openShareSheet(attachment);
   };

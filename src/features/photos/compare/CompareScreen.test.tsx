@@ -4,6 +4,7 @@ import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { createFakeJpeg } from '../../../../test/fakes/fakeJpeg';
 import { renderApp } from '../../../../test/renderApp';
 import { saveFirstJob } from '../../../../test/scenarios/JobScenario';
+import { saveScenePair } from '../../../../test/scenarios/saveImagePair';
 
 const PORTRAIT = { bytes: createFakeJpeg(), widthPx: 3024, heightPx: 4032 };
 const LANDSCAPE = { bytes: createFakeJpeg(), widthPx: 4032, heightPx: 3024 };
@@ -31,4 +32,34 @@ it('explains a pair without an After photo', async () => {
   await renderApp({ services: job.services, url: `/jobs/${job.id}/pairs/pair/compare` });
 
   expect(await screen.findByText('This photo is no longer in the job')).toBeOnTheScreen();
+});
+
+it('lines up a pair that was aimed differently', async () => {
+  const { services, pairUrl } = await saveScenePair({ yawDeg: 4 });
+
+  await renderApp({ services, url: `${pairUrl}/compare` });
+
+  expect(await screen.findByText('Lined up. Drag to compare.')).toBeOnTheScreen();
+});
+
+it('shows the whole photos when As shot is on', async () => {
+  const { services, pairUrl } = await saveScenePair({ yawDeg: 4 });
+  await renderApp({ services, url: `${pairUrl}/compare` });
+
+  fireEvent.press(await screen.findByRole('switch', { name: 'As shot' }));
+  await screen.findByRole('img', { name: 'Before photo' });
+  await screen.findByRole('img', { name: 'After photo' });
+
+  const slider = screen.getByRole('adjustable');
+  fireEvent(slider, 'layout', { nativeEvent: { layout: { width: 360, height: 400 } } });
+  expect(slider).toHaveStyle({ width: 300, height: 400 });
+});
+
+it('shows photos with nothing in common as shot, with no switch', async () => {
+  const { services, pairUrl } = await saveScenePair({ sceneSeed: 2 });
+
+  await renderApp({ services, url: `${pairUrl}/compare` });
+
+  expect(await screen.findByText('As shot. Drag to compare.')).toBeOnTheScreen();
+  expect(screen.queryByRole('switch')).not.toBeOnTheScreen();
 });
