@@ -5,6 +5,7 @@ const typescriptEslint = require('typescript-eslint');
 
 const hermesRestrictions = require('./eslint/hermesRestrictions');
 const importBoundaries = require('./eslint/importBoundaries');
+const untranslatedText = require('./eslint/untranslatedText');
 
 const JEST_FILES = ['**/*.test.ts', '**/*.test.tsx'];
 
@@ -50,6 +51,7 @@ module.exports = defineConfig([
   { files: ['src/**'], rules: { 'no-console': 'error' } },
   importBoundaries,
   hermesRestrictions,
+  untranslatedText,
   {
     files: [...JEST_FILES, 'test/**'],
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },

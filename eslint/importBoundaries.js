@@ -86,6 +86,11 @@ const WRAPPED_EXPORTS = [
       'Use plain state. FlashList mutates its row indexes during render, so an abandoned concurrent render leaves them pointing past the data.',
   },
   { name: 'react-native', importNames: ['Text'], message: 'Use ui/Text.' },
+  {
+    name: 'react-native',
+    importNames: ['Modal'],
+    message: 'Use ui/Modal: a native modal would show above the app lock.',
+  },
   { name: 'react-native', importNames: ['Alert'], message: 'Use ui/ConfirmDialog.' },
   {
     name: 'react-native',
@@ -141,8 +146,8 @@ module.exports = [
     },
   },
   {
-    // These two are the wrappers that WRAPPED_EXPORTS names.
-    files: ['src/ui/{Text,UncachedImage}.tsx'],
+    // These are the wrappers that WRAPPED_EXPORTS names.
+    files: ['src/ui/{Modal,Text,UncachedImage}.tsx'],
     rules: { 'no-restricted-imports': ['error', { patterns: [DEVICE_PATTERN] }] },
   },
   {

@@ -16,7 +16,7 @@ export type OptionalNumberSchema = NumberSchema<number | null>;
 interface NumberSchemaOptions extends Pick<NumberFormat, 'locale' | 'maxDecimalCount'> {
   parseText: (text: string) => ParsedNumber;
   /** Shows a valid form. Its `example` value is 1.5 with the locale's decimal separator. */
-  notANumberMessage: Message;
+  notANumberMessage: Message<'example'>;
 }
 
 function formatParseError(

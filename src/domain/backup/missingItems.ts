@@ -1,7 +1,7 @@
 import { difference } from 'es-toolkit';
 import type { Certificate } from '../certificate/certificate';
 import { type JobRecord, listFilePaths } from '../job/jobRecord';
-import { type Photo, PHOTO_KIND_LABELS } from '../photo/photo';
+import { type Photo, PHOTO_NAMES } from '../photo/photo';
 import { getTranslator } from '../text/translation';
 import { formatUtcTime } from '../time';
 
@@ -49,12 +49,10 @@ export function describeMissingItem(item: MissingItem, locale: string): string {
   }
   const { stamp, caption } = item.photo;
   const values = {
-    kind: t(PHOTO_KIND_LABELS[stamp.kind]),
+    name: t(PHOTO_NAMES[stamp.kind]),
     caption,
     time: formatUtcTime(stamp.capturedAtUtc),
   };
-  const photo = caption
-    ? t('{kind} photo "{caption}", {time}', values)
-    : t('{kind} photo, {time}', values);
+  const photo = caption ? t('{name} "{caption}", {time}', values) : t('{name}, {time}', values);
   return item.type === 'photo' ? photo : t('{photo} (small copy only)', { photo });
 }

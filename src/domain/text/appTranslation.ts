@@ -1,4 +1,4 @@
-import { getTranslator, type Message, type MessageValues } from './translation';
+import { getTranslator, type Translator } from './translation';
 
 let appLocale = 'en-US';
 
@@ -10,6 +10,5 @@ export function setAppLocale(locale: string): void {
  * Translates an error or validation message into the app's language, where no locale is at hand.
  * Components use `useTranslator`, and other text takes a `locale`, which may be the client's.
  */
-export function translateMessage(message: Message, values?: MessageValues): string {
-  return getTranslator(appLocale)(message, values);
-}
+export const translateMessage: Translator = (message, ...values) =>
+  getTranslator(appLocale)(message, ...values);

@@ -1,8 +1,8 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 
-import { memoize } from 'es-toolkit';
-import { IntlMessageFormat } from 'intl-messageformat';
+import { memoize, once } from 'es-toolkit';
+import { type Formatters, IntlMessageFormat } from 'intl-messageformat';
 
 import { getLanguage, type Language } from './language';
 import spanishMessages from './spanishMessages.json';
@@ -12,24 +12,49 @@ const CONTEXT_PATTERN = /^\[[a-z ]+\] /;
 
 const CATALOGS: Record<Language, Partial<Record<string, string>>> = { en: {}, es: spanishMessages };
 
-/** English text in ICU message syntax, which is also its key in each catalog. */
-export type Message = string;
+/** English text in ICU message syntax, which needs a value for each `ArgumentName`. */
+export type Message<ArgumentName extends string = never> = string & {
+  readonly isMessage: true;
+  /** Never set: it only makes the compiler compare `ArgumentName`. */
+  readonly argumentName?: ArgumentName | ArgumentName[];
+};
 
-export type MessageValues = Record<string, string | number>;
+/** Excludes a computed string, which the catalog's test could not find. */
+type StringLiteral<Text extends string> = string extends Text ? never : Text;
 
-export type Translator = (message: Message, values?: MessageValues) => string;
+export type MessageValues<Name extends string = string> = Record<Name, string | number>;
+
+export type Translator = <Text extends string, Name extends string = never>(
+  message: StringLiteral<Text> | Message<Name>,
+  ...values: [Name] extends [never] ? [values?: MessageValues] : [values: MessageValues<Name>]
+) => string;
 
 /** Marks a constant for translation. Pass the result to a `Translator` where it is shown. */
-export function defineMessage(englishText: string): Message {
-  return englishText;
+export function defineMessage<Text extends string, Name extends string = never>(
+  englishText: StringLiteral<Text>,
+): Message<Name> {
+  return englishText as string as Message<Name>;
+}
+
+/** By default each message constructs its own Intl objects, each a native call under Hermes. */
+function createSharedFormatters(locale: string): Formatters {
+  return {
+    getDateTimeFormat: once(() => new Intl.DateTimeFormat(locale)),
+    getNumberFormat: once(() => new Intl.NumberFormat(locale)),
+    // eslint-disable-next-line no-restricted-properties -- intl-pluralrules installs it.
+    getPluralRules: once(() => new Intl.PluralRules(getLanguage(locale))),
+  };
 }
 
 /** Returns the translator for the language of `locale`. Its identity is stable. */
 export const getTranslator = memoize((locale: string): Translator => {
   const language = getLanguage(locale);
-  const getMessageFormat = memoize((key: string) => {
-    const pattern = CATALOGS[language][key] ?? key.replace(CONTEXT_PATTERN, '');
-    return new IntlMessageFormat(pattern, `${language}-US`, undefined, { ignoreTag: true });
+  const options = { formatters: createSharedFormatters(locale), ignoreTag: true };
+  const getMessageFormat = memoize((catalogKey: string) => {
+    const pattern = CATALOGS[language][catalogKey] ?? catalogKey.replace(CONTEXT_PATTERN, '');
+    return new IntlMessageFormat(pattern, language, undefined, options);
   });
-  return (message, values) => getMessageFormat(message).format(values) as string;
+  return (message: string | Message<string>, ...[values]: [values?: MessageValues]) => {
+    return getMessageFormat(message).format(values) as string;
+  };
 });

@@ -15,7 +15,10 @@ import { getHeadlineTotal } from '../../domain/certificate/certificateTotals';
 import { formatTotalRow } from '../../domain/pdf/documentSummary';
 import { getTranslator, type MessageValues, type Translator } from '../../domain/text/translation';
 
-function getMessageValues(content: CertificateContent, locale: string): MessageValues {
+function getMessageValues(
+  content: CertificateContent,
+  locale: string,
+): MessageValues<'title' | 'reference'> {
   return {
     title: formatCertificateTitle(content, locale),
     reference: formatCertificateReference(content, locale),

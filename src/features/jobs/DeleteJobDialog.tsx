@@ -11,7 +11,7 @@ import { deleteJob } from '../../store/jobThunks';
 import { useTranslator } from '../../ui/LocaleContext';
 import { Text } from '../../ui/Text';
 
-const COUNT_MESSAGES: [EntryListName, Message][] = [
+const COUNT_MESSAGES: [EntryListName, Message<'count'>][] = [
   ['photos', defineMessage('{count, plural, one {# photo} other {# photos}}')],
   ['readings', defineMessage('{count, plural, one {# reading} other {# readings}}')],
   ['changeOrders', defineMessage('{count, plural, one {# change order} other {# change orders}}')],

@@ -45,7 +45,7 @@ function listJobDetails({ job, changeOrders }: JobRecord, locale: string): Detai
     { label: t('Client language'), value: LANGUAGE_NAMES[job.clientLanguage] },
     { label: t('Reference'), value: job.reference },
     { label: t('Original price'), value: formatAmount(job.originalPriceMinor) },
-    { label: AUTHORIZED_TOTAL_LABEL, value: formatAmount(sumAuthorizedMinor(changeOrders)) },
+    { label: t(AUTHORIZED_TOTAL_LABEL), value: formatAmount(sumAuthorizedMinor(changeOrders)) },
     { label: t('Private notes'), value: job.notes },
   ].filter(({ value }) => value !== '');
 }

@@ -51,7 +51,7 @@ export function JobTabsLayout(): ReactNode {
         screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
       >
         <Tabs.Screen name="index" options={{ title: t('Photos') }} />
-        <Tabs.Screen name="unexpected" options={{ title: t('Unexpected') }} />
+        <Tabs.Screen name="unexpected" options={{ title: t('[tab] Unexpected') }} />
         <Tabs.Screen name="completion" options={{ title: t('Certificate') }} />
       </Tabs>
     </Column>

@@ -44,8 +44,10 @@ export async function readPartHeaders(codecs: Codecs, tarReader: TarReader): Pro
   if (usableHeaders.length > 0) return usableHeaders;
 
   if (headers.length > 0) {
-    const message = `iterationCount exceeds ${MAX_ITERATION_COUNT}`;
-    throw new InvalidBackupError('excessiveIterationCount', message);
+    throw new InvalidBackupError(
+      'excessiveIterationCount',
+      `iterationCount exceeds ${MAX_ITERATION_COUNT}`,
+    );
   }
   const { formatVersion = 0 } = decodeJsonEntry(codecs, contents[0], formatVersionSchema) ?? {};
   if (formatVersion > BACKUP_FORMAT_VERSION) {
@@ -53,8 +55,10 @@ export async function readPartHeaders(codecs: Codecs, tarReader: TarReader): Pro
   }
   const isBackup =
     contents.length > 0 || (await tarReader.peekEntry())?.name === ENTRY_NAMES.manifest;
-  const message = `Entry ${ENTRY_NAMES.header} is absent or malformed`;
-  throw new InvalidBackupError(isBackup ? 'altered' : 'notBackup', message);
+  throw new InvalidBackupError(
+    isBackup ? 'altered' : 'notBackup',
+    `Entry ${ENTRY_NAMES.header} is absent or malformed`,
+  );
 }
 
 /** Reads only the headers of `file`, which needs no passphrase. */

@@ -12,7 +12,7 @@ import {
 } from '../../../domain/changeOrder/changeOrderTransitions';
 import { MAX_TEXT_LENGTHS } from '../../../domain/limits';
 import { translateMessage } from '../../../domain/text/appTranslation';
-import { defineMessage } from '../../../domain/text/translation';
+import { defineMessage, type Message } from '../../../domain/text/translation';
 import { useAppDispatch } from '../../../store/hooks';
 import { useTranslator } from '../../../ui/LocaleContext';
 import { Notice } from '../../../ui/Notice';
@@ -22,15 +22,18 @@ import { type ChangeOrderProps, withChangeOrder } from '../withChangeOrder';
 
 const reasonSchema = createTextSchema(MAX_TEXT_LENGTHS.reason);
 
+const TITLES: Record<CancelledStatus, Message<'number'>> = {
+  declined: defineMessage('Decline change order {number}'),
+  voided: defineMessage('Void change order {number}'),
+};
+
 const CANCELLATION_FORMS = {
   declined: {
-    title: defineMessage('Decline change order {number}'),
     saveLabel: defineMessage('Decline change order'),
     reasonLabel: defineMessage('Reason (optional)'),
     schema: object({ reason: reasonSchema }),
   },
   voided: {
-    title: defineMessage('Void change order {number}'),
     saveLabel: defineMessage('Void change order'),
     reasonLabel: defineMessage('Reason'),
     schema: object({ reason: reasonSchema.required(() => translateMessage(VOID_REASON_MESSAGE)) }),
@@ -46,13 +49,13 @@ function CancellationForm({ changeOrder, status }: CancellationFormProps): React
   const t = useTranslator();
   const { job } = useJobRecord();
   const formatAmount = useAmountFormatter();
-  const { title, saveLabel, reasonLabel, schema } = CANCELLATION_FORMS[status];
+  const { saveLabel, reasonLabel, schema } = CANCELLATION_FORMS[status];
   const form = useSchemaForm(schema, { reason: '' });
   const { id, number, terms, totalMinor, signatureId } = changeOrder;
 
   return (
     <FormScreen
-      title={t(title, { number })}
+      title={t(TITLES[status], { number })}
       form={form}
       saveLabel={t(saveLabel)}
       onSave={({ reason }) => dispatch(cancelChangeOrder(job.id, id, status, reason))}

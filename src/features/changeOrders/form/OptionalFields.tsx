@@ -20,7 +20,7 @@ const SCHEDULE_LABELS: Record<ScheduleDirection, Message> = {
   earlier: defineMessage('[schedule] Earlier'),
 };
 /** The collapsed section states the tax, because it is prefilled. */
-const SUMMARIES: Record<TaxBase, Message> = {
+const SUMMARIES: Record<TaxBase, Message<'rate'>> = {
   none: defineMessage('No tax · Credit, schedule and payments'),
   materials: defineMessage('{rate}% tax on materials · Credit, schedule and payments'),
   all: defineMessage('{rate}% tax on everything · Credit, schedule and payments'),

@@ -9,7 +9,7 @@ import type { CurrencyCode } from '../../../domain/money/currency';
 import { formatMoney } from '../../../domain/money/money';
 import { defineMessage, getTranslator, type Message } from '../../../domain/text/translation';
 
-const SENTENCES: { status: ChangeOrderStatus; message: Message }[] = [
+const SENTENCES: { status: ChangeOrderStatus; message: Message<'amount'> }[] = [
   {
     status: 'pending',
     message: defineMessage(

@@ -17,7 +17,7 @@ import { defineMessage, type Message } from '../../../domain/text/translation';
 export interface BatchAction {
   title: Message;
   /** Takes `count`. */
-  confirmLabel: Message;
+  confirmLabel: Message<'count'>;
   /** The status of the change orders that it applies to. */
   status: ChangeOrderStatus;
   /** The route at which the change orders are chosen. */

@@ -1,7 +1,7 @@
 import type { ChangeOrder, ChangeOrderStatus } from '../../../domain/changeOrder/changeOrder';
 import { defineMessage, type Message, type Translator } from '../../../domain/text/translation';
 
-const SECTIONS: { title: Message; statuses: ChangeOrderStatus[] }[] = [
+const SECTIONS: { title: Message<'count'>; statuses: ChangeOrderStatus[] }[] = [
   { title: defineMessage('Pending ({count})'), statuses: ['pending'] },
   { title: defineMessage('Authorized ({count})'), statuses: ['authorized'] },
   { title: defineMessage('Declined or voided ({count})'), statuses: ['declined', 'voided'] },

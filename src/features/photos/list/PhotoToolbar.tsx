@@ -15,7 +15,7 @@ import { borderWidths, colors, spacing } from '../../../ui/theme';
 import { ToolButton } from '../../../ui/ToolButton';
 import { PHOTO_FILTERS, type PhotoFilter } from './photoRows';
 
-const FILTER_LABELS: Record<PhotoFilter, Message> = {
+const FILTER_LABELS: Record<PhotoFilter, Message<'count'>> = {
   all: defineMessage('[photos] All ({count})'),
   missingAfter: defineMessage('No After ({count})'),
   progress: defineMessage('Progress ({count})'),
