@@ -4,7 +4,7 @@ import { selectKeyFingerprint } from '../../src/store/sessionSlice';
 import { buildContentOf } from '../builders/buildContentOf';
 import { buildSignatureInput } from '../builders/buildSignature';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { JobScenario, saveFirstJob } from './JobScenario';
+import { type JobScenario, saveFirstJob } from './JobScenario';
 
 /** Has the contractor sign the next version of `job`, for the client to sign on paper. */
 export async function signCopyOf(job: JobScenario): Promise<SigningCopy> {

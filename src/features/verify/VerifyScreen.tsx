@@ -58,8 +58,9 @@ export function VerifyScreen(): ReactNode {
     setSource((acceptedSource) => acceptedSource ?? newSource);
   }
 
-  if (source)
+  if (source) {
     return <ResultScreen header={header} source={source} onCheckAnother={() => setSource(null)} />;
+  }
   return (
     <Screen
       isDark

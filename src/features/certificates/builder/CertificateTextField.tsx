@@ -34,12 +34,13 @@ function SaveTextControl({ name, text }: { name: SavedTextName; text: string }):
   const saving = useAsyncAction(() => dispatch(updateSettings({ [settingName]: text })));
 
   if (text === '' || text.length > MAX_TEXT_LENGTHS[name]) return null;
-  if (text === savedText)
+  if (text === savedText) {
     return (
       <Text variant="captionStrong" color="success">
         {t('Saved for your next jobs.')}
       </Text>
     );
+  }
   return (
     <>
       <ErrorNotice message={saving.errorMessage} />

@@ -89,7 +89,10 @@ export function useDateCheck(
   function checkDates(proceed: () => void): void {
     const conflict = findDateConflict(record, content, clock.getCurrentTime());
     const question = conflict && { ...conflict, completedOn: content.completedOn };
-    if (!question || isEqual(question, confirmedQuestion)) return proceed();
+    if (!question || isEqual(question, confirmedQuestion)) {
+      proceed();
+      return;
+    }
 
     function confirmQuestion(): void {
       setConfirmedQuestion(question);
