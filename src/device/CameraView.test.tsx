@@ -87,7 +87,12 @@ it('keeps the torch off until the camera is ready', () => {
 
 it.each([
   ['ios', 'Back Ultra Wide Camera', ['standard', 'ultraWide']],
+  ['ios', 'Cámara trasera con ultra gran angular', ['standard', 'ultraWide']],
+  ['ios', '背面超広角カメラ', ['standard', 'ultraWide']],
+  ['ios', '后置超广角相机', ['standard', 'ultraWide']],
+  ['ios', '後置超廣角相機', ['standard', 'ultraWide']],
   ['ios', 'Back Dual Wide Camera', ['standard']],
+  ['ios', '背面デュアル広角カメラ', ['standard']],
   ['android', 'Back Ultra Wide Camera', ['standard']],
 ] as const)(
   'on %s with a "%s" reports the lenses %j',

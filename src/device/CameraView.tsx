@@ -12,6 +12,9 @@ const IOS_ZOOM_STEPS = [0, 0.08, 0.15, 0.22, 0.3, 0.4];
 /** Android magnifies by zoom × maxZoom, and at least by 1: a 4× camera ignores values up to 0.25. */
 const ANDROID_ZOOM_STEPS = [0, 0.3, 0.4, 0.55, 0.75, 1];
 
+/** "Ultra Wide" in English, Spanish and related languages, then in Japanese, Chinese and Korean. */
+const ULTRA_WIDE_NAME_PATTERN = /ultra|超[広广廣]角|울트라/i;
+
 async function takePicture(cameraView: ExpoCameraView | null): Promise<CapturedImage> {
   // With `exif: true`, Android would return the dimensions of the unrotated image.
   const picture = await cameraView?.takePictureAsync({ quality: JPEG_QUALITY, exif: false });
@@ -26,7 +29,7 @@ async function findUltraWideLensName(
 ): Promise<string | undefined> {
   if (Platform.OS !== 'ios') return undefined;
   const lensNames = await cameraView?.getAvailableLensesAsync().catch(() => []);
-  return lensNames?.find((name) => /ultra/i.test(name));
+  return lensNames?.find((name) => ULTRA_WIDE_NAME_PATTERN.test(name));
 }
 
 export function CameraView({
