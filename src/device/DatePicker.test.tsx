@@ -1,9 +1,16 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { type Calendar, getCalendars } from 'expo-localization';
 import { Platform } from 'react-native';
 
 import { DatePicker } from './DatePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-localization');
+
+// UTC-10, which is not the zone that `Date` uses.
+beforeEach(() => {
+  jest.mocked(getCalendars).mockReturnValue([{ timeZone: 'Pacific/Honolulu' } as Calendar]);
+});
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -28,18 +35,18 @@ it.each([
   expect(renderPicker()).toHaveProp('display', display);
 });
 
-it('shows value in the local time zone', () => {
-  expect(renderPicker()).toHaveProp('value', new Date(2027, 0, 7, 12));
+it('shows value in the present time zone', () => {
+  expect(renderPicker()).toHaveProp('value', new Date('2027-01-07T12:00:00-10:00'));
 });
 
 it('allows the whole day of maxDate', () => {
-  expect(renderPicker()).toHaveProp('maximumDate', new Date(2027, 0, 20, 23, 59, 59));
+  expect(renderPicker()).toHaveProp('maximumDate', new Date('2027-01-20T23:59:59-10:00'));
 });
 
-it.each([0, 23])('reports the local date of a selection at hour %i', (hour) => {
+it.each(['00:00', '23:59'])('reports the local date of a selection at %s', (time) => {
   const onSelect = jest.fn();
 
-  fireEvent(renderPicker(onSelect), 'valueChange', {}, new Date(2027, 0, 9, hour));
+  fireEvent(renderPicker(onSelect), 'valueChange', {}, new Date(`2027-01-09T${time}:00-10:00`));
 
   expect(onSelect).toHaveBeenCalledWith('2027-01-09');
 });

@@ -6,7 +6,8 @@ import { createUtcOffsetReader } from '../domain/timeZone';
 import type { Clock } from '../services/system';
 import { createSystemClock, systemClock } from '../services/systemClock';
 
-function loadUtcOffsetReader(): Clock['getUtcOffsetMinutes'] {
+/** Reads the phone's present time zone. */
+export function loadUtcOffsetReader(): Clock['getUtcOffsetMinutes'] {
   const [{ timeZone }] = getCalendars();
   // `Intl` throws for a `timeZone` that it does not list, such as Android's "GMT+05:30".
   const [, readUtcOffset] = attempt(() => (timeZone ? createUtcOffsetReader(timeZone) : null));
