@@ -4,7 +4,6 @@ import { Image as ImageCompressor } from 'react-native-compressor';
 
 import { images } from './images';
 
-jest.mock('@shopify/react-native-skia', () => ({}));
 jest.mock('react-native-compressor', () => ({ Image: { compress: jest.fn() } }));
 jest.mock('react-native-quick-crypto', () => ({
   stringToBuffer: (text: string) => Uint8Array.from(Buffer.from(text, 'base64')).buffer,

@@ -2,11 +2,11 @@ import { delay } from 'es-toolkit';
 import { File } from 'expo-file-system';
 import { Image as ExpoImage } from 'expo-image';
 import { Image as NativeImage, Platform } from 'react-native';
-import { Image as ImageCompressor } from 'react-native-compressor';
 
 import type { Bytes } from '../domain/bytes';
 import type { Images } from '../services/images';
 import { codecs } from './codecs';
+import { loadCompressorPackage } from './lazyLibraries';
 import { loadSkia } from './loadSkia';
 
 interface ScalingOptions {
@@ -46,7 +46,7 @@ export const images: Images = {
     // On iOS, unreadable input raises an Objective-C exception that terminates the app. No await may
     // follow this check, because Retake can delete the file at any time.
     if (!new File(uri).size) throw new Error(`Image file ${uri} is absent or empty`);
-    const base64 = await ImageCompressor.compress(uri, {
+    const base64 = await loadCompressorPackage().Image.compress(uri, {
       ...scalingOptions,
       quality,
       output: 'jpg',

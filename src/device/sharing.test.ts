@@ -11,7 +11,7 @@ import { sharing } from './sharing';
 jest.mock('expo-mail-composer');
 jest.mock('expo-sharing');
 jest.mock('expo-sms');
-jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-share', () => ({ __esModule: true, default: { open: jest.fn() } }));
 
 const FILE_URI = 'file:///cache/shared/Certificate.pdf';
 const CONTENT_URI = 'content://app.provider/shared/Certificate.pdf';

@@ -3,10 +3,10 @@ import * as MailComposer from 'expo-mail-composer';
 import { shareAsync } from 'expo-sharing';
 import * as Sms from 'expo-sms';
 import { Platform } from 'react-native';
-import Share from 'react-native-share';
 
 import { splitEmailAddresses } from '../domain/text/contactText';
 import type { Composer, ComposeResult, Sharing } from '../services/sharing';
+import { loadSharePackage } from './lazyLibraries';
 import { trackSystemScreen } from './systemScreens';
 
 const RESULT_BY_MAIL_STATUS: Record<MailComposer.MailComposerStatus, ComposeResult> = {
@@ -60,6 +60,7 @@ export const sharing: Sharing = {
   // expo-sharing takes only one file.
   async shareImages(attachments) {
     const urls = attachments.map(({ uri }) => uri);
+    const { default: Share } = loadSharePackage();
     await trackSystemScreen(Share.open({ urls, type: 'image/jpeg', failOnCancel: false }));
   },
 };
