@@ -94,6 +94,7 @@ export function createNodeServices(rootDirectory: string): Services {
       authenticate: createUnsupported('appLock.authenticate'),
       setAppSwitcherProtection: createUnsupported('appLock.setAppSwitcherProtection'),
       watchAppState: createUnsupported('appLock.watchAppState'),
+      watchSystemScreenClose: createUnsupported('appLock.watchSystemScreenClose'),
     },
     system: {
       getLocaleInfo: () => ({ locale: 'en-US', regionCode: 'US', tempUnit: 'F' }),

@@ -1,3 +1,4 @@
+import { delay, noop } from 'es-toolkit';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
 import { Platform } from 'react-native';
@@ -74,4 +75,27 @@ it('reports "background" after a picker has failed', async () => {
   emitState('background');
 
   expect(onChange).toHaveBeenCalledWith('background');
+});
+
+it('reports "background" for the second pause when a picker never settles', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const { emitState, onChange } = watchAppStates();
+  void trackSystemScreen(new Promise(noop));
+
+  emitState('background');
+  emitState('active');
+  emitState('background');
+
+  expect(onChange.mock.calls).toEqual([['inactive'], ['active'], ['background']]);
+});
+
+it('reports how long a system screen was open', async () => {
+  jest.useFakeTimers();
+  const onClose = jest.fn();
+  appLock.watchSystemScreenClose(onClose);
+
+  void trackSystemScreen(delay(90_000));
+  await jest.runAllTimersAsync();
+
+  expect(onClose).toHaveBeenCalledWith(90_000);
 });

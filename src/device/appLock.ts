@@ -8,15 +8,15 @@ import {
 import { type AppStateStatus, AppState as NativeAppState, Platform } from 'react-native';
 
 import type { AppLock, AppState } from '../services/appLock';
-import { isSystemScreenOpen, trackSystemScreen } from './systemScreens';
+import { consumeExpectedPause, trackSystemScreen, watchSystemScreenClose } from './systemScreens';
 
 const MAX_BLUR_INTENSITY = 1;
 
 function convertAppState(status: AppStateStatus): AppState {
   if (status === 'active') return 'active';
+  if (status !== 'background') return 'inactive';
   // Android reports "background" for every pause of the activity, also under the app's own picker.
-  const isUnderSystemScreen = Platform.OS === 'android' && isSystemScreenOpen();
-  return status === 'background' && !isUnderSystemScreen ? 'background' : 'inactive';
+  return Platform.OS === 'android' && consumeExpectedPause() ? 'inactive' : 'background';
 }
 
 export const appLock: AppLock = {
@@ -42,4 +42,6 @@ export const appLock: AppLock = {
     );
     return () => subscription.remove();
   },
+
+  watchSystemScreenClose,
 };

@@ -9,6 +9,7 @@ import {
 import type { PositionFix } from '../domain/pose/sensorSamples';
 import type { Location } from '../services/sensors';
 import { getPermissionStatus } from './permission';
+import { trackSystemScreen } from './systemScreens';
 import { type Listener, type Subscription, watchSensor } from './watchSensor';
 
 const WATCH_OPTIONS: LocationOptions = {
@@ -37,6 +38,7 @@ function subscribeToPosition(onFix: Listener<PositionFix>): Promise<Subscription
 
 export const location: Location = {
   getPermission: () => getForegroundPermissionsAsync().then(getPermissionStatus),
-  requestPermission: () => requestForegroundPermissionsAsync().then(getPermissionStatus),
+  requestPermission: () =>
+    trackSystemScreen(requestForegroundPermissionsAsync()).then(getPermissionStatus),
   watchPosition: (onFix) => watchSensor(subscribeToPosition, onFix),
 };

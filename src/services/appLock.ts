@@ -11,4 +11,6 @@ export interface AppLock {
   /** Hides the app's content in the app switcher. On Android it also blocks screenshots. */
   setAppSwitcherProtection: (isEnabled: boolean) => Promise<void>;
   watchAppState: (onChange: (appState: AppState) => void) => Unsubscribe;
+  /** Reports each picker, composer or prompt that closes. On iOS the app is "active" under most. */
+  watchSystemScreenClose: (onClose: (openDurationMs: number) => void) => Unsubscribe;
 }

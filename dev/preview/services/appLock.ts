@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import type { AppLock } from '../../../src/services/appLock';
 import { getDeviceState, watchDeviceState } from '../deviceState';
 
@@ -8,4 +10,5 @@ export const appLock: AppLock = {
   setAppSwitcherProtection: () => Promise.resolve(),
   watchAppState: (onChange) =>
     watchDeviceState('appState', () => onChange(getDeviceState().appState)),
+  watchSystemScreenClose: () => noop,
 };

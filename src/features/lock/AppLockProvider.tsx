@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
+import { MS_PER_MINUTE } from '../../domain/time';
 import { useServices } from '../../services/ServicesContext';
 import { logError } from '../../storage/errorLog';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -7,7 +8,7 @@ import { appLocked, selectLockReason } from '../../store/lockSlice';
 import { selectIsLockOn } from '../../store/sessionSlice';
 import { CoverContext } from '../../ui/Coverable';
 import { Screen } from '../../ui/Screen';
-import { AbsenceTimer } from './AbsenceTimer';
+import { AbsenceTimer, GRACE_PERIOD_MINUTES } from './AbsenceTimer';
 import { LockScreen } from './LockScreen';
 import { useUnlockAction } from './useUnlockAction';
 
@@ -24,6 +25,14 @@ function useLockTimeout(): boolean {
       setIsActive(appState === 'active');
     });
   }, [appLock, clock, dispatch]);
+  useEffect(
+    () =>
+      appLock.watchSystemScreenClose((openDurationMs) => {
+        const hasTimedOut = openDurationMs >= GRACE_PERIOD_MINUTES.inactive * MS_PER_MINUTE;
+        if (hasTimedOut) dispatch(appLocked('timeout'));
+      }),
+    [appLock, dispatch],
+  );
   return isActive;
 }
 

@@ -200,3 +200,17 @@ describe('after a client screen', () => {
     expect(services.appLock.authenticate).not.toHaveBeenCalled();
   });
 });
+
+it.each([
+  { openDurationMs: 899_999, expectedCount: 0 },
+  { openDurationMs: 900_000, expectedCount: 1 },
+])(
+  'shows $expectedCount lock screens when a composer closes after $openDurationMs ms',
+  async ({ openDurationMs, expectedCount }) => {
+    const services = await launchUnlocked();
+
+    await services.appLock.systemScreenCloses.emitEvent(openDurationMs);
+
+    expect(screen.queryAllByText(LOCKED_TITLE)).toHaveLength(expectedCount);
+  },
+);
