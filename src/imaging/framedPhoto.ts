@@ -11,8 +11,8 @@ import {
 import type { SkiaLoader } from '../services/images';
 import { yieldToUi } from '../services/yieldToUi';
 import { drawMarkup } from './drawMarkup';
-import { Canvas } from './graphics/Canvas';
-import { Graphics, withGraphics } from './graphics/Graphics';
+import { type Canvas } from './graphics/Canvas';
+import { type Graphics, withGraphics } from './graphics/Graphics';
 
 const SCREEN_LONG_SIDE_PX = 1440;
 const SCREEN_JPEG_QUALITY = 0.85;

@@ -9,9 +9,9 @@ import { ALIGNMENT_LONG_SIDE_PX } from '../imaging/alignment/estimateHomography'
 import { alignPhotos } from '../imaging/alignPhotos';
 import type { ResizeOptions } from '../services/images';
 import { type AlignmentId, readAlignmentEntry, writeAlignment } from '../storage/alignments';
-import { readEncryptedFile } from '../storage/encryptedFiles';
 import { createCleanupErrorHandler } from '../storage/errorLog';
 import type { AppThunk } from './createAppStore';
+import { readPhotoCopy } from './imageThunks';
 import { selectLoadedJob } from './loadedJobsSlice';
 import type { UnsavedPhoto } from './newPhotoThunks';
 
@@ -39,7 +39,7 @@ function readOrEstimateAlignment(
     const entry = await readAlignmentEntry(storage.unlocked, alignmentId);
     if (entry) return entry.alignment;
     const afterJpeg = await readAfterJpeg();
-    const beforeJpeg = await readEncryptedFile(storage.unlocked, before.thumbnailFilePath);
+    const beforeJpeg = await dispatch(readPhotoCopy(before.thumbnailFilePath));
     const alignment = await alignPhotos(services.images, beforeJpeg, afterJpeg);
     // An alignment that could not be stored is still shown.
     await dispatch(saveAlignment(alignmentId, alignment)).catch(
@@ -71,11 +71,9 @@ export function loadAlignedFraming(
   before: Photo,
   after: Photo,
 ): AppThunk<Promise<PairFraming | null>> {
-  return async (dispatch, _getState, { storage }) => {
+  return async (dispatch) => {
     const alignment = await dispatch(
-      loadAlignment(before, after.id, () =>
-        readEncryptedFile(storage.unlocked, after.thumbnailFilePath),
-      ),
+      loadAlignment(before, after.id, () => dispatch(readPhotoCopy(after.thumbnailFilePath))),
     );
     return alignment && frameAlignedPair(alignment);
   };

@@ -33,7 +33,7 @@ export const ALIGNMENT_LONG_SIDE_PX = 320;
 const ROUGH_ESTIMATE_COUNT = 8;
 const COARSE_ESTIMATE_COUNT = 3;
 /** For the middle and the fine level together. `npm run bench:alignment` shows its effect. */
-const MIN_SUPPORT = 6;
+const MIN_SUPPORT = 7.5;
 
 /** Center on center. Photos of different shapes may share their long side, width or height. */
 function listFirstGuesses(beforeSize: ImageSize, afterSize: ImageSize): Matrix3[] {

@@ -96,8 +96,9 @@ function listPeakEstimates(totals: Int32Array, matrix: Matrix3, perspective: num
   );
   const estimates: Estimate[] = [];
   totals.forEach((total, index) => {
-    if (total <= (totals[index - 1] ?? 0) || total <= (totals[index - SHIFT_GRID_SIDE] ?? 0))
+    if (total <= (totals[index - 1] ?? 0) || total <= (totals[index - SHIFT_GRID_SIDE] ?? 0)) {
       return;
+    }
     if (total < (totals[index + 1] ?? 0) || total < (totals[index + SHIFT_GRID_SIDE] ?? 0)) return;
     const shiftX = (index % SHIFT_GRID_SIDE) - MAX_SHIFT_PX;
     const shiftY = Math.floor(index / SHIFT_GRID_SIDE) - MAX_SHIFT_PX;

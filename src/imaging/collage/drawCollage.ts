@@ -2,8 +2,8 @@ import { COLLAGE_LABEL_HEIGHT_PX, type CollageLayout } from '../../domain/photo/
 import { createCenteredRect, getCenter, type Rect } from '../../domain/photo/planeGeometry';
 import { yieldToUi } from '../../services/yieldToUi';
 import { drawFramedPhoto, type FramedPhoto } from '../framedPhoto';
-import { Canvas } from '../graphics/Canvas';
-import { Graphics } from '../graphics/Graphics';
+import { type Canvas } from '../graphics/Canvas';
+import { type Graphics } from '../graphics/Graphics';
 import type { TextOptions } from '../graphics/TextShaper';
 
 const COLORS = { dark: '#14171A', darkRaised: '#2B3036', light: '#FFFFFF' };

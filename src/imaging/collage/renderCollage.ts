@@ -3,8 +3,8 @@ import type { CollageLayout } from '../../domain/photo/collageLayout';
 import { getLongSidePx, scaleToLongSide } from '../../domain/photo/planeGeometry';
 import type { SkiaLoader } from '../../services/images';
 import { yieldToUi } from '../../services/yieldToUi';
-import { Canvas } from '../graphics/Canvas';
-import { Graphics, withGraphics } from '../graphics/Graphics';
+import { type Canvas } from '../graphics/Canvas';
+import { type Graphics, withGraphics } from '../graphics/Graphics';
 import { type CollageContent, drawCollage } from './drawCollage';
 
 /** Small enough for a text message. */

@@ -20,8 +20,9 @@ export function renderOutline(images: SkiaLoader, jpegBytes: Uint8Array): Promis
     const rgbaPixels = new Uint8Array(image.pixels.length * RGBA_CHANNEL_COUNT);
     // No edge lies on the image's border, so each has all four neighbors.
     for (const offset of [-image.widthPx, -1, 1, image.widthPx]) {
-      for (const index of edgeIndexes)
+      for (const index of edgeIndexes) {
         rgbaPixels.set(BORDER_RGBA, (index + offset) * RGBA_CHANNEL_COUNT);
+      }
     }
     for (const index of edgeIndexes) rgbaPixels.set(LINE_RGBA, index * RGBA_CHANNEL_COUNT);
     await yieldToUi();

@@ -46,6 +46,7 @@ it('has no As shot switch for photos with nothing in common', async () => {
 it('shows an error and disables sharing when a photo is unreadable', async () => {
   const { services, pair, pairUrl } = await saveScenePair({});
   await services.fileSystem.corruptFile(pair.after.displayFilePath);
+  await services.fileSystem.corruptFile(pair.after.filePath);
 
   await renderApp({ services, url: `${pairUrl}/share` });
 

@@ -91,7 +91,7 @@ it('draws no text except the labels, the dates and the business', async () => {
     'AFTER',
     'Mar 5, 2027',
     'Ridgeline Roofing',
-    'ROOFING',
+    'ROOFING AND WATERPROOFING',
   ]);
 });
 

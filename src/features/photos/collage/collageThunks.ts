@@ -13,10 +13,10 @@ import { getLocalDate } from '../../../domain/time';
 import type { CollageBranding, CollagePanel } from '../../../imaging/collage/drawCollage';
 import { renderCollage } from '../../../imaging/collage/renderCollage';
 import { createJpegDataUri } from '../../../services/dataUri';
-import { readEncryptedFile } from '../../../storage/encryptedFiles';
 import { loadAlignedFraming } from '../../../store/alignmentThunks';
 import { writeAttachment } from '../../../store/attachmentThunks';
 import type { AppThunk } from '../../../store/createAppStore';
+import { readPhotoCopy } from '../../../store/imageThunks';
 import { selectProfile } from '../../../store/sessionSlice';
 
 export interface CollageOptions {
@@ -47,8 +47,8 @@ function loadPanel(
   locale: string,
 ): AppThunk<Promise<CollagePanel>> {
   const t = getTranslator(locale);
-  return async (_dispatch, _getState, { storage }) => ({
-    jpegBytes: await readEncryptedFile(storage.unlocked, displayFilePath),
+  return async (dispatch) => ({
+    jpegBytes: await dispatch(readPhotoCopy(displayFilePath)),
     markup,
     framing: alignedView ?? framePhotoAsShot(stamp),
     label: t(PHOTO_KIND_LABELS[stamp.kind]),
