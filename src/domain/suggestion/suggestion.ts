@@ -15,6 +15,8 @@ interface SuggestionBase {
   currency: CurrencyCode;
   jobId: string;
   usedAtMs: number;
+  /** The latest other jobs that used the same text. They are read again when this use is gone. */
+  earlierJobIds: string[];
   /** A removed suggestion stays stored, so that reading its job again does not bring it back. */
   isRemoved: boolean;
 }
@@ -52,6 +54,7 @@ export function listJobSuggestions({ job, changeOrders }: JobRecord): Suggestion
         currency: job.currency,
         jobId: job.id,
         usedAtMs: Date.parse(createdAt),
+        earlierJobIds: [],
         isRemoved: false,
       };
       const workSuggestion: Suggestion = {

@@ -5,7 +5,7 @@ import { createJobSummary } from '../job/jobSummary';
 import {
   EMPTY_SUGGESTION_INDEX,
   indexJobSuggestions,
-  listSourceJobs,
+  listStaleJobs,
   pruneSuggestionIndex,
 } from './suggestionIndex';
 
@@ -28,12 +28,26 @@ it('prunes long descriptions to about 300,000 characters', () => {
   expect(JSON.stringify(pruneSuggestionIndex(index, [])).length).toBeLessThan(301_000);
 });
 
-it('takes 100 of 2,000 jobs as sources', () => {
+it('lists all of 2,000 jobs as stale while the index has room', () => {
   const summary = createJobSummary(buildJobRecord({ changeOrders: [buildChangeOrder()] }), 1);
 
-  expect(listSourceJobs(range(2000).map(() => summary))).toHaveLength(100);
+  expect(
+    listStaleJobs(
+      EMPTY_SUGGESTION_INDEX,
+      range(2000).map(() => summary),
+    ),
+  ).toHaveLength(2000);
 });
 
-it('takes no job without a change order as a source', () => {
-  expect(listSourceJobs([createJobSummary(buildJobRecord(), 1)])).toEqual([]);
+it('skips a job that is older than every suggestion of a full index', () => {
+  const index = indexDescriptions(range(400).map((number) => `Repair ${number}`));
+  const summary = createJobSummary(buildJobRecord({ changeOrders: [buildChangeOrder()] }), 1);
+
+  expect(listStaleJobs(index, [{ ...summary, id: 'older-job', updatedAtMs: 0 }])).toEqual([]);
+});
+
+it('skips a job without a change order', () => {
+  expect(listStaleJobs(EMPTY_SUGGESTION_INDEX, [createJobSummary(buildJobRecord(), 1)])).toEqual(
+    [],
+  );
 });

@@ -1,11 +1,10 @@
-import { pick, uniqBy } from 'es-toolkit';
+import { differenceBy, groupBy, omit, partition, pick, uniq, uniqBy, without } from 'es-toolkit';
 import type { JobRecord } from '../job/jobRecord';
 import type { JobSummary } from '../job/jobSummary';
 import { getSuggestionKey, listJobSuggestions, type Suggestion } from './suggestion';
 
 export const MAX_SUGGESTION_COUNT = 400;
-/** The index is built from this many jobs at most, however many are stored. */
-export const MAX_SOURCE_JOB_COUNT = 100;
+const MAX_EARLIER_JOB_COUNT = 3;
 /** The limit on the suggestions as JSON, which long descriptions reach before the count. */
 const MAX_JSON_LENGTH = 300_000;
 
@@ -19,15 +18,51 @@ export interface SuggestionIndex {
 
 export const EMPTY_SUGGESTION_INDEX: SuggestionIndex = { suggestions: [], revisionsByJobId: {} };
 
-/** Lists the jobs to keep indexed. `summaries` are most recently updated first. */
-export function listSourceJobs(summaries: readonly JobSummary[]): JobSummary[] {
-  return summaries
-    .filter(({ changeOrderCount }) => changeOrderCount > 0)
-    .slice(0, MAX_SOURCE_JOB_COUNT);
+/** Lists every job that can add to `index`. A full index has no room for older change orders. */
+function listSourceJobs(
+  { suggestions }: SuggestionIndex,
+  summaries: readonly JobSummary[],
+): JobSummary[] {
+  const minUsedAtMs = suggestions[MAX_SUGGESTION_COUNT - 1]?.usedAtMs ?? -Infinity;
+  return summaries.filter(
+    ({ changeOrderCount, updatedAtMs }) => changeOrderCount > 0 && updatedAtMs >= minUsedAtMs,
+  );
+}
+
+/** Lists the source jobs that have changed since `index` last read them. */
+export function listStaleJobs(
+  index: SuggestionIndex,
+  summaries: readonly JobSummary[],
+): JobSummary[] {
+  return listSourceJobs(index, summaries).filter(
+    ({ id, revision }) => index.revisionsByJobId[id] !== revision,
+  );
 }
 
 function getUseKey(suggestion: Suggestion): string {
   return `${suggestion.usedAtMs} ${getSuggestionKey(suggestion)}`;
+}
+
+function sortLatestFirst(uses: readonly Suggestion[]): Suggestion[] {
+  return [...uses].sort((left, right) => right.usedAtMs - left.usedAtMs);
+}
+
+/** Keeps the latest use of each key, with the other jobs in which `knownUses` has that key. */
+function listLatestUses(
+  uses: readonly Suggestion[],
+  knownUses: readonly Suggestion[],
+): Suggestion[] {
+  const knownUsesByKey = groupBy(sortLatestFirst(knownUses), getSuggestionKey);
+  return uniqBy(sortLatestFirst(uses), getSuggestionKey)
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map((use) => {
+      const sameKeyUses = knownUsesByKey[getSuggestionKey(use)] ?? [];
+      const jobIds = sameKeyUses.flatMap(({ jobId, earlierJobIds }) => [jobId, ...earlierJobIds]);
+      return {
+        ...use,
+        earlierJobIds: without(uniq(jobIds), use.jobId).slice(0, MAX_EARLIER_JOB_COUNT),
+      };
+    });
 }
 
 function replaceJobSuggestions(
@@ -35,25 +70,22 @@ function replaceJobSuggestions(
   jobId: string,
   jobSuggestions: readonly Suggestion[],
 ): SuggestionIndex {
-  const removedUseKeys = new Set(
-    index.suggestions.filter(({ isRemoved }) => isRemoved).map(getUseKey),
-  );
-  const suggestions = [
-    ...jobSuggestions.map((suggestion) => ({
-      ...suggestion,
-      isRemoved: removedUseKeys.has(getUseKey(suggestion)),
-    })),
-    ...index.suggestions.filter((suggestion) => suggestion.jobId !== jobId),
-  ].sort((left, right) => right.usedAtMs - left.usedAtMs);
-
-  const jobKeys = new Set(jobSuggestions.map(getSuggestionKey));
-  const hasLostKey = index.suggestions.some(
-    (suggestion) => suggestion.jobId === jobId && !jobKeys.has(getSuggestionKey(suggestion)),
-  );
+  const [previousUses, otherUses] = partition(index.suggestions, (use) => use.jobId === jobId);
+  const removedUseKeys = new Set(previousUses.filter(({ isRemoved }) => isRemoved).map(getUseKey));
+  const currentUses = jobSuggestions.map((use) => ({
+    ...use,
+    isRemoved: removedUseKeys.has(getUseKey(use)),
+  }));
+  const lostUses = differenceBy(previousUses, currentUses, getSuggestionKey);
   return {
-    suggestions: uniqBy(suggestions, getSuggestionKey).slice(0, MAX_SUGGESTION_COUNT),
-    // Another job may hold an earlier price for a lost key, so every source job becomes stale.
-    revisionsByJobId: hasLostKey ? {} : index.revisionsByJobId,
+    suggestions: listLatestUses(
+      [...currentUses, ...otherUses],
+      [...currentUses, ...index.suggestions],
+    ),
+    revisionsByJobId: omit(index.revisionsByJobId, [
+      jobId,
+      ...lostUses.flatMap(({ earlierJobIds }) => earlierJobIds),
+    ]),
   };
 }
 
@@ -93,10 +125,10 @@ export function setSuggestionRemoved(
   return { ...index, suggestions };
 }
 
-/** Drops the suggestions beyond `MAX_JSON_LENGTH`, and the revisions of all but `sourceJobs`. */
+/** Drops the suggestions beyond `MAX_JSON_LENGTH`, and the revisions of all but the source jobs. */
 export function pruneSuggestionIndex(
   index: SuggestionIndex,
-  sourceJobs: readonly JobSummary[],
+  summaries: readonly JobSummary[],
 ): SuggestionIndex {
   const suggestions: Suggestion[] = [];
   let jsonLength = 0;
@@ -105,6 +137,6 @@ export function pruneSuggestionIndex(
     if (jsonLength > MAX_JSON_LENGTH) break;
     suggestions.push(suggestion);
   }
-  const sourceJobIds = sourceJobs.map(({ id }) => id);
+  const sourceJobIds = listSourceJobs(index, summaries).map(({ id }) => id);
   return { suggestions, revisionsByJobId: pick(index.revisionsByJobId, sourceJobIds) };
 }

@@ -81,6 +81,18 @@ it("returns to an earlier job's price when the later job is deleted", async () =
   expect(await listWork(store)).toMatchObject([{ terms: { flatPriceMinor: 35_000 } }]);
 });
 
+it('reads no other job after a job with a unique description is deleted', async () => {
+  const { services, store, secondJob } = await saveIndexedJobs();
+  await secondJob.addChangeOrder({ description: 'Flashing', materials: [] });
+  await listWork(store);
+  await store.dispatch(deleteJob(secondJob.id));
+  const readSpy = jest.spyOn(services.fileSystem, 'readFile');
+
+  await listWork(store);
+
+  expect(readSpy).not.toHaveBeenCalled();
+});
+
 it('keeps a suggestion removed after its job changes', async () => {
   const { services, store, firstJob, suggestion } = await saveIndexedJobs();
   await store.dispatch(saveSuggestionRemoval(suggestion, true));

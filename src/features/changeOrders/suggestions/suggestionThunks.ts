@@ -1,11 +1,9 @@
-import type { JobSummary } from '../../../domain/job/jobSummary';
 import type { CurrencyCode } from '../../../domain/money/currency';
 import { getSuggestionKey, type Suggestion } from '../../../domain/suggestion/suggestion';
 import {
   indexJobSuggestions,
-  listSourceJobs,
+  listStaleJobs,
   markJobIndexed,
-  MAX_SOURCE_JOB_COUNT,
   pruneSuggestionIndex,
   setSuggestionRemoved,
   type SuggestionIndex,
@@ -17,28 +15,19 @@ import { selectJobSummaries } from '../../../store/jobListSlice';
 
 /** Bounds how long a save can wait behind the index in the write queue. */
 const MAX_BATCH_JOB_COUNT = 10;
-/** Allows two passes, because a job that lost a suggestion makes the other jobs stale again. */
-const MAX_BATCH_COUNT = (2 * MAX_SOURCE_JOB_COUNT) / MAX_BATCH_JOB_COUNT;
 
 interface IndexBatch {
   index: SuggestionIndex;
   isComplete: boolean;
 }
 
-function listStaleJobs(
-  { revisionsByJobId }: SuggestionIndex,
-  sourceJobs: JobSummary[],
-): JobSummary[] {
-  return sourceJobs.filter(({ id, revision }) => revisionsByJobId[id] !== revision);
-}
-
 /** Reads the next batch of changed jobs into the stored index. */
 function indexNextBatch(): AppThunk<Promise<IndexBatch>> {
   return (_dispatch, getState, { storage }) =>
     storage.enqueueTask(async () => {
-      const sourceJobs = listSourceJobs(selectJobSummaries(getState()));
+      const summaries = selectJobSummaries(getState());
       let index = await readSuggestionIndex(storage.unlocked);
-      const staleJobs = listStaleJobs(index, sourceJobs).slice(0, MAX_BATCH_JOB_COUNT);
+      const staleJobs = listStaleJobs(index, summaries).slice(0, MAX_BATCH_JOB_COUNT);
       if (staleJobs.length === 0) return { index, isComplete: true };
 
       for (const { id, revision } of staleJobs) {
@@ -49,9 +38,9 @@ function indexNextBatch(): AppThunk<Promise<IndexBatch>> {
           : markJobIndexed(index, id, revision);
         await yieldToUi();
       }
-      index = pruneSuggestionIndex(index, sourceJobs);
+      index = pruneSuggestionIndex(index, summaries);
       await writeSuggestionIndex(storage.unlocked, index);
-      return { index, isComplete: listStaleJobs(index, sourceJobs).length === 0 };
+      return { index, isComplete: listStaleJobs(index, summaries).length === 0 };
     });
 }
 
@@ -64,15 +53,15 @@ export function loadSuggestions(
   onLoad: (suggestions: Suggestion[]) => void,
 ): AppThunk {
   return async (dispatch) => {
-    for (let batchIndex = 0; batchIndex < MAX_BATCH_COUNT; batchIndex++) {
-      const { index, isComplete } = await dispatch(indexNextBatch());
+    let batch: IndexBatch;
+    do {
+      batch = await dispatch(indexNextBatch());
       onLoad(
-        index.suggestions.filter(
+        batch.index.suggestions.filter(
           ({ currency, isRemoved }) => currency === currencyCode && !isRemoved,
         ),
       );
-      if (isComplete) return;
-    }
+    } while (!batch.isComplete);
   };
 }
 
