@@ -7,9 +7,9 @@ export async function listDraftKeys({ keyValueStore }: Services) {
   return (await keyValueStore.getAllKeys()).filter((key) => key.startsWith('drafts/'));
 }
 
-/** Moves the app to the background, waits until its first draft is stored, and unmounts it. */
-export async function killAppAfterDraftWrite(services: FakeServices) {
+/** Moves the app to the background, waits until `draftCount` drafts are stored, and unmounts it. */
+export async function killAppAfterDraftWrite(services: FakeServices, draftCount = 1) {
   await services.system.foregroundChanges.emitEvent(false);
-  await waitFor(async () => expect(await listDraftKeys(services)).toHaveLength(1));
+  await waitFor(async () => expect(await listDraftKeys(services)).toHaveLength(draftCount));
   screen.unmount();
 }

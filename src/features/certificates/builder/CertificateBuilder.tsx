@@ -66,7 +66,7 @@ export function CertificateBuilder({
     <TaskProgressBar label={t('Sealing and printing…')} fraction={fraction} />
   ) : (
     <>
-      <ErrorNotice message={errorMessage ?? autosave.errorMessage} />
+      <ErrorNotice message={errorMessage ?? autosave.errorMessage ?? signing.errorMessage} />
       <BuilderActions
         content={content}
         signing={signing}

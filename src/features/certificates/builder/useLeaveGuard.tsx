@@ -10,6 +10,7 @@ import { useAppDispatch } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
 import { useTranslator } from '../../../ui/LocaleContext';
 import { ErrorNotice } from '../../../ui/Notice';
+import { discardSignatureDraft } from './signatureDraft';
 
 interface LeaveOptions {
   hasSignature: boolean;
@@ -41,6 +42,7 @@ function LeaveDialog({
     // A write that was still scheduled would otherwise bring the edits back.
     await autosave.flushDraft();
     await dispatch(initialDraft ? saveDraft(draftId, initialDraft) : discardDraft(draftId));
+    if (hasSignature) await dispatch(discardSignatureDraft(draftId.jobId));
     onLeave();
   }, t('The draft could not be discarded. Try again.'));
 
@@ -49,7 +51,7 @@ function LeaveDialog({
       title={t('Leave without generating?')}
       message={
         hasSignature
-          ? t('It has not been generated, so its signatures will be lost. You can keep your edits.')
+          ? t('You can keep your edits and the signatures for later, or discard both.')
           : t('You can keep your edits for later, or discard them.')
       }
       confirmLabel={t('Discard')}

@@ -12,6 +12,7 @@ import { useAppDispatch } from '../../../store/hooks';
 import { issueCertificate } from '../issueCertificate';
 import { saveSigningCopy } from '../paper/paperThunks';
 import type { SignaturesByRole } from '../sealCertificate';
+import { discardSignatureDraft } from './signatureDraft';
 
 interface Submission extends Pick<AsyncAction, 'isPending' | 'errorMessage'> {
   fraction: number;
@@ -43,7 +44,9 @@ export function useSubmission(
       const monitor = createMonitor();
       const nextUrl = await save(monitor);
       // A draft that stays behind holds the signed choices, which the builder starts from anyway.
-      autosave.deleteDraft().catch(createCleanupErrorHandler(services));
+      Promise.all([autosave.deleteDraft(), dispatch(discardSignatureDraft(jobId))]).catch(
+        createCleanupErrorHandler(services),
+      );
       if (monitor.signal.aborted) return;
       allowLeaving();
       router.replace(nextUrl);
