@@ -14,7 +14,7 @@ import { useDocumentSending } from './useDocumentSending';
 export function SendControls({ outgoing }: { outgoing: OutgoingDocument }): ReactNode {
   const t = useTranslator();
   const { job } = useJobRecord();
-  const { sending, recording, lastAttempt } = useDocumentSending(outgoing);
+  const { sending, recording, lastAttempt, deliveryIds } = useDocumentSending(outgoing);
   const { pdfs } = outgoing;
   const canText = isWithinLimit(pdfs.text.byteCount, 'text');
   const isTextPrimary = canText && job.clientPhone !== '';
@@ -24,7 +24,7 @@ export function SendControls({ outgoing }: { outgoing: OutgoingDocument }): Reac
     <>
       <ErrorNotice message={sending.errorMessage} />
       {recording.errorMessage === null ? (
-        lastAttempt && !isBusy && <SendResultNotice {...lastAttempt} />
+        lastAttempt && !isBusy && <SendResultNotice {...lastAttempt} deliveryIds={deliveryIds} />
       ) : (
         <Notice
           tone="danger"

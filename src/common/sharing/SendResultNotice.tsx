@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
+import type { DeliveryRoute } from '../../domain/approval/delivery';
+import { filterByIds } from '../../domain/changeOrder/changeOrder';
 import type { Channel } from '../../domain/pdf/pdfBudget';
 import { defineMessage, type Message } from '../../domain/text/translation';
 
 import { useTranslator } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useJobRecord } from '../job/JobRecordContext';
+import { NotSentButton } from './NotSentButton';
 import type { SendResult } from './sendDocument';
 
 const MESSAGES: Record<Channel, Record<SendResult, Message>> = {
@@ -23,13 +27,29 @@ const MESSAGES: Record<Channel, Record<SendResult, Message>> = {
 };
 
 export interface SendAttempt {
-  channel: Channel;
+  route: DeliveryRoute;
   result: SendResult;
 }
 
-export function SendResultNotice({ channel, result }: SendAttempt): ReactNode {
+interface SendResultNoticeProps extends SendAttempt {
+  /** The deliveries that the attempt recorded. */
+  deliveryIds: readonly string[];
+}
+
+export function SendResultNotice({ route, result, deliveryIds }: SendResultNoticeProps): ReactNode {
   const t = useTranslator();
-  const message = t(MESSAGES[channel][result]);
+  const { deliveries } = useJobRecord();
+  const message =
+    route === 'shareSheet'
+      ? t('Check the other app to see if it went out.')
+      : t(MESSAGES[route][result]);
   useAnnouncement(message);
-  return <Notice tone={result === 'sent' ? 'success' : 'neutral'} message={message} />;
+
+  const isRemoved = filterByIds(deliveries, deliveryIds).length < deliveryIds.length;
+  if (isRemoved) return null;
+  return (
+    <Notice tone={result === 'sent' ? 'success' : 'neutral'} message={message}>
+      {result !== 'sent' && <NotSentButton deliveryIds={deliveryIds} />}
+    </Notice>
+  );
 }

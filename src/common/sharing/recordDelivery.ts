@@ -1,18 +1,24 @@
 import { hashPayload } from '../../crypto/hash';
-import { addDelivery, type Delivery, type DeliverySubject } from '../../domain/approval/delivery';
+import {
+  addDelivery,
+  type Delivery,
+  type DeliverySubject,
+  removeDeliveries,
+} from '../../domain/approval/delivery';
+import type { JobRecord } from '../../domain/job/jobRecord';
 import type { AppThunk } from '../../store/createAppStore';
 import { updateJobRecord } from '../../store/jobRecordThunks';
 
 export type DeliveryOutcome = Pick<Delivery, 'route' | 'isConfirmed'>;
 
-/** Records that `subjects` have just been sent in one document. */
+/** Records that `subjects` have just been sent in one document, and resolves the deliveries' ids. */
 export function recordDelivery(
   jobId: string,
   subjects: readonly DeliverySubject[],
   outcome: DeliveryOutcome,
-): AppThunk {
+): AppThunk<Promise<string[]>> {
   return async (dispatch, _getState, { services }) => {
-    if (subjects.length === 0) return;
+    if (subjects.length === 0) return [];
     const { timeUtc: sentAtUtc, utcOffsetMinutes } = services.clock.getCurrentTime();
     const additions = await Promise.all(
       subjects.map(async (subject) => {
@@ -43,5 +49,13 @@ export function recordDelivery(
         ),
       ),
     );
+    return additions.map(({ delivery }) => delivery.id);
   };
+}
+
+export function deleteDeliveries(
+  jobId: string,
+  deliveryIds: readonly string[],
+): AppThunk<Promise<JobRecord>> {
+  return updateJobRecord(jobId, (record) => removeDeliveries(record, deliveryIds));
 }

@@ -16,6 +16,8 @@ interface DocumentSending {
   /** Runs after each send. Run it again after a failure. */
   recording: AsyncAction;
   lastAttempt: SendAttempt | null;
+  /** The deliveries that the last attempt recorded. */
+  deliveryIds: string[];
 }
 
 /** Sends `outgoing` to the job's client, and records each send that was not cancelled. */
@@ -26,27 +28,30 @@ export function useDocumentSending(outgoing: OutgoingDocument): DocumentSending 
   const { job } = useJobRecord();
   const [lastAttempt, setLastAttempt] = useState<SendAttempt | null>(null);
   const [lastOutcome, setLastOutcome] = useState<DeliveryOutcome | null>(null);
+  const [deliveryIds, setDeliveryIds] = useState<string[]>([]);
 
-  const recording = useAsyncAction((outcome: DeliveryOutcome) => {
+  const recording = useAsyncAction(async (outcome: DeliveryOutcome) => {
     setLastOutcome(outcome);
-    return dispatch(recordDelivery(job.id, outgoing.subjects ?? [], outcome));
+    setDeliveryIds(await dispatch(recordDelivery(job.id, outgoing.subjects ?? [], outcome)));
   });
 
   /** Resolves null when the user cancelled. */
   async function openRoute(route: DeliveryRoute): Promise<DeliveryOutcome | null> {
     if (route === 'shareSheet') {
       await dispatch(shareDocument(outgoing));
+      setLastAttempt({ route, result: 'unknown' });
       return { route, isConfirmed: false };
     }
     const recipient = route === 'text' ? job.clientPhone : job.clientEmail;
     const result = await dispatch(sendDocument(outgoing, route, recipient));
-    setLastAttempt({ channel: route, result });
+    setLastAttempt({ route, result });
     if (result === 'cancelled') return null;
     return { route: result === 'shareSheet' ? result : route, isConfirmed: result === 'sent' };
   }
 
   const sending = useAsyncAction(async (route: DeliveryRoute) => {
     setLastAttempt(null);
+    setDeliveryIds([]);
     const recordOnce = once(recording.runAction);
     // Android can end this process while the other app is in front, so the record cannot wait.
     const unsubscribe = system.watchForeground((isForeground) => {
@@ -60,5 +65,10 @@ export function useDocumentSending(outgoing: OutgoingDocument): DocumentSending 
     if (lastOutcome) recording.runAction(lastOutcome);
   }
 
-  return { sending, recording: { ...recording, runAction: retryRecording }, lastAttempt };
+  return {
+    sending,
+    recording: { ...recording, runAction: retryRecording },
+    lastAttempt,
+    deliveryIds,
+  };
 }

@@ -7,7 +7,7 @@ export const DELIVERY_PURPOSES = ['approval', 'copy'] as const;
 
 export type DeliveryRoute = (typeof DELIVERY_ROUTES)[number];
 
-/** One send of a document to the client. It never changes. */
+/** One send of a document to the client. It never changes, but an unconfirmed one can be removed. */
 export interface Delivery {
   id: string;
   /** "approval" asks for a signature, and "copy" sends what is already signed. */
@@ -43,6 +43,11 @@ export function addDelivery(
     deliveries: [...record.deliveries, delivery],
     signedContents: { ...sentContents, ...record.signedContents },
   };
+}
+
+/** Removes sends that the user abandoned in the other app. */
+export function removeDeliveries(record: JobRecord, deliveryIds: readonly string[]): JobRecord {
+  return { ...record, deliveries: record.deliveries.filter(({ id }) => !deliveryIds.includes(id)) };
 }
 
 export function getSentDate({ sentAtUtc, utcOffsetMinutes }: Delivery): IsoDate {

@@ -1,3 +1,4 @@
+import { union } from 'es-toolkit';
 import type { JobRecord } from '../job/jobRecord';
 import type { Signature } from '../signature/signature';
 import type { CertificateContent } from './certificate';
@@ -24,6 +25,17 @@ export function addSigningCopy(
   };
 }
 
+/** Stops waiting for the page of a copy. Its sealed signature and its deliveries stay on record. */
+export function markSigningCopyCancelled(
+  record: JobRecord,
+  { contractorSignature }: SigningCopy,
+): JobRecord {
+  return {
+    ...record,
+    cancelledSignatureIds: union(record.cancelledSignatureIds, [contractorSignature.id]).sort(),
+  };
+}
+
 /**
  * Lists the copies that can still become the job's next version, oldest first. The client may
  * return any of them, so a corrected copy does not hide an earlier one.
@@ -39,5 +51,7 @@ export function listSigningCopies(record: JobRecord): SigningCopy[] {
       copiesByHash.set(contentHash, { contentHash, content, contractorSignature });
     }
   }
-  return [...copiesByHash.values()];
+  return [...copiesByHash.values()].filter(
+    ({ contractorSignature }) => !record.cancelledSignatureIds.includes(contractorSignature.id),
+  );
 }

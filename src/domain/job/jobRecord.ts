@@ -28,6 +28,8 @@ export interface JobRecord {
   attachments: SealedAttachment[];
   deliveries: Delivery[];
   payments: Payment[];
+  /** The contractor's signatures, sorted, of copies that no longer wait for a paper signature. */
+  cancelledSignatureIds: string[];
   /** Tombstones: the sorted ids of deleted entries, so that a merge does not bring them back. */
   deletedIds: string[];
   /** When each entry was added and each field last edited. Only `recordEdits` writes it. */
@@ -46,6 +48,7 @@ export function createJobRecord(job: Job): JobRecord {
     attachments: [],
     deliveries: [],
     payments: [],
+    cancelledSignatureIds: [],
     deletedIds: [],
     editClocks: {},
   };
@@ -64,22 +67,20 @@ export function listFilePaths(record: JobRecord): string[] {
   ];
 }
 
-/** Returns the item whose `id` matches, and throws when there is none. */
-export function getById<Item extends { id: string }>(
-  changeOrders: readonly Item[],
+/** Returns the entry whose `id` matches, and throws when there is none. */
+export function getById<Entry extends { id: string }>(
+  entries: readonly Entry[],
   id: string,
-): Item {
-  const match = changeOrders.find((changeOrder) => changeOrder.id === id);
-  if (!match) throw new RangeError(`No item has id ${id}`);
+): Entry {
+  const match = entries.find((entry) => entry.id === id);
+  if (!match) throw new RangeError(`No entry has id ${id}`);
   return match;
 }
 
-/** Returns a copy of `items` in which `replacement` takes the index of the item with its id. */
-export function replaceById<Item extends { id: string }>(
-  changeOrders: readonly Item[],
-  replacement: Item,
-): Item[] {
-  return changeOrders.map((changeOrder) =>
-    changeOrder.id === replacement.id ? replacement : changeOrder,
-  );
+/** Returns a copy of `entries` in which `replacement` takes the index of the entry with its id. */
+export function replaceById<Entry extends { id: string }>(
+  entries: readonly Entry[],
+  replacement: Entry,
+): Entry[] {
+  return entries.map((entry) => (entry.id === replacement.id ? replacement : entry));
 }

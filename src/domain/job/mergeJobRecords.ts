@@ -58,7 +58,13 @@ function removeDeletedEntries(record: JobRecord): JobRecord {
     ...changeOrder,
     photoIds: changeOrder.photoIds.filter((photoId) => photosById.has(photoId)),
   }));
-  return { ...record, photos, changeOrders, payments: record.payments.filter(isRetained) };
+  return {
+    ...record,
+    photos,
+    changeOrders,
+    deliveries: record.deliveries.filter(isRetained),
+    payments: record.payments.filter(isRetained),
+  };
 }
 
 /** Sets the fields of the job that follow from the merged content. */
@@ -113,6 +119,7 @@ export function mergeJobRecords(left: JobRecord, right: JobRecord): JobRecord {
     attachments: mergeList(left, right, 'attachments'),
     deliveries: mergeList(left, right, 'deliveries'),
     payments: mergeList(left, right, 'payments'),
+    cancelledSignatureIds: union(left.cancelledSignatureIds, right.cancelledSignatureIds).sort(),
     deletedIds: union(left.deletedIds, right.deletedIds).sort(),
     editClocks: {},
   });

@@ -70,6 +70,7 @@ export function migrateJobRecord(record: StoredJobRecord): JobRecord {
     attachments: [],
     deliveries: [],
     payments: [],
+    cancelledSignatureIds: [],
     deletedIds: [],
     editClocks: {},
   });

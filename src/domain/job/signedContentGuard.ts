@@ -59,6 +59,8 @@ export function assertSignedContentUnchanged(previousRecord: JobRecord, record: 
   for (const listName of IMMUTABLE_LIST_NAMES) {
     const entriesById = indexById<RecordEntry>(record[listName]);
     for (const entry of previousRecord[listName]) {
+      const isRemovable = 'isConfirmed' in entry && !entry.isConfirmed;
+      if (isRemovable && !entriesById.has(entry.id)) continue;
       assertUnchanged(`${listName}[${entry.id}]`, entry, entriesById.get(entry.id));
     }
   }

@@ -7,11 +7,12 @@ import type { PaperSignatureValues } from '../../../common/attachment/sealAttach
 import { hasChangedSinceIssue } from '../../../domain/certificate/certificateChanges';
 import { calculateFinalPriceMinor } from '../../../domain/certificate/certificateTotals';
 import { listSigningCopies } from '../../../domain/certificate/signingCopies';
+import { mergeJobRecords } from '../../../domain/job/mergeJobRecords';
 import { jobRecordSchema } from '../../../storage/backup/schemas/jobRecordSchema';
 import { updateJob } from '../../../store/jobThunks';
 import { deletePhotos } from '../../../store/photoThunks';
 import { verifyQrText } from '../../verify/verifyQrText';
-import { issueSignedCopy } from './paperThunks';
+import { cancelSigningCopy, issueSignedCopy } from './paperThunks';
 
 function buildPaperValues(): PaperSignatureValues {
   const page = { id: 'page', mimeType: 'image/jpeg', bytes: createFakeJpeg() } as const;
@@ -104,4 +105,32 @@ it('refuses to delete a photo of a waiting copy', async () => {
   await expect(job.store.dispatch(deletePhotos(job.id, [pair.after.id]))).rejects.toThrow(
     'referenced',
   );
+});
+
+describe('a cancelled copy', () => {
+  it('is no longer listed', async () => {
+    const { job, signingCopy } = await saveJobWithSigningCopy();
+
+    const record = await job.store.dispatch(cancelSigningCopy(signingCopy));
+
+    expect(listSigningCopies(record)).toEqual([]);
+  });
+
+  it('stays cancelled after a merge with an earlier record', async () => {
+    const { job, signingCopy } = await saveJobWithSigningCopy();
+    const earlierRecord = await job.loadRecord();
+
+    const record = await job.store.dispatch(cancelSigningCopy(signingCopy));
+
+    expect(listSigningCopies(mergeJobRecords(earlierRecord, record))).toEqual([]);
+  });
+
+  it('is listed again when the contractor signs the same content', async () => {
+    const { job, signingCopy } = await saveJobWithSigningCopy();
+    await job.store.dispatch(cancelSigningCopy(signingCopy));
+
+    const newCopy = await signCopyOf(job);
+
+    expect(listSigningCopies(await job.loadRecord())).toEqual([newCopy]);
+  });
 });

@@ -5,7 +5,12 @@ import {
 import { hashPayload } from '../../../crypto/hash';
 import { sealSignature } from '../../../crypto/signatureSeal';
 import type { Certificate, CertificateContent } from '../../../domain/certificate/certificate';
-import { addSigningCopy, type SigningCopy } from '../../../domain/certificate/signingCopies';
+import {
+  addSigningCopy,
+  markSigningCopyCancelled,
+  type SigningCopy,
+} from '../../../domain/certificate/signingCopies';
+import type { JobRecord } from '../../../domain/job/jobRecord';
 import { assertSignerRole, type SignatureInput } from '../../../domain/signature/signature';
 import type { AppThunk } from '../../../store/createAppStore';
 import { loadJobRecord, updateJobRecord } from '../../../store/jobRecordThunks';
@@ -34,6 +39,12 @@ export function saveSigningCopy(
     await dispatch(updateJobRecord(jobId, (record) => addSigningCopy(record, signingCopy)));
     return signingCopy;
   };
+}
+
+export function cancelSigningCopy(signingCopy: SigningCopy): AppThunk<Promise<JobRecord>> {
+  return updateJobRecord(signingCopy.content.job.id, (record) =>
+    markSigningCopyCancelled(record, signingCopy),
+  );
 }
 
 /** Seals the returned pages as the client's signature, and issues exactly what was sent. */

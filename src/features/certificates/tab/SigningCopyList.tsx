@@ -2,13 +2,16 @@ import { router } from 'expo-router';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
+import { ConfirmActionButton } from '../../../common/async/ConfirmActionButton';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { getSigningCopyUrl } from '../../../common/navigation/certificateUrls';
 import type { SigningCopy } from '../../../domain/certificate/signingCopies';
+import { useAppDispatch } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { useTranslator } from '../../../ui/LocaleContext';
 import { Text } from '../../../ui/Text';
+import { cancelSigningCopy } from '../paper/paperThunks';
 import { SigningCopySummary } from '../paper/SigningCopySummary';
 
 interface SigningCopyListProps {
@@ -19,6 +22,7 @@ interface SigningCopyListProps {
 
 /** Newest first. */
 export function SigningCopyList({ signingCopies, mainCopy }: SigningCopyListProps): ReactNode {
+  const dispatch = useAppDispatch();
   const t = useTranslator();
   const { job } = useJobRecord();
 
@@ -39,6 +43,16 @@ export function SigningCopyList({ signingCopies, mainCopy }: SigningCopyListProp
             onPress={() => openRoute('attach')}
           />
         )}
+        <ConfirmActionButton
+          label={t('Cancel this copy')}
+          title={t('Stop waiting for this copy?')}
+          message={t(
+            'You will not be able to attach its signed page. If the client has it, tell them not to sign it.',
+          )}
+          confirmLabel={t('Stop waiting')}
+          cancelLabel={t('Keep waiting')}
+          onConfirm={() => dispatch(cancelSigningCopy(signingCopy))}
+        />
       </Card>
     );
   });

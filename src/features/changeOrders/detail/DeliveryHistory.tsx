@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { NotSentButton } from '../../../common/sharing/NotSentButton';
 import { formatDelivery } from '../../../domain/approval/deliveryText';
 import { groupSentVersions, type SentVersion } from '../../../domain/changeOrder/sentContent';
 import { formatMoney } from '../../../domain/money/money';
@@ -13,7 +14,9 @@ export function DeliveryHistory({ changeOrder }: ChangeOrderProps): ReactNode {
   const t = useTranslator();
   const locale = useLocale();
   const versions = groupSentVersions(useJobRecord())[changeOrder.id];
-  if (!versions) return null;
+  const lastDelivery = versions?.at(-1)?.delivery;
+  if (!versions || !lastDelivery) return null;
+  const isAnswered = lastDelivery.purpose === 'approval' && changeOrder.status !== 'pending';
 
   function formatPurpose({ delivery, content }: SentVersion): string {
     const amount = formatMoney(content.costs.totalMinor, content.currency, locale);
@@ -28,15 +31,20 @@ export function DeliveryHistory({ changeOrder }: ChangeOrderProps): ReactNode {
   return (
     <Section title={t('Sent to the client')} gap="sm">
       {versions.toReversed().map((version) => (
-        <Column key={version.delivery.id} accessible>
-          <Text variant="bodyStrong">{formatPurpose(version)}</Text>
-          <Text variant="caption" color="textSecondary">
-            {formatDelivery(version.delivery, locale)}
-          </Text>
-          {!version.delivery.isConfirmed && (
+        <Column key={version.delivery.id} gap="xs">
+          <Column accessible>
+            <Text variant="bodyStrong">{formatPurpose(version)}</Text>
             <Text variant="caption" color="textSecondary">
-              {t('The phone did not report whether it went out.')}
+              {formatDelivery(version.delivery, locale)}
             </Text>
+            {!version.delivery.isConfirmed && (
+              <Text variant="caption" color="textSecondary">
+                {t('The phone did not report whether it went out.')}
+              </Text>
+            )}
+          </Column>
+          {version.delivery === lastDelivery && !isAnswered && (
+            <NotSentButton deliveryIds={[lastDelivery.id]} />
           )}
         </Column>
       ))}

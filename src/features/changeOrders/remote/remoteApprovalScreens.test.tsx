@@ -61,6 +61,16 @@ it('records no send when the composer is cancelled', async () => {
   expect((await readRecord()).deliveries).toEqual([]);
 });
 
+it.each(['Text', 'Share'])('removes a send by %s that the user abandoned', async (buttonName) => {
+  const { readRecord } = await openSendScreen();
+  await pressButton(buttonName);
+
+  await pressButton('I did not send it');
+  await pressButton('Remove');
+
+  await waitFor(async () => expect((await readRecord()).deliveries).toEqual([]));
+});
+
 it('records a send as soon as the composer puts the app in the background', async () => {
   const { services, readRecord } = await openSendScreen();
   const { composeMessage } = services.sharing.textComposer;

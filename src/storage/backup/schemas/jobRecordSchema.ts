@@ -64,6 +64,7 @@ export const jobRecordSchema: ObjectSchema<JobRecord> = object({
   attachments: createListSchema(attachmentSchema),
   deliveries: createListSchema(deliverySchema),
   payments: createListSchema(storedPaymentSchema),
+  cancelledSignatureIds: createListSchema(textSchema),
   deletedIds: createListSchema(textSchema),
   editClocks: editClocksSchema,
 }).defined();
