@@ -31,6 +31,8 @@ const config: ExpoConfig = {
   name: 'Before After',
   slug: 'contractor-before-after-photo',
   version,
+  // A phone whose clock is earlier than this is questioned before anyone signs.
+  extra: { builtAtMs: Date.now() },
   scheme: 'beforeafter',
   platforms: ['ios', 'android'],
   orientation: 'portrait',

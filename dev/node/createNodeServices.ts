@@ -98,6 +98,7 @@ export function createNodeServices(rootDirectory: string): Services {
     },
     system: {
       getLocaleInfo: () => ({ locale: 'en-US', regionCode: 'US', tempUnit: 'F' }),
+      getBuildTimeMs: () => 0,
       getVersionText: () => `(Node ${process.version})`,
       shareText: createUnsupported('system.shareText'),
       keepScreenAwake: () => noop,

@@ -38,6 +38,8 @@ export const system: System = {
     return `${Constants.expoConfig?.version ?? 'unknown'} (${osText})`;
   },
 
+  getBuildTimeMs: () => Number(Constants.expoConfig?.extra?.builtAtMs ?? 0),
+
   async shareText(text) {
     await Share.share({ message: text });
   },

@@ -26,6 +26,8 @@ export interface System {
   getLocaleInfo: () => LocaleInfo;
   /** The versions of the app and the OS, and on Android the phone's model. */
   getVersionText: () => string;
+  /** When this build of the app was made, in ms since the epoch. 0 when that is unknown. */
+  getBuildTimeMs: () => number;
   /** Opens the share sheet with plain text. It needs no file. */
   shareText: (text: string) => Promise<void>;
   /** Prevents the screen from locking, which would suspend the app. Returns the release function. */

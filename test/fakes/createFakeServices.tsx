@@ -101,6 +101,7 @@ export function createFakeServices() {
         regionCode: 'US',
         tempUnit: 'C',
       })),
+      getBuildTimeMs: () => Date.parse('2027-01-01T12:00:00.000Z'),
       getVersionText: () => '1.0.0 (Jest)',
       shareText: createMock<System['shareText']>(() => Promise.resolve()),
       keepScreenAwake: () => noop,

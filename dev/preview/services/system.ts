@@ -1,4 +1,5 @@
 import { noop } from 'es-toolkit';
+import Constants from 'expo-constants';
 
 import type { System } from '../../../src/services/system';
 import { getDeviceState, watchDeviceState } from '../deviceState';
@@ -9,6 +10,7 @@ export const system: System = {
     const regionCode = new Intl.Locale(locale).region ?? null;
     return { locale, regionCode, tempUnit: regionCode === 'US' ? 'F' : 'C' };
   },
+  getBuildTimeMs: () => Number(Constants.expoConfig?.extra?.builtAtMs ?? 0),
   getVersionText: () => '(browser preview)',
   shareText(text) {
     window.alert(text);

@@ -1,19 +1,24 @@
-import { isEqual } from 'es-toolkit';
+import { compact, differenceWith, isEqual } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
+import { checkClock } from '../../../common/clock/checkClock';
+import { ClockDialog } from '../../../common/clock/ClockDialog';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import type { CertificateContent } from '../../../domain/certificate/certificate';
 import { type DateConflict, findDateConflict } from '../../../domain/certificate/certificateDates';
+import type { ClockConflict } from '../../../domain/signature/clockConflict';
 import { defineMessage, type Message } from '../../../domain/text/translation';
-import { formatDate, formatLocalTime, type IsoDate } from '../../../domain/time';
+import { formatDate, type IsoDate } from '../../../domain/time';
 import { useServices } from '../../../services/ServicesContext';
+import { getToday } from '../../../services/systemClock';
+import { useAppDispatch } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
 import { useLocale, useTranslator } from '../../../ui/LocaleContext';
 import { Text } from '../../../ui/Text';
 
 const CONFLICT_MESSAGES: Record<DateConflict['cause'], Message> = {
-  clock: defineMessage(
-    "This phone says it is {now}, but the job has a later entry, dated {eventDate}. Signatures are sealed with the phone's time.",
+  today: defineMessage(
+    'The completion date is {completedOn}, but this phone says it is {eventDate}.',
   ),
   photo: defineMessage(
     'The completion date is {completedOn}, but a photo was taken on {eventDate}.',
@@ -23,24 +28,28 @@ const CONFLICT_MESSAGES: Record<DateConflict['cause'], Message> = {
   ),
 };
 
-interface DateQuestion extends DateConflict {
+interface CompletionQuestion extends DateConflict {
   completedOn: IsoDate;
 }
 
-interface DateDialogProps {
-  question: DateQuestion;
+type DateQuestion = ClockConflict | CompletionQuestion;
+
+interface CompletionDialogProps {
+  question: CompletionQuestion;
   onConfirm: () => void;
   onChangeDate: (completedOn: IsoDate) => void;
   onClose: () => void;
 }
 
-function DateDialog({ question, onConfirm, onChangeDate, onClose }: DateDialogProps): ReactNode {
+function CompletionDialog({
+  question,
+  onConfirm,
+  onChangeDate,
+  onClose,
+}: CompletionDialogProps): ReactNode {
   const t = useTranslator();
   const locale = useLocale();
-  const { timeUtc, utcOffsetMinutes } = useServices().clock.getCurrentTime();
-  const isClockBehind = question.cause === 'clock';
   const values = {
-    now: formatLocalTime(timeUtc, utcOffsetMinutes, locale),
     completedOn: formatDate(question.completedOn, locale),
     eventDate: formatDate(question.eventDate, locale),
   };
@@ -51,18 +60,10 @@ function DateDialog({ question, onConfirm, onChangeDate, onClose }: DateDialogPr
   }
 
   return (
-    <Dialog
-      title={isClockBehind ? t("Is this phone's clock right?") : t('Is the completion date right?')}
-      onClose={onClose}
-    >
+    <Dialog title={t('Is the completion date right?')} onClose={onClose}>
       <Text>{t(CONFLICT_MESSAGES[question.cause], values)}</Text>
-      {!isClockBehind && (
-        <Button variant="primary" label={t('Change to {eventDate}', values)} onPress={changeDate} />
-      )}
-      <Button
-        label={isClockBehind ? t('The clock is right') : t('Keep {completedOn}', values)}
-        onPress={onConfirm}
-      />
+      <Button variant="primary" label={t('Change to {eventDate}', values)} onPress={changeDate} />
+      <Button label={t('Keep {completedOn}', values)} onPress={onConfirm} />
       <Button variant="tertiary" label={t('Cancel')} onPress={onClose} />
     </Dialog>
   );
@@ -74,36 +75,49 @@ interface DateCheck {
   dateDialog: ReactNode;
 }
 
-/** Asks about each date conflict of `content` once. */
+/** Asks once about a clock that is behind, and once about each implausible completion date. */
 export function useDateCheck(
   content: CertificateContent,
   onChangeDate: (completedOn: IsoDate) => void,
 ): DateCheck {
+  const dispatch = useAppDispatch();
   const record = useJobRecord();
   const { clock } = useServices();
-  const [confirmedQuestion, setConfirmedQuestion] = useState<DateQuestion | null>(null);
-  const [prompt, setPrompt] = useState<Pick<DateDialogProps, 'question' | 'onConfirm'> | null>(
+  const [confirmedQuestions, setConfirmedQuestions] = useState<DateQuestion[]>([]);
+  const [prompt, setPrompt] = useState<{ question: DateQuestion; onConfirm: () => void } | null>(
     null,
   );
 
-  function checkDates(proceed: () => void): void {
-    const conflict = findDateConflict(record, content, clock.getCurrentTime());
-    const question = conflict && { ...conflict, completedOn: content.completedOn };
-    if (!question || isEqual(question, confirmedQuestion)) {
-      proceed();
-      return;
-    }
-
-    function confirmQuestion(): void {
-      setConfirmedQuestion(question);
+  function askNextQuestion(proceed: () => void, answeredQuestions: DateQuestion[]): void {
+    const dateConflict = findDateConflict(record, content, getToday(clock));
+    const questions = compact([
+      dispatch(checkClock(record)),
+      dateConflict && { ...dateConflict, completedOn: content.completedOn },
+    ]);
+    const [question] = differenceWith(questions, answeredQuestions, isEqual);
+    setConfirmedQuestions(answeredQuestions);
+    if (question) {
+      setPrompt({
+        question,
+        onConfirm: () => askNextQuestion(proceed, [...answeredQuestions, question]),
+      });
+    } else {
       setPrompt(null);
       proceed();
     }
-    setPrompt({ question, onConfirm: confirmQuestion });
   }
 
-  const dateDialog = prompt && (
-    <DateDialog {...prompt} onChangeDate={onChangeDate} onClose={() => setPrompt(null)} />
-  );
-  return { checkDates, dateDialog };
+  function renderDialog(question: DateQuestion, onConfirm: () => void): ReactNode {
+    const handlers = { onConfirm, onClose: () => setPrompt(null) };
+    return 'completedOn' in question ? (
+      <CompletionDialog question={question} onChangeDate={onChangeDate} {...handlers} />
+    ) : (
+      <ClockDialog conflict={question} {...handlers} />
+    );
+  }
+
+  return {
+    checkDates: (proceed) => askNextQuestion(proceed, confirmedQuestions),
+    dateDialog: prompt && renderDialog(prompt.question, prompt.onConfirm),
+  };
 }

@@ -9,6 +9,7 @@ import { readStoredRecord } from '../../../../test/scenarios/readStoredRecord';
 import { pressButton } from '../../../../test/userActions';
 import { getSignUrl } from '../../../common/navigation/changeOrderUrls';
 import { getJobUrl } from '../../../common/navigation/routes';
+import { MS_PER_DAY } from '../../../domain/time';
 
 async function openReview(job: JobScenario, ids: string[]) {
   await renderApp({ services: job.services, url: getJobUrl(job.id) });
@@ -29,7 +30,7 @@ async function signAsClient() {
   await screen.findByText('Please return the phone to Ridgeline Roofing');
 }
 
-it("shows an item's scope, prices and effects", async () => {
+it("shows a change order's scope, prices and effects", async () => {
   const job = await saveFirstJob(createFakeServices());
   const changeOrder = await job.addChangeOrder({ scheduleChangeDays: 2 });
 
@@ -143,7 +144,7 @@ it('saves the signature on a retry after the storage was full', async () => {
   expect((await readRecord()).signatures).toHaveLength(1);
 });
 
-it('lets the contractor countersign at once', async () => {
+it('takes a countersignature directly after the client signs', async () => {
   await openReviewOfTwoChangeOrders();
   await signAsClient();
 
@@ -191,4 +192,16 @@ it('offers nothing to sign when the change order is already signed', async () =>
   await openReview(job, [changeOrder.id]);
 
   expect(await screen.findByText('Nothing to sign here')).toBeOnTheScreen();
+});
+
+it('questions a clock that was a year back for the whole job before the review', async () => {
+  const services = createFakeServices();
+  services.clock.advanceTime(-365 * MS_PER_DAY);
+  const job = await saveFirstJob(services);
+
+  await openReview(job, [(await job.addChangeOrder()).id]);
+
+  expect(
+    await screen.findByText(/this version of the app was made on Jan 1, 2027/),
+  ).toBeOnTheScreen();
 });

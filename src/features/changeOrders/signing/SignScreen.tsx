@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { ClientSession } from '../../../common/clientScreen/ClientSession';
+import { ClockGate } from '../../../common/clock/ClockGate';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { useClientLocale } from '../../../common/locale/localeHooks';
 import { navigateBack } from '../../../common/navigation/routes';
@@ -52,7 +53,9 @@ export function SignScreen(): ReactNode {
   if (review.changeOrderContents.length < changeOrderIds.length) return <NothingToSignScreen />;
   return (
     <UnsavedEditGate changeOrderIds={changeOrderIds}>
-      <ClientSigning review={review} />
+      <ClockGate>
+        <ClientSigning review={review} />
+      </ClockGate>
     </UnsavedEditGate>
   );
 }
