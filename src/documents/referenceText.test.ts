@@ -1,4 +1,4 @@
-import { formatChangeOrderNumbers } from './referenceText';
+import { formatChangeOrderNumbers, formatNumberRanges } from './referenceText';
 
 describe('formatChangeOrderNumbers', () => {
   it.each([
@@ -9,4 +9,8 @@ describe('formatChangeOrderNumbers', () => {
   ])('formats %j as "%s"', (numbers, expectedText) => {
     expect(formatChangeOrderNumbers(numbers)).toBe(expectedText);
   });
+});
+
+it('keeps a repeated number out of a range', () => {
+  expect(formatNumberRanges([1, 2, 2, 3, 4])).toBe('1, 2 (×2), 3–4');
 });

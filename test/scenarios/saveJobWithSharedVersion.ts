@@ -1,18 +1,7 @@
-import type { JobRecord } from '../../src/domain/job/jobRecord';
 import { mergeJobRecords } from '../../src/domain/job/mergeJobRecords';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { JobScenario, saveFirstJob } from './JobScenario';
-import { getUnlockedStorage, launchStore } from './launchStore';
-
-/** Stores `record` without the checks of `updateJobRecord`, and relaunches. */
-async function replaceRecord(
-  { services, store, id }: JobScenario,
-  record: JobRecord,
-): Promise<JobScenario> {
-  const { jobs } = getUnlockedStorage(store);
-  await jobs.saveJob({ record }, await jobs.readJob(id));
-  return new JobScenario(services, await launchStore(services), id);
-}
+import { saveFirstJob } from './JobScenario';
+import { replaceRecord } from './replaceRecord';
 
 /** The merge of two copies of one job, each of which issued its own version 1. */
 export async function saveJobWithSharedVersion() {
