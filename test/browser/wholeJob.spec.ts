@@ -6,6 +6,9 @@ import { readPdfPages } from '../documents/support/readPdfPages';
 import { renderPdfPageAsPng } from '../documents/support/renderPdfPage';
 import { test } from './support/fixtures';
 
+/** The taps that these steps took in version 1. A new feature must not add to them. */
+const MAX_FIRST_JOB_TAP_COUNT = 48;
+
 test('a job goes from Setup to a two-page certificate that verifies', async ({
   page,
   phone,
@@ -17,9 +20,9 @@ test('a job goes from Setup to a two-page certificate that verifies', async ({
     await job.createJob();
     await job.logReading();
   });
-  await test.step('photograph the work, with one signed unexpected item', async () => {
+  await test.step('photograph the work, with one signed change order', async () => {
     await job.takeBeforePhoto();
-    await job.enterUnexpectedItem();
+    await job.enterChangeOrder();
     await job.signChangeOrder();
     await job.openAfterCamera();
     await job.keepPhoto();
@@ -28,6 +31,7 @@ test('a job goes from Setup to a two-page certificate that verifies', async ({
 
   const download = page.waitForEvent('download');
   await job.pressButton('E-mail');
+  expect(job.tapCount).toBeLessThanOrEqual(MAX_FIRST_JOB_TAP_COUNT);
   const pdfBytes = await readFile(await (await download).path());
 
   const pages = await readPdfPages(pdfBytes);

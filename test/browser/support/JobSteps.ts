@@ -3,25 +3,42 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { drawSignature } from './drawSignature';
 import type { PreviewControls } from './PreviewControls';
 
+const HOLD_DURATION_MS = 900;
+
 /** The steps of one bathroom job, in order. Each starts on the screen where the previous one ends. */
 export class JobSteps {
+  /** Counts each press or hold of a control, and each tap that focuses a field. */
+  tapCount = 0;
+
   constructor(
     private readonly page: Page,
     private readonly phone: Locator,
     private readonly controls: PreviewControls,
   ) {}
 
+  private async tapControl(control: Locator, delay = 0) {
+    this.tapCount += 1;
+    await control.click({ delay });
+  }
+
   async pressButton(name: string) {
-    await this.phone.getByRole('button', { name, exact: true }).click();
+    await this.tapControl(this.phone.getByRole('button', { name, exact: true }));
+  }
+
+  async holdButton(name: string) {
+    await this.tapControl(this.phone.getByRole('button', { name, exact: true }), HOLD_DURATION_MS);
   }
 
   async openTab(name: string) {
-    await this.phone.getByRole('tab', { name }).click();
+    await this.tapControl(this.phone.getByRole('tab', { name }));
   }
 
   async fillFields(textByLabel: Record<string, string>) {
     for (const [name, text] of Object.entries(textByLabel)) {
-      await this.phone.getByRole('textbox', { name, exact: true }).fill(text);
+      const field = this.phone.getByRole('textbox', { name, exact: true });
+      const isFocused = await field.evaluate((element) => element === document.activeElement);
+      if (!isFocused) await this.tapControl(field);
+      await field.fill(text);
     }
   }
 
@@ -67,7 +84,7 @@ export class JobSteps {
     await this.keepPhoto();
   }
 
-  async enterUnexpectedItem() {
+  async enterChangeOrder() {
     await this.openTab('Unexpected');
     await this.pressButton('+ UNEXPECTED');
     await this.controls.selectScene('damaged');
@@ -88,7 +105,7 @@ export class JobSteps {
     await this.pressButton('Sign');
     await drawSignature(this.page);
     await this.pressButton('Accept');
-    await this.phone.getByRole('button', { name: 'Done' }).click({ delay: 900 });
+    await this.holdButton('Done');
   }
 
   async openAfterCamera() {
@@ -110,6 +127,6 @@ export class JobSteps {
     await this.pressButton('Sign');
     await drawSignature(this.page);
     await this.pressButton('Accept');
-    await this.phone.getByRole('button', { name: 'Contractor: generate' }).click({ delay: 900 });
+    await this.holdButton('Contractor: generate');
   }
 }
