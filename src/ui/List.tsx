@@ -16,6 +16,7 @@ interface ListProps<Item> {
   /** Rows are recycled only among items of the same type. */
   getItemType?: (item: Item) => string;
   header?: ReactNode;
+  footer?: ReactNode;
   emptyState?: ReactElement;
   gap?: keyof typeof spacing;
 }
@@ -27,6 +28,7 @@ export function List<Item>({
   renderItem,
   getItemType,
   header,
+  footer,
   emptyState,
   gap = 'md',
 }: ListProps<Item>): ReactNode {
@@ -59,7 +61,8 @@ export function List<Item>({
       renderItem={({ item }) => (
         <View style={{ paddingBottom: spacing[gap] }}>{renderItem(item)}</View>
       )}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListHeaderComponent={header ? <View style={styles.headerOrFooter}>{header}</View> : null}
+      ListFooterComponent={footer ? <View style={styles.headerOrFooter}>{footer}</View> : null}
       ListEmptyComponent={emptyState}
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
@@ -71,5 +74,5 @@ export function List<Item>({
 
 const styles = StyleSheet.create({
   content: { padding: spacing.lg },
-  header: { gap: spacing.md, paddingBottom: spacing.lg },
+  headerOrFooter: { gap: spacing.md, paddingBottom: spacing.lg },
 });

@@ -1,24 +1,53 @@
 import { router } from 'expo-router';
 import FilePlus from 'lucide-react-native/icons/file-plus';
+import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 
+import { AmountTable } from '../../../common/job/AmountTable';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { getNewChangeOrderUrl } from '../../../common/navigation/changeOrderUrls';
+import { BalanceRow } from '../../../common/payment/BalanceRow';
+import { listJobTotalRows } from '../../../documents/parts/totals';
+import { filterByStatus } from '../../../domain/changeOrder/changeOrder';
+import { sumAuthorizedMinor } from '../../../domain/changeOrder/changeOrderCosts';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { List } from '../../../ui/List';
-import { useTranslator } from '../../../ui/LocaleContext';
+import { useLocale, useTranslator } from '../../../ui/LocaleContext';
+import { NavigationRow } from '../../../ui/NavigationRow';
 import { Screen } from '../../../ui/Screen';
 import { Section } from '../../../ui/Section';
+import { Column } from '../../../ui/Stacks';
+import { SEND_SIGNED_ACTION, startBatchAction } from './batchActions';
 import { ChangeOrderCard } from './ChangeOrderCard';
 import { listSectionRows } from './changeOrderRows';
-import { JobTotals } from './JobTotals';
+
 import { NewChangeOrderDraft } from './NewChangeOrderDraft';
 import { PendingChangeOrdersNotice } from './PendingChangeOrdersNotice';
 import { TwiceSignedNotice } from './TwiceSignedNotice';
 
+/** These follow the list, so that a small screen shows change orders without scrolling. */
+function FurtherActions(): ReactNode {
+  const t = useTranslator();
+  const record = useJobRecord();
+  return (
+    <Column>
+      {filterByStatus(record.changeOrders, 'authorized').length > 0 && (
+        <NavigationRow
+          icon={Send}
+          label={t('Send signed copy')}
+          detail={t('A PDF, by text or e-mail')}
+          onPress={() => startBatchAction(record, SEND_SIGNED_ACTION)}
+        />
+      )}
+      <BalanceRow />
+    </Column>
+  );
+}
+
 export function UnexpectedTab(): ReactNode {
   const t = useTranslator();
+  const locale = useLocale();
   const { job, changeOrders } = useJobRecord();
   return (
     <Screen
@@ -46,10 +75,13 @@ export function UnexpectedTab(): ReactNode {
           <>
             <NewChangeOrderDraft />
             <PendingChangeOrdersNotice />
-            {changeOrders.length > 0 && <JobTotals />}
+            {changeOrders.length > 0 && (
+              <AmountTable rows={listJobTotalRows(job, sumAuthorizedMinor(changeOrders), locale)} />
+            )}
             <TwiceSignedNotice />
           </>
         }
+        footer={changeOrders.length > 0 && <FurtherActions />}
         emptyState={
           <EmptyState
             icon={FilePlus}
