@@ -86,7 +86,7 @@ describe('a render error', () => {
     services.system.getLocaleInfo.mockImplementation(() => {
       throw new RangeError('No locale');
     });
-    await pressButton('Rate and units');
+    await pressButton('Rate, tax and units');
     services.system.getLocaleInfo.mockReturnValue(localeInfo);
   }
 

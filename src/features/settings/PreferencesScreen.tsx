@@ -66,7 +66,7 @@ export function PreferencesScreen(): ReactNode {
   }
 
   return (
-    <FormScreen title={t('Rate and units')} form={form} onSave={savePreferences}>
+    <FormScreen title={t('Rate, tax and units')} form={form} onSave={savePreferences}>
       <FormSelectField
         control={control}
         name="currency"

@@ -61,7 +61,7 @@ export function SettingsScreen(): ReactNode {
         />
         <NavigationRow
           icon={Ruler}
-          label={t('Rate and units')}
+          label={t('Rate, tax and units')}
           detail={describePreferences(profile, locale)}
           onPress={() => router.navigate('/settings/preferences')}
         />

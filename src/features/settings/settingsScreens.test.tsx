@@ -39,7 +39,7 @@ it('keeps the business details after a relaunch', async () => {
 it('clears the default rate when the currency changes', async () => {
   const services = createFakeServices();
   await setUpStore(services, { defaultRate: 8500 });
-  await openSetting(services, 'Rate and units');
+  await openSetting(services, 'Rate, tax and units');
 
   await chooseCurrency(/^EUR/);
 
@@ -49,7 +49,7 @@ it('clears the default rate when the currency changes', async () => {
 it('reads the default rate in the newly chosen currency', async () => {
   const services = createFakeServices();
   await setUpStore(services);
-  await openSetting(services, 'Rate and units');
+  await openSetting(services, 'Rate, tax and units');
 
   await chooseCurrency(/^JPY/);
   await enterText('Default hourly rate (JPY)', '6,000');
@@ -61,7 +61,7 @@ it('reads the default rate in the newly chosen currency', async () => {
 it('keeps the currency of an existing job', async () => {
   const services = createFakeServices();
   await saveFirstJob(services);
-  await openSetting(services, 'Rate and units');
+  await openSetting(services, 'Rate, tax and units');
 
   await chooseCurrency(/^EUR/);
   await saveSetting();
@@ -73,7 +73,7 @@ it('keeps the currency of an existing job', async () => {
 it('finds a currency by its name', async () => {
   const services = createFakeServices();
   await setUpStore(services);
-  await openSetting(services, 'Rate and units');
+  await openSetting(services, 'Rate, tax and units');
 
   await pressButton(/^Currency: /);
   await enterText('Search', 'swiss');
