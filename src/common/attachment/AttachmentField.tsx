@@ -8,6 +8,7 @@ import { Field, type FieldProps } from '../../ui/Field';
 import { IconButton } from '../../ui/IconButton';
 import { useTranslator } from '../../ui/LocaleContext';
 import { Column, Row } from '../../ui/Stacks';
+import { UndoNotice } from '../../ui/UndoNotice';
 import { useAsyncAction } from '../async/useAsyncAction';
 import { AttachmentRow } from './AttachmentRow';
 import { pickImages, pickPdf, type UnsealedFile } from './attachmentSources';
@@ -61,10 +62,21 @@ export function AttachmentField({
   const t = useTranslator();
   const services = useServices();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [removal, setRemoval] = useState<{ file: UnsealedFile; index: number } | null>(null);
   const remainingCount = MAX_FILE_COUNT - files.length;
   const picking = useAsyncAction(async (pickFiles: () => Promise<UnsealedFile[]>) => {
     onChange([...files, ...(await pickFiles())]);
   }, t('This file could not be read. Choose another one.'));
+
+  function removeFile(file: UnsealedFile, index: number): void {
+    onChange(without(files, file));
+    setRemoval({ file, index });
+  }
+
+  function restoreFile(file: UnsealedFile, index: number): void {
+    onChange(files.toSpliced(index, 0, file));
+    setRemoval(null);
+  }
 
   return (
     <Field {...fieldProps} errorMessage={picking.errorMessage ?? errorMessage}>
@@ -74,9 +86,16 @@ export function AttachmentField({
             key={file.id}
             file={file}
             number={index + 1}
-            onRemove={() => onChange(without(files, file))}
+            onRemove={() => removeFile(file, index)}
           />
         ))}
+        {removal && remainingCount > 0 && (
+          <UndoNotice
+            message={t('File removed')}
+            onUndo={() => restoreFile(removal.file, removal.index)}
+            onDismiss={() => setRemoval(null)}
+          />
+        )}
         {remainingCount > 0 && (
           <Row canWrap>
             <Button

@@ -1,3 +1,4 @@
+import { isSubset } from 'es-toolkit';
 import { addAttachments, type SealedAttachment } from '../approval/sealedAttachment';
 import type { JobRecord } from '../job/jobRecord';
 import { indexById } from '../job/recordEntries';
@@ -10,8 +11,8 @@ import type { ChangeOrderContent, ChangeOrderReview } from './changeOrderContent
 import { addChangeOrder, type ChangeOrderEdit } from './changeOrderTransitions';
 import { assertJobCurrency, isEditedSince } from './sentContent';
 
-/** A pending change order whose terms differ from those that were sent. */
-export interface LaterEdit {
+/** A pending change order, and the content with which it was sent. */
+export interface SentChangeOrder {
   changeOrder: ChangeOrder;
   sentContent: ChangeOrderContent;
 }
@@ -25,22 +26,38 @@ export interface PaperAuthorization {
   createRevisionIdentity: (() => Pick<ChangeOrder, 'id' | 'createdAt'>) | null;
 }
 
-export function listLaterEdits(
+function listSentChangeOrders(
   { changeOrders }: JobRecord,
   review: ChangeOrderReview,
-): LaterEdit[] {
+): SentChangeOrder[] {
   const pendingById = indexById(filterByStatus(changeOrders, 'pending'));
   return review.changeOrderContents.flatMap((sentContent) => {
     const changeOrder = pendingById.get(sentContent.changeOrderId);
-    return changeOrder && isEditedSince(changeOrder, sentContent)
-      ? { changeOrder, sentContent }
-      : [];
+    return changeOrder ? { changeOrder, sentContent } : [];
+  });
+}
+
+/** Lists the pending change orders whose terms differ from those in `review`. */
+export function listLaterEdits(record: JobRecord, review: ChangeOrderReview): SentChangeOrder[] {
+  return listSentChangeOrders(record, review).filter(({ changeOrder, sentContent }) =>
+    isEditedSince(changeOrder, sentContent),
+  );
+}
+
+/** Lists the pending change orders with a photo that `review` lacks. Authorizing detaches it. */
+export function listChangeOrdersWithLaterPhotos(
+  record: JobRecord,
+  review: ChangeOrderReview,
+): ChangeOrder[] {
+  return listSentChangeOrders(record, review).flatMap(({ changeOrder, sentContent }) => {
+    const sentPhotoIds = sentContent.photos.map(({ stamp }) => stamp.photoId);
+    return isSubset(sentPhotoIds, changeOrder.photoIds) ? [] : changeOrder;
   });
 }
 
 /** Prices only the difference, tax included, so that the signed part is never charged twice. */
 function buildRevision(
-  { changeOrder, sentContent }: LaterEdit,
+  { changeOrder, sentContent }: SentChangeOrder,
   language: Language,
 ): ChangeOrderEdit {
   const t = getTranslator(language);

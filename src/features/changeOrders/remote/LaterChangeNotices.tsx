@@ -4,7 +4,10 @@ import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
 import { getNumberValues } from '../../../documents/changeOrderWording';
 import { filterByIds } from '../../../domain/changeOrder/changeOrder';
 import type { ChangeOrderReview } from '../../../domain/changeOrder/changeOrderContent';
-import { listLaterEdits } from '../../../domain/changeOrder/paperAuthorization';
+import {
+  listChangeOrdersWithLaterPhotos,
+  listLaterEdits,
+} from '../../../domain/changeOrder/paperAuthorization';
 import { useTranslator } from '../../../ui/LocaleContext';
 import { Notice } from '../../../ui/Notice';
 import { SelectionRow } from '../../../ui/SelectionRow';
@@ -27,6 +30,9 @@ export function LaterChangeNotices({
   const closedNumbers = filterByIds(record.changeOrders, sentIds)
     .filter(({ status }) => status !== 'pending')
     .map(({ number }) => number);
+  const laterPhotoNumbers = listChangeOrdersWithLaterPhotos(record, review).map(
+    ({ number }) => number,
+  );
   const editTexts = listLaterEdits(record, review).map(({ changeOrder, sentContent }) =>
     t(
       'Change order {number} is authorized as it was sent, at {sentAmount}. That replaces your later version, at {amount}.',
@@ -49,6 +55,15 @@ export function LaterChangeNotices({
             onPress={() => onKeepEditsChange(!shouldKeepEdits)}
           />
         </Notice>
+      )}
+      {laterPhotoNumbers.length > 0 && (
+        <Notice
+          tone="neutral"
+          message={t(
+            'Photos added to {count, plural, one {change order} other {change orders}} {numbers} after sending are not part of what was signed. They stay on the Photos tab.',
+            getNumberValues(laterPhotoNumbers),
+          )}
+        />
       )}
       {closedNumbers.length > 0 && (
         <Notice

@@ -12,6 +12,7 @@ import {
 import { enterText, pressButton } from '../../../../test/userActions';
 import { loadDraft } from '../../../common/drafts/draftThunks';
 import { getEditDraftId } from '../changeOrderDrafts';
+import { editChangeOrder } from '../changeOrderThunks';
 
 async function saveJobWithThreePending() {
   const services = createFakeServices();
@@ -99,6 +100,33 @@ it('records a send on a retry after the storage was full', async () => {
   await screen.findByText('Text sent.');
 
   expect((await readRecord()).deliveries).toMatchObject([{ route: 'text', isConfirmed: true }]);
+});
+
+it('restores a removed page on Undo', async () => {
+  await openUnexpectedTab((await saveJobWithSentChangeOrder()).job);
+  await pressButton('Signed on paper');
+  await pressButton('Camera');
+  await pressButton('Take photo');
+  await pressButton('Remove: Image 1');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Image 1')).toBeOnTheScreen();
+});
+
+it('warns that a paper signature does not cover a photo added after sending', async () => {
+  const { job, changeOrder } = await saveJobWithSentChangeOrder();
+  const photo = await job.addPhoto({ kind: 'unexpected' });
+  await job.store.dispatch(
+    editChangeOrder(job.id, changeOrder.id, { ...changeOrder, photoIds: [photo.id] }),
+  );
+  await openUnexpectedTab(job);
+
+  await pressButton('Signed on paper');
+
+  expect(
+    await screen.findByText(/^Photos added to change order 1 after sending/),
+  ).toBeOnTheScreen();
 });
 
 it('asks for the page before authorizing', async () => {
