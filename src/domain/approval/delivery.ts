@@ -50,6 +50,13 @@ export function removeDeliveries(record: JobRecord, deliveryIds: readonly string
   return { ...record, deliveries: record.deliveries.filter(({ id }) => !deliveryIds.includes(id)) };
 }
 
+export function findLastDelivery(
+  { deliveries }: JobRecord,
+  contentHash: string,
+): Delivery | undefined {
+  return deliveries.findLast(({ contentHashes }) => contentHashes.includes(contentHash));
+}
+
 export function getSentDate({ sentAtUtc, utcOffsetMinutes }: Delivery): IsoDate {
   return getLocalDate(sentAtUtc, utcOffsetMinutes);
 }

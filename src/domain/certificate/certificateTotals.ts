@@ -9,6 +9,11 @@ export function calculateFinalPriceMinor({ job, totalMinor }: PricedJob): number
   return job.originalPriceMinor === null ? null : job.originalPriceMinor + totalMinor;
 }
 
+/** False for a job with neither a price nor an authorized change order. */
+export function hasAmounts({ job, items }: CertificateContent): boolean {
+  return job.originalPriceMinor !== null || items.length > 0;
+}
+
 /** Returns the amount that page 1 leads with and the QR states. */
 export function getHeadlineTotal(content: PricedJob): NamedTotal {
   const finalPriceMinor = calculateFinalPriceMinor(content);

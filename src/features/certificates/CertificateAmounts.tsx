@@ -22,12 +22,12 @@ function listChangeOrderRows({ items, job }: CertificateContent, locale: string)
     label: `${content.number}. ${truncate(content.terms.description, TRUNCATION_OPTIONS)}`,
     amount: formatMoney(content.costs.totalMinor, job.currency, locale),
   }));
-  const otherItems = items.slice(MAX_LISTED_CHANGE_ORDER_COUNT);
-  if (otherItems.length === 0) return rows;
+  const otherChangeOrders = items.slice(MAX_LISTED_CHANGE_ORDER_COUNT);
+  if (otherChangeOrders.length === 0) return rows;
 
-  const otherTotalMinor = sumBy(otherItems, ({ content }) => content.costs.totalMinor);
+  const otherTotalMinor = sumBy(otherChangeOrders, ({ content }) => content.costs.totalMinor);
   const label = t('{count, plural, one {# more change order} other {# more change orders}}', {
-    count: otherItems.length,
+    count: otherChangeOrders.length,
   });
   return [...rows, { label, amount: formatMoney(otherTotalMinor, job.currency, locale) }];
 }

@@ -1,14 +1,12 @@
-import Eye from 'lucide-react-native/icons/eye';
-import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
-import type { CertificateContent } from '../../../domain/certificate/certificate';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
+
 import type { Translator } from '../../../domain/text/translation';
 import { Button } from '../../../ui/Button';
 import { FieldError } from '../../../ui/Field';
 import { useTranslator } from '../../../ui/LocaleContext';
 import { Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
-import { PreviewModal } from '../PreviewModal';
 import type { SignaturesByRole } from '../sealCertificate';
 import { SIGNER_LABELS } from './signerLabels';
 import type { CertificateSigning } from './useCertificateSigning';
@@ -21,33 +19,36 @@ function formatMissingSignatures({ contractor, client }: SignaturesByRole, t: Tr
 }
 
 interface BuilderActionsProps {
-  content: CertificateContent;
   signing: CertificateSigning;
+  onSendCopy: () => void;
   onGenerate: () => void;
 }
 
-/** Preview, the next signature and Generate, with the reason why Generate is disabled. */
-export function BuilderActions({ content, signing, onGenerate }: BuilderActionsProps): ReactNode {
+/** The ways to get the next signature, and Generate with the reason why it is disabled. */
+export function BuilderActions({
+  signing,
+  onSendCopy,
+  onGenerate,
+}: BuilderActionsProps): ReactNode {
   const t = useTranslator();
-  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const { signatures, nextRole } = signing;
-
-  function openPreview(): void {
-    Keyboard.dismiss();
-    setIsPreviewOpen(true);
-  }
 
   return (
     <>
       {signing.wereCleared && (
         <FieldError message={t('The content changed, so its signatures were cleared.')} />
       )}
-      <Row isJustified>
-        <Text variant="caption" color="textSecondary">
-          {formatMissingSignatures(signatures, t)}
-        </Text>
-        <Button variant="tertiary" icon={Eye} label={t('Preview')} onPress={openPreview} />
-      </Row>
+      <Text variant="caption" color="textSecondary">
+        {formatMissingSignatures(signatures, t)}
+      </Text>
+      {nextRole === 'client' && (
+        <Button
+          variant="tertiary"
+          icon={Send}
+          label={t('Send to sign on paper')}
+          onPress={onSendCopy}
+        />
+      )}
       <Row canWrap>
         {nextRole && (
           <Button
@@ -65,13 +66,6 @@ export function BuilderActions({ content, signing, onGenerate }: BuilderActionsP
           onPress={onGenerate}
         />
       </Row>
-      {isPreviewOpen && (
-        <PreviewModal
-          content={content}
-          signatures={signatures}
-          onClose={() => setIsPreviewOpen(false)}
-        />
-      )}
     </>
   );
 }

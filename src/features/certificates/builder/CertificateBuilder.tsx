@@ -14,6 +14,7 @@ import { Column } from '../../../ui/Stacks';
 import { Handover } from '../handover/Handover';
 import { BuilderActions } from './BuilderActions';
 import { ContentFields } from './ContentFields';
+import { PreviewButton } from './PreviewButton';
 import { SignatureSection } from './SignatureSection';
 import { useCertificateForm } from './useCertificateForm';
 import { useCertificateSigning } from './useCertificateSigning';
@@ -68,8 +69,8 @@ export function CertificateBuilder({
     <>
       <ErrorNotice message={errorMessage ?? autosave.errorMessage ?? signing.errorMessage} />
       <BuilderActions
-        content={content}
         signing={signing}
+        onSendCopy={submission.sendSigningCopy}
         onGenerate={submission.generateCertificate}
       />
     </>
@@ -78,7 +79,16 @@ export function CertificateBuilder({
 
   return (
     <Screen
-      header={<Header title={title} subtitle={subtitle} onBack={navigateBack} />}
+      header={
+        <Header
+          title={title}
+          subtitle={subtitle}
+          onBack={navigateBack}
+          actions={
+            !isPending && <PreviewButton content={content} signatures={signing.signatures} />
+          }
+        />
+      }
       footer={footer}
     >
       <Column
@@ -87,11 +97,7 @@ export function CertificateBuilder({
         style={{ pointerEvents: isPending ? 'none' : 'auto' }}
       >
         <ContentFields {...certificateForm} />
-        <SignatureSection
-          content={content}
-          signing={signing}
-          onSendCopy={submission.sendSigningCopy}
-        />
+        <SignatureSection content={content} signing={signing} />
       </Column>
       {signing.dateDialog}
       {leaveDialog}

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { DateField } from '../../../common/forms/DateField';
+import { hasAmounts } from '../../../domain/certificate/certificateTotals';
 import { useTranslator } from '../../../ui/LocaleContext';
 import { Section } from '../../../ui/Section';
 import { CertificateAmounts } from '../CertificateAmounts';
 import { ExcludedChangeOrdersNotice } from '../ExcludedChangeOrdersNotice';
+import { BalanceFields } from './BalanceFields';
 import { CertificateTextField } from './CertificateTextField';
 import { FrontPagePhotoField } from './FrontPagePhotoField';
 import { MoreOptions } from './MoreOptions';
@@ -20,10 +22,13 @@ export function ContentFields(certificateForm: CertificateForm): ReactNode {
       <Section title={t('Photos on page 1')} gap="md">
         <FrontPagePhotoField {...certificateForm} />
       </Section>
-      <Section title={t('Price and change orders')} gap="md">
-        <CertificateAmounts content={content} />
-        <ExcludedChangeOrdersNotice />
-      </Section>
+      {hasAmounts(content) && (
+        <Section title={t('Price and change orders')} gap="md">
+          <CertificateAmounts content={content} />
+        </Section>
+      )}
+      <ExcludedChangeOrdersNotice />
+      <BalanceFields {...certificateForm} />
       <Section title={t('Details')} gap="md">
         <DateField
           label={t('Completion date')}

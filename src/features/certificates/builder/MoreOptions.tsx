@@ -84,40 +84,19 @@ function ReadingsLogField({ form, choices }: CertificateForm): ReactNode {
   );
 }
 
-function BalanceField({ form, choices, content }: CertificateForm): ReactNode {
-  const t = useTranslator();
-  if (content.job.originalPriceMinor === null) {
-    return (
-      <Text color="textSecondary">
-        {t("To show a balance, add the original price to the job's details.")}
-      </Text>
-    );
-  }
-
-  return (
-    <SelectionRow
-      role="checkbox"
-      label={t('Balance')}
-      detail={t('What is paid and due today, and how to pay.')}
-      isSelected={choices.hasBalance}
-      onPress={() => form.setValue('hasBalance', !choices.hasBalance)}
-    />
-  );
-}
-
 function formatOptionsSummary(
-  { furtherPairs, readings, balance, terms }: CertificateContent,
+  { furtherPairs, readings, terms }: CertificateContent,
   t: Translator,
 ): string {
   const names = compact([
     furtherPairs && t('More pairs'),
     readings && t('Readings log'),
-    balance && t('Balance'),
+
     terms && t('Terms'),
   ]);
   return names.length > 0
     ? t('Included: {names}', { names: names.join(', ') })
-    : t('More pairs, readings, balance and terms');
+    : t('More pairs, readings and terms');
 }
 
 /** What a first certificate does not need. It opens by itself for an error in one of its fields. */
@@ -126,8 +105,8 @@ export function MoreOptions(certificateForm: CertificateForm): ReactNode {
   const { form, content } = certificateForm;
   const { errors } = useFormState({ control: form.control });
   const [isExpanded, setIsExpanded] = useState(false);
-  const isPaymentDue = (content.balance?.dueMinor ?? 0) > 0;
-  if (!isExpanded && (errors.terms ?? errors.paymentInstructions)) setIsExpanded(true);
+
+  if (!isExpanded && errors.terms) setIsExpanded(true);
 
   return (
     <CollapsibleSection
@@ -138,10 +117,6 @@ export function MoreOptions(certificateForm: CertificateForm): ReactNode {
     >
       <FurtherPairsField {...certificateForm} />
       <ReadingsLogField {...certificateForm} />
-      <BalanceField {...certificateForm} />
-      {(isPaymentDue || errors.paymentInstructions) && (
-        <CertificateTextField name="paymentInstructions" {...certificateForm} />
-      )}
       <CertificateTextField name="terms" {...certificateForm} />
     </CollapsibleSection>
   );

@@ -1,5 +1,5 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
-import Send from 'lucide-react-native/icons/send';
+
 import type { ReactNode } from 'react';
 import { SavedSignatureButton } from '../../../common/signaturePad/SavedSignatureButton';
 import { SignatureImage } from '../../../common/signaturePad/SignatureImage';
@@ -50,15 +50,10 @@ function SignerField({ role, signing, children }: SignerFieldProps): ReactNode {
 interface SignatureSectionProps {
   content: CertificateContent;
   signing: CertificateSigning;
-  onSendCopy: () => void;
 }
 
 /** What both parties agree to, above their signatures. */
-export function SignatureSection({
-  content,
-  signing,
-  onSendCopy,
-}: SignatureSectionProps): ReactNode {
+export function SignatureSection({ content, signing }: SignatureSectionProps): ReactNode {
   const t = useTranslator();
   const locale = useLocale();
   const { contractor } = signing.signatures;
@@ -77,16 +72,8 @@ export function SignatureSection({
         />
       </SignerField>
       <SignerField role="client" signing={signing}>
-        <Button
-          icon={Send}
-          label={t('Send to sign on paper')}
-          isDisabled={!contractor}
-          onPress={onSendCopy}
-        />
         <Text variant="caption" color="textSecondary">
-          {t(
-            'For a client who is away. You sign first, and attach their signed page when it comes back.',
-          )}
+          {t('Is the client away? Sign first, then send it for them to sign on paper.')}
         </Text>
       </SignerField>
       {signing.activeRole === 'contractor' && (

@@ -78,7 +78,7 @@ describe('an absent client', () => {
     return { services, job };
   }
 
-  it('gets a message that states the final price', async () => {
+  it('is sent a message that states the final price', async () => {
     const { services } = await sendSigningCopy();
 
     expect(services.sharing.emailComposer.composeMessage.mock.lastCall?.[0].body).toContain(

@@ -7,7 +7,11 @@ import { ClientScreen } from '../../../common/clientScreen/ClientScreen';
 import { SignaturePadModal } from '../../../common/signaturePad/SignaturePadModal';
 import type { CertificateContent } from '../../../domain/certificate/certificate';
 import { formatCertificateTitle } from '../../../domain/certificate/certificateText';
-import { getHeadlineTotal, listBalanceTotals } from '../../../domain/certificate/certificateTotals';
+import {
+  getHeadlineTotal,
+  hasAmounts,
+  listBalanceTotals,
+} from '../../../domain/certificate/certificateTotals';
 import { formatTotalRows } from '../../../domain/pdf/documentSummary';
 import type { SignatureInput } from '../../../domain/signature/signature';
 import { formatDate } from '../../../domain/time';
@@ -72,10 +76,10 @@ export function WorkReviewScreen({
   const t = useTranslator();
   const locale = useLocale();
   const [openModal, setOpenModal] = useState<'pad' | 'preview' | null>(null);
-  const hasAmounts = content.job.originalPriceMinor !== null || content.items.length > 0;
+
   const footer = (
     <>
-      {hasAmounts && <SignedTotals content={content} />}
+      {hasAmounts(content) && <SignedTotals content={content} />}
       <Button
         variant="primary"
         icon={PenLine}
@@ -98,7 +102,7 @@ export function WorkReviewScreen({
         names={['workSummary', 'outstandingItems', 'warranty']}
         variant="bodyLarge"
       />
-      {hasAmounts && (
+      {hasAmounts(content) && (
         <Section title={t('Price')} gap="md">
           <CertificateAmounts content={content} isLarge />
         </Section>

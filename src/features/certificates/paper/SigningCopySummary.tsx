@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { JobChangedNotice } from '../../../common/certificate/CertificateNotices';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { findLastDelivery } from '../../../domain/approval/delivery';
 import { formatCertificateTitle } from '../../../domain/certificate/certificateText';
 import { getHeadlineTotal } from '../../../domain/certificate/certificateTotals';
 import type { SigningCopy } from '../../../domain/certificate/signingCopies';
@@ -17,9 +18,7 @@ export function SigningCopySummary({ signingCopy }: { signingCopy: SigningCopy }
   const record = useJobRecord();
   const { contentHash, content, contractorSignature } = signingCopy;
   const total = formatTotalRow(getHeadlineTotal(content), content.job.currency, locale);
-  const delivery = record.deliveries.findLast(({ contentHashes }) =>
-    contentHashes.includes(contentHash),
-  );
+  const delivery = findLastDelivery(record, contentHash);
 
   return (
     <>

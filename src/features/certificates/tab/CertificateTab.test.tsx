@@ -71,6 +71,20 @@ it('shows "Changed since issue" after the address is edited', async () => {
   expect(screen.getByText('Changed since issue')).toBeOnTheScreen();
 });
 
+it('shows when and how a version was sent', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addPhotoPair();
+  await job.issueCertificate();
+  await openCertificateTab(job);
+  await pressButton('Send certificate');
+  await pressButton('E-mail');
+  await screen.findByRole('button', { name: 'I did not send it' });
+
+  await pressButton('Back');
+
+  expect(await screen.findByText(/Sent by e-mail on Mar 1, 2027/)).toBeOnTheScreen();
+});
+
 it('opens an earlier version', async () => {
   const job = await saveFirstJob(createFakeServices());
   await job.addPhotoPair();

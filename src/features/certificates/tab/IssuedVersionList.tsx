@@ -6,6 +6,8 @@ import type { ReactNode } from 'react';
 import { AttachmentList } from '../../../common/attachment/AttachmentList';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { getCertificateUrl } from '../../../common/navigation/certificateUrls';
+import { findLastDelivery } from '../../../domain/approval/delivery';
+import { formatDelivery } from '../../../domain/approval/deliveryText';
 import { listSignedPages } from '../../../domain/approval/sealedAttachment';
 import type { Certificate } from '../../../domain/certificate/certificate';
 import {
@@ -27,12 +29,15 @@ function VersionRow({ certificate }: { certificate: Certificate }): ReactNode {
   const record = useJobRecord();
   const { content, issuedAtUtc, utcOffsetMinutes, clientSignatureSealHash } = certificate.payload;
   const clientSignature = findSignatureBySealHash(record.signatures, clientSignatureSealHash);
+  const [contentHash = ''] = clientSignature?.payload.signedContentHashes ?? [];
+  const delivery = findLastDelivery(record, contentHash);
   const versionLabel = formatVersionLabel(record, certificate, locale);
   const isReplaced = isSuperseded(record, certificate);
   const detailLines = compact([
     formatCertificateTitle(content, locale),
     formatLocalTime(issuedAtUtc, utcOffsetMinutes, locale),
     clientSignature && formatSignatureMethod(clientSignature.payload, locale),
+    delivery?.purpose === 'copy' && formatDelivery(delivery, locale),
   ]);
 
   return (
