@@ -138,7 +138,9 @@ export function getVerdict(
       return {
         tone: 'success',
         title: t('Verified — sealed on this device'),
-        message: t('Every page and photo of this PDF is unchanged since it was sealed.'),
+        message: t(
+          'Every page and photo of this PDF is unchanged since it was sealed. Open the job to see if anything was signed, edited or voided later.',
+        ),
       };
     case 'deleted':
       return {
