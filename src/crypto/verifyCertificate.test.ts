@@ -9,7 +9,7 @@ import { createSeal } from './seal';
 import { verifyCertificate } from './verifyCertificate';
 
 const SIGNATURE_INDEXES = [
-  ["the item's", 0],
+  ["the change order's", 0],
   ["the contractor's", 1],
   ["the client's", 2],
 ] as const;

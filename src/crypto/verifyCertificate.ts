@@ -47,11 +47,13 @@ function listRequiredSignatures({ payload }: Certificate): RequiredSignature[] {
   return [
     { sealHash: payload.contractorSignatureSealHash, role: 'contractor', contents: [content] },
     { sealHash: payload.clientSignatureSealHash, role: 'client', contents: [content] },
-    ...Object.entries(changeOrdersBySealHash).map(([sealHash, items]): RequiredSignature => ({
-      sealHash,
-      role: 'client',
-      contents: items.map((certifiedChangeOrder) => certifiedChangeOrder.content),
-    })),
+    ...Object.entries(changeOrdersBySealHash).map(
+      ([sealHash, changeOrders]): RequiredSignature => ({
+        sealHash,
+        role: 'client',
+        contents: changeOrders.map((certifiedChangeOrder) => certifiedChangeOrder.content),
+      }),
+    ),
   ];
 }
 

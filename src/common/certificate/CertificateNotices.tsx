@@ -17,7 +17,7 @@ import { Notice } from '../../ui/Notice';
 const PART_CHANGES: Record<CertificatePart, Message> = {
   jobDetails: defineMessage('The job details were edited.'),
   photos: defineMessage('A photo was replaced, captioned or marked up.'),
-  items: defineMessage('A change order was signed or voided.'),
+  changeOrders: defineMessage('A change order was signed or voided.'),
   readings: defineMessage('A reading was marked as entered in error.'),
 };
 

@@ -19,7 +19,7 @@ async function saveCertifiedJob() {
   const changeOrder = await job.addChangeOrder();
   await job.signPendingChangeOrders();
   const { content } = (await job.issueCertificate()).payload;
-  return { job, pair, item: changeOrder, content };
+  return { job, pair, changeOrder, content };
 }
 
 interface EditCase {
@@ -45,10 +45,10 @@ it.each<EditCase>([
     expectedParts: ['photos'],
   },
   {
-    name: 'a voided item',
-    editJob: ({ job, item }) =>
-      job.store.dispatch(cancelChangeOrder(job.id, item.id, 'voided', 'Not needed')),
-    expectedParts: ['items'],
+    name: 'a voided change order',
+    editJob: ({ job, changeOrder }) =>
+      job.store.dispatch(cancelChangeOrder(job.id, changeOrder.id, 'voided', 'Not needed')),
+    expectedParts: ['changeOrders'],
   },
   {
     name: 'new notes and a new phone number',
@@ -56,7 +56,7 @@ it.each<EditCase>([
       job.store.dispatch(updateJob(job.id, { notes: 'Paid', clientPhone: '555-0100' })),
     expectedParts: [],
   },
-  { name: 'a pending item', editJob: ({ job }) => job.addChangeOrder(), expectedParts: [] },
+  { name: 'a pending change order', editJob: ({ job }) => job.addChangeOrder(), expectedParts: [] },
   { name: 'another pair', editJob: ({ job }) => job.addPhotoPair(), expectedParts: [] },
   { name: 'a reading', editJob: ({ job }) => job.addReading(), expectedParts: [] },
 ])('lists $expectedParts after $name', async ({ editJob, expectedParts }) => {
@@ -77,13 +77,13 @@ it('lists nothing after a change of the business details', async () => {
   expect(listChangedParts(await job.loadRecord(), content)).toEqual([]);
 });
 
-it('lists the items after a further change order is signed', async () => {
+it('lists the change orders after a further one is signed', async () => {
   const { job, content } = await saveCertifiedJob();
 
   await job.addChangeOrder();
   await job.signPendingChangeOrders();
 
-  expect(listChangedParts(await job.loadRecord(), content)).toEqual(['items']);
+  expect(listChangedParts(await job.loadRecord(), content)).toEqual(['changeOrders']);
 });
 
 it('lists nothing after a later payment', () => {

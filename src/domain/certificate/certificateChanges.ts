@@ -10,7 +10,7 @@ import { listCertifiedChangeOrders } from './certificateContent';
 import { listCompletePairs, listWorkPhotos } from './certificatePhotos';
 import { findLatestCertificate } from './certificateVersions';
 
-const CERTIFICATE_PARTS = ['jobDetails', 'photos', 'items', 'readings'] as const;
+const CERTIFICATE_PARTS = ['jobDetails', 'photos', 'changeOrders', 'readings'] as const;
 export type CertificatePart = (typeof CERTIFICATE_PARTS)[number];
 
 type PartCheck = (record: JobRecord, content: CertificateContent) => boolean;
@@ -36,7 +36,7 @@ const areReadingsCurrent: PartCheck = (record, { readings = [] }) => {
 const PART_CHECKS: Record<CertificatePart, PartCheck> = {
   jobDetails: (record, { job }) => isEqual(createJobSnapshot(record.job), job),
   photos: arePhotosCurrent,
-  items: (record, { items, totalMinor }) =>
+  changeOrders: (record, { items, totalMinor }) =>
     totalMinor === sumAuthorizedMinor(record.changeOrders) &&
     isEqual(listCertifiedChangeOrders(record), items),
   readings: areReadingsCurrent,

@@ -96,7 +96,7 @@ it('names the current version for a superseded certificate', async () => {
   expect(await screen.findByText(/The current certificate is version 2/)).toBeOnTheScreen();
 });
 
-it('says that a record sealed by another key was restored', async () => {
+it('labels a record that another key sealed as restored', async () => {
   const { services, job, certificate } = await saveSealedJob();
   await replaceSigningKey(job);
   await openVerify(services);

@@ -1,5 +1,6 @@
 import { verifySeal } from '../../crypto/seal';
 import { listWorkPhotos } from '../../domain/certificate/certificatePhotos';
+import { indexById } from '../../domain/job/recordEntries';
 import { reportProgress, type TaskMonitor } from '../../services/TaskMonitor';
 import { readEncryptedFile } from '../../storage/encryptedFiles';
 import { readCheckedOriginal } from '../../storage/photoOriginal';
@@ -15,9 +16,9 @@ async function findPhotoFault(
   const { content } = certificate.payload;
   const snapshots = [
     ...listWorkPhotos(content),
-    ...content.items.flatMap((item) => item.content.photos),
+    ...content.items.flatMap((changeOrder) => changeOrder.content.photos),
   ];
-  const photosById = new Map(record.photos.map((photo) => [photo.id, photo]));
+  const photosById = indexById(record.photos);
 
   for (const [index, { stamp, sealHash }] of snapshots.entries()) {
     await reportProgress(monitor, index / snapshots.length);
