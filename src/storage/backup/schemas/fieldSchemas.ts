@@ -41,6 +41,10 @@ export function createListSchema<Item>(itemSchema: ISchema<Item>): Schema<Item[]
   return array(itemSchema).defined();
 }
 
+export function isDateText(text: string): boolean {
+  return !Number.isNaN(Date.parse(text));
+}
+
 export const textSchema = string().defined();
 export const numberSchema = number().defined();
 export const integerSchema = numberSchema.integer();
@@ -55,7 +59,7 @@ export const booleanSchema = boolean().defined();
 export const dateSchema = textSchema.test({
   name: 'date',
   skipAbsent: true,
-  test: (text) => !Number.isNaN(Date.parse(text)),
+  test: isDateText,
 });
 
 export const sealSchema: ObjectSchema<Seal> = object({
