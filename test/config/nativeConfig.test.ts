@@ -4,6 +4,7 @@ import spanishLocale from '../../assets/locales/es.json';
 import easConfig from '../../eas.json';
 import { LANGUAGES } from '../../src/domain/text/language';
 import { introspectConfig, type NativeConfig } from './introspectConfig';
+import { listLibraryPermissions } from './libraryPermissions';
 
 /** Returns the manifest's permission names, split by whether the manifest merge removes them. */
 function getAndroidPermissions({ android }: NativeConfig) {
@@ -53,6 +54,16 @@ describe('Android', () => {
     'WRITE_EXTERNAL_STORAGE',
   ])('removes %s from the merged manifest', (permission) => {
     expect(getAndroidPermissions(defaultConfig).removed).toContain(permission);
+  });
+
+  it('gets only two more permissions from autolinked libraries', () => {
+    const { declared, removed } = getAndroidPermissions(defaultConfig);
+
+    const addedPermissions = difference(listLibraryPermissions(), [...declared, ...removed]);
+
+    expect(new Set(addedPermissions)).toEqual(
+      new Set(['ACCESS_NETWORK_STATE', 'DETECT_SCREEN_CAPTURE']),
+    );
   });
 
   it('declares INTERNET in the development profile', () => {
