@@ -76,6 +76,12 @@ module.exports = {
         message: 'src/ is written for the phone. Pass a stand-in through Services.',
       },
       {
+        selector:
+          'JSXOpeningElement:not(:has(JSXAttribute[name.name="collapsable"])) > JSXAttribute[name.name="aria-hidden"][value]',
+        message:
+          'Add collapsable={false}. A flattened view detaches its native children when aria-hidden changes.',
+      },
+      {
         selector: 'ImportExpression',
         message: 'Use a static import, which the import restrictions can check.',
       },

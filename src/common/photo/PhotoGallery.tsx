@@ -38,7 +38,7 @@ export function PhotoGallery({ photos, index, onChangeIndex }: PhotoGalleryProps
     const aspectRatio = calculateAspectRatio(photo.stamp);
     const width = Math.min(frameSize.width, frameSize.height * aspectRatio);
     return (
-      <View aria-hidden={photoIndex !== index} style={styles.photo}>
+      <View collapsable={false} aria-hidden={photoIndex !== index} style={styles.photo}>
         <PhotoImage
           photo={photo}
           size="display"

@@ -33,7 +33,12 @@ export function CaptureFlow({ request, saveQueue }: CaptureFlowProps): ReactNode
 
   return (
     <Column isFlexible>
-      <Column isFlexible aria-hidden={reviewedPhoto !== null || exit.isRequested}>
+      {/* A flattened view would detach the camera's preview whenever `aria-hidden` changes. */}
+      <Column
+        isFlexible
+        collapsable={false}
+        aria-hidden={reviewedPhoto !== null || exit.isRequested}
+      >
         <CameraScreen session={session} />
       </Column>
       {reviewedPhoto && (

@@ -93,6 +93,7 @@ export function CertificateBuilder({
     >
       <Column
         gap="lg"
+        collapsable={false}
         aria-hidden={isPending}
         style={{ pointerEvents: isPending ? 'none' : 'auto' }}
       >
