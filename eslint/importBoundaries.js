@@ -15,7 +15,7 @@ const ALLOWED_IMPORTS = {
   storage: ['crypto', 'services', 'domain'],
   crypto: ['services', 'domain'],
   services: ['domain'],
-  device: ['services', 'domain'],
+  device: ['imaging', 'services', 'domain'],
   domain: [],
 };
 

@@ -49,7 +49,7 @@ export function createNodeServices(rootDirectory: string): Services {
       watchPosition: createUnsupported('location.watchPosition'),
     },
     motion: { watchMotion: createUnsupported('motion.watchMotion') },
-    haptics: { playTick: noop },
+    haptics: { playTick: () => Promise.resolve() },
     images: {
       resizeJpeg,
       async loadSkia() {
@@ -60,6 +60,7 @@ export function createNodeServices(rootDirectory: string): Services {
     },
     photoLibrary: {
       pickPhotos: createUnsupported('photoLibrary.pickPhotos'),
+      takePendingPhotos: () => Promise.resolve([]),
       convertToJpeg: (uri, options) => convertToJpeg(fileSystem, uri, options),
     },
     printer: {

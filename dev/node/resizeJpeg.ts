@@ -10,6 +10,7 @@ export async function resizeJpegBytes(bytes: Uint8Array, options: ResizeOptions)
   const jpeg = await sharp(bytes)
     .autoOrient()
     .resize(options.maxSidePx, options.maxSidePx, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
     .jpeg({ quality: Math.round(options.quality * 100) })
     .toBuffer();
   return viewAsBytes(jpeg);

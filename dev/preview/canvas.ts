@@ -26,6 +26,8 @@ export async function encodeJpeg(
 ): Promise<Bytes> {
   const { widthPx, heightPx, quality } = options;
   const context = createCanvasContext(widthPx, heightPx);
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, widthPx, heightPx);
   context.drawImage(image, 0, 0, widthPx, heightPx);
   const jpeg = await context.canvas.convertToBlob({ type: 'image/jpeg', quality });
   return new Uint8Array(await jpeg.arrayBuffer());

@@ -1,11 +1,15 @@
+import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
 import { photoLibrary } from './photoLibrary';
 
 const mockRelease = jest.fn();
 const mockSave = jest.fn();
 
+jest.mock('@shopify/react-native-skia', () => {
+  throw new Error('Skia is not installed');
+});
 jest.mock('expo-image-picker');
 jest.mock('expo-image', () => ({
   Image: {
@@ -14,7 +18,7 @@ jest.mock('expo-image', () => ({
   },
 }));
 jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
   ImageManipulator: {
     manipulate: () => ({
       renderAsync: () => Promise.resolve({ saveAsync: mockSave, release: mockRelease }),
@@ -63,7 +67,35 @@ describe('pickPhotos', () => {
   });
 });
 
+describe('takePendingPhotos', () => {
+  it.each([null, { code: 'ERR_FAILED', message: 'Failed' }])(
+    'resolves no photos for %j',
+    async (result) => {
+      jest.mocked(getPendingResultAsync).mockResolvedValue(result);
+
+      expect(await photoLibrary.takePendingPhotos()).toEqual([]);
+    },
+  );
+
+  it('resolves the pending assets', async () => {
+    const assets = [{ uri: PICKED_URI, width: 8064, height: 6048 }];
+    jest.mocked(getPendingResultAsync).mockResolvedValue({ canceled: false, assets });
+
+    expect(await photoLibrary.takePendingPhotos()).toMatchObject([{ uri: PICKED_URI }]);
+  });
+});
+
 describe('convertToJpeg', () => {
+  it('deletes the intermediate copy of a PNG when flattening fails', async () => {
+    const copy = new File(Paths.cache, 'copy.png');
+    copy.write(Uint8Array.of(0x89));
+    mockSave.mockResolvedValue({ uri: copy.uri, width: 1, height: 1 });
+
+    await expect(photoLibrary.convertToJpeg('file:///1.png', OPTIONS)).rejects.toThrow('Skia');
+
+    expect(copy.exists).toBe(false);
+  });
+
   it('limits the size while decoding', async () => {
     await photoLibrary.convertToJpeg(PICKED_URI, OPTIONS);
 

@@ -13,9 +13,12 @@ export interface PickedPhoto {
 export interface PhotoLibrary {
   /** Resolves at most `maxPhotoCount` photos, or none on cancel. */
   pickPhotos: (maxPhotoCount: number) => Promise<PickedPhoto[]>;
+  /** Resolves, once, what was picked after Android destroyed the activity that called `pickPhotos`. */
+  takePendingPhotos: () => Promise<PickedPhoto[]>;
   /**
    * Writes a JPEG copy of a picked file, which the caller must delete. The copy is upright, never
-   * enlarged, and has none of the file's metadata. Rejects when the file cannot be decoded.
+   * enlarged, white where the file is transparent, and has none of its metadata. Rejects when the
+   * file cannot be decoded.
    */
   convertToJpeg: (uri: string, options: ResizeOptions) => Promise<CapturedImage>;
 }

@@ -8,7 +8,7 @@ import { getById } from '../domain/job/jobRecord';
 import { listPhotoPairs } from '../domain/photo/photoPair';
 import type { TaskMonitor } from '../services/TaskMonitor';
 import { readEncryptedFile } from '../storage/encryptedFiles';
-import { importPhotos } from './importThunks';
+import { importPhotos, takeInterruptedTarget } from './importThunks';
 import { checkPhotoSeal } from './photoThunks';
 
 const UNREADABLE_FILE = { fileName: 'broken.heic', bytes: new Uint8Array() };
@@ -164,4 +164,12 @@ describe('a real file', () => {
 
     expect(metadata.exif).toBeUndefined();
   });
+});
+
+it('leaves no interrupted import after a cancelled picker', async () => {
+  const { job } = await setUpJob();
+
+  await importProgressPhotos(job);
+
+  expect(await job.store.dispatch(takeInterruptedTarget())).toBeNull();
 });

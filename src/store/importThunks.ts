@@ -6,7 +6,8 @@ import type { ResizeOptions } from '../services/images';
 import type { PickedPhoto } from '../services/photoLibrary';
 import type { Services } from '../services/Services';
 import { CancelledError, reportProgress, type TaskMonitor } from '../services/TaskMonitor';
-import { logError } from '../storage/errorLog';
+import { readEncryptedValue, writeEncryptedValue } from '../storage/encryptedValues';
+import { createCleanupErrorHandler, logError } from '../storage/errorLog';
 import { assertFreeSpace } from '../storage/freeSpace';
 import { deleteTemporaryFile } from '../storage/temporaryFiles';
 import type { AppThunk } from './createAppStore';
@@ -14,6 +15,9 @@ import { keepPhoto, type PhotoTarget, preparePhoto } from './newPhotoThunks';
 
 /** The size of the camera's own photos. It bounds the memory that a 48 MP file or a panorama takes. */
 const IMPORT_OPTIONS: ResizeOptions = { maxSidePx: 4096, quality: 0.9 };
+
+/** Holds the `ImportTarget` while the picker is open. */
+const IMPORT_TARGET_KEY = 'import-target';
 
 /** Where imported photos belong. Each imported Before starts a pair of its own. */
 export type ImportTarget = { jobId: string } & (
@@ -63,16 +67,15 @@ function importPhoto(target: ImportTarget, { uri, exif }: PickedPhoto): AppThunk
 }
 
 /**
- * Opens the photo library, then seals and stores the picked photos one at a time. A photo that
- * fails is reported and the rest continue. Aborting `monitor` keeps the photos stored so far.
+ * Seals and stores `pickedPhotos` one at a time. A photo that fails is reported and the rest
+ * continue. Aborting `monitor` keeps the photos stored so far.
  */
-export function importPhotos(
+function importPickedPhotos(
   target: ImportTarget,
-  maxPhotoCount: number,
-  monitor: TaskMonitor = {},
+  pickedPhotos: PickedPhoto[],
+  monitor: TaskMonitor,
 ): AppThunk<Promise<ImportResult>> {
   return async (dispatch, _getState, { services }) => {
-    const pickedPhotos = await services.photoLibrary.pickPhotos(maxPhotoCount);
     const result: ImportResult = { photoIds: [], failures: [] };
     for (const [index, pickedPhoto] of pickedPhotos.entries()) {
       try {
@@ -88,5 +91,49 @@ export function importPhotos(
       }
     }
     return result;
+  };
+}
+
+/** Opens the photo library and imports what the user picks. */
+export function importPhotos(
+  target: ImportTarget,
+  maxPhotoCount: number,
+  monitor: TaskMonitor = {},
+): AppThunk<Promise<ImportResult>> {
+  return async (dispatch, _getState, { services, storage }) => {
+    // The stored target serves only a recovery, so the import goes on without it.
+    const logFailure = createCleanupErrorHandler(services);
+    await writeEncryptedValue(storage.unlocked, IMPORT_TARGET_KEY, target).catch(logFailure);
+    const pickedPhotos = await services.photoLibrary
+      .pickPhotos(maxPhotoCount)
+      .finally(() => services.keyValueStore.removeItem(IMPORT_TARGET_KEY).catch(logFailure));
+    return dispatch(importPickedPhotos(target, pickedPhotos, monitor));
+  };
+}
+
+/** Resolves, once, the target of an import whose picker was open when the OS ended the app. */
+export function takeInterruptedTarget(): AppThunk<Promise<ImportTarget | null>> {
+  return async (_dispatch, _getState, { services, storage }) => {
+    const target = await readEncryptedValue(storage.unlocked, IMPORT_TARGET_KEY);
+    if (target) await services.keyValueStore.removeItem(IMPORT_TARGET_KEY);
+    return target as ImportTarget | null;
+  };
+}
+
+/** Imports what was picked for an interrupted import. Rejects when the OS did not keep it. */
+export function importPendingPhotos(
+  target: ImportTarget,
+  monitor: TaskMonitor,
+): AppThunk<Promise<ImportResult>> {
+  return async (dispatch, _getState, { services }) => {
+    const pickedPhotos = await services.photoLibrary.takePendingPhotos();
+    if (pickedPhotos.length === 0) {
+      throw new UserFacingError('takePendingPhotos resolved no photos', {
+        userMessage: translateMessage(
+          'The app was closed while the photo library was open. Pick the photos again.',
+        ),
+      });
+    }
+    return dispatch(importPickedPhotos(target, pickedPhotos, monitor));
   };
 }

@@ -21,6 +21,7 @@ export function createFakePhotoLibrary(fileSystem: FileSystem) {
   }
 
   const pickPhotos = jest.fn<Promise<PickedPhoto[]>, [number]>(() => Promise.resolve([]));
+  const takePendingPhotos = jest.fn<Promise<PickedPhoto[]>, []>(() => Promise.resolve([]));
 
   const convertToJpeg = jest.fn<Promise<CapturedImage>, [string, ResizeOptions]>(async (uri) => {
     const bytes = await fileSystem.readFile(uri);
@@ -28,18 +29,24 @@ export function createFakePhotoLibrary(fileSystem: FileSystem) {
     return { uri: await writeCacheFile(createFakeJpeg()), widthPx: 4032, heightPx: 3024 };
   });
 
-  /** Sets what the user selects the next time that the picker opens. */
-  function selectFiles(files: LibraryFile[]) {
-    pickPhotos.mockImplementationOnce(() =>
-      Promise.all(
-        files.map(async ({ bytes = createFakeJpeg(), fileName = 'IMG_0001.HEIC', exif = {} }) => ({
-          uri: await writeCacheFile(bytes),
-          fileName,
-          exif,
-        })),
-      ),
+  function copyFiles(files: LibraryFile[]) {
+    return Promise.all(
+      files.map(async ({ bytes = createFakeJpeg(), fileName = 'IMG_0001.HEIC', exif = {} }) => ({
+        uri: await writeCacheFile(bytes),
+        fileName,
+        exif,
+      })),
     );
   }
 
-  return { pickPhotos, convertToJpeg, selectFiles };
+  /** Sets what the user selects the next time that the picker opens. */
+  function selectFiles(files: LibraryFile[]) {
+    pickPhotos.mockImplementationOnce(() => copyFiles(files));
+  }
+
+  function setPendingFiles(files: LibraryFile[]) {
+    takePendingPhotos.mockImplementationOnce(() => copyFiles(files));
+  }
+
+  return { pickPhotos, takePendingPhotos, convertToJpeg, selectFiles, setPendingFiles };
 }

@@ -16,6 +16,8 @@ export const photoLibrary: PhotoLibrary = {
     );
   },
 
+  takePendingPhotos: () => Promise.resolve([]),
+
   async convertToJpeg(uri, options) {
     const jpegBytes = await images.resizeJpeg(uri, options);
     const { width, height } = await createImageBitmap(new Blob([jpegBytes]));

@@ -1,7 +1,15 @@
 import { type ReactNode, useState } from 'react';
 
+import { getUserMessage } from '../../domain/errors';
+import type { TaskMonitor } from '../../services/TaskMonitor';
+import type { AppThunk } from '../../store/createAppStore';
 import { useAppDispatch } from '../../store/hooks';
-import { importPhotos, type ImportResult, type ImportTarget } from '../../store/importThunks';
+import {
+  importPendingPhotos,
+  importPhotos,
+  type ImportResult,
+  type ImportTarget,
+} from '../../store/importThunks';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { useTranslator } from '../../ui/LocaleContext';
@@ -13,12 +21,17 @@ import { useTaskMonitor } from '../async/useTaskMonitor';
 
 interface PhotoImport {
   startImport: (target: ImportTarget, maxPhotoCount: number) => void;
+  /** Takes the result of `takeInterruptedTarget`, and opens no picker. */
+  resumeImport: (target: ImportTarget) => void;
   /** Must be rendered. It shows the progress, and then the files that were not imported. */
   importDialog: ReactNode;
 }
 
+type ImportThunkFactory = (monitor: TaskMonitor) => AppThunk<Promise<ImportResult>>;
+
 type ImportState =
-  | { status: 'idle' | 'importing' | 'pickerFailed' }
+  | { status: 'idle' | 'importing' }
+  | { status: 'pickerFailed'; error: unknown }
   | { status: 'incomplete'; result: ImportResult };
 
 function FailureList({ photoIds, failures }: ImportResult): ReactNode {
@@ -46,7 +59,7 @@ export function usePhotoImport(onImported?: (photoIds: string[]) => void): Photo
   const { fraction, createMonitor, cancelTask } = useTaskMonitor();
   const [state, setState] = useState<ImportState>({ status: 'idle' });
 
-  const { runAction } = useAsyncAction(async (target: ImportTarget, maxPhotoCount: number) => {
+  const { runAction } = useAsyncAction(async (createThunk: ImportThunkFactory) => {
     const { signal, onProgress } = createMonitor();
     // The dialog opens at the first report, because iOS cannot present it beside the picker.
     function showProgress(newFraction: number): void {
@@ -55,11 +68,11 @@ export function usePhotoImport(onImported?: (photoIds: string[]) => void): Photo
     }
     try {
       const monitor = { signal, onProgress: showProgress };
-      const result = await dispatch(importPhotos(target, maxPhotoCount, monitor));
+      const result = await dispatch(createThunk(monitor));
       setState(result.failures.length > 0 ? { status: 'incomplete', result } : { status: 'idle' });
       if (result.photoIds.length > 0) onImported?.(result.photoIds);
     } catch (error) {
-      setState({ status: 'pickerFailed' });
+      setState({ status: 'pickerFailed', error });
       throw error;
     }
   });
@@ -83,8 +96,11 @@ export function usePhotoImport(onImported?: (photoIds: string[]) => void): Photo
         return (
           <Dialog title={t('Nothing was imported')} onClose={closeDialog}>
             <Text>
-              {t(
-                'The photo library did not hand over the photos. A photo that is only in the cloud has to be downloaded first.',
+              {getUserMessage(
+                state.error,
+                t(
+                  'The photo library did not hand over the photos. A photo that is only in the cloud has to be downloaded first.',
+                ),
               )}
             </Text>
             <Button label={t('Close')} onPress={closeDialog} />
@@ -108,5 +124,10 @@ export function usePhotoImport(onImported?: (photoIds: string[]) => void): Photo
     }
   }
 
-  return { startImport: runAction, importDialog: renderDialog() };
+  return {
+    startImport: (target, maxPhotoCount) =>
+      runAction((monitor) => importPhotos(target, maxPhotoCount, monitor)),
+    resumeImport: (target) => runAction((monitor) => importPendingPhotos(target, monitor)),
+    importDialog: renderDialog(),
+  };
 }

@@ -12,6 +12,7 @@ import { Header } from '../../ui/Header';
 import { LoadingState } from '../../ui/LoadingState';
 import { useTranslator } from '../../ui/LocaleContext';
 import { Screen } from '../../ui/Screen';
+import { InterruptedImport } from './InterruptedImport';
 import { InvalidSigningKeyScreen } from './InvalidSigningKeyScreen';
 import { LaunchErrorScreen } from './LaunchErrorScreen';
 import { UnreadableSettingsScreen } from './UnreadableSettingsScreen';
@@ -58,6 +59,7 @@ export function RootLayout(): ReactNode {
           <Stack.Screen name="key-missing" />
         </Stack.Protected>
       </Stack>
+      {session.status === 'ready' && <InterruptedImport />}
     </Coverable>
   );
 }
