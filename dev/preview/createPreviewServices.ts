@@ -1,5 +1,3 @@
-import { noop } from 'es-toolkit';
-
 import { concatBytes } from '../../src/domain/bytes';
 import type { Services } from '../../src/services/Services';
 import { systemClock } from '../../src/services/systemClock';
@@ -34,7 +32,7 @@ export function createPreviewServices(): Services {
     qrReader,
     location,
     motion,
-    haptics: { playTick: noop },
+    haptics: { playTick: () => Promise.resolve() },
     images,
     photoLibrary,
     printer,

@@ -10,8 +10,8 @@ beforeEach(() => {
   jest.mocked(performAndroidHapticsAsync).mockReset().mockResolvedValue();
 });
 
-it('avoids the vibrator service on Android, and uses an impact on iOS', () => {
-  haptics.playTick();
+it('avoids the vibrator service on Android, and uses an impact on iOS', async () => {
+  await haptics.playTick();
 
   expect({
     impactCalls: jest.mocked(impactAsync).mock.calls,

@@ -1,4 +1,3 @@
-import { noop } from 'es-toolkit';
 import { AndroidHaptics, impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 import type { Haptics } from '../services/haptics';
@@ -7,10 +6,8 @@ export const haptics: Haptics = {
   playTick() {
     // On Android only this call works without VIBRATE, and Context_Click exists in every version.
     // iOS may suppress haptics while the camera is active, so a tick is never the only feedback.
-    const tick =
-      Platform.OS === 'android'
-        ? performAndroidHapticsAsync(AndroidHaptics.Context_Click)
-        : impactAsync();
-    tick.catch(noop);
+    return Platform.OS === 'android'
+      ? performAndroidHapticsAsync(AndroidHaptics.Context_Click)
+      : impactAsync();
   },
 };

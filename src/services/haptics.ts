@@ -1,4 +1,4 @@
 export interface Haptics {
-  /** Plays one short tick where the phone allows it. Never throws. */
-  playTick: () => void;
+  /** Plays one short tick where the phone allows it. */
+  playTick: () => Promise<void>;
 }

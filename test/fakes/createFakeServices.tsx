@@ -63,7 +63,7 @@ export function createFakeServices() {
     qrReader: { readQrTexts: createMock<QrReader['readQrTexts']>(() => Promise.resolve([])) },
     location: { ...createFakePermission(), watchPosition: fixes.addListener, fixes },
     motion: { watchMotion: samples.addListener, samples },
-    haptics: { playTick: jest.fn() },
+    haptics: { playTick: jest.fn(() => Promise.resolve()) },
     images: {
       resizeJpeg: createMock<Images['resizeJpeg']>(async (uri) => {
         await fileSystem.readFile(uri);

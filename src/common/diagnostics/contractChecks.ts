@@ -3,6 +3,7 @@ import { withTimeout } from 'es-toolkit';
 import type { Services } from '../../services/Services';
 import { reportProgress, type TaskMonitor } from '../../services/TaskMonitor';
 import { CRYPTO_CHECKS } from './checks/cryptoChecks';
+import { ENGINE_CHECKS } from './checks/engineChecks';
 import { RENDERING_CHECKS } from './checks/renderingChecks';
 import { STORAGE_CHECKS } from './checks/storageChecks';
 import { SYSTEM_CHECKS } from './checks/systemChecks';
@@ -15,6 +16,7 @@ export const CONTRACT_CHECKS = {
   ...CRYPTO_CHECKS,
   ...STORAGE_CHECKS,
   ...RENDERING_CHECKS,
+  ...ENGINE_CHECKS,
   ...SYSTEM_CHECKS,
 };
 

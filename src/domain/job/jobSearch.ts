@@ -78,9 +78,14 @@ function createWordPattern(word: string): RegExp {
   );
 }
 
+/** Returns the patterns that a search text must all match. */
+export function createQueryPatterns(query: string): RegExp[] {
+  return listQueryWords(query).map(createWordPattern);
+}
+
 /** Returns a test for the jobs that a filter shows. Archived jobs need a query or their own category. */
 export function createJobPredicate({ query, status }: JobFilter): (summary: JobSummary) => boolean {
-  const patterns = listQueryWords(query).map(createWordPattern);
+  const patterns = createQueryPatterns(query);
   const includesArchived = patterns.length > 0 || status === 'archived';
   const isInCategory = CATEGORY_PREDICATES[status];
   return (summary) =>

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { useState } from 'react';
 import { type AsyncAction, useAsyncAction } from '../../common/async/useAsyncAction';
 import { useJobRecord } from '../../common/job/JobRecordContext';
@@ -56,7 +57,7 @@ export function useCaptureSession(request: CaptureRequest, saveQueue: SaveQueue)
       const unsavedPhoto = await dispatch(capturePhoto(camera, target, shutterValues));
       if (isRapid) {
         // After the exposure, which a vibration could blur.
-        services.haptics.playTick();
+        services.haptics.playTick().catch(noop);
         enqueuePhoto(unsavedPhoto);
       } else {
         openReview(unsavedPhoto);

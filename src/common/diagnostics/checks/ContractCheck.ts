@@ -5,7 +5,7 @@ import type { Services } from '../../../services/Services';
 export interface ContractCheck {
   label: Message;
   /** Throws when the contract is broken. It may return what it observed, as technical text. */
-  runCheck: (services: Services) => Promise<string> | Promise<void> | string;
+  runCheck: (services: Services) => Promise<string> | Promise<void> | string | undefined;
 }
 
 /** Compares two values as JSON. */

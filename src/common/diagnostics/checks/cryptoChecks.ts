@@ -14,11 +14,13 @@ import { defineMessage } from '../../../domain/text/translation';
 import type { Services } from '../../../services/Services';
 import { assertEqual, assertRejection, type ContractCheck } from './ContractCheck';
 
+const SHA256_OF_ABC = 'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad';
+
 /** AES-256-GCM of "abc", made by OpenSSL with the PBKDF2 key of "passwd" and "salt". */
 const ENCRYPTION_VECTOR = {
-  key: 'VawEblbjCJ/sFpHCJUS2BflBhSFt3gRl5oudV8INrLw=',
+  key: '+pwVjmeL/pQYmwsacHoJIWcv3J8R+peIBZad8xLCyO8=',
   logicalName: 'diagnostics',
-  ciphertext: 'AQEBAQEBAQEBAQEBAerLHlCBYu8UZ39IdSvNQ2Y8jno=',
+  ciphertext: 'AQEBAQEBAQEBAQEBAcpM0mdwO5T4/M3krhaxzZ+qqJo=',
 };
 
 /** The published test key 1 of RFC 8032, and its seal of `{ keyFingerprint }` made by OpenSSL. */
@@ -39,11 +41,13 @@ async function checkHashing(services: Services): Promise<void> {
   // A native module that ignores byteOffset would also read the padding.
   const bytes = convertToBytes('..abc..', 'utf8').subarray(2, 5);
   assertEqual('A subarray in hex', convertToText(bytes, 'hex'), '616263');
-  assertEqual(
-    'SHA-256 of "abc"',
-    await hashBytes(services, bytes),
-    'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
-  );
+  assertEqual('SHA-256 of "abc"', await hashBytes(services, bytes), SHA256_OF_ABC);
+  const digest = await services.calculateSha256([
+    bytes.subarray(0, 1),
+    new Uint8Array(0),
+    bytes.subarray(1),
+  ]);
+  assertEqual('SHA-256 of "abc" in parts', convertToText(digest, 'hex'), SHA256_OF_ABC);
 }
 
 async function assertDecryption(
@@ -69,7 +73,7 @@ async function checkEncryption(services: Services): Promise<void> {
 }
 
 async function checkKeyDerivation(services: Services): Promise<void> {
-  const kdf = { algorithm: KDF_ALGORITHM, iterationCount: 1, salt: '73616c74' } as const;
+  const kdf = { algorithm: KDF_ALGORITHM, iterationCount: 1000, salt: '73616c74' } as const;
   const { encryptionKey } = await derivePassphraseKey(services, 'passwd', kdf);
   const ciphertext = services.codecs.convertToBytes(ENCRYPTION_VECTOR.ciphertext, 'base64');
   await assertDecryption(services, encryptionKey, ciphertext);

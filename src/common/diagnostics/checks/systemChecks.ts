@@ -52,5 +52,6 @@ async function checkCapabilities({ appLock, sharing }: Services): Promise<string
 export const SYSTEM_CHECKS = {
   locale: { label: defineMessage('Language and region'), runCheck: checkLocale },
   timeZone: { label: defineMessage('Time zone'), runCheck: checkTimeZone },
+  haptics: { label: defineMessage('Vibration'), runCheck: ({ haptics }) => haptics.playTick() },
   capabilities: { label: defineMessage('Phone features'), runCheck: checkCapabilities },
 } satisfies Record<string, ContractCheck>;
