@@ -1,4 +1,4 @@
-import { getTranslator } from './translation';
+import { defineMessage, getTranslator } from './translation';
 
 const PHOTO_COUNT_MESSAGE = '{count, plural, one {# photo} other {# photos}}';
 
@@ -16,4 +16,18 @@ it('hides the context of a message', () => {
 
 it('inserts a value without parsing it', () => {
   expect(getTranslator('en-US')('Call {name}', { name: "<b>{O'Brien}" })).toBe("Call <b>{O'Brien}");
+});
+
+it.each([
+  [1, 'es-US', '1 foto'],
+  [12_000, 'es-US', '12,000 fotos'],
+  [12_000, 'es-ES', '12.000 fotos'],
+  [1_000_000, 'es-MX', '1,000,000 fotos'],
+  [0, 'fr-FR', '0 photos'],
+])('formats a count of %i in %s as "%s"', (count, locale, expectedText) => {
+  expect(getTranslator(locale)(PHOTO_COUNT_MESSAGE, { count })).toBe(expectedText);
+});
+
+it('translates a constant', () => {
+  expect(getTranslator('es-US')(defineMessage('[status] Open'))).toBe('Abierto');
 });
