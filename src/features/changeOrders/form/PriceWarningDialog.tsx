@@ -10,7 +10,7 @@ import { Text } from '../../../ui/Text';
 interface PriceWarningDialogProps {
   warning: PriceWarning;
   hasFlatPrice: boolean;
-  onUseRateAsFlatPrice: () => void;
+  onUseRateAsFlatPrice: (rateMinor: number) => void;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -73,7 +73,7 @@ export function PriceWarningDialog({
       {warning.type === 'rateWithoutHours' && !hasFlatPrice && (
         <Button
           label={t('Use {amount} as the flat price', { amount: formatAmount(warning.rateMinor) })}
-          onPress={onUseRateAsFlatPrice}
+          onPress={() => onUseRateAsFlatPrice(warning.rateMinor)}
         />
       )}
       <Button label={confirmLabel} onPress={onConfirm} />

@@ -25,15 +25,18 @@ it('moves a price from the end of the description to the flat price', async () =
   expect(await findSavedChangeOrder('350.00, Anti-slip$')).toBeOnTheScreen();
 });
 
-it('asks about a rate without hours, and can save it as the flat price', async () => {
-  await openDescribedForm(await saveFirstJob(createFakeServices()));
-  await enterText('Hourly rate (USD)', '450');
-  await pressButton('Save as pending');
+it.each(['450', '$450/hr'])(
+  'saves the rate %p, without hours, as the flat price on request',
+  async (rateText) => {
+    await openDescribedForm(await saveFirstJob(createFakeServices()));
+    await enterText('Hourly rate (USD)', rateText);
+    await pressButton('Save as pending');
 
-  await pressButton('Use $450.00 as the flat price');
+    await pressButton('Use $450.00 as the flat price');
 
-  expect(await findSavedChangeOrder('450.00')).toBeOnTheScreen();
-});
+    expect(await findSavedChangeOrder('450.00')).toBeOnTheScreen();
+  },
+);
 
 it('saves work at no charge after a confirmation', async () => {
   await openDescribedForm(await saveFirstJob(createFakeServices()));

@@ -2,7 +2,9 @@ import { type ReactNode, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { type AsyncAction, useAsyncAction } from '../../../common/async/useAsyncAction';
+import { formatMoneyInput } from '../../../common/forms/numberSchemas';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
+import { useLocaleInfo } from '../../../common/locale/localeHooks';
 import type { ChangeOrder } from '../../../domain/changeOrder/changeOrder';
 import { findPriceWarning, type PriceWarning } from '../../../domain/changeOrder/priceWarning';
 import { hasVisibleCharacter } from '../../../domain/text/typedText';
@@ -33,6 +35,7 @@ export function useChangeOrderSubmit(
   onInvalid: (errors: FieldErrors<ChangeOrderFormInput>) => void,
 ): ChangeOrderSubmit {
   const record = useJobRecord();
+  const { locale } = useLocaleInfo();
   const profile = useAppSelector(selectProfile);
   const [prompt, setPrompt] = useState<{ warning: PriceWarning; leaveForm: LeaveForm } | null>(
     null,
@@ -55,8 +58,8 @@ export function useChangeOrderSubmit(
     }, onInvalid)();
   });
 
-  function submitRateAsFlatPrice(leaveForm: LeaveForm): void {
-    form.setValue('flatPrice', form.getValues('hourlyRate'));
+  function submitRateAsFlatPrice(rateMinor: number, leaveForm: LeaveForm): void {
+    form.setValue('flatPrice', formatMoneyInput(rateMinor, record.job.currency, locale));
     form.setValue('hourlyRate', '');
     submit.runAction(leaveForm);
   }
@@ -65,7 +68,7 @@ export function useChangeOrderSubmit(
     <PriceWarningDialog
       warning={prompt.warning}
       hasFlatPrice={hasVisibleCharacter(form.getValues('flatPrice'))}
-      onUseRateAsFlatPrice={() => submitRateAsFlatPrice(prompt.leaveForm)}
+      onUseRateAsFlatPrice={(rateMinor) => submitRateAsFlatPrice(rateMinor, prompt.leaveForm)}
       onConfirm={() => submit.runAction(prompt.leaveForm, { isConfirmed: true })}
       onCancel={() => setPrompt(null)}
     />
