@@ -6,6 +6,12 @@ import { getTranslator } from '../text/translation';
 import { formatDate, formatLocalTime } from '../time';
 import { calculatePendingTotals, isNoteOutdated } from './approvalNotes';
 import type { Cancellation, ChangeOrder, ChangeOrderStatus } from './changeOrder';
+import type { ChangeOrderContent } from './changeOrderContent';
+
+/** Formats the total in the currency in which it was sent. The job's can be corrected afterward. */
+export function formatSentAmount({ costs, currency }: ChangeOrderContent, locale: string): string {
+  return formatMoney(costs.totalMinor, currency, locale);
+}
 
 /** Describes the note of `changeOrder` for every screen, PDF and table. Null when it has none. */
 export function formatApprovalNote(
@@ -16,7 +22,11 @@ export function formatApprovalNote(
   if (!changeOrder.approvalNote) return null;
   const t = getTranslator(locale);
   const { approverName, method, approvedOn, contentHash, totalMinor } = changeOrder.approvalNote;
-  const amount = formatMoney(totalMinor, record.job.currency, locale);
+  const sentContent = record.signedContents[contentHash ?? ''];
+  const amount =
+    sentContent?.type === 'changeOrder'
+      ? formatSentAmount(sentContent, locale)
+      : formatMoney(totalMinor, record.job.currency, locale);
   const scopeText = isNoteOutdated(record, changeOrder)
     ? t('The approval covers a different version, for {amount}.', { amount })
     : contentHash !== null && t('The approval covers {amount}, as sent.', { amount });

@@ -37,7 +37,14 @@ export function changeJobCurrency(record: JobRecord, currency: CurrencyCode): Jo
         unitCostMinor: rescaleAmount(line.unitCostMinor),
       })),
     };
-    return { ...changeOrder, terms, totalMinor: calculateCosts(terms, currency).totalMinor };
+    const { totalMinor } = calculateCosts(terms, currency);
+    const note = changeOrder.approvalNote;
+    const approvalNote = note && {
+      ...note,
+      totalMinor:
+        note.totalMinor === changeOrder.totalMinor ? totalMinor : rescaleAmount(note.totalMinor),
+    };
+    return { ...changeOrder, terms, totalMinor, approvalNote };
   }
 
   return {

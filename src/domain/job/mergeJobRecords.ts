@@ -1,4 +1,5 @@
 import { sortBy, union } from 'es-toolkit';
+import { listClientSignedContents } from '../changeOrder/twiceSignedChangeOrders';
 import { mergeEditClocks } from './editClocks';
 import type { Job } from './job';
 import type { JobRecord } from './jobRecord';
@@ -68,7 +69,8 @@ function removeDeletedEntries(record: JobRecord): JobRecord {
 }
 
 /** Sets the fields of the job that follow from the merged content. */
-function deriveJob({ job, certificates, signedContents }: JobRecord): Job {
+function deriveJob(record: JobRecord): Job {
+  const { job, certificates } = record;
   const certified = certificates.at(-1)?.payload.content;
   if (certified) {
     return {
@@ -78,9 +80,7 @@ function deriveJob({ job, certificates, signedContents }: JobRecord): Job {
       currency: certified.job.currency,
     };
   }
-  const signedCurrencies = Object.values(signedContents).flatMap((content) =>
-    content.type === 'changeOrder' ? [content.currency] : [],
-  );
+  const signedCurrencies = listClientSignedContents(record).map(({ currency }) => currency);
   return {
     ...job,
     status: job.completedOn === null ? 'open' : 'completed',

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AttachmentList } from '../../../common/attachment/AttachmentList';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
-import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
 import { getSendUrl } from '../../../common/navigation/changeOrderUrls';
 import {
   formatApprovalNote,
   formatCancellationTime,
+  formatSentAmount,
 } from '../../../domain/changeOrder/approvalText';
 import { filterByIds } from '../../../domain/changeOrder/changeOrder';
 import { findLastSentVersion, isEditedSince } from '../../../domain/changeOrder/sentContent';
@@ -37,7 +37,7 @@ function ApprovalNotice({ changeOrder }: ChangeOrderProps): ReactNode {
 function EditedSinceSentNotice({ changeOrder }: ChangeOrderProps): ReactNode {
   const t = useTranslator();
   const record = useJobRecord();
-  const formatAmount = useAmountFormatter();
+  const locale = useLocale();
   const sentContent = findLastSentVersion(record, changeOrder.id)?.content;
   if (!sentContent || !isEditedSince(changeOrder, sentContent)) return null;
   const sentMinor = sentContent.costs.totalMinor;
@@ -50,7 +50,7 @@ function EditedSinceSentNotice({ changeOrder }: ChangeOrderProps): ReactNode {
           : t('The client has the earlier price')
       }
       message={t('You sent this at {amount} and edited it afterward.', {
-        amount: formatAmount(sentMinor),
+        amount: formatSentAmount(sentContent, locale),
       })}
     >
       <Button

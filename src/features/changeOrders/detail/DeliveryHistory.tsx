@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { NotSentButton } from '../../../common/sharing/NotSentButton';
 import { formatDelivery } from '../../../domain/approval/deliveryText';
+import { formatSentAmount } from '../../../domain/changeOrder/approvalText';
 import { groupSentVersions, type SentVersion } from '../../../domain/changeOrder/sentContent';
-import { formatMoney } from '../../../domain/money/money';
 import { useLocale, useTranslator } from '../../../ui/LocaleContext';
 import { Section } from '../../../ui/Section';
 import { Column } from '../../../ui/Stacks';
@@ -19,7 +19,7 @@ export function DeliveryHistory({ changeOrder }: ChangeOrderProps): ReactNode {
   const isAnswered = lastDelivery.purpose === 'approval' && changeOrder.status !== 'pending';
 
   function formatPurpose({ delivery, content }: SentVersion): string {
-    const amount = formatMoney(content.costs.totalMinor, content.currency, locale);
+    const amount = formatSentAmount(content, locale);
     if (delivery.purpose === 'approval') return t('For approval, {amount}', { amount });
     const { cancellation } = changeOrder;
     const isAfterVoid = cancellation !== null && delivery.sentAtUtc >= cancellation.cancelledAtUtc;

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
 import { getNumberValues } from '../../../documents/changeOrderWording';
+import { formatSentAmount } from '../../../domain/changeOrder/approvalText';
 import { filterByIds } from '../../../domain/changeOrder/changeOrder';
 import type { ChangeOrderReview } from '../../../domain/changeOrder/changeOrderContent';
 import {
   listChangeOrdersWithLaterPhotos,
   listLaterEdits,
 } from '../../../domain/changeOrder/paperAuthorization';
-import { useTranslator } from '../../../ui/LocaleContext';
+import { useLocale, useTranslator } from '../../../ui/LocaleContext';
 import { Notice } from '../../../ui/Notice';
 import { SelectionRow } from '../../../ui/SelectionRow';
 interface LaterChangeNoticesProps {
@@ -24,6 +25,7 @@ export function LaterChangeNotices({
   onKeepEditsChange,
 }: LaterChangeNoticesProps): ReactNode {
   const t = useTranslator();
+  const locale = useLocale();
   const record = useJobRecord();
   const formatAmount = useAmountFormatter();
   const sentIds = review.changeOrderContents.map(({ changeOrderId }) => changeOrderId);
@@ -38,7 +40,7 @@ export function LaterChangeNotices({
       'Change order {number} is authorized as it was sent, at {sentAmount}. That replaces your later version, at {amount}.',
       {
         number: changeOrder.number,
-        sentAmount: formatAmount(sentContent.costs.totalMinor),
+        sentAmount: formatSentAmount(sentContent, locale),
         amount: formatAmount(changeOrder.totalMinor),
       },
     ),
