@@ -4,7 +4,7 @@ import { formatDate, formatIsoTime, formatLocalTime, getLocalDate } from '../../
 import { useServices } from '../../services/ServicesContext';
 import { useLocale, useTranslator } from '../../ui/LocaleContext';
 
-const CONFLICT_MESSAGES: Record<ClockConflict['source'], Message> = {
+const CONFLICT_MESSAGES: Record<ClockConflict['source'], Message<'now' | 'eventDate'>> = {
   job: defineMessage(
     "This phone says it is {now}, but the job has a later entry, dated {eventDate}. Signatures are sealed with the phone's time.",
   ),

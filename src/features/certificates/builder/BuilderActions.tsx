@@ -1,5 +1,6 @@
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { Translator } from '../../../domain/text/translation';
 import { Button } from '../../../ui/Button';
@@ -24,13 +25,14 @@ interface BuilderActionsProps {
   onGenerate: () => void;
 }
 
-/** The ways to get the next signature, and Generate with the reason why it is disabled. */
+/** The next signature and Generate. It shrinks to one row while the keyboard is visible. */
 export function BuilderActions({
   signing,
   onSendCopy,
   onGenerate,
 }: BuilderActionsProps): ReactNode {
   const t = useTranslator();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const { signatures, nextRole } = signing;
 
   return (
@@ -38,16 +40,20 @@ export function BuilderActions({
       {signing.wereCleared && (
         <FieldError message={t('The content changed, so its signatures were cleared.')} />
       )}
-      <Text variant="caption" color="textSecondary">
-        {formatMissingSignatures(signatures, t)}
-      </Text>
-      {nextRole === 'client' && (
-        <Button
-          variant="tertiary"
-          icon={Send}
-          label={t('Send to sign on paper')}
-          onPress={onSendCopy}
-        />
+      {!isKeyboardVisible && (
+        <>
+          <Text variant="caption" color="textSecondary">
+            {formatMissingSignatures(signatures, t)}
+          </Text>
+          {nextRole === 'client' && (
+            <Button
+              variant="tertiary"
+              icon={Send}
+              label={t('Send to sign on paper')}
+              onPress={onSendCopy}
+            />
+          )}
+        </>
       )}
       <Row canWrap>
         {nextRole && (

@@ -17,6 +17,7 @@ import { readStoredRecord } from '../../../../test/scenarios/readStoredRecord';
 import { enterText, pickDate, pressButton, pressControl } from '../../../../test/userActions';
 import { MS_PER_DAY } from '../../../domain/time';
 import { selectSettings } from '../../../store/sessionSlice';
+import { updateSettings } from '../../../store/settingsThunks';
 
 async function saveJobWithPair() {
   const services = createFakeServices();
@@ -345,4 +346,30 @@ it('saves the terms that are entered in Settings', async () => {
 
   await screen.findByRole('button', { name: 'Warranty and terms' });
   expect(selectSettings(store.getState()).defaultTerms).toBe('Net 30');
+});
+
+async function openBuilderWithSavedSignature() {
+  const { job } = await saveJobWithPair();
+  await job.store.dispatch(
+    updateSettings({ signerName: 'Sam Ortega', savedSignatureSvg: 'M8 8L99 99' }),
+  );
+  await openBuilder(job);
+}
+
+it('applies the saved signature with one tap', async () => {
+  await openBuilderWithSavedSignature();
+
+  await pressButton('Use saved signature of Sam Ortega');
+
+  expect(await screen.findByText('The client still needs to sign.')).toBeOnTheScreen();
+});
+
+it('offers the saved signature on Sign as contractor', async () => {
+  await openBuilderWithSavedSignature();
+  await pressButton('Sign as contractor');
+  await screen.findByRole('button', { name: 'Draw a signature' });
+
+  await pressButton('Use saved signature of Sam Ortega');
+
+  expect(await screen.findByText('The client still needs to sign.')).toBeOnTheScreen();
 });

@@ -3,7 +3,6 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { SavedSignatureButton } from '../../../common/signaturePad/SavedSignatureButton';
 import { SignatureImage } from '../../../common/signaturePad/SignatureImage';
-import { SignaturePadModal } from '../../../common/signaturePad/SignaturePadModal';
 import type { CertificateContent } from '../../../domain/certificate/certificate';
 import type { SignatureInput, SignerRole } from '../../../domain/signature/signature';
 import { Button } from '../../../ui/Button';
@@ -12,6 +11,7 @@ import { useLocale, useTranslator } from '../../../ui/LocaleContext';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
 import { formatSigningSummary } from '../signingSummary';
+import { ContractorSigning } from './ContractorSigning';
 import { SIGNER_LABELS } from './signerLabels';
 import type { CertificateSigning } from './useCertificateSigning';
 
@@ -42,7 +42,7 @@ function SignerField({ role, signing, children }: SignerFieldProps): ReactNode {
           onPress={() => signing.startSigning(role)}
         />
       )}
-      {!signature && children}
+      {!signature && signing.activeRole === null && children}
     </Field>
   );
 }
@@ -77,8 +77,7 @@ export function SignatureSection({ content, signing }: SignatureSectionProps): R
         </Text>
       </SignerField>
       {signing.activeRole === 'contractor' && (
-        <SignaturePadModal
-          role="contractor"
+        <ContractorSigning
           summary={formatSigningSummary(content, 'contractor', locale)}
           defaultSignerName={contractor?.signerName ?? ''}
           onAccept={acceptSignature}

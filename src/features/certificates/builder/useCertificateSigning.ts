@@ -12,8 +12,8 @@ export interface CertificateSigning extends CertificateSignatures {
   activeRole: SignerRole | null;
   /** Render this anywhere in the contractor's screen. */
   dateDialog: ReactNode;
-  /** Runs `proceed` once the form is valid and its dates are plausible or confirmed. */
-  checkContent: (proceed: () => void) => void;
+  /** Runs `onValid` once the form is valid and its dates are plausible or confirmed. */
+  checkContent: (onValid: () => void) => void;
   startSigning: (role: SignerRole) => void;
   stopSigning: () => void;
 }
@@ -28,10 +28,10 @@ export function useCertificateSigning(certificateForm: CertificateForm): Certifi
   );
 
   // Any later edit clears the signatures, so signed content has always passed these checks.
-  function checkContent(proceed: () => void): void {
+  function checkContent(onValid: () => void): void {
     void form.handleSubmit(() => {
       Keyboard.dismiss();
-      checkDates(proceed);
+      checkDates(onValid);
     })();
   }
 

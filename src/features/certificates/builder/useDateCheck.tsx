@@ -16,7 +16,7 @@ import { Dialog } from '../../../ui/Dialog';
 import { useLocale, useTranslator } from '../../../ui/LocaleContext';
 import { Text } from '../../../ui/Text';
 
-const CONFLICT_MESSAGES: Record<DateConflict['cause'], Message> = {
+const CONFLICT_MESSAGES: Record<DateConflict['cause'], Message<'completedOn' | 'eventDate'>> = {
   today: defineMessage(
     'The completion date is {completedOn}, but this phone says it is {eventDate}.',
   ),
@@ -70,8 +70,8 @@ function CompletionDialog({
 }
 
 interface DateCheck {
-  /** Runs `proceed` at once, or after the user has confirmed an implausible date. */
-  checkDates: (proceed: () => void) => void;
+  /** Runs `onValid` at once, or after the user has confirmed an implausible date. */
+  checkDates: (onValid: () => void) => void;
   dateDialog: ReactNode;
 }
 
@@ -88,7 +88,7 @@ export function useDateCheck(
     null,
   );
 
-  function askNextQuestion(proceed: () => void, answeredQuestions: DateQuestion[]): void {
+  function askNextQuestion(onValid: () => void, answeredQuestions: DateQuestion[]): void {
     const dateConflict = findDateConflict(record, content, getToday(clock));
     const questions = compact([
       dispatch(checkClock(record)),
@@ -99,11 +99,11 @@ export function useDateCheck(
     if (question) {
       setPrompt({
         question,
-        onConfirm: () => askNextQuestion(proceed, [...answeredQuestions, question]),
+        onConfirm: () => askNextQuestion(onValid, [...answeredQuestions, question]),
       });
     } else {
       setPrompt(null);
-      proceed();
+      onValid();
     }
   }
 
@@ -117,7 +117,7 @@ export function useDateCheck(
   }
 
   return {
-    checkDates: (proceed) => askNextQuestion(proceed, confirmedQuestions),
+    checkDates: (onValid) => askNextQuestion(onValid, confirmedQuestions),
     dateDialog: prompt && renderDialog(prompt.question, prompt.onConfirm),
   };
 }
