@@ -16,7 +16,7 @@ export function getNumerator(quantity: number): number {
   return Math.round(quantity * QUANTITY_DENOMINATOR);
 }
 
-export function hasAtMostDecimals(value: number, decimalCount: number): boolean {
+function hasAtMostDecimals(value: number, decimalCount: number): boolean {
   return Number(value.toFixed(decimalCount)) === value;
 }
 

@@ -56,15 +56,15 @@ export const SEND_SIGNED_ACTION: BatchAction = {
 };
 
 /** A yes most likely answers the change orders that were sent and have no yes yet. */
-function listUnlikelyApprovalIds(record: JobRecord): string[] {
+function listUnsentOrNotedIds(record: JobRecord): string[] {
   const sentVersions = groupSentVersions(record);
   const pendingChangeOrders = filterByStatus(record.changeOrders, 'pending');
-  const unanswered = pendingChangeOrders.filter(
+  const unnotedChangeOrders = pendingChangeOrders.filter(
     (changeOrder) => !changeOrder.approvalNote || isNoteOutdated(record, changeOrder),
   );
-  const sentAndUnanswered = unanswered.filter(({ id }) => sentVersions[id]);
-  const likely = sentAndUnanswered.length > 0 ? sentAndUnanswered : unanswered;
-  return difference(pendingChangeOrders, likely).map(({ id }) => id);
+  const sentChangeOrders = unnotedChangeOrders.filter(({ id }) => sentVersions[id]);
+  const selectedChangeOrders = sentChangeOrders.length > 0 ? sentChangeOrders : unnotedChangeOrders;
+  return difference(pendingChangeOrders, selectedChangeOrders).map(({ id }) => id);
 }
 
 export const NOTE_APPROVAL_ACTION: BatchAction = {
@@ -75,7 +75,7 @@ export const NOTE_APPROVAL_ACTION: BatchAction = {
   status: 'pending',
   selectionPath: 'change-orders/select/approval',
   getUrl: getApprovalNoteUrl,
-  listUnselectedIds: listUnlikelyApprovalIds,
+  listUnselectedIds: listUnsentOrNotedIds,
 };
 
 /** Opens the selection of `action`, or skips it when only one change order qualifies. */
