@@ -17,7 +17,8 @@ const TECHNICAL_TEXTS = new Set([
   ...['Data.fromBytes', 'Paint', 'Surface.Make'],
   // A system version, and the name of a total in a PDF's seal
   ...['Android §, §', '§Changes'],
-  // The page that Diagnostics prints and never shows
+  // The inputs of Diagnostics checks, which are never shown
+  '{count, plural, one {# one} other {# other}}',
   '<!doctype html><p>Diagnostics</p>',
 ]);
 

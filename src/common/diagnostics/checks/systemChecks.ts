@@ -1,5 +1,5 @@
 import { formatMoney } from '../../../domain/money/money';
-import { defineMessage, getTranslator } from '../../../domain/text/translation';
+import { defineMessage } from '../../../domain/text/translation';
 import { formatDate } from '../../../domain/time';
 import { createUtcOffsetReader } from '../../../domain/timeZone';
 import type { Services } from '../../../services/Services';
@@ -14,11 +14,6 @@ function checkLocale({ system }: Services): string {
   assertEqual('es-US number', new Intl.NumberFormat('es-US').format(12345.5), '12,345.5');
   assertEqual('en-US money', formatMoney(125_050, 'USD', 'en-US'), '$1,250.50');
   assertEqual('en-US date', formatDate('2027-01-07', 'en-US'), 'Jan 7, 2027');
-  const t = getTranslator('es-US');
-  const countTexts = [1, 1200].map((count) =>
-    t('{count, plural, one {# photo} other {# photos}}', { count }),
-  );
-  assertEqual('es-US plurals', countTexts, ['1 foto', '1,200 fotos']);
   return [
     `locale: ${locale}`,
     `resolvedLocale: ${numberFormat.resolvedOptions().locale}`,
