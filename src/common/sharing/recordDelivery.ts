@@ -6,6 +6,7 @@ import {
   removeDeliveries,
 } from '../../domain/approval/delivery';
 import type { JobRecord } from '../../domain/job/jobRecord';
+import { yieldToUi } from '../../services/yieldToUi';
 import type { AppThunk } from '../../store/createAppStore';
 import { updateJobRecord } from '../../store/jobRecordThunks';
 
@@ -20,27 +21,27 @@ export function recordDelivery(
   return async (dispatch, _getState, { services }) => {
     if (subjects.length === 0) return [];
     const { timeUtc: sentAtUtc, utcOffsetMinutes } = services.clock.getCurrentTime();
-    const additions = await Promise.all(
-      subjects.map(async (subject) => {
-        const { purpose, totalMinor, contents } = subject;
-        const contentHashes = await Promise.all(
-          contents.map((content) => hashPayload(services, content)),
-        );
-        const id = services.crypto.randomUUID();
-        return {
-          subject,
-          delivery: {
-            ...outcome,
-            id,
-            purpose,
-            contentHashes,
-            totalMinor,
-            sentAtUtc,
-            utcOffsetMinutes,
-          },
-        };
-      }),
-    );
+    const additions: { subject: DeliverySubject; delivery: Delivery }[] = [];
+    for (const subject of subjects) {
+      await yieldToUi();
+      const { purpose, totalMinor, contents } = subject;
+      const contentHashes = await Promise.all(
+        contents.map((content) => hashPayload(services, content)),
+      );
+      const id = services.crypto.randomUUID();
+      additions.push({
+        subject,
+        delivery: {
+          ...outcome,
+          id,
+          purpose,
+          contentHashes,
+          totalMinor,
+          sentAtUtc,
+          utcOffsetMinutes,
+        },
+      });
+    }
     await dispatch(
       updateJobRecord(jobId, (record) =>
         additions.reduce(

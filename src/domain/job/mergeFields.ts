@@ -35,6 +35,7 @@ export function mergeFields<Owner extends RecordEntry>(
 ): Owner {
   const owner = { ...left.owner, ...right.owner };
   for (const field of Object.keys(owner) as (keyof Owner & string)[]) {
+    if (left.owner[field] === right.owner[field]) continue;
     owner[field] = selectLastEdited(left, right, field)[field];
   }
   return owner;

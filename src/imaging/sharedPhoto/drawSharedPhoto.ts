@@ -3,9 +3,10 @@ import { sumBy } from 'es-toolkit';
 import type { Bytes } from '../../domain/bytes';
 import { createRectMatrix, getBounds } from '../../domain/photo/planeGeometry';
 import type { SharedPhotoContent, VisibleStamp } from '../../domain/photo/sharedPhoto';
+import { yieldToUi } from '../../services/yieldToUi';
 import { drawMarkup } from '../drawMarkup';
 import type { Canvas } from '../graphics/Canvas';
-import { type Graphics } from '../graphics/Graphics';
+import type { Graphics } from '../graphics/Graphics';
 import type { TextOptions } from '../graphics/TextShaper';
 import { addGpsExif } from './gpsExif';
 
@@ -57,11 +58,11 @@ function drawImportedLabel(canvas: Canvas, label: string, bottomPx: number): voi
  * Returns a JPEG of the photo with `content`. The stamp is a band below the photo, so it hides
  * nothing. The image is encoded again, so no metadata of `photoBytes` reaches the result.
  */
-export function drawSharedPhoto(
+export async function drawSharedPhoto(
   graphics: Graphics,
   photoBytes: Bytes,
   content: SharedPhotoContent,
-): Bytes {
+): Promise<Bytes> {
   const { markup, importedLabel, visibleStamp, exifPosition } = content;
   const bitmap = graphics.decodeBitmap(photoBytes);
   const hasText = visibleStamp !== null || importedLabel !== null;
@@ -89,6 +90,7 @@ export function drawSharedPhoto(
     canvas.drawText(text, { ...options, xPx: marginPx, yPx });
     yPx += heightPx;
   }
+  await yieldToUi();
   const jpegBytes = canvas.encodeJpeg(JPEG_QUALITY);
   return exifPosition ? addGpsExif(jpegBytes, exifPosition) : jpegBytes;
 }

@@ -13,6 +13,7 @@ import type { JobSummary } from '../../domain/job/jobSummary';
 import { readEncryptedFile, writeEncryptedFile } from '../encryptedFiles';
 import { readEncryptedValue, writeEncryptedValue } from '../encryptedValues';
 import { assertFreeSpace } from '../freeSpace';
+import { getDocumentUri } from '../paths';
 import type { StorageContext } from '../StorageContext';
 import { readBackupKey, writeBackupKey } from '../storedKeys';
 import { parseVersionedJson, serializeVersionedJson } from '../versionedJson';
@@ -141,7 +142,12 @@ export class BackupLedger {
 
   /** A file from an earlier set has another salt, and counts as empty. */
   private async readCopies(jobId: string): Promise<JobCopy[]> {
-    const bytes = await readEncryptedFile(this.context, getLedgerPath(jobId)).catch(() => null);
+    const { fileSystem } = this.context.services;
+    const path = getLedgerPath(jobId);
+    // A new job has no file, and a failed read would wait for the timers of its retry.
+    const byteCount = await fileSystem.getFileSize(getDocumentUri(fileSystem, path));
+    if (byteCount === null) return [];
+    const bytes = await readEncryptedFile(this.context, path).catch(() => null);
     if (!bytes) return [];
     const text = this.context.services.codecs.convertToText(bytes, 'utf8');
     const { salt, copies } = parseVersionedJson(text) as { salt: string; copies: JobCopy[] };

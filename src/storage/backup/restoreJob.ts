@@ -10,6 +10,7 @@ import {
 } from '../../domain/job/recordEntries';
 import { listReplacedTexts, type ReplacedText } from '../../domain/job/replacedTexts';
 import type { FileSystem } from '../../services/fileSystem';
+import { yieldToUi } from '../../services/yieldToUi';
 import type { UnlockedStorage } from '../AppStorage';
 import { type PlaintextFile, readEncryptedFile } from '../encryptedFiles';
 import { createCleanupErrorHandler } from '../errorLog';
@@ -96,9 +97,14 @@ function describeLosses(
 }
 
 /** Prefers `backupRecord` to an equal merge, because the ledger knows it by the hash of its JSON. */
-function mergeWithBackup(base: StoredJob | null, backupRecord: JobRecord): JobRecord {
+async function mergeWithBackup(
+  base: StoredJob | null,
+  backupRecord: JobRecord,
+): Promise<JobRecord> {
   if (!base) return backupRecord;
+  await yieldToUi();
   const mergedRecord = mergeJobRecords(base.record, backupRecord);
+  await yieldToUi();
   return isEqual(mergedRecord, backupRecord) ? backupRecord : mergedRecord;
 }
 
@@ -114,7 +120,8 @@ export async function restoreJob(
   const jobId = partJob.record.job.id;
   const foundJob = await findStoredJob(storage, jobId);
   const base = typeof foundJob === 'string' ? null : foundJob;
-  const record = mergeWithBackup(base, partJob.record);
+  const record = await mergeWithBackup(base, partJob.record);
+  await yieldToUi();
   const outcome = classifyOutcome(foundJob, record);
   const neededPaths = new Set(listFilePaths(record));
   const basePaths = new Set(base && listFilePaths(base.record));
