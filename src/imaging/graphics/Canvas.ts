@@ -1,6 +1,11 @@
 import type { Bytes } from '../../domain/bytes';
 import type { ImageSize } from '../../domain/photo/photoGeometry';
-import type { Matrix3, Rect } from '../../domain/photo/planeGeometry';
+import {
+  createRectMatrix,
+  getBounds,
+  type Matrix3,
+  type Rect,
+} from '../../domain/photo/planeGeometry';
 import type { SkCanvas, SkImage, SkPaint, SkRect, SkSurface } from '../../services/skia';
 import type { SkiaScope } from './SkiaScope';
 import type { TextOptions, TextShaper } from './TextShaper';
@@ -41,13 +46,9 @@ export class Canvas {
   /** Scales the whole of `bitmap` to fill `destination`. */
   drawBitmap(bitmap: Bitmap, destination: Rect): void {
     const { FilterMode, MipmapMode } = this.scope.runtime;
-    // drawImageRect would sample the nearest pixel.
-    this.skCanvas.drawImageRectOptions(
-      bitmap.skImage,
-      { x: 0, y: 0, width: bitmap.widthPx, height: bitmap.heightPx },
-      convertToSkRect(destination),
-      FilterMode.Linear,
-      MipmapMode.Nearest,
+    // drawImageRectOptions ignores MipmapMode, which gives moiré on tiles and shingles.
+    this.drawTransformed(createRectMatrix(getBounds(bitmap), destination), () =>
+      this.skCanvas.drawImageOptions(bitmap.skImage, 0, 0, FilterMode.Linear, MipmapMode.Nearest),
     );
   }
 

@@ -133,3 +133,21 @@ it.each([
 
   expect(size.heightPx).toBe(expectedHeightPx);
 });
+
+it('averages every source pixel when it reduces a bitmap', async () => {
+  // The top quarter is white, and the four central pixels are black.
+  const rgbaPixels = Uint8Array.from({ length: 8 * 8 * 4 }, (_value, index) =>
+    index < 2 * 8 * 4 || index % 4 === 3 ? 255 : 0,
+  );
+
+  const [red] = await withGraphics(images, (graphics) => {
+    const canvas = graphics.createCanvas({ widthPx: 1, heightPx: 1 });
+    canvas.drawBitmap(
+      graphics.createBitmap(rgbaPixels, { widthPx: 8, heightPx: 8 }),
+      canvas.bounds,
+    );
+    return canvas.readRgbaPixels();
+  });
+
+  expect(red).toBeCloseTo(64, -1);
+});
