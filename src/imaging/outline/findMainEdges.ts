@@ -1,4 +1,4 @@
-import { orderBy, sumBy } from 'es-toolkit';
+import { clamp, orderBy, sumBy } from 'es-toolkit';
 import { yieldToUi } from '../../services/yieldToUi';
 import { detectEdges, DIRECTION_COUNT, type EdgeMap } from '../alignment/edgeMap';
 import type { GrayImage, SummedImage } from '../alignment/grayImage';
@@ -9,6 +9,8 @@ const MIN_CONTRAST = 90;
 const MAX_DIRECTION_CHANGE = 3;
 /** Shorter lines are texture, such as gravel or wood grain. */
 const MIN_LINE_PIXEL_COUNT = 16;
+/** How far from an edge its two surfaces are sampled. It is wider than a grout line. */
+const SURFACE_DISTANCE_PX = 5;
 /** No further line is added once this share of all pixels is on one. */
 const MAX_COVERED_FRACTION = 0.04;
 
@@ -95,13 +97,36 @@ async function extractLines(remainingIndexes: Set<number>, edges: EdgeMap): Prom
   return lines;
 }
 
-/** Returns the pixel indexes of the longest and clearest edges of `image`, one pixel wide. */
+/** Returns the brightness difference of the surfaces on either side of the edge at `index`. */
+function measureSurfaceContrast(
+  { widthPx, heightPx, pixels }: SummedImage,
+  { directions }: EdgeMap,
+  index: number,
+): number {
+  const angleRad = (Math.PI * (directions[index] ?? 0)) / DIRECTION_COUNT;
+  function readBrightness(distancePx: number): number {
+    const x = (index % widthPx) + Math.round(distancePx * Math.cos(angleRad));
+    const y = Math.floor(index / widthPx) + Math.round(distancePx * Math.sin(angleRad));
+    return pixels[clamp(y, 0, heightPx - 1) * widthPx + clamp(x, 0, widthPx - 1)] ?? 0;
+  }
+  return Math.abs(readBrightness(SURFACE_DISTANCE_PX) - readBrightness(-SURFACE_DISTANCE_PX));
+}
+
+/**
+ * Returns the pixel indexes of the longest and clearest edges of `image`, one pixel wide. Grout
+ * and other joints have one surface on both sides, so they rank below the borders of objects.
+ */
 export async function findMainEdges(image: GrayImage): Promise<number[]> {
-  const edges = await detectEdges(await blurImage(image), MIN_CONTRAST);
-  const lines = (await extractLines(await thinEdges(edges), edges)).map((indexes) => ({
-    indexes,
-    totalContrast: sumBy(indexes, (index) => Math.sqrt(edges.strengths[index] ?? 0)),
-  }));
+  const blurredImage = await blurImage(image);
+  const edges = await detectEdges(blurredImage, MIN_CONTRAST);
+  const lines: { indexes: number[]; totalContrast: number }[] = [];
+  for (const indexes of await extractLines(await thinEdges(edges), edges)) {
+    const totalContrast = sumBy(indexes, (index) =>
+      measureSurfaceContrast(blurredImage, edges, index),
+    );
+    lines.push({ indexes, totalContrast });
+    await yieldToUi();
+  }
   const mainLines: number[][] = [];
   let pixelCount = 0;
   for (const { indexes } of orderBy(lines, ['totalContrast'], ['desc'])) {

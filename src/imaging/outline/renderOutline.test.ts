@@ -21,3 +21,20 @@ it.each([
 
   expect(outline.getRgba(xPx, yPx)).toEqual(expectedRgba);
 });
+
+const TILED_WALL_SVG = `<svg width="400" height="300">
+  <pattern id="grout" width="400" height="14" patternUnits="userSpaceOnUse">
+    <rect width="400" height="2" fill="#333"/>
+  </pattern>
+  <rect width="400" height="300" fill="#ccc"/>
+  <rect width="400" height="180" fill="url(#grout)"/>
+  <rect id="tub" x="100" y="200" width="200" height="80" fill="#f4f4f4"/>
+</svg>`;
+
+it('draws the faint edge of a tub below longer and darker grout lines', async () => {
+  const jpeg = await sharp(Buffer.from(TILED_WALL_SVG)).jpeg({ quality: 100 }).toBuffer();
+
+  const outline = await decodePixels(await renderOutline({ loadSkia }, jpeg));
+
+  expect(outline.getRgba(99, 240)).toEqual([255, 208, 0, 255]);
+});
