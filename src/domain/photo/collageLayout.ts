@@ -26,6 +26,11 @@ const FOOTER_HEIGHT_PX = 220;
 /** To fill a fixed format, a photo may be cut to this share of its width or height. */
 const MIN_VISIBLE_FRACTION = 0.75;
 
+interface CollagePhoto extends ImageSize {
+  /** Leaves margins in a fixed format instead of cropping the photo. */
+  mustShowWhole?: boolean;
+}
+
 interface PhotoRects {
   before: Rect;
   after: Rect;
@@ -73,18 +78,19 @@ function layOutSideBySide(before: ImageSize, after: ImageSize): CollageLayout {
 }
 
 /** Returns the largest size within `cell` that does not cut away too much of `photo`. */
-function fitPhoto(photo: ImageSize, cell: ImageSize): ImageSize {
+function fitPhoto(photo: CollagePhoto, cell: ImageSize): ImageSize {
+  const minVisibleFraction = photo.mustShowWhole ? 1 : MIN_VISIBLE_FRACTION;
   const photoAspectRatio = calculateAspectRatio(photo);
   const aspectRatio = clamp(
     calculateAspectRatio(cell),
-    photoAspectRatio * MIN_VISIBLE_FRACTION,
-    photoAspectRatio / MIN_VISIBLE_FRACTION,
+    photoAspectRatio * minVisibleFraction,
+    photoAspectRatio / minVisibleFraction,
   );
   const widthPx = Math.min(cell.widthPx, cell.heightPx * aspectRatio);
   return { widthPx: Math.round(widthPx), heightPx: Math.round(widthPx / aspectRatio) };
 }
 
-function arrangeRow(area: ImageSize, before: ImageSize, after: ImageSize): PhotoRects {
+function arrangeRow(area: ImageSize, before: CollagePhoto, after: CollagePhoto): PhotoRects {
   const yPx = COLLAGE_LABEL_HEIGHT_PX;
   const cell = { widthPx: (area.widthPx - PHOTO_GAP_PX) / 2, heightPx: area.heightPx - yPx };
   const beforeSize = fitPhoto(before, cell);
@@ -94,9 +100,9 @@ function arrangeRow(area: ImageSize, before: ImageSize, after: ImageSize): Photo
   };
 }
 
-function arrangeColumn(area: ImageSize, before: ImageSize, after: ImageSize): PhotoRects {
+function arrangeColumn(area: ImageSize, before: CollagePhoto, after: CollagePhoto): PhotoRects {
   const cell = { widthPx: area.widthPx, heightPx: area.heightPx / 2 - COLLAGE_LABEL_HEIGHT_PX };
-  function positionPhoto(photo: ImageSize, topPx: number): Rect {
+  function positionPhoto(photo: CollagePhoto, topPx: number): Rect {
     const size = fitPhoto(photo, cell);
     const xPx = Math.round((area.widthPx - size.widthPx) / 2);
     return { ...size, xPx, yPx: topPx + COLLAGE_LABEL_HEIGHT_PX };
@@ -112,8 +118,8 @@ function calculatePhotoArea({ before, after }: PhotoRects): number {
 /** A fixed format has the photos in a row or in a column, whichever shows them larger. */
 export function calculateCollageLayout(
   format: CollageFormat,
-  before: ImageSize,
-  after: ImageSize,
+  before: CollagePhoto,
+  after: CollagePhoto,
 ): CollageLayout {
   if (format === 'sideBySide') return layOutSideBySide(before, after);
   const { marginPx, ...size } = FIXED_FORMATS[format];

@@ -127,6 +127,24 @@ it('draws the markup of a photo', async () => {
   expect((await decodePixels(jpegBytes)).getRoundedColor(1200, 618)).toBe('#fff');
 });
 
+it('keeps markup at the left edge of a photo in the square format', async () => {
+  const { job, pair } = await saveRedAndBluePair();
+  const points = [
+    { x: 20, y: 100 },
+    { x: 20, y: 900 },
+  ];
+  const markup: Markup = [{ type: 'freehand', color: 'white', text: '', points }];
+
+  const { jpegBytes } = await job.store.dispatch(
+    createCollage(
+      { ...pair, before: { ...pair.before, markup } },
+      { ...OPTIONS, format: 'square' },
+    ),
+  );
+
+  expect((await decodePixels(jpegBytes)).getRoundedColor(19, 650)).toBe('#fff');
+});
+
 it('leaves out the EXIF data of a photo', async () => {
   const { services, job, pair } = await saveRedAndBluePair();
   const exif = { IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '40/1 42/1 46/1' } };

@@ -69,7 +69,13 @@ export function createCollage(
     const before = await dispatch(loadPanel(pair.before, framing?.before, locale));
     const after = await dispatch(loadPanel(pair.after, framing?.after, locale));
     const branding = createBranding(selectProfile(getState()), locale);
-    const layout = calculateCollageLayout(format, before.framing.crop, after.framing.crop);
+    // A crop could remove markup, and cropping only the other photo would misalign the pair.
+    const mustShowWhole = before.markup.length > 0 || after.markup.length > 0;
+    const layout = calculateCollageLayout(
+      format,
+      { ...before.framing.crop, mustShowWhole },
+      { ...after.framing.crop, mustShowWhole },
+    );
     const jpegBytes = await renderCollage(services.images, layout, { before, after, branding });
     return { jpegBytes, dataUri: createJpegDataUri(services.codecs, jpegBytes) };
   };
