@@ -61,6 +61,18 @@ it('shows "No matching jobs" when no job has the chosen status', async () => {
   expect(await screen.findByText('No matching jobs')).toBeOnTheScreen();
 });
 
+it('offers a search match that the chosen status hides', async () => {
+  const services = createFakeServices();
+  await saveFirstJob(services);
+  await renderApp({ services });
+  await pressControl('radio', 'Certified');
+  await enterText('Search jobs', 'dana');
+
+  await pressButton('Show 1 match outside this filter');
+
+  expect(await screen.findByRole('button', { name: /^Dana Whitfield/ })).toBeOnTheScreen();
+});
+
 it('shows the business name in the header', async () => {
   const services = createFakeServices();
   await saveFirstJob(services);

@@ -46,6 +46,36 @@ function EmptyJobList({ hasJobs }: { hasJobs: boolean }): ReactNode {
   return <FirstJobGuide />;
 }
 
+interface HiddenMatchesButtonProps {
+  filter: JobFilter;
+  shownCount: number;
+  onChange: (filter: JobFilter) => void;
+}
+
+/** Offers the jobs that match the query but are outside the chosen category. */
+function HiddenMatchesButton({
+  filter,
+  shownCount,
+  onChange,
+}: HiddenMatchesButtonProps): ReactNode {
+  const t = useTranslator();
+  const summaries = useAppSelector(selectJobSummaries);
+  if (filter.status === 'all' || filter.query.trim() === '') return null;
+
+  const queryFilter: JobFilter = { ...filter, status: 'all' };
+  const count = filterJobs(summaries, queryFilter).length - shownCount;
+  if (count <= 0) return null;
+  return (
+    <Button
+      label={t(
+        '{count, plural, one {Show # match outside this filter} other {Show # matches outside this filter}}',
+        { count },
+      )}
+      onPress={() => onChange(queryFilter)}
+    />
+  );
+}
+
 export function JobListScreen(): ReactNode {
   const summaries = useAppSelector(selectJobSummaries);
   const t = useTranslator();
@@ -64,6 +94,11 @@ export function JobListScreen(): ReactNode {
       <JobListNotices />
       <BackupReminder />
       {hasJobs && <JobFilterControls summaries={summaries} filter={filter} onChange={setFilter} />}
+      <HiddenMatchesButton
+        filter={filter}
+        shownCount={matchingSummaries.length}
+        onChange={setFilter}
+      />
     </>
   );
 
