@@ -39,6 +39,16 @@ describe('pair numbers', () => {
     expect(listNumbers(addPhoto(recordWithGap, buildBefore('d')))).toEqual(['c: 3', 'd: 4']);
   });
 
+  it('have no gap after the last pair is deleted', () => {
+    const shortenedRecord = removePhotos(record, ['before-c']);
+
+    expect(listNumbers(addPhoto(shortenedRecord, buildBefore('d')))).toEqual([
+      'a: 1',
+      'b: 2',
+      'd: 3',
+    ]);
+  });
+
   it('differ for two pairs that got one number on different phones', () => {
     const mergedRecord = mergeJobRecords(
       addPhoto(record, buildBefore('d')),

@@ -49,7 +49,15 @@ export function isPairComplete(pair: PhotoPair): pair is CompletePhotoPair {
   return pair.after !== null;
 }
 
-/** Gives each Before photo without a number the one after the highest. */
+/** Lists the pairs that have no After photo. */
+export function listOpenPairs(photos: readonly Photo[]): PhotoPair[] {
+  return listPhotoPairs(photos).filter((pair) => !isPairComplete(pair));
+}
+
+/**
+ * Gives each Before photo without a number the one after the highest. Deleting the last pair thus
+ * frees its number, and Undo in the camera leaves no gap. A signed pair cannot be deleted.
+ */
 export function assignPairNumbers(photos: readonly Photo[]): Photo[] {
   let highestNumber = Math.max(0, ...photos.map(({ pairNumber }) => pairNumber ?? 0));
   return photos.map((photo) => {

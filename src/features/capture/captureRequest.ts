@@ -1,6 +1,6 @@
 import { mixed, object, string } from 'yup';
 import { type Photo, PHOTO_KIND_LABELS, type PhotoKind } from '../../domain/photo/photo';
-import { findPhotoPair, listPhotoPairs, type PhotoPair } from '../../domain/photo/photoPair';
+import { findPhotoPair, listOpenPairs, type PhotoPair } from '../../domain/photo/photoPair';
 
 /** The photos that the capture route was opened to take. */
 export interface CaptureRequest {
@@ -24,7 +24,7 @@ const paramsSchema = object({
 
 /** A retake stands alone. Any other After photo can be followed by those of the other open pairs. */
 function listRequestedPairs(photos: readonly Photo[], pairId: string | undefined): PhotoPair[] {
-  const openPairs = listPhotoPairs(photos).filter(({ after }) => after === null);
+  const openPairs = listOpenPairs(photos);
   if (pairId === undefined) return openPairs;
   const pair = findPhotoPair(photos, pairId);
   if (!pair) return [];

@@ -31,7 +31,7 @@ it('shows an edit after it is saved', async () => {
   expect(await screen.findByText('$12,400.00')).toBeOnTheScreen();
 });
 
-it('says what deleting the job loses', async () => {
+it('lists the contents of the job in the delete dialog', async () => {
   const services = createFakeServices();
   await saveSignedJob(services);
   await openJobDetails(services);

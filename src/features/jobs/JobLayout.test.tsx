@@ -6,7 +6,7 @@ import { deleteJobIndex } from '../../../test/scenarios/deleteJobIndex';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { pressButton } from '../../../test/userActions';
 
-it('says when it shows the previous revision', async () => {
+it('shows a warning when the previous revision is loaded', async () => {
   const services = createFakeServices();
   const job = await saveFirstJob(services);
   await job.addReading();
@@ -29,7 +29,7 @@ it('leads from the job list to restoring an unreadable job', async () => {
   expect(await screen.findByRole('button', { name: 'Restore a backup' })).toBeOnTheScreen();
 });
 
-it('says when the job does not exist', async () => {
+it('shows an error screen for an unknown jobId', async () => {
   const services = createFakeServices();
   await saveFirstJob(services);
 

@@ -1,7 +1,7 @@
 import { compact, groupBy } from 'es-toolkit';
 import { listGridRows } from '../../../common/photo/gridRows';
 import type { Photo, PhotoKind } from '../../../domain/photo/photo';
-import { isPairComplete, listPhotoPairs, type PhotoPair } from '../../../domain/photo/photoPair';
+import { listOpenPairs, listPhotoPairs, type PhotoPair } from '../../../domain/photo/photoPair';
 
 const GRID_KINDS = ['progress', 'unexpected'] as const;
 
@@ -17,10 +17,6 @@ export type PhotoRow = { key: string } & (
 
 function filterByKind(photos: readonly Photo[], kind: PhotoKind): Photo[] {
   return photos.filter(({ stamp }) => stamp.kind === kind);
-}
-
-function listOpenPairs(photos: readonly Photo[]): PhotoPair[] {
-  return listPhotoPairs(photos).filter((pair) => !isPairComplete(pair));
 }
 
 function listPairRows(pairs: readonly PhotoPair[]): PhotoRow[] {

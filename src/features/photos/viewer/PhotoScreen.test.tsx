@@ -75,7 +75,7 @@ it('names the unsigned change order that a deletion affects', async () => {
   expect(screen.getByText(/It also affects change order 1\./)).toBeOnTheScreen();
 });
 
-it('says why a signed photo cannot be deleted', async () => {
+it('shows the deletion restriction of a signed photo', async () => {
   const { job, photo } = await saveJobWithProgressPhoto();
   await job.addChangeOrder({}, [photo.id]);
   await job.signPendingChangeOrders();
@@ -87,7 +87,7 @@ it('says why a signed photo cannot be deleted', async () => {
   expect(screen.queryByRole('button', { name: 'Delete permanently' })).not.toBeOnTheScreen();
 });
 
-it('explains an unknown photoId', async () => {
+it('shows an error screen for an unknown photoId', async () => {
   const { services, id } = await saveFirstJob(createFakeServices());
 
   await renderApp({ services, url: `/jobs/${id}/photos/unknown` });
