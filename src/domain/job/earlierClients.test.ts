@@ -24,6 +24,18 @@ it('does not suggest a client whose address matches the typed name', () => {
   expect(suggestClients(buildSummaries([{ address: '4 Miller Ln' }]), 'Miller')).toEqual([]);
 });
 
+it('does not suggest a client whose job title matches the typed name', () => {
+  const summaries = buildSummaries([{ clientName: 'Dana Whitfield', title: 'Roof' }]);
+
+  expect(suggestClients(summaries, 'Ro')).toEqual([]);
+});
+
+it('suggests a client whose name is longer once normalized', () => {
+  const summaries = buildSummaries([{ clientName: 'Groß-Weiß-Süß Li' }]);
+
+  expect(suggestClients(summaries, 'Li')).toHaveLength(1);
+});
+
 it('gives a first job the language of the app', () => {
   expect(getUsualClientLanguage([], 'es')).toBe('es');
 });

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { buildChangeOrder, buildTerms } from '../../../test/builders/buildChangeOrder';
 import { buildJobRecord } from '../../../test/builders/buildJob';
 import { createJobSummary } from '../job/jobSummary';
+import { listJobSuggestions } from './suggestion';
 import {
   EMPTY_SUGGESTION_INDEX,
   indexJobSuggestions,
@@ -13,7 +14,10 @@ function indexDescriptions(descriptions: string[]) {
   const changeOrders = descriptions.map((description) =>
     buildChangeOrder({ terms: buildTerms({ description }) }),
   );
-  return indexJobSuggestions(EMPTY_SUGGESTION_INDEX, buildJobRecord({ changeOrders }), 1);
+  const record = buildJobRecord({ changeOrders });
+  return indexJobSuggestions(EMPTY_SUGGESTION_INDEX, [
+    { id: record.job.id, revision: 1, suggestions: listJobSuggestions(record) },
+  ]);
 }
 
 it('keeps at most 400 suggestions', () => {

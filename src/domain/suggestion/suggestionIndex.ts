@@ -1,7 +1,6 @@
 import { differenceBy, groupBy, omit, partition, pick, uniq, uniqBy, without } from 'es-toolkit';
-import type { JobRecord } from '../job/jobRecord';
 import type { JobSummary } from '../job/jobSummary';
-import { getSuggestionKey, listJobSuggestions, type Suggestion } from './suggestion';
+import { getSuggestionKey, type Suggestion } from './suggestion';
 
 export const MAX_SUGGESTION_COUNT = 400;
 const MAX_EARLIER_JOB_COUNT = 3;
@@ -14,6 +13,11 @@ export interface SuggestionIndex {
   suggestions: Suggestion[];
   /** The revision at which each source job was last read. */
   revisionsByJobId: Record<string, number>;
+}
+
+/** The suggestions of one job, as read at `revision`. */
+export interface JobSuggestions extends Pick<JobSummary, 'id' | 'revision'> {
+  suggestions: Suggestion[];
 }
 
 export const EMPTY_SUGGESTION_INDEX: SuggestionIndex = { suggestions: [], revisionsByJobId: {} };
@@ -67,51 +71,48 @@ function listLatestUses(
 
 function replaceJobSuggestions(
   index: SuggestionIndex,
-  jobId: string,
+  jobIds: ReadonlySet<string>,
   jobSuggestions: readonly Suggestion[],
 ): SuggestionIndex {
-  const [previousUses, otherUses] = partition(index.suggestions, (use) => use.jobId === jobId);
+  const [previousUses, otherUses] = partition(index.suggestions, (use) => jobIds.has(use.jobId));
   const removedUseKeys = new Set(previousUses.filter(({ isRemoved }) => isRemoved).map(getUseKey));
   const currentUses = jobSuggestions.map((use) => ({
     ...use,
     isRemoved: removedUseKeys.has(getUseKey(use)),
   }));
-  const lostUses = differenceBy(previousUses, currentUses, getSuggestionKey);
+  const lostUses = differenceBy(
+    previousUses,
+    currentUses,
+    (use) => `${use.jobId} ${getSuggestionKey(use)}`,
+  );
   return {
     suggestions: listLatestUses(
       [...currentUses, ...otherUses],
       [...currentUses, ...index.suggestions],
     ),
     revisionsByJobId: omit(index.revisionsByJobId, [
-      jobId,
+      ...jobIds,
       ...lostUses.flatMap(({ earlierJobIds }) => earlierJobIds),
     ]),
   };
 }
 
+/** Each call copies the revisions of all source jobs, so pass many jobs at once. */
 export function indexJobSuggestions(
   index: SuggestionIndex,
-  record: JobRecord,
-  revision: number,
+  jobs: readonly JobSuggestions[],
 ): SuggestionIndex {
-  const jobId = record.job.id;
-  return markJobIndexed(
-    replaceJobSuggestions(index, jobId, listJobSuggestions(record)),
-    jobId,
-    revision,
+  const { suggestions, revisionsByJobId } = replaceJobSuggestions(
+    index,
+    new Set(jobs.map(({ id }) => id)),
+    jobs.flatMap((job) => job.suggestions),
   );
-}
-
-export function markJobIndexed(
-  index: SuggestionIndex,
-  jobId: string,
-  revision: number,
-): SuggestionIndex {
-  return { ...index, revisionsByJobId: { ...index.revisionsByJobId, [jobId]: revision } };
+  const newRevisions = Object.fromEntries(jobs.map(({ id, revision }) => [id, revision]));
+  return { suggestions, revisionsByJobId: { ...revisionsByJobId, ...newRevisions } };
 }
 
 export function removeJobSuggestions(index: SuggestionIndex, jobId: string): SuggestionIndex {
-  return replaceJobSuggestions(index, jobId, []);
+  return replaceJobSuggestions(index, new Set([jobId]), []);
 }
 
 export function setSuggestionRemoved(

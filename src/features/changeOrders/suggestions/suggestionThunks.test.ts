@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { corruptAllRevisions } from '../../../../test/scenarios/corruptRevisions';
 import { saveFirstJob, saveJob } from '../../../../test/scenarios/JobScenario';
@@ -69,6 +70,27 @@ it('deletes the stored suggestions with their job', async () => {
     suggestions: [],
     revisionsByJobId: {},
   });
+});
+
+it('stores no suggestion of a job that is deleted while it is read', async () => {
+  const { store, secondJob } = await saveIndexedJobs();
+  await secondJob.addChangeOrder({ description: 'Flashing' });
+  const { jobs } = getUnlockedStorage(store);
+  const storedJob = await jobs.readJob(secondJob.id);
+  jest.spyOn(jobs, 'readJob').mockImplementationOnce(() => {
+    void store.dispatch(deleteJob(secondJob.id));
+    return Promise.resolve(storedJob);
+  });
+
+  expect(await listWork(store)).toMatchObject([{ terms: { description: 'Anti-slip' } }]);
+});
+
+it('suggests the work of more jobs than the first batch holds', async () => {
+  const { services, store } = await saveIndexedJobs();
+  const jobs = await Promise.all(range(11).map(() => saveJob(services, store)));
+  await Promise.all(jobs.map((job) => job.addChangeOrder({ description: job.id })));
+
+  expect(await listWork(store)).toHaveLength(12);
 });
 
 it("returns to an earlier job's price when the later job is deleted", async () => {

@@ -1,9 +1,15 @@
+import { intersectionBy } from 'es-toolkit';
+import type { JobSummary } from '../../../domain/job/jobSummary';
 import type { CurrencyCode } from '../../../domain/money/currency';
-import { getSuggestionKey, type Suggestion } from '../../../domain/suggestion/suggestion';
+import {
+  getSuggestionKey,
+  listJobSuggestions,
+  type Suggestion,
+} from '../../../domain/suggestion/suggestion';
 import {
   indexJobSuggestions,
+  type JobSuggestions,
   listStaleJobs,
-  markJobIndexed,
   pruneSuggestionIndex,
   setSuggestionRemoved,
   type SuggestionIndex,
@@ -13,35 +19,41 @@ import { readSuggestionIndex, writeSuggestionIndex } from '../../../storage/sugg
 import type { AppThunk } from '../../../store/createAppStore';
 import { selectJobSummaries } from '../../../store/jobListSlice';
 
-/** Bounds how long a save can wait behind the index in the write queue. */
-const MAX_BATCH_JOB_COUNT = 10;
+/** The first batch shows the latest work at once. Later ones are large, because each rewrites the index. */
+const FIRST_BATCH_JOB_COUNT = 10;
+const LATER_BATCH_JOB_COUNT = 200;
 
-interface IndexBatch {
-  index: SuggestionIndex;
-  isComplete: boolean;
-}
+/** Reads `staleJobs` into the stored index. A save waits for at most one job in the write queue. */
+function indexBatch(staleJobs: readonly JobSummary[]): AppThunk<Promise<SuggestionIndex>> {
+  return async (_dispatch, getState, { storage }) => {
+    const jobs: JobSuggestions[] = [];
+    for (const { id, revision } of staleJobs) {
+      // An unreadable job reports that when it is opened, and must not block the other jobs.
+      const storedJob = await storage
+        .enqueueTask(() => storage.unlocked.jobs.readJob(id))
+        .catch(() => null);
+      jobs.push({
+        id,
+        revision,
+        suggestions: storedJob ? listJobSuggestions(storedJob.record) : [],
+      });
+      await yieldToUi();
+    }
 
-/** Reads the next batch of changed jobs into the stored index. */
-function indexNextBatch(): AppThunk<Promise<IndexBatch>> {
-  return (_dispatch, getState, { storage }) =>
-    storage.enqueueTask(async () => {
+    return storage.enqueueTask(async () => {
       const summaries = selectJobSummaries(getState());
-      let index = await readSuggestionIndex(storage.unlocked);
-      const staleJobs = listStaleJobs(index, summaries).slice(0, MAX_BATCH_JOB_COUNT);
-      if (staleJobs.length === 0) return { index, isComplete: true };
-
-      for (const { id, revision } of staleJobs) {
-        // An unreadable job reports that when it is opened, and must not block the other jobs.
-        const storedJob = await storage.unlocked.jobs.readJob(id).catch(() => null);
-        index = storedJob
-          ? indexJobSuggestions(index, storedJob.record, revision)
-          : markJobIndexed(index, id, revision);
-        await yieldToUi();
-      }
-      index = pruneSuggestionIndex(index, summaries);
+      // A job that was deleted since it was read must leave no text in the index.
+      const storedJobs = intersectionBy(jobs, summaries, ({ id }) => id);
+      const extendedIndex = indexJobSuggestions(
+        await readSuggestionIndex(storage.unlocked),
+        storedJobs,
+      );
+      await yieldToUi();
+      const index = pruneSuggestionIndex(extendedIndex, summaries);
       await writeSuggestionIndex(storage.unlocked, index);
-      return { index, isComplete: listStaleJobs(index, summaries).length === 0 };
+      return index;
     });
+  };
 }
 
 /**
@@ -52,16 +64,20 @@ export function loadSuggestions(
   currencyCode: CurrencyCode,
   onLoad: (suggestions: Suggestion[]) => void,
 ): AppThunk {
-  return async (dispatch) => {
-    let batch: IndexBatch;
+  return async (dispatch, getState, { storage }) => {
+    let index = await storage.enqueueTask(() => readSuggestionIndex(storage.unlocked));
+    const listNextBatch = (jobCount: number): JobSummary[] =>
+      listStaleJobs(index, selectJobSummaries(getState())).slice(0, jobCount);
+    let batch = listNextBatch(FIRST_BATCH_JOB_COUNT);
     do {
-      batch = await dispatch(indexNextBatch());
+      if (batch.length > 0) index = await dispatch(indexBatch(batch));
       onLoad(
-        batch.index.suggestions.filter(
+        index.suggestions.filter(
           ({ currency, isRemoved }) => currency === currencyCode && !isRemoved,
         ),
       );
-    } while (!batch.isComplete);
+      batch = listNextBatch(LATER_BATCH_JOB_COUNT);
+    } while (batch.length > 0);
   };
 }
 
