@@ -26,6 +26,8 @@ const PLATFORM_TESTS = [
 
 const sharedOptions = {
   roots: ['bench', 'dev', 'eslint', 'scripts', 'src', 'test'].map((name) => `<rootDir>/${name}`),
+  // A global is slow to read inside Jest's sandbox, and pixel loops read this one.
+  sandboxInjectedGlobals: ['Math'],
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
     '/node_modules/@react-native/babel-preset/',
@@ -53,7 +55,12 @@ const nodeProject = {
   displayName: 'Node',
   testMatch: ['<rootDir>/**/*.test.ts'],
   testPathIgnorePatterns: ['<rootDir>/src/(device|ui)/'],
-  transform: { '\\.(m?js|tsx?)$': createBabelTransform('ios') },
+  transform: {
+    '\\.(m?js|tsx?)$': [
+      '@swc/jest',
+      { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } },
+    ],
+  },
 };
 
 module.exports = {
@@ -62,6 +69,8 @@ module.exports = {
     createPlatformProject('ios', ['<rootDir>/**/*.test.tsx', ...PLATFORM_TESTS]),
     createPlatformProject('android', PLATFORM_TESTS),
   ],
+  // A screen test is idle for 130 ms of each press, so one worker per core leaves the cores underused.
+  maxWorkers: '125%',
   testTimeout: 120_000,
   workerIdleMemoryLimit: '2GB',
 };

@@ -22,3 +22,9 @@ configure({ asyncUtilTimeout: 10_000 });
 // The automatic cleanup yields to the event loop before it unmounts, so pending effects and loads
 // would update the app outside act(). The "pure" entry point registers no hook, so this runs first.
 afterEach(cleanupAsync);
+
+// React captures a stack for every element, and Jest raises its depth from 10 to 100.
+Error.stackTraceLimit = 10;
+
+// The preset's mock records every call, and React reads the time for every component.
+performance.now = () => Date.now();
