@@ -12,6 +12,7 @@ function mockFailingModule() {
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-image-manipulator', () => ({}));
+jest.mock('expo-sensors', () => ({}));
 jest.mock('react-native-quick-crypto', () => ({}));
 jest.mock('react-native-webview', () => ({}));
 jest.mock('@shopify/react-native-skia', () => mockFailingModule());

@@ -152,7 +152,7 @@ it('finishes a failed check on Try again', async () => {
   const { services, store, job, certificate } = await saveSealedJob();
   await store.dispatch(deleteJob(job.id));
   await openVerify(services);
-  jest.spyOn(services.crypto.subtle, 'digest').mockRejectedValueOnce(new Error('Out of memory'));
+  jest.spyOn(services, 'calculateSha256').mockRejectedValueOnce(new Error('Out of memory'));
   await scanQr(certificate.qrText);
 
   await pressButton('Try again');
