@@ -11,7 +11,7 @@ import {
   formatCertificateTitle,
   getCertificateLocale,
 } from '../../domain/certificate/certificateText';
-import { getHeadlineTotal } from '../../domain/certificate/certificateTotals';
+import { getHeadlineTotal, hasAmounts } from '../../domain/certificate/certificateTotals';
 import { formatTotalRow } from '../../domain/pdf/documentSummary';
 import { getTranslator, type MessageValues, type Translator } from '../../domain/text/translation';
 
@@ -32,6 +32,13 @@ function formatDocumentName(content: CertificateContent, t: Translator): string 
   return version === 1 ? name : t('{name} version {version}', { name, version });
 }
 
+/** Adds a line with the total of page 1, unless `content` states no amount. */
+function appendTotal(introduction: string, content: CertificateContent, locale: string): string {
+  if (!hasAmounts(content)) return introduction;
+  const { label, amount } = formatTotalRow(getHeadlineTotal(content), content.job.currency, locale);
+  return `${introduction}\n${label}: ${amount}`;
+}
+
 /** The message is in the language of the certificate, with the formats of `phoneLocale`. */
 export function createCertificateMessage(
   payload: CertificatePayload,
@@ -40,34 +47,35 @@ export function createCertificateMessage(
   const { content } = payload;
   const locale = getCertificateLocale(content, phoneLocale);
   const t = getTranslator(locale);
+  const introduction = t(
+    'Your {title} ({reference}) is attached. Please keep it for your records.',
+    getMessageValues(content, locale),
+  );
   return createDocumentMessage({
     locale,
     documentName: formatDocumentName(content, t),
-    introduction: t(
-      'Your {title} ({reference}) is attached. Please keep it for your records.',
-      getMessageValues(content, locale),
-    ),
+    introduction: appendTotal(introduction, content, locale),
     business: content.business,
     job: content.job,
     date: getIssueDate(payload),
   });
 }
 
-/** Asks the client to sign on paper, and states the amount. */
+/** Asks the client to sign on paper. */
 export function createSigningCopyMessage(
   content: CertificateContent,
   phoneLocale: string,
 ): DocumentMessage {
   const locale = getCertificateLocale(content, phoneLocale);
   const t = getTranslator(locale);
-  const { label, amount } = formatTotalRow(getHeadlineTotal(content), content.job.currency, locale);
+  const introduction = t(
+    'Please review the attached {title} ({reference}). If you accept the work, sign page 1 and send back a photo or scan of it.',
+    getMessageValues(content, locale),
+  );
   return createDocumentMessage({
     locale,
     documentName: t('{name} to sign', { name: formatDocumentName(content, t) }),
-    introduction: t(
-      'Please review the attached {title} ({reference}). {label}: {amount}. If you accept the work, sign page 1 and send back a photo or scan of it.',
-      { ...getMessageValues(content, locale), label, amount },
-    ),
+    introduction: appendTotal(introduction, content, locale),
     business: content.business,
     job: content.job,
     date: content.completedOn,
