@@ -48,6 +48,7 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  { files: ['eslint/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['src/**'], rules: { 'no-console': 'error' } },
   importBoundaries,
   hermesRestrictions,
