@@ -135,12 +135,10 @@ it.each([
 });
 
 it('averages every source pixel when it reduces a bitmap', async () => {
-  // The top quarter is white, and the four central pixels are black.
-  const rgbaPixels = Uint8Array.from({ length: 8 * 8 * 4 }, (_value, index) =>
-    index < 2 * 8 * 4 || index % 4 === 3 ? 255 : 0,
-  );
+  // The top quarter is opaque, and the four central pixels are transparent.
+  const rgbaPixels = new Uint8Array(8 * 8 * 4).fill(255, 0, 2 * 8 * 4);
 
-  const [red] = await withGraphics(images, (graphics) => {
+  const [, , , alpha] = await withGraphics(images, (graphics) => {
     const canvas = graphics.createCanvas({ widthPx: 1, heightPx: 1 });
     canvas.drawBitmap(
       graphics.createBitmap(rgbaPixels, { widthPx: 8, heightPx: 8 }),
@@ -149,5 +147,5 @@ it('averages every source pixel when it reduces a bitmap', async () => {
     return canvas.readRgbaPixels();
   });
 
-  expect(red).toBeCloseTo(64, -1);
+  expect(alpha).toBeCloseTo(64, -1);
 });

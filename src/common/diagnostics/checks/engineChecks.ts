@@ -11,7 +11,6 @@ import { assertEqual, type ContractCheck } from './ContractCheck';
 
 /** Relies on the Intl.PluralRules polyfill. */
 function checkPlurals(): undefined {
-  // eslint-disable-next-line translation/no-untranslated-text -- A test input, which is never shown.
   const message = '{count, plural, one {# one} other {# other}}';
   for (const locale of ['en-US', 'es-US']) {
     const texts = [0, 1, 21_001].map((count) => getTranslator(locale)(message, { count }));
