@@ -6,6 +6,7 @@ import { getUserMessage } from '../../domain/errors';
 import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { useTranslator } from '../../ui/LocaleContext';
 import { spacing } from '../../ui/theme';
 import { TaskProgressBar } from '../async/TaskProgressBar';
 import type { DocumentTask } from './useDocumentTask';
@@ -17,6 +18,7 @@ interface DocumentViewProps {
 
 /** Fills its parent with a document's pages, or with the progress or failure of `task`. */
 export function DocumentView({ task, accessibilityLabel }: DocumentViewProps): ReactNode {
+  const t = useTranslator();
   const { HtmlPreview } = useServices().printer;
   if (task.status === 'loaded') {
     return <HtmlPreview html={task.value.html} accessibilityLabel={accessibilityLabel} />;
@@ -24,15 +26,15 @@ export function DocumentView({ task, accessibilityLabel }: DocumentViewProps): R
   return (
     <ScrollView contentContainerStyle={styles.content}>
       {task.status === 'loading' ? (
-        <TaskProgressBar label="Preparing the pages…" fraction={task.fraction} />
+        <TaskProgressBar label={t('Preparing the pages…')} fraction={task.fraction} />
       ) : (
         <>
           <EmptyState
             icon={FileX}
-            title="The pages could not be prepared"
-            message={getUserMessage(task.error, 'Close other apps, then try again.')}
+            title={t('The pages could not be prepared')}
+            message={getUserMessage(task.error, t('Close other apps, then try again.'))}
           />
-          <Button label="Try again" onPress={task.retryLoad} />
+          <Button label={t('Try again')} onPress={task.retryLoad} />
         </>
       )}
     </ScrollView>
