@@ -1,4 +1,4 @@
-import { ArraySchema, type ISchema, LazySchema, ObjectSchema, type Schema } from 'yup';
+import { ArraySchema, type ISchema, ObjectSchema, Schema } from 'yup';
 import { isDateText } from './fieldSchemas';
 
 type Predicate = (value: unknown) => boolean;
@@ -25,8 +25,9 @@ function listConstraints(schema: Schema): Predicate[] {
   const isValidForYup: Predicate = (value) => schema.isValidSync(value, { strict: true });
   const isContainer = schema instanceof ObjectSchema || schema instanceof ArraySchema;
   if (isContainer && schema.tests.length > 0) return [isValidForYup];
-  if (schema instanceof ObjectSchema)
+  if (schema instanceof ObjectSchema) {
     return [compileFields(schema.fields as Record<string, ISchema<unknown>>)];
+  }
   if (schema instanceof ArraySchema && schema.innerType) {
     const isValidItem = compileSchema(schema.innerType);
     return [(value) => (value as unknown[]).every(isValidItem)];
@@ -52,10 +53,11 @@ function createPredicate(schema: Schema): Predicate {
  * for a job of 1,000 photos.
  */
 export function compileSchema(schema: ISchema<unknown>): Predicate {
-  if (schema instanceof LazySchema) {
+  if (!(schema instanceof Schema)) {
+    // A lazy schema depends on its value.
     return (value) => compileSchema(schema.resolve({ value }))(value);
   }
-  const predicate = predicatesBySchema.get(schema) ?? createPredicate(schema as Schema);
+  const predicate = predicatesBySchema.get(schema) ?? createPredicate(schema);
   predicatesBySchema.set(schema, predicate);
   return predicate;
 }
