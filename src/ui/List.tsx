@@ -3,10 +3,20 @@ import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Row } from './Stacks';
 import { spacing } from './theme';
+import { ToolButton } from './ToolButton';
 
 // FlashList otherwise holds the scroll position on the first row, hiding an item added above it.
 const VISIBLE_POSITION_OPTIONS = { disabled: true };
+
+/** An item that a button below the list scrolls down to. */
+export interface ScrollTarget {
+  index: number;
+  buttonLabel: string;
+  /** Called while the item is in or above the viewport, when the button is no longer needed. */
+  onReached: () => void;
+}
 
 interface ListProps<Item> {
   items: readonly Item[];
@@ -19,6 +29,7 @@ interface ListProps<Item> {
   footer?: ReactNode;
   emptyState?: ReactElement;
   gap?: keyof typeof spacing;
+  scrollTarget?: ScrollTarget;
 }
 
 /** A virtualized list for a `Screen` with `isScrollable={false}`. */
@@ -31,6 +42,7 @@ export function List<Item>({
   footer,
   emptyState,
   gap = 'md',
+  scrollTarget,
 }: ListProps<Item>): ReactNode {
   // FlashList measures at each render, and gets zero sizes while its screen has `display: none`.
   // A render on focus measures the rows again before they are drawn.
@@ -48,31 +60,53 @@ export function List<Item>({
     return () => cancelAnimationFrame(frameId);
   }, [isFocused]);
 
+  function reportReachedTarget(): void {
+    if (!scrollTarget || !isFocused || !listRef.current) return;
+    const { endIndex } = listRef.current.computeVisibleIndices();
+    if (scrollTarget.index <= endIndex) scrollTarget.onReached();
+  }
+
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      onScroll={({ nativeEvent }) => {
-        if (isFocused) scrollOffsetRef.current = nativeEvent.contentOffset.y;
-      }}
-      extraData={isFocused}
-      keyExtractor={getKey}
-      getItemType={getItemType}
-      renderItem={({ item }) => (
-        <View style={{ paddingBottom: spacing[gap] }}>{renderItem(item)}</View>
+    <>
+      <FlashList
+        ref={listRef}
+        data={items}
+        onScroll={({ nativeEvent }) => {
+          if (isFocused) scrollOffsetRef.current = nativeEvent.contentOffset.y;
+          reportReachedTarget();
+        }}
+        onCommitLayoutEffect={reportReachedTarget}
+        extraData={isFocused}
+        keyExtractor={getKey}
+        getItemType={getItemType}
+        renderItem={({ item }) => (
+          <View style={{ paddingBottom: spacing[gap] }}>{renderItem(item)}</View>
+        )}
+        ListHeaderComponent={header ? <View style={styles.headerOrFooter}>{header}</View> : null}
+        ListFooterComponent={footer ? <View style={styles.headerOrFooter}>{footer}</View> : null}
+        ListEmptyComponent={emptyState}
+        contentContainerStyle={styles.content}
+        maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+      {scrollTarget && (
+        <Row style={styles.targetButtonRow}>
+          {' '}
+          <ToolButton
+            label={scrollTarget.buttonLabel}
+            onPress={() =>
+              void listRef.current?.scrollToIndex({ index: scrollTarget.index, viewPosition: 0.5 })
+            }
+          />
+        </Row>
       )}
-      ListHeaderComponent={header ? <View style={styles.headerOrFooter}>{header}</View> : null}
-      ListFooterComponent={footer ? <View style={styles.headerOrFooter}>{footer}</View> : null}
-      ListEmptyComponent={emptyState}
-      contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-    />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { padding: spacing.lg },
+  targetButtonRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   headerOrFooter: { gap: spacing.md, paddingBottom: spacing.lg },
 });

@@ -39,6 +39,29 @@ test('keeps the scroll position of the grid after a photo is taken', async ({
   await expect(heading).not.toBeInViewport();
 });
 
+test('scrolls to a new photo below the viewport on request', async ({ page, phone, job }) => {
+  await createJobWithPhotos(page, job, 30);
+  await job.pressButton('Add Progress');
+  await job.keepPhoto();
+
+  await job.pressButton('Show the new photo');
+
+  await expect(
+    phone.getByRole('button', { name: /^Progress photo, (?!Imported)/ }),
+  ).toBeInViewport();
+  await expect(phone.getByText('Show the new photo')).toBeHidden();
+});
+
+test('does not offer to scroll to a new photo that is in view', async ({ page, phone, job }) => {
+  await createJobWithPhotos(page, job, 1);
+
+  await job.pressButton('Add Progress');
+  await job.keepPhoto();
+
+  await expect(phone.getByRole('radio', { name: 'Progress (2)' })).toBeVisible();
+  await expect(phone.getByText('Show the new photo')).toBeHidden();
+});
+
 test('shows the next photo after a swipe in the viewer', async ({ page, phone, job }) => {
   await createJobWithPhotos(page, job, 2);
   await phone

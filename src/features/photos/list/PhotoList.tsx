@@ -1,20 +1,20 @@
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { getShootAftersUrl } from '../../../common/navigation/captureUrls';
 import { PhotoGridRow } from '../../../common/photo/PhotoGridRow';
-import { PHOTO_KIND_LABELS } from '../../../domain/photo/photo';
+import { type Photo, PHOTO_KIND_LABELS } from '../../../domain/photo/photo';
 import { Button } from '../../../ui/Button';
-import { List } from '../../../ui/List';
+import { List, type ScrollTarget } from '../../../ui/List';
 import { useTranslator } from '../../../ui/LocaleContext';
 import { Section } from '../../../ui/Section';
 import { Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
 import { FirstPhotoGuide } from './FirstPhotoGuide';
 import { PairRow } from './PairRow';
-import type { PhotoRow } from './photoRows';
+import { listRowPhotos, type PhotoRow } from './photoRows';
 import { SelectablePhotoTile } from './SelectablePhotoTile';
 import type { PhotoSelection } from './usePhotoSelection';
 
@@ -43,8 +43,22 @@ function ShootAftersBar({ count, isDisabled }: { count: number; isDisabled: bool
   );
 }
 
+/** The list keeps its position on return, so a new photo can lie below the viewport. */
+function useNewPhotoTarget(rows: readonly PhotoRow[]): ScrollTarget | undefined {
+  const t = useTranslator();
+  const { photos } = useJobRecord();
+  const [knownPhotos, setKnownPhotos] = useState(photos);
+  const isLastPhoto = ({ id }: Photo): boolean => id === photos.at(-1)?.id;
+  if (knownPhotos.some(isLastPhoto)) return undefined;
+
+  const index = rows.findIndex((row) => listRowPhotos([row]).some(isLastPhoto));
+  if (index === -1) return undefined;
+  return { index, buttonLabel: t('Show the new photo'), onReached: () => setKnownPhotos(photos) };
+}
+
 export function PhotoList({ rows, missingAfterCount, selection }: PhotoListProps): ReactNode {
   const t = useTranslator();
+  const newPhotoTarget = useNewPhotoTarget(rows);
 
   function renderRow(row: PhotoRow): ReactNode {
     switch (row.type) {
@@ -71,6 +85,7 @@ export function PhotoList({ rows, missingAfterCount, selection }: PhotoListProps
       getItemType={({ type }) => type}
       renderItem={renderRow}
       gap="xs"
+      scrollTarget={newPhotoTarget}
       header={
         missingAfterCount > 1 && (
           <ShootAftersBar count={missingAfterCount} isDisabled={selection.selectedIds !== null} />
