@@ -8,7 +8,7 @@ import { NavigationRow } from '../../ui/NavigationRow';
 import { useBackupStatus } from './useBackupStatus';
 import { useForegroundTimeMs } from './useForegroundTimeMs';
 
-/** Says what is in no backup, and warns once that is overdue. Renders nothing when all is backed up. */
+/** Counts the jobs and photos that no backup holds, and warns once a backup is overdue. */
 export function BackupReminder(): ReactNode {
   const t = useTranslator();
   const locale = useLocale();
@@ -22,7 +22,7 @@ export function BackupReminder(): ReactNode {
     <NavigationRow
       icon={isOverdue ? TriangleAlert : Archive}
       color={isOverdue ? 'danger' : 'textSecondary'}
-      label={isOverdue ? t('Time to back up') : t('In no backup yet')}
+      label={isOverdue ? t('Time to back up') : t('Not backed up')}
       detail={formatPendingJobs(pendingJobs, locale)}
       onPress={() => router.navigate('/settings/backup')}
     />

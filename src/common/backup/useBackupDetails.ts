@@ -15,11 +15,13 @@ export function useBackupDetails({ backupSet, pendingJobs }: BackupStatus): Deta
       ? null
       : getLocalDate(formatIsoTime(completedAtMs), clock.getUtcOffsetMinutes(completedAtMs));
   return [
-    {
-      label: t('In no backup yet'),
-      value: pendingJobs.length > 0 ? formatPendingJobs(pendingJobs, locale) : t('Nothing'),
-      isWarning: pendingJobs.length > 0,
-    },
+    pendingJobs.length > 0
+      ? {
+          label: t('Not backed up'),
+          value: formatPendingJobs(pendingJobs, locale),
+          isWarning: true,
+        }
+      : { label: t('Backed up'), value: t('Every job') },
     {
       label: t('Last backup'),
       value: lastDate === null ? t('None yet') : formatDate(lastDate, locale),

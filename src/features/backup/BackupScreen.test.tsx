@@ -29,7 +29,7 @@ async function openBackupScreen(destination: BackupDestination, elapsedDayCount 
   await job.store.dispatch(startBackupSet(await getBackupKey(), destination));
   services.clock.advanceTime(elapsedDayCount * DAY_MS);
   await renderApp({ services });
-  await pressButton(/^(In no backup yet|Time to back up)$/);
+  await pressButton(/^(Not backed up|Time to back up)$/);
   return services;
 }
 
@@ -143,7 +143,7 @@ it('lists jobs by size, with their backup state, under Storage', async () => {
   expect(secondCard).toHaveAccessibleName(/^Small job.*Not backed up$/);
 });
 
-it('says that a job is backed up before it is deleted', async () => {
+it('shows the backup state of a job in its delete dialog', async () => {
   const { services, job } = await setUpJobWithPhoto();
   await backUpJobs(job);
   await renderApp({ services, url: getJobUrl(job.id, 'details') });
