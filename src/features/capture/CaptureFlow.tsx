@@ -45,7 +45,7 @@ export function CaptureFlow({ request, saveQueue }: CaptureFlowProps): ReactNode
         <View style={StyleSheet.absoluteFill}>
           <PhotoReview
             unsavedPhoto={reviewedPhoto}
-            before={shots.pair?.before ?? null}
+            pair={shots.pair}
             isNextShotExpected={request.kind === 'after' && request.pairId === undefined}
             exit={exit}
             onDiscard={session.closeReview}

@@ -8,12 +8,14 @@ import { useSchemaForm } from '../../../common/forms/useSchemaForm';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { navigateBack } from '../../../common/navigation/routes';
 import { MAX_TEXT_LENGTHS } from '../../../domain/limits';
-import type { Photo, PhotoKind } from '../../../domain/photo/photo';
+import type { PhotoKind } from '../../../domain/photo/photo';
+import type { PhotoPair } from '../../../domain/photo/photoPair';
+import { formatPairTitle } from '../../../domain/photo/photoText';
 import { defineMessage, type Message } from '../../../domain/text/translation';
 import type { UnsavedPhoto } from '../../../store/newPhotoThunks';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog';
 import { Header } from '../../../ui/Header';
-import { useTranslator } from '../../../ui/LocaleContext';
+import { useLocale, useTranslator } from '../../../ui/LocaleContext';
 import { ErrorNotice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { useAnnouncement } from '../../../ui/useAnnouncement';
@@ -34,7 +36,7 @@ const TITLES: Record<PhotoKind, Message> = {
 interface PhotoReviewProps {
   unsavedPhoto: UnsavedPhoto;
   /** Null unless the photo is an After. */
-  before: Photo | null;
+  pair: PhotoPair | null;
   /** Makes "Keep and next" the primary action. */
   isNextShotExpected: boolean;
   exit: DeferredExit;
@@ -46,7 +48,7 @@ interface PhotoReviewProps {
 
 export function PhotoReview({
   unsavedPhoto,
-  before,
+  pair,
   isNextShotExpected,
   exit,
   onDiscard,
@@ -56,7 +58,8 @@ export function PhotoReview({
   const t = useTranslator();
   const { job } = useJobRecord();
   const { photo } = unsavedPhoto;
-  const pairCaption = before?.caption ?? '';
+  const locale = useLocale();
+  const subtitle = pair ? formatPairTitle(pair, locale) : job.clientName;
   const title = t(TITLES[photo.stamp.kind]);
   useAnnouncement(title);
 
@@ -70,9 +73,7 @@ export function PhotoReview({
 
   return (
     <Screen
-      header={
-        <Header title={title} subtitle={pairCaption || job.clientName} onBack={navigateBack} />
-      }
+      header={<Header title={title} subtitle={subtitle} onBack={navigateBack} />}
       footer={
         <>
           <ErrorNotice message={submission.errorMessage} />
@@ -86,7 +87,7 @@ export function PhotoReview({
         </>
       }
     >
-      <ReviewImage unsavedPhoto={unsavedPhoto} before={before} />
+      <ReviewImage unsavedPhoto={unsavedPhoto} before={pair?.before ?? null} />
       <ReviewDetails photo={photo}>
         <FormTextField
           control={form.control}

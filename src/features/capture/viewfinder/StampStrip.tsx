@@ -33,7 +33,7 @@ function describeFix(fix: PositionFix | null, t: Translator): { text: string; is
 }
 
 /** Previews the position, heading and time that a shutter press would seal. */
-export function StampStrip(): ReactNode {
+export function StampStrip({ isHeadingShown }: { isHeadingShown: boolean }): ReactNode {
   const t = useTranslator();
   const locale = useLocale();
   const { fix } = usePosition();
@@ -50,12 +50,14 @@ export function StampStrip(): ReactNode {
         <Icon icon={gps.isWarning ? TriangleAlert : MapPin} color={gpsColor} size="iconSmall" />
         <CameraText color={gpsColor}>{gps.text}</CameraText>
       </Row>
-      <Row gap="xs">
-        <Icon icon={Compass} color="textOnDark" size="iconSmall" />
-        <CameraText>
-          {headingDeg === null ? t('No heading') : formatHeading(headingDeg, locale)}
-        </CameraText>
-      </Row>
+      {isHeadingShown && (
+        <Row gap="xs">
+          <Icon icon={Compass} color="textOnDark" size="iconSmall" />
+          <CameraText>
+            {headingDeg === null ? t('No heading') : formatHeading(headingDeg, locale)}
+          </CameraText>
+        </Row>
+      )}
       <CameraText>{timeText}</CameraText>
     </Row>
   );

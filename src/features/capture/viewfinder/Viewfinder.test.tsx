@@ -106,6 +106,14 @@ describe('hints', () => {
     expect(screen.getByText('Before 2° N · Now 359° N · 3° off')).toBeOnTheScreen();
   });
 
+  it('replace the heading of the stamp strip', async () => {
+    const { services } = await openAfterCamera({ headingDeg: 2 });
+
+    await aimPhone(services, { headingDeg: 359 });
+
+    expect(screen.getAllByText(/359° N/)).toHaveLength(1);
+  });
+
   it('confirms the heading once the phone has turned to it', async () => {
     const { services } = await openAfterCamera({ headingDeg: 90 });
     await aimPhone(services, { headingDeg: 130 });

@@ -2,6 +2,7 @@ import { type ReactNode, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { CameraStartError } from '../../../common/camera/CameraStartError';
 import type { ShutterValues } from '../../../domain/photo/photo';
+import { calculateFacingDeg } from '../../../domain/pose/cameraPose';
 import type { CameraHandle } from '../../../services/camera';
 import { useServices } from '../../../services/ServicesContext';
 import { Column } from '../../../ui/Stacks';
@@ -48,7 +49,8 @@ export function Viewfinder({ session, ...settingsProps }: ViewfinderProps): Reac
       overlayRotationDeg={settings.overlayRotationDeg}
       isPaused={session.reviewedPhoto !== null}
     >
-      <StampStrip />
+      {/* AimingHints shows the live heading beside that of a Before photo. */}
+      <StampStrip isHeadingShown={!before || calculateFacingDeg(before.stamp) === null} />
       <ClockPrompt />
       <LocationPrompt />
       <Column isFlexible>
