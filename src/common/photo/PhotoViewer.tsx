@@ -73,9 +73,9 @@ export function PhotoViewer(props: PhotoViewerProps): ReactNode {
       }
       footer={!isEnlarged && footer}
     >
-      {/* A new key resets the zoom, whose offset is valid for one frame size only. */}
+      {/* The gallery's zoom is valid for one frame size, and its index for one list of photos. */}
       <PhotoGallery
-        key={String(isEnlarged)}
+        key={[isEnlarged, photos.length].join()}
         photos={photos}
         index={index}
         onChangeIndex={(newIndex) => onChangePhoto?.(photos[newIndex] ?? photo)}
