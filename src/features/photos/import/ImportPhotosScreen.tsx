@@ -85,7 +85,7 @@ export function ImportPhotosScreen(): ReactNode {
           />
         ))}
       </Section>
-      {pairs.length > 0 && <Section title={t('Import the After of a pair')} />}
+      <Section title={t('Import the After of a pair')} />
     </>
   );
   const footer = importedCount > 0 && (
@@ -115,6 +115,11 @@ export function ImportPhotosScreen(): ReactNode {
           />
         )}
         header={listHeader}
+        emptyState={
+          <Text color="textSecondary">
+            {t('Add the Before photo first. Its pair then appears here.')}
+          </Text>
+        }
         gap="sm"
       />
       {importDialog}
