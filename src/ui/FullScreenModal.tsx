@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { MaxFontScaleContext } from './MaxFontScaleContext';
 import { Modal } from './Modal';
 
 interface FullScreenModalProps {
@@ -16,10 +15,7 @@ export function FullScreenModal({ onClose, children }: FullScreenModalProps): Re
   return (
     <Modal animationType="slide" onClose={onClose}>
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView>
-        {/* A modal that a footer opens would otherwise inherit the footer's limit. */}
-        <MaxFontScaleContext value={undefined}>{children}</MaxFontScaleContext>
-      </GestureHandlerRootView>
+      <GestureHandlerRootView>{children}</GestureHandlerRootView>
     </Modal>
   );
 }

@@ -3,6 +3,7 @@ import { type ReactNode, use, useState } from 'react';
 import { Modal as NativeModal, type ModalProps as NativeModalProps, Platform } from 'react-native';
 
 import { Coverable, CoverContext } from './Coverable';
+import { MaxFontScaleContext } from './MaxFontScaleContext';
 
 interface ModalProps extends Pick<NativeModalProps, 'animationType' | 'transparent' | 'children'> {
   /** Called by Android's Back button, unless the app is covered. */
@@ -26,7 +27,10 @@ export function Modal({ animationType, onClose, children, ...props }: ModalProps
       onRequestClose={isCovered ? noop : onClose}
       {...props}
     >
-      <Coverable>{children}</Coverable>
+      {/* A modal that a footer opens would otherwise inherit the footer's limit. */}
+      <MaxFontScaleContext value={undefined}>
+        <Coverable>{children}</Coverable>
+      </MaxFontScaleContext>
     </NativeModal>
   );
 }

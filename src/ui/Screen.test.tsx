@@ -3,7 +3,7 @@ import { render, screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { FullScreenModal } from './FullScreenModal';
+import { Modal } from './Modal';
 import { Screen } from './Screen';
 import { Text } from './Text';
 
@@ -31,9 +31,9 @@ it('does not limit the text scale of the content', () => {
 
 it('does not limit the text scale of a modal that the footer opens', () => {
   renderScreen(
-    <FullScreenModal onClose={jest.fn()}>
+    <Modal onClose={jest.fn()}>
       <Text>Consent</Text>
-    </FullScreenModal>,
+    </Modal>,
   );
 
   expect(screen.getByText('Consent').props.maxFontSizeMultiplier).toBeUndefined();

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconComponent } from './Icon';
-import { Text } from './Text';
-import { borderWidths, colors, MAX_BAR_FONT_SCALE, radii, spacing } from './theme';
+import type { IconComponent } from './Icon';
+import { borderWidths, colors, radii, spacing } from './theme';
+import { ToolLabel } from './ToolLabel';
 import { Touchable } from './Touchable';
 
 const VARIANT_STYLES = StyleSheet.create({
@@ -47,17 +47,7 @@ export function ToolButton({
         isSelected && styles.selected,
       ]}
     >
-      {icon && <Icon icon={icon} color={color} />}
-      <Text
-        variant="captionStrong"
-        color={color}
-        numberOfLines={label.includes(' ') ? 2 : 1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      <ToolLabel icon={icon} label={label} color={color} />
     </Touchable>
   );
 }
@@ -73,5 +63,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   selected: { backgroundColor: colors.surfaceDark, borderColor: colors.surfaceDark },
-  label: { textAlign: 'center' },
 });

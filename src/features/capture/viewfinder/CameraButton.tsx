@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconComponent } from '../../../ui/Icon';
+import type { IconComponent } from '../../../ui/Icon';
 import { colors, radii, sizes, spacing } from '../../../ui/theme';
+import { ToolLabel } from '../../../ui/ToolLabel';
 import { Touchable } from '../../../ui/Touchable';
-import { CameraText } from './CameraText';
 
 /** `label` is a short word below the icon. A button without one needs `accessibilityLabel`. */
 type CameraButtonLabels =
@@ -42,14 +42,14 @@ export function CameraButton({
       onPress={onPress}
       style={[styles.button, !!label && styles.labeled, isOn && styles.on]}
     >
-      {icon && <Icon icon={icon} color={color} />}
-      {!!label && <CameraText color={color}>{label}</CameraText>}
+      <ToolLabel icon={icon} label={label} color={color} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
+    flexShrink: 1,
     alignItems: 'center',
     padding: spacing.xs,
     borderRadius: radii.md,

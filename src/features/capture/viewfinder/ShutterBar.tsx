@@ -61,8 +61,9 @@ export function ShutterBar({ session, children }: ShutterBarProps): ReactNode {
   return (
     <>
       <ErrorNotice message={undo.errorMessage ?? rapidToggle.errorMessage} />
-      <Row style={styles.bar}>
-        <Row gap="xs" isFlexible canWrap>
+      {/* Its buttons shrink instead of wrapping, which would move the shutter between shots. */}
+      <Row gap="xs" style={styles.bar}>
+        <Row gap="xs" isFlexible>
           {lastPhoto && (
             <CameraButton
               icon={Undo2}
@@ -81,7 +82,7 @@ export function ShutterBar({ session, children }: ShutterBarProps): ReactNode {
           )}
         </Row>
         {children}
-        <Row gap="xs" isFlexible canWrap style={styles.end}>
+        <Row gap="xs" isFlexible style={styles.end}>
           <ForwardButton session={session} />
           {!shots.isSingleShot && (
             <CameraButton
@@ -99,6 +100,6 @@ export function ShutterBar({ session, children }: ShutterBarProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { padding: spacing.sm },
+  bar: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   end: { justifyContent: 'flex-end' },
 });

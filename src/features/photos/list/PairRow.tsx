@@ -39,7 +39,7 @@ function CompletePairActions({ pair }: { pair: PhotoPair }): ReactNode {
         label={t('Compare')}
         onPress={() => router.navigate(getPairUrl(pair, 'compare'))}
       />
-      <Row gap="xs">
+      <Row gap="xs" canWrap>
         <ToolButton variant="tertiary" label={t('Retake')} onPress={() => openAfterCamera(pair)} />
         <IconButton
           icon={Share2}

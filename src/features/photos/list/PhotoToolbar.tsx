@@ -10,8 +10,9 @@ import { getJobUrl } from '../../../common/navigation/routes';
 import { defineMessage, type Message } from '../../../domain/text/translation';
 import { ChoiceGroup } from '../../../ui/ChoiceGroup';
 import { useTranslator } from '../../../ui/LocaleContext';
+import { MaxFontScaleContext } from '../../../ui/MaxFontScaleContext';
 import { Row } from '../../../ui/Stacks';
-import { borderWidths, colors, spacing } from '../../../ui/theme';
+import { borderWidths, colors, MAX_BAR_FONT_SCALE, spacing } from '../../../ui/theme';
 import { ToolButton } from '../../../ui/ToolButton';
 import { PHOTO_FILTERS, type PhotoFilter } from './photoRows';
 
@@ -43,12 +44,14 @@ export function PhotoToolbar(props: PhotoToolbarProps): ReactNode {
   return (
     <Row gap="xs" style={styles.toolbar}>
       <ScrollView horizontal style={styles.filters} contentContainerStyle={styles.filtersContent}>
-        <ChoiceGroup
-          accessibilityLabel={t('Photos to show')}
-          options={options}
-          value={filter}
-          onChange={onChangeFilter}
-        />
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          <ChoiceGroup
+            accessibilityLabel={t('Photos to show')}
+            options={options}
+            value={filter}
+            onChange={onChangeFilter}
+          />
+        </MaxFontScaleContext>
       </ScrollView>
       <Row gap="xs" style={styles.actions}>
         {isSelecting ? (
