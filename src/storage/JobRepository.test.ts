@@ -57,6 +57,25 @@ describe('saving', () => {
     expect((await readStoredRecord(services, job.id)).photos).toHaveLength(1);
   });
 
+  it('recovers at launch a revision that was unreadable during a later save', async () => {
+    const services = createFakeServices();
+    const savedJob = await saveFirstJob(services);
+    const photo = await savedJob.addPhoto();
+    await services.fileSystem.corruptFile(`records/${savedJob.id}.2`);
+    const job = await relaunchJob(services, savedJob.id);
+    await job.loadRecord();
+    const reading = await job.addReading();
+    // A second flip of the same bit makes the file readable again.
+    await services.fileSystem.corruptFile(`records/${job.id}.2`);
+
+    await launchStore(services);
+
+    expect(await readStoredRecord(services, job.id)).toMatchObject({
+      photos: [photo],
+      readings: [reading],
+    });
+  });
+
   it('applies concurrent changes sequentially', async () => {
     const services = createFakeServices();
     const job = await saveFirstJob(services);

@@ -2,10 +2,11 @@ import { difference } from 'es-toolkit';
 
 import { type JobRecord, listFilePaths } from '../domain/job/jobRecord';
 import { createJobSummary, type JobSummary } from '../domain/job/jobSummary';
+import { mergeJobRecords } from '../domain/job/mergeJobRecords';
 import { yieldToUi } from '../services/yieldToUi';
 import { type PlaintextFile, writeEncryptedFile } from './encryptedFiles';
 import { createCleanupErrorHandler } from './errorLog';
-import { cleanUpJob } from './jobCleanup';
+import { cleanUpJob, listSkippedRevisions } from './jobCleanup';
 import { JobIndex } from './JobIndex';
 import { type JobRevision, RevisionStore } from './RevisionStore';
 import type { StorageContext } from './StorageContext';
@@ -113,6 +114,11 @@ export class JobRepository {
 
   /** Finishes interrupted writes and makes the index match `records/`. */
   async repairIndex(onProgress: (fraction: number) => void): Promise<RepairedIndex> {
+    for (const [jobId, revisions] of await this.revisionStore.listAllRevisions()) {
+      // The expected two are the newest revision and its base.
+      if (revisions.length > 2) await this.mergeSkippedRevisions(jobId).catch(this.logCleanupError);
+    }
+
     const revisionsByJobId = await this.revisionStore.listAllRevisions();
     const indexedRevisions = this.index.listRevisions();
     const deletedIds = [...indexedRevisions.keys()].filter((id) => !revisionsByJobId.has(id));
@@ -132,6 +138,20 @@ export class JobRepository {
       summaries: this.index.listSummaries(),
       unreadableJobIds: difference(staleIds, repairedIds).filter((id) => !indexedRevisions.has(id)),
     };
+  }
+
+  /** Recovers the work in revisions that a save skipped during a transient read failure. */
+  private async mergeSkippedRevisions(jobId: string): Promise<void> {
+    const base = await this.readJob(jobId);
+    if (base.isFallback) return;
+    const skippedRevisions = await listSkippedRevisions(this.revisionStore, base);
+    if (skippedRevisions.length === 0) return;
+    const skippedRecords = skippedRevisions.map(({ record }) => record);
+    await this.saveJob({ record: skippedRecords.reduce(mergeJobRecords, base.record) }, base);
+    for (const { revision } of skippedRevisions) {
+      await this.revisionStore.deleteRevision(jobId, revision);
+    }
+    await this.cleanUpJob(jobId);
   }
 
   /** Derives summaries from the records of `jobIds`, leaving out the unreadable ones. */

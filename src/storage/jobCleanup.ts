@@ -1,4 +1,4 @@
-import { difference } from 'es-toolkit';
+import { compact, difference } from 'es-toolkit';
 
 import { listFilePaths } from '../domain/job/jobRecord';
 import { deleteJobAlignments } from './alignments';
@@ -25,6 +25,21 @@ async function deleteUnreferencedFiles(
 function listAncestors(jobRevision: JobRevision, jobRevisions: JobRevision[]): JobRevision[] {
   const base = jobRevisions.find(({ revision }) => revision === jobRevision.baseRevision);
   return base ? [base, ...listAncestors(base, jobRevisions)] : [];
+}
+
+/** Lists the readable revisions that `newest` was not edited from, because they were unreadable then. */
+export async function listSkippedRevisions(
+  revisionStore: RevisionStore,
+  newest: JobRevision,
+): Promise<JobRevision[]> {
+  const jobId = newest.record.job.id;
+  const [, ...olderRevisions] = await revisionStore.listRevisions(jobId);
+  const jobRevisions = compact(
+    await Promise.all(
+      olderRevisions.map((revision) => revisionStore.readRevision(jobId, revision)),
+    ),
+  );
+  return difference(jobRevisions, listAncestors(newest, jobRevisions));
 }
 
 /**

@@ -11,17 +11,10 @@ export function canChangeCurrency({ signatures }: JobRecord): boolean {
   return signatures.length === 0;
 }
 
-/** Corrects the job's currency. Each amount keeps its typed number, rounded to the new decimals. */
-export function changeJobCurrency(record: JobRecord, currency: CurrencyCode): JobRecord {
+/** Sets the job's currency. Each unsealed amount keeps its typed number, rounded to the new decimals. */
+export function rescaleAmounts(record: JobRecord, currency: CurrencyCode): JobRecord {
   const { job } = record;
   if (currency === job.currency) return record;
-  if (!canChangeCurrency(record)) {
-    throw new UserFacingError(`Job ${job.id} has signatures in ${job.currency}`, {
-      userMessage: translateMessage(
-        'Something in this job is signed, so its currency cannot change.',
-      ),
-    });
-  }
   const factor = 10 ** (getMinorDigitCount(currency) - getMinorDigitCount(job.currency));
   const rescaleAmount = (amountMinor: number): number =>
     Math.round(roundOffFloatError(amountMinor * factor));
@@ -60,4 +53,17 @@ export function changeJobCurrency(record: JobRecord, currency: CurrencyCode): Jo
       amountMinor: rescaleAmount(payment.amountMinor),
     })),
   };
+}
+
+/** Corrects the job's currency. Throws once anything is signed. */
+export function changeJobCurrency(record: JobRecord, currency: CurrencyCode): JobRecord {
+  const { job } = record;
+  if (currency !== job.currency && !canChangeCurrency(record)) {
+    throw new UserFacingError(`Job ${job.id} has signatures in ${job.currency}`, {
+      userMessage: translateMessage(
+        'Something in this job is signed, so its currency cannot change.',
+      ),
+    });
+  }
+  return rescaleAmounts(record, currency);
 }

@@ -1,5 +1,6 @@
-import { pick } from 'es-toolkit';
-import type { ChangeOrder } from '../changeOrder/changeOrder';
+import { isEqual, pick } from 'es-toolkit';
+import type { ApprovalNote, ChangeOrder } from '../changeOrder/changeOrder';
+import { isNoteRemovedByEdit } from '../changeOrder/changeOrderTransitions';
 import type { Signature } from '../signature/signature';
 import { mergeFields, type Replica, selectGreaterValue, selectLastEdited } from './mergeFields';
 
@@ -13,6 +14,17 @@ function mergeStatuses(
   if (!left.cancellation) return rightStatus;
   if (!right.cancellation) return leftStatus;
   return selectGreaterValue(leftStatus, rightStatus);
+}
+
+/** As on one phone, other terms remove a note that is bound to no sent content. */
+function mergeApprovalNotes(
+  left: Replica<ChangeOrder>,
+  right: Replica<ChangeOrder>,
+): ApprovalNote | null {
+  const noteOwner = selectLastEdited(left, right, 'approvalNote');
+  const { terms } = selectLastEdited(left, right, 'terms');
+  const isRemoved = isNoteRemovedByEdit(noteOwner) && !isEqual(noteOwner.terms, terms);
+  return isRemoved ? null : noteOwner.approvalNote;
 }
 
 /** Sorts unsigned first, then by signing time. */
@@ -39,6 +51,7 @@ export function mergeChangeOrders(
   return {
     ...mergeFields(left, right),
     ...mergeStatuses(left.owner, right.owner),
+    approvalNote: mergeApprovalNotes(left, right),
     totalMinor: selectLastEdited(left, right, 'terms').totalMinor,
     contractorSignatureId: selectGreaterValue(
       leftCountersignatureId ?? rightCountersignatureId,

@@ -1,15 +1,18 @@
 import { buildTerms } from '../../../test/builders/buildChangeOrder';
+import { buildTextShape } from '../../../test/builders/buildMarkup';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { copyToNewPhone, mergeCopies, mergeIntoPhone } from '../../../test/scenarios/jobCopies';
 import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { markWorkComplete } from '../../features/certificates/certificateThunks';
 import { cancelChangeOrder, editChangeOrder } from '../../features/changeOrders/changeOrderThunks';
+import { saveReadingValidity } from '../../features/readings/readingThunks';
 import { verifyQrText } from '../../features/verify/verifyQrText';
 import { updateJob } from '../../store/jobThunks';
-import { deletePhoto } from '../../store/photoThunks';
+import { deletePhoto, saveCaption, saveMarkup } from '../../store/photoThunks';
 import { sumAuthorizedMinor } from '../changeOrder/changeOrderCosts';
 import type { ChangeOrderTerms } from '../changeOrder/changeOrderTerms';
 import { listTwiceSignedChangeOrders } from '../changeOrder/twiceSignedChangeOrders';
+import { listPhotoPairs } from '../photo/photoPair';
 import { MS_PER_DAY } from '../time';
 import { listReplacedTexts } from './replacedTexts';
 
@@ -86,6 +89,53 @@ describe('job fields', () => {
       status: 'certified',
       completedOn: '2027-03-01',
     });
+  });
+});
+
+describe('unsealed fields of a sealed entry', () => {
+  it('keeps markup from one copy and a caption from the other', async () => {
+    const left = await saveJobOnPhone();
+    const photo = await left.addPhoto();
+    const right = await copyToNewPhone(left, YEAR_MS);
+    await left.store.dispatch(saveMarkup(left.id, photo.id, [buildTextShape('Rot')]));
+    await right.store.dispatch(saveCaption(left.id, photo.id, 'North slope'));
+
+    expect((await mergeCopies(left, right)).photos).toMatchObject([
+      { caption: 'North slope', markup: [{ text: 'Rot' }] },
+    ]);
+  });
+
+  it('lists the markup text that it replaced', async () => {
+    const left = await saveJobOnPhone();
+    const photo = await left.addPhoto();
+    const right = await copyToNewPhone(left, YEAR_MS);
+    await left.store.dispatch(saveMarkup(left.id, photo.id, [buildTextShape('Rot')]));
+    await right.store.dispatch(saveMarkup(left.id, photo.id, [buildTextShape('Leak')]));
+
+    expect(
+      listReplacedTexts(await left.loadRecord(), await mergeCopies(left, right)),
+    ).toMatchObject([{ replacedText: 'Rot', currentText: 'Leak' }]);
+  });
+
+  it('keeps a reading invalid that a slow phone marked', async () => {
+    const left = await saveJobOnPhone();
+    const reading = await left.addReading();
+    const right = await copyToNewPhone(left, -YEAR_MS);
+    await right.store.dispatch(saveReadingValidity(left.id, reading.id, true));
+
+    expect((await mergeCopies(left, right)).readings).toMatchObject([{ isInvalid: true }]);
+  });
+
+  it('distinguishes two pairs that got one number', async () => {
+    const left = await saveJobOnPhone();
+    const right = await copyToNewPhone(left);
+    await left.addPhotoPair();
+    await right.addPhotoPair();
+
+    expect(listPhotoPairs((await mergeCopies(left, right)).photos)).toMatchObject([
+      { numberText: '1' },
+      { numberText: '1-2' },
+    ]);
   });
 });
 

@@ -1,9 +1,10 @@
 import { sortBy, union } from 'es-toolkit';
-import { listClientSignedContents } from '../changeOrder/twiceSignedChangeOrders';
 import { mergeEditClocks } from './editClocks';
 import type { Job } from './job';
+import { rescaleAmounts } from './jobCurrency';
 import type { JobRecord } from './jobRecord';
 import { mergeChangeOrders } from './mergeChangeOrders';
+import { mergeCurrencies } from './mergeCurrencies';
 import { mergeFields } from './mergeFields';
 import { ENTRY_LIST_NAMES, type EntryListName, indexById, type RecordEntry } from './recordEntries';
 import { collectSignedPhotoIds } from './signedPhotoIds';
@@ -69,35 +70,13 @@ function removeDeletedEntries(record: JobRecord): JobRecord {
 }
 
 /** Sets the fields of the job that follow from the merged content. */
-function deriveJob(record: JobRecord): Job {
-  const { job, certificates } = record;
+function deriveJob({ job, certificates }: JobRecord): Job {
   const certified = certificates.at(-1)?.payload.content;
-  if (certified) {
-    return {
-      ...job,
-      status: 'certified',
-      completedOn: certified.completedOn,
-      currency: certified.job.currency,
-    };
-  }
-  const signedCurrencies = listClientSignedContents(record).map(({ currency }) => currency);
-  return {
-    ...job,
-    status: job.completedOn === null ? 'open' : 'completed',
-    currency: signedCurrencies.sort()[0] ?? job.currency,
-  };
+  if (certified) return { ...job, status: 'certified', completedOn: certified.completedOn };
+  return { ...job, status: job.completedOn === null ? 'open' : 'completed' };
 }
 
-/**
- * Combines two copies of one job. It is commutative and idempotent, and the order of several merges
- * does not change which entries are kept.
- */
-export function mergeJobRecords(left: JobRecord, right: JobRecord): JobRecord {
-  if (left.job.id !== right.job.id) {
-    throw new RangeError(
-      `left and right must have one job id, received ${left.job.id} and ${right.job.id}`,
-    );
-  }
+function mergeSameCurrencyRecords(left: JobRecord, right: JobRecord): JobRecord {
   const signatures = mergeList(left, right, 'signatures');
   const signaturesById = indexById(signatures);
   const changeOrders = mergeList(left, right, 'changeOrders', (leftReplica, rightReplica) =>
@@ -133,4 +112,19 @@ export function mergeJobRecords(left: JobRecord, right: JobRecord): JobRecord {
       new Set([record.job.id, ...entryIds]),
     ),
   };
+}
+
+/**
+ * Combines two copies of one job. It is commutative and idempotent, and the order of several merges
+ * does not change which entries are kept.
+ */
+export function mergeJobRecords(left: JobRecord, right: JobRecord): JobRecord {
+  if (left.job.id !== right.job.id) {
+    throw new RangeError(
+      `left and right must have one job id, received ${left.job.id} and ${right.job.id}`,
+    );
+  }
+  // Amounts are in minor units, so 500.00 USD would otherwise be read as 50,000 JPY.
+  const currency = mergeCurrencies(left, right);
+  return mergeSameCurrencyRecords(rescaleAmounts(left, currency), rescaleAmounts(right, currency));
 }

@@ -1,60 +1,25 @@
 import { difference, noop } from 'es-toolkit';
 import fc from 'fast-check';
-import { buildTerms } from '../../../test/builders/buildChangeOrder';
+import { buildPayment } from '../../../test/builders/buildPayment';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { copyToNewPhone, mergeIntoPhone } from '../../../test/scenarios/jobCopies';
-import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
-import { cancelChangeOrder, editChangeOrder } from '../../features/changeOrders/changeOrderThunks';
-import { updateJob } from '../../store/jobThunks';
-import { deletePhoto, saveCaption } from '../../store/photoThunks';
-import { listPhotoPairs } from '../photo/photoPair';
+import { JOB_ACTIONS, type JobActionName } from '../../../test/scenarios/jobActions';
+import { copyToNewPhone } from '../../../test/scenarios/jobCopies';
+import { saveFirstJob } from '../../../test/scenarios/JobScenario';
+import { savePayment } from '../../features/payments/paymentThunks';
+import { isRestorableRecord } from '../../storage/backup/recordEntries';
 import { MS_PER_DAY } from '../time';
 import type { JobRecord } from './jobRecord';
 import { mergeJobRecords } from './mergeJobRecords';
-import { ENTRY_LIST_NAMES, type RecordEntry } from './recordEntries';
+import { ENTRY_LIST_NAMES } from './recordEntries';
 import { collectSignedPhotoIds } from './signedPhotoIds';
 
-interface ActionContext {
-  job: JobScenario;
-  otherJob: JobScenario;
-  record: JobRecord;
-  /** Selects the entry or the value that the action uses. */
-  seed: number;
-}
+const ACTION_NAMES = Object.keys(JOB_ACTIONS) as JobActionName[];
+const DELETING_ACTION_NAMES: JobActionName[] = ['deletePhoto', 'deletePayment', 'deleteDelivery'];
 
-function selectId(entries: readonly RecordEntry[], seed: number) {
-  return entries[seed % entries.length]?.id ?? 'absent';
-}
-
-/** An action that the record does not allow rejects, and changes nothing. */
-const ACTIONS = {
-  addBefore: ({ job }) => job.addPhoto({ kind: 'before' }),
-  addAfter: ({ job, record, seed }) =>
-    job.addPhoto({ kind: 'after', pairId: selectId(listPhotoPairs(record.photos), seed) }),
-  deletePhoto: ({ job, record, seed }) =>
-    job.store.dispatch(deletePhoto(job.id, selectId(record.photos, seed))),
-  editCaption: ({ job, record, seed }) =>
-    job.store.dispatch(saveCaption(job.id, selectId(record.photos, seed), `Caption ${seed}`)),
-  editTitle: ({ job, seed }) => job.store.dispatch(updateJob(job.id, { title: `Title ${seed}` })),
-  addReading: ({ job }) => job.addReading(),
-  addChangeOrder: ({ job, record, seed }) =>
-    job.addChangeOrder({}, [selectId(record.photos, seed)]),
-  editChangeOrder: ({ job, record, seed }) =>
-    job.store.dispatch(
-      editChangeOrder(job.id, selectId(record.changeOrders, seed), {
-        terms: buildTerms({ laborHours: seed }),
-        photoIds: [],
-      }),
-    ),
-  voidChangeOrder: ({ job, record, seed }) =>
-    job.store.dispatch(
-      cancelChangeOrder(job.id, selectId(record.changeOrders, seed), 'voided', `Reason ${seed}`),
-    ),
-  signChangeOrders: ({ job }) => job.signPendingChangeOrders(),
-  issueCertificate: ({ job }) => job.issueCertificate(),
-  receiveCopy: ({ job, otherJob }) => mergeIntoPhone(otherJob, job),
-} satisfies Record<string, (context: ActionContext) => Promise<unknown>>;
-
+const actionNameArbitrary = fc.oneof(
+  { weight: 6, arbitrary: fc.constantFrom(...ACTION_NAMES) },
+  { weight: 1, arbitrary: fc.constant<JobActionName>('receiveCopy') },
+);
 const phoneIndexArbitrary = fc.constantFrom<0 | 1 | 2>(0, 1, 2);
 const clockOffsetArbitrary = fc.constantFrom(0, 90_000, -400 * MS_PER_DAY, 400 * MS_PER_DAY);
 
@@ -63,12 +28,12 @@ const HISTORIES = fc.sample(
     clockOffsetsMs: fc.tuple(clockOffsetArbitrary, clockOffsetArbitrary),
     steps: fc.array(
       fc.record({
-        actionName: fc.constantFrom(...(Object.keys(ACTIONS) as (keyof typeof ACTIONS)[])),
+        actionName: fc.noBias(actionNameArbitrary),
         phoneIndex: phoneIndexArbitrary,
         otherPhoneIndex: phoneIndexArbitrary,
         seed: fc.nat(50),
       }),
-      { minLength: 30, maxLength: 45 },
+      { minLength: 50, maxLength: 70 },
     ),
   }),
   { seed: 12, numRuns: 25 },
@@ -84,6 +49,8 @@ async function runHistory({ clockOffsetsMs, steps }: (typeof HISTORIES)[number])
   await firstJob.addPhotoPair();
   await firstJob.addPhoto({ kind: 'before' });
   await firstJob.addChangeOrder();
+  await firstJob.addReading();
+  await firstJob.store.dispatch(savePayment(firstJob.id, buildPayment()));
   const jobs = [
     firstJob,
     await copyToNewPhone(firstJob, clockOffsetsMs[0]),
@@ -95,10 +62,14 @@ async function runHistory({ clockOffsetsMs, steps }: (typeof HISTORIES)[number])
   for (const { actionName, phoneIndex, otherPhoneIndex, seed } of steps) {
     const job = jobs[phoneIndex];
     const record = await job.loadRecord();
-    await ACTIONS[actionName]({ job, otherJob: jobs[otherPhoneIndex], record, seed }).catch(noop);
+    await JOB_ACTIONS[actionName]({ job, otherJob: jobs[otherPhoneIndex], record, seed }).catch(
+      noop,
+    );
     const ids = listEntryIds(await job.loadRecord());
     for (const id of ids) createdIds.add(id);
-    if (actionName === 'deletePhoto') deletedIds.push(...difference(listEntryIds(record), ids));
+    if (DELETING_ACTION_NAMES.includes(actionName)) {
+      deletedIds.push(...difference(listEntryIds(record), ids));
+    }
   }
 
   const [first, second, third] = await Promise.all([
@@ -124,6 +95,20 @@ describe.each(HISTORIES)('random history %#', (history) => {
 
   it('keeps every photo that signed content shows', () => {
     expect(difference([...collectSignedPhotoIds(merged)], listEntryIds(merged))).toEqual([]);
+  });
+
+  it('keeps all signed and sent content', () => {
+    const { first, second, third } = result;
+
+    expect(merged.signedContents).toEqual({
+      ...first.signedContents,
+      ...second.signedContents,
+      ...third.signedContents,
+    });
+  });
+
+  it('yields a record that a backup accepts', async () => {
+    expect(await isRestorableRecord(merged, merged.job.id)).toBe(true);
   });
 
   it('is commutative', () => {

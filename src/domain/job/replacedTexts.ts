@@ -1,5 +1,7 @@
 import { compact } from 'es-toolkit';
+import type { ChangeOrder } from '../changeOrder/changeOrder';
 import { formatDecimalAmount } from '../money/money';
+import type { Photo } from '../photo/photo';
 import { defineMessage, type Message } from '../text/translation';
 import { JOB_TEXT_FIELD_LABELS, JOB_TEXT_FIELDS } from './job';
 import type { JobRecord } from './jobRecord';
@@ -20,6 +22,28 @@ interface TypedText {
   text: string;
 }
 
+function listPhotoTexts({ id, caption, markup }: Photo): TypedText[] {
+  return [
+    { id, label: defineMessage('Caption'), text: caption },
+    {
+      id: `${id}.markup`,
+      label: defineMessage('Markup'),
+      text: compact(markup.map(({ text }) => text)).join(' · '),
+    },
+  ];
+}
+
+function listDecisionTexts({ id, approvalNote, cancellation }: ChangeOrder): TypedText[] {
+  return [
+    {
+      id: `${id}.approvalNote`,
+      label: defineMessage('Approval noted'),
+      text: approvalNote ? `${approvalNote.approverName} · ${approvalNote.approvedOn}` : '',
+    },
+    { id: `${id}.cancellation`, label: defineMessage('Reason'), text: cancellation?.reason ?? '' },
+  ];
+}
+
 function listTypedTexts({ job, photos, changeOrders, payments }: JobRecord): TypedText[] {
   const formatAmount = (amountMinor: number | null): string =>
     amountMinor === null ? '' : `${formatDecimalAmount(amountMinor, job.currency)} ${job.currency}`;
@@ -34,7 +58,7 @@ function listTypedTexts({ job, photos, changeOrders, payments }: JobRecord): Typ
       label: defineMessage('Original price'),
       text: formatAmount(job.originalPriceMinor),
     },
-    ...photos.map(({ id, caption }) => ({ id, label: defineMessage('Caption'), text: caption })),
+    ...photos.flatMap(listPhotoTexts),
     ...changeOrders.map(({ id, terms, totalMinor }) => ({
       id,
       label: defineMessage('Change order'),
@@ -45,6 +69,7 @@ function listTypedTexts({ job, photos, changeOrders, payments }: JobRecord): Typ
         formatAmount(totalMinor),
       ]).join(' · '),
     })),
+    ...changeOrders.flatMap(listDecisionTexts),
     ...payments.map(({ id, paidOn, amountMinor, note }) => ({
       id,
       label: defineMessage('Payment'),

@@ -4,6 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { BackupReminder } from '../../common/backup/BackupReminder';
+import { UnfinishedRestoreNotice } from '../../common/backup/UnfinishedRestoreNotice';
 import { filterJobs, type JobFilter } from '../../domain/job/jobSearch';
 import { useAppSelector } from '../../store/hooks';
 import {
@@ -92,6 +93,7 @@ export function JobListScreen(): ReactNode {
   const listHeader = (
     <>
       <JobListNotices />
+      <UnfinishedRestoreNotice />
       <BackupReminder />
       {hasJobs && <JobFilterControls summaries={summaries} filter={filter} onChange={setFilter} />}
       <HiddenMatchesButton

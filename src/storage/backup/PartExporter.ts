@@ -3,10 +3,13 @@ import type { PassphraseKey } from '../../crypto/passphraseKey';
 import type { BackupReport, OmittedJob } from '../../domain/backup/backupReport';
 import type { PendingJob } from '../../domain/backup/backupStatus';
 import { listMissingItems } from '../../domain/backup/missingItems';
+import type { Bytes } from '../../domain/bytes';
 import type { Attachment } from '../../services/sharing';
 import { createStageMonitor, reportProgress, type TaskMonitor } from '../../services/TaskMonitor';
-import { type AppStorage } from '../AppStorage';
+import type { AppStorage } from '../AppStorage';
+import { readEncryptedFile } from '../encryptedFiles';
 import type { StoredJob } from '../JobRepository';
+import { rebuildPhotoCopy } from '../photoCopies';
 import { JobNotFoundError, UnreadableJobError } from '../storageErrors';
 import type { PartManifest } from './backupFormat';
 import { runWithPartFile } from './partFile';
@@ -83,7 +86,7 @@ export class PartExporter {
     const { services } = unlocked;
     const { key, identityEntries, deliverPart } = this.options;
     const manifest = createManifest(services, position, jobs);
-    const content = { key, identityEntries, manifest, jobs };
+    const content = { key, identityEntries, manifest, jobs, readFile: this.readFile.bind(this) };
     const monitor = this.createPartMonitor(jobs);
     return runWithPartFile(services, manifest, async (file) => {
       const writeMonitor = createStageMonitor(monitor, 0, WRITTEN_FRACTION);
@@ -117,6 +120,14 @@ export class PartExporter {
       missingPartCount: 0,
       omittedJobs: [...this.omittedJobs.values()],
     };
+  }
+
+  /** A damaged copy of a photo is rebuilt, because its job would otherwise never count as backed up. */
+  private readFile(path: string, { photos }: PlannedJob): Promise<Bytes> {
+    const { storage } = this;
+    return readEncryptedFile(storage.unlocked, path).catch(() =>
+      storage.enqueueTask(() => rebuildPhotoCopy(storage.unlocked, photos, path)),
+    );
   }
 
   private createPartMonitor(jobs: readonly PlannedJob[]): TaskMonitor {

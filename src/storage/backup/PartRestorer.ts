@@ -116,7 +116,8 @@ export class PartRestorer {
     const jobId = record.job.id;
     if (outcome !== 'unchanged') this.options.onJobSaved(storedJob);
     // The drafts of an older copy may have been saved or discarded since.
-    if (!this.resultsByJobId.has(jobId) && isEqual(record, partJob.record)) {
+    const isOlderCopy = outcome !== 'merged' && !isEqual(record, partJob.record);
+    if (!this.resultsByJobId.has(jobId) && !isOlderCopy) {
       const storedDrafts = this.draftsByJobId.get(jobId) ?? {};
       const origin = { ledger: this.getLedger(part), partNumber: part.number ?? 0 };
       this.draftsByJobId.set(

@@ -5,6 +5,7 @@ import {
   type JobCopy,
   listUncopiedPaths,
 } from '../../domain/backup/backupCoverage';
+import type { Photo } from '../../domain/photo/photo';
 import type { FileSystem } from '../../services/fileSystem';
 import type { Services } from '../../services/Services';
 import { yieldToUi } from '../../services/yieldToUi';
@@ -27,6 +28,7 @@ const ENTRY_OVERHEAD_BYTE_COUNT = 1200;
 /** A job's record and drafts, with some of its files. */
 export interface PlannedJob extends ManifestJob {
   content: JobContent;
+  photos: readonly Photo[];
   /** The plaintext of the record, and of the drafts if there are any. */
   entries: TarEntry[];
   /** True when the set already has the same record and drafts. */
@@ -59,6 +61,7 @@ export async function planJob(
     title,
     fileSizes,
     content,
+    photos: record.photos,
     entries,
     hasCurrentCopy: hasCurrentCopy(content, copies),
   };

@@ -1,12 +1,13 @@
 import { InvalidBackupError } from '../../domain/backup/backupErrors';
 import { createRestoredJob, type RestoredJob } from '../../domain/backup/restoreReport';
 import type { TaskMonitor } from '../../services/TaskMonitor';
-import { type AppStorage } from '../AppStorage';
+import type { AppStorage } from '../AppStorage';
 import { readAllDrafts } from '../drafts';
 import { assignPartMonitors } from './BackupMonitor';
 import type { OpenedPart } from './openPart';
 import { PartRestorer, type RestoreOptions } from './PartRestorer';
 import { deleteCheckpoint, readCheckpoint, writeCheckpoint } from './restoreCheckpoint';
+import { recordRestoreEnd, recordRestoreStart } from './unfinishedRestore';
 
 export interface PartsRestoration {
   jobs: RestoredJob[];
@@ -26,7 +27,8 @@ export async function restoreParts(
 ): Promise<PartsRestoration> {
   const { unlocked } = storage;
   const restorer = new PartRestorer(storage, options, await readAllDrafts(unlocked));
-  const checkpoint = await readCheckpoint(unlocked, new Set(options.jobs.map(({ id }) => id)));
+  const selectedIds = options.jobs.map(({ id }) => id);
+  const checkpoint = await readCheckpoint(unlocked, new Set(selectedIds));
   const skippableIds = new Set(checkpoint.partIds);
   const neededParts = parts.filter((part) => restorer.listSelectedJobs(part).length > 0);
   const damagedJobIdsByPart = new Map<OpenedPart, string[]>();
@@ -39,6 +41,7 @@ export async function restoreParts(
     return null;
   }
 
+  await recordRestoreStart(storage, selectedIds);
   for (const [part, partMonitor] of assignPartMonitors(neededParts, monitor)) {
     if (skippableIds.has(part.id) && (await restorer.skipPart(part))) continue;
     const damagedJobIds = await restorer.restorePart(part, partMonitor).catch(collectReadError);
@@ -58,6 +61,7 @@ export async function restoreParts(
   for (const [part, jobIds] of damagedJobIdsByPart) {
     await restorer.restoreFiles(part, jobIds, { signal: monitor.signal }).catch(collectReadError);
   }
+  if (readErrors.length === 0) await recordRestoreEnd(storage, selectedIds);
   const jobs = options.jobs.map(
     (job) => restorer.resultsByJobId.get(job.id) ?? createRestoredJob(job, 'damaged'),
   );

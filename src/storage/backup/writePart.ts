@@ -2,9 +2,9 @@ import { difference } from 'es-toolkit';
 import { encryptBytes, ENCRYPTION_OVERHEAD_BYTE_COUNT } from '../../crypto/encryption';
 import type { PassphraseKey } from '../../crypto/passphraseKey';
 import { ReadBackError } from '../../domain/backup/backupErrors';
+import type { Bytes } from '../../domain/bytes';
 import type { Services } from '../../services/Services';
 import { reportProgress, type TaskMonitor } from '../../services/TaskMonitor';
-import { readEncryptedFile } from '../encryptedFiles';
 import type { StorageContext } from '../StorageContext';
 import {
   BACKUP_FORMAT_VERSION,
@@ -28,6 +28,8 @@ export interface PartContent {
   /** The plaintext of the signing key and the settings. Empty for a transfer. */
   identityEntries: readonly TarEntry[];
   jobs: readonly PlannedJob[];
+  /** Resolves the plaintext of one of the files of `job`. A rejection omits the file. */
+  readFile: (path: string, job: PlannedJob) => Promise<Bytes>;
 }
 
 export interface WrittenPart {
@@ -36,21 +38,22 @@ export interface WrittenPart {
   omittedPaths: Set<string>;
 }
 
-async function readFileEntry(storage: StorageContext, path: string): Promise<TarEntry> {
-  const bytes = await readEncryptedFile(storage, path).catch(() => OMITTED_BYTES);
+function createFileEntry(path: string, bytes: Bytes): TarEntry {
   const isRestorable = bytes.length + ENCRYPTION_OVERHEAD_BYTE_COUNT <= MAX_ENTRY_BYTE_COUNT;
   return { name: path, bytes: isRestorable ? bytes : OMITTED_BYTES };
 }
 
 async function* readPlaintextEntries(
   storage: StorageContext,
-  { manifest, identityEntries, jobs }: PartContent,
+  { manifest, identityEntries, jobs, readFile }: PartContent,
 ): AsyncGenerator<TarEntry> {
   yield { name: ENTRY_NAMES.manifest, bytes: encodeJsonEntry(storage.services.codecs, manifest) };
   yield* identityEntries;
-  for (const { entries, fileSizes } of jobs) {
-    yield* entries;
-    for (const path of Object.keys(fileSizes)) yield await readFileEntry(storage, path);
+  for (const job of jobs) {
+    yield* job.entries;
+    for (const path of Object.keys(job.fileSizes)) {
+      yield createFileEntry(path, await readFile(path, job).catch(() => OMITTED_BYTES));
+    }
   }
 }
 
