@@ -115,9 +115,10 @@ export class PartRestorer {
     const { record } = storedJob;
     const jobId = record.job.id;
     if (outcome !== 'unchanged') this.options.onJobSaved(storedJob);
-    // The drafts of an older copy may have been saved or discarded since.
-    const isOlderCopy = outcome !== 'merged' && !isEqual(record, partJob.record);
-    if (!this.resultsByJobId.has(jobId) && !isOlderCopy) {
+    // The drafts of an older copy may have been saved or discarded since. A copy that adds
+    // something is not older, whatever the order of the parts.
+    const isCurrentCopy = !this.resultsByJobId.has(jobId) && isEqual(record, partJob.record);
+    if (isCurrentCopy || outcome === 'merged') {
       const storedDrafts = this.draftsByJobId.get(jobId) ?? {};
       const origin = { ledger: this.getLedger(part), partNumber: part.number ?? 0 };
       this.draftsByJobId.set(
