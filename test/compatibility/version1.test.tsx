@@ -2,10 +2,11 @@
  * The fixtures were written in format version 1, and every later release must open them. Never
  * regenerate them. Their keys protect nothing else.
  */
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { screen } from '@testing-library/react-native';
 
+import { hasChangedSinceIssue } from '../../src/domain/certificate/certificateChanges';
 import { formatApprovalNote } from '../../src/domain/changeOrder/approvalText';
 import { getById, listFilePaths } from '../../src/domain/job/jobRecord';
 import { restoreBackup } from '../../src/features/backup/restoreThunks';
@@ -15,18 +16,25 @@ import { verifyQrText } from '../../src/features/verify/verifyQrText';
 import { readEncryptedFile } from '../../src/storage/encryptedFiles';
 import { selectJobSummaries } from '../../src/store/jobListSlice';
 import { loadJobRecord } from '../../src/store/jobRecordThunks';
+import { checkPhotoSeal } from '../../src/store/photoThunks';
 import { selectProfile } from '../../src/store/sessionSlice';
-import { createFakeServices } from '../fakes/createFakeServices';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import expectedRecord from '../fixtures/version1/expected-record.json';
 import { renderApp } from '../renderApp';
-import { writePickedFile } from '../scenarios/backups';
+import {
+  createPartBytes,
+  launchPhone,
+  restoreBackupBytes,
+  type RunningApp,
+  writePickedFile,
+} from '../scenarios/backups';
 import { JobScenario } from '../scenarios/JobScenario';
 import { getUnlockedStorage, launchStore } from '../scenarios/launchStore';
 import { readStoredRecord } from '../scenarios/readStoredRecord';
+import { buildFlatTerms } from '../scenarios/remoteApprovals';
 import { setPickedFile } from '../scenarios/setPickedFile';
-
-const FIXTURE_DIRECTORY = path.join(__dirname, '../fixtures/version1');
-const FIXTURE_PASSPHRASE = 'copper flashing on the ridge';
+import { FIXTURE_PASSPHRASE, installFixtureStore } from './fixtureFiles';
+import { verifyCertificates } from './verifyCertificates';
 
 /** Version 2 renamed two unsealed fields of a change order. */
 const MIGRATED_RECORD = JSON.parse(
@@ -35,41 +43,31 @@ const MIGRATED_RECORD = JSON.parse(
     .replaceAll('"closedAtUtc":', '"cancelledAtUtc":'),
 ) as object;
 
-function listFixtureFiles(subdirectory: string) {
-  const directory = path.join(FIXTURE_DIRECTORY, 'store', subdirectory);
-  return readdirSync(directory, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => path.join(entry.parentPath, entry.name))
-    .map((filePath) => ({
-      name: decodeURIComponent(path.relative(directory, filePath).replaceAll(path.sep, '/')),
-      content: readFileSync(filePath),
-    }));
+function installStore() {
+  return installFixtureStore('version1');
 }
 
-async function installStore() {
-  const services = createFakeServices();
-  const { fileSystem, keyValueStore, secureStore } = services;
-  for (const { name, content } of listFixtureFiles('documents')) {
-    await fileSystem.writeFile(fileSystem.documentDirectoryUri + name, content);
-  }
-  for (const { name, content } of listFixtureFiles('key-value-store')) {
-    await keyValueStore.setItem(name, content.toString());
-  }
-  for (const { name, content } of listFixtureFiles('secure-store')) {
-    await secureStore.setItem(name, content.toString());
-  }
-  return services;
+async function restoreFixtureBackup({ services, store }: RunningApp) {
+  const bytes = readFileSync(path.join(__dirname, '../fixtures/version1/backup.tar'));
+  await store.dispatch(restoreBackup(await writePickedFile(services, bytes), FIXTURE_PASSPHRASE));
 }
 
 async function installBackup() {
-  const services = createFakeServices();
-  const store = await launchStore(services);
-  const uri = await writePickedFile(
-    services,
-    readFileSync(path.join(FIXTURE_DIRECTORY, 'backup.tar')),
-  );
-  await store.dispatch(restoreBackup(uri, FIXTURE_PASSPHRASE));
-  return services;
+  const phone = await launchPhone();
+  await restoreFixtureBackup(phone);
+  return phone.services;
+}
+
+async function openJob(services: FakeServices) {
+  return new JobScenario(services, await launchStore(services), expectedRecord.job.id);
+}
+
+/** Adds a photo and a change order, has the client sign all that is pending, and issues version 2. */
+async function continueJob(job: JobScenario) {
+  const photo = await job.addPhoto({ kind: 'unexpected' });
+  await job.addChangeOrder(buildFlatTerms(50_000), [photo.id]);
+  await job.signPendingChangeOrders();
+  return job.issueCertificate();
 }
 
 describe.each([
@@ -133,6 +131,28 @@ describe.each([
 
     expect(verification).toMatchObject({ status: 'matched', isRestored: false });
   });
+
+  it('has not changed since its certificate was issued', async () => {
+    const record = await readStoredRecord(await installFixture(), expectedRecord.job.id);
+
+    expect(hasChangedSinceIssue(record)).toBe(false);
+  });
+
+  it('certifies its old and new change orders together', async () => {
+    const certificate = await continueJob(await openJob(await installFixture()));
+
+    expect(certificate.payload.content.items.map(({ content }) => content.number)).toEqual([
+      1, 3, 4,
+    ]);
+  });
+
+  it('verifies both certificates after a re-issue', async () => {
+    const job = await openJob(await installFixture());
+
+    await continueJob(job);
+
+    expect(await verifyCertificates(job)).toEqual(['matched', 'matched']);
+  });
 });
 
 it('resumes the draft in the version 1 store', async () => {
@@ -146,29 +166,57 @@ it('resumes the draft in the version 1 store', async () => {
 
 it('merges the version 1 backup with later work on the version 1 store', async () => {
   const services = await installStore();
-  const job = new JobScenario(services, await launchStore(services), expectedRecord.job.id);
-  await job.addPhoto();
+  const job = await openJob(services);
+  await continueJob(job);
   const previousRecord = await job.loadRecord();
-  const uri = await writePickedFile(
-    services,
-    readFileSync(path.join(FIXTURE_DIRECTORY, 'backup.tar')),
-  );
 
-  await job.store.dispatch(restoreBackup(uri, FIXTURE_PASSPHRASE));
+  await restoreFixtureBackup(job);
 
   expect(await readStoredRecord(services, job.id)).toEqual(previousRecord);
+});
+
+describe('the version 1 job, continued on two phones and merged', () => {
+  let services: FakeServices;
+  let job: JobScenario;
+
+  beforeAll(async () => {
+    const otherJob = await openJob(await installStore());
+    await continueJob(otherJob);
+    services = await installBackup();
+    job = await openJob(services);
+    await job.addPhoto();
+    await restoreBackupBytes(job, await createPartBytes(otherJob));
+  });
+
+  it("has its three photos and each phone's new one, all intact", async () => {
+    const { photos } = await job.loadRecord();
+
+    const statuses = await Promise.all(
+      photos.map((photo) => job.store.dispatch(checkPhotoSeal(photo))),
+    );
+
+    expect(statuses).toEqual(['intact', 'intact', 'intact', 'intact', 'intact']);
+  });
+
+  it('verifies both certificates', async () => {
+    expect(await verifyCertificates(job)).toEqual(['matched', 'matched']);
+  });
+
+  it('resumes the version 1 draft of the other phone', async () => {
+    await renderApp({ services, url: `/jobs/${job.id}/change-orders/new` });
+
+    expect(await screen.findByLabelText('Description')).toHaveDisplayValue(
+      'Replace the exhaust fan',
+    );
+  });
 });
 
 it('repairs the corrupt newest revision of the version 1 store from the version 1 backup', async () => {
   const services = await installStore();
   await services.fileSystem.corruptFile(`records/${expectedRecord.job.id}.14`);
   const store = await launchStore(services);
-  const uri = await writePickedFile(
-    services,
-    readFileSync(path.join(FIXTURE_DIRECTORY, 'backup.tar')),
-  );
 
-  await store.dispatch(restoreBackup(uri, FIXTURE_PASSPHRASE));
+  await restoreFixtureBackup({ services, store });
 
   expect(await readStoredRecord(services, expectedRecord.job.id)).toMatchObject(MIGRATED_RECORD);
 });

@@ -1,8 +1,10 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, noop } from 'es-toolkit';
 import { saveDraft } from '../../src/common/drafts/draftThunks';
 import { isRestoreIncomplete } from '../../src/domain/backup/restoreReport';
 import { listFilePaths } from '../../src/domain/job/jobRecord';
+import { startBackupSet, transferJob } from '../../src/features/backup/backupThunks';
 import type { Services } from '../../src/services/Services';
+import type { Attachment } from '../../src/services/sharing';
 import { readDraft } from '../../src/storage/drafts';
 import { readEncryptedFile } from '../../src/storage/encryptedFiles';
 import type { AppStore } from '../../src/store/createAppStore';
@@ -11,16 +13,17 @@ import { selectKeyFingerprint } from '../../src/store/sessionSlice';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import {
   backUpJobs,
+  createFastKey,
   launchPhone,
   loadStatus,
   movePickedDirectory,
+  PICKED_DESTINATION,
   restorePickedDirectory,
   type RunningApp,
 } from '../scenarios/backups';
 import { type JobScenario, saveFirstJob } from '../scenarios/JobScenario';
 import { getUnlockedStorage } from '../scenarios/launchStore';
-import { FAULTS } from './injectFault';
-import { sweepStorageCalls } from './runFaultSweep';
+import { repeatForEachFault, sweepStorageCalls } from './runFaultSweep';
 
 const DRAFT = { text: 'Exhaust fan' };
 
@@ -56,17 +59,60 @@ async function canRestoreAfterBackup(services: FakeServices, status: string, job
   return !isRestoreIncomplete(await restorePickedDirectory(newPhone)) && hasWholeJob(newPhone, job);
 }
 
-describe.each(FAULTS)('after a %s at any storage call', (fault) => {
+describe('after a fault at any storage call', () => {
   it('a backup is complete if it claims to be, and otherwise once it is run again', async () => {
     const oldServices = createFakeServices();
     const job = await saveChangedJob(oldServices);
 
     const results = await sweepStorageCalls(
-      { oldServices, fault, operation: (store, services) => backUpJobs({ store, services }) },
+      { oldServices, operation: (store, services) => backUpJobs({ store, services }) },
       (services, status) => canRestoreAfterBackup(services, status, job),
     );
 
-    expect(results).toEqual([true]);
+    expect(results).toEqual(repeatForEachFault([true]));
+  });
+
+  it('of starting a new set, the next backup is complete', async () => {
+    const oldServices = createFakeServices();
+    const job = await saveChangedJob(oldServices);
+    const startSet = startBackupSet(await createFastKey(), PICKED_DESTINATION);
+
+    const results = await sweepStorageCalls(
+      { oldServices, operation: (store) => store.dispatch(startSet) },
+      async (services) => {
+        await backUpJobs(await launchPhone(services));
+        return canRestoreAfterBackup(services, 'fulfilled', job);
+      },
+    );
+
+    expect(results).toEqual(repeatForEachFault([true]));
+  });
+
+  it('a transfer is complete if it claims to be', async () => {
+    const oldServices = createFakeServices();
+    const job = await saveFirstJob(oldServices);
+    await job.addPhoto();
+    const key = await createFastKey();
+    async function operation(store: AppStore, { filePicker }: Services) {
+      const sharePart = (file: Attachment) =>
+        filePicker.copyToDirectory(file, PICKED_DESTINATION.uri).then(noop);
+      const { omittedJobs } = await store.dispatch(transferJob(job.id, { key, sharePart }));
+      if (omittedJobs.length > 0) throw new Error('The report lists an omitted job');
+    }
+
+    const results = await sweepStorageCalls(
+      { oldServices, operation },
+      async (services, status) => {
+        if (status === 'rejected') return 'rejected';
+        const receiver = await saveFirstJob(createFakeServices());
+        await movePickedDirectory(services, receiver.services);
+        return isRestoreIncomplete(await restorePickedDirectory(receiver))
+          ? 'incomplete'
+          : 'complete';
+      },
+    );
+
+    expect(results).toEqual(repeatForEachFault(['complete', 'rejected']));
   });
 
   async function sweepRestore(oldServices: FakeServices, job: JobScenario) {
@@ -78,7 +124,7 @@ describe.each(FAULTS)('after a %s at any storage call', (fault) => {
         throw new Error('The report says that the restore is incomplete');
       }
     }
-    return sweepStorageCalls({ oldServices, fault, operation }, async (services, status) => {
+    return sweepStorageCalls({ oldServices, operation }, async (services, status) => {
       const phone = await launchPhone(services);
       if (status === 'rejected') await restorePickedDirectory(phone);
       return hasWholeJob(phone, job);
@@ -88,7 +134,7 @@ describe.each(FAULTS)('after a %s at any storage call', (fault) => {
   it('a restore onto a new phone is complete if it claims to be, and otherwise once it is run again', async () => {
     const job = await saveChangedJob(createFakeServices());
 
-    expect(await sweepRestore(createFakeServices(), job)).toEqual([true]);
+    expect(await sweepRestore(createFakeServices(), job)).toEqual(repeatForEachFault([true]));
   });
 
   it('a merge is complete if it claims to be, and otherwise once it is run again', async () => {
@@ -97,6 +143,6 @@ describe.each(FAULTS)('after a %s at any storage call', (fault) => {
     await movePickedDirectory(job.services, phone.services);
     await restorePickedDirectory(phone);
 
-    expect(await sweepRestore(phone.services, job)).toEqual([true]);
+    expect(await sweepRestore(phone.services, job)).toEqual(repeatForEachFault([true]));
   });
 });

@@ -1,5 +1,5 @@
 import { type Bytes, concatBytes } from '../../src/domain/bytes';
-import type { Services } from '../../src/services/Services';
+import type { FakeServices } from '../fakes/createFakeServices';
 
 /**
  * What happens at the faulty call, where a file write also stores only half of its bytes:
@@ -13,12 +13,22 @@ export type Fault = (typeof FAULTS)[number];
 
 const WRITE_METHOD_NAMES = ['writeFile', 'openWriter', 'writeChunk', 'setItem', 'copyToDirectory'];
 
+/** Chunks are written only to the cache, which launch empties. */
+const NO_EFFECT_METHOD_PATTERN = /^(get|is|list|read|openReader|writeChunk|close)/;
+const UUID_PATTERN = /[\da-f-]{36}/g;
+
 type StorageMethod = (...args: unknown[]) => Promise<unknown>;
 
 /** Wraps the stores of `services`, the picked directory and open files. Calls are counted from `armFault` on. */
-export function injectFault(services: Services, fault: Fault, faultyCallIndex: number) {
+export function injectFault(services: FakeServices, fault: Fault, faultyCallIndex: number) {
   let isArmed = false;
   let callCount = 0;
+  const effects: string[] = [];
+
+  function recordEffect(methodName: string, [target]: unknown[]) {
+    if (NO_EFFECT_METHOD_PATTERN.test(methodName)) return;
+    effects.push(`${methodName} ${String(target).replace(UUID_PATTERN, '*')}`);
+  }
 
   async function callMethod(method: StorageMethod, methodName: string, args: unknown[]) {
     if (!isArmed) return method(...args);
@@ -27,6 +37,7 @@ export function injectFault(services: Services, fault: Fault, faultyCallIndex: n
       const [uri, ...parts] = args as [string, ...Bytes[]];
       const bytes = concatBytes(parts);
       await method(uri, bytes.subarray(0, bytes.length / 2));
+      recordEffect('truncated writeFile', args);
       if (fault === 'short write') return;
     }
     const isFaultLasting =
@@ -35,6 +46,7 @@ export function injectFault(services: Services, fault: Fault, faultyCallIndex: n
     if (callIndex === faultyCallIndex || (callIndex > faultyCallIndex && isFaultLasting)) {
       throw new Error(`Injected ${fault} in ${methodName}`);
     }
+    recordEffect(methodName, args);
     return method(...args);
   }
 
@@ -53,7 +65,7 @@ export function injectFault(services: Services, fault: Fault, faultyCallIndex: n
     });
   }
 
-  const faultyServices: Services = {
+  const faultyServices: FakeServices = {
     ...services,
     fileSystem: wrapStore(services.fileSystem),
     filePicker: wrapStore(services.filePicker),
@@ -65,6 +77,8 @@ export function injectFault(services: Services, fault: Fault, faultyCallIndex: n
     armFault: () => {
       isArmed = true;
     },
-    hasFaultOccurred: () => callCount > faultyCallIndex,
+    getCallCount: () => callCount,
+    /** Equal for two runs of one operation that leave the same data, random ids aside. */
+    describeEffects: () => effects.join(),
   };
 }

@@ -1,41 +1,23 @@
-import { deleteJob } from '../../src/store/jobThunks';
-import { deleteAllData } from '../../src/store/launchThunks';
-import { deletePhoto } from '../../src/store/photoThunks';
+import { mapValues } from 'es-toolkit';
 import { completeSetup } from '../../src/store/setupThunks';
 import { buildProfile } from '../builders/buildProfile';
 import { backUpJobs, movePickedDirectory, restorePickedDirectory } from '../scenarios/backups';
-import { JobScenario, saveFirstJob, saveJob } from '../scenarios/JobScenario';
+import { JobScenario, saveFirstJob } from '../scenarios/JobScenario';
 import { saveSealedJob } from '../scenarios/saveSealedJob';
-import { FAULTS } from './injectFault';
-import { type OperationSetup, runFaultSweep } from './runFaultSweep';
+import { JOB_WRITES, type JobWrite, saveWritableJob } from './jobWrites';
+import { type OperationSetup, repeatForEachFault, runFaultSweep } from './runFaultSweep';
 
-/** Sets up an operation on a job that has a photo pair and a pending change order, beside another job. */
-function createJobOperationSetup(
-  changeJob: (job: JobScenario) => Promise<unknown>,
-): OperationSetup {
+function createJobWriteSetup(writeJob: JobWrite): OperationSetup {
   return async (oldServices) => {
-    const job = await saveFirstJob(oldServices);
-    await job.addPhotoPair();
-    await job.addChangeOrder();
-    await saveJob(oldServices, job.store, { clientName: 'Other client' });
-    return (store, services) => changeJob(new JobScenario(services, store, job.id));
+    const context = await saveWritableJob(oldServices);
+    return (store, services) =>
+      writeJob({ ...context, services, job: new JobScenario(services, store, context.job.id) });
   };
 }
 
 const OPERATION_SETUPS: Record<string, OperationSetup> = {
+  ...mapValues(JOB_WRITES, createJobWriteSetup),
   Setup: () => Promise.resolve((store) => store.dispatch(completeSetup(buildProfile()))),
-  'creating a job': createJobOperationSetup((job) =>
-    saveJob(job.services, job.store, { clientName: 'New client' }),
-  ),
-  'saving a change': createJobOperationSetup((job) => job.addReading()),
-  'keeping a photo': createJobOperationSetup((job) => job.addPhoto()),
-  'deleting a photo': createJobOperationSetup(async (job) => {
-    const { photos } = await job.loadRecord();
-    await job.store.dispatch(deletePhoto(job.id, String(photos.at(-1)?.id)));
-  }),
-  signing: createJobOperationSetup((job) => job.signPendingChangeOrders()),
-  issuing: createJobOperationSetup((job) => job.issueCertificate()),
-  'deleting a job': createJobOperationSetup((job) => job.store.dispatch(deleteJob(job.id))),
   'restoring a job': async (oldServices) => {
     const oldPhone = await saveSealedJob();
     await backUpJobs(oldPhone);
@@ -43,17 +25,13 @@ const OPERATION_SETUPS: Record<string, OperationSetup> = {
     await saveFirstJob(oldServices, { clientName: 'Other client' });
     return (store, services) => restorePickedDirectory({ services, store });
   },
-  'deleting all data': createJobOperationSetup((job) => job.store.dispatch(deleteAllData())),
 };
 
-describe.each(Object.entries(OPERATION_SETUPS))('%s', (_name, setUpOperation) => {
-  it.each(FAULTS)(
-    'leaves wholly old or wholly new data after a %s at any storage call',
-    async (fault) => {
-      expect(await runFaultSweep(setUpOperation, fault)).toEqual([
-        'fulfilled, new data',
-        'rejected, old data',
-      ]);
-    },
-  );
-});
+it.each(Object.entries(OPERATION_SETUPS))(
+  '%s leaves wholly old or wholly new data after a fault at any storage call',
+  async (_name, setUpOperation) => {
+    expect(await runFaultSweep(setUpOperation)).toEqual(
+      repeatForEachFault(['fulfilled, new data', 'rejected, old data']),
+    );
+  },
+);

@@ -1,5 +1,9 @@
 import type { FakeServices } from '../fakes/createFakeServices';
 
+/** Text that tests put into user input, and that occurs nowhere else. */
+export const MARKER = 'Zqxmarker';
+export const PDF_HEADER = '%PDF-1.';
+
 /** Decodes `bytes` as base64 at each of the four alignments that an embedded value could have. */
 function listBase64Decodings(bytes: Buffer): Buffer[] {
   const runs = bytes.toString('latin1').match(/[A-Za-z0-9+/]{8,}/g) ?? [];
