@@ -8,12 +8,14 @@ import type { JobSnapshot } from '../domain/job/job';
 import type { JobRecord } from '../domain/job/jobRecord';
 import type { PaperSize } from '../domain/pdf/paperSize';
 import type { StampOptions } from '../domain/photo/stampText';
+import type { Branding } from '../domain/profile/branding';
 import type { Business } from '../domain/profile/profile';
 import type { Signature, SignatureInput } from '../domain/signature/signature';
 import type { IsoDate } from '../domain/time';
 
 export interface DocumentOptions extends StampOptions {
   paperSize: PaperSize;
+  branding: Branding;
   /** Data URIs of upright JPEGs, by photo id. A photo without an entry prints as a labelled box. */
   photoUris: ReadonlyMap<string, string>;
 }

@@ -3,7 +3,7 @@ import { collectInvalidReadingIds } from '../../domain/reading/reading';
 import { createJpegDataUri } from '../../services/dataUri';
 import type { TaskMonitor } from '../../services/TaskMonitor';
 import type { AppThunk } from '../../store/createAppStore';
-import { selectProfile } from '../../store/sessionSlice';
+import { selectProfile, selectSettings } from '../../store/sessionSlice';
 import { loadDocumentPhotos, type LoadedPhoto } from './documentPhotos';
 import type { PrintableDocument } from './PrintableDocument';
 
@@ -19,7 +19,8 @@ export function renderDocument(
   printable: PrintableDocument,
   photos: readonly LoadedPhoto[],
 ): AppThunk<string> {
-  return (dispatch, _getState, { services }) => {
+  return (dispatch, getState, { services }) => {
+    const { branding } = selectSettings(getState());
     const printFormat = printable.printFormat ?? dispatch(getPrintFormat());
     const photoUris = new Map(
       photos.map(({ photo, jpegBytes }) => [
@@ -28,7 +29,7 @@ export function renderDocument(
       ]),
     );
     const invalidReadingIds = collectInvalidReadingIds(printable.readings);
-    return printable.renderHtml({ ...printFormat, invalidReadingIds, photoUris });
+    return printable.renderHtml({ ...printFormat, branding, invalidReadingIds, photoUris });
   };
 }
 

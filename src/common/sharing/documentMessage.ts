@@ -11,6 +11,8 @@ interface DocumentMessageOptions {
   /** The client's, like the language of `documentName` and `introduction`. */
   locale: string;
   documentName: string;
+  /** For the file name. Omit it when `documentName` has the number. */
+  documentNumber?: string;
   /** One or two sentences that introduce the attachment. */
   introduction: string;
   business: Business;
@@ -21,6 +23,7 @@ interface DocumentMessageOptions {
 export function createDocumentMessage({
   locale,
   documentName,
+  documentNumber = '',
   introduction,
   business,
   job,
@@ -29,7 +32,7 @@ export function createDocumentMessage({
   const t = getTranslator(locale);
   const title = upperFirst(documentName);
   return {
-    fileName: createFileName([title, job.clientName, date], 'pdf'),
+    fileName: createFileName([title, documentNumber, job.clientName, date], 'pdf'),
     subject: compact([
       t('{title} from {businessName}', { title, businessName: business.businessName }),
       job.title,

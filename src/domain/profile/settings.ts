@@ -2,10 +2,14 @@ import { pick } from 'es-toolkit';
 import type { Tax } from '../changeOrder/changeOrderTerms';
 import type { Language } from '../text/language';
 import { replaceNestedLoneSurrogates } from '../text/typedText';
+import { type Branding, DEFAULT_BRANDING } from './branding';
 import type { Profile } from './profile';
 
 export interface Settings {
   profile: Profile;
+  branding: Branding;
+  /** Whether the user has accepted or declined the offer to complete the business details. */
+  isDetailsOfferAnswered: boolean;
   /** Null follows the phone's language. */
   appLanguage: Language | null;
   /** Whether the app asks for the phone's biometrics or passcode before it shows anything. */
@@ -29,6 +33,8 @@ export interface Settings {
 export function createSettings(profile: Profile): Settings {
   return {
     profile,
+    branding: DEFAULT_BRANDING,
+    isDetailsOfferAnswered: false,
     appLanguage: null,
     isLockOn: false,
     earlierKeyFingerprints: [],

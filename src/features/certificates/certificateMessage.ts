@@ -54,6 +54,7 @@ export function createCertificateMessage(
   return createDocumentMessage({
     locale,
     documentName: formatDocumentName(content, t),
+    documentNumber: content.certificateNumber,
     introduction: appendTotal(introduction, content, locale),
     business: content.business,
     job: content.job,
@@ -75,6 +76,7 @@ export function createSigningCopyMessage(
   return createDocumentMessage({
     locale,
     documentName: t('{name} to sign', { name: formatDocumentName(content, t) }),
+    documentNumber: content.certificateNumber,
     introduction: appendTotal(introduction, content, locale),
     business: content.business,
     job: content.job,

@@ -2,8 +2,8 @@ import { COLLAGE_LABEL_HEIGHT_PX, type CollageLayout } from '../../domain/photo/
 import { createCenteredRect, getCenter, type Rect } from '../../domain/photo/planeGeometry';
 import { yieldToUi } from '../../services/yieldToUi';
 import { drawFramedPhoto, type FramedPhoto } from '../framedPhoto';
-import { type Canvas } from '../graphics/Canvas';
-import { type Graphics } from '../graphics/Graphics';
+import type { Bitmap, Canvas } from '../graphics/Canvas';
+import type { Graphics } from '../graphics/Graphics';
 import type { TextOptions } from '../graphics/TextShaper';
 
 const COLORS = { dark: '#14171A', darkRaised: '#2B3036', light: '#FFFFFF' };
@@ -14,6 +14,8 @@ const LABEL_FONT_SIZE_PX = 48;
 const DETAIL_FONT_SIZE_PX = 34;
 const NAME_FONT_SIZE_PX = 80;
 const LONG_NAME_FONT_SIZE_PX = 54;
+const MAX_LOGO_SIZE = { widthPx: 280, heightPx: 132 };
+const LOGO_PADDING_PX = 16;
 
 export interface CollagePanel extends FramedPhoto {
   label: string;
@@ -29,6 +31,7 @@ export interface CollageBranding {
   /** The background of the After label, and the color of the text on it. */
   accentColor: string;
   accentTextColor: string;
+  logoBytes?: Uint8Array;
 }
 
 export interface CollageContent {
@@ -70,15 +73,32 @@ function drawPhoto(graphics: Graphics, canvas: Canvas, photo: FramedPhoto, rect:
   canvas.drawClipped(rect, () => drawFramedPhoto(graphics, canvas, photo, destination));
 }
 
+/** Draws `logo` on white, as on paper, at the left of `footer`. Returns the rest of `footer`. */
+function drawLogo(canvas: Canvas, logo: Bitmap, footer: Rect): Rect {
+  const scale = Math.min(
+    MAX_LOGO_SIZE.widthPx / logo.widthPx,
+    MAX_LOGO_SIZE.heightPx / logo.heightPx,
+  );
+  const backgroundSize = {
+    widthPx: logo.widthPx * scale + 2 * LOGO_PADDING_PX,
+    heightPx: logo.heightPx * scale + 2 * LOGO_PADDING_PX,
+  };
+  const center = getCenter({ ...footer, xPx: PADDING_PX, widthPx: backgroundSize.widthPx });
+  canvas.fillRect(createCenteredRect(center, backgroundSize, 1), COLORS.light);
+  canvas.drawBitmap(logo, createCenteredRect(center, logo, scale));
+  const xPx = PADDING_PX + backgroundSize.widthPx;
+  return { ...footer, xPx, widthPx: footer.widthPx - xPx };
+}
+
 function drawBranding(
   canvas: Canvas,
-  { businessName, tradeName }: CollageBranding,
+  { businessName, tradeName, logoBytes }: CollageBranding,
   footer: Rect,
 ): void {
   const box = {
-    xPx: PADDING_PX,
+    xPx: footer.xPx + PADDING_PX,
     maxWidthPx: footer.widthPx - 2 * PADDING_PX,
-    align: 'center',
+    align: logoBytes ? 'left' : 'center',
     color: COLORS.light,
   } as const;
   const fullSizeName = canvas.measureText(businessName, { ...box, fontSizePx: NAME_FONT_SIZE_PX });
@@ -111,7 +131,8 @@ export async function drawCollage(
     color: branding.accentTextColor,
     backgroundColor: branding.accentColor,
   });
-  drawBranding(canvas, branding, layout.footer);
+  const logo = branding.logoBytes && graphics.decodeBitmap(branding.logoBytes);
+  drawBranding(canvas, branding, logo ? drawLogo(canvas, logo, layout.footer) : layout.footer);
   await yieldToUi();
   drawPhoto(graphics, canvas, before, layout.before);
   await yieldToUi();

@@ -5,6 +5,7 @@ import { IssuedCertificateNotices } from '../../../common/certificate/Certificat
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { getJobUrl } from '../../../common/navigation/routes';
 import { BalanceRow } from '../../../common/payment/BalanceRow';
+import { MissingDetailsOffer } from '../../../common/profile/MissingDetailsOffer';
 import { listChangedParts } from '../../../domain/certificate/certificateChanges';
 import { listCompletePairs } from '../../../domain/certificate/certificatePhotos';
 import { findLatestCertificate } from '../../../domain/certificate/certificateVersions';
@@ -83,6 +84,7 @@ export function CertificateTab(): ReactNode {
       )}
       <SigningCopyList signingCopies={signingCopies} mainCopy={currentCopy} />
       <CompletionCard />
+      {isUnsigned && <MissingDetailsOffer />}
       <ExcludedChangeOrdersNotice>
         <Button
           label={t('Review change orders')}

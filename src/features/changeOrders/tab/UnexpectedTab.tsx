@@ -7,6 +7,7 @@ import { AmountTable } from '../../../common/job/AmountTable';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { getNewChangeOrderUrl } from '../../../common/navigation/changeOrderUrls';
 import { BalanceRow } from '../../../common/payment/BalanceRow';
+import { MissingDetailsOffer } from '../../../common/profile/MissingDetailsOffer';
 import { listJobTotalRows } from '../../../documents/parts/totals';
 import { filterByStatus } from '../../../domain/changeOrder/changeOrder';
 import { sumAuthorizedMinor } from '../../../domain/changeOrder/changeOrderCosts';
@@ -79,6 +80,7 @@ export function UnexpectedTab(): ReactNode {
               <AmountTable rows={listJobTotalRows(job, sumAuthorizedMinor(changeOrders), locale)} />
             )}
             <TwiceSignedNotice />
+            <MissingDetailsOffer />
           </>
         }
         footer={changeOrders.length > 0 && <FurtherActions />}

@@ -4,7 +4,8 @@ import { type CroppedView, framePhotoAsShot } from '../../../domain/photo/pairAl
 import { type Photo, PHOTO_KIND_LABELS } from '../../../domain/photo/photo';
 import type { CompletePhotoPair } from '../../../domain/photo/photoPair';
 import { formatCaptureDate } from '../../../domain/photo/photoText';
-import type { Profile } from '../../../domain/profile/profile';
+import { ACCENTS } from '../../../domain/profile/branding';
+import type { Settings } from '../../../domain/profile/settings';
 import { TRADE_LABELS } from '../../../domain/profile/trade';
 import { translateMessage } from '../../../domain/text/appTranslation';
 import { createFileName } from '../../../domain/text/fileName';
@@ -12,12 +13,13 @@ import { getTranslator } from '../../../domain/text/translation';
 import { getLocalDate } from '../../../domain/time';
 import type { CollageBranding, CollagePanel } from '../../../imaging/collage/drawCollage';
 import { renderCollage } from '../../../imaging/collage/renderCollage';
+import type { Codecs } from '../../../services/codecs';
 import { createJpegDataUri } from '../../../services/dataUri';
 import { loadAlignedFraming } from '../../../store/alignmentThunks';
 import { writeAttachment } from '../../../store/attachmentThunks';
 import type { AppThunk } from '../../../store/createAppStore';
 import { readPhotoCopy } from '../../../store/imageThunks';
-import { selectProfile } from '../../../store/sessionSlice';
+import { selectProfile, selectSettings } from '../../../store/sessionSlice';
 
 export interface CollageOptions {
   format: CollageFormat;
@@ -31,13 +33,20 @@ export interface Collage {
   dataUri: string;
 }
 
-function createBranding({ businessName, trade }: Profile, locale: string): CollageBranding {
+function createBranding(
+  { profile, branding }: Settings,
+  codecs: Codecs,
+  locale: string,
+): CollageBranding {
   const t = getTranslator(locale);
+  const { businessName, trade } = profile;
+  const { accentName, logoPngBase64 } = branding;
   return {
     businessName,
     tradeName: trade === 'other' ? '' : t(TRADE_LABELS[trade]),
-    accentColor: '#FFD000',
-    accentTextColor: '#14171A',
+    accentColor: ACCENTS[accentName].color,
+    accentTextColor: ACCENTS[accentName].textColor,
+    logoBytes: logoPngBase64 ? codecs.convertToBytes(logoPngBase64, 'base64') : undefined,
   };
 }
 
@@ -68,7 +77,7 @@ export function createCollage(
       : await dispatch(loadAlignedFraming(pair.before, pair.after)).catch(() => null);
     const before = await dispatch(loadPanel(pair.before, framing?.before, locale));
     const after = await dispatch(loadPanel(pair.after, framing?.after, locale));
-    const branding = createBranding(selectProfile(getState()), locale);
+    const branding = createBranding(selectSettings(getState()), services.codecs, locale);
     // A crop could remove markup, and cropping only the other photo would misalign the pair.
     const mustShowWhole = before.markup.length > 0 || after.markup.length > 0;
     const layout = calculateCollageLayout(

@@ -1,4 +1,5 @@
 import { object, type ObjectSchema } from 'yup';
+import { ACCENT_NAMES } from '../../../domain/profile/branding';
 import type { Settings } from '../../../domain/profile/settings';
 import {
   booleanSchema,
@@ -20,6 +21,11 @@ export const settingsSchema: ObjectSchema<Settings> = object({
     tempUnit: tempUnitSchema,
     paperSize: paperSizeSchema,
   }),
+  branding: object({
+    accentName: textSchema.oneOf(ACCENT_NAMES),
+    logoPngBase64: textSchema.nullable(),
+  }).defined(),
+  isDetailsOfferAnswered: booleanSchema,
   appLanguage: languageSchema.nullable(),
   isLockOn: booleanSchema,
   earlierKeyFingerprints: createListSchema(textSchema),
