@@ -1,4 +1,4 @@
-import { difference, isEqual } from 'es-toolkit';
+import { difference, isEqual, isSubset } from 'es-toolkit';
 
 import { listUntranslatedUses, readCatalog, SOURCE_DIRECTORY } from './catalog';
 import { extractMessageUses } from './extractMessages';
@@ -26,4 +26,12 @@ it.each([
   );
 
   expect(mismatchedEntries).toEqual([]);
+});
+
+it('is passed a value for every argument of a message', () => {
+  const incompleteUses = uses.filter(
+    ({ catalogKey, valueNames }) => !isSubset(valueNames, listArgumentNames(catalogKey)),
+  );
+
+  expect(incompleteUses).toEqual([]);
 });

@@ -52,7 +52,7 @@ export function renderFrontPage(document: CertificateDocument, options: Document
   const { content, issue } = document;
   const letterhead = renderLetterhead({
     businessName: content.business.businessName,
-    detailLines: listBusinessDetails(content.business),
+    detailLines: listBusinessDetails(content.business, options.locale),
     title: formatCertificateTitle(content, options.locale),
     reference: formatCertificateReference(content, options.locale),
   });

@@ -83,7 +83,7 @@ function renderGroup(
   const numbers = listChangeOrderNumbers(group);
   const letterhead = renderLetterhead({
     businessName: business.businessName,
-    detailLines: listBusinessDetails(business),
+    detailLines: listBusinessDetails(business, options.locale),
     title: formatTitle(numbers, t),
     reference: t('No. {numbers}', getNumberValues(numbers)),
   });

@@ -4,7 +4,7 @@ import type { ChangeOrderGroup } from './documentInputs';
 import { formatNumberRanges } from './referenceText';
 
 /** The values of a message with "{count, plural, one {change order} other {change orders}} {numbers}". */
-export function getNumberValues(numbers: readonly number[]): MessageValues {
+export function getNumberValues(numbers: readonly number[]): MessageValues<'count' | 'numbers'> {
   return { count: numbers.length, numbers: formatNumberRanges(numbers) };
 }
 

@@ -57,7 +57,7 @@ export function renderJobReportHtml(document: JobReportDocument, options: Docume
   const { locale, paperSize } = options;
   const letterhead = renderLetterhead({
     businessName: business.businessName,
-    detailLines: listBusinessDetails(business),
+    detailLines: listBusinessDetails(business, options.locale),
     title: 'Job Report',
     reference: formatStatus(record, locale),
   });

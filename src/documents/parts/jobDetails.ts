@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 
 import type { JobSnapshot } from '../../domain/job/job';
 import { TRADE_LABELS } from '../../domain/profile/trade';
+import { getTranslator } from '../../domain/text/translation';
 import { formatDate, type IsoDate } from '../../domain/time';
 import { renderInlineList, splitLines } from './userText';
 
@@ -38,7 +39,8 @@ export function renderJobDetails(
   dates: LabelledDate[],
   locale: string,
 ): SafeHtml {
-  const tradeLabel = job.trade === 'other' ? '' : TRADE_LABELS[job.trade];
+  const t = getTranslator(locale);
+  const tradeLabel = job.trade === 'other' ? '' : t(TRADE_LABELS[job.trade]);
   const reference = job.reference && `Ref. ${job.reference}`;
   return html`<dl class="details">
     ${renderFact('Client', [job.clientName])}

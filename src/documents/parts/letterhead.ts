@@ -2,6 +2,7 @@ import { html, type SafeHtml } from '@remix-run/html-template';
 
 import type { Business } from '../../domain/profile/profile';
 import { TRADE_LABELS } from '../../domain/profile/trade';
+import { getTranslator } from '../../domain/text/translation';
 import { renderInlineList, splitLines } from './userText';
 
 /** A longer business name does not fit beside the title at full size. */
@@ -17,11 +18,12 @@ interface Letterhead {
 }
 
 /** Lists the contact details of `business`, or its trade when it has none. */
-export function listBusinessDetails(business: Business): string[][] {
+export function listBusinessDetails(business: Business, locale: string): string[][] {
+  const t = getTranslator(locale);
   const { address, phone, email, licenseNumber, trade } = business;
   const license = licenseNumber && `License ${licenseNumber}`;
   const lines = [splitLines(address), [phone, email, license]];
-  return lines.flat().some(Boolean) || trade === 'other' ? lines : [[TRADE_LABELS[trade]]];
+  return lines.flat().some(Boolean) || trade === 'other' ? lines : [[t(TRADE_LABELS[trade])]];
 }
 
 export function renderLetterhead({

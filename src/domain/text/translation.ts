@@ -12,12 +12,16 @@ const CONTEXT_PATTERN = /^\[[a-z ]+\] /;
 
 const CATALOGS: Record<Language, Partial<Record<string, string>>> = { en: {}, es: spanishMessages };
 
-/** English text in ICU message syntax, which needs a value for each `ArgumentName`. */
-export type Message<ArgumentName extends string = never> = string & {
-  readonly isMessage: true;
+/**
+ * Text that is not yet translated, and needs a value for each `ArgumentName`. It is not a string,
+ * so that showing it without a `Translator` is a type error.
+ */
+export interface Message<ArgumentName extends string = never> {
+  /** The English text, in ICU message syntax. */
+  readonly catalogKey: string;
   /** Never set: it only makes the compiler compare `ArgumentName`. */
-  readonly argumentName?: ArgumentName | ArgumentName[];
-};
+  readonly argumentName?: ArgumentName;
+}
 
 /** Excludes a computed string, which the catalog's test could not find. */
 type StringLiteral<Text extends string> = string extends Text ? never : Text;
@@ -33,7 +37,7 @@ export type Translator = <Text extends string, Name extends string = never>(
 export function defineMessage<Text extends string, Name extends string = never>(
   englishText: StringLiteral<Text>,
 ): Message<Name> {
-  return englishText as string as Message<Name>;
+  return { catalogKey: englishText };
 }
 
 /** By default each message constructs its own Intl objects, each a native call under Hermes. */
@@ -55,6 +59,7 @@ export const getTranslator = memoize((locale: string): Translator => {
     return new IntlMessageFormat(pattern, language, undefined, options);
   });
   return (message: string | Message<string>, ...[values]: [values?: MessageValues]) => {
-    return getMessageFormat(message).format(values) as string;
+    const catalogKey = typeof message === 'string' ? message : message.catalogKey;
+    return getMessageFormat(catalogKey).format(values) as string;
   };
 });

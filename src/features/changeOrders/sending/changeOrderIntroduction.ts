@@ -9,26 +9,27 @@ import type { CurrencyCode } from '../../../domain/money/currency';
 import { formatMoney } from '../../../domain/money/money';
 import { defineMessage, getTranslator, type Message } from '../../../domain/text/translation';
 
-const SENTENCES: { status: ChangeOrderStatus; message: Message<'amount'> }[] = [
-  {
-    status: 'pending',
-    message: defineMessage(
-      'Please review {count, plural, one {change order} other {change orders}} {numbers} ({amount}), attached for your approval. You can sign it and send back a photo of the signed page.',
-    ),
-  },
-  {
-    status: 'authorized',
-    message: defineMessage(
-      'Your signed copy of {count, plural, one {change order} other {change orders}} {numbers} ({amount}) is attached.',
-    ),
-  },
-  {
-    status: 'voided',
-    message: defineMessage(
-      '{count, plural, one {Change order {numbers} ({amount}) has} other {Change orders {numbers} ({amount}) have}} been voided.',
-    ),
-  },
-];
+const SENTENCES: { status: ChangeOrderStatus; message: Message<'count' | 'numbers' | 'amount'> }[] =
+  [
+    {
+      status: 'pending',
+      message: defineMessage(
+        'Please review {count, plural, one {change order} other {change orders}} {numbers} ({amount}), attached for your approval. You can sign it and send back a photo of the signed page.',
+      ),
+    },
+    {
+      status: 'authorized',
+      message: defineMessage(
+        'Your signed copy of {count, plural, one {change order} other {change orders}} {numbers} ({amount}) is attached.',
+      ),
+    },
+    {
+      status: 'voided',
+      message: defineMessage(
+        '{count, plural, one {Change order {numbers} ({amount}) has} other {Change orders {numbers} ({amount}) have}} been voided.',
+      ),
+    },
+  ];
 
 function formatCurrentTotal({ job, authorizedMinor }: CurrentTotals, locale: string): string {
   const t = getTranslator(locale);

@@ -27,7 +27,7 @@ export interface BatchAction {
   listUnselectedIds?: (record: JobRecord) => string[];
 }
 
-const SEND_LABEL = defineMessage(
+const SEND_LABEL: Message<'count'> = defineMessage(
   'Send {count, plural, one {# change order} other {# change orders}}',
 );
 
