@@ -47,8 +47,8 @@ export function LastPhotoButton({ photo, savedCount, isSaving }: LastPhotoButton
 
 const styles = StyleSheet.create({
   thumbnail: {
-    width: sizes.primaryAction,
-    height: sizes.primaryAction,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
     borderWidth: borderWidths.thick,
     borderColor: colors.textOnDark,
     borderRadius: radii.md,
