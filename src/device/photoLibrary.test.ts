@@ -102,6 +102,12 @@ describe('convertToJpeg', () => {
     expect(loadAsync).toHaveBeenCalledWith(PICKED_URI, { maxWidth: 4096, maxHeight: 4096 });
   });
 
+  it('saves a HEIC file as a JPEG', async () => {
+    await photoLibrary.convertToJpeg(PICKED_URI, OPTIONS);
+
+    expect(mockSave).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.9 });
+  });
+
   it('resolves the saved file with its size', async () => {
     expect(await photoLibrary.convertToJpeg(PICKED_URI, OPTIONS)).toEqual({
       uri: 'file:///cache/1.jpg',

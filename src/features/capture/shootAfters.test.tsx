@@ -26,6 +26,14 @@ async function openShootAfters(services = createFakeServices()) {
   return { readNewPhotos };
 }
 
+it('shows the pair number in the review', async () => {
+  await openShootAfters();
+
+  await takePhoto();
+
+  expect(screen.getByText('Pair 1')).toBeOnTheScreen();
+});
+
 it('names the next open pair after Keep and next', async () => {
   await openShootAfters();
   await takePhoto();
