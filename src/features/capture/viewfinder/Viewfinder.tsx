@@ -1,5 +1,4 @@
 import { type ReactNode, useRef } from 'react';
-import { StyleSheet } from 'react-native';
 import { CameraStartError } from '../../../common/camera/CameraStartError';
 import type { ShutterValues } from '../../../domain/photo/photo';
 import { calculateFacingDeg } from '../../../domain/pose/cameraPose';
@@ -54,7 +53,17 @@ export function Viewfinder({ session, ...settingsProps }: ViewfinderProps): Reac
       <ClockPrompt />
       <LocationPrompt />
       <Column isFlexible>
-        <CaptureFrame>
+        <CaptureFrame
+          hints={
+            <>
+              <ReadingPrompt />
+              <Column isFlexible>{before && <AimingHints beforeStamp={before.stamp} />}</Column>
+            </>
+          }
+          controls={
+            <FramingControls before={before} capabilities={capabilities} {...settingsProps} />
+          }
+        >
           <CameraView
             ref={cameraRef}
             zoom={settings.zoom}
@@ -65,12 +74,6 @@ export function Viewfinder({ session, ...settingsProps }: ViewfinderProps): Reac
           />
           {before && <BeforeOverlay before={before} settings={settings} />}
         </CaptureFrame>
-        {/* One column above the picture: its parts neither overlap nor resize the frame. */}
-        <Column style={StyleSheet.absoluteFill}>
-          <ReadingPrompt />
-          <Column isFlexible>{before && <AimingHints beforeStamp={before.stamp} />}</Column>
-          <FramingControls before={before} capabilities={capabilities} {...settingsProps} />
-        </Column>
         <SessionNotices session={session} />
       </Column>
       {before && <OverlayControls {...settingsProps} />}
