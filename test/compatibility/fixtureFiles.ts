@@ -16,8 +16,7 @@ export function listFixtureFiles(fixtureName: string, subdirectory: string) {
 }
 
 /** Resolves a phone that holds the store of `test/fixtures/<fixtureName>`. */
-export async function installFixtureStore(fixtureName: string) {
-  const services = createFakeServices();
+export async function installFixtureStore(fixtureName: string, services = createFakeServices()) {
   const { fileSystem, keyValueStore, secureStore } = services;
   for (const { name, content } of listFixtureFiles(fixtureName, 'store/documents')) {
     await fileSystem.writeFile(fileSystem.documentDirectoryUri + name, content);

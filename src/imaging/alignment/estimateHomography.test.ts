@@ -15,6 +15,7 @@ import {
   transformPoint,
 } from '../../domain/photo/planeGeometry';
 import { estimateHomography } from './estimateHomography';
+import type { GrayImage } from './grayImage';
 
 const CAMERA_ERROR = { yawDeg: 4, pitchDeg: -3, rollDeg: 3, scale: 1.05 };
 const TRUE_HOMOGRAPHY = createErrorHomography(CAMERA_ERROR, SCENE_PHOTO_SIZE);
@@ -28,6 +29,12 @@ function calculateCornerErrorPx(homography: Matrix3 | null, expectedHomography: 
     ),
   );
   return Math.max(...errorsPx);
+}
+
+function photographNoisyFloor(floorSeed: number, homography: Matrix3, random: SeededRandom) {
+  const floor = drawPlainFloor(new SeededRandom(floorSeed));
+  const photo = photographScene(floor, SCENE_PHOTO_SIZE, homography);
+  return { ...photo, pixels: photo.pixels.map((value) => value + random.pickNumber(-10, 10)) };
 }
 
 it.each<SceneOptions>([
@@ -75,6 +82,40 @@ it.each([
   const homography = await estimateHomography(before, after);
 
   expect(calculateCornerErrorPx(homography, TRUE_HOMOGRAPHY)).toBeLessThan(3.2);
+});
+
+it('aligns a plain floor through sensor noise', async () => {
+  const homography = await estimateHomography(
+    photographNoisyFloor(1, IDENTITY_MATRIX, new SeededRandom(10)),
+    photographNoisyFloor(1, TRUE_HOMOGRAPHY, new SeededRandom(11)),
+  );
+
+  expect(calculateCornerErrorPx(homography, TRUE_HOMOGRAPHY)).toBeLessThan(3.2);
+});
+
+it('returns null for two different plain floors', async () => {
+  const homography = await estimateHomography(
+    photographNoisyFloor(1, IDENTITY_MATRIX, new SeededRandom(10)),
+    photographNoisyFloor(2, IDENTITY_MATRIX, new SeededRandom(11)),
+  );
+
+  expect(homography).toBeNull();
+});
+
+it('returns null for two surfaces that have only parallel lines in common', async () => {
+  const addLines = (photo: GrayImage) => ({
+    ...photo,
+    pixels: photo.pixels.map((value, index) =>
+      Math.floor(index / photo.widthPx) % 20 < 2 ? 60 : value,
+    ),
+  });
+
+  const homography = await estimateHomography(
+    addLines(photographNoisyFloor(1, IDENTITY_MATRIX, new SeededRandom(10))),
+    addLines(photographNoisyFloor(2, IDENTITY_MATRIX, new SeededRandom(11))),
+  );
+
+  expect(homography).toBeNull();
 });
 
 it.each([2, 3, 4])('returns null for unrelated scene %d', async (sceneSeed) => {

@@ -3,13 +3,13 @@
  * between two photos changes color, texture and light, but the edges that remain keep their
  * directions. So:
  *
- * 1. Reduce both photos to edge directions, at three resolutions (`levels`, `edgeMap`).
+ * 1. Reduce both photos to edge directions, at three levels of detail (`levels`, `edgeMap`).
  * 2. Cut the Before photo into blocks, which vote for where they fit (`edgeBlocks`, `blockVotes`).
- * 3. At the lowest resolution, try every camera movement against the votes (`roughSearch`).
- * 4. Improve the best few, keeping fewer at each higher resolution (`refineEstimate`).
- * 5. Accept the last one only if it has clearly more support than chance would give it.
+ * 3. At the coarse level, try every camera movement against the votes (`roughSearch`).
+ * 4. Improve the best few, keeping fewer at each finer level (`refineEstimate`).
+ * 5. Accept the last one only if it has clearly more support than chance or a nearby position.
  */
-import { uniqBy } from 'es-toolkit';
+import { maxBy, uniqBy } from 'es-toolkit';
 
 import { hasVisibleDistortion } from '../../domain/photo/pairAlignment';
 import type { ImageSize } from '../../domain/photo/photoGeometry';
@@ -24,7 +24,7 @@ import { collectVotes } from './blockVotes';
 import { type Estimate, pickBestEstimates } from './estimates';
 import type { GrayImage } from './grayImage';
 import { createLevels, type Level } from './levels';
-import { refineEstimate } from './refineEstimate';
+import { calculateSupportMargin, refineEstimate } from './refineEstimate';
 import { listRoughEstimates } from './roughSearch';
 
 /** The size of the images that every constant in this directory was tuned for. */
@@ -32,8 +32,8 @@ export const ALIGNMENT_LONG_SIDE_PX = 320;
 
 const ROUGH_ESTIMATE_COUNT = 8;
 const COARSE_ESTIMATE_COUNT = 3;
-/** For the middle and the fine level together. `npm run bench:alignment` shows its effect. */
-const MIN_SUPPORT = 7.5;
+/** At the fine level, where unrelated photos reach about 3. */
+const MIN_SUPPORT_MARGIN = 7;
 
 /** Center on center. Photos of different shapes may share their long side, width or height. */
 function listFirstGuesses(beforeSize: ImageSize, afterSize: ImageSize): Matrix3[] {
@@ -69,14 +69,16 @@ function doubleResolution([a, b, c, d, e, f, g, h, i]: Matrix3): Matrix3 {
   return [a, b, 2 * c, d, e, 2 * f, g / 2, h / 2, i];
 }
 
-/** Refines the estimates of the level below `level`, and returns them best first. */
-async function refineAtLevel(level: Level, estimates: readonly Estimate[]): Promise<Estimate[]> {
-  const refinedEstimates: Estimate[] = [];
-  for (const { homography } of estimates) {
-    const guess = doubleResolution(homography);
-    refinedEstimates.push(await refineEstimate(level, await collectVotes(level, guess), guess));
+/** Searches `level` around each guess, and resolves the best result. */
+async function refineAtLevel(
+  level: Level,
+  guesses: readonly Matrix3[],
+): Promise<Estimate | undefined> {
+  const estimates: Estimate[] = [];
+  for (const guess of guesses) {
+    estimates.push(await refineEstimate(level, await collectVotes(level, guess), guess));
   }
-  return pickBestEstimates(refinedEstimates, level.beforeSize, estimates.length);
+  return maxBy(estimates, ({ support }) => support);
 }
 
 /**
@@ -89,9 +91,13 @@ export async function estimateHomography(
   after: GrayImage,
 ): Promise<Matrix3 | null> {
   const levels = await createLevels(before, after);
-  const [middle] = await refineAtLevel(levels.middle, await searchCoarseLevel(levels.coarse));
+  const coarseEstimates = await searchCoarseLevel(levels.coarse);
+  const guesses = coarseEstimates.map(({ homography }) => doubleResolution(homography));
+  const middle = await refineAtLevel(levels.middle, guesses);
   if (!middle) return null;
-  const [fine] = await refineAtLevel(levels.fine, [middle]);
-  if (!fine || middle.support + fine.support < MIN_SUPPORT) return null;
-  return hasVisibleDistortion(fine.homography, before) ? null : fine.homography;
+  const fineVotes = await collectVotes(levels.fine, middle.homography);
+  const fine = await refineEstimate(levels.fine, fineVotes, middle.homography);
+  if ((await calculateSupportMargin(fineVotes, fine)) < MIN_SUPPORT_MARGIN) return null;
+  const homography = doubleResolution(fine.homography);
+  return hasVisibleDistortion(homography, before) ? null : homography;
 }

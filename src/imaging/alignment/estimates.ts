@@ -1,4 +1,4 @@
-import { meanBy, orderBy } from 'es-toolkit';
+import { meanBy } from 'es-toolkit';
 
 import type { ImageSize } from '../../domain/photo/photoGeometry';
 import {
@@ -27,6 +27,11 @@ function calculateDifferencePx(first: Estimate, second: Estimate, beforeSize: Im
   );
 }
 
+/** Returns a copy, best first. */
+export function sortBySupport(estimates: readonly Estimate[]): Estimate[] {
+  return [...estimates].sort((first, second) => second.support - first.support);
+}
+
 /** Returns at most `maxCount` estimates that differ from each other, best first. */
 export function pickBestEstimates(
   estimates: readonly Estimate[],
@@ -34,7 +39,7 @@ export function pickBestEstimates(
   maxCount: number,
 ): Estimate[] {
   const bestEstimates: Estimate[] = [];
-  for (const estimate of orderBy(estimates, ['support'], ['desc'])) {
+  for (const estimate of sortBySupport(estimates)) {
     const isDistinct = bestEstimates.every(
       (other) => calculateDifferencePx(estimate, other, beforeSize) > MIN_DIFFERENCE_PX,
     );

@@ -6,7 +6,7 @@ export interface GrayImage extends ImageSize {
   pixels: Uint8Array;
 }
 
-/** A `GrayImage`, or a smaller copy in which each pixel is the sum of several. */
+/** A `GrayImage`, or a copy in which each pixel is the sum of several. */
 export interface SummedImage extends ImageSize {
   pixels: Uint8Array | Uint16Array;
 }
@@ -28,4 +28,32 @@ export async function halveImage(image: SummedImage): Promise<SummedImage> {
     await yieldToUi();
   }
   return { widthPx, heightPx, pixels };
+}
+
+/** Replaces each pixel by twice itself plus its neighbors at ±(`stepX`, `stepY`). */
+async function blurAlongAxis(
+  image: SummedImage,
+  stepX: number,
+  stepY: number,
+): Promise<SummedImage> {
+  const { widthPx, heightPx, pixels: source } = image;
+  const pixels = new Uint16Array(source.length);
+  for (let y = 0; y < heightPx; y++) {
+    const isBorderRow = y < stepY || y >= heightPx - stepY;
+    for (let x = 0; x < widthPx; x++) {
+      const index = y * widthPx + x;
+      // A pixel that lacks a neighbor is used in place of both.
+      const isBorder = isBorderRow || x < stepX || x >= widthPx - stepX;
+      const offset = isBorder ? 0 : stepY * widthPx + stepX;
+      pixels[index] =
+        (source[index - offset] ?? 0) + 2 * (source[index] ?? 0) + (source[index + offset] ?? 0);
+    }
+    await yieldToUi();
+  }
+  return { widthPx, heightPx, pixels };
+}
+
+/** Averages out sensor noise, which would hide faint edges. Pixel values become 16 times larger. */
+export async function blurImage(image: SummedImage): Promise<SummedImage> {
+  return blurAlongAxis(await blurAlongAxis(image, 1, 0), 0, 1);
 }

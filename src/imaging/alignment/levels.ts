@@ -1,7 +1,12 @@
 import type { ImageSize } from '../../domain/photo/photoGeometry';
 import { type BlockGrid, type EdgeBlock, listEdgeBlocks } from './edgeBlocks';
 import { detectEdges, type EdgeMap } from './edgeMap';
-import { type GrayImage, halveImage, type SummedImage } from './grayImage';
+import { blurImage, type GrayImage, halveImage } from './grayImage';
+
+// Both are under one brightness step, since a pixel sums 16 values at a quarter of the size, and 64
+// at half the size after blurring. The stains of a plain floor are that faint.
+const QUARTER_SIZE_MIN_CONTRAST = 10;
+const HALF_SIZE_MIN_CONTRAST = 48;
 
 interface SearchSettings {
   /** How far from its expected position a block is searched for. */
@@ -10,71 +15,64 @@ interface SearchSettings {
   fitTolerancesPx: number[];
 }
 
-interface LevelSettings extends BlockGrid, SearchSettings {
-  /** It doubles with each halving, as the noise in a sum of four pixels does. */
-  minContrast: number;
-}
+type LevelSettings = BlockGrid & SearchSettings;
 
 type LevelName = 'coarse' | 'middle' | 'fine';
 
 const LEVEL_SETTINGS: Record<LevelName, LevelSettings> = {
-  coarse: {
-    minContrast: 20,
-    blockSidePx: 8,
-    cellSidePx: 1,
-    searchRadiusPx: 12,
-    fitTolerancesPx: [3, 2],
-  },
-  middle: {
-    minContrast: 10,
-    blockSidePx: 15,
-    cellSidePx: 3,
-    searchRadiusPx: 4,
-    fitTolerancesPx: [4, 3, 2],
-  },
-  fine: {
-    minContrast: 5,
-    blockSidePx: 24,
-    cellSidePx: 4,
-    searchRadiusPx: 4,
-    fitTolerancesPx: [4, 3, 2],
-  },
+  coarse: { blockSidePx: 8, cellSidePx: 1, searchRadiusPx: 12, fitTolerancesPx: [3, 2] },
+  middle: { blockSidePx: 16, cellSidePx: 2, searchRadiusPx: 3, fitTolerancesPx: [3, 3, 2] },
+  fine: { blockSidePx: 12, cellSidePx: 1, searchRadiusPx: 3, fitTolerancesPx: [3, 2, 2] },
 };
 
-/** The edges of both photos at one resolution. */
+/** The edges of both photos at one level of detail. */
 export interface Level extends SearchSettings {
   beforeSize: ImageSize;
   beforeBlocks: EdgeBlock[];
   afterEdges: EdgeMap;
 }
 
-async function createLevel(
-  before: SummedImage,
-  after: SummedImage,
-  settings: LevelSettings,
-): Promise<Level> {
-  const { minContrast, searchRadiusPx, fitTolerancesPx } = settings;
+interface PhotoEdges {
+  quarterSize: EdgeMap;
+  halfSize: EdgeMap;
+}
+
+/** The whole size is not used: in a dim or blurred photo, most of its edges are noise. */
+async function detectPhotoEdges(photo: GrayImage): Promise<PhotoEdges> {
+  const halfImage = await halveImage(photo);
   return {
-    beforeSize: before,
-    beforeBlocks: await listEdgeBlocks(await detectEdges(before, minContrast), settings),
-    afterEdges: await detectEdges(after, minContrast),
-    searchRadiusPx,
-    fitTolerancesPx,
+    quarterSize: await detectEdges(await halveImage(halfImage), QUARTER_SIZE_MIN_CONTRAST),
+    halfSize: await detectEdges(await blurImage(halfImage), HALF_SIZE_MIN_CONTRAST),
   };
 }
 
-/** Prepares the photos at a quarter, a half and the whole of their size. */
-export async function createLevels(
-  before: GrayImage,
-  after: GrayImage,
-): Promise<Record<LevelName, Level>> {
-  const halfBefore = await halveImage(before);
-  const halfAfter = await halveImage(after);
-  const quarterBefore = await halveImage(halfBefore);
-  const quarterAfter = await halveImage(halfAfter);
+async function createLevel(
+  beforeEdges: EdgeMap,
+  afterEdges: EdgeMap,
+  settings: LevelSettings,
+): Promise<Level> {
   return {
-    coarse: await createLevel(quarterBefore, quarterAfter, LEVEL_SETTINGS.coarse),
-    middle: await createLevel(halfBefore, halfAfter, LEVEL_SETTINGS.middle),
-    fine: await createLevel(before, after, LEVEL_SETTINGS.fine),
+    beforeSize: beforeEdges,
+    beforeBlocks: await listEdgeBlocks(beforeEdges, settings),
+    afterEdges,
+    searchRadiusPx: settings.searchRadiusPx,
+    fitTolerancesPx: settings.fitTolerancesPx,
+  };
+}
+
+/**
+ * The coarse level is a quarter of the photos' size, and the others are half of it. The middle level
+ * samples one pixel in four, so that it can compare several estimates. The fine level samples all.
+ */
+export async function createLevels(
+  beforePhoto: GrayImage,
+  afterPhoto: GrayImage,
+): Promise<Record<LevelName, Level>> {
+  const before = await detectPhotoEdges(beforePhoto);
+  const after = await detectPhotoEdges(afterPhoto);
+  return {
+    coarse: await createLevel(before.quarterSize, after.quarterSize, LEVEL_SETTINGS.coarse),
+    middle: await createLevel(before.halfSize, after.halfSize, LEVEL_SETTINGS.middle),
+    fine: await createLevel(before.halfSize, after.halfSize, LEVEL_SETTINGS.fine),
   };
 }

@@ -1,6 +1,6 @@
-import { sumBy } from 'es-toolkit';
+import { range, sumBy } from 'es-toolkit';
 
-import { type Matrix3, transformPoint } from '../../domain/photo/planeGeometry';
+import { composeMatrices, type Matrix3, transformPoint } from '../../domain/photo/planeGeometry';
 import { yieldToUi } from '../../services/yieldToUi';
 import type { BlockVotes } from './blockVotes';
 import type { Estimate } from './estimates';
@@ -14,6 +14,7 @@ const MIN_MATCH_WEIGHT = 0.1;
 const MIN_MATCH_COUNT = 3;
 /** The larger it is, the less a block that votes elsewhere counts against an estimate. */
 const SUPPORT_DAMPING = 3;
+const SHIFT_DIRECTION_COUNT = 8;
 
 interface BlockMatch extends PointMatch {
   support: number;
@@ -58,6 +59,15 @@ function matchBlock(block: BlockVotes, homography: Matrix3, tolerancePx: number)
   };
 }
 
+async function sumSupport(blockVotes: readonly BlockVotes[], homography: Matrix3): Promise<number> {
+  const support = sumBy(
+    blockVotes,
+    (block) => matchBlock(block, homography, SUPPORT_TOLERANCE_PX).support,
+  );
+  await yieldToUi();
+  return support;
+}
+
 /** Repeatedly moves each block to its nearby votes, and fits a homography to where the blocks went. */
 export async function refineEstimate(
   level: Level,
@@ -74,9 +84,24 @@ export async function refineEstimate(
     homography = fitHomography(matches, level.beforeSize, level.afterEdges);
     await yieldToUi();
   }
-  const support = sumBy(
-    blockVotes,
-    (block) => matchBlock(block, homography, SUPPORT_TOLERANCE_PX).support,
-  );
-  return { homography, support };
+  return { homography, support: await sumSupport(blockVotes, homography) };
+}
+
+/**
+ * Resolves the least support that `homography` loses to a small shift. Parallel lines fit any other
+ * parallel lines, but they fit as well after a shift along the lines, so they add nothing to it.
+ */
+export async function calculateSupportMargin(
+  blockVotes: readonly BlockVotes[],
+  { homography, support }: Estimate,
+): Promise<number> {
+  let maxShiftedSupport = 0;
+  for (const index of range(SHIFT_DIRECTION_COUNT)) {
+    const angleRad = (2 * Math.PI * index) / SHIFT_DIRECTION_COUNT;
+    const shiftXPx = SUPPORT_TOLERANCE_PX * Math.cos(angleRad);
+    const shiftYPx = SUPPORT_TOLERANCE_PX * Math.sin(angleRad);
+    const shifted = composeMatrices(homography, [1, 0, shiftXPx, 0, 1, shiftYPx, 0, 0, 1]);
+    maxShiftedSupport = Math.max(maxShiftedSupport, await sumSupport(blockVotes, shifted));
+  }
+  return support - maxShiftedSupport;
 }

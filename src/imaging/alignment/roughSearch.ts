@@ -11,7 +11,7 @@ import {
 } from '../../domain/photo/planeGeometry';
 import { yieldToUi } from '../../services/yieldToUi';
 import type { BlockVotes } from './blockVotes';
-import type { Estimate } from './estimates';
+import { type Estimate, sortBySupport } from './estimates';
 import type { Level } from './levels';
 
 const SCALES = [0.9, 0.95, 1, 1.05, 1.1];
@@ -19,6 +19,8 @@ const ROTATIONS_DEG = [-5.5, -2.75, 0, 2.75, 5.5];
 /** About 8° of aim at the coarse level. */
 const MAX_SHIFT_PX = 9;
 const SHIFT_GRID_SIDE = 2 * MAX_SHIFT_PX + 1;
+/** For each combination of a scale and a rotation. */
+const MAX_PEAK_COUNT = 8;
 /** Supports are stored in hundredths, because an interpreter adds whole numbers faster. */
 const SUPPORT_UNIT = 100;
 /** Per squared pixel. Where repeating lines fit in several ways, the smallest movement wins. */
@@ -137,7 +139,8 @@ export async function listRoughEstimates(
   for (const scale of SCALES) {
     for (const rotationDeg of ROTATIONS_DEG) {
       const matrix = createScaledRotation(scale, rotationDeg);
-      for (const peak of listPeakEstimates(sumSupports(blocks, matrix), matrix, perspective)) {
+      const peaks = listPeakEstimates(sumSupports(blocks, matrix), matrix, perspective);
+      for (const peak of sortBySupport(peaks).slice(0, MAX_PEAK_COUNT)) {
         const homography = composeMatrices(
           guess,
           centering,
