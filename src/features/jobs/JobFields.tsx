@@ -3,7 +3,7 @@ import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { FormChoiceField, FormSelectField, FormTextField } from '../../common/forms/FormFields';
 import { listCurrencyOptions } from '../../common/profile/profileFields';
 import { TRADE_LABELS } from '../../domain/profile/trade';
-import { LANGUAGE_NAMES, LANGUAGES } from '../../domain/text/language';
+import { getLanguage, LANGUAGE_NAMES, LANGUAGES } from '../../domain/text/language';
 import { listOptions } from '../../ui/ChoiceGroup';
 import { useLocale, useTranslator } from '../../ui/LocaleContext';
 import { Section } from '../../ui/Section';
@@ -68,6 +68,18 @@ export function JobFields({
 }: JobFieldsProps): ReactNode {
   const t = useTranslator();
   const { control } = form;
+  // A crew that works in Spanish often has clients who read English, so it sees this choice first.
+  const isAppInEnglish = getLanguage(useLocale()) === 'en';
+  const languageField = (
+    <FormChoiceField
+      control={control}
+      name="clientLanguage"
+      label={t('Client language')}
+      options={LANGUAGE_OPTIONS}
+      hint={t('For what the client reads and signs.')}
+    />
+  );
+
   return (
     <>
       <FormTextField
@@ -79,6 +91,7 @@ export function JobFields({
         hint={isNewJob ? t('All you need to start. The rest can wait.') : undefined}
       />
       {isNewJob && <ClientSuggestions form={form} />}
+      {!isAppInEnglish && languageField}
       <Section title={t('Job (optional)')} gap="lg">
         <FormTextField control={control} name="title" label={t('Job title')} content="sentence" />
         <FormTextField
@@ -109,13 +122,7 @@ export function JobFields({
           label={t('Client e-mail')}
           content="email"
         />
-        <FormChoiceField
-          control={control}
-          name="clientLanguage"
-          label={t('Client language')}
-          options={LANGUAGE_OPTIONS}
-          hint={t('For what the client reads and signs.')}
-        />
+        {isAppInEnglish && languageField}
       </Section>
       <ContractFields form={form} isCurrencyEditable={isCurrencyEditable} />
     </>

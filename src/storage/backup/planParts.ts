@@ -68,7 +68,7 @@ export async function planJob(
 }
 
 /** Returns an upper bound of the bytes that the entries of `job` add to a part. */
-export function estimateJobSize({ entries, fileSizes }: PlannedJob): number {
+function estimateJobSize({ entries, fileSizes }: PlannedJob): number {
   const byteCounts = [...entries.map(({ bytes }) => bytes.length), ...Object.values(fileSizes)];
   return sum(byteCounts) + byteCounts.length * ENTRY_OVERHEAD_BYTE_COUNT;
 }
