@@ -37,6 +37,13 @@ function photographNoisyFloor(floorSeed: number, homography: Matrix3, random: Se
   return { ...photo, pixels: photo.pixels.map((value) => value + random.pickNumber(-10, 10)) };
 }
 
+function addLines(photo: GrayImage) {
+  const pixels = photo.pixels.map((value, index) =>
+    Math.floor(index / photo.widthPx) % 20 < 2 ? 60 : value,
+  );
+  return { ...photo, pixels };
+}
+
 it.each<SceneOptions>([
   {},
   { yawDeg: 5, pitchDeg: 5, rollDeg: 5, scale: 1.08 },
@@ -103,13 +110,6 @@ it('returns null for two different plain floors', async () => {
 });
 
 it('returns null for two surfaces that have only parallel lines in common', async () => {
-  const addLines = (photo: GrayImage) => ({
-    ...photo,
-    pixels: photo.pixels.map((value, index) =>
-      Math.floor(index / photo.widthPx) % 20 < 2 ? 60 : value,
-    ),
-  });
-
   const homography = await estimateHomography(
     addLines(photographNoisyFloor(1, IDENTITY_MATRIX, new SeededRandom(10))),
     addLines(photographNoisyFloor(2, IDENTITY_MATRIX, new SeededRandom(11))),
