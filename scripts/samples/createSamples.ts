@@ -11,12 +11,12 @@ import { readIssuedPdf } from '../../src/features/certificates/certificateThunks
 import { listChangeOrderGroups } from '../../src/features/changeOrders/sending/changeOrderGroups';
 import { createChangeOrderReport } from '../../src/features/changeOrders/sending/changeOrderReport';
 import { exportEvidence } from '../../src/features/evidence/evidenceThunks';
-import { createJobReport } from '../../src/features/reports/jobReport';
 import { getToday } from '../../src/services/systemClock';
 import { selectKeyFingerprint, selectProfile } from '../../src/store/sessionSlice';
 import { createFakeClock } from '../../test/fakes/fakeClock';
 import { type JobScenario, saveJob } from '../../test/scenarios/JobScenario';
 import { setUpStore } from '../../test/scenarios/launchStore';
+import { printJobReport } from '../../test/scenarios/printJobReport';
 import type { PhotoSource } from './photoSources';
 import {
   PENDING_CHANGE_ORDER,
@@ -58,17 +58,6 @@ async function printChangeOrder(scenario: JobScenario, changeOrderId: string): P
   return (await store.dispatch(printDocument(report))).pdfBytes.email;
 }
 
-async function printJobReport(scenario: JobScenario): Promise<Bytes> {
-  const { store, services } = scenario;
-  const report = createJobReport(
-    await scenario.loadRecord(),
-    selectProfile(store.getState()),
-    selectKeyFingerprint(store.getState()),
-    services.clock.getCurrentTime(),
-  );
-  return (await store.dispatch(printDocument(report))).pdfBytes.email;
-}
-
 async function runSampleJobs(storageDirectory: string, takePhoto: PhotoSource): Promise<Samples> {
   const clock = createFakeClock();
   const nodeServices = createNodeServices(storageDirectory);
@@ -85,7 +74,7 @@ async function runSampleJobs(storageDirectory: string, takePhoto: PhotoSource): 
   const shortJobFiles = {
     'certificate.pdf': await store.dispatch(readIssuedPdf(shortCertificate.pdf)),
     'change-order.pdf': await printChangeOrder(shortJob.scenario, pendingChangeOrder.id),
-    'job-report.pdf': await printJobReport(shortJob.scenario),
+    'job-report.pdf': (await printJobReport(shortJob.scenario)).pdfBytes.email,
     'evidence.zip': await services.fileSystem.readFile(evidenceZip.uri),
   };
 

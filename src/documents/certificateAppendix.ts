@@ -1,23 +1,35 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { compact } from 'es-toolkit';
 import type { CertificateContent } from '../domain/certificate/certificate';
+import { listFrontPagePhotos } from '../domain/certificate/certificatePhotos';
 import {
   CERTIFICATE_TEXT_LABELS,
   type CertificateTextName,
   getCertificateTexts,
 } from '../domain/certificate/certificateText';
+import { PHOTO_KIND_LABELS } from '../domain/photo/photo';
 import { getTranslator } from '../domain/text/translation';
 import type { DocumentOptions } from './documentInputs';
+import { calculateFrontPageLayout } from './frontPageLayout';
 import { renderReadingsSection } from './jobReportReadings';
 import { renderSection } from './parts/blockFlow';
+import { renderCaption } from './parts/photoFrame';
 import { renderPhotoRow } from './parts/photoRow';
+import { renderFullStamp } from './parts/stamp';
 import { renderParagraphs } from './parts/userText';
 
-const MAX_PHOTO_HEIGHT_PX = 260;
-const MAX_FRONT_PAGE_WARRANTY_LENGTH = 200;
+const MAX_PHOTO_HEIGHT_PX = 300;
 
-export function isWarrantyInAppendix({ warranty }: CertificateContent): boolean {
-  return warranty.length > MAX_FRONT_PAGE_WARRANTY_LENGTH;
+function renderFrontPageStamps(content: CertificateContent, options: DocumentOptions): SafeHtml {
+  const t = getTranslator(options.locale);
+  const stamps = listFrontPagePhotos(content).map(
+    ({ stamp, caption }) =>
+      html`<div>
+        <h3>${t(PHOTO_KIND_LABELS[stamp.kind])}</h3>
+        ${renderCaption(caption)} ${renderFullStamp(stamp, options)}
+      </div>`,
+  );
+  return html`<div class="columns half-columns">${stamps}</div>`;
 }
 
 /** Renders the long texts, further pairs and readings, or nothing when `content` has none. */
@@ -29,7 +41,12 @@ export function renderAppendix(
   const { furtherPairs = [], readings = [] } = content;
   const texts = getCertificateTexts(content);
   const renderText = (name: CertificateTextName): SafeHtml | null =>
-    renderSection(t(CERTIFICATE_TEXT_LABELS[name]), renderParagraphs(texts[name]));
+    renderSection(
+      t(CERTIFICATE_TEXT_LABELS[name]),
+      renderParagraphs(texts[name]).map(
+        (paragraph) => html`<div class="long-text prose">${paragraph}</div>`,
+      ),
+    );
   const pairRows = furtherPairs.map(({ beforePhoto, afterPhoto }) => {
     const photos = [
       { title: t('Before'), photo: beforePhoto },
@@ -37,9 +54,15 @@ export function renderAppendix(
     ];
     return renderPhotoRow(photos, MAX_PHOTO_HEIGHT_PX, options);
   });
+  const layout = calculateFrontPageLayout(content, options);
   const sections = compact([
-    isWarrantyInAppendix(content) && renderText('warranty'),
+    renderText('paymentInstructions'),
+    ...layout.texts.map(({ name, isContinued }) => isContinued && renderText(name)),
     renderText('terms'),
+    !layout.hasFullStamps &&
+      renderSection(t('Details of the photos on page 1'), [
+        renderFrontPageStamps(content, options),
+      ]),
     renderSection(t('More Before and After photos'), pairRows),
     renderReadingsSection(
       readings.map((reading) => ({ ...reading, isInvalid: false })),

@@ -1,70 +1,36 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
-
-import type { CertificateContent } from '../domain/certificate/certificate';
-import { listPriceTotals } from '../domain/certificate/certificateTotals';
-import { formatTotalRows } from '../domain/pdf/documentSummary';
-import { formatFingerprint, formatShortHash } from '../domain/seal';
-import type { CertificateDocument, CertificateIssue } from './documentInputs';
+import { getTranslator } from '../domain/text/translation';
+import type { CertificateDocument } from './documentInputs';
 import { renderQrCode } from './parts/qrCode';
-import { SEAL_EXPLANATION } from './parts/sealNote';
+import { renderKeyFingerprint } from './parts/sealNote';
 import { renderSignatureBlock } from './parts/signatureBlock';
 
-function renderSealDetails(
-  content: CertificateContent,
-  issue: CertificateIssue | null,
-  locale: string,
-): SafeHtml {
-  const certificateSeal = issue
-    ? html`<span class="hash">${formatShortHash(issue.payloadHash)}</span>`
-    : 'Added on issue';
-  const totalRows = formatTotalRows(
-    listPriceTotals(content).slice(-2),
-    content.job.currency,
-    locale,
-  );
-  return html`<dl class="seal-details">
-    <div class="split total">
-      ${totalRows.map(
-        ({ label, amount }) =>
-          html`<dt>${label}</dt>
-            <dd class="amount">${amount}</dd>`,
-      )}
-    </div>
-    <div class="split">
-      <dt>Certificate seal</dt>
-      <dd>${certificateSeal}</dd>
-    </div>
-    <div class="split">
-      <dt>Key fingerprint</dt>
-      <dd class="hash">${formatFingerprint(content.keyFingerprint)}</dd>
-    </div>
-  </dl>`;
+function renderSealDetails({ content, issue }: CertificateDocument, locale: string): SafeHtml {
+  const t = getTranslator(locale);
+  return html`<div class="secondary">
+    ${issue && html`<p>${t('To verify, scan this code or open this PDF with the Before After app.')}</p>`}
+    ${renderKeyFingerprint(content.keyFingerprint, locale)}
+  </div>`;
 }
 
-function renderVerification(issue: CertificateIssue | null): SafeHtml {
-  if (!issue) {
-    return html`<p class="qr-code placeholder">
-      The QR code is added when the certificate is issued.
-    </p>`;
-  }
-  return html`${renderQrCode(issue.qrText)}
-    <p class="secondary">To verify, scan this code with the Before After app.</p>`;
-}
-
-/** Renders the foot of page 1: both signatures, the sealed total, the key fingerprint and the QR. */
+/** Renders the foot of page 1: the statement above both signatures, the key and the QR. */
 export function renderAttestation(document: CertificateDocument, locale: string): SafeHtml {
+  const t = getTranslator(locale);
   const { content, contractorSignature, clientSignature, issue } = document;
+  const qrCode = issue
+    ? renderQrCode(issue.qrText)
+    : html`<p class="qr-code placeholder">
+        ${t('The QR code is added when the certificate is issued.')}
+      </p>`;
   return html`<div class="attestation unbroken">
-    <div class="columns">
-      <div class="attestation-text">
-        <div class="columns">
-          ${renderSignatureBlock('contractor', contractorSignature, locale)}
-          ${renderSignatureBlock('client', clientSignature, locale)}
-        </div>
-        ${renderSealDetails(content, issue, locale)}
-        <p class="secondary">${SEAL_EXPLANATION}</p>
+    <div class="attestation-text">
+      <p class="prose">${content.completionStatement}</p>
+      <div class="columns">
+        ${renderSignatureBlock('contractor', contractorSignature, locale)}
+        ${renderSignatureBlock('client', clientSignature, locale)}
       </div>
-      <div class="verification">${renderVerification(issue)}</div>
+      ${renderSealDetails(document, locale)}
     </div>
+    <figure aria-label="${issue && t('Verification QR code')}">${qrCode}</figure>
   </div>`;
 }

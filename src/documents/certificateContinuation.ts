@@ -1,94 +1,111 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
-
-import type { CertifiedChangeOrder } from '../domain/certificate/certificate';
-import {
-  formatCertificateReference,
-  getCertificateTexts,
-} from '../domain/certificate/certificateText';
-import { listCertificateTotals } from '../domain/certificate/certificateTotals';
+import { groupBy, keyBy } from 'es-toolkit';
+import type { CertificateContent } from '../domain/certificate/certificate';
+import { formatCertificateReference } from '../domain/certificate/certificateText';
+import { hasAmounts, listCertificateTotals } from '../domain/certificate/certificateTotals';
 import { formatTotalRows } from '../domain/pdf/documentSummary';
-import { formatFingerprint } from '../domain/seal';
+import type { PhotoSnapshot } from '../domain/photo/photo';
 import type { Signature } from '../domain/signature/signature';
 import { getTranslator } from '../domain/text/translation';
+import { renderAppendix } from './certificateAppendix';
 import type { CertificateDocument, DocumentOptions } from './documentInputs';
 import { renderBlockFlow } from './parts/blockFlow';
-import { formatChangeOrderTotal, renderChangeOrderTerms } from './parts/changeOrderTerms';
-import { renderLetterhead } from './parts/letterhead';
-import { renderSignatureBlock } from './parts/signatureBlock';
-import { renderThumbnail } from './parts/thumbnail';
+import {
+  formatChangeOrderTotal,
+  renderChangeOrderTerms,
+  renderUnchangedEffects,
+} from './parts/changeOrderTerms';
+import { renderSheetHeader } from './parts/letterhead';
+import { renderCaption, renderPhotoFrame } from './parts/photoFrame';
+import { renderSealNote } from './parts/sealNote';
+import { renderCoveringSignature } from './parts/signatureBlock';
+import { renderShortStamp } from './parts/stamp';
+import { renderSummaryTable } from './parts/summaryTable';
 import { renderTotals } from './parts/totals';
-import { renderParagraphs } from './parts/userText';
 
-function getSignature(changeOrderSignatures: readonly Signature[], sealHash: string): Signature {
-  const signature = changeOrderSignatures.find(({ seal }) => seal.sealHash === sealHash);
-  if (!signature) throw new RangeError(`itemSignatures has no signature with sealHash ${sealHash}`);
-  return signature;
+/** By the number of change orders, so that up to four fill one sheet. */
+const PHOTO_WIDTHS_PX: Partial<Record<number, number>> = { 1: 352, 2: 280, 3: 176 };
+const MIN_PHOTO_WIDTH_PX = 124;
+
+function renderPhotoNote(photo: PhotoSnapshot, count: number, options: DocumentOptions): SafeHtml {
+  const t = getTranslator(options.locale);
+  return html`<div class="photo-note">
+    ${count > 1 ? html`<p><b>${t('Photo 1 of {count}', { count })}</b></p>` : null}
+    ${renderCaption(photo.caption)} ${renderShortStamp(photo.stamp, options)}
+  </div>`;
 }
 
-/**
- * The heading repeats the certificate number, because iOS prints no running footer. The caption has
- * the full width instead of the thumbnail's, so that four captioned change orders fit on one page.
- */
-function renderItem(
-  { content, signatureSealHash }: CertifiedChangeOrder,
-  index: number,
-  document: CertificateDocument,
+function renderChangeOrders(
+  { items, certificateNumber }: CertificateContent,
   options: DocumentOptions,
-): SafeHtml {
-  const { items, certificateNumber } = document.content;
-  const [firstPhoto] = content.photos;
-  const signature = getSignature(document.changeOrderSignatures, signatureSealHash);
-  return html`<article class="item certificate-item">
-    <div class="item-heading split">
-      <h3>Item ${index + 1} of ${items.length}</h3>
-      <p class="secondary">Change order ${content.number} · Certificate ${certificateNumber}</p>
-      <p class="amount">${formatChangeOrderTotal(content, options.locale)}</p>
-    </div>
-    <div class="columns">
-      ${firstPhoto && renderThumbnail({ ...firstPhoto, caption: '' }, options)}
-      ${renderChangeOrderTerms(content, options.locale)}
-      ${renderSignatureBlock('client', signature.payload, options.locale)}
-    </div>
-    ${firstPhoto?.caption && html`<p class="caption">Photo: <bdi>${firstPhoto.caption}</bdi></p>`}
-  </article>`;
+): SafeHtml[] {
+  const { locale } = options;
+  const t = getTranslator(locale);
+  const photoWidthPx = PHOTO_WIDTHS_PX[items.length] ?? MIN_PHOTO_WIDTH_PX;
+  return items.map(({ content }, index) => {
+    const [photo] = content.photos;
+    // The certificate's number repeats here, because iOS prints no running footer.
+    const reference = t('Item {number} of {count} · No. {certificateNumber}', {
+      number: index + 1,
+      count: items.length,
+      certificateNumber,
+    });
+    return html`<article class="certificate-item columns" style="--photo-width: ${photoWidthPx}px">
+      ${photo && html`<div class="thumbnail">${renderPhotoFrame(photo, options)}</div>`}
+      <div>
+        <div class="item-heading split">
+          <h3>
+            ${t('Change order {number}', { number: content.number })}
+            <small class="secondary">${reference}</small>
+          </h3>
+          <p class="amount">${formatChangeOrderTotal(content, locale)}</p>
+        </div>
+        ${renderChangeOrderTerms(content, locale)}
+        ${photo && renderPhotoNote(photo, content.photos.length, options)}
+      </div>
+    </article>`;
+  });
 }
 
-/** Renders page 2 onwards: each authorized change order with its first photo, then the totals. */
+/** Renders each signature once, under the numbers of the change orders that it covers. */
+function renderSignatures(
+  { content, changeOrderSignatures }: CertificateDocument,
+  locale: string,
+): SafeHtml[] {
+  const signaturesBySealHash: Partial<Record<string, Signature>> = keyBy(
+    changeOrderSignatures,
+    ({ seal }) => seal.sealHash,
+  );
+  const itemsBySealHash = groupBy(content.items, (item) => item.signatureSealHash);
+  return Object.entries(itemsBySealHash).map(([sealHash, items]) => {
+    const signature = signaturesBySealHash[sealHash];
+    if (!signature)
+      throw new RangeError(`changeOrderSignatures has no signature with sealHash ${sealHash}`);
+    return renderCoveringSignature(
+      signature,
+      items.map((item) => item.content.number),
+      locale,
+    );
+  });
+}
+
+/** Renders page 2 onwards: the totals and their summary, then each authorized change order. */
 export function renderContinuation(
   document: CertificateDocument,
   options: DocumentOptions,
 ): SafeHtml {
   const { content } = document;
-  const letterhead = renderLetterhead({
-    businessName: content.business.businessName,
-    detailLines: [['Continuation sheet', content.job.clientName]],
-    title: 'Authorized Change Orders',
-    reference: formatCertificateReference(content, options.locale),
-  });
-  const items =
-    content.items.length > 0
-      ? content.items.map((certifiedChangeOrder, index) =>
-          renderItem(certifiedChangeOrder, index, document, options),
-        )
-      : [html`<p class="notice prose">This job has no authorized change orders.</p>`];
-  const t = getTranslator(options.locale);
-  const { paymentInstructions } = getCertificateTexts(content);
-  const totalRows = formatTotalRows(
-    listCertificateTotals(content),
-    content.job.currency,
-    options.locale,
-  );
-  const closing = html`<div class="columns certificate-closing">
-    <dl>
-      ${
-        paymentInstructions &&
-        html`<dt>${t('How to pay')}</dt>
-          <dd>${renderParagraphs(paymentInstructions)}</dd>`
-      }
-      <dt>Key fingerprint</dt>
-      <dd class="hash">${formatFingerprint(content.keyFingerprint)}</dd>
-    </dl>
-    ${renderTotals(totalRows)}
-  </div>`;
-  return renderBlockFlow(letterhead, items, closing);
+  const { business, job, items } = content;
+  const { locale } = options;
+  const t = getTranslator(locale);
+  const totalRows = formatTotalRows(listCertificateTotals(content), job.currency, locale);
+  const closing = html`${renderUnchangedEffects(items, locale)}
+    <div class="signatures">${renderSignatures(document, locale)}</div>`;
+  return html`
+    ${renderSheetHeader([t('Continuation sheet'), business.businessName, job.clientName, formatCertificateReference(content, locale)])}
+    <h2 class="sheet-title">${t('Authorized Change Orders')}</h2>
+    ${hasAmounts(content) ? renderTotals(totalRows) : null} ${renderSummaryTable(items, locale)}
+    ${items.length > 0 ? renderBlockFlow(null, renderChangeOrders(content, options), closing) : html`<p class="paragraph prose">${t('This job has no authorized change orders.')}</p>`}
+    ${renderAppendix(content, options)} ${renderSealNote([], locale)}
+  `;
 }

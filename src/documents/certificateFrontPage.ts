@@ -1,83 +1,111 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
-import { compact } from 'es-toolkit';
-
-import type { CertificateContent } from '../domain/certificate/certificate';
+import { type CertificateContent, getIssueDate } from '../domain/certificate/certificate';
 import { listFrontPagePhotos } from '../domain/certificate/certificatePhotos';
 import {
+  CERTIFICATE_TEXT_LABELS,
   formatCertificateReference,
   formatCertificateTitle,
 } from '../domain/certificate/certificateText';
+import {
+  getHeadlineTotal,
+  hasAmounts,
+  listBalanceTotals,
+  listPriceTotals,
+} from '../domain/certificate/certificateTotals';
+import { formatTotalRow, formatTotalRows } from '../domain/pdf/documentSummary';
 import { PHOTO_KIND_LABELS } from '../domain/photo/photo';
-import { getTranslator } from '../domain/text/translation';
-import { getLocalDate } from '../domain/time';
-import { isWarrantyInAppendix } from './certificateAppendix';
+import { formatShortHash } from '../domain/seal';
+import { getTranslator, type Translator } from '../domain/text/translation';
 import { renderAttestation } from './certificateAttestation';
 import type { CertificateDocument, DocumentOptions } from './documentInputs';
+import {
+  calculateFrontPageLayout,
+  type FrontPageLayout,
+  type FrontPageText,
+  MAX_FRONT_PHOTO_HEIGHT_PX,
+} from './frontPageLayout';
 import { renderJobDetails } from './parts/jobDetails';
-import { listBusinessDetails, renderLetterhead } from './parts/letterhead';
-import { renderPhotoRow } from './parts/photoRow';
-import { renderInlineList, renderParagraphs, splitLines } from './parts/userText';
+import { renderLetterhead, renderTitle } from './parts/letterhead';
+import { renderPhotoRow, renderShortPhotoRow } from './parts/photoRow';
+import { renderParagraphs } from './parts/userText';
 
-const MAX_PHOTO_HEIGHT_PX = 440;
-
-/** A text with more lines than this is run together, so that line breaks cannot overflow the page. */
-const MAX_TEXT_LINE_COUNT = 4;
-
-function renderText(label: string, text: string): SafeHtml | null {
-  const lines = splitLines(text);
-  if (lines.length === 0) return null;
-  return html`<div>
-    <dt>${label}</dt>
-    <dd>
-      ${lines.length > MAX_TEXT_LINE_COUNT ? renderInlineList(lines) : renderParagraphs(text)}
-    </dd>
-  </div>`;
-}
-
-function renderTexts(content: CertificateContent, locale: string): SafeHtml | null {
-  const t = getTranslator(locale);
-  const warranty = isWarrantyInAppendix(content)
-    ? t('Printed in full after the change orders.')
-    : content.warranty;
-  const texts = [
-    renderText(t('Work summary'), content.workSummary),
-    renderText(t('Warranty'), warranty),
-    renderText(t('Outstanding items'), content.outstandingItems),
-  ];
-  return texts.some(Boolean) ? html`<dl class="details certificate-texts">${texts}</dl>` : null;
-}
-
-/** Renders page 1: the parties, the statement, the photo pair, both signatures and the QR. */
-export function renderFrontPage(document: CertificateDocument, options: DocumentOptions): SafeHtml {
-  const { content, issue } = document;
-  const letterhead = renderLetterhead({
-    businessName: content.business.businessName,
-    detailLines: listBusinessDetails(content.business, options.locale),
-    title: formatCertificateTitle(content, options.locale),
-    reference: formatCertificateReference(content, options.locale),
-  });
-  const dates = [
-    { label: 'Started', date: content.startedOn },
-    { label: 'Completed', date: content.completedOn },
-    { label: 'Issued', date: issue && getLocalDate(issue.issuedAtUtc, issue.utcOffsetMinutes) },
-  ];
+function renderPhotos(
+  content: CertificateContent,
+  { hasFullStamps }: FrontPageLayout,
+  options: DocumentOptions,
+): SafeHtml | null {
   const t = getTranslator(options.locale);
   const photos = listFrontPagePhotos(content).map((photo) => ({
     title: t(PHOTO_KIND_LABELS[photo.stamp.kind]),
     photo,
   }));
+  const renderRow = hasFullStamps ? renderPhotoRow : renderShortPhotoRow;
+  return photos.length > 0 ? renderRow(photos, MAX_FRONT_PHOTO_HEIGHT_PX, options) : null;
+}
 
-  const sections = compact([
-    renderJobDetails(content.job, dates, options.locale),
-    html`<p class="statement">${content.completionStatement}</p>`,
-    photos.length > 0 && renderPhotoRow(photos, MAX_PHOTO_HEIGHT_PX, options),
-    renderTexts(content, options.locale),
-  ]);
-  const spacer = html`<div class="spacer"></div>`;
-  return html`
-    <div class="evidence">
-      ${letterhead} ${spacer} ${sections.map((section) => html`${section} ${spacer}`)}
+function renderText({ name, text, isContinued }: FrontPageText, t: Translator): SafeHtml {
+  return html`<dt>
+      <b>${t(CERTIFICATE_TEXT_LABELS[name])}</b>
+      ${isContinued ? t('(in full on a later page)') : null}
+    </dt>
+    <dd class="prose">${renderParagraphs(text)}</dd>`;
+}
+
+function renderPrice(
+  content: CertificateContent,
+  { priceRowCount }: FrontPageLayout,
+  locale: string,
+): SafeHtml | null {
+  if (!hasAmounts(content)) return null;
+  const { currency } = content.job;
+  const headline = formatTotalRow(getHeadlineTotal(content), currency, locale);
+  const balanceTotals = listBalanceTotals(content);
+  const allTotals = [...listPriceTotals(content).slice(0, -1), ...balanceTotals];
+  // Page 2 has every total, so a full page keeps only the balance.
+  const totals = allTotals.length <= priceRowCount ? allTotals : balanceTotals.slice(-1);
+  const rows = formatTotalRows(totals, currency, locale).map(
+    ({ label, amount }) =>
+      html`<div class="split">
+        <dt>${label}</dt>
+        <dd class="amount">${amount}</dd>
+      </div>`,
+  );
+  return html`<dl class="price">
+    <div class="headline-total">
+      <dt>${headline.label}</dt>
+      <dd>${headline.amount}</dd>
     </div>
-    ${renderAttestation(document, options.locale)}
+    ${rows}
+  </dl>`;
+}
+
+/** Renders page 1: the photos, the work, the price and the warranty, then the signatures and the QR. */
+export function renderFrontPage(document: CertificateDocument, options: DocumentOptions): SafeHtml {
+  const { content, issue } = document;
+  const { locale } = options;
+  const t = getTranslator(locale);
+  const sealText = html`${t('Certificate seal')}
+  ${issue ? html`<span class="hash">${formatShortHash(issue.payloadHash)}</span>` : t('Added on issue')}`;
+  const dates = [
+    { label: t('[date] Started'), date: content.startedOn },
+    { label: t('[date] Completed'), date: content.completedOn },
+    { label: t('[date] Issued'), date: issue && getIssueDate(issue) },
+  ];
+  const layout = calculateFrontPageLayout(content, options);
+  const photos = renderPhotos(content, layout, options);
+  return html`
+    <div class="evidence ${photos && 'full-height'}">
+      ${renderLetterhead(content.business, options)}
+      ${renderTitle(formatCertificateTitle(content, locale), formatCertificateReference(content, locale), sealText)}
+      ${renderJobDetails(content.job, dates, locale)}
+      <div class="spacer"></div>
+      <div>${photos}</div>
+      <div class="spacer"></div>
+      <div class="outcome">
+        <dl class="certificate-texts">${layout.texts.map((text) => renderText(text, t))}</dl>
+        ${renderPrice(content, layout, locale)}
+      </div>
+    </div>
+    ${renderAttestation(document, locale)}
   `;
 }

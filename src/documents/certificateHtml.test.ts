@@ -50,10 +50,8 @@ describe('page 1', () => {
     ['stamp reading', 'Air 20.0 °C, 50% RH Surface 18.0 °C Dew point 9.3 °C Margin 8.7 °C'],
     ['contractor signature', 'Sam Okafor Contractor, signed Mar 1, 2027, 10:00 AM'],
     ['client signature', 'Dana Whitfield Client, signed Mar 1, 2027, 10:00 AM'],
-    [
-      'total and seal',
-      'Authorized changes $207.50 Final price $15,007.50 Certificate seal 9F86 D081 884C 7D65',
-    ],
+    ['price', 'Final price $15,007.50 Original price $14,800.00 Authorized changes $207.50'],
+    ['seal', 'Certificate seal 9F86 D081 884C 7D65'],
     ['key fingerprint', 'Key fingerprint 21FE 31DF A154 A261 626B F854 046F D227'],
   ])('prints the %s', (_name, expectedText) => {
     const document = buildCertificateDocument({
@@ -74,9 +72,9 @@ describe('page 1', () => {
     expect(renderHtml(document)).toContain('<p dir="auto">Gutter</p><p dir="auto">Trim</p>');
   });
 
-  it('joins a text of five lines into one', () => {
+  it('joins lines that would not fit into one', () => {
     const document = buildCertificateDocument({
-      outstandingItems: 'Vent\nGutter\nTrim\nPaint\nCap',
+      outstandingItems: 'Vent\nGutter\nTrim\nPaint\nCap\nFlue\nSill\nDoor\nStep',
     });
 
     expect(renderText(document)).toContain('Vent · Gutter · Trim · Paint · Cap');
@@ -109,12 +107,22 @@ describe('the preview', () => {
 
 describe('the continuation sheet', () => {
   it.each([
-    ['position of each item', 'Item 3 of 14 Change order 3'],
+    ['position of each item', 'Change order 3 Item 3 of 14'],
     ['cost lines', 'Labor 2 h × $85.00 $170.00 Plywood sheet 2 × $12.50 $25.00'],
     ['signer', 'Morgan Reyes Client, signed Mar 1, 2027, 10:00 AM'],
     ['totals', 'Original price $14,800.00 Authorized changes $2,905.00 Final price $17,705.00'],
   ])('prints the %s', (_name, expectedText) => {
     expect(renderText(buildCertificateDocument({ changeOrderCount: 14 }))).toContain(expectedText);
+  });
+
+  it.each([
+    'Morgan Reyes',
+    'No change to the completion date.',
+    'No change to the payment schedule.',
+  ])('prints "%s" once for 14 change orders', (text) => {
+    expect(renderText(buildCertificateDocument({ changeOrderCount: 14 })).split(text)).toHaveLength(
+      2,
+    );
   });
 
   it('omits the final price when the job has no original price', () => {
@@ -135,7 +143,9 @@ describe('the continuation sheet', () => {
   it('throws when the signature of a change order is missing', () => {
     const document = { ...buildCertificateDocument(), changeOrderSignatures: [] };
 
-    expect(() => renderHtml(document)).toThrow('itemSignatures has no signature with sealHash');
+    expect(() => renderHtml(document)).toThrow(
+      'changeOrderSignatures has no signature with sealHash',
+    );
   });
 });
 
@@ -163,6 +173,32 @@ describe('the whole certificate', () => {
 
   it('states the limits of a seal', () => {
     expect(renderText(buildCertificateDocument())).toContain('a key is not proof of identity');
+  });
+
+  it('prints the logo and the accent color', () => {
+    const branding = { accentName: 'blue', logoPngBase64: 'AA==' } as const;
+
+    const html = renderCertificateHtml(
+      buildCertificateDocument(),
+      buildDocumentOptions({ branding }),
+    );
+
+    expect(html).toContain('src="data:image/png;base64,AA=="');
+    expect(html).toContain('--accent: #1450AA');
+  });
+
+  it('declares its language', () => {
+    expect(
+      renderCertificateHtml(buildCertificateDocument(), buildDocumentOptions({ locale: 'es-US' })),
+    ).toContain('<html lang="es">');
+  });
+
+  it('prints the end of a warranty that page 1 cuts', () => {
+    const warranty = `${'Covers leaks. '.repeat(130)}Excludes hail.`;
+
+    expect(renderText(buildCertificateDocument({ warranty }))).toMatch(
+      /Warranty \(in full on a later page\).*Continuation sheet.*Excludes hail/,
+    );
   });
 
   it('makes no legal claim', () => {

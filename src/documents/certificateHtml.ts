@@ -1,10 +1,7 @@
-import { compact } from 'es-toolkit';
-
 import {
   formatCertificateReference,
   formatCertificateTitle,
 } from '../domain/certificate/certificateText';
-import { renderAppendix } from './certificateAppendix';
 import { renderContinuation } from './certificateContinuation';
 import { renderFrontPage } from './certificateFrontPage';
 import type { CertificateDocument, DocumentOptions } from './documentInputs';
@@ -14,7 +11,7 @@ import { renderDocumentShell } from './parts/documentShell';
  * Renders the completion certificate, for printing and for the builder's preview alike. It shows
  * the Before and After photos and the first photo of each change order.
  *
- * @throws RangeError when `document.itemSignatures` lacks the signature of a change order.
+ * @throws RangeError when `document.changeOrderSignatures` lacks the signature of a change order.
  */
 export function renderCertificateHtml(
   document: CertificateDocument,
@@ -22,13 +19,11 @@ export function renderCertificateHtml(
 ): string {
   const { content } = document;
   const { locale } = options;
-  return renderDocumentShell({
-    title: `${formatCertificateTitle(content, locale)} ${formatCertificateReference(content, locale)}`,
-    paperSize: options.paperSize,
-    sheets: compact([
-      renderFrontPage(document, options),
-      renderContinuation(document, options),
-      renderAppendix(content, options),
-    ]),
-  });
+  return renderDocumentShell(
+    {
+      title: `${formatCertificateTitle(content, locale)} ${formatCertificateReference(content, locale)}`,
+      sheets: [renderFrontPage(document, options), renderContinuation(document, options)],
+    },
+    options,
+  );
 }

@@ -9,6 +9,7 @@ import { formatDate, getLocalDate } from '../domain/time';
 import { formatPaperConsent, getGroupPurpose, getNumberValues } from './changeOrderWording';
 import type { ChangeOrderGroup, CurrentTotals } from './documentInputs';
 import { renderSectionHeading } from './parts/blockFlow';
+import { renderUnchangedEffects } from './parts/changeOrderTerms';
 import { renderSealNote } from './parts/sealNote';
 import { renderSignatureBlock } from './parts/signatureBlock';
 import { listJobTotalRows, renderTotals } from './parts/totals';
@@ -94,8 +95,23 @@ export function renderCurrentTotals(
   return html`
     ${renderSectionHeading(t('Current totals'))}
     ${voidedChangeOrders.map((changeOrder) => renderVoidedChangeOrder(changeOrder, job.currency, locale))}
-    ${renderTotals(listJobTotalRows(job, authorizedMinor, locale))}
+    ${renderTotals(listJobTotalRows(job, authorizedMinor, locale, t('Current total')))}
   `;
+}
+
+/** Renders the totals that the client signs or has signed, with what limits their meaning. */
+export function renderGroupTotals(
+  group: ChangeOrderGroup,
+  currentTotals: CurrentTotals | undefined,
+  locale: string,
+): SafeHtml {
+  const t = getTranslator(locale);
+  const isOutdated = group.clientSignature !== null && currentTotals !== undefined;
+  return html`<div class="${isOutdated ? 'outdated' : ''}">
+      ${isOutdated ? renderSectionHeading(t('Totals at signing')) : null}
+      ${renderTotals(listSummaryRows(group.summary, locale))}
+    </div>
+    ${renderOmissionNotice(group, t)} ${renderVoidNotice(group, locale)}`;
 }
 
 /** Renders what follows the change orders of `group`: totals, consent, signatures and key fingerprint. */
@@ -107,11 +123,10 @@ export function renderGroupClosing(
   const t = getTranslator(locale);
   const shownTotals = group.clientSignature && currentTotals;
   return html`
-    ${shownTotals && renderSectionHeading(t('Totals at signing'))}
-    ${renderTotals(listSummaryRows(group.summary, locale))} ${renderOmissionNotice(group, t)}
-    ${renderVoidNotice(group, locale)} ${renderSectionHeading(t('Authorization'))}
+    ${renderUnchangedEffects(group.entries, locale)}
+    ${renderGroupTotals(group, currentTotals, locale)} ${renderSectionHeading(t('Authorization'))}
     ${renderConsent(group, t)} ${renderSignatures(group, locale)}
     ${shownTotals && getGroupPurpose(group) === 'copy' ? renderCurrentTotals(shownTotals, locale) : null}
-    ${renderSealNote([group.summary.keyFingerprint])}
+    ${renderSealNote([group.summary.keyFingerprint], locale)}
   `;
 }

@@ -2,8 +2,9 @@ import { html, type SafeHtml } from '@remix-run/html-template';
 import { chunk } from 'es-toolkit';
 
 import { getReviewLocale } from '../domain/changeOrder/changeOrderContent';
+import { getLanguage, replaceLanguage } from '../domain/text/language';
 import { getTranslator, type Translator } from '../domain/text/translation';
-import { renderCurrentTotals, renderGroupClosing } from './changeOrderClosing';
+import { renderCurrentTotals, renderGroupClosing, renderGroupTotals } from './changeOrderClosing';
 import { getGroupPurpose, getNumberValues, GROUP_PURPOSE_LABELS } from './changeOrderWording';
 import type {
   ChangeOrderDocument,
@@ -16,7 +17,8 @@ import { renderCancellation, renderStatusHeading } from './parts/changeOrderStat
 import { renderChangeOrderTerms } from './parts/changeOrderTerms';
 import { renderDocumentShell } from './parts/documentShell';
 import { renderJobDetails } from './parts/jobDetails';
-import { listBusinessDetails, renderLetterhead } from './parts/letterhead';
+import { renderLetterhead, renderTitle } from './parts/letterhead';
+import { renderSummaryTable } from './parts/summaryTable';
 import { renderThumbnail } from './parts/thumbnail';
 
 const THUMBNAILS_PER_ROW = 3;
@@ -55,6 +57,7 @@ function renderPurpose(group: ChangeOrderGroup, t: Translator): SafeHtml {
 /** The first photo is beside the terms, and the others are in rows under them. */
 function renderItem(
   { content, changeOrder }: ChangeOrderGroupEntry,
+  isPhotoLarge: boolean,
   options: DocumentOptions,
 ): SafeHtml {
   const [firstThumbnail, ...otherThumbnails] = content.photos.map((photo) =>
@@ -66,7 +69,9 @@ function renderItem(
   return html`<article class="item">
     ${renderStatusHeading(content, changeOrder, options.locale)}
     ${renderCancellation(changeOrder, options.locale)}
-    <div class="columns">${firstThumbnail} ${renderChangeOrderTerms(content, options.locale)}</div>
+    <div class="columns ${isPhotoLarge ? 'large-photo' : ''}">
+      ${firstThumbnail} ${renderChangeOrderTerms(content, options.locale)}
+    </div>
     ${thumbnailRows}
   </article>`;
 }
@@ -81,23 +86,22 @@ function renderGroup(
   const t = getTranslator(locale);
   const { business, job } = group.summary;
   const numbers = listChangeOrderNumbers(group);
-  const letterhead = renderLetterhead({
-    businessName: business.businessName,
-    detailLines: listBusinessDetails(business, options.locale),
-    title: formatTitle(numbers, t),
-    reference: t('No. {numbers}', getNumberValues(numbers)),
-  });
+  const title = renderTitle(formatTitle(numbers, t), t('No. {numbers}', getNumberValues(numbers)));
   const jobDetails = renderJobDetails(job, [{ label: t('Prepared'), date: createdOn }], locale);
   // A void notice leads with the current totals. A signed copy closes with them.
   const leadingTotals =
     currentTotals && getGroupPurpose(group) === 'voidNotice'
       ? renderCurrentTotals(currentTotals, locale)
       : null;
-  return renderBlockFlow(
-    html`${letterhead} ${jobDetails} ${renderPurpose(group, t)} ${leadingTotals}`,
-    group.entries.map((entry) => renderItem(entry, options)),
-    renderGroupClosing(group, currentTotals, locale),
-  );
+  const isOnlyEntry = group.entries.length === 1;
+  const isPhotoLarge = isOnlyEntry && !leadingTotals;
+  const items = group.entries.map((entry) => renderItem(entry, isPhotoLarge, options));
+  return html`<div lang="${getLanguage(locale)}">
+    ${renderLetterhead(business, options)} ${title} ${jobDetails} ${renderPurpose(group, t)}
+    ${leadingTotals ?? (isOnlyEntry ? null : renderGroupTotals(group, currentTotals, locale))}
+    ${renderSummaryTable(group.entries, locale)}
+    ${renderBlockFlow(null, items, renderGroupClosing(group, currentTotals, locale))}
+  </div>`;
 }
 
 /** Renders change orders with all their photos. Each group starts a page, in its own language. */
@@ -106,11 +110,14 @@ export function renderChangeOrderHtml(
   options: DocumentOptions,
 ): string {
   const { groups } = changeOrderDocument;
-  const t = getTranslator(groups[0]?.summary.language ?? 'en');
+  const locale = replaceLanguage(options.locale, groups[0]?.summary.language ?? 'en');
+  const t = getTranslator(locale);
   const numbers = groups.flatMap(listChangeOrderNumbers);
-  return renderDocumentShell({
-    title: `${formatTitle(numbers, t)} ${t('No. {numbers}', getNumberValues(numbers))}`,
-    paperSize: options.paperSize,
-    sheets: groups.map((group) => renderGroup(group, changeOrderDocument, options)),
-  });
+  return renderDocumentShell(
+    {
+      title: `${formatTitle(numbers, t)} ${t('No. {numbers}', getNumberValues(numbers))}`,
+      sheets: groups.map((group) => renderGroup(group, changeOrderDocument, options)),
+    },
+    options,
+  );
 }

@@ -10,6 +10,7 @@ import type { PaperSize } from '../domain/pdf/paperSize';
 import type { StampOptions } from '../domain/photo/stampText';
 import type { Branding } from '../domain/profile/branding';
 import type { Business } from '../domain/profile/profile';
+import type { ReportVolume } from '../domain/report/reportVolumes';
 import type { Signature, SignatureInput } from '../domain/signature/signature';
 import type { IsoDate } from '../domain/time';
 
@@ -74,6 +75,7 @@ export interface ChangeOrderDocument {
 export interface JobReportDocument {
   business: Business;
   record: JobRecord;
+  volume: ReportVolume;
   keyFingerprint: string;
   createdAtUtc: string;
   utcOffsetMinutes: number;

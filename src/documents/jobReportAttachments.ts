@@ -1,10 +1,7 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
-import {
-  listReportedAttachments,
-  type ReportedAttachment,
-} from '../domain/approval/reportedAttachments';
+import type { ReportedAttachment } from '../domain/approval/reportedAttachments';
 import type { SealedAttachment } from '../domain/approval/sealedAttachment';
-import type { JobRecord } from '../domain/job/jobRecord';
+import type { ReportVolume } from '../domain/report/reportVolumes';
 import { formatShortHash } from '../domain/seal';
 import { getTranslator, type Translator } from '../domain/text/translation';
 import { formatLocalTime } from '../domain/time';
@@ -66,12 +63,14 @@ function renderAttachment(reported: ReportedAttachment, options: DocumentOptions
 
 /** Renders the pages and screenshots that the client returned, large enough to read. */
 export function renderAttachmentSection(
-  record: JobRecord,
+  { entries }: ReportVolume,
   options: DocumentOptions,
 ): SafeHtml | null {
   const t = getTranslator(options.locale);
   return renderSection(
     t('Returned by the client'),
-    listReportedAttachments(record).map((reported) => renderAttachment(reported, options)),
+    entries.flatMap((entry) =>
+      entry.section === 'attachments' ? renderAttachment(entry.reported, options) : [],
+    ),
   );
 }

@@ -1,4 +1,5 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
+import { chunk, compact, groupBy } from 'es-toolkit';
 
 import { calculatePendingTotals } from '../domain/changeOrder/approvalNotes';
 import { formatApprovedTotal } from '../domain/changeOrder/approvalText';
@@ -8,46 +9,72 @@ import { sumAuthorizedMinor } from '../domain/changeOrder/changeOrderCosts';
 import { buildChangeOrderContent, findStoredReview } from '../domain/changeOrder/changeOrderReview';
 import { getById, type JobRecord } from '../domain/job/jobRecord';
 import { formatMoney } from '../domain/money/money';
-import type { Signature } from '../domain/signature/signature';
+import { getLanguage } from '../domain/text/language';
 import { getTranslator } from '../domain/text/translation';
-import type { JobReportDocument } from './documentInputs';
+import type { DocumentOptions, JobReportDocument } from './documentInputs';
+import { renderReportPhotoRow } from './jobReportPhotos';
 import { renderBlockFlow, renderSectionHeading } from './parts/blockFlow';
 import {
   renderApprovalNote,
   renderCancellation,
   renderStatusHeading,
 } from './parts/changeOrderStatus';
-import { renderChangeOrderTerms } from './parts/changeOrderTerms';
-import { renderSealNote } from './parts/sealNote';
-import { renderSignatureBlock } from './parts/signatureBlock';
+import { renderChangeOrderTerms, renderUnchangedEffects } from './parts/changeOrderTerms';
+import { PHOTOS_PER_ROW } from './parts/photoRow';
+import { renderCoveringSignature } from './parts/signatureBlock';
+import { renderSummaryTable } from './parts/summaryTable';
 import { listJobTotalRows, renderTotals } from './parts/totals';
 
-function renderSignature(signature: Signature | null, locale: string): SafeHtml | null {
-  return signature ? renderSignatureBlock(signature.payload.role, signature.payload, locale) : null;
-}
-
-/** The terms of a signed change order print in the language in which they were signed. */
-function renderItem(
+/** Returns the terms with the first row of photos, then each further row. Signed terms keep their language. */
+function renderChangeOrderBlocks(
   changeOrder: ChangeOrder,
-  { record, keyFingerprint }: JobReportDocument,
-  locale: string,
-): SafeHtml {
+  { record, keyFingerprint, volume }: JobReportDocument,
+  options: DocumentOptions,
+): SafeHtml[] {
+  const { locale } = options;
+  const t = getTranslator(locale);
   const content = buildChangeOrderContent(record, changeOrder, keyFingerprint);
-  const { signatureId, contractorSignatureId } = changeOrder;
-  const clientSignature = signatureId === null ? null : getById(record.signatures, signatureId);
-  const contractorSignature =
-    contractorSignatureId === null ? null : getById(record.signatures, contractorSignatureId);
-  const review =
-    clientSignature && findStoredReview(record, clientSignature.payload.signedContentHashes);
+  const { signatureId, number } = changeOrder;
+  const signature = signatureId === null ? null : getById(record.signatures, signatureId);
+  const review = signature && findStoredReview(record, signature.payload.signedContentHashes);
   const termsLocale = review ? getReviewLocale(review.summary, locale) : locale;
-  return html`<article class="item">
+  const photos = content.photos
+    .map((photo, index) => ({
+      title: t('No. {number}, photo {index} of {count}', {
+        number,
+        index: index + 1,
+        count: content.photos.length,
+      }),
+      photo,
+    }))
+    .filter(({ photo }) => volume.selection.photoIds.has(photo.stamp.photoId));
+  const [firstRow, ...otherRows] = chunk(photos, PHOTOS_PER_ROW).map((row) =>
+    renderReportPhotoRow(row, options),
+  );
+  const article = html`<article class="item">
     ${renderStatusHeading(content, changeOrder, locale)} ${renderCancellation(changeOrder, locale)}
     ${renderApprovalNote(record, changeOrder, locale)}
-    <div class="columns">
-      ${renderChangeOrderTerms(content, termsLocale)} ${renderSignature(clientSignature, locale)}
-      ${renderSignature(contractorSignature, locale)}
-    </div>
+    <div lang="${getLanguage(termsLocale)}">${renderChangeOrderTerms(content, termsLocale)}</div>
+    ${firstRow}
   </article>`;
+  return [article, ...otherRows];
+}
+
+function renderSignatures(
+  record: JobRecord,
+  changeOrders: readonly ChangeOrder[],
+  locale: string,
+): SafeHtml[] {
+  const references = changeOrders.flatMap(({ number, signatureId, contractorSignatureId }) =>
+    compact([signatureId, contractorSignatureId]).map((id) => ({ id, number })),
+  );
+  return Object.entries(groupBy(references, ({ id }) => id)).map(([id, group]) =>
+    renderCoveringSignature(
+      getById(record.signatures, id),
+      group.map(({ number }) => number),
+      locale,
+    ),
+  );
 }
 
 function renderPendingNotice(record: JobRecord, locale: string): SafeHtml | null {
@@ -65,26 +92,45 @@ function renderPendingNotice(record: JobRecord, locale: string): SafeHtml | null
   return html`<p class="notice prose">${pendingText} ${approvedText && `${approvedText}.`}</p>`;
 }
 
-/** A restored job can hold photos and signatures that another phone's key sealed. */
-function listKeyFingerprints({ record, keyFingerprint }: JobReportDocument): string[] {
-  return [
-    keyFingerprint,
-    ...record.photos.map(({ stamp }) => stamp.keyFingerprint),
-    ...record.signatures.map(({ payload }) => payload.keyFingerprint),
-  ];
+/** Renders the totals of the whole job, and a line for each change order. */
+export function renderReportTotals(
+  { record, keyFingerprint }: JobReportDocument,
+  locale: string,
+): SafeHtml {
+  const t = getTranslator(locale);
+  const { job, changeOrders } = record;
+  const entries = changeOrders.map((changeOrder) => ({
+    changeOrder,
+    content: buildChangeOrderContent(record, changeOrder, keyFingerprint),
+  }));
+  const hasTotals = changeOrders.length > 0 || job.originalPriceMinor !== null;
+  return html`
+    ${hasTotals ? renderTotals(listJobTotalRows(job, sumAuthorizedMinor(changeOrders), locale)) : null}
+    ${renderSummaryTable(entries, locale)} ${renderPendingNotice(record, locale)}
+    ${changeOrders.length === 0 ? html`<p class="paragraph prose">${t('This job has no change orders.')}</p>` : null}
+  `;
 }
 
-/** Renders every change order, whatever its status, then the totals and the key fingerprints. */
-export function renderChangeOrderSection(document: JobReportDocument, locale: string): SafeHtml {
+/** Renders the change orders of the volume, whatever their status, then each signature once. */
+export function renderChangeOrderSection(
+  document: JobReportDocument,
+  options: DocumentOptions,
+): SafeHtml | null {
+  const { locale } = options;
   const t = getTranslator(locale);
-  const { record } = document;
-  const items =
-    record.changeOrders.length > 0
-      ? record.changeOrders.map((changeOrder) => renderItem(changeOrder, document, locale))
-      : [html`<p class="paragraph prose">${t('This job has no change orders.')}</p>`];
-  const closing = html`
-    ${renderTotals(listJobTotalRows(record.job, sumAuthorizedMinor(record.changeOrders), locale))}
-    ${renderPendingNotice(record, locale)} ${renderSealNote(listKeyFingerprints(document))}
-  `;
-  return renderBlockFlow(renderSectionHeading(t('Change orders')), items, closing);
+  const changeOrders = document.volume.entries.flatMap((entry) =>
+    entry.section === 'changeOrders' ? entry.changeOrder : [],
+  );
+  if (changeOrders.length === 0) return null;
+  return renderBlockFlow(
+    renderSectionHeading(t('Change orders')),
+    changeOrders.flatMap((changeOrder) => renderChangeOrderBlocks(changeOrder, document, options)),
+    html`${renderUnchangedEffects(
+        changeOrders.map((changeOrder) => ({
+          content: buildChangeOrderContent(document.record, changeOrder, document.keyFingerprint),
+        })),
+        locale,
+      )}
+      <div class="signatures">${renderSignatures(document.record, changeOrders, locale)}</div>`,
+  );
 }

@@ -9,6 +9,7 @@ import { extractBodyText } from '../../test/documents/support/extractBodyText';
 import { saveSealedJob } from '../../test/scenarios/saveSealedJob';
 import type { ChangeOrder } from '../domain/changeOrder/changeOrder';
 import type { JobRecord } from '../domain/job/jobRecord';
+import { REPORT_SECTIONS, type ReportSelection } from '../domain/report/reportSelection';
 import { renderJobReportHtml } from './jobReportHtml';
 
 const CLOSURE = {
@@ -17,24 +18,25 @@ const CLOSURE = {
   utcOffsetMinutes: 0,
 };
 
-function renderHtml(recordOverrides: Partial<JobRecord>) {
-  const document = buildJobReportDocument(buildJobRecord(recordOverrides));
+function renderHtml(recordOverrides: Partial<JobRecord>, selection?: ReportSelection) {
+  const document = buildJobReportDocument(buildJobRecord(recordOverrides), selection);
   return renderJobReportHtml(document, buildDocumentOptions());
 }
 
-function renderText(recordOverrides: Partial<JobRecord>) {
-  return extractBodyText(renderHtml(recordOverrides));
+function renderText(recordOverrides: Partial<JobRecord>, selection?: ReportSelection) {
+  return extractBodyText(renderHtml(recordOverrides, selection));
 }
 
 describe('photos', () => {
-  it('prints the latest After beside its Before, then the one that was reshot', () => {
+  it('prints the latest After beside its Before, then a selected earlier After', () => {
     const photos = [
       buildPhoto({ kind: 'before', pairId: 'pair' }),
       buildPhoto({ kind: 'after', pairId: 'pair', caption: 'First attempt' }),
       buildPhoto({ kind: 'after', pairId: 'pair', caption: 'Second attempt' }),
     ];
+    const selection = { sections: REPORT_SECTIONS, photoIds: new Set(photos.map(({ id }) => id)) };
 
-    expect(renderText({ photos })).toMatch(
+    expect(renderText({ photos }, selection)).toMatch(
       /Pair 1: Before .* Pair 1: After .* Second attempt .* Pair 1: Earlier After .* First attempt/,
     );
   });
@@ -54,23 +56,23 @@ describe('photos', () => {
   it("titles a progress photo with its reading's label", () => {
     const photos = [buildPhoto({ kind: 'progress', reading: buildReading({ label: 'Primer' }) })];
 
-    expect(renderText({ photos })).toContain('Progress 1: Primer');
+    expect(renderText({ photos })).toContain('Progress: Primer');
   });
 
-  it('titles an unexpected photo with the change orders that use it', () => {
+  it('prints a photo with each change order that uses it', () => {
     const photo = buildPhoto({ kind: 'unexpected' });
     const changeOrders = [
       buildChangeOrder({ number: 2, photoIds: [photo.id] }),
       buildChangeOrder({ number: 5, photoIds: [photo.id] }),
     ];
 
-    expect(renderText({ photos: [photo], changeOrders })).toContain(
-      'Unexpected conditions Change orders 2, 5',
+    expect(renderText({ photos: [photo], changeOrders })).toMatch(
+      /Change order 2 .* No\. 2, photo 1 of 1 .* Change order 5 .* No\. 5, photo 1 of 1/,
     );
   });
 
   it('omits a section that has no photos', () => {
-    expect(renderText({ photos: [] })).not.toContain('Progress photos');
+    expect(renderText({ photos: [] })).not.toContain('Progress and other photos');
   });
 });
 
@@ -90,7 +92,7 @@ describe('readings', () => {
     ];
 
     expect(renderText({ photos, readings: [buildReading()] })).toMatch(
-      /Before and after .* Readings .* Progress photos/,
+      /Before and after .* Readings .* Progress and other photos/,
     );
   });
 
@@ -145,8 +147,8 @@ describe('change orders', () => {
       buildChangeOrder({ status: 'pending' }),
     ];
 
-    expect(renderText({ changeOrders })).toContain(
-      'Authorized changes $207.50 Not in the totals: 2 pending change orders for $415.00.',
+    expect(renderText({ changeOrders })).toMatch(
+      /Authorized changes \$207\.50 .* Not in the totals: 2 pending change orders for \$415\.00/,
     );
   });
 

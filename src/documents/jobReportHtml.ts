@@ -1,28 +1,33 @@
-import { html, type SafeHtml } from '@remix-run/html-template';
+import { html } from '@remix-run/html-template';
+import { compact } from 'es-toolkit';
 
 import { hasChangedSinceIssue } from '../domain/certificate/certificateChanges';
 import { findStartDate } from '../domain/certificate/certificateDates';
-import { sumAuthorizedMinor } from '../domain/changeOrder/changeOrderCosts';
+import { formatJobNumber } from '../domain/certificate/certificateVersions';
 import { createJobSnapshot, JOB_STATUS_LABELS } from '../domain/job/job';
 import type { JobRecord } from '../domain/job/jobRecord';
-import { formatMoney } from '../domain/money/money';
-import { getTranslator } from '../domain/text/translation';
+import type { ReportSection } from '../domain/report/reportSelection';
+import { formatVolumeLabel, listVolumePhotos } from '../domain/report/reportVolumes';
+import { getTranslator, type Translator } from '../domain/text/translation';
 import { formatLocalTime, getLocalDate } from '../domain/time';
 import type { DocumentOptions, JobReportDocument } from './documentInputs';
 import { renderAttachmentSection } from './jobReportAttachments';
-import { renderChangeOrderSection } from './jobReportChangeOrders';
-import { renderPairSection, renderUnpairedPhotoSections } from './jobReportPhotos';
+import { renderChangeOrderSection, renderReportTotals } from './jobReportChangeOrders';
+import { renderPhotoSection } from './jobReportPhotos';
 import { renderReadingsSection } from './jobReportReadings';
 import { renderDocumentShell } from './parts/documentShell';
 import { type LabelledDate, renderJobDetails } from './parts/jobDetails';
-import { listBusinessDetails, renderLetterhead } from './parts/letterhead';
-import { AUTHORIZED_TOTAL_LABEL } from './parts/totals';
+import { renderLetterhead, renderTitle } from './parts/letterhead';
+import { renderSealNote } from './parts/sealNote';
 
-function listDates({ record, createdAtUtc, utcOffsetMinutes }: JobReportDocument): LabelledDate[] {
+function listDates(
+  { record, createdAtUtc, utcOffsetMinutes }: JobReportDocument,
+  t: Translator,
+): LabelledDate[] {
   return [
-    { label: 'Started', date: findStartDate(record, record.job.completedOn) },
-    { label: 'Completed', date: record.job.completedOn },
-    { label: 'Prepared', date: getLocalDate(createdAtUtc, utcOffsetMinutes) },
+    { label: t('[date] Started'), date: findStartDate(record, record.job.completedOn) },
+    { label: t('[date] Completed'), date: record.job.completedOn },
+    { label: t('Prepared'), date: getLocalDate(createdAtUtc, utcOffsetMinutes) },
   ];
 }
 
@@ -33,44 +38,46 @@ function formatStatus(record: JobRecord, locale: string): string {
     : t('Status: {status}', { status: t(JOB_STATUS_LABELS[record.job.status]) });
 }
 
-function renderOverview(
-  { job, photos, readings, changeOrders }: JobRecord,
-  locale: string,
-): SafeHtml {
-  const t = getTranslator(locale);
-  const renderFigure = (label: string, value: number | string): SafeHtml =>
-    html`<div>
-      <dt>${label}</dt>
-      <dd>${value}</dd>
-    </div>`;
-  const authorizedTotal = formatMoney(sumAuthorizedMinor(changeOrders), job.currency, locale);
-  return html`<dl class="overview split">
-    ${renderFigure('Photos', photos.length)} ${renderFigure('Readings', readings.length)}
-    ${renderFigure('Change orders', changeOrders.length)}
-    ${renderFigure(t(AUTHORIZED_TOTAL_LABEL), authorizedTotal)}
-  </dl>`;
+/** A restored job can hold photos and signatures that another phone's key sealed. */
+function listKeyFingerprints({ record, keyFingerprint }: JobReportDocument): string[] {
+  return [
+    keyFingerprint,
+    ...record.photos.map(({ stamp }) => stamp.keyFingerprint),
+    ...record.signatures.map(({ payload }) => payload.keyFingerprint),
+  ];
 }
 
-/** Renders every photo, reading and change order of a job. It never prints the job's notes. */
+/** Renders one volume of a job report. It never prints the job's notes. */
 export function renderJobReportHtml(document: JobReportDocument, options: DocumentOptions): string {
-  const { business, record, createdAtUtc, utcOffsetMinutes } = document;
-  const { locale, paperSize } = options;
-  const letterhead = renderLetterhead({
-    businessName: business.businessName,
-    detailLines: listBusinessDetails(business, options.locale),
-    title: 'Job Report',
-    reference: formatStatus(record, locale),
+  const { business, record, volume, createdAtUtc, utcOffsetMinutes } = document;
+  const { locale } = options;
+  const t = getTranslator(locale);
+  const isInFirstVolume = (section: ReportSection): boolean =>
+    volume.number === 1 && volume.selection.sections.includes(section);
+  const volumeLabel = formatVolumeLabel(volume, locale);
+  const reference = compact([
+    t('No. {numbers}', { numbers: formatJobNumber(record.job) }),
+    volumeLabel,
+  ]);
+  const photoCountText = t("Photos shown: {count} of the job's {totalCount}", {
+    count: listVolumePhotos(volume).length,
+    totalCount: record.photos.length,
   });
   const sheet = html`
-    ${letterhead} ${renderJobDetails(createJobSnapshot(record.job), listDates(document), locale)}
-    ${renderOverview(record, locale)} ${renderPairSection(record, options)}
-    ${renderReadingsSection(record.readings, options)}
-    ${renderUnpairedPhotoSections(record, options)} ${renderChangeOrderSection(document, locale)}
-    ${renderAttachmentSection(record, options)}
+    ${renderLetterhead(business, options)} ${renderTitle(t('Job Report'), reference.join(' · '))}
+    ${renderJobDetails(createJobSnapshot(record.job), listDates(document, t), locale)}
+    <p class="notice prose"><b>${formatStatus(record, locale)}</b> · ${photoCountText}</p>
+    ${isInFirstVolume('changeOrders') ? renderReportTotals(document, locale) : null}
+    ${renderPhotoSection(volume, 'pairs', options)}
+    ${isInFirstVolume('readings') ? renderReadingsSection(record.readings, options) : null}
+    ${renderPhotoSection(volume, 'otherPhotos', options)}
+    ${renderChangeOrderSection(document, options)} ${renderAttachmentSection(volume, options)}
+    ${renderSealNote(listKeyFingerprints(document), locale)}
   `;
-  return renderDocumentShell({
-    title: `Job Report, ${formatLocalTime(createdAtUtc, utcOffsetMinutes, locale)}`,
-    paperSize,
-    sheets: [sheet],
-  });
+  const titleParts = [
+    t('Job Report'),
+    volumeLabel,
+    formatLocalTime(createdAtUtc, utcOffsetMinutes, locale),
+  ];
+  return renderDocumentShell({ title: compact(titleParts).join(', '), sheets: [sheet] }, options);
 }

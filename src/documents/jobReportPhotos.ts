@@ -1,83 +1,51 @@
-import { html, type SafeHtml } from '@remix-run/html-template';
-import { chunk, compact, upperFirst } from 'es-toolkit';
-
-import type { JobRecord } from '../domain/job/jobRecord';
-import { createPhotoSnapshot, type Photo } from '../domain/photo/photo';
-import { listPhotoPairs, type PhotoPair } from '../domain/photo/photoPair';
+import type { SafeHtml } from '@remix-run/html-template';
+import { compact } from 'es-toolkit';
+import { createPhotoSnapshot, type Photo, PHOTO_KIND_LABELS } from '../domain/photo/photo';
+import { REPORT_SECTION_LABELS } from '../domain/report/reportSelection';
+import type { ReportEntry, ReportVolume } from '../domain/report/reportVolumes';
+import { getTranslator, type Translator } from '../domain/text/translation';
 import type { DocumentOptions } from './documentInputs';
 import { renderSection } from './parts/blockFlow';
-import {
-  PHOTOS_PER_ROW,
-  renderPhotoRow,
-  renderSinglePhotoRow,
-  type TitledPhoto,
-} from './parts/photoRow';
-import { formatChangeOrderNumbers } from './referenceText';
+import { renderPhotoRow, type TitledPhoto } from './parts/photoRow';
 
-/** Page 1 has room for only one row of portrait photos, so the first row is taller. */
-const MAX_FIRST_PHOTO_HEIGHT_PX = 420;
 /** Two rows of this height fit on a page. */
-const MAX_PHOTO_HEIGHT_PX = 300;
+const MAX_PHOTO_HEIGHT_PX = 310;
 
-function createTitledPhoto(title: string, photo: Photo): TitledPhoto {
-  return { title, photo: createPhotoSnapshot(photo) };
+function formatPhotoTitle(entry: ReportEntry, photo: Photo, t: Translator): string {
+  if (entry.section !== 'pairs') {
+    return compact([t(PHOTO_KIND_LABELS[photo.stamp.kind]), photo.stamp.reading?.label]).join(': ');
+  }
+  const { numberText: number, before, after } = entry.pair;
+  if (photo === after) return t('Pair {number}: After', { number });
+  if (photo !== before) return t('Pair {number}: Earlier After', { number });
+  return after
+    ? t('Pair {number}: Before', { number })
+    : t('Pair {number}: Before only', { number });
 }
 
-function listPairPhotos({ numberText, before, after, earlierAfters }: PhotoPair): TitledPhoto[] {
-  const pairName = `Pair ${numberText}`;
-  return compact([
-    createTitledPhoto(after ? `${pairName}: Before` : `${pairName}: Before only`, before),
-    after && createTitledPhoto(`${pairName}: After`, after),
-    ...earlierAfters.map((photo) => createTitledPhoto(`${pairName}: Earlier After`, photo)),
-  ]);
+export function renderReportPhotoRow(
+  photos: readonly TitledPhoto[],
+  options: DocumentOptions,
+): SafeHtml {
+  return renderPhotoRow(photos, MAX_PHOTO_HEIGHT_PX, options);
 }
 
-function listProgressPhotos({ photos }: JobRecord): TitledPhoto[] {
-  return photos
-    .filter(({ stamp }) => stamp.kind === 'progress')
-    .map((photo, index) => {
-      const titleParts = [`Progress ${index + 1}`, photo.stamp.reading?.label];
-      return createTitledPhoto(compact(titleParts).join(': '), photo);
-    });
-}
-
-/** Titles each unexpected photo with the change orders that use it. */
-function listUnexpectedPhotos({ photos, changeOrders }: JobRecord): TitledPhoto[] {
-  return photos
-    .filter(({ stamp }) => stamp.kind === 'unexpected')
-    .map((photo) => {
-      const numbers = changeOrders
-        .filter(({ photoIds }) => photoIds.includes(photo.id))
-        .map(({ number }) => number);
-      const title =
-        numbers.length > 0 ? upperFirst(formatChangeOrderNumbers(numbers)) : 'Unexpected';
-      return createTitledPhoto(title, photo);
-    });
-}
-
-function renderRow(photos: TitledPhoto[], maxHeightPx: number, options: DocumentOptions): SafeHtml {
-  const [firstPhoto, secondPhoto] = photos;
-  return firstPhoto && !secondPhoto
-    ? renderSinglePhotoRow(firstPhoto, options)
-    : renderPhotoRow(photos, maxHeightPx, options);
-}
-
-/** Renders every Before and After photo of `record`. Each pair starts a row. */
-export function renderPairSection(record: JobRecord, options: DocumentOptions): SafeHtml | null {
-  const rows = listPhotoPairs(record.photos)
-    .flatMap((pair) => chunk(listPairPhotos(pair), PHOTOS_PER_ROW))
-    .map((row, index) =>
-      renderRow(row, index === 0 ? MAX_FIRST_PHOTO_HEIGHT_PX : MAX_PHOTO_HEIGHT_PX, options),
+export function renderPhotoSection(
+  { entries }: ReportVolume,
+  section: 'pairs' | 'otherPhotos',
+  options: DocumentOptions,
+): SafeHtml | null {
+  const t = getTranslator(options.locale);
+  const rows = entries
+    .filter((entry) => entry.section === section)
+    .map((entry) =>
+      entry.photos.map((photo) => ({
+        title: formatPhotoTitle(entry, photo, t),
+        photo: createPhotoSnapshot(photo),
+      })),
     );
-  return renderSection('Before and after', rows);
-}
-
-/** Renders the photos of `record` that belong to no pair, in a section for each kind. */
-export function renderUnpairedPhotoSections(record: JobRecord, options: DocumentOptions): SafeHtml {
-  const renderRows = (photos: TitledPhoto[]): SafeHtml[] =>
-    chunk(photos, PHOTOS_PER_ROW).map((row) => renderRow(row, MAX_PHOTO_HEIGHT_PX, options));
-  return html`
-    ${renderSection('Progress photos', renderRows(listProgressPhotos(record)))}
-    ${renderSection('Unexpected conditions', renderRows(listUnexpectedPhotos(record)))}
-  `;
+  return renderSection(
+    t(REPORT_SECTION_LABELS[section]),
+    rows.map((row) => renderReportPhotoRow(row, options)),
+  );
 }

@@ -33,17 +33,18 @@ function renderRow(reading: LoggedReading, { locale, tempUnit }: DisplayFormat):
 }
 
 function renderTable(readings: readonly LoggedReading[], format: DisplayFormat): SafeHtml {
+  const t = getTranslator(format.locale);
   return html`<table class="readings">
     <thead>
       <tr>
-        <th class="time-column">Local time</th>
-        <th>Label</th>
-        <th class="amount">Air</th>
-        <th class="amount">Humidity</th>
-        <th class="amount">Surface</th>
-        <th class="amount">Dew point</th>
-        <th class="amount">Margin</th>
-        <th class="warning-column">Warning</th>
+        <th class="time-column">${t('Local time')}</th>
+        <th>${t('Label')}</th>
+        <th class="amount">${t('Air')}</th>
+        <th class="amount">${t('Humidity')}</th>
+        <th class="amount">${t('Surface')}</th>
+        <th class="amount">${t('Dew point')}</th>
+        <th class="amount">${t('Margin')}</th>
+        <th class="warning-column">${t('Warning')}</th>
       </tr>
     </thead>
     <tbody>
@@ -57,5 +58,6 @@ export function renderReadingsSection(
   format: DisplayFormat,
 ): SafeHtml | null {
   const tables = chunk(readings, READINGS_PER_TABLE).map((rows) => renderTable(rows, format));
-  return renderSection('Readings', tables);
+  const t = getTranslator(format.locale);
+  return renderSection(t('Readings'), tables);
 }

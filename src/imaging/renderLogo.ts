@@ -8,7 +8,7 @@ const MAX_WIDTH_PX = 600;
 const MAX_HEIGHT_PX = 240;
 
 /** Every PDF embeds the logo, and one for a text message has 500 KB in all. */
-export const MAX_LOGO_BYTE_COUNT = 60_000;
+const MAX_LOGO_BYTE_COUNT = 60_000;
 
 const RETRY_SCALE = 0.8;
 

@@ -5,7 +5,7 @@ import { buildJobDetails } from '../builders/buildJob';
 import { findPreviewHtml } from '../flows/certificates';
 import { flushEffects } from '../flushEffects';
 import { renderApp } from '../renderApp';
-import { type JobScenario, saveFirstJob } from '../scenarios/JobScenario';
+import { JobScenario, saveFirstJob } from '../scenarios/JobScenario';
 import { pressButton } from '../userActions';
 import { createServicesInLocale } from './phoneLocale';
 
@@ -18,6 +18,7 @@ const ENGLISH = {
   bodyStart: 'Please review change order 1',
   fileName: 'Change-order-1_Dana-Whitfield_2027-03-01.pdf',
   scheduleEffect: 'No change to the completion date.',
+  reportTitle: 'Job Report',
   signOffSubject: 'Work sign-off from Ridgeline Roofing',
 } as const;
 
@@ -30,6 +31,7 @@ const SPANISH = {
   bodyStart: 'Adjuntamos la orden de cambio 1',
   fileName: 'Orden-de-cambio-1_Dana-Whitfield_2027-03-01.pdf',
   scheduleEffect: 'La fecha de terminación no cambia.',
+  reportTitle: 'Reporte del trabajo',
   signOffSubject: 'Acta de entrega, de Ridgeline Roofing',
 } as const;
 
@@ -74,6 +76,14 @@ describe.each([
       body: expect.stringContaining(client.bodyStart),
       attachment: { fileName: client.fileName },
     });
+  });
+
+  it("prints the job report in the client's language", async () => {
+    const { services, job } = await saveJobWithChangeOrder();
+
+    await renderApp({ services, url: `/jobs/${job.id}/report` });
+
+    expect(await findPreviewHtml()).toContain(client.reportTitle);
   });
 
   it('prints a signed change order in the language in which it was signed', async () => {

@@ -21,6 +21,8 @@ export interface WeightedPhoto {
   photo: PhotoFiles;
   /** One of `PHOTO_WEIGHTS`. */
   weight: number;
+  /** The long side below which the photo never shrinks, even if the PDF then exceeds its limit. */
+  minSidePx?: number;
 }
 
 /** What printing and previewing need to know about any of the three documents. */

@@ -25,24 +25,25 @@ export function sumWeights(photos: readonly WeightedPhoto[]): number {
 }
 
 /** Lists the stored copies of `photo` in order of preference. */
-function listSourcePaths(photo: PhotoFiles, maxByteCount: number): string[] {
-  return maxByteCount <= TYPICAL_THUMBNAIL_BYTE_COUNT
+function listSourcePaths(photo: PhotoFiles, isThumbnailEnough: boolean): string[] {
+  return isThumbnailEnough
     ? [photo.thumbnailFilePath, photo.displayFilePath, photo.filePath]
     : [photo.displayFilePath, photo.filePath, photo.thumbnailFilePath];
 }
 
 async function loadJpeg(
   context: StorageContext,
-  photo: PhotoFiles,
+  { photo, minSidePx }: WeightedPhoto,
   maxByteCount: number,
 ): Promise<Bytes | null> {
-  for (const path of listSourcePaths(photo, maxByteCount)) {
+  const isThumbnailEnough = minSidePx === undefined && maxByteCount <= TYPICAL_THUMBNAIL_BYTE_COUNT;
+  for (const path of listSourcePaths(photo, isThumbnailEnough)) {
     const bytes = await readEncryptedFile(context, path).catch(() => null);
     if (!bytes) continue;
     // An EXIF-rotated JPEG is embedded losslessly, at ten times its size.
     const isUpright = path !== photo.filePath;
     if (isUpright && bytes.length <= maxByteCount) return bytes;
-    const shrunkBytes = await shrinkJpeg(context.services, bytes, maxByteCount);
+    const shrunkBytes = await shrinkJpeg(context.services, bytes, { maxByteCount, minSidePx });
     if (shrunkBytes) return shrunkBytes;
   }
   return null;
@@ -60,10 +61,10 @@ export async function loadDocumentPhotos(
     'email',
   );
   const loadedPhotos: LoadedPhoto[] = [];
-  for (const [index, { photo, weight }] of photos.entries()) {
+  for (const [index, photo] of photos.entries()) {
     await reportProgress(monitor, index / photos.length);
-    const jpegBytes = await loadJpeg(context, photo, weight * bytesPerWeight);
-    if (jpegBytes) loadedPhotos.push({ photo, weight, jpegBytes });
+    const jpegBytes = await loadJpeg(context, photo, photo.weight * bytesPerWeight);
+    if (jpegBytes) loadedPhotos.push({ ...photo, jpegBytes });
   }
   return loadedPhotos;
 }
@@ -76,12 +77,15 @@ export async function shrinkDocumentPhotos(
   monitor: TaskMonitor,
 ): Promise<LoadedPhoto[]> {
   const shrunkPhotos: LoadedPhoto[] = [];
-  for (const [index, { photo, weight, jpegBytes }] of photos.entries()) {
+  for (const [index, photo] of photos.entries()) {
+    const { weight, minSidePx, jpegBytes } = photo;
     await reportProgress(monitor, index / photos.length);
     const maxByteCount = weight * bytesPerWeight;
     const shrunkBytes =
-      jpegBytes.length > maxByteCount ? await shrinkJpeg(services, jpegBytes, maxByteCount) : null;
-    shrunkPhotos.push({ photo, weight, jpegBytes: shrunkBytes ?? jpegBytes });
+      jpegBytes.length > maxByteCount
+        ? await shrinkJpeg(services, jpegBytes, { maxByteCount, minSidePx })
+        : null;
+    shrunkPhotos.push({ ...photo, jpegBytes: shrunkBytes ?? jpegBytes });
   }
   return shrunkPhotos;
 }

@@ -23,10 +23,12 @@ interface ReportScreenProps {
   subtitle: string;
   /** Must keep its identity when a send changes the job, or it is printed again. */
   report: Report;
+  /** Controls that are shown above the pages. */
+  children?: ReactNode;
 }
 
 /** Prints `report`, then shows it above the sending controls. */
-export function ReportScreen({ title, subtitle, report }: ReportScreenProps): ReactNode {
+export function ReportScreen({ title, subtitle, report, children }: ReportScreenProps): ReactNode {
   const t = useTranslator();
   const printing = useDocumentTask(printDocument, report);
   const printed = printing.status === 'loaded' ? printing.value : null;
@@ -40,6 +42,7 @@ export function ReportScreen({ title, subtitle, report }: ReportScreenProps): Re
         pdfs && <SendControls outgoing={{ ...report.message, pdfs, subjects: report.subjects }} />
       }
     >
+      {children}
       {unreadableCount > 0 && (
         <Notice
           tone="warning"

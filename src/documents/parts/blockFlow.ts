@@ -9,13 +9,15 @@ function renderUnbroken(content: SafeHtml): SafeHtml {
  * `closing` with the last. Whatever is taller than a page still flows onto the next.
  */
 export function renderBlockFlow(
-  heading: SafeHtml,
+  heading: SafeHtml | null,
   blocks: readonly SafeHtml[],
   closing?: SafeHtml,
 ): SafeHtml {
   const [firstBlock, ...otherBlocks] = blocks;
   const unbrokenBlocks = [html`${heading} ${firstBlock}`, ...otherBlocks].map(renderUnbroken);
   const ending = html`${unbrokenBlocks.at(-1)} ${closing && renderUnbroken(closing)}`;
+  // A single block stays on its page even if `closing` does not fit under it.
+  if (otherBlocks.length === 0) return ending;
   return html`${unbrokenBlocks.slice(0, -1)} ${renderUnbroken(ending)}`;
 }
 

@@ -41,11 +41,11 @@ export function renderJobDetails(
 ): SafeHtml {
   const t = getTranslator(locale);
   const tradeLabel = job.trade === 'other' ? '' : t(TRADE_LABELS[job.trade]);
-  const reference = job.reference && `Ref. ${job.reference}`;
+  const reference = job.reference && t('Ref. {reference}', { reference: job.reference });
   return html`<dl class="details">
-    ${renderFact('Client', [job.clientName])}
-    ${renderFact('Site', [job.siteLabel, ...splitLines(job.address)])}
-    ${renderFact('Job', [job.title || tradeLabel, reference])}
+    ${renderFact(t('Client'), [job.clientName])}
+    ${renderFact(t('Site'), [job.siteLabel, ...splitLines(job.address)])}
+    ${renderFact(t('Job'), [job.title || tradeLabel, reference])}
     <div class="dates">${dates.map((dateFact) => renderDateFact(dateFact, locale))}</div>
   </dl>`;
 }

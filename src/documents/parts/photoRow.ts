@@ -1,11 +1,13 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 
+import type { PaperSize } from '../../domain/pdf/paperSize';
 import type { PhotoSnapshot } from '../../domain/photo/photo';
 import { formatShortHash } from '../../domain/seal';
+import { getTranslator } from '../../domain/text/translation';
 import type { DocumentOptions } from '../documentInputs';
 import { calculatePageLayout, COLUMN_GAP_PX } from '../pageLayout';
 import { renderCaption, renderPhotoFrame } from './photoFrame';
-import { renderFullStamp } from './stamp';
+import { renderFullStamp, renderShortStamp } from './stamp';
 
 export const PHOTOS_PER_ROW = 2;
 
@@ -14,33 +16,78 @@ export interface TitledPhoto {
   photo: PhotoSnapshot;
 }
 
-function renderHeading({ title, photo }: TitledPhoto): SafeHtml {
-  return html`<div class="photo-heading split">
+function renderHeading({ title, photo }: TitledPhoto, locale: string): SafeHtml {
+  const t = getTranslator(locale);
+  return html`<div class="photo-heading split ${photo.stamp.kind}">
     <h3>${title}</h3>
-    <p class="secondary">Seal <span class="hash">${formatShortHash(photo.sealHash)}</span></p>
+    <p>${t('Seal')} <span class="hash">${formatShortHash(photo.sealHash)}</span></p>
   </div>`;
 }
 
-/**
- * Renders one or two photos side by side with their full stamps. Headings, frames, captions and
- * stamps are sibling rows, so each stays level and a flex parent can shrink the frames alone.
- */
+/** Returns the height at which the taller of `photos` fills half a row, up to `maxHeightPx`. */
+export function calculateFrameHeightPx(
+  photos: readonly PhotoSnapshot[],
+  maxHeightPx: number,
+  paperSize: PaperSize,
+): number {
+  const frameWidthPx =
+    (calculatePageLayout(paperSize).contentWidthPx - COLUMN_GAP_PX) / PHOTOS_PER_ROW;
+  const heightsPx = photos.map(({ stamp }) => (frameWidthPx * stamp.heightPx) / stamp.widthPx);
+  return Math.min(Math.ceil(Math.max(...heightsPx)), maxHeightPx);
+}
+
+function renderSinglePhotoRow(
+  titledPhoto: TitledPhoto,
+  maxFrameHeightPx: number,
+  options: DocumentOptions,
+): SafeHtml {
+  const { stamp, caption } = titledPhoto.photo;
+  const frameHeightPx = calculateFrameHeightPx(
+    [titledPhoto.photo],
+    maxFrameHeightPx,
+    options.paperSize,
+  );
+  return html`
+    <div class="columns half-columns">${renderHeading(titledPhoto, options.locale)}</div>
+    <div class="columns photo-frames single-photo" style="--frame-height: ${frameHeightPx}px">
+      ${renderPhotoFrame(titledPhoto.photo, options)}
+      <div>${renderCaption(caption)} ${renderFullStamp(stamp, options)}</div>
+    </div>
+  `;
+}
+
+/** Headings and frames are sibling rows, as is whatever follows them, so that each stays level. */
+function renderFrames(
+  photos: readonly TitledPhoto[],
+  maxFrameHeightPx: number,
+  options: DocumentOptions,
+): SafeHtml {
+  const frameHeightPx = calculateFrameHeightPx(
+    photos.map(({ photo }) => photo),
+    maxFrameHeightPx,
+    options.paperSize,
+  );
+  return html`
+    <div class="columns half-columns">
+      ${photos.map((photo) => renderHeading(photo, options.locale))}
+    </div>
+    <div class="columns half-columns photo-frames" style="--frame-height: ${frameHeightPx}px">
+      ${photos.map(({ photo }) => renderPhotoFrame(photo, options))}
+    </div>
+  `;
+}
+
+/** Renders two photos above their captions and full stamps, or one photo beside them. */
 export function renderPhotoRow(
   photos: readonly TitledPhoto[],
   maxFrameHeightPx: number,
   options: DocumentOptions,
 ): SafeHtml {
-  const { contentWidthPx } = calculatePageLayout(options.paperSize);
-  const frameWidthPx = (contentWidthPx - COLUMN_GAP_PX) / PHOTOS_PER_ROW;
-  const fullWidthHeightsPx = photos.map(
-    ({ photo: { stamp } }) => (frameWidthPx * stamp.heightPx) / stamp.widthPx,
-  );
-  const frameHeightPx = Math.min(Math.ceil(Math.max(...fullWidthHeightsPx)), maxFrameHeightPx);
+  const [firstPhoto, secondPhoto] = photos;
+  if (firstPhoto && !secondPhoto)
+    return renderSinglePhotoRow(firstPhoto, maxFrameHeightPx, options);
   return html`
-    <div class="columns half-columns">${photos.map(renderHeading)}</div>
-    <div class="columns half-columns photo-frames" style="--frame-height: ${frameHeightPx}px">
-      ${photos.map(({ photo }) => renderPhotoFrame(photo, options))}
-    </div>
+    ${renderFrames(photos, maxFrameHeightPx, options)}
     <div class="columns half-columns photo-captions">
       ${photos.map(({ photo }) => html`<div>${renderCaption(photo.caption)}</div>`)}
     </div>
@@ -50,14 +97,16 @@ export function renderPhotoRow(
   `;
 }
 
-/** Renders one photo with its caption and full stamp beside it, so that it fills a row alone. */
-export function renderSinglePhotoRow(titledPhoto: TitledPhoto, options: DocumentOptions): SafeHtml {
-  const { stamp, caption } = titledPhoto.photo;
+/** Renders one or two photos with only the time and position of each. */
+export function renderShortPhotoRow(
+  photos: readonly TitledPhoto[],
+  maxFrameHeightPx: number,
+  options: DocumentOptions,
+): SafeHtml {
   return html`
-    ${renderHeading(titledPhoto)}
-    <div class="columns single-photo">
-      ${renderPhotoFrame(titledPhoto.photo, options)}
-      <div>${renderCaption(caption)} ${renderFullStamp(stamp, options)}</div>
+    ${renderFrames(photos, maxFrameHeightPx, options)}
+    <div class="columns half-columns photo-captions">
+      ${photos.map(({ photo }) => html`<div class="stamp">${renderShortStamp(photo.stamp, options)}</div>`)}
     </div>
   `;
 }

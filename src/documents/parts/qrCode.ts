@@ -16,12 +16,7 @@ export function renderQrCode(text: string): SafeHtml {
   const { modules } = createQrCode(text, { errorCorrectionLevel: 'M' });
   const pathData = range(modules.size).map((rowIndex) => createRowPath(modules, rowIndex));
 
-  return html`<svg
-    class="qr-code"
-    viewBox="0 0 ${modules.size} ${modules.size}"
-    role="img"
-    aria-label="Verification QR code"
-  >
+  return html`<svg class="qr-code" viewBox="0 0 ${modules.size} ${modules.size}">
     <path d="${pathData}" />
   </svg>`;
 }

@@ -1,11 +1,13 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import {
+  type Signature,
   SIGNATURE_VIEW_BOX,
   type SignatureInput,
   type SignerRole,
 } from '../../domain/signature/signature';
 import { formatSignatureMethod, formatSigningTime } from '../../domain/signature/signatureText';
 import { defineMessage, getTranslator } from '../../domain/text/translation';
+import { getNumberValues } from '../changeOrderWording';
 
 const ROLE_TEXTS = {
   contractor: {
@@ -60,5 +62,22 @@ export function renderSignatureBlock(
     <p class="secondary">
       ${t(timeLabel)} <span class="signed-at">${formatSigningTime(signature, locale)}</span>
     </p>
+  </div>`;
+}
+
+/** Renders `signature` under the numbers of the change orders that it covers. */
+export function renderCoveringSignature(
+  { payload }: Signature,
+  changeOrderNumbers: readonly number[],
+  locale: string,
+): SafeHtml {
+  const t = getTranslator(locale);
+  const heading = t(
+    'For {count, plural, one {change order} other {change orders}} {numbers}',
+    getNumberValues(changeOrderNumbers),
+  );
+  return html`<div class="unbroken">
+    <p class="secondary">${heading}</p>
+    ${renderSignatureBlock(payload.role, payload, locale)}
   </div>`;
 }

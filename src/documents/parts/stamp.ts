@@ -4,14 +4,12 @@ import type { PhotoStamp } from '../../domain/photo/photo';
 import { formatPhotoTime } from '../../domain/photo/photoText';
 import { listStampRows, type StampOptions, type StampRowId } from '../../domain/photo/stampText';
 
-/** Rows that share a line with the row before them when both fit. A warning never does. */
-const TRAILING_ROW_IDS: StampRowId[] = ['accuracy', 'tilt', 'lens', 'surface', 'margin'];
 const SHORT_STAMP_ROW_IDS: StampRowId[] = ['localTime', 'position'];
 
 export function renderFullStamp(stamp: PhotoStamp, options: StampOptions): SafeHtml {
   const rows = listStampRows(stamp, options).map(
     ({ id, label, value, isWarning }) =>
-      html`<div class="${TRAILING_ROW_IDS.includes(id) && !isWarning ? 'trailing' : ''}">
+      html`<div class="${id}">
         <dt>${label}</dt>
         <dd class="${isWarning ? 'warning' : ''}">${value}</dd>
       </div>`,

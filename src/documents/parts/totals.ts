@@ -12,6 +12,7 @@ export function listJobTotalRows(
   job: JobSnapshot,
   authorizedMinor: number,
   locale: string,
+  totalLabel?: string,
 ): AmountRow[] {
   const t = getTranslator(locale);
   const createRow = (label: string, amountMinor: number): AmountRow => ({
@@ -23,16 +24,16 @@ export function listJobTotalRows(
   return [
     createRow(t('Original price'), job.originalPriceMinor),
     authorizedRow,
-    createRow(t('New total'), job.originalPriceMinor + authorizedMinor),
+    createRow(totalLabel ?? t('New total'), job.originalPriceMinor + authorizedMinor),
   ];
 }
 
-/** Renders `rows` at the right margin, with the last one emphasized. */
+/** Renders `rows` side by side in a band, with the last one in the accent color. */
 export function renderTotals(rows: readonly AmountRow[]): SafeHtml {
-  const renderRow = ({ label, amount }: AmountRow): SafeHtml =>
-    html`<div class="split">
+  const renderRow = ({ label, amount }: AmountRow, index: number): SafeHtml =>
+    html`<div class="${index === rows.length - 1 ? 'headline-total' : ''}">
       <dt>${label}</dt>
-      <dd class="amount">${amount}</dd>
+      <dd>${amount}</dd>
     </div>`;
   return html`<dl class="totals">${rows.map(renderRow)}</dl>`;
 }

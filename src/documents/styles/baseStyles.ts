@@ -9,9 +9,9 @@ export const BASE_STYLES = `
   html {
     --text: #14171a;
     --secondary: #454c54;
-    --border: #b4bac1;
-    --tint: #eceef0;
-    --accent: #ffd000;
+    --border: #d3d7dc;
+    --tint: #f1f2f4;
+    --label: #666e77;
     --danger: #b3120f;
     --column-gap: ${COLUMN_GAP_PX}px;
     color: var(--text);

@@ -1,37 +1,29 @@
 /**
- * On page 1, `.evidence` fills the height that `.attestation` leaves. Its photos take the space
- * that its text leaves, and it grows only when they are at their smallest. `.attestation` is not
- * part of that flex column, because WebKit would then break a page through the QR.
+ * On page 1, `.evidence` fills the height that `.attestation` leaves. `.attestation` is not part of
+ * that flex column, because WebKit would then break a page through the QR. frontPageLayout.ts
+ * depends on these sizes. 30 px stay free, for a long signer's name or statement.
  *
  * The QR's 3 mm margin is a quiet zone of four modules or more for any text over 213 bytes.
  */
 export const CERTIFICATE_STYLES = `
-  body { --attestation-height: 234px; }
+  body { --attestation-height: 196px; }
 
-  .evidence {
-    display: flex;
-    flex-direction: column;
-    min-height: calc(var(--page-height) - var(--attestation-height));
-  }
-  .evidence > .photo-frames { flex: 30 0 72px; min-height: 0; }
-  .spacer { flex: 1; max-height: 22px; }
-  .letterhead + .spacer { max-height: 4px; }
-  .statement { padding-top: 6px; font-size: 14px; line-height: 19px; }
-  .certificate-texts { margin-top: 7px; padding: 7px 0 0; border-width: 1px 0 0; }
-  .certificate-texts > div { min-width: 150px; }
-  .certificate-texts dt { color: var(--text); font-weight: 700; }
+  .evidence { display: flex; flex-direction: column; padding-bottom: 8px; }
+  .full-height { min-height: calc(var(--page-height) - var(--attestation-height) - 30px); }
+  .spacer { flex: 1; max-height: 24px; }
+  .outcome { display: flex; align-items: flex-start; gap: 24px; margin-top: 8px; border-top: 1px solid var(--text); }
+  .certificate-texts { flex: 1; min-width: 0; }
+  .certificate-texts dt { padding-top: 6px; }
+  .certificate-texts b { color: var(--text); }
+  .price { flex: 0 0 220px; background: var(--tint); }
+  .price > .split { gap: 6px; margin: 3px 12px; }
 
-  .attestation { display: grid; min-height: var(--attestation-height); padding-top: 8px; }
-  .attestation > .columns { border-top: 2px solid var(--text); }
-  .attestation-text { display: grid; grid-template-rows: 1fr; gap: 5px; padding-top: 6px; }
-  .attestation .signature { display: flex; flex-direction: column; }
-  .attestation .signature-line { flex: 1 0 32px; max-height: 76px; }
-  .seal-details { padding: 4px 8px; background: var(--tint); }
-  .seal-details .total > * { color: var(--text); font-size: 14px; line-height: 18px; font-weight: 700; }
-  .columns > .verification { flex: 0 0 45mm; text-align: center; }
+  .attestation { display: flex; gap: 24px; min-height: var(--attestation-height); border-top: 1px solid var(--text); }
+  .attestation-text { flex: 1; min-width: 0; display: grid; align-content: space-between; gap: 4px; padding-top: 9px; }
   .qr-code { display: flex; width: 45mm; height: 45mm; margin: 3mm 0; }
 
-  .certificate-item { padding-top: 8px; }
-  .certificate-item .thumbnail { flex-basis: 144px; }
-  .certificate-closing { align-items: flex-end; }
+  .certificate-item { margin-top: 7px; padding-top: 7px; border-top: 1px solid var(--text); }
+  .certificate-item .item-heading { margin: 0; padding: 0 0 2px; border: 0; }
+  .certificate-item small { display: inline-block; padding-left: 6px; font-size: 12px; }
+  .photo-note { display: flex; flex-wrap: wrap; column-gap: 10px; padding-top: 2px; }
 `;

@@ -1,3 +1,4 @@
+import { getTranslator } from '../../domain/text/translation';
 import type { PageLayout } from '../pageLayout';
 
 /** The space around each sheet in the on-screen preview. */
@@ -26,7 +27,11 @@ function quoteCssString(text: string): string {
  * Breaks: WebKit ignores `break-after: avoid`, and honours `break-inside: avoid` only on the child
  * of a block. A heading therefore shares one `.unbroken` block with the content after it.
  */
-export function createPageStyles(layout: PageLayout, footerText: string): string {
+export function createPageStyles(layout: PageLayout, footerText: string, locale: string): string {
+  const t = getTranslator(locale);
+  const pageNumber = quoteCssString(
+    t('Page {page} of {pages}', { page: '[page]', pages: '[pages]' }),
+  ).replace(/\[(pages?)\]/g, '" counter($1) "');
   return `
     body {
       --page-height: ${layout.contentHeightPx - ROUNDING_ALLOWANCE_PX}px;
@@ -44,7 +49,7 @@ export function createPageStyles(layout: PageLayout, footerText: string): string
           padding-bottom: 16px;
         }
         @bottom-right {
-          content: "Page " counter(page) " of " counter(pages);
+          content: ${pageNumber};
           padding-bottom: 16px;
           white-space: nowrap;
         }

@@ -1,44 +1,31 @@
 /** The rules of the shared parts, in the order in which a document uses them. */
 export const PART_STYLES = `
-  .letterhead { position: relative; padding-bottom: 7px; border-bottom: 3px solid var(--text); }
-  .letterhead::after {
-    content: "";
-    position: absolute;
-    top: 100%;
-    width: 72px;
-    border-top: 3px solid var(--accent);
-  }
-  .letterhead h1, .business-name { font-size: 21px; line-height: 25px; letter-spacing: -0.3px; }
-  .letterhead h1 { flex: none; font-weight: 400; }
-  .business-name { font-weight: 700; }
-  .business-name.long { font-size: 15px; line-height: 17px; }
-  .letterhead-details { display: flow-root; padding-top: 3px; }
-  .document-reference { float: right; max-width: 45%; padding-left: var(--column-gap); font-weight: 700; text-align: right; }
+  .letterhead { display: flex; align-items: center; gap: 14px; padding-bottom: 9px; border-bottom: 4px solid var(--accent); }
+  .logo { flex: none; max-width: 150px; max-height: 42px; }
+  .business-name { flex: 1 1 30%; font-size: 19px; line-height: 22px; font-weight: 700; letter-spacing: -0.3px; }
+  .business-name.long { font-size: 14px; line-height: 16px; }
+  .business-details { max-width: 62%; text-align: right; }
+  .title { align-items: flex-end; padding-top: 12px; }
+  .title h1 { flex: none; font-size: 30px; line-height: 34px; letter-spacing: -0.8px; }
+  .title > div { padding-bottom: 3px; text-align: right; }
+  .sheet-header { padding-bottom: 6px; border-bottom: 4px solid var(--accent); }
+  .sheet-title { padding-top: 10px; font-size: 21px; line-height: 24px; letter-spacing: -0.4px; }
 
-  .details {
-    display: flex;
-    gap: var(--column-gap);
-    padding: 9px 0;
-    border: solid var(--border);
-    border-width: 0 0 1px;
-  }
+  .details { display: flex; gap: var(--column-gap); padding-top: 8px; }
   .details > div { flex: 1 1 auto; min-width: 110px; }
   .details > .dates { flex: none; display: grid; grid: none / auto auto; align-content: start; }
   .dates dd { padding-left: 8px; text-align: right; }
 
-  .overview { margin-top: 16px; padding: 8px 12px; background: var(--tint); }
-  .overview dd { font-size: 17px; line-height: 22px; font-weight: 700; }
-
-  .section-heading { margin-top: 20px; padding-bottom: 4px; border-bottom: 2px solid var(--text); }
+  .section-heading { margin-top: 22px; padding-bottom: 4px; font-size: 18px; line-height: 22px; letter-spacing: -0.3px; }
   .paragraph { padding-top: 8px; }
-  .notice { margin-top: 10px; padding: 8px 12px; border-left: 4px solid var(--text); background: var(--tint); }
+  .notice { margin-top: 10px; padding: 2px 0 2px 12px; border-left: 4px solid var(--accent); }
+  .long-text { max-width: 600px; padding-top: 4px; }
 
-  .photo-heading { padding: 8px 0 3px; }
-  .unbroken > .photo-heading { padding-top: 14px; }
+  .photo-heading { margin-top: 10px; padding: 3px 8px; background: var(--text); color: #fff; }
+  .photo-heading.after { background: var(--accent); color: var(--accent-text); }
   .photo-heading > p { flex: none; }
-  .photo-frames { height: var(--frame-height); max-height: var(--frame-height); }
-  .single-photo > .photo-frame { height: 216px; }
-.photo-captions { padding-top: 5px; }
+  .photo-frames > .photo-frame { height: var(--frame-height); }
+  .photo-captions { padding-top: 4px; }
   .photo-frame { position: relative; background: var(--tint); }
   .photo-frame img, .markup { position: absolute; width: 100%; height: 100%; object-fit: contain; }
   .imported-label { position: absolute; bottom: 0; padding: 0 6px; border: 1px solid; background: #fff; font-weight: 700; }
@@ -51,37 +38,48 @@ export const PART_STYLES = `
     color: var(--secondary);
     text-align: center;
   }
-  .caption { padding-bottom: 2px; font-style: italic; font-synthesis: none; }
-  .stamp { display: flex; flex-wrap: wrap; align-content: flex-start; }
-  .stamp > div { display: flex; min-width: 57%; }
-  .stamp dt { flex: none; min-width: 63px; padding-right: 4px; }
-  .stamp dd { padding-right: 6px; }
-  .stamp > .trailing { min-width: 0; }
-  .stamp > .trailing dt { min-width: 57px; }
-  .stamp > .trailing dd { padding-right: 0; }
-  .columns > .thumbnail { flex: 0 0 calc((100% - 2 * var(--column-gap)) / 3); }
-  .thumbnail .photo-frame { aspect-ratio: 4 / 3; margin-bottom: 3px; }
+  .caption { font-weight: 700; }
+  .stamp { display: flex; flex-wrap: wrap; align-content: flex-start; column-gap: 8px; color: var(--secondary); }
+  .stamp dt, .stamp dd { display: inline; }
+  .stamp .utcTime dt { display: none; }
+  .stamp dt { color: var(--label); }
+  .single-photo .stamp { flex-direction: column; gap: 2px; }
+  .columns > .thumbnail { flex: 0 0 var(--photo-width, calc((100% - 2 * var(--column-gap)) / 3)); }
+  .thumbnail .photo-frame { aspect-ratio: 4 / 3; }
+  .thumbnail figcaption { padding-top: 3px; }
+  .large-photo { --photo-width: 46%; }
 
-  .item { padding-top: 12px; }
-  .item-heading { margin-bottom: 6px; padding: 3px 8px; background: var(--tint); }
+  .item { padding-top: 14px; }
+  .item-heading { margin-bottom: 6px; padding-top: 7px; border-top: 1px solid var(--text); }
+  .section-heading + .item { padding-top: 2px; }
   .item-heading h3 { flex: 1; }
-  .item-heading .amount { font-size: 13px; font-weight: 700; }
-  .item-terms:last-child { padding-right: 8px; }
-  .item-terms:first-child { padding-left: 8px; }
-  .item-description { padding-bottom: 4px; }
-  .item-effects { padding-top: 3px; border-top: 1px solid var(--border); color: var(--secondary); }
-  .item-note { padding: 0 8px 6px; }
-  .item .signature { flex: 0 0 148px; }
+  .item-heading .amount { font-size: 14px; font-weight: 700; }
+  .item-description { padding-bottom: 3px; }
+  .item-effects { font-weight: 700; }
+  .item-note { padding-bottom: 6px; }
   .status { margin-left: 8px; padding: 0 6px; border: 1px solid; background: #fff; font-size: 12px; }
   .cost-row { padding: 1px 0; border-top: 1px solid var(--border); gap: 10px; }
   .cost-row > :first-child { flex: 1 0 25%; }
   .cost-row .amount { min-width: 60px; }
 
-  .totals { width: 50%; margin-left: auto; padding-top: 10px; }
-  .totals > div { padding: 2px 8px; font-size: 13px; line-height: 17px; }
-  .totals > :last-child { margin-top: 2px; padding: 5px 8px; border-top: 2px solid var(--text); background: var(--tint); }
-  .totals > :last-child > * { color: var(--text); font-size: 15px; font-weight: 700; }
+  .totals { display: flex; margin-top: 10px; background: var(--tint); break-inside: avoid; }
+  .totals > div, .headline-total { flex: 1 1 auto; padding: 7px 12px; }
+  .totals dd { font-size: 16px; line-height: 28px; }
+  .headline-total { background: var(--accent); color: var(--accent-text); }
+  .headline-total dt { color: inherit; font-weight: 700; }
+  .headline-total dd { font-size: 25px; line-height: 28px; font-weight: 700; letter-spacing: -0.5px; }
+  .outdated { --accent: var(--tint); --accent-text: var(--text); }
+  .outdated dd { font-size: 16px; }
+  .summary { padding-top: 4px; }
+  .summary-row { gap: 12px; padding: 2px 0; }
+  .summary-row + .summary-row { border-top: 1px solid var(--border); }
+  .summary-row > b { min-width: 16px; }
+  .summary-row > p { flex: 1; }
+  .summary-row > .amount { min-width: 72px; }
 
+  .signatures { display: flex; flex-wrap: wrap; column-gap: var(--column-gap); }
+  .signatures > div { flex: 1 0 22%; max-width: 48%; padding-top: 6px; }
+  .signatures .signature-line { height: 36px; }
   .signature-line { position: relative; height: 48px; margin-bottom: 3px; border-bottom: 1px solid; }
   .signature-line svg {
     position: absolute;
@@ -103,9 +101,9 @@ export const PART_STYLES = `
   .readings tr > * { padding: 3px 0; }
   .readings tr > :last-child { padding-left: 14px; }
   .readings th { color: var(--secondary); font-weight: 400; text-align: left; }
-  .readings th.amount { width: 64px; text-align: right; }
-  .time-column { width: 152px; }
+  .readings th.amount { width: 68px; padding-left: 6px; text-align: right; }
+  .time-column { width: 170px; }
   .warning-column { width: 124px; }
 
-  .seal-note { margin-top: 20px; padding-top: 5px; border-top: 1px solid var(--border); }
+  .seal-note { break-inside: avoid; margin-top: 10px; padding-top: 5px; border-top: 1px solid var(--border); }
 `;

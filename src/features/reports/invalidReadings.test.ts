@@ -7,6 +7,7 @@ import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { renderDocument } from '../../common/printing/renderDocument';
 import { createReadingSnapshot } from '../../domain/reading/reading';
+import { planReportVolumes } from '../../domain/report/reportVolumes';
 import { createJobReport } from './jobReport';
 
 async function renderReport(isInvalid: boolean) {
@@ -20,6 +21,7 @@ async function renderReport(isInvalid: boolean) {
     buildProfile(),
     KEY_FINGERPRINT,
     services.clock.getCurrentTime(),
+    planReportVolumes(record)[0],
   );
   return store.dispatch(renderDocument(report, []));
 }

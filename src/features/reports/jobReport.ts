@@ -1,24 +1,36 @@
+import { compact } from 'es-toolkit';
 import { PHOTO_WEIGHTS, type WeightedPhoto } from '../../common/printing/PrintableDocument';
 import { createDocumentMessage } from '../../common/sharing/documentMessage';
 import type { Report } from '../../common/sharing/Report';
 import { renderJobReportHtml } from '../../documents/jobReportHtml';
-import { listReportedAttachments } from '../../domain/approval/reportedAttachments';
 import { listPriceTotals } from '../../domain/certificate/certificateTotals';
 import { formatJobNumber } from '../../domain/certificate/certificateVersions';
 import { sumAuthorizedMinor } from '../../domain/changeOrder/changeOrderCosts';
 import type { JobRecord } from '../../domain/job/jobRecord';
 import { summarizeParties } from '../../domain/pdf/documentSummary';
 import type { Business } from '../../domain/profile/profile';
+import {
+  formatVolumeLabel,
+  listVolumePhotos,
+  type ReportVolume,
+} from '../../domain/report/reportVolumes';
+import { replaceLanguage } from '../../domain/text/language';
 import { getTranslator } from '../../domain/text/translation';
 import { getLocalDate } from '../../domain/time';
 import type { CurrentTime } from '../../services/system';
 
-function listAttachedImages(record: JobRecord): WeightedPhoto[] {
-  return listReportedAttachments(record)
+/** The long sides below which a half-page photo, and the text of a returned page, are unreadable. */
+const MIN_PHOTO_SIDE_PX = 720;
+const MIN_ATTACHMENT_SIDE_PX = 1400;
+
+function listAttachedImages({ entries }: ReportVolume): WeightedPhoto[] {
+  return entries
+    .flatMap((entry) => (entry.section === 'attachments' ? entry.reported : []))
     .filter(({ attachment }) => attachment.payload.mimeType === 'image/jpeg')
     .map(({ attachment: { id, filePath } }) => ({
       photo: { id, filePath, displayFilePath: filePath, thumbnailFilePath: filePath },
       weight: PHOTO_WEIGHTS.attachment,
+      minSidePx: MIN_ATTACHMENT_SIDE_PX,
     }));
 }
 
@@ -27,34 +39,55 @@ export function createJobReport(
   business: Business,
   keyFingerprint: string,
   { timeUtc: createdAtUtc, utcOffsetMinutes }: CurrentTime,
+  volume: ReportVolume,
 ): Report {
   const locale = record.job.clientLanguage;
   const t = getTranslator(locale);
-  const reportDocument = { business, record, keyFingerprint, createdAtUtc, utcOffsetMinutes };
+  const reportDocument = {
+    business,
+    record,
+    volume,
+    keyFingerprint,
+    createdAtUtc,
+    utcOffsetMinutes,
+  };
   const date = getLocalDate(createdAtUtc, utcOffsetMinutes);
+  const number = compact([formatJobNumber(record.job), formatVolumeLabel(volume, locale)]).join(
+    ', ',
+  );
+  const hasTotals = volume.number === 1 && volume.selection.sections.includes('changeOrders');
   return {
     summary: {
       ...summarizeParties(business, record.job),
       kind: 'jobReport',
-      number: formatJobNumber(record.job),
+      number,
       date,
-      totals: listPriceTotals({
-        job: record.job,
-        totalMinor: sumAuthorizedMinor(record.changeOrders),
-      }),
+      totals: hasTotals
+        ? listPriceTotals({
+            job: record.job,
+            totalMinor: sumAuthorizedMinor(record.changeOrders),
+          })
+        : [],
     },
     photos: [
-      ...record.photos.map((photo) => ({ photo, weight: PHOTO_WEIGHTS.jobReport })),
-      ...listAttachedImages(record),
+      ...listVolumePhotos(volume).map((photo) => ({
+        photo,
+        weight: PHOTO_WEIGHTS.jobReport,
+        minSidePx: MIN_PHOTO_SIDE_PX,
+      })),
+      ...listAttachedImages(volume),
     ],
     readings: record.readings,
-    renderHtml: (options) => renderJobReportHtml(reportDocument, options),
+    renderHtml: (options) =>
+      renderJobReportHtml(reportDocument, {
+        ...options,
+        locale: replaceLanguage(options.locale, locale),
+      }),
     message: createDocumentMessage({
       locale,
       documentName: t('Job report'),
-      introduction: t(
-        'The attached report has the photos, readings and change orders of this job.',
-      ),
+      documentNumber: number,
+      introduction: t('The report of this job is attached.'),
       business,
       job: record.job,
       date,

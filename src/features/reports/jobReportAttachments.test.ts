@@ -1,24 +1,15 @@
-import { buildProfile } from '../../../test/builders/buildProfile';
-import { KEY_FINGERPRINT } from '../../../test/builders/constants';
-import { type JobScenario } from '../../../test/scenarios/JobScenario';
+import type { JobScenario } from '../../../test/scenarios/JobScenario';
+import { printJobReport } from '../../../test/scenarios/printJobReport';
 import {
   buildImageFile,
   PHONE_APPROVAL,
   saveJobWithSentChangeOrder,
   signOnPaper,
 } from '../../../test/scenarios/remoteApprovals';
-import { previewDocument } from '../../common/printing/renderDocument';
 import { saveApprovalNotes } from '../changeOrders/remote/remoteApprovalThunks';
-import { createJobReport } from './jobReport';
 
 async function renderReportHtml(job: JobScenario) {
-  const report = createJobReport(
-    await job.loadRecord(),
-    buildProfile(),
-    KEY_FINGERPRINT,
-    job.services.clock.getCurrentTime(),
-  );
-  return (await job.store.dispatch(previewDocument(report, {}))).html;
+  return (await printJobReport(job)).html;
 }
 
 it('prints the page that the client signed', async () => {
