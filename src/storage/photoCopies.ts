@@ -1,11 +1,14 @@
 import type { Bytes } from '../domain/bytes';
 import type { Photo } from '../domain/photo/photo';
-import { DISPLAY_COPY_OPTIONS, THUMBNAIL_OPTIONS } from '../store/newPhotoThunks';
+import type { ResizeOptions } from '../services/images';
 import { writeEncryptedFile } from './encryptedFiles';
 import { createCleanupErrorHandler } from './errorLog';
 import { readCheckedOriginal } from './photoOriginal';
 import type { StorageContext } from './StorageContext';
 import { runWithTemporaryFile } from './temporaryFiles';
+
+export const DISPLAY_COPY_OPTIONS: ResizeOptions = { maxSidePx: 2048, quality: 0.8 };
+export const THUMBNAIL_OPTIONS: ResizeOptions = { maxSidePx: 560, quality: 0.7 };
 
 /**
  * Recreates the 2048 px copy or thumbnail at `path` from its intact original, and rejects when `photos`

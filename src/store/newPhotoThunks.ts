@@ -4,14 +4,11 @@ import { addPhoto } from '../domain/photo/addPhoto';
 import type { Photo, PhotoStamp, ShutterValues } from '../domain/photo/photo';
 import { createPayloadHeader } from '../domain/seal';
 import type { CapturedImage } from '../services/camera';
-import type { ResizeOptions } from '../services/images';
 import { getFilePath } from '../storage/paths';
+import { DISPLAY_COPY_OPTIONS, THUMBNAIL_OPTIONS } from '../storage/photoCopies';
 import { deleteTemporaryFile, runWithTemporaryFile } from '../storage/temporaryFiles';
 import type { AppThunk } from './createAppStore';
 import { updateJobRecord } from './jobRecordThunks';
-
-export const DISPLAY_COPY_OPTIONS: ResizeOptions = { maxSidePx: 2048, quality: 0.8 };
-export const THUMBNAIL_OPTIONS: ResizeOptions = { maxSidePx: 560, quality: 0.7 };
 
 /** Where a new photo belongs. */
 export interface PhotoTarget extends Pick<PhotoStamp, 'jobId' | 'kind' | 'pairId'> {

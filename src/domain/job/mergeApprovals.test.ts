@@ -1,6 +1,6 @@
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { copyToNewPhone, mergeCopies, mergeIntoPhone } from '../../../test/scenarios/jobCopies';
-import { JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
+import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
 import {
   PHONE_APPROVAL,
   repriceChangeOrder,

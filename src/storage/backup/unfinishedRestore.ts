@@ -1,5 +1,5 @@
 import { difference, union } from 'es-toolkit';
-import { AppStorage } from '../AppStorage';
+import { type AppStorage } from '../AppStorage';
 import { readEncryptedValue, writeEncryptedValue } from '../encryptedValues';
 import { createCleanupErrorHandler } from '../errorLog';
 import type { StorageContext } from '../StorageContext';
