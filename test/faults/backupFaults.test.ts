@@ -59,6 +59,21 @@ async function canRestoreAfterBackup(services: FakeServices, status: string, job
   return !isRestoreIncomplete(await restorePickedDirectory(newPhone)) && hasWholeJob(newPhone, job);
 }
 
+async function transferToDirectory({ store, services }: RunningApp, jobId: string) {
+  const key = await createFastKey();
+  const sharePart = (file: Attachment) =>
+    services.filePicker.copyToDirectory(file, PICKED_DESTINATION.uri).then(noop);
+  const { omittedJobs } = await store.dispatch(transferJob(jobId, { key, sharePart }));
+  if (omittedJobs.length > 0) throw new Error('The report lists an omitted job');
+}
+
+async function receiveTransfer(senderServices: FakeServices, status: string) {
+  if (status === 'rejected') return 'rejected';
+  const receiver = await saveFirstJob(createFakeServices());
+  await movePickedDirectory(senderServices, receiver.services);
+  return isRestoreIncomplete(await restorePickedDirectory(receiver)) ? 'incomplete' : 'complete';
+}
+
 describe('after a fault at any storage call', () => {
   it('a backup is complete if it claims to be, and otherwise once it is run again', async () => {
     const oldServices = createFakeServices();
@@ -92,24 +107,13 @@ describe('after a fault at any storage call', () => {
     const oldServices = createFakeServices();
     const job = await saveFirstJob(oldServices);
     await job.addPhoto();
-    const key = await createFastKey();
-    async function operation(store: AppStore, { filePicker }: Services) {
-      const sharePart = (file: Attachment) =>
-        filePicker.copyToDirectory(file, PICKED_DESTINATION.uri).then(noop);
-      const { omittedJobs } = await store.dispatch(transferJob(job.id, { key, sharePart }));
-      if (omittedJobs.length > 0) throw new Error('The report lists an omitted job');
-    }
 
     const results = await sweepStorageCalls(
-      { oldServices, operation },
-      async (services, status) => {
-        if (status === 'rejected') return 'rejected';
-        const receiver = await saveFirstJob(createFakeServices());
-        await movePickedDirectory(services, receiver.services);
-        return isRestoreIncomplete(await restorePickedDirectory(receiver))
-          ? 'incomplete'
-          : 'complete';
+      {
+        oldServices,
+        operation: (store, services) => transferToDirectory({ store, services }, job.id),
       },
+      receiveTransfer,
     );
 
     expect(results).toEqual(repeatForEachFault(['complete', 'rejected']));

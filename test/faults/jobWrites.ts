@@ -10,14 +10,19 @@ import {
   deleteApprovalNote,
   saveApprovalNotes,
 } from '../../src/features/changeOrders/remote/remoteApprovalThunks';
-import { loadSuggestions } from '../../src/features/changeOrders/suggestions/suggestionThunks';
+import {
+  loadSuggestions,
+  saveSuggestionRemoval,
+} from '../../src/features/changeOrders/suggestions/suggestionThunks';
 import { deletePayment, recordPayment } from '../../src/features/payments/paymentThunks';
 import { saveReadingValidity } from '../../src/features/readings/readingThunks';
 import { writeAlignment } from '../../src/storage/alignments';
+import { readSuggestionIndex } from '../../src/storage/suggestions';
 import { importPhotos } from '../../src/store/importThunks';
 import { deleteJob } from '../../src/store/jobThunks';
 import { deleteAllData } from '../../src/store/launchThunks';
 import { deletePhoto, saveCurrentAfter, saveMarkup } from '../../src/store/photoThunks';
+import { updateSettings } from '../../src/store/settingsThunks';
 import { buildTextShape } from '../builders/buildMarkup';
 import { buildPayment } from '../builders/buildPayment';
 import { buildSignatureInput } from '../builders/buildSignature';
@@ -145,8 +150,18 @@ export const JOB_WRITES: Record<string, JobWrite> = {
     job.store.dispatch(recordPayment(job.id, buildPayment({ note: MARKER }))),
   'deleting a payment': ({ job, payment }) => job.store.dispatch(deletePayment(job.id, payment.id)),
   'indexing suggestions': ({ job }) => job.store.dispatch(loadSuggestions('USD', noop)),
+  'removing a suggestion': async ({ job }) => {
+    const { suggestions } = await readSuggestionIndex(getUnlockedStorage(job.store));
+    const [suggestion] = suggestions;
+    if (!suggestion) throw new Error('The suggestion index is empty');
+    await job.store.dispatch(saveSuggestionRemoval(suggestion, true));
+  },
   'saving the signature': ({ job }) =>
     job.store.dispatch(rememberSigner(CONTRACTOR_SIGNATURE, true)),
+  'saving the logo': ({ job }) =>
+    job.store.dispatch(
+      updateSettings({ branding: { accentName: 'teal', logoPngBase64: btoa(MARKER) } }),
+    ),
   'deleting a job': ({ job }) => job.store.dispatch(deleteJob(job.id)),
   'deleting all data': ({ job }) => job.store.dispatch(deleteAllData()),
 };

@@ -1,10 +1,13 @@
+import { pickLogo } from '../../src/features/settings/branding/pickLogo';
 import { logError } from '../../src/storage/errorLog';
 import { readPhotoCopy } from '../../src/store/imageThunks';
 import { deleteJob } from '../../src/store/jobThunks';
 import { buildSignatureInput } from '../builders/buildSignature';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { createImagingServices } from '../fakes/createImagingServices';
 import { JPEG_HEADER } from '../fakes/fakeJpeg';
 import { JOB_WRITES, type JobWrite, saveWritableJob } from '../faults/jobWrites';
+import { createScenePhoto } from '../images/scenePhotos';
 import { backUpJobs, createTransferParts, restoreBackupBytes } from '../scenarios/backups';
 import { findPlaintext, MARKER, PDF_HEADER } from './findPlaintext';
 
@@ -42,4 +45,13 @@ it.each(Object.entries(WRITES))('%s leaves no plaintext', async (_name, writeJob
   await writeJob(await saveWritableJob(services));
 
   expect(PLAINTEXTS.flatMap((plaintext) => findPlaintext(services, plaintext))).toEqual([]);
+});
+
+it('picking a logo leaves no file', async () => {
+  const services = createImagingServices();
+  services.photoLibrary.selectFiles([await createScenePhoto()]);
+
+  await pickLogo(services);
+
+  expect(services.fileSystem.listUris('')).toEqual([]);
 });
