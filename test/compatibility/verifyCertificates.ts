@@ -1,5 +1,5 @@
 import { verifyQrText } from '../../src/features/verify/verifyQrText';
-import { JobScenario } from '../scenarios/JobScenario';
+import { type JobScenario } from '../scenarios/JobScenario';
 
 /** Scans the QR of each certificate of `job`, oldest first, and resolves the statuses. */
 export async function verifyCertificates(job: JobScenario) {

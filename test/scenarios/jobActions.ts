@@ -29,7 +29,7 @@ import { buildTerms } from '../builders/buildChangeOrder';
 import { buildTextShape } from '../builders/buildMarkup';
 import { buildPayment } from '../builders/buildPayment';
 import { mergeIntoPhone } from './jobCopies';
-import { JobScenario } from './JobScenario';
+import { type JobScenario } from './JobScenario';
 import { buildImageFile, createReportToSend, PHONE_APPROVAL, signOnPaper } from './remoteApprovals';
 import { signCopyOf } from './saveJobWithSigningCopy';
 
