@@ -38,8 +38,8 @@ const getShiftTables = once(() => ({
 export function calculateCrc32(bytes: Uint8Array, previousCrc = 0): number {
   const { lowTable, highTable } = getShiftTables();
   const wordCount = Math.floor(bytes.length / WORD_BYTE_COUNT);
-  // The copy starts at a word boundary, which `bytes` may not.
-  const words = new Int32Array(new Uint8Array(bytes).buffer, 0, wordCount);
+  const alignedBytes = bytes.byteOffset % WORD_BYTE_COUNT === 0 ? bytes : new Uint8Array(bytes);
+  const words = new Int32Array(alignedBytes.buffer, alignedBytes.byteOffset, wordCount);
   let register = ~previousCrc;
   for (let index = 0; index < wordCount; index++) {
     register ^= words[index] ?? 0;

@@ -26,7 +26,7 @@ async function* generateZipChunks(files: AsyncIterable<PlaintextFile>): AsyncGen
       const slice = bytes.subarray(offset, offset + SLICE_BYTE_COUNT);
       entry.crc = calculateCrc32(slice, entry.crc);
       entry.ondata?.(null, slice, false);
-      yield concatBytes(pendingChunks.splice(0));
+      yield* pendingChunks.splice(0);
     }
     entry.ondata?.(null, new Uint8Array(), true);
   }
