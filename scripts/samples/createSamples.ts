@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import sharp from 'sharp';
 
 import { createNodeServices } from '../../dev/node/createNodeServices';
 import { printPdf } from '../../dev/node/printPdf';
@@ -13,6 +14,7 @@ import { createChangeOrderReport } from '../../src/features/changeOrders/sending
 import { exportEvidence } from '../../src/features/evidence/evidenceThunks';
 import { getToday } from '../../src/services/systemClock';
 import { selectKeyFingerprint, selectProfile } from '../../src/store/sessionSlice';
+import { updateSettings } from '../../src/store/settingsThunks';
 import { createFakeClock } from '../../test/fakes/fakeClock';
 import { type JobScenario, saveJob } from '../../test/scenarios/JobScenario';
 import { setUpStore } from '../../test/scenarios/launchStore';
@@ -22,6 +24,7 @@ import {
   PENDING_CHANGE_ORDER,
   SAMPLE_CHANGE_ORDERS,
   SAMPLE_JOB,
+  SAMPLE_LOGO_SVG,
   SAMPLE_PROFILE,
 } from './sampleContent';
 import { SampleJob } from './SampleJob';
@@ -64,6 +67,10 @@ async function runSampleJobs(storageDirectory: string, takePhoto: PhotoSource): 
   // Playwright's test runner cannot load the default printer, which is imported dynamically.
   const services = { ...nodeServices, clock, printer: { ...nodeServices.printer, printPdf } };
   const store = await setUpStore(services, SAMPLE_PROFILE);
+  const logoPng = await sharp(Buffer.from(SAMPLE_LOGO_SVG)).png().toBuffer();
+  await store.dispatch(
+    updateSettings({ branding: { accentName: 'teal', logoPngBase64: logoPng.toString('base64') } }),
+  );
   const startJob = async (): Promise<SampleJob> =>
     new SampleJob(await saveJob(services, store, SAMPLE_JOB), takePhoto, clock.advanceTime);
 

@@ -75,3 +75,8 @@ export const PENDING_CHANGE_ORDER: SampleChangeOrder = {
   description: 'Replace the swollen door casing, which was hidden by the old vanity.',
   materialName: 'Primed casing',
 };
+
+export const SAMPLE_LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="240" height="240">
+  <path d="M0 112A112 112 0 0 1 112 0V112ZM240 128A112 112 0 0 1 128 240V128Z" fill="#075E68" />
+  <path d="M128 0H240V112H128ZM0 128H112V240H0Z" fill="#8CC7CC" />
+</svg>`;

@@ -79,8 +79,9 @@ function renderSignatures(
   const itemsBySealHash = groupBy(content.items, (item) => item.signatureSealHash);
   return Object.entries(itemsBySealHash).map(([sealHash, items]) => {
     const signature = signaturesBySealHash[sealHash];
-    if (!signature)
+    if (!signature) {
       throw new RangeError(`changeOrderSignatures has no signature with sealHash ${sealHash}`);
+    }
     return renderCoveringSignature(
       signature,
       items.map((item) => item.content.number),
@@ -99,13 +100,17 @@ export function renderContinuation(
   const { locale } = options;
   const t = getTranslator(locale);
   const totalRows = formatTotalRows(listCertificateTotals(content), job.currency, locale);
-  const closing = html`${renderUnchangedEffects(items, locale)}
-    <div class="signatures">${renderSignatures(document, locale)}</div>`;
+  const closing = html`${items.length > 0 ? renderUnchangedEffects(items, locale) : null}
+    <div class="signatures">${renderSignatures(document, locale)}</div>
+    ${renderSealNote([], locale)}`;
+  const blocks =
+    items.length > 0
+      ? renderChangeOrders(content, options)
+      : [html`<p class="paragraph prose">${t('This job has no authorized change orders.')}</p>`];
   return html`
     ${renderSheetHeader([t('Continuation sheet'), business.businessName, job.clientName, formatCertificateReference(content, locale)])}
     <h2 class="sheet-title">${t('Authorized Change Orders')}</h2>
     ${hasAmounts(content) ? renderTotals(totalRows) : null} ${renderSummaryTable(items, locale)}
-    ${items.length > 0 ? renderBlockFlow(null, renderChangeOrders(content, options), closing) : html`<p class="paragraph prose">${t('This job has no authorized change orders.')}</p>`}
-    ${renderAppendix(content, options)} ${renderSealNote([], locale)}
+    ${renderBlockFlow(null, blocks, closing)} ${renderAppendix(content, options)}
   `;
 }

@@ -1,13 +1,13 @@
-import { formatChangeOrderNumbers, formatNumberRanges } from './referenceText';
+import { formatNumberRanges } from './referenceText';
 
-describe('formatChangeOrderNumbers', () => {
+describe('formatNumberRanges', () => {
   it.each([
-    [[3], 'change order 3'],
-    [[1, 2, 3], 'change orders 1–3'],
-    [[1, 3, 4, 7], 'change orders 1, 3–4, 7'],
-    [[10, 2, 9], 'change orders 2, 9–10'],
+    [[3], '3'],
+    [[1, 2, 3], '1–3'],
+    [[1, 3, 4, 7], '1, 3–4, 7'],
+    [[10, 2, 9], '2, 9–10'],
   ])('formats %j as "%s"', (numbers, expectedText) => {
-    expect(formatChangeOrderNumbers(numbers)).toBe(expectedText);
+    expect(formatNumberRanges(numbers)).toBe(expectedText);
   });
 });
 

@@ -20,8 +20,3 @@ export function formatNumberRanges(numbers: readonly number[]): string {
     })
     .join(', ');
 }
-
-/** "change order 3", "change orders 1–3, 7". */
-export function formatChangeOrderNumbers(numbers: readonly number[]): string {
-  return `change ${numbers.length === 1 ? 'order' : 'orders'} ${formatNumberRanges(numbers)}`;
-}

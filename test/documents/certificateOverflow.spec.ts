@@ -90,9 +90,9 @@ test.describe('a page 1 that cannot fit', () => {
     pages = await printCertificate(browser, buildFullCertificateDocument('W'));
   });
 
-  test('moves the seal onto an extra page', () => {
+  test('moves the signatures onto an extra page', () => {
     expect(pages[2]?.text).toContain('Continuation sheet');
-    expect(pages[1]?.text).toContain('Certificate seal');
+    expect(pages[1]?.text).toContain('Client, signed');
   });
 
   test('keeps text inside the margins', () => {

@@ -84,8 +84,9 @@ export function renderPhotoRow(
   options: DocumentOptions,
 ): SafeHtml {
   const [firstPhoto, secondPhoto] = photos;
-  if (firstPhoto && !secondPhoto)
+  if (firstPhoto && !secondPhoto) {
     return renderSinglePhotoRow(firstPhoto, maxFrameHeightPx, options);
+  }
   return html`
     ${renderFrames(photos, maxFrameHeightPx, options)}
     <div class="columns half-columns photo-captions">

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { findPreviewHtml, openCertificateTab } from '../../../test/flows/certificates';
@@ -18,6 +18,19 @@ describe('the job report', () => {
 
     expect(await screen.findByText(/^1 photo could not be read/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'E-mail' })).toBeEnabled();
+  });
+
+  it('omits a section that the user unchecks', async () => {
+    const job = await saveFirstJob(createFakeServices());
+    await job.addPhotoPair();
+    await openCertificateTab(job);
+    await pressButton('Job report');
+
+    await pressButton('Sections and photos');
+    await userEvent.press(await screen.findByRole('checkbox', { name: 'Before and after' }));
+    await pressButton('Show report');
+
+    expect(await findPreviewHtml()).toContain('Photos shown: 0 of');
   });
 
   it('prints again after a failure', async () => {

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { getShootAftersUrl } from '../../../common/navigation/captureUrls';
 import { PhotoGridRow } from '../../../common/photo/PhotoGridRow';
+import { MissingDetailsOffer } from '../../../common/profile/MissingDetailsOffer';
 import { type Photo, PHOTO_KIND_LABELS } from '../../../domain/photo/photo';
 import { Button } from '../../../ui/Button';
 import { List, type ScrollTarget } from '../../../ui/List';
@@ -91,6 +92,7 @@ export function PhotoList({ rows, missingAfterCount, selection }: PhotoListProps
           <ShootAftersBar count={missingAfterCount} isDisabled={selection.selectedIds !== null} />
         )
       }
+      footer={selection.selectedIds === null && <MissingDetailsOffer />}
       emptyState={<FirstPhotoGuide />}
     />
   );
