@@ -5,6 +5,7 @@ import { formatCertificateReference } from '../domain/certificate/certificateTex
 import { hasAmounts, listCertificateTotals } from '../domain/certificate/certificateTotals';
 import { formatTotalRows } from '../domain/pdf/documentSummary';
 import type { PhotoSnapshot } from '../domain/photo/photo';
+import { calculateAspectRatio } from '../domain/photo/photoGeometry';
 import type { Signature } from '../domain/signature/signature';
 import { getTranslator } from '../domain/text/translation';
 import { renderAppendix } from './certificateAppendix';
@@ -23,9 +24,28 @@ import { renderShortStamp } from './parts/stamp';
 import { renderSummaryTable } from './parts/summaryTable';
 import { renderTotals } from './parts/totals';
 
-/** By the number of change orders, so that up to four fill one sheet. */
-const PHOTO_WIDTHS_PX: Partial<Record<number, number>> = { 1: 352, 2: 280, 3: 176 };
-const MIN_PHOTO_WIDTH_PX = 124;
+/** The largest frames with which one, two and three change orders fit on one sheet. */
+const LARGE_FRAME_SIZES = [
+  { widthPx: 330, heightPx: 440 },
+  { widthPx: 280, heightPx: 256 },
+  { widthPx: 176, heightPx: 158 },
+];
+const SMALL_FRAME_SIZE = { widthPx: 124, heightPx: 104 };
+
+function renderPhoto(
+  photo: PhotoSnapshot,
+  changeOrderCount: number,
+  options: DocumentOptions,
+): SafeHtml {
+  const maxSize = LARGE_FRAME_SIZES[changeOrderCount - 1] ?? SMALL_FRAME_SIZE;
+  const aspectRatio = Math.max(calculateAspectRatio(photo.stamp), calculateAspectRatio(maxSize));
+  return html`<div
+    class="thumbnail"
+    style="--photo-width: ${maxSize.widthPx}px; --aspect-ratio: ${aspectRatio}"
+  >
+    ${renderPhotoFrame(photo, options)}
+  </div>`;
+}
 
 function renderPhotoNote(photo: PhotoSnapshot, count: number, options: DocumentOptions): SafeHtml {
   const t = getTranslator(options.locale);
@@ -41,7 +61,6 @@ function renderChangeOrders(
 ): SafeHtml[] {
   const { locale } = options;
   const t = getTranslator(locale);
-  const photoWidthPx = PHOTO_WIDTHS_PX[items.length] ?? MIN_PHOTO_WIDTH_PX;
   return items.map(({ content }, index) => {
     const [photo] = content.photos;
     // The certificate's number repeats here, because iOS prints no running footer.
@@ -50,8 +69,8 @@ function renderChangeOrders(
       count: items.length,
       certificateNumber,
     });
-    return html`<article class="certificate-item columns" style="--photo-width: ${photoWidthPx}px">
-      ${photo && html`<div class="thumbnail">${renderPhotoFrame(photo, options)}</div>`}
+    return html`<article class="certificate-item columns">
+      ${photo && renderPhoto(photo, items.length, options)}
       <div>
         <div class="item-heading split">
           <h3>

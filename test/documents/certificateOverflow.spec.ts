@@ -83,6 +83,26 @@ for (const { name, beforeSize, afterSize } of [
   });
 }
 
+for (const changeOrderCount of [1, 2, 3, 4]) {
+  test(`${changeOrderCount} change orders with portrait photos fit on page 2`, async ({
+    browser,
+  }) => {
+    const document = buildCertificateDocument({ changeOrderCount });
+    const photos = [createPhotoSnapshot(buildPhoto(PORTRAIT))];
+    const items = document.content.items.map((item) => ({
+      ...item,
+      content: { ...item.content, photos },
+    }));
+
+    const pages = await printCertificate(browser, {
+      ...document,
+      content: { ...document.content, items },
+    });
+
+    expect(pages.length).toBe(2);
+  });
+}
+
 test.describe('a page 1 that cannot fit', () => {
   let pages: PdfPage[];
 

@@ -60,7 +60,7 @@ function printCopy(
 ): AppThunk<Promise<PrintedCopy>> {
   return async (dispatch, getState, { services, storage }) => {
     const html = dispatch(renderDocument(printable, photos));
-    const { paperSize } = selectProfile(getState());
+    const { paperSize } = printable.printFormat ?? selectProfile(getState());
     const printedBytes = await printHtml(services.printer, html, paperSize);
     const { signingKey } = storage.unlocked;
     const pdfBytes = await sealPdf(services, signingKey, printedBytes, printable.summary);

@@ -45,7 +45,7 @@ export const PART_STYLES = `
   .stamp dt { color: var(--label); }
   .single-photo .stamp { flex-direction: column; gap: 2px; }
   .columns > .thumbnail { flex: 0 0 var(--photo-width, calc((100% - 2 * var(--column-gap)) / 3)); }
-  .thumbnail .photo-frame { aspect-ratio: 4 / 3; }
+  .thumbnail .photo-frame { aspect-ratio: var(--aspect-ratio, 4 / 3); }
   .thumbnail figcaption { padding-top: 3px; }
   .large-photo { --photo-width: 46%; }
 
