@@ -1,4 +1,3 @@
-/* global __dirname */
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
 

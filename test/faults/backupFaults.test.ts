@@ -122,13 +122,13 @@ describe('after a fault at any storage call', () => {
   async function sweepRestore(oldServices: FakeServices, job: JobScenario) {
     await backUpJobs(job);
     await movePickedDirectory(job.services, oldServices);
-    async function operation(store: AppStore, services: Services) {
+    async function runRestore(store: AppStore, services: Services) {
       const report = await restorePickedDirectory({ store, services });
       if (isRestoreIncomplete(report)) {
         throw new Error('The report says that the restore is incomplete');
       }
     }
-    return sweepStorageCalls({ oldServices, operation }, async (services, status) => {
+    return sweepStorageCalls({ oldServices, operation: runRestore }, async (services, status) => {
       const phone = await launchPhone(services);
       if (status === 'rejected') await restorePickedDirectory(phone);
       return hasWholeJob(phone, job);

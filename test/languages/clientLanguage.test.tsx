@@ -5,7 +5,7 @@ import { buildJobDetails } from '../builders/buildJob';
 import { findPreviewHtml } from '../flows/certificates';
 import { flushEffects } from '../flushEffects';
 import { renderApp } from '../renderApp';
-import { JobScenario, saveFirstJob } from '../scenarios/JobScenario';
+import { type JobScenario, saveFirstJob } from '../scenarios/JobScenario';
 import { pressButton } from '../userActions';
 import { createServicesInLocale } from './phoneLocale';
 

@@ -2,7 +2,7 @@ import { printDocument, type PrintedDocument } from '../../src/common/printing/p
 import { planReportVolumes, type ReportVolume } from '../../src/domain/report/reportVolumes';
 import { createJobReport } from '../../src/features/reports/jobReport';
 import { selectKeyFingerprint, selectProfile } from '../../src/store/sessionSlice';
-import { JobScenario } from './JobScenario';
+import { type JobScenario } from './JobScenario';
 
 /** Prints every volume of the default job report, and returns the first. */
 export async function printJobReport(job: JobScenario): Promise<PrintedDocument> {

@@ -12,9 +12,8 @@ import { createChangeOrderReport } from '../../src/features/changeOrders/sending
 import { getToday } from '../../src/services/systemClock';
 import { selectKeyFingerprint, selectProfile } from '../../src/store/sessionSlice';
 import { buildTerms } from '../builders/buildChangeOrder';
-import { createFakeServices } from '../fakes/createFakeServices';
 import { createFakeJpeg } from '../fakes/fakeJpeg';
-import { type JobScenario, saveFirstJob } from './JobScenario';
+import type { JobScenario } from './JobScenario';
 
 export const PHONE_APPROVAL: ApprovalDetails = {
   approverName: 'Dana',
@@ -70,13 +69,4 @@ export async function signOnPaper(
   if (!sentReview) throw new Error(`Job ${job.id} has no signable review`);
   const values = { signerName: 'Dana Whitfield', signedOn: getToday(job.services.clock), pages };
   return job.store.dispatch(signChangeOrdersOnPaper(sentReview, values, shouldKeepEdits));
-}
-
-/** A job of 10,000.00 with one change order, which was sent at 500.00. */
-export async function saveJobWithSentChangeOrder() {
-  const services = createFakeServices();
-  const job = await saveFirstJob(services, { originalPriceMinor: 1_000_000 });
-  const changeOrder = await job.addChangeOrder(buildFlatTerms(50_000));
-  await sendChangeOrders(job, [changeOrder]);
-  return { services, job, changeOrder };
 }

@@ -1,8 +1,5 @@
-import {
-  createReportToSend,
-  repriceChangeOrder,
-  saveJobWithSentChangeOrder,
-} from '../../../test/scenarios/remoteApprovals';
+import { createReportToSend, repriceChangeOrder } from '../../../test/scenarios/remoteApprovals';
+import { saveJobWithSentChangeOrder } from '../../../test/scenarios/saveJobWithSentChangeOrder';
 import { listApprovalScopes } from '../../domain/changeOrder/approvalNotes';
 import { mergeJobRecords } from '../../domain/job/mergeJobRecords';
 import { deleteDeliveries, recordDelivery } from './recordDelivery';

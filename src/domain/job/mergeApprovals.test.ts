@@ -4,10 +4,10 @@ import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScena
 import {
   PHONE_APPROVAL,
   repriceChangeOrder,
-  saveJobWithSentChangeOrder,
   sendChangeOrders,
   signOnPaper,
 } from '../../../test/scenarios/remoteApprovals';
+import { saveJobWithSentChangeOrder } from '../../../test/scenarios/saveJobWithSentChangeOrder';
 import { saveJobWithSigningCopy, signCopyOf } from '../../../test/scenarios/saveJobWithSigningCopy';
 import { cancelSigningCopy } from '../../features/certificates/paper/paperThunks';
 import { cancelChangeOrder } from '../../features/changeOrders/changeOrderThunks';

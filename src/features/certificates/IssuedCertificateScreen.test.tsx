@@ -65,7 +65,9 @@ it('e-mails the client with a readable subject and file name', async () => {
   expect(services.sharing.emailComposer.composeMessage.mock.lastCall?.[0]).toMatchObject({
     recipient: 'jose@example.com',
     subject: 'Certificate from Ridgeline Roofing: New roof',
-    attachment: { fileName: 'Certificate_Jose-Munoz_2027-03-01.pdf' },
+    attachment: {
+      fileName: expect.stringMatching(/^Certificate_2027-[0-9A-F]{8}_Jose-Munoz_2027-03-01\.pdf$/),
+    },
   });
 });
 

@@ -3,9 +3,9 @@ import { printJobReport } from '../../../test/scenarios/printJobReport';
 import {
   buildImageFile,
   PHONE_APPROVAL,
-  saveJobWithSentChangeOrder,
   signOnPaper,
 } from '../../../test/scenarios/remoteApprovals';
+import { saveJobWithSentChangeOrder } from '../../../test/scenarios/saveJobWithSentChangeOrder';
 import { saveApprovalNotes } from '../changeOrders/remote/remoteApprovalThunks';
 
 async function renderReportHtml(job: JobScenario) {

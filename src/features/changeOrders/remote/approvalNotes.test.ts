@@ -4,9 +4,9 @@ import {
   buildImageFile,
   PHONE_APPROVAL,
   repriceChangeOrder,
-  saveJobWithSentChangeOrder,
   sendChangeOrders,
 } from '../../../../test/scenarios/remoteApprovals';
+import { saveJobWithSentChangeOrder } from '../../../../test/scenarios/saveJobWithSentChangeOrder';
 import type { UnsealedFile } from '../../../common/attachment/attachmentSources';
 import { listReportedAttachments } from '../../../domain/approval/reportedAttachments';
 import { calculatePendingTotals } from '../../../domain/changeOrder/approvalNotes';

@@ -1,7 +1,5 @@
-import {
-  PHONE_APPROVAL,
-  saveJobWithSentChangeOrder,
-} from '../../../../test/scenarios/remoteApprovals';
+import { PHONE_APPROVAL } from '../../../../test/scenarios/remoteApprovals';
+import { saveJobWithSentChangeOrder } from '../../../../test/scenarios/saveJobWithSentChangeOrder';
 import { formatApprovalNote, formatApprovedTotal } from '../../../domain/changeOrder/approvalText';
 import { changeJobCurrency } from '../../../domain/job/jobCurrency';
 import { getById } from '../../../domain/job/jobRecord';

@@ -6,10 +6,10 @@ import {
   buildImageFile,
   PHONE_APPROVAL,
   repriceChangeOrder,
-  saveJobWithSentChangeOrder,
   sendChangeOrders,
   signOnPaper,
 } from '../../../../test/scenarios/remoteApprovals';
+import { saveJobWithSentChangeOrder } from '../../../../test/scenarios/saveJobWithSentChangeOrder';
 import { buildChangeOrderReview } from '../../../domain/changeOrder/changeOrderReview';
 import { listSignableReviews } from '../../../domain/changeOrder/sentContent';
 import { findSignedReview } from '../../../domain/changeOrder/signedReview';

@@ -4,11 +4,8 @@ import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { openChangeOrder, openUnexpectedTab } from '../../../../test/flows/changeOrders';
 import { saveFirstJob } from '../../../../test/scenarios/JobScenario';
 import { readStoredRecord } from '../../../../test/scenarios/readStoredRecord';
-import {
-  repriceChangeOrder,
-  saveJobWithSentChangeOrder,
-  sendChangeOrders,
-} from '../../../../test/scenarios/remoteApprovals';
+import { repriceChangeOrder, sendChangeOrders } from '../../../../test/scenarios/remoteApprovals';
+import { saveJobWithSentChangeOrder } from '../../../../test/scenarios/saveJobWithSentChangeOrder';
 import { enterText, pressButton } from '../../../../test/userActions';
 import { loadDraft } from '../../../common/drafts/draftThunks';
 import { getEditDraftId } from '../changeOrderDrafts';

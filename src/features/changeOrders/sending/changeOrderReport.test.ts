@@ -4,9 +4,9 @@ import { type JobScenario, saveFirstJob } from '../../../../test/scenarios/JobSc
 import {
   buildFlatTerms,
   createReportToSend,
-  saveJobWithSentChangeOrder,
   signOnPaper,
 } from '../../../../test/scenarios/remoteApprovals';
+import { saveJobWithSentChangeOrder } from '../../../../test/scenarios/saveJobWithSentChangeOrder';
 import { previewDocument } from '../../../common/printing/renderDocument';
 import type { ChangeOrder } from '../../../domain/changeOrder/changeOrder';
 import { listSignableReviews } from '../../../domain/changeOrder/sentContent';
@@ -51,7 +51,7 @@ describe('a signed copy after the void of an earlier change order', () => {
   it.each([
     'Totals at signing Original price $10,000.00 Earlier changes $1,000.00 This change $700.00 New total $11,700.00',
     'Current totals Change order 1 ($1,000.00) was voided on Mar 1, 2027',
-    'Authorized changes $700.00 New total $10,700.00',
+    'Authorized changes $700.00 Current total $10,700.00',
   ])('prints "%s"', async (expectedText) => {
     const { job, authorized } = await saveJobWithVoid();
 
@@ -66,7 +66,7 @@ describe('a signed copy after the void of an earlier change order', () => {
 });
 
 describe('a void notice', () => {
-  it.each(['Void notice.', 'Reason: Counted twice', 'New total $10,700.00'])(
+  it.each(['Void notice.', 'Reason: Counted twice', 'Current total $10,700.00'])(
     'prints "%s"',
     async (expectedText) => {
       const { job, voided } = await saveJobWithVoid();

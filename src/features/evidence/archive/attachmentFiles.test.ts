@@ -1,11 +1,8 @@
 import { createHash, verify } from 'node:crypto';
 import { exportArchive } from '../../../../test/scenarios/exportArchive';
-import {
-  buildImageFile,
-  saveJobWithSentChangeOrder,
-  signOnPaper,
-} from '../../../../test/scenarios/remoteApprovals';
+import { buildImageFile, signOnPaper } from '../../../../test/scenarios/remoteApprovals';
 import { replaceStoredFile } from '../../../../test/scenarios/replaceStoredFile';
+import { saveJobWithSentChangeOrder } from '../../../../test/scenarios/saveJobWithSentChangeOrder';
 import { listFilePaths } from '../../../domain/job/jobRecord';
 
 it('includes a signed page with a seal that verifies without the app', async () => {

@@ -1,4 +1,4 @@
-import { ArraySchema, type ISchema, ObjectSchema, Schema } from 'yup';
+import { type AnySchema, ArraySchema, type ISchema, ObjectSchema, Schema } from 'yup';
 import { isDateText } from './fieldSchemas';
 
 type Predicate = (value: unknown) => boolean;
@@ -21,7 +21,7 @@ function compileFields(fields: Record<string, ISchema<unknown>>): Predicate {
 }
 
 /** Lists what `schema` requires of a value that is present and has the right type. */
-function listConstraints(schema: Schema): Predicate[] {
+function listConstraints(schema: AnySchema): Predicate[] {
   const isValidForYup: Predicate = (value) => schema.isValidSync(value, { strict: true });
   const isContainer = schema instanceof ObjectSchema || schema instanceof ArraySchema;
   if (isContainer && schema.tests.length > 0) return [isValidForYup];
@@ -39,7 +39,7 @@ function listConstraints(schema: Schema): Predicate[] {
   return oneOf.length > 0 ? [...constraints, (value) => oneOf.includes(value)] : constraints;
 }
 
-function createPredicate(schema: Schema): Predicate {
+function createPredicate(schema: AnySchema): Predicate {
   const constraints = listConstraints(schema);
   if (constraints.length === 0) return (value) => schema.isType(value);
   return (value) =>
