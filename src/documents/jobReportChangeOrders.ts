@@ -122,6 +122,7 @@ export function renderChangeOrderSection(
     entry.section === 'changeOrders' ? entry.changeOrder : [],
   );
   if (changeOrders.length === 0) return null;
+  const signatures = renderSignatures(document.record, changeOrders, locale);
   return renderBlockFlow(
     renderSectionHeading(t('Change orders')),
     changeOrders.flatMap((changeOrder) => renderChangeOrderBlocks(changeOrder, document, options)),
@@ -131,6 +132,7 @@ export function renderChangeOrderSection(
         })),
         locale,
       )}
-      <div class="signatures">${renderSignatures(document.record, changeOrders, locale)}</div>`,
+      ${signatures.length > 0 ? renderSectionHeading(t('Signatures')) : null}
+      <div class="signatures">${signatures}</div>`,
   );
 }

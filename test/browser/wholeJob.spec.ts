@@ -37,7 +37,7 @@ test('a job goes from Setup to a two-page certificate that verifies', async ({
   const pages = await readPdfPages(pdfBytes);
   expect(pages.map(({ text }) => text)).toEqual([
     expect.stringMatching(/Certificate of Completion.*Dana Whitfield/),
-    expect.stringMatching(/Replace rotten studs.*\$207\.50/),
+    expect.stringMatching(/Change order 1.*\$207\.50 Replace rotten studs/),
   ]);
   const { text: qrText } = await decodePdfQrCode(pdfBytes);
   expect(JSON.parse(qrText)).toMatchObject({ clientName: 'Dana Whitfield', totalMinor: 860_750 });

@@ -1,10 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { range } from 'es-toolkit';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { findPreviewHtml, openCertificateTab } from '../../../test/flows/certificates';
 import { renderApp } from '../../../test/renderApp';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { pressButton } from '../../../test/userActions';
+import { getJobUrl } from '../../common/navigation/routes';
 
 describe('the job report', () => {
   it('can be sent although a photo is unreadable', async () => {
@@ -31,6 +33,16 @@ describe('the job report', () => {
     await pressButton('Show report');
 
     expect(await findPreviewHtml()).toContain('Photos shown: 0 of');
+  });
+
+  it('shows the second volume of 61 photos', async () => {
+    const job = await saveFirstJob(createFakeServices());
+    await Promise.all(range(61).map(() => job.addPhoto()));
+    await renderApp({ services: job.services, url: getJobUrl(job.id, 'report') });
+
+    await pressButton('Next volume');
+
+    expect(await findPreviewHtml()).toContain('Volume 2 of 2');
   });
 
   it('prints again after a failure', async () => {

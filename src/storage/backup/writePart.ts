@@ -1,5 +1,5 @@
 import { difference } from 'es-toolkit';
-import { encryptBytes, ENCRYPTION_OVERHEAD_BYTE_COUNT } from '../../crypto/encryption';
+import { ENCRYPTION_OVERHEAD_BYTE_COUNT, encryptToParts } from '../../crypto/encryption';
 import type { PassphraseKey } from '../../crypto/passphraseKey';
 import { ReadBackError } from '../../domain/backup/backupErrors';
 import type { Bytes } from '../../domain/bytes';
@@ -17,7 +17,7 @@ import { encodeJsonEntry } from './jsonEntries';
 import { runWithPartReader } from './PartReader';
 import { estimatePartSize, type PlannedJob } from './planParts';
 import { assertRequiredSpace } from './requiredSpace';
-import { type TarEntry, writeTarFile } from './writeTarFile';
+import { type SplitTarEntry, type TarEntry, writeTarFile } from './writeTarFile';
 
 /** The plaintext of an entry whose file is unreadable. */
 const OMITTED_BYTES = new Uint8Array(0);
@@ -70,15 +70,15 @@ export async function writePart(
   const estimatedByteCount = Math.max(estimatePartSize(jobs), 1);
   const omittedPaths = new Set<string>();
 
-  async function* createTarEntries(): AsyncGenerator<TarEntry> {
+  async function* createTarEntries(): AsyncGenerator<SplitTarEntry> {
     const { partId } = manifest;
     const header: PartHeader = { formatVersion: BACKUP_FORMAT_VERSION, kdf: key.kdf, partId };
-    yield { name: ENTRY_NAMES.header, bytes: encodeJsonEntry(codecs, header) };
-    yield { name: ENTRY_NAMES.headerCopy, bytes: encodeJsonEntry(codecs, header) };
+    yield { name: ENTRY_NAMES.header, parts: [encodeJsonEntry(codecs, header)] };
+    yield { name: ENTRY_NAMES.headerCopy, parts: [encodeJsonEntry(codecs, header)] };
     let writtenByteCount = 0;
     for await (const { name, bytes } of readPlaintextEntries(storage, content)) {
       if (bytes === OMITTED_BYTES) omittedPaths.add(name);
-      yield { name, bytes: await encryptBytes(services, key.encryptionKey, name, bytes) };
+      yield { name, parts: await encryptToParts(services, key.encryptionKey, name, bytes) };
       writtenByteCount += bytes.length;
       await reportProgress(monitor, writtenByteCount / estimatedByteCount);
     }

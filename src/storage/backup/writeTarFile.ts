@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { createTarPacker, type TarPackController } from 'modern-tar';
 
 import type { Bytes } from '../../domain/bytes';
@@ -8,16 +9,22 @@ export interface TarEntry {
   bytes: Bytes;
 }
 
+/** An entry whose bytes come in parts, so that a ciphertext is not copied to join its header. */
+export interface SplitTarEntry {
+  name: string;
+  parts: readonly Bytes[];
+}
+
 /** Never rejects: a failure becomes the error of the packer's stream. */
 async function packEntries(
   controller: TarPackController,
-  entries: AsyncIterable<TarEntry>,
+  entries: AsyncIterable<SplitTarEntry>,
 ): Promise<void> {
   try {
-    for await (const { name, bytes } of entries) {
-      const body = controller.add({ name, size: bytes.length }).getWriter();
+    for await (const { name, parts } of entries) {
+      const body = controller.add({ name, size: sumBy(parts, ({ length }) => length) }).getWriter();
       // This waits while the packer holds 8 MiB that the file has not taken.
-      await body.write(bytes);
+      for (const part of parts) await body.write(part);
       await body.close();
     }
     controller.finalize();
@@ -30,7 +37,7 @@ async function packEntries(
 export async function writeTarFile(
   fileSystem: FileSystem,
   uri: string,
-  entries: AsyncIterable<TarEntry>,
+  entries: AsyncIterable<SplitTarEntry>,
 ): Promise<void> {
   const file = await fileSystem.openWriter(uri);
   const { readable, controller } = createTarPacker();
