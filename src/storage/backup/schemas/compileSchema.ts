@@ -1,4 +1,4 @@
-import { type AnySchema, ArraySchema, type ISchema, ObjectSchema, Schema } from 'yup';
+import { ArraySchema, type ISchema, ObjectSchema, Schema } from 'yup';
 import { isDateText } from './fieldSchemas';
 
 type Predicate = (value: unknown) => boolean;
@@ -21,7 +21,7 @@ function compileFields(fields: Record<string, ISchema<unknown>>): Predicate {
 }
 
 /** Lists what `schema` requires of a value that is present and has the right type. */
-function listConstraints(schema: AnySchema): Predicate[] {
+function listConstraints(schema: Schema): Predicate[] {
   const isValidForYup: Predicate = (value) => schema.isValidSync(value, { strict: true });
   const isContainer = schema instanceof ObjectSchema || schema instanceof ArraySchema;
   if (isContainer && schema.tests.length > 0) return [isValidForYup];
@@ -39,7 +39,11 @@ function listConstraints(schema: AnySchema): Predicate[] {
   return oneOf.length > 0 ? [...constraints, (value) => oneOf.includes(value)] : constraints;
 }
 
-function createPredicate(schema: AnySchema): Predicate {
+function isResolvedSchema(schema: ISchema<unknown>): schema is Schema {
+  return schema instanceof Schema;
+}
+
+function createPredicate(schema: Schema): Predicate {
   const constraints = listConstraints(schema);
   if (constraints.length === 0) return (value) => schema.isType(value);
   return (value) =>
@@ -53,7 +57,7 @@ function createPredicate(schema: AnySchema): Predicate {
  * for a job of 1,000 photos.
  */
 export function compileSchema(schema: ISchema<unknown>): Predicate {
-  if (!(schema instanceof Schema)) {
+  if (!isResolvedSchema(schema)) {
     // A lazy schema depends on its value.
     return (value) => compileSchema(schema.resolve({ value }))(value);
   }
