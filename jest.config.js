@@ -69,8 +69,8 @@ module.exports = {
     createPlatformProject('ios', ['<rootDir>/**/*.test.tsx', ...PLATFORM_TESTS]),
     createPlatformProject('android', PLATFORM_TESTS),
   ],
-  // A screen test is idle for 130 ms of each press, so one worker per core leaves the cores underused.
-  maxWorkers: '125%',
+  // The default leaves one core unused.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   workerIdleMemoryLimit: '2GB',
 };
