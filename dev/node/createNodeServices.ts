@@ -10,7 +10,7 @@ import { convertToJpeg } from './convertToJpeg';
 import { nodeCodecs } from './nodeCodecs';
 import { createNodeFileSystem } from './nodeFileSystem';
 import { createNodeKeyValueStore } from './nodeKeyValueStore';
-import { readQrTexts } from './readQrTexts';
+import { readQrTexts } from './readQrCodes';
 import { resizeJpeg } from './resizeJpeg';
 
 function createUnsupported(memberName: string): () => never {

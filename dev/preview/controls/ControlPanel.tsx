@@ -10,8 +10,14 @@ import {
   useDeviceState,
 } from '../deviceState';
 import { createScenePicture, loadJpegPicture, type Picture } from '../picture';
-import { decodeQr } from './decodeQr';
+import { findQrTexts } from '../services/qrReader';
 import { AngleInput, FileInput, SelectInput } from './inputs';
+
+async function scanQrImage(imageFile: File): Promise<void> {
+  const [pendingQrText] = await findQrTexts(imageFile);
+  if (!pendingQrText) throw new Error(`No QR code was found in ${imageFile.name}`);
+  updateDeviceState({ pendingQrText });
+}
 
 /** Also turns the phone when the picture changes between portrait and landscape. */
 function setPicture(picture: Picture): void {
@@ -84,11 +90,7 @@ export function ControlPanel(): ReactNode {
         value={state.passcodeState}
         onChange={(passcodeState) => updateDeviceState({ passcodeState })}
       />
-      <FileInput
-        label="QR image"
-        accept="image/*"
-        onChoose={async (file) => updateDeviceState({ pendingQrText: await decodeQr(file) })}
-      />
+      <FileInput label="QR image" accept="image/png,image/jpeg" onChoose={scanQrImage} />
     </aside>
   );
 }

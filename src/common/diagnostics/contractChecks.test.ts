@@ -1,4 +1,4 @@
-import { readQrTexts } from '../../../dev/node/readQrTexts';
+import { readQrTexts } from '../../../dev/node/readQrCodes';
 import { createFakeServices, type FakeServices } from '../../../test/fakes/createFakeServices';
 import { createImagingServices } from '../../../test/fakes/createImagingServices';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';

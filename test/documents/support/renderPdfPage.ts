@@ -12,29 +12,21 @@ interface CanvasFactory {
   ) => { canvas: HTMLCanvasElement; context: CanvasRenderingContext2D };
 }
 
-/** Renders one page as RGBA pixels. `pageNumber` counts from 1. */
-export function renderPdfPage(
+/** `pageNumber` counts from 1. */
+export function renderPdfPageAsPng(
   pdfBytes: Uint8Array,
   pageNumber: number,
-  dpi: number,
-): Promise<ImageData> {
+  dpi = 200,
+): Promise<Buffer> {
   return openPdf(pdfBytes, async (pdf) => {
     const page = await pdf.getPage(pageNumber);
     const viewport = page.getViewport({ scale: dpi / POINTS_PER_INCH });
     const canvasFactory = pdf.canvasFactory as CanvasFactory;
     const { canvas, context } = canvasFactory.create(viewport.width, viewport.height);
     await page.render({ canvas, viewport }).promise;
-    return context.getImageData(0, 0, canvas.width, canvas.height);
+    const { data, width, height } = context.getImageData(0, 0, canvas.width, canvas.height);
+    return sharp(data, { raw: { width, height, channels: 4 } })
+      .png()
+      .toBuffer();
   });
-}
-
-export async function renderPdfPageAsPng(
-  pdfBytes: Uint8Array,
-  pageNumber: number,
-  dpi = 200,
-): Promise<Buffer> {
-  const { data, width, height } = await renderPdfPage(pdfBytes, pageNumber, dpi);
-  return sharp(data, { raw: { width, height, channels: 4 } })
-    .png()
-    .toBuffer();
 }
