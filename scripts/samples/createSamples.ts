@@ -39,7 +39,7 @@ export type SampleFileName =
 
 export interface Samples {
   files: Record<SampleFileName, Bytes>;
-  /** The stored records of the one-change order and the 14-change order certificate. */
+  /** The stored records of the certificates with one and with 14 change orders. */
   shortCertificate: Certificate;
   longCertificate: Certificate;
 }

@@ -19,6 +19,8 @@ export interface DocumentOptions extends StampOptions {
   branding: Branding;
   /** Data URIs of upright JPEGs, by photo id. A photo without an entry prints as a labelled box. */
   photoUris: ReadonlyMap<string, string>;
+  /** By attachment id, for each returned PDF that follows the printed pages. */
+  appendedPageCounts: ReadonlyMap<string, number>;
 }
 
 export interface CertificateIssue {

@@ -26,16 +26,25 @@ function formatHeading(
       );
 }
 
+function formatPdfNotice(pageCount: number | undefined, t: Translator): string {
+  return pageCount === undefined
+    ? t(
+        'The client returned a PDF that could not be copied here. The contractor has it, and it is in the evidence ZIP.',
+      )
+    : t(
+        'The client returned a PDF. {pageCount, plural, one {Its page follows} other {Its # pages follow}} at the end of this report.',
+        { pageCount },
+      );
+}
+
 function renderFile(
   { id, payload }: SealedAttachment,
   heading: string,
-  { photoUris, locale }: DocumentOptions,
+  { photoUris, appendedPageCounts, locale }: DocumentOptions,
 ): SafeHtml {
   const t = getTranslator(locale);
   if (payload.mimeType === 'application/pdf') {
-    return html`<p class="notice prose">
-      ${t('The client returned a PDF, which cannot be printed here. The contractor has it, and it is in the evidence ZIP.')}
-    </p>`;
+    return html`<p class="notice prose">${formatPdfNotice(appendedPageCounts.get(id), t)}</p>`;
   }
   const uri = photoUris.get(id);
   if (uri === undefined) {

@@ -1,4 +1,5 @@
 import type { DocumentOptions } from '../../documents/documentInputs';
+import type { SealedAttachment } from '../../domain/approval/sealedAttachment';
 import type { PrintFormat } from '../../domain/certificate/certificate';
 import type { JobRecord } from '../../domain/job/jobRecord';
 import type { DocumentSummary } from '../../domain/pdf/documentSummary';
@@ -31,6 +32,8 @@ export interface PrintableDocument {
   summary: DocumentSummary;
   /** Exactly the photos that `renderHtml` shows, each once. */
   photos: WeightedPhoto[];
+  /** Stored PDFs whose pages follow the printed ones, in this order. */
+  appendedPdfs?: readonly Pick<SealedAttachment, 'id' | 'filePath'>[];
   /** The job's log, which says whether a stamp's reading was entered in error. */
   readings: readonly LoggedReading[];
   /** By default the current settings. An issued certificate keeps its own. */

@@ -15,14 +15,10 @@ import type { Printer } from '../../services/printer';
 import { createStageMonitor, reportProgress, type TaskMonitor } from '../../services/TaskMonitor';
 import type { AppThunk } from '../../store/createAppStore';
 import { selectProfile } from '../../store/sessionSlice';
-import {
-  loadDocumentPhotos,
-  type LoadedPhoto,
-  shrinkDocumentPhotos,
-  sumWeights,
-} from './documentPhotos';
+import { appendPdfs } from './appendedPdfs';
+import { shrinkDocumentPhotos, sumWeights } from './documentPhotos';
 import type { PrintableDocument } from './PrintableDocument';
-import { renderDocument } from './renderDocument';
+import { type DocumentFiles, loadDocumentFiles, renderDocument } from './renderDocument';
 
 export interface PrintedDocument {
   /** Each is within its channel's limit, unless the document is too long for that. */
@@ -34,9 +30,11 @@ export interface PrintedDocument {
 }
 
 interface PrintedCopy {
-  photos: LoadedPhoto[];
+  files: DocumentFiles;
   html: string;
   pdfBytes: Bytes;
+  /** The share of `pdfBytes` that is appended pages. */
+  appendedByteCount: number;
 }
 
 async function printHtml(printer: Printer, html: string, paperSize: PaperSize): Promise<Bytes> {
@@ -56,15 +54,16 @@ async function printHtml(printer: Printer, html: string, paperSize: PaperSize): 
 /** Every PDF that the app sends is printed and sealed here. */
 function printCopy(
   printable: PrintableDocument,
-  photos: LoadedPhoto[],
+  files: DocumentFiles,
 ): AppThunk<Promise<PrintedCopy>> {
   return async (dispatch, getState, { services, storage }) => {
-    const html = dispatch(renderDocument(printable, photos));
+    const html = dispatch(renderDocument(printable, files));
     const { paperSize } = printable.printFormat ?? selectProfile(getState());
     const printedBytes = await printHtml(services.printer, html, paperSize);
+    const unsealedBytes = await appendPdfs(printedBytes, files.appendedPdfs);
     const { signingKey } = storage.unlocked;
-    const pdfBytes = await sealPdf(services, signingKey, printedBytes, printable.summary);
-    return { photos, html, pdfBytes };
+    const pdfBytes = await sealPdf(services, signingKey, unsealedBytes, printable.summary);
+    return { files, html, pdfBytes, appendedByteCount: unsealedBytes.length - printedBytes.length };
   };
 }
 
@@ -76,16 +75,17 @@ function fitCopyToLimit(
   monitor: TaskMonitor,
 ): AppThunk<Promise<PrintedCopy>> {
   return async (dispatch, _getState, { services }) => {
-    const { photos, pdfBytes } = copy;
+    const { files, pdfBytes, appendedByteCount } = copy;
+    const { photos } = files;
     const totalWeight = sumWeights(photos);
-    const canShrink = photos.length > 0 && canPhotosFit(totalWeight, channel);
+    const canShrink = photos.length > 0 && canPhotosFit(totalWeight, appendedByteCount, channel);
     if (isWithinLimit(pdfBytes.length, channel) || !canShrink) return copy;
 
     const overheadByteCount = pdfBytes.length - sumBy(photos, ({ jpegBytes }) => jpegBytes.length);
     const bytesPerWeight = calculateBytesPerWeight(totalWeight, overheadByteCount, channel);
     const shrunkPhotos = await shrinkDocumentPhotos(services, photos, bytesPerWeight, monitor);
     await reportProgress(monitor, 1);
-    return dispatch(printCopy(printable, shrunkPhotos));
+    return dispatch(printCopy(printable, { ...files, photos: shrunkPhotos }));
   };
 }
 
@@ -99,9 +99,9 @@ export function printDocument(
     const emailMonitor = createStageMonitor(monitor, 0.7, 0.8);
     const textMonitor = createStageMonitor(monitor, 0.8, 0.95);
 
-    const photos = await loadDocumentPhotos(storage.unlocked, printable.photos, loadMonitor);
+    const files = await loadDocumentFiles(storage.unlocked, printable, loadMonitor);
     await reportProgress(loadMonitor, 1);
-    const firstCopy = await dispatch(printCopy(printable, photos));
+    const firstCopy = await dispatch(printCopy(printable, files));
     const emailCopy = await dispatch(fitCopyToLimit(printable, firstCopy, 'email', emailMonitor));
     const textCopy = await dispatch(fitCopyToLimit(printable, emailCopy, 'text', textMonitor));
     await reportProgress(monitor, 1);
@@ -110,7 +110,7 @@ export function printDocument(
       html: emailCopy.html,
       unreadablePhotoIds: difference(
         printable.photos.map(({ photo }) => photo.id),
-        photos.map(({ photo }) => photo.id),
+        files.photos.map(({ photo }) => photo.id),
       ),
     };
   };

@@ -2,8 +2,10 @@ import type { PrintFormat } from '../../domain/certificate/certificate';
 import { collectInvalidReadingIds } from '../../domain/reading/reading';
 import { createJpegDataUri } from '../../services/dataUri';
 import type { TaskMonitor } from '../../services/TaskMonitor';
+import type { StorageContext } from '../../storage/StorageContext';
 import type { AppThunk } from '../../store/createAppStore';
 import { selectProfile, selectSettings } from '../../store/sessionSlice';
+import { loadAppendedPdfs, type LoadedPdf } from './appendedPdfs';
 import { loadDocumentPhotos, type LoadedPhoto } from './documentPhotos';
 import type { PrintableDocument } from './PrintableDocument';
 
@@ -15,9 +17,26 @@ export function getPrintFormat(): AppThunk<PrintFormat> {
   };
 }
 
+/** The readable ones among a document's stored files. */
+export interface DocumentFiles {
+  photos: LoadedPhoto[];
+  appendedPdfs: LoadedPdf[];
+}
+
+export async function loadDocumentFiles(
+  context: StorageContext,
+  printable: PrintableDocument,
+  monitor: TaskMonitor,
+): Promise<DocumentFiles> {
+  return {
+    photos: await loadDocumentPhotos(context, printable.photos, monitor),
+    appendedPdfs: await loadAppendedPdfs(context, printable),
+  };
+}
+
 export function renderDocument(
   printable: PrintableDocument,
-  photos: readonly LoadedPhoto[],
+  { photos, appendedPdfs }: DocumentFiles,
 ): AppThunk<string> {
   return (dispatch, getState, { services }) => {
     const { branding } = selectSettings(getState());
@@ -28,8 +47,13 @@ export function renderDocument(
         createJpegDataUri(services.codecs, jpegBytes),
       ]),
     );
-    const invalidReadingIds = collectInvalidReadingIds(printable.readings);
-    return printable.renderHtml({ ...printFormat, branding, invalidReadingIds, photoUris });
+    return printable.renderHtml({
+      ...printFormat,
+      branding,
+      photoUris,
+      invalidReadingIds: collectInvalidReadingIds(printable.readings),
+      appendedPageCounts: new Map(appendedPdfs.map(({ id, pageCount }) => [id, pageCount])),
+    });
   };
 }
 
@@ -39,7 +63,7 @@ export function previewDocument(
   monitor: TaskMonitor,
 ): AppThunk<Promise<{ html: string }>> {
   return async (dispatch, _getState, { storage }) => {
-    const photos = await loadDocumentPhotos(storage.unlocked, printable.photos, monitor);
-    return { html: dispatch(renderDocument(printable, photos)) };
+    const files = await loadDocumentFiles(storage.unlocked, printable, monitor);
+    return { html: dispatch(renderDocument(printable, files)) };
   };
 }

@@ -16,7 +16,7 @@ it.each([
   { totalWeight: 124, expected: true },
   { totalWeight: 125, expected: false },
 ])('canPhotosFit($totalWeight, text) is $expected', ({ totalWeight, expected }) => {
-  expect(canPhotosFit(totalWeight, 'text')).toBe(expected);
+  expect(canPhotosFit(totalWeight, 0, 'text')).toBe(expected);
 });
 
 describe('calculateBytesPerWeight', () => {
@@ -35,4 +35,8 @@ describe('calculateBytesPerWeight', () => {
   it('goes below the minimum to keep all photos within 8 MB', () => {
     expect(calculateBytesPerWeight(4_000, 250_000, 'email')).toBe(2_000);
   });
+});
+
+it('fits no photo beside appended pages that fill the limit', () => {
+  expect(canPhotosFit(1, 500_000, 'text')).toBe(false);
 });

@@ -19,9 +19,13 @@ export function isWithinLimit(pdfByteCount: number, channel: Channel): boolean {
   return pdfByteCount < PDF_BYTE_LIMITS[channel];
 }
 
-/** False when the photos alone, at their smallest, exceed the limit of `channel`. */
-export function canPhotosFit(totalWeight: number, channel: Channel): boolean {
-  return isWithinLimit(totalWeight * MIN_BYTES_PER_WEIGHT[channel], channel);
+/** False when the appended pages and the photos, at their smallest, exceed the limit of `channel`. */
+export function canPhotosFit(
+  totalWeight: number,
+  appendedByteCount: number,
+  channel: Channel,
+): boolean {
+  return isWithinLimit(appendedByteCount + totalWeight * MIN_BYTES_PER_WEIGHT[channel], channel);
 }
 
 /**

@@ -7,11 +7,12 @@ import { listPhotoPairs, type PhotoPair } from '../photo/photoPair';
 import { getTranslator } from '../text/translation';
 import { createDefaultSelection, type ReportSelection } from './reportSelection';
 
-/** At a readable size, this many detailed photos make a PDF of about 4 MB. */
+/** A detailed photo at a readable size. A full volume is then about 4 MB. */
+const PHOTO_BYTE_COUNT = 66_000;
 const MAX_VOLUME_PHOTO_COUNT = 60;
 
-/** A returned page takes the bytes of this many photos. */
-const ATTACHMENT_PHOTO_COUNT = 8;
+/** An image of a returned page takes the bytes of this many photos. */
+const PAGE_IMAGE_PHOTO_COUNT = 8;
 
 /** What is never split between volumes: a row of photos, a change order or a returned page. */
 export type ReportEntry = { photos: Photo[] } & (
@@ -62,8 +63,11 @@ function listEntries(record: JobRecord, { sections, photoIds }: ReportSelection)
   return entries.filter(({ section }) => sections.includes(section));
 }
 
-function countPhotoEquivalents({ section, photos }: ReportEntry): number {
-  return section === 'attachments' ? ATTACHMENT_PHOTO_COUNT : photos.length;
+function countPhotoEquivalents(entry: ReportEntry): number {
+  if (entry.section !== 'attachments') return entry.photos.length;
+  const { mimeType, byteCount } = entry.reported.attachment.payload;
+  // A returned PDF is appended as it is, and never shrunk.
+  return mimeType === 'application/pdf' ? byteCount / PHOTO_BYTE_COUNT : PAGE_IMAGE_PHOTO_COUNT;
 }
 
 /** Splits a job report into volumes of similar size, so that no photo has to shrink to fit. */

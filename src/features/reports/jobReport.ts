@@ -3,6 +3,7 @@ import { PHOTO_WEIGHTS, type WeightedPhoto } from '../../common/printing/Printab
 import { createDocumentMessage } from '../../common/sharing/documentMessage';
 import type { Report } from '../../common/sharing/Report';
 import { renderJobReportHtml } from '../../documents/jobReportHtml';
+import type { AttachmentPayload, SealedAttachment } from '../../domain/approval/sealedAttachment';
 import { listPriceTotals } from '../../domain/certificate/certificateTotals';
 import { formatJobNumber } from '../../domain/certificate/certificateVersions';
 import { sumAuthorizedMinor } from '../../domain/changeOrder/changeOrderCosts';
@@ -23,15 +24,21 @@ import type { CurrentTime } from '../../services/system';
 const MIN_PHOTO_SIDE_PX = 720;
 const MIN_ATTACHMENT_SIDE_PX = 1400;
 
-function listAttachedImages({ entries }: ReportVolume): WeightedPhoto[] {
+function listAttachments(
+  { entries }: ReportVolume,
+  mimeType: AttachmentPayload['mimeType'],
+): SealedAttachment[] {
   return entries
-    .flatMap((entry) => (entry.section === 'attachments' ? entry.reported : []))
-    .filter(({ attachment }) => attachment.payload.mimeType === 'image/jpeg')
-    .map(({ attachment: { id, filePath } }) => ({
-      photo: { id, filePath, displayFilePath: filePath, thumbnailFilePath: filePath },
-      weight: PHOTO_WEIGHTS.attachment,
-      minSidePx: MIN_ATTACHMENT_SIDE_PX,
-    }));
+    .flatMap((entry) => (entry.section === 'attachments' ? entry.reported.attachment : []))
+    .filter(({ payload }) => payload.mimeType === mimeType);
+}
+
+function listAttachedImages(volume: ReportVolume): WeightedPhoto[] {
+  return listAttachments(volume, 'image/jpeg').map(({ id, filePath }) => ({
+    photo: { id, filePath, displayFilePath: filePath, thumbnailFilePath: filePath },
+    weight: PHOTO_WEIGHTS.attachment,
+    minSidePx: MIN_ATTACHMENT_SIDE_PX,
+  }));
 }
 
 export function createJobReport(
@@ -77,6 +84,7 @@ export function createJobReport(
       })),
       ...listAttachedImages(volume),
     ],
+    appendedPdfs: listAttachments(volume, 'application/pdf'),
     readings: record.readings,
     renderHtml: (options) =>
       renderJobReportHtml(reportDocument, {

@@ -1,3 +1,6 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
+
+import { buildPdf } from '../../../test/builders/buildPdf';
 import type { JobScenario } from '../../../test/scenarios/JobScenario';
 import { printJobReport } from '../../../test/scenarios/printJobReport';
 import {
@@ -6,6 +9,8 @@ import {
   signOnPaper,
 } from '../../../test/scenarios/remoteApprovals';
 import { saveJobWithSentChangeOrder } from '../../../test/scenarios/saveJobWithSentChangeOrder';
+import { checkPdfSeal } from '../../crypto/pdfSeal';
+import type { Bytes } from '../../domain/bytes';
 import { saveApprovalNotes } from '../changeOrders/remote/remoteApprovalThunks';
 
 async function renderReportHtml(job: JobScenario) {
@@ -21,11 +26,37 @@ it('prints the page that the client signed', async () => {
   );
 });
 
-it('refers to the evidence ZIP for a returned PDF', async () => {
-  const { job } = await saveJobWithSentChangeOrder();
-  await signOnPaper(job, { pages: [{ ...buildImageFile(), mimeType: 'application/pdf' }] });
+describe('a returned PDF', () => {
+  async function printReportWithPdf(bytes: Bytes) {
+    const { services, job } = await saveJobWithSentChangeOrder();
+    services.printer.printPdf.mockResolvedValue(await buildPdf(['Report']));
+    await signOnPaper(job, { pages: [{ ...buildImageFile(bytes), mimeType: 'application/pdf' }] });
+    return { services, ...(await printJobReport(job)) };
+  }
 
-  expect(await renderReportHtml(job)).toContain('The client returned a PDF');
+  it('adds its pages to the report', async () => {
+    const { pdfBytes } = await printReportWithPdf(await buildPdf(['Terms', 'Signature']));
+
+    expect((await PDFDocument.load(pdfBytes.email)).getPageCount()).toBe(3);
+  });
+
+  it('is announced with its page count', async () => {
+    const { html } = await printReportWithPdf(await buildPdf(['Terms', 'Signature']));
+
+    expect(html).toContain('Its 2 pages follow at the end of this report.');
+  });
+
+  it("is covered by the report's seal", async () => {
+    const { services, pdfBytes } = await printReportWithPdf(await buildPdf(['Signature']));
+
+    expect(await checkPdfSeal(services, pdfBytes.email)).toMatchObject({ status: 'intact' });
+  });
+
+  it('is replaced by a notice when it is malformed', async () => {
+    const { html } = await printReportWithPdf(new TextEncoder().encode('%PDF-1.4 truncated'));
+
+    expect(html).toContain('The client returned a PDF that could not be copied here.');
+  });
 });
 
 it('totals what is approved but not signed', async () => {

@@ -9,6 +9,7 @@ export function buildDocumentOptions(overrides: Partial<DocumentOptions> = {}): 
     branding: DEFAULT_BRANDING,
     invalidReadingIds: new Set(),
     photoUris: new Map(),
+    appendedPageCounts: new Map(),
     ...overrides,
   };
 }

@@ -20,11 +20,9 @@ export interface PdfPage {
 
 async function readPage(page: PDFPageProxy): Promise<PdfPage> {
   const { width: widthPt, height: heightPt } = page.getViewport({ scale: 1 });
-  const changeOrders = (await page.getTextContent()).items.filter(
-    (changeOrder) => 'str' in changeOrder,
-  );
-  const text = changeOrders.map(({ str, hasEOL }) => (hasEOL ? `${str} ` : str)).join('');
-  const textRuns = changeOrders
+  const textItems = (await page.getTextContent()).items.filter((item) => 'str' in item);
+  const text = textItems.map(({ str, hasEOL }) => (hasEOL ? `${str} ` : str)).join('');
+  const textRuns = textItems
     .filter(({ str }) => str.trim() !== '')
     .map(({ str, transform, width, height }) => {
       const [, , , , x, y] = transform as Matrix;
