@@ -169,3 +169,17 @@ describe('pickFiles', () => {
     expect(await filePicker.pickFiles()).toMatchObject([{ isCopy }]);
   });
 });
+
+describe('isDirectoryAccessible', () => {
+  it('is true for a directory that can be listed', async () => {
+    expect(await filePicker.isDirectoryAccessible(pickedDirectory.uri)).toBe(true);
+  });
+
+  it('is false for a directory that exists but cannot be listed', async () => {
+    jest.spyOn(Directory.prototype, 'list').mockImplementation(() => {
+      throw new Error('Operation not permitted');
+    });
+
+    expect(await filePicker.isDirectoryAccessible(pickedDirectory.uri)).toBe(false);
+  });
+});

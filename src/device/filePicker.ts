@@ -1,5 +1,5 @@
 /* eslint-disable @typescript-eslint/require-await -- `async` turns a synchronous native error into a rejection. */
-import { differenceBy } from 'es-toolkit';
+import { attempt, differenceBy, retry } from 'es-toolkit';
 import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
@@ -17,11 +17,18 @@ const CANCELLATION_CODES = new Set<unknown>(['ERR_PICKER_CANCELLED', 'ERR_FILE_P
 
 const ICLOUD_PLACEHOLDER_EXTENSION = '.icloud';
 
+/** A cloud provider reports the size of a copy some time after the copy is closed. */
+const SIZE_CHECK_OPTIONS = { retries: 10, delay: 500 };
+
+/** Android puts the volume before a top-level entry: "primary:Backups". */
+function removeVolumePrefix(name: string): string {
+  return name.replace(/^[^:]*:/, '');
+}
+
 async function pickDirectory(initialUri?: string): Promise<PickedDirectory | null> {
   try {
     const { uri, name } = await trackSystemScreen(Directory.pickDirectoryAsync(initialUri));
-    // Android puts the volume before a top-level directory: "primary:Backups".
-    return { uri, name: isOpaqueUri(uri) ? '' : name.replace(/^[^:]*:/, '') };
+    return { uri, name: isOpaqueUri(uri) ? '' : removeVolumePrefix(name) };
   } catch (error) {
     if (error instanceof Error && 'code' in error && CANCELLATION_CODES.has(error.code)) {
       return null;
@@ -32,6 +39,13 @@ async function pickDirectory(initialUri?: string): Promise<PickedDirectory | nul
 
 function listChildFiles(directoryUri: string): File[] {
   return new Directory(directoryUri).list().filter((entry) => entry instanceof File);
+}
+
+/** On iOS, `exists` can stay true after the access to a picked directory has ended. */
+async function isDirectoryAccessible(directoryUri: string): Promise<boolean> {
+  const directory = new Directory(directoryUri);
+  const [listingError] = attempt(() => directory.list());
+  return directory.exists && listingError === null;
 }
 
 async function listFiles(directoryUri: string): Promise<PickedFile[]> {
@@ -54,14 +68,17 @@ async function copyToDirectory(
   // A content:// URI need not contain the file's name, so the copy is found by comparing listings.
   const listNewFiles = (): File[] =>
     differenceBy(listChildFiles(directoryUri), previousFiles, (file) => file.uri);
-  try {
-    await source.copy(new Directory(directoryUri));
+  async function findCopy(): Promise<PickedFile> {
     const copy = listNewFiles().find((file) => file.size === source.size);
     if (!copy) throw new Error(`Directory ${directoryUri} has no new file of ${source.size} bytes`);
     return { uri: copy.uri, byteCount: source.size, isCopy: false };
+  }
+  try {
+    await source.copy(new Directory(directoryUri));
+    return await (isOpaqueUri(directoryUri) ? retry(findCopy, SIZE_CHECK_OPTIONS) : findCopy());
   } catch (error) {
     // An incomplete first listing makes the user's own files look new, so the name must match too.
-    const failedCopy = listNewFiles().find((file) => file.name === fileName);
+    const failedCopy = listNewFiles().find((file) => removeVolumePrefix(file.name) === fileName);
     if (failedCopy && failedCopy.size < source.size) failedCopy.delete();
     throw error;
   }
@@ -82,7 +99,7 @@ export const filePicker: FilePicker = {
   },
 
   pickDirectory,
-  isDirectoryAccessible: async (directoryUri) => new Directory(directoryUri).exists,
+  isDirectoryAccessible,
   listFiles,
   openReader: openPickedFile,
   copyToDirectory,

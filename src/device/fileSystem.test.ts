@@ -1,5 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { deleteAsync, getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
+import {
+  deleteAsync,
+  getFreeDiskStorageAsync,
+  getInfoAsync,
+  readDirectoryAsync,
+} from 'expo-file-system/legacy';
 
 import { fileSystem } from './fileSystem';
 
@@ -166,4 +171,11 @@ describe('getDirectorySize', () => {
   it('returns 0 for an absent directory', async () => {
     await expect(fileSystem.getDirectorySize(DIRECTORY_URI)).resolves.toBe(0);
   });
+});
+
+it('reports space that was freed after iOS cached its value', async () => {
+  jest.mocked(getFreeDiskStorageAsync).mockResolvedValue(10);
+  jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(500);
+
+  expect(await fileSystem.getFreeByteCount()).toBe(500);
 });

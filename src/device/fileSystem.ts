@@ -31,6 +31,11 @@ async function listDirectory(uri: string): Promise<string[]> {
   return readDirectoryAsync(uri);
 }
 
+/** On iOS the first value includes purgeable space but can be cached, and the second is current. */
+async function getFreeByteCount(): Promise<number> {
+  return Math.max(await getFreeDiskStorageAsync(), Paths.availableDiskSpace);
+}
+
 export const fileSystem: FileSystem = {
   documentDirectoryUri: Paths.document.uri,
   cacheDirectoryUri: Paths.cache.uri,
@@ -86,6 +91,6 @@ export const fileSystem: FileSystem = {
   deleteFile: async (uri) => deleteIfPresent(new File(uri)),
   deleteDirectory: (uri) => deleteAsync(uri, { idempotent: true }),
   listDirectory,
-  getFreeByteCount: getFreeDiskStorageAsync,
+  getFreeByteCount,
   deleteNativeTemporaryFiles: async () => deleteNativeTemporaryFiles(),
 };

@@ -41,8 +41,9 @@ async function getScalingOptions(uri: string, maxSidePx: number): Promise<Scalin
 export const images: Images = {
   async resizeJpeg(uri, { maxSidePx, quality }) {
     const scalingOptions = await getScalingOptions(uri, maxSidePx);
-    // On iOS, compress blocks the JavaScript thread, so pending renders go first.
-    await delay(0);
+    // On iOS, compress blocks the JavaScript thread, so pending renders go first. Android must not
+    // wait, because it fires no timer in the background.
+    if (Platform.OS === 'ios') await delay(0);
     // On iOS, unreadable input raises an Objective-C exception that terminates the app. No await may
     // follow this check, because Retake can delete the file at any time.
     if (!new File(uri).size) throw new Error(`Image file ${uri} is absent or empty`);

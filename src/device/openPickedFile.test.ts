@@ -1,9 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { readAsStringAsync } from 'expo-file-system/legacy';
+import { copyAsync, readAsStringAsync } from 'expo-file-system/legacy';
 
 import { openPickedFile } from './openPickedFile';
 
-jest.mock('expo-file-system/legacy', () => ({ readAsStringAsync: jest.fn() }));
+jest.mock('expo-file-system/legacy', () => ({
+  copyAsync: jest.fn(),
+  readAsStringAsync: jest.fn(),
+}));
 jest.mock('react-native-quick-crypto', () => ({
   randomUUID: () => 'random-id',
   stringToBuffer: (text: string) => Uint8Array.from(Buffer.from(text, 'base64')).buffer,
@@ -44,4 +47,19 @@ it('deletes its copy of a cloud file on close', async () => {
   await reader.close();
 
   expect(new Directory(Paths.cache, 'PickedFiles').list()).toEqual([]);
+});
+
+it('copies a cloud file as a stream when its first copy is empty', async () => {
+  jest.spyOn(File.prototype, 'copy').mockImplementation((destination) => {
+    destination.create();
+    return Promise.resolve();
+  });
+  jest.mocked(copyAsync).mockImplementation(({ to }) => {
+    new File(to).write(Uint8Array.of(7));
+    return Promise.resolve();
+  });
+
+  const reader = await openPickedFile(CLOUD_URI);
+
+  expect([...(await reader.readChunk(1))]).toEqual([7]);
 });

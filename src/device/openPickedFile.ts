@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { readAsStringAsync } from 'expo-file-system/legacy';
+import { copyAsync, readAsStringAsync } from 'expo-file-system/legacy';
 import { randomUUID } from 'react-native-quick-crypto';
 
 import type { FileReader } from '../services/fileSystem';
@@ -25,6 +25,9 @@ export async function copyToCache(source: File): Promise<string> {
   const copy = new File(pickedFilesDirectory, randomUUID());
   try {
     await source.copy(copy);
+    // That copy is empty when the provider streams its content. `copyAsync` reads any stream, but
+    // leaves it open until garbage collection, so it is not the first choice.
+    if (copy.size === 0) await copyAsync({ from: source.uri, to: copy.uri });
     return copy.uri;
   } catch (error) {
     deleteIfPresent(copy);

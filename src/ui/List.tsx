@@ -92,7 +92,6 @@ export function List<Item>({
       />
       {scrollTarget && (
         <Row style={styles.targetButtonRow}>
-          {' '}
           <ToolButton
             label={scrollTarget.buttonLabel}
             onPress={() =>

@@ -29,6 +29,8 @@ export function useDragHandlers({
     onResponderGrant: ({ nativeEvent: { identifier, pageX, pageY, locationX, locationY } }) => {
       dragRef.current = { identifier, originX: pageX - locationX, originY: pageY - locationY };
       onStart({ x: locationX, y: locationY });
+      // On Android, this keeps a native scroll view from intercepting the drag.
+      return true;
     },
     // During a move, Android reports locationX relative to whichever view is under the finger.
     onResponderMove: ({ nativeEvent: { touches } }) => {

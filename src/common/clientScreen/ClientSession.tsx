@@ -3,6 +3,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { LocaleContext } from '../../ui/LocaleContext';
 import { useLockOnExit } from '../lock/useLockOnExit';
 import { useActionRetry } from '../navigation/useActionRetry';
+import { useDisabledBackGesture } from '../navigation/useDisabledBackGesture';
 import { ClientSessionContext } from './ClientSessionContext';
 import { ExitDialog } from './ExitDialog';
 
@@ -21,6 +22,8 @@ interface ClientSessionProps {
  */
 export function ClientSession({ locale, onExit, children }: ClientSessionProps): ReactNode {
   useLockOnExit();
+  // A swipe shows the screen underneath before `usePreventRemove` can stop it.
+  useDisabledBackGesture();
   const retryAction = useActionRetry();
   const hasExitedRef = useRef(false);
   const [exitRequest, setExitRequest] = useState<{ onExit: () => void } | null>(null);

@@ -1,3 +1,5 @@
+import { isIsoTime } from '../sealPatterns';
+
 const EXIF_TIME_PATTERN = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)$/;
 
 /** What an imported file's own metadata states. Anyone can edit that, so none of it is verified. */
@@ -14,7 +16,8 @@ export type ExifTags = Record<string, unknown>;
 function parseExifTime(value: unknown): string | null {
   if (typeof value !== 'string' || !EXIF_TIME_PATTERN.test(value)) return null;
   const localTime = value.replace(EXIF_TIME_PATTERN, '$1-$2-$3T$4');
-  return Number.isNaN(Date.parse(`${localTime}Z`)) ? null : localTime;
+  // Hermes's `Date.parse` accepts any month and day, such as the zeros of an unset clock.
+  return isIsoTime(`${localTime}.000Z`) ? localTime : null;
 }
 
 /** iOS reports a magnitude with its hemisphere, and Android a signed value. */

@@ -4,6 +4,8 @@ import { type ReactNode, useEffect } from 'react';
 import { STACK_OPTIONS } from '../../common/navigation/stackOptions';
 import { useSharedFileExpiry } from '../../common/sharing/useSharedFileExpiry';
 import { APP_NAME } from '../../domain/appName';
+import { useServices } from '../../services/ServicesContext';
+import { skipYieldsInBackground } from '../../services/yieldToUi';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { launchApp } from '../../store/launchThunks';
 import { selectSession } from '../../store/sessionSlice';
@@ -21,7 +23,9 @@ export function RootLayout(): ReactNode {
   const t = useTranslator();
   const dispatch = useAppDispatch();
   const session = useAppSelector(selectSession);
+  const { system } = useServices();
   useSharedFileExpiry();
+  useEffect(() => skipYieldsInBackground(system), [system]);
   useEffect(() => {
     void dispatch(launchApp());
   }, [dispatch]);

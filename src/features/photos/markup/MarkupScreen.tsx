@@ -1,5 +1,4 @@
 import { isEqual } from 'es-toolkit';
-import { Stack } from 'expo-router';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
@@ -7,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAsyncAction } from '../../../common/async/useAsyncAction';
 import { navigateBack } from '../../../common/navigation/routes';
+import { useDisabledBackGesture } from '../../../common/navigation/useDisabledBackGesture';
 import { useDiscardGuard } from '../../../common/navigation/useDiscardGuard';
 import type { MarkupColor, MarkupShape, MarkupShapeType } from '../../../domain/photo/markup';
 import { MAX_MARKUP_SHAPE_COUNT } from '../../../domain/photo/markupEditing';
@@ -65,6 +65,8 @@ function HistoryActions({ markup, setMarkup, undoEdit }: MarkupHistory): ReactNo
 function MarkupEditor({ photo }: { photo: Photo }): ReactNode {
   const t = useTranslator();
   const dispatch = useAppDispatch();
+  // A stroke can start at the left edge.
+  useDisabledBackGesture();
   const history = useMarkupHistory(photo.markup);
   const { markup, setMarkup } = history;
   const [type, setType] = useState<MarkupShapeType>('arrow');
@@ -120,8 +122,6 @@ function MarkupEditor({ photo }: { photo: Photo }): ReactNode {
       }
       footer={footer}
     >
-      {/* On iOS a stroke from the left edge would otherwise go back. */}
-      <Stack.Screen options={{ gestureEnabled: false }} />
       <Column isFlexible style={styles.stage}>
         <AspectFitFrame aspectRatio={calculateAspectRatio(photo.stamp)}>
           {(viewSize) => (
