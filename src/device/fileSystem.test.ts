@@ -12,7 +12,14 @@ const DIRECTORY_URI = `${fileSystem.documentDirectoryUri}records/`;
 const FILE_URI = `${DIRECTORY_URI}job.1`;
 const OTHER_FILE_URI = `${fileSystem.documentDirectoryUri}files/job/photo`;
 
-// jest-expo runs the class API on an in-memory file system and stubs the legacy functions.
+jest.mock('expo-file-system/legacy', () => ({
+  deleteAsync: jest.fn(),
+  getFreeDiskStorageAsync: jest.fn(),
+  getInfoAsync: jest.fn(),
+  readDirectoryAsync: jest.fn(),
+}));
+
+// jest-expo runs the class API on an in-memory file system.
 beforeEach(() => {
   jest.restoreAllMocks();
   Paths.document.create({ overwrite: true, intermediates: true });

@@ -29,6 +29,7 @@ it('sets a timer again once the app is in the foreground', async () => {
   skipYieldsInBackground(system);
   await system.foregroundChanges.emitEvent(false);
   await system.foregroundChanges.emitEvent(true);
+  jest.clearAllTimers();
 
   void yieldToUi();
 

@@ -1,5 +1,6 @@
 import type { Profile } from '../domain/profile/profile';
 import { createSettings, type Settings } from '../domain/profile/settings';
+import { recordAdoptedSettings } from '../storage/backup/adoptedSettings';
 import { writeSettings } from '../storage/settings';
 import type { AppThunk } from './createAppStore';
 import { sessionChanged } from './sessionSlice';
@@ -17,7 +18,10 @@ export function storeInitialSettings(settings: Settings): AppThunk {
 export function completeSetup(profile: Profile): AppThunk {
   return (dispatch, _getState, { storage }) =>
     storage.enqueueTask(async () => {
-      if (!storage.isUnlocked) await storage.createKeys();
-      await dispatch(storeInitialSettings(createSettings(profile)));
+      const settings = createSettings(profile);
+      // Keys that precede Setup had other settings, which any of their backups may bring back.
+      if (storage.isUnlocked) await recordAdoptedSettings(storage.unlocked, settings, 0);
+      else await storage.createKeys();
+      await dispatch(storeInitialSettings(settings));
     });
 }

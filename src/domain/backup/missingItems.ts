@@ -1,9 +1,9 @@
 import { difference } from 'es-toolkit';
 import type { Certificate } from '../certificate/certificate';
 import { type JobRecord, listFilePaths } from '../job/jobRecord';
-import { type Photo, PHOTO_NAMES } from '../photo/photo';
+import { describePhoto } from '../photo/describePhoto';
+import type { Photo } from '../photo/photo';
 import { getTranslator } from '../text/translation';
-import { formatUtcTime } from '../time';
 
 /** Something of a job whose file is absent or unreadable. */
 export type MissingItem =
@@ -47,12 +47,6 @@ export function describeMissingItem(item: MissingItem, locale: string): string {
   if (item.type === 'certificate') {
     return t('PDF of certificate version {version}', { version: item.version });
   }
-  const { stamp, caption } = item.photo;
-  const values = {
-    name: t(PHOTO_NAMES[stamp.kind]),
-    caption,
-    time: formatUtcTime(stamp.capturedAtUtc),
-  };
-  const photo = caption ? t('{name} "{caption}", {time}', values) : t('{name}, {time}', values);
+  const photo = describePhoto(item.photo, locale);
   return item.type === 'photo' ? photo : t('{photo} (small copy only)', { photo });
 }

@@ -1,14 +1,17 @@
 import { compact, sortBy } from 'es-toolkit';
-import type { ReplacedText } from '../job/replacedTexts';
+import { describeMergeChange, type MergeChange } from '../job/mergeChanges';
+import { indexById } from '../job/recordEntries';
 import { defineMessage, getTranslator, type Message } from '../text/translation';
 import { formatReportedJobName, type ReportItem } from './backupReport';
 import { describeMissingItem, type MissingItem } from './missingItems';
 
 /**
  * What a restore did with one job. It is "repaired" when the phone's newest revision was unreadable,
- * "damaged" when the backup has no readable copy, and "deleted" when it was left deleted.
+ * "damaged" when the backup has no readable copy, "missing" when only a missing part has one, and
+ * "deleted" when it was left deleted.
  */
-export type JobOutcome = 'added' | 'merged' | 'repaired' | 'unchanged' | 'damaged' | 'deleted';
+export type JobOutcome =
+  'added' | 'merged' | 'repaired' | 'unchanged' | 'damaged' | 'missing' | 'deleted';
 
 export interface RestoredJob {
   id: string;
@@ -17,9 +20,9 @@ export interface RestoredJob {
   /** The newest copy in the backup is unreadable, so an older one was used. */
   isNewestCopyDamaged: boolean;
   repairedFileCount: number;
-  /** Entries of the phone's copy that had been deleted in the backup's. */
-  removedEntryCount: number;
-  replacedTexts: ReplacedText[];
+  /** The missing part that holds the job's newest copy. */
+  missingPartNumber: number | null;
+  changes: MergeChange[];
   /** Absent from the phone, and unreadable in the parts that should hold them. */
   damagedItems: MissingItem[];
   /** Absent from the phone and from the restored parts. */
@@ -28,6 +31,11 @@ export interface RestoredJob {
 
 /** "absent" when the backup has no signing key, and "kept" when the phone keeps another one. */
 export type KeyOutcome = 'absent' | 'same' | 'adopted' | 'kept';
+
+/** Whether the phone now has the backup's signing key. */
+export function isOwnBackup(keyOutcome: KeyOutcome): boolean {
+  return keyOutcome === 'same' || keyOutcome === 'adopted';
+}
 
 export interface RestoreReport {
   /** Null when no manifest is readable. */
@@ -46,6 +54,7 @@ const OUTCOME_MESSAGES: Record<JobOutcome, Message | null> = {
   repaired: defineMessage('Repaired: it could not be read on this phone.'),
   unchanged: null,
   damaged: defineMessage('Damaged in the backup, so nothing of it was restored.'),
+  missing: defineMessage('Not restored.'),
   deleted: defineMessage('You deleted this job, so it was left out. Choose it to bring it back.'),
 };
 
@@ -59,8 +68,8 @@ export function createRestoredJob(
     outcome,
     isNewestCopyDamaged: false,
     repairedFileCount: 0,
-    removedEntryCount: 0,
-    replacedTexts: [],
+    missingPartNumber: null,
+    changes: [],
     damagedItems: [],
     missingItems: [],
   };
@@ -77,15 +86,28 @@ export function combineRestoredJobs(earlier: RestoredJob, later: RestoredJob): R
     // The files that an added or merged record brings from older parts are not repairs.
     repairedFileCount:
       earlier.repairedFileCount + (earlier.outcome === 'unchanged' ? later.repairedFileCount : 0),
-    removedEntryCount: earlier.removedEntryCount + later.removedEntryCount,
-    replacedTexts: [...earlier.replacedTexts, ...later.replacedTexts],
+    changes: [...earlier.changes, ...later.changes],
   };
+}
+
+/** Marks those of `jobs` that a missing part has a newer copy of, and adds that part's other jobs. */
+export function addMissingJobs(
+  jobs: readonly RestoredJob[],
+  missingJobs: readonly { id: string; clientName: string; partNumber: number }[],
+): RestoredJob[] {
+  const jobsById = indexById(jobs);
+  for (const missingJob of missingJobs) {
+    const job = jobsById.get(missingJob.id) ?? createRestoredJob(missingJob, 'missing');
+    jobsById.set(job.id, { ...job, missingPartNumber: missingJob.partNumber });
+  }
+  return [...jobsById.values()];
 }
 
 function isJobIncomplete(job: RestoredJob): boolean {
   return (
     job.outcome === 'damaged' ||
     job.isNewestCopyDamaged ||
+    job.missingPartNumber !== null ||
     job.damagedItems.length + job.missingItems.length > 0
   );
 }
@@ -102,18 +124,11 @@ function listReportLines(job: RestoredJob, locale: string): string[] {
     outcomeMessage !== null && t(outcomeMessage),
     job.isNewestCopyDamaged && t('Its latest changes are damaged in the backup.'),
     count > 0 && t('{count, plural, one {# file} other {# files}} repaired.', { count }),
-    job.removedEntryCount > 0 &&
-      t(
-        '{count, plural, one {# item was} other {# items were}} deleted in the other copy, and now here too.',
-        { count: job.removedEntryCount },
-      ),
-    ...job.replacedTexts.map(({ label, replacedText, currentText }) =>
-      t('{label}: "{replacedText}" is now "{currentText}"', {
-        label: t(label),
-        replacedText,
-        currentText,
+    job.missingPartNumber !== null &&
+      t('Its latest copy is in part {number}, which was not among these files.', {
+        number: job.missingPartNumber,
       }),
-    ),
+    ...job.changes.map((change) => describeMergeChange(change, locale)),
     ...job.damagedItems.map((item) =>
       t('Damaged: {item}', { item: describeMissingItem(item, locale) }),
     ),

@@ -5,9 +5,18 @@ import { ENTRY_LIST_NAMES, indexById, type RecordEntry } from './recordEntries';
 // The keys of `JobRecord.editClocks`. An owner is the job or an entry of one of its lists.
 //   <entry id>          when the entry was added, which decides its index after a merge
 //   <owner id>.<field>  when the field was last edited
-//   <owner id>.*        every field of an owner that format version 1 stored
+//   <owner id>.*        each field that format version 1 stored of an owner
 
 export type EditClocks = JobRecord['editClocks'];
+
+/** Migration gives these a default, which must lose to any edit. */
+const VERSION_2_FIELDS = new Set([
+  'clientLanguage',
+  'isArchived',
+  'markup',
+  'currentAfterId',
+  'isInvalid',
+]);
 
 function getOwnerId(key: string): string {
   return key.split('.')[0] ?? key;
@@ -15,7 +24,8 @@ function getOwnerId(key: string): string {
 
 /** Returns 0 for a field that has its initial value. */
 export function getFieldClock(editClocks: EditClocks, ownerId: string, field: string): number {
-  return Math.max(editClocks[`${ownerId}.${field}`] ?? 0, editClocks[`${ownerId}.*`] ?? 0);
+  const migrationClock = VERSION_2_FIELDS.has(field) ? 0 : (editClocks[`${ownerId}.*`] ?? 0);
+  return Math.max(editClocks[`${ownerId}.${field}`] ?? 0, migrationClock);
 }
 
 /** Combines the clocks of two copies, and drops those of owners outside `ownerIds`. */

@@ -39,3 +39,14 @@ it('lets an edit on a slow clock win over the version 1 copy that it was made fr
 it('replaces a lone surrogate in text that a later seal would cover', () => {
   expect(migrateFixture({ title: 'Roof \ud83c' }).job.title).toBe('Roof \ufffd');
 });
+
+it('keeps an edit of a version 2 field against a later version 1 copy', () => {
+  const editedCopy = applyJobUpdate(
+    migrateFixture(),
+    (record) => ({ ...record, job: { ...record.job, clientLanguage: 'es' } }),
+    0,
+  );
+  const laterCopy = migrateFixture({ updatedAt: '2030-01-01T00:00:00.000Z' });
+
+  expect(mergeJobRecords(editedCopy, laterCopy).job.clientLanguage).toBe('es');
+});

@@ -22,6 +22,7 @@ export function LockedDataDialog({
   const t = useTranslator();
   const faultCounts = [
     { label: t('Locked jobs that will not come back'), count: check.lostJobCount },
+    { label: t('Photo and PDF files that the backup lacks'), count: check.lostFileCount },
     { label: t('Damaged items in the backup'), count: check.damagedEntryCount },
     {
       label: t('Missing backup files'),

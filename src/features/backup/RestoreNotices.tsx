@@ -13,18 +13,17 @@ function describeIdentity(
       ? t(
           "This phone keeps its own key, and now has the backup's business details. Settings lists both fingerprints.",
         )
-      : t(
-          'This phone has sealed work, so it keeps its own key and business details. Settings lists both fingerprints.',
-        );
+      : t('This phone keeps its own key and business details. Settings lists both fingerprints.');
   }
   if (keyOutcome === 'adopted') {
     return hasAdoptedSettings
       ? t("This phone now has the backup's signing key, business details and preferences.")
       : t("This phone now has the backup's signing key. Its business details were damaged.");
   }
+  if (keyOutcome === 'absent' && !hasAdoptedSettings) return null;
   return hasAdoptedSettings
     ? t("This phone now has the backup's business details and preferences.")
-    : null;
+    : t('This phone keeps its own business details and preferences.');
 }
 
 /** What a restore did or found beyond its jobs. */

@@ -29,6 +29,7 @@ const OUTCOME_LABELS: Record<JobOutcome, Message> = {
   repaired: defineMessage('Jobs repaired'),
   unchanged: defineMessage('Jobs already here'),
   damaged: defineMessage('Jobs damaged'),
+  missing: defineMessage('Jobs in a missing part'),
   deleted: defineMessage('Jobs left deleted'),
 };
 
@@ -48,7 +49,7 @@ function describeResult(report: RestoreReport, t: Translator): { title: string; 
   if (isRestoreIncomplete(report)) {
     return { title: t('Not everything was restored'), tone: 'warning' };
   }
-  // The missing parts may have been restored earlier, or may hold whole jobs.
+  // The missing parts may have been restored earlier.
   return report.missingPartNumbers.length + report.otherPassphrasePartCount > 0
     ? { title: t('Part of a backup was restored'), tone: 'info' }
     : { title: t('Restore finished'), tone: 'success' };

@@ -1,10 +1,16 @@
 import { noop, sum } from 'es-toolkit';
 import type { BackupDestination } from '../../domain/backup/backupSet';
-import { createRestoredJob, type RestoreReport } from '../../domain/backup/restoreReport';
+import {
+  addMissingJobs,
+  createRestoredJob,
+  isOwnBackup,
+  type KeyOutcome,
+  type RestoreReport,
+} from '../../domain/backup/restoreReport';
 import type { FileSystem } from '../../services/fileSystem';
 import { yieldToUi } from '../../services/yieldToUi';
 import { adoptBackupSet } from '../../storage/backup/adoptBackupSet';
-import { type BackupLedger } from '../../storage/backup/BackupLedger';
+import type { BackupLedger } from '../../storage/backup/BackupLedger';
 import { type BackupMonitor, startStage } from '../../storage/backup/BackupMonitor';
 import type { BackupJob, OpenedBackup } from '../../storage/backup/openBackup';
 import { assertRequiredSpace } from '../../storage/backup/requiredSpace';
@@ -68,18 +74,31 @@ function reloadJobList(): AppThunk {
 function prepareLedger(
   backup: RestorableBackup,
   jobIds: ReadonlySet<string>,
-  isOwnBackup: boolean,
+  keyOutcome: KeyOutcome,
 ): AppThunk<Promise<BackupLedger>> {
   return (_dispatch, getState, { storage }) =>
     storage.enqueueTask(async () => {
       const ledger = await storage.loadLedger();
       ledger.coverageIndex.retainJobs(new Set(selectJobSummaries(getState()).map(({ id }) => id)));
       await ledger.coverageIndex.saveShards();
-      if (isOwnBackup) await adoptBackupSet(ledger, backup, backup.destination);
-      const addedIds = isOwnBackup ? [...backup.deletedJobIds] : [];
+      await ledger.invalidateParts(backup.unreadableUris);
+      if (isOwnBackup(keyOutcome)) await adoptBackupSet(ledger, backup, backup.destination);
+      const addedIds = isOwnBackup(keyOutcome) ? [...backup.deletedJobIds] : [];
       await updateDeletedJobIds(storage.unlocked, { addedIds, removedIds: [...jobIds] });
       return ledger;
     });
+}
+
+/** Leaves out deleted jobs, and those that the phone has from a part which it wrote or restored before. */
+function listMissingJobs(
+  backup: RestorableBackup,
+  ledger: BackupLedger,
+): RestorableBackup['missingJobs'] {
+  return backup.missingJobs.filter(
+    ({ id, partId }) =>
+      !backup.deletedJobIds.has(id) &&
+      !ledger.coverageIndex.getCoverage(id)?.partIds.includes(partId),
+  );
 }
 
 /**
@@ -96,8 +115,7 @@ export function applyBackup(
       const jobs = backup.jobs.filter(({ id }) => jobIds.has(id));
       await assertJobsFit(services.fileSystem, jobs);
       const { initialSettings, ...identity } = await dispatch(restoreIdentity(backup));
-      const isOwnBackup = ['same', 'adopted'].includes(identity.keyOutcome);
-      const ledger = await dispatch(prepareLedger(backup, jobIds, isOwnBackup));
+      const ledger = await dispatch(prepareLedger(backup, jobIds, identity.keyOutcome));
       function onJobSaved(storedJob: StoredJob): void {
         if (selectLoadedJob(getState(), storedJob.record.job.id)) dispatch(jobLoaded(storedJob));
       }
@@ -118,7 +136,10 @@ export function applyBackup(
       return {
         ...identity,
         backupCreatedAtUtc: backup.createdAtUtc,
-        jobs: [...result.jobs, ...deletedJobs.map((job) => createRestoredJob(job, 'deleted'))],
+        jobs: [
+          ...addMissingJobs(result.jobs, listMissingJobs(backup, ledger)),
+          ...deletedJobs.map((job) => createRestoredJob(job, 'deleted')),
+        ],
         missingPartNumbers: backup.missingPartNumbers,
         unreadablePartCount: backup.unreadablePartCount + result.failedPartCount,
         otherPassphrasePartCount: backup.otherPassphrasePartCount,

@@ -1,11 +1,15 @@
 import { union, without } from 'es-toolkit';
-import { calculateKeyFingerprint, type SigningKeyMaterial } from '../../crypto/keys';
-import type { KeyOutcome, RestoreReport } from '../../domain/backup/restoreReport';
+import { calculateKeyFingerprint } from '../../crypto/keys';
+import {
+  isOwnBackup,
+  type KeyOutcome,
+  type RestoreReport,
+} from '../../domain/backup/restoreReport';
 import type { Settings } from '../../domain/profile/settings';
-import { type AppStorage, type UnlockedStorage } from '../../storage/AppStorage';
+import type { AppStorage, UnlockedStorage } from '../../storage/AppStorage';
 import { areSettingsSuperseded, recordAdoptedSettings } from '../../storage/backup/adoptedSettings';
+import { canAdoptKey, readKeyAdoption, recordKeyAdoption } from '../../storage/backup/keyAdoption';
 import type { OpenedBackup } from '../../storage/backup/openBackup';
-import { hasOwnSeals } from '../../storage/backup/ownSeals';
 import { readDeletedJobIds } from '../../storage/deletedJobs';
 import { writeSettings } from '../../storage/settings';
 import type { AppThunk } from '../../store/createAppStore';
@@ -19,12 +23,12 @@ export type IdentityOutcome = Pick<RestoreReport, 'keyOutcome' | 'hasAdoptedSett
 
 async function decideKeyOutcome(
   storage: AppStorage,
-  signingKey: SigningKeyMaterial | null,
+  { signingKey, logicalTimeMs }: OpenedBackup,
 ): Promise<KeyOutcome> {
   if (!signingKey) return 'absent';
   if (!storage.isUnlocked) return 'adopted';
   if (signingKey.publicKey === storage.unlocked.signingKey.publicKey) return 'same';
-  return (await hasOwnSeals(storage.unlocked)) ? 'kept' : 'adopted';
+  return (await canAdoptKey(storage, logicalTimeMs)) ? 'adopted' : 'kept';
 }
 
 /** Resolves the fingerprint that the phone will seal with, and those that it will list as earlier. */
@@ -38,11 +42,12 @@ async function classifyFingerprints(
   const backupFingerprint = await calculateKeyFingerprint(storage.services, signingKey.publicKey);
   const earlier = [...(settings?.earlierKeyFingerprints ?? []), backupFingerprint];
   if (keyOutcome !== 'adopted') return { current: phoneFingerprint, earlier };
-  // The replaced key may have sealed the documents of a job that was deleted since.
-  const hasDeletedJobs = (await readDeletedJobIds(storage)).length > 0;
+  // The replaced key may have sealed a job that was deleted since, or one on an earlier phone.
+  const mayHaveSealed =
+    (await readDeletedJobIds(storage)).length > 0 || (await readKeyAdoption(storage)) !== null;
   return {
     current: backupFingerprint,
-    earlier: hasDeletedJobs ? [...earlier, phoneFingerprint] : earlier,
+    earlier: mayHaveSealed ? [...earlier, phoneFingerprint] : earlier,
   };
 }
 
@@ -54,7 +59,7 @@ export function restoreIdentity(backup: OpenedBackup): AppThunk<Promise<Identity
   const { signingKey, logicalTimeMs } = backup;
   return (dispatch, getState, { storage }) =>
     storage.enqueueTask(async () => {
-      const keyOutcome = await decideKeyOutcome(storage, signingKey);
+      const keyOutcome = await decideKeyOutcome(storage, backup);
       if (!storage.isUnlocked) await storage.createKeys();
       const { current, earlier } = await classifyFingerprints(storage.unlocked, backup, keyOutcome);
       const addFingerprints = (settings: Settings, known: string[] = []): Settings => ({
@@ -62,7 +67,9 @@ export function restoreIdentity(backup: OpenedBackup): AppThunk<Promise<Identity
         earlierKeyFingerprints: without(union(known, earlier), current),
       });
       const adoptKey = async (): Promise<void> => {
-        if (signingKey && keyOutcome === 'adopted') await storage.replaceSigningKey(signingKey);
+        if (!signingKey || keyOutcome !== 'adopted') return;
+        await storage.replaceSigningKey(signingKey);
+        await recordKeyAdoption(storage.unlocked, logicalTimeMs);
       };
 
       const session = selectSession(getState());
@@ -71,12 +78,11 @@ export function restoreIdentity(backup: OpenedBackup): AppThunk<Promise<Identity
         const initialSettings = backup.settings && addFingerprints(backup.settings);
         return { keyOutcome, hasAdoptedSettings: initialSettings !== null, initialSettings };
       }
-      const adoptedSettings = await findAdoptableSettings(
-        storage.unlocked,
-        backup,
-        session.settings,
-        keyOutcome,
-      );
+      const isNewKey =
+        keyOutcome === 'adopted' && !session.settings.earlierKeyFingerprints.includes(current);
+      const adoptedSettings = isOwnBackup(keyOutcome)
+        ? await findAdoptableSettings(storage.unlocked, backup, session.settings, isNewKey)
+        : null;
       const settings = addFingerprints(
         adoptedSettings ?? session.settings,
         session.settings.earlierKeyFingerprints,
@@ -95,11 +101,9 @@ async function findAdoptableSettings(
   storage: UnlockedStorage,
   { settings, logicalTimeMs }: OpenedBackup,
   phoneSettings: Settings,
-  keyOutcome: KeyOutcome,
+  isNewKey: boolean,
 ): Promise<Settings | null> {
-  const canAdopt =
-    keyOutcome === 'adopted' ||
-    (keyOutcome === 'same' && (await areSettingsSuperseded(storage, phoneSettings, logicalTimeMs)));
+  const canAdopt = isNewKey || (await areSettingsSuperseded(storage, phoneSettings, logicalTimeMs));
   if (!settings || !canAdopt) return null;
   return { ...settings, isLockOn: settings.isLockOn || phoneSettings.isLockOn };
 }

@@ -34,8 +34,21 @@ it('counts the locked jobs that the backup lacks', async () => {
   expect(await checkBackupBytes(phone, backup)).toEqual({
     lockedJobCount: 2,
     lostJobCount: 1,
+    lostFileCount: 0,
     damagedEntryCount: 0,
   });
+});
+
+it('counts the three files of a photo that was taken after the backup', async () => {
+  const services = createFakeServices();
+  const job = await saveFirstJob(services);
+  const backup = await createBackupBytes(job);
+  await job.addPhoto();
+  services.secureStore.values.clear();
+
+  const check = await checkBackupBytes(await launchPhone(services), backup);
+
+  expect(check.lostFileCount).toBe(3);
 });
 
 it('counts a damaged photo', async () => {

@@ -8,8 +8,9 @@ import {
   type BackupMonitor,
   startStage,
 } from '../../storage/backup/BackupMonitor';
-import type { OpenedBackup } from '../../storage/backup/openBackup';
+import type { BackupJob, OpenedBackup } from '../../storage/backup/openBackup';
 import { runWithPartReader } from '../../storage/backup/PartReader';
+import { listExistingPaths } from '../../storage/backup/restoreJob';
 import { getDocumentUri, RECORDS_DIRECTORY } from '../../storage/paths';
 import { deleteEncryptedData } from '../../storage/storedData';
 import { readStoredKeys } from '../../storage/storedKeys';
@@ -22,6 +23,8 @@ export interface LockedDataCheck {
   lockedJobCount: number;
   /** Locked jobs that the restore would not bring back. */
   lostJobCount: number;
+  /** Photos and PDFs of the other locked jobs that no part holds. */
+  lostFileCount: number;
   /** Records and files of the selected jobs that no part holds intact. */
   damagedEntryCount: number;
 }
@@ -30,6 +33,15 @@ export interface LockedDataCheck {
 async function listLockedJobIds(fileSystem: FileSystem): Promise<string[]> {
   const names = await fileSystem.listDirectory(getDocumentUri(fileSystem, RECORDS_DIRECTORY));
   return uniq(names.map((name) => name.replace(/\.\d+$/, '')));
+}
+
+async function countLostFiles(fileSystem: FileSystem, jobs: readonly BackupJob[]): Promise<number> {
+  let fileCount = 0;
+  for (const { id, fileSizes } of jobs) {
+    const paths = await listExistingPaths(fileSystem, id);
+    fileCount += [...paths].filter((path) => !fileSizes.has(path)).length;
+  }
+  return fileCount;
 }
 
 /** Authenticates all of `backup` and checks that it fits. It writes and deletes nothing. */
@@ -60,6 +72,7 @@ export function checkBackupForLockedData(
     return {
       lockedJobCount: lockedIds.length,
       lostJobCount: lostIds.length,
+      lostFileCount: await countLostFiles(services.fileSystem, jobs),
       damagedEntryCount: unconfirmedNames.size,
     };
   };

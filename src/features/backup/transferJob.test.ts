@@ -40,9 +40,7 @@ it('reports the typed text that the merge replaced', async () => {
 
   const { jobs } = await restoreBackupBytes(job, ...(await createTransferParts(copy)));
 
-  expect(jobs).toMatchObject([
-    { replacedTexts: [{ replacedText: 'First', currentText: 'Second' }] },
-  ]);
+  expect(jobs).toMatchObject([{ changes: [{ replacedText: 'First', currentText: 'Second' }] }]);
 });
 
 it("keeps a returned photo sealed under the second phone's key", async () => {
@@ -84,5 +82,5 @@ it('reports a photo that the other phone deleted', async () => {
 
   const { jobs } = await restoreBackupBytes(job, ...(await createTransferParts(copy)));
 
-  expect(jobs).toMatchObject([{ removedEntryCount: 1 }]);
+  expect(jobs).toMatchObject([{ changes: [{ type: 'deletedPhoto', photo: { id: photo.id } }] }]);
 });

@@ -19,6 +19,7 @@ import { readBackupKey, writeBackupKey } from '../storedKeys';
 import { parseVersionedJson, serializeVersionedJson } from '../versionedJson';
 import { CoverageIndex } from './CoverageIndex';
 import { getLedgerPath } from './ledgerPaths';
+import { calculateUriChecksum } from './locateParts';
 
 const SET_KEY = 'backup/set';
 
@@ -87,6 +88,16 @@ export class BackupLedger {
     const updatedSet = { ...backupSet, ...changes };
     await writeEncryptedValue(this.context, SET_KEY, updatedSet);
     this.activateSet({ backupSet: updatedSet, key });
+  }
+
+  /** Marks the parts at `uris` as missing. Without a checksum, only a readable header finds them again. */
+  async invalidateParts(uris: readonly string[]): Promise<void> {
+    if (!this.backupSet || uris.length === 0) return;
+    const checksums = new Set<number | null>(uris.map(calculateUriChecksum));
+    const parts = this.backupSet.parts.map((part) =>
+      checksums.has(part.uriChecksum) ? { ...part, uriChecksum: null, isMissing: true } : part,
+    );
+    await this.updateSet({ parts });
   }
 
   /** Whether the set holds all of the job of `summary`. It reads nothing. */

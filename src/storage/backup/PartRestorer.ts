@@ -10,18 +10,19 @@ import { type JobRecord, listFilePaths } from '../../domain/job/jobRecord';
 import { indexById } from '../../domain/job/recordEntries';
 import type { TaskMonitor } from '../../services/TaskMonitor';
 import { yieldToUi } from '../../services/yieldToUi';
-import { type AppStorage } from '../AppStorage';
+import type { AppStorage } from '../AppStorage';
 import type { JobDrafts } from '../drafts';
 import { createCleanupErrorHandler } from '../errorLog';
 import type { StoredJob } from '../JobRepository';
 import type { ManifestJob } from './backupFormat';
-import { type BackupLedger } from './BackupLedger';
+import type { BackupLedger } from './BackupLedger';
 import { createJobContent, hashJob } from './jobContent';
 import type { BackupJob } from './openBackup';
 import type { OpenedPart } from './openPart';
 import { type PartJob, runWithPartReader } from './PartReader';
 import { restoreDrafts } from './restoreDrafts';
 import { findStoredJob, listExistingPaths, restoreJob } from './restoreJob';
+import { addUnreportedChanges } from './unreportedChanges';
 
 export interface RestoreOptions {
   /** The selected jobs of the backup. */
@@ -115,6 +116,9 @@ export class PartRestorer {
     const { record } = storedJob;
     const jobId = record.job.id;
     if (outcome !== 'unchanged') this.options.onJobSaved(storedJob);
+    if (details.changes.length > 0) {
+      await addUnreportedChanges(this.storage.unlocked, jobId, details.changes);
+    }
     // The drafts of an older copy may have been saved or discarded since. A copy that adds
     // something is not older, whatever the order of the parts.
     const isCurrentCopy = !this.resultsByJobId.has(jobId) && isEqual(record, partJob.record);

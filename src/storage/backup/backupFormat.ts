@@ -37,6 +37,13 @@ export interface ManifestJob {
   fileSizes: Record<string, number>;
 }
 
+/** A job that a part does not carry, with the earlier part that holds its newest record. */
+export interface EarlierJob {
+  id: string;
+  clientName: string;
+  partId: string;
+}
+
 export interface PartManifest {
   /** A "transfer" carries one job to another phone, without the signing key and the settings. */
   kind: 'set' | 'transfer';
@@ -47,6 +54,8 @@ export interface PartManifest {
   logicalTimeMs: number;
   /** The number of each earlier part that the set depends on, by id. */
   earlierParts: Record<string, number>;
+  /** Lets a restore name the jobs of a missing part. */
+  earlierJobs?: EarlierJob[];
   deletedJobIds: string[];
   /** In the order of their entries. */
   jobs: ManifestJob[];

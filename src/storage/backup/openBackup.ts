@@ -1,9 +1,10 @@
-import { memoize, orderBy, sortBy, uniq } from 'es-toolkit';
+import { memoize, orderBy } from 'es-toolkit';
 import { InvalidBackupError, type InvalidBackupReason } from '../../domain/backup/backupErrors';
 import type { PickedFile } from '../../services/pickers';
 import type { Services } from '../../services/Services';
 import { createStageMonitor, reportProgress, type TaskMonitor } from '../../services/TaskMonitor';
 import type { ManifestJob } from './backupFormat';
+import { type BackupGaps, type FailedFile, findBackupGaps } from './backupGaps';
 import { type KeyDeriver, type OpenedPart, openPart, type PartMetadata } from './openPart';
 import { PART_NAME_PATTERN } from './partFile';
 
@@ -13,13 +14,10 @@ export interface BackupJob extends Omit<ManifestJob, 'fileSizes'> {
 }
 
 /** The picked files that the passphrase opens. They may belong to several sets. */
-export interface OpenedBackup extends PartMetadata {
+export interface OpenedBackup extends PartMetadata, BackupGaps {
   /** Newest first. */
   parts: OpenedPart[];
   jobs: BackupJob[];
-  missingPartNumbers: number[];
-  unreadablePartCount: number;
-  otherPassphrasePartCount: number;
 }
 
 /** When no file opens, the reason that comes first here is the most useful to the user. */
@@ -52,14 +50,6 @@ function listBackupJobs(parts: readonly OpenedPart[]): BackupJob[] {
   return [...jobsById.values()];
 }
 
-function listMissingPartNumbers(parts: OpenedPart[], setMetadata: PartMetadata[]): number[] {
-  const openedIds = new Set(parts.map(({ id }) => id));
-  const missingParts = setMetadata
-    .flatMap(({ manifest }) => Object.entries(manifest?.earlierParts ?? {}))
-    .filter(([id]) => !openedIds.has(id));
-  return uniq(sortBy(missingParts, [([, number]) => number]).map(([, number]) => number));
-}
-
 function getFailureReason(error: unknown, { uri }: PickedFile): InvalidBackupReason {
   if (!(error instanceof InvalidBackupError) || error.reason === 'newerFormat') throw error;
   return error.reason === 'notBackup' && PART_NAME_PATTERN.test(uri) ? 'altered' : error.reason;
@@ -78,7 +68,7 @@ export async function openBackup(
   const getKey = memoize(deriveKey, { getCacheKey: (kdf) => `${kdf.salt}/${kdf.iterationCount}` });
   const unsortedParts: OpenedPart[] = [];
   const metadataBySalt = new Map<string, PartMetadata>();
-  const reasons: InvalidBackupReason[] = [];
+  const failedFiles: FailedFile[] = [];
   for (const [index, file] of files.entries()) {
     const fileMonitor = createStageMonitor(
       monitor,
@@ -92,24 +82,22 @@ export async function openBackup(
       unsortedParts.push(part);
       metadataBySalt.set(salt, combineMetadata(metadataBySalt.get(salt) ?? metadata, metadata));
     } catch (error) {
-      const reason = getFailureReason(error, file);
-      if (reason !== 'notBackup') reasons.push(reason);
+      failedFiles.push({ uri: file.uri, reason: getFailureReason(error, file) });
     }
   }
   if (unsortedParts.length === 0) {
+    const reasons = failedFiles.map(({ reason }) => reason);
     const reason = REASONS_BY_PRIORITY.find((candidate) => reasons.includes(candidate));
     throw new InvalidBackupError(reason ?? 'notBackup', `None of ${files.length} files opened`);
   }
 
   const parts = orderBy(unsortedParts, ['logicalTimeMs'], ['desc']);
   const setMetadata = [...metadataBySalt.values()];
-  const otherPassphrasePartCount = reasons.filter((reason) => reason === 'wrongPassphrase').length;
+  const manifests = setMetadata.flatMap(({ manifest }) => manifest ?? []);
   return {
     ...setMetadata.reduce(combineMetadata),
     parts,
     jobs: listBackupJobs(parts),
-    missingPartNumbers: listMissingPartNumbers(parts, setMetadata),
-    unreadablePartCount: reasons.length - otherPassphrasePartCount,
-    otherPassphrasePartCount,
+    ...findBackupGaps(parts, manifests, failedFiles),
   };
 }

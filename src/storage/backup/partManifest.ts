@@ -7,7 +7,7 @@ import type { PlannedJob } from './planParts';
 /** The fields of a manifest that place a part in its set. */
 export type PartPosition = Pick<
   PartManifest,
-  'kind' | 'partNumber' | 'earlierParts' | 'deletedJobIds'
+  'kind' | 'partNumber' | 'earlierParts' | 'earlierJobs' | 'deletedJobIds'
 > & {
   previousLogicalTimeMs: number;
 };

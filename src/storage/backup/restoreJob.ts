@@ -1,14 +1,9 @@
-import { differenceBy, isEqual, sumBy } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { encryptBytes } from '../../crypto/encryption';
 import type { JobOutcome } from '../../domain/backup/restoreReport';
 import { type JobRecord, listFilePaths } from '../../domain/job/jobRecord';
+import { listMergeChanges, type MergeChange } from '../../domain/job/mergeChanges';
 import { mergeJobRecords } from '../../domain/job/mergeJobRecords';
-import {
-  ENTRY_LIST_NAMES,
-  type EntryListName,
-  type RecordEntry,
-} from '../../domain/job/recordEntries';
-import { listReplacedTexts, type ReplacedText } from '../../domain/job/replacedTexts';
 import type { FileSystem } from '../../services/fileSystem';
 import { yieldToUi } from '../../services/yieldToUi';
 import type { UnlockedStorage } from '../AppStorage';
@@ -23,8 +18,7 @@ import type { PartJob } from './PartReader';
 export interface JobRestoration {
   storedJob: StoredJob;
   outcome: JobOutcome;
-  removedEntryCount: number;
-  replacedTexts: ReplacedText[];
+  changes: MergeChange[];
   repairedFileCount: number;
   /** The files that authenticated in the part. */
   intactPaths: string[];
@@ -82,18 +76,6 @@ function classifyOutcome(
   if (foundJob === 'absent') return 'added';
   if (foundJob === 'unreadable' || foundJob.isFallback) return 'repaired';
   return isEqual(foundJob.record, mergedRecord) ? 'unchanged' : 'merged';
-}
-
-function describeLosses(
-  record: JobRecord,
-  mergedRecord: JobRecord,
-): Pick<JobRestoration, 'removedEntryCount' | 'replacedTexts'> {
-  const countRemovedEntries = (name: EntryListName): number =>
-    differenceBy<RecordEntry, RecordEntry>(record[name], mergedRecord[name], ({ id }) => id).length;
-  return {
-    removedEntryCount: sumBy(ENTRY_LIST_NAMES, countRemovedEntries),
-    replacedTexts: listReplacedTexts(record, mergedRecord),
-  };
 }
 
 /** Prefers `backupRecord` to an equal merge, because the ledger knows it by the hash of its JSON. */
@@ -163,7 +145,7 @@ export async function restoreJob(
     ...tally,
     storedJob,
     outcome,
-    ...describeLosses(base?.record ?? record, record),
+    changes: base && outcome !== 'unchanged' ? listMergeChanges(base.record, record) : [],
     absentPaths: [...neededPaths].filter((path) => !existingPaths.has(path)),
   };
 }

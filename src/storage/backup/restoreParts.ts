@@ -8,6 +8,7 @@ import type { OpenedPart } from './openPart';
 import { PartRestorer, type RestoreOptions } from './PartRestorer';
 import { deleteCheckpoint, readCheckpoint, writeCheckpoint } from './restoreCheckpoint';
 import { recordRestoreEnd, recordRestoreStart } from './unfinishedRestore';
+import { deleteUnreportedChanges, readUnreportedChanges } from './unreportedChanges';
 
 export interface PartsRestoration {
   jobs: RestoredJob[];
@@ -29,6 +30,7 @@ export async function restoreParts(
   const restorer = new PartRestorer(storage, options, await readAllDrafts(unlocked));
   const selectedIds = options.jobs.map(({ id }) => id);
   const checkpoint = await readCheckpoint(unlocked, new Set(selectedIds));
+  const earlierChanges = await readUnreportedChanges(unlocked);
   const skippableIds = new Set(checkpoint.partIds);
   const neededParts = parts.filter((part) => restorer.listSelectedJobs(part).length > 0);
   const damagedJobIdsByPart = new Map<OpenedPart, string[]>();
@@ -62,8 +64,10 @@ export async function restoreParts(
     await restorer.restoreFiles(part, jobIds, { signal: monitor.signal }).catch(collectReadError);
   }
   if (readErrors.length === 0) await recordRestoreEnd(storage, selectedIds);
-  const jobs = options.jobs.map(
-    (job) => restorer.resultsByJobId.get(job.id) ?? createRestoredJob(job, 'damaged'),
-  );
+  await storage.enqueueTask(() => deleteUnreportedChanges(unlocked, selectedIds));
+  const jobs = options.jobs.map((job) => {
+    const result = restorer.resultsByJobId.get(job.id) ?? createRestoredJob(job, 'damaged');
+    return { ...result, changes: [...(earlierChanges[job.id] ?? []), ...result.changes] };
+  });
   return { jobs, failedPartCount: readErrors.length };
 }

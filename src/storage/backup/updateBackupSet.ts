@@ -1,16 +1,18 @@
-import { noop, pick } from 'es-toolkit';
+import { differenceBy, maxBy, noop, pick } from 'es-toolkit';
 import { calculateCoverage } from '../../domain/backup/backupCoverage';
 import type { BackupReport, OmittedJob } from '../../domain/backup/backupReport';
 import { listPresentParts } from '../../domain/backup/backupSet';
+import type { JobSummary } from '../../domain/job/jobSummary';
+import { indexById } from '../../domain/job/recordEntries';
 import type { Settings } from '../../domain/profile/settings';
 import type { TaskMonitor } from '../../services/TaskMonitor';
 import { yieldToUi } from '../../services/yieldToUi';
-import { type AppStorage } from '../AppStorage';
+import type { AppStorage } from '../AppStorage';
 import { readDeletedJobIds } from '../deletedJobs';
 import { readAllDrafts } from '../drafts';
 import { readKeyMaterial } from '../storedKeys';
-import { ENTRY_NAMES } from './backupFormat';
-import { type BackupLedger } from './BackupLedger';
+import { type EarlierJob, ENTRY_NAMES } from './backupFormat';
+import type { BackupLedger } from './BackupLedger';
 import { encodeJsonEntry, hashJsonEntry } from './jsonEntries';
 import { calculateUriChecksum } from './locateParts';
 import {
@@ -32,6 +34,7 @@ interface SetUpdate {
   storage: AppStorage;
   ledger: BackupLedger;
   exporter: PartExporter;
+  summaries: readonly JobSummary[];
   deletedJobIds: string[];
   metadataHash: string;
 }
@@ -77,6 +80,19 @@ async function recordPart(
   await storage.enqueueTask(() => ledger.coverageIndex.saveShards());
 }
 
+function listEarlierJobs(
+  { ledger, summaries }: SetUpdate,
+  partJobs: readonly PlannedJob[],
+): EarlierJob[] {
+  const partsById = indexById(listPresentParts(ledger.getActiveSet().backupSet));
+  return differenceBy(summaries, partJobs, ({ id }) => id).flatMap(({ id, clientName }) => {
+    const partIds = ledger.coverageIndex.getCoverage(id)?.partIds ?? [];
+    const parts = partIds.flatMap((partId) => partsById.get(partId) ?? []);
+    const newestPart = maxBy(parts, ({ number }) => number);
+    return newestPart ? { id, clientName, partId: newestPart.id } : [];
+  });
+}
+
 async function addPart(update: SetUpdate, jobs: readonly PlannedJob[]): Promise<void> {
   const { backupSet } = update.ledger.getActiveSet();
   const position: PartPosition = {
@@ -85,6 +101,7 @@ async function addPart(update: SetUpdate, jobs: readonly PlannedJob[]): Promise<
     earlierParts: Object.fromEntries(
       listPresentParts(backupSet).map(({ id, number }) => [id, number]),
     ),
+    earlierJobs: listEarlierJobs(update, jobs),
     deletedJobIds: update.deletedJobIds,
     previousLogicalTimeMs: backupSet.logicalTimeMs,
   };
@@ -138,7 +155,7 @@ export async function updateBackupSet(
     settings,
     deletedJobIds,
   ]);
-  const update = { storage, ledger, exporter, deletedJobIds, metadataHash };
+  const update = { storage, ledger, exporter, summaries, deletedJobIds, metadataHash };
 
   const pendingIds = [...pendingJobs.map(({ id }) => id), ...unreadableJobIds];
   const namedJobs = pendingIds.map((id) => ({ id, clientName: clientNames.get(id) ?? null }));

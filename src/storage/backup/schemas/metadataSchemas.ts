@@ -1,4 +1,4 @@
-import { isPlainObject } from 'es-toolkit';
+import { isPlainObject, isString } from 'es-toolkit';
 import { mixed, object, type ObjectSchema } from 'yup';
 import type { SigningKeyMaterial } from '../../../crypto/keys';
 import { KDF_ALGORITHM, MIN_ITERATION_COUNT } from '../../../crypto/passphraseKey';
@@ -6,6 +6,7 @@ import { UUID_PATTERN } from '../../../domain/uuid';
 import type { JobDrafts } from '../../drafts';
 import {
   BACKUP_FORMAT_VERSION,
+  type EarlierJob,
   type PartHeader,
   type PartManifest,
   type Version1Manifest,
@@ -20,7 +21,7 @@ import {
 
 const partIdSchema = textSchema.matches(/^[0-9a-f]{16}$/);
 
-// These two can have thousands of elements, for which one predicate is far cheaper than a schema each.
+// These three can have thousands of elements, for which one predicate is far cheaper than a schema each.
 const jobIdsSchema = mixed(
   (value): value is string[] =>
     Array.isArray(value) && value.every((id) => typeof id === 'string' && UUID_PATTERN.test(id)),
@@ -29,6 +30,14 @@ const integersByKeySchema = mixed(
   (value): value is Record<string, number> =>
     isPlainObject(value) && Object.values(value).every(Number.isSafeInteger),
 ).defined();
+
+const earlierJobsSchema = mixed(
+  (value): value is EarlierJob[] =>
+    Array.isArray(value) &&
+    value.every(
+      (job) => isPlainObject(job) && [job.id, job.clientName, job.partId].every(isString),
+    ),
+);
 
 export const formatVersionSchema = object({ formatVersion: integerSchema }).defined();
 
@@ -49,6 +58,7 @@ export const manifestSchema: ObjectSchema<PartManifest> = object({
   createdAtUtc: dateSchema,
   logicalTimeMs: integerSchema,
   earlierParts: integersByKeySchema,
+  earlierJobs: earlierJobsSchema,
   deletedJobIds: jobIdsSchema,
   jobs: createListSchema(
     object({

@@ -1,0 +1,128 @@
+import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { PICKED_DIRECTORY_URI } from '../../../test/fakes/fakeFilePicker';
+import {
+  backUpJobs,
+  createPartBytes,
+  launchPhone,
+  listPartUris,
+  loadStatus,
+  openBackupBytes,
+  openPickedDirectory,
+  restoreBackupBytes,
+  restorePickedDirectory,
+  sendToSecondPhone,
+} from '../../../test/scenarios/backups';
+import { saveFirstJob, saveJob } from '../../../test/scenarios/JobScenario';
+import { describeRestoredJobs, isRestoreIncomplete } from '../../domain/backup/restoreReport';
+import { CancelledError } from '../../services/TaskMonitor';
+import { updateJob } from '../../store/jobThunks';
+import { selectLoadedJob } from '../../store/loadedJobsSlice';
+import { applyBackup, listDefaultJobIds } from './applyBackup';
+
+describe('a missing middle part', () => {
+  /** Part 2 holds a change to Alice's job, and all of Bob's. */
+  async function createThreeParts() {
+    const job = await saveFirstJob(createFakeServices(), { clientName: 'Alice' });
+    const firstPart = await createPartBytes(job);
+    await job.addChangeOrder();
+    await saveJob(job.services, job.store, { clientName: 'Bob' });
+    const secondPart = await createPartBytes(job);
+    await saveJob(job.services, job.store, { clientName: 'Carol' });
+    return { firstPart, secondPart, thirdPart: await createPartBytes(job) };
+  }
+
+  it.each([
+    ['Alice', 'Added.'],
+    ['Bob', 'Not restored.'],
+  ])('is reported for the job of %s', async (jobName, outcomeLine) => {
+    const { firstPart, thirdPart } = await createThreeParts();
+
+    const { jobs } = await restoreBackupBytes(await launchPhone(), firstPart, thirdPart);
+
+    expect(describeRestoredJobs(jobs, 'en-US')).toContainEqual(
+      expect.objectContaining({
+        jobName,
+        lines: [outcomeLine, 'Its latest copy is in part 2, which was not among these files.'],
+      }),
+    );
+  });
+
+  it('is not reported for any job once it has been restored', async () => {
+    const { firstPart, secondPart, thirdPart } = await createThreeParts();
+    const phone = await launchPhone();
+    await restoreBackupBytes(phone, secondPart);
+
+    const report = await restoreBackupBytes(phone, firstPart, thirdPart);
+
+    expect(isRestoreIncomplete(report)).toBe(false);
+  });
+});
+
+describe('a part whose headers are destroyed', () => {
+  async function restoreDamagedSet() {
+    const services = createFakeServices();
+    const job = await saveFirstJob(services);
+    const firstPart = await createPartBytes(job);
+    await saveJob(services, job.store);
+    await backUpJobs(job);
+    const [firstUri = ''] = await listPartUris(services);
+    await services.fileSystem.writeFile(firstUri, firstPart.fill(0, 0, 4096));
+    return { job, report: await restorePickedDirectory(job) };
+  }
+
+  it('is reported as unreadable', async () => {
+    expect((await restoreDamagedSet()).report.unreadablePartCount).toBe(1);
+  });
+
+  it('leaves its job counted as not backed up', async () => {
+    const { job } = await restoreDamagedSet();
+
+    expect((await loadStatus(job)).pendingJobs).toMatchObject([{ id: job.id }]);
+  });
+
+  it('has its job copied again by the next backup', async () => {
+    const { job } = await restoreDamagedSet();
+
+    await backUpJobs(job);
+
+    expect((await openPickedDirectory(job)).jobs).toHaveLength(2);
+  });
+});
+
+it.each([
+  { partNumber: '0001', expectedCount: 0 },
+  { partNumber: '0002', expectedCount: 1 },
+])(
+  'counts $expectedCount unreadable parts for an empty part $partNumber beside part 1',
+  async ({ partNumber, expectedCount }) => {
+    const job = await saveFirstJob(createFakeServices());
+    await backUpJobs(job);
+    const fileName = `Before-After-Backup_2027-03-01_part-${partNumber}_0123456789abcdef.tar`;
+    await job.services.fileSystem.writeFile(PICKED_DIRECTORY_URI + fileName, new Uint8Array());
+
+    expect((await openPickedDirectory(job)).unreadablePartCount).toBe(expectedCount);
+  },
+);
+
+it('reports the text that an interrupted restore replaced', async () => {
+  const job = await saveFirstJob(createFakeServices(), { notes: 'Gate code 4411' });
+  const { copy } = await sendToSecondPhone(job);
+  const olderPart = await createPartBytes(copy);
+  await copy.store.dispatch(updateJob(job.id, { notes: 'Dog in yard' }));
+  const backup = await openBackupBytes(job, olderPart, await createPartBytes(copy));
+  const controller = new AbortController();
+  job.store.subscribe(() => {
+    if (selectLoadedJob(job.store.getState(), job.id)?.record.job.notes === 'Dog in yard')
+      controller.abort();
+  });
+  const jobIds = listDefaultJobIds(backup);
+  await expect(
+    job.store.dispatch(
+      applyBackup(backup, jobIds, { signal: controller.signal, onStage: jest.fn() }),
+    ),
+  ).rejects.toThrow(CancelledError);
+
+  const { jobs } = await job.store.dispatch(applyBackup(backup, jobIds));
+
+  expect(jobs).toMatchObject([{ changes: [{ replacedText: 'Gate code 4411' }] }]);
+});

@@ -1,0 +1,62 @@
+import { uniq } from 'es-toolkit';
+import type { InvalidBackupReason } from '../../domain/backup/backupErrors';
+import type { EarlierJob, PartManifest } from './backupFormat';
+import type { OpenedPart } from './openPart';
+import { parsePartName } from './partFile';
+
+/** A picked file that did not open. */
+export interface FailedFile {
+  uri: string;
+  reason: InvalidBackupReason;
+}
+
+/** What the picked files lack. */
+export interface BackupGaps {
+  missingPartNumbers: number[];
+  /** The jobs whose newest record is in a missing part. */
+  missingJobs: (EarlierJob & { partNumber: number })[];
+  /** Every file that did not open, except those under another passphrase. */
+  unreadableUris: string[];
+  unreadablePartCount: number;
+  otherPassphrasePartCount: number;
+}
+
+/** True for the remains of an interrupted copy: a later part exists, and does not depend on it. */
+function isPartSuperseded(
+  uri: string,
+  parts: readonly OpenedPart[],
+  missingNumbersById: ReadonlyMap<string, number>,
+): boolean {
+  const name = parsePartName(uri);
+  if (!name || missingNumbersById.has(name.partId)) return false;
+  return parts.some((part) => (parsePartName(part.uri)?.sortKey ?? '') >= name.sortKey);
+}
+
+/** `manifests` has the newest manifest of each set. */
+export function findBackupGaps(
+  parts: readonly OpenedPart[],
+  manifests: readonly PartManifest[],
+  failedFiles: readonly FailedFile[],
+): BackupGaps {
+  const missingNumbersById = new Map(
+    manifests.flatMap(({ earlierParts }) => Object.entries(earlierParts)),
+  );
+  for (const { id } of parts) missingNumbersById.delete(id);
+  const unreadableFiles = failedFiles.filter(({ reason }) => reason !== 'wrongPassphrase');
+  const unreadableParts = unreadableFiles.filter(
+    ({ uri, reason }) =>
+      reason !== 'notBackup' && !isPartSuperseded(uri, parts, missingNumbersById),
+  );
+  return {
+    missingPartNumbers: uniq([...missingNumbersById.values()]).sort((left, right) => left - right),
+    missingJobs: manifests
+      .flatMap(({ earlierJobs = [] }) => earlierJobs)
+      .flatMap((job) => {
+        const partNumber = missingNumbersById.get(job.partId);
+        return partNumber === undefined ? [] : { ...job, partNumber };
+      }),
+    unreadableUris: unreadableFiles.map(({ uri }) => uri),
+    unreadablePartCount: unreadableParts.length,
+    otherPassphrasePartCount: failedFiles.length - unreadableFiles.length,
+  };
+}
