@@ -7,11 +7,11 @@ import { describeMissingItem, type MissingItem } from './missingItems';
 
 /**
  * What a restore did with one job. It is "repaired" when the phone's newest revision was unreadable,
- * "damaged" when the backup has no readable copy, "missing" when only a missing part has one, and
- * "deleted" when it was left deleted.
+ * "unrepaired" when the backup then added nothing, "damaged" when the backup has no readable copy,
+ * "missing" when only a missing part has one, and "deleted" when it was left deleted.
  */
 export type JobOutcome =
-  'added' | 'merged' | 'repaired' | 'unchanged' | 'damaged' | 'missing' | 'deleted';
+  'added' | 'merged' | 'repaired' | 'unrepaired' | 'unchanged' | 'damaged' | 'missing' | 'deleted';
 
 export interface RestoredJob {
   id: string;
@@ -52,6 +52,9 @@ const OUTCOME_MESSAGES: Record<JobOutcome, Message | null> = {
   added: defineMessage('Added.'),
   merged: defineMessage("Merged: it now has this phone's work and the backup's."),
   repaired: defineMessage('Repaired: it could not be read on this phone.'),
+  unrepaired: defineMessage(
+    'Its last change could not be read on this phone, and is not in this backup. Try a newer one.',
+  ),
   unchanged: null,
   damaged: defineMessage('Damaged in the backup, so nothing of it was restored.'),
   missing: defineMessage('Not restored.'),
@@ -106,6 +109,7 @@ export function addMissingJobs(
 function isJobIncomplete(job: RestoredJob): boolean {
   return (
     job.outcome === 'damaged' ||
+    job.outcome === 'unrepaired' ||
     job.isNewestCopyDamaged ||
     job.missingPartNumber !== null ||
     job.damagedItems.length + job.missingItems.length > 0

@@ -1,4 +1,4 @@
-import { isEqual, pickBy } from 'es-toolkit';
+import { isEqual, pickBy, union } from 'es-toolkit';
 import type { JobRecord } from './jobRecord';
 import { ENTRY_LIST_NAMES, indexById, type RecordEntry } from './recordEntries';
 
@@ -6,6 +6,8 @@ import { ENTRY_LIST_NAMES, indexById, type RecordEntry } from './recordEntries';
 //   <entry id>          when the entry was added, which decides its index after a merge
 //   <owner id>.<field>  when the field was last edited
 //   <owner id>.*        each field that format version 1 stored of an owner
+//   <entry id>.deleted  when the entry got its tombstone
+//   <entry id>.retained when a phone went on with an entry that a merge had kept despite its tombstone
 
 export type EditClocks = JobRecord['editClocks'];
 
@@ -20,6 +22,20 @@ const VERSION_2_FIELDS = new Set([
 
 function getOwnerId(key: string): string {
   return key.split('.')[0] ?? key;
+}
+
+/** These keys outlive their entry. */
+function isTombstoneKey(key: string): boolean {
+  return key.endsWith('.deleted') || key.endsWith('.retained');
+}
+
+/** Returns the tombstones of two copies, less those of entries that were retained since. */
+export function mergeDeletedIds(left: JobRecord, right: JobRecord): string[] {
+  const getClock = (key: string): number =>
+    Math.max(left.editClocks[key] ?? 0, right.editClocks[key] ?? 0);
+  return union(left.deletedIds, right.deletedIds)
+    .filter((id) => getClock(`${id}.deleted`) >= getClock(`${id}.retained`))
+    .sort();
 }
 
 /** Returns 0 for a field that has its initial value. */
@@ -39,7 +55,9 @@ export function mergeEditClocks(
     const ownerId = getOwnerId(key);
     // The minimum keeps an entry ahead of every entry that followed it in either copy.
     const selectClock = key === ownerId ? Math.min : Math.max;
-    if (ownerIds.has(ownerId)) editClocks[key] = selectClock(editClocks[key] ?? clock, clock);
+    if (ownerIds.has(ownerId) || isTombstoneKey(key)) {
+      editClocks[key] = selectClock(editClocks[key] ?? clock, clock);
+    }
   }
   return editClocks;
 }
@@ -92,14 +110,17 @@ export function recordEdits(
       editedKeys.push(...(previousEntry ? listEditedKeys(previousEntry, entry) : [entry.id]));
       removedEntries.delete(entry.id);
       // A merge can keep an entry despite its tombstone. From the next edit it counts as present.
-      deletedIds.delete(entry.id);
+      if (deletedIds.delete(entry.id)) editedKeys.push(`${entry.id}.retained`);
     }
-    for (const id of removedEntries.keys()) deletedIds.add(id);
+    for (const id of removedEntries.keys()) {
+      deletedIds.add(id);
+      editedKeys.push(`${id}.deleted`);
+    }
   }
 
   const editClocks = pickBy(
     previousRecord.editClocks,
-    (_clock, key) => !deletedIds.has(getOwnerId(key)),
+    (_clock, key) => !deletedIds.has(getOwnerId(key)) || isTombstoneKey(key),
   ) as EditClocks;
   const firstClock = Object.values(editClocks).reduce(
     (highest, clock) => Math.max(highest, clock + 1),

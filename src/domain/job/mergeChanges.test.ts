@@ -14,7 +14,7 @@ function describeChanges(overrides: Partial<JobRecord>, mergedOverrides: Partial
 
 it('names a deleted photo', () => {
   expect(describeChanges({ photos: [buildPhoto()] }, { photos: [] })).toEqual([
-    'Deleted, as in the other copy: Progress photo, 2027-03-01 15:00:00 UTC',
+    'Deleted, as in the other copy: Progress photo, Mar 1, 2027, 10:00 AM',
   ]);
 });
 
@@ -23,7 +23,7 @@ it('names a photo that lost a markup shape', () => {
   const mergedPhoto = { ...photo, markup: [buildMarkupShape({ type: 'circle' })] };
 
   expect(describeChanges({ photos: [photo] }, { photos: [mergedPhoto] })).toEqual([
-    "Markup replaced with the other copy's: Progress photo, 2027-03-01 15:00:00 UTC",
+    "Markup replaced with the other copy's: Progress photo, Mar 1, 2027, 10:00 AM",
   ]);
 });
 

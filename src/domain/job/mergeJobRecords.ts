@@ -1,5 +1,5 @@
 import { sortBy, union } from 'es-toolkit';
-import { mergeEditClocks } from './editClocks';
+import { mergeDeletedIds, mergeEditClocks } from './editClocks';
 import type { Job } from './job';
 import { rescaleAmounts } from './jobCurrency';
 import type { JobRecord } from './jobRecord';
@@ -99,7 +99,7 @@ function mergeSameCurrencyRecords(left: JobRecord, right: JobRecord): JobRecord 
     deliveries: mergeList(left, right, 'deliveries'),
     payments: mergeList(left, right, 'payments'),
     cancelledSignatureIds: union(left.cancelledSignatureIds, right.cancelledSignatureIds).sort(),
-    deletedIds: union(left.deletedIds, right.deletedIds).sort(),
+    deletedIds: mergeDeletedIds(left, right),
     editClocks: {},
   });
   const entryIds = ENTRY_LIST_NAMES.flatMap((listName) => record[listName].map(({ id }) => id));

@@ -1,5 +1,5 @@
 import { getTranslator } from '../text/translation';
-import { formatUtcTime } from '../time';
+import { formatLocalTime } from '../time';
 import { type Photo, PHOTO_NAMES } from './photo';
 
 /** Identifies a photo in a report, by its kind, caption and time. */
@@ -8,7 +8,7 @@ export function describePhoto({ stamp, caption }: Photo, locale: string): string
   const values = {
     name: t(PHOTO_NAMES[stamp.kind]),
     caption,
-    time: formatUtcTime(stamp.capturedAtUtc),
+    time: formatLocalTime(stamp.capturedAtUtc, stamp.utcOffsetMinutes, locale),
   };
   return caption ? t('{name} "{caption}", {time}', values) : t('{name}, {time}', values);
 }

@@ -30,7 +30,7 @@ export function ExportReportStep({ title, result, report }: ExportReportStepProp
       footer={<Button variant="primary" label={t('Done')} onPress={navigateBack} />}
     >
       <ReportList items={omittedJobs.map((job) => describeOmittedJob(job, locale))}>
-        <Notice tone="success" {...result} />
+        <Notice tone={omittedJobs.length > 0 ? 'warning' : 'success'} {...result} />
         {partCount > 0 && (
           <DetailList
             details={[

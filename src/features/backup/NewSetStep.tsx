@@ -56,14 +56,14 @@ export function NewSetStep({ isReplacing, onStarted }: NewSetStepProps): ReactNo
       {isReplacing && (
         <Text>
           {t(
-            'Everything on this phone is copied again. Your earlier files still open with their own passphrase.',
+            'Everything on this phone is copied again. Keep your earlier files: they open with their own passphrase, and only they have the jobs that you deleted.',
           )}
         </Text>
       )}
       <NewPassphraseFields control={form.control} />
       <Section title={t('Save to')} gap="md">
-        <DestinationOptions value={destinationType} onChange={setDestinationType} />
         <PhoneLossNotice />
+        <DestinationOptions value={destinationType} onChange={setDestinationType} />
       </Section>
       {discardDialog}
     </ActionScreen>

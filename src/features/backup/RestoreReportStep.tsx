@@ -27,6 +27,7 @@ const OUTCOME_LABELS: Record<JobOutcome, Message> = {
   added: defineMessage('Jobs added'),
   merged: defineMessage('Jobs merged'),
   repaired: defineMessage('Jobs repaired'),
+  unrepaired: defineMessage('Jobs without their last change'),
   unchanged: defineMessage('Jobs already here'),
   damaged: defineMessage('Jobs damaged'),
   missing: defineMessage('Jobs in a missing part'),

@@ -10,7 +10,7 @@ import { confirmOwner } from '../../store/lockThunks';
 import { useTranslator } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
-import { transferJob } from './backupThunks';
+import { checkPassphrase, transferJob } from './backupThunks';
 import { ExportReportStep } from './ExportReportStep';
 import { NewPassphraseFields } from './NewPassphraseFields';
 import { newPassphraseSchema } from './passphraseSchemas';
@@ -27,6 +27,12 @@ export function TransferJobScreen(): ReactNode {
   const transfer = useAsyncAction(
     form.handleSubmit(async ({ passphrase }) => {
       if (!(await dispatch(confirmOwner(t('Send this job to another phone'))))) return;
+      if (await dispatch(checkPassphrase(passphrase))) {
+        form.setError('passphrase', {
+          message: t('This one opens your whole backup. Choose another.'),
+        });
+        return;
+      }
       const key = await createPassphraseKey(services, passphrase);
       await runExport((sharePart, monitor) =>
         dispatch(transferJob(job.id, { key, sharePart }, monitor)),
@@ -56,7 +62,7 @@ export function TransferJobScreen(): ReactNode {
         <Notice
           tone="info"
           message={t(
-            'The whole job is sent, with its prices and private notes. Your signing key, settings and other jobs are not. Do not use your backup passphrase.',
+            'The whole job is sent, with its prices and private notes. Your signing key, settings and other jobs are not.',
           )}
         />
       </ActionScreen>

@@ -132,7 +132,7 @@ describe('the report', () => {
     const { fileSystem, job } = await setUpJob();
     await fileSystem.corruptFile((await job.addPhoto({ kind: 'before' })).filePath);
 
-    expect(await listOmittedLines(job)).toEqual(['Before photo, 2027-03-01 15:00:00 UTC']);
+    expect(await listOmittedLines(job)).toEqual(['Before photo, Mar 1, 2027, 10:00 AM']);
   });
 
   it('names a corrupt PDF', async () => {

@@ -113,7 +113,9 @@ export function runBackup(
 /** Resolves whether `passphrase` is that of the current set, and if so postpones the next check. */
 export function checkPassphrase(passphrase: string): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { services, storage }) => {
-    const { key } = (await storage.loadLedger()).getActiveSet();
+    const ledger = await storage.loadLedger();
+    if (!ledger.backupSet) return false;
+    const { key } = ledger.getActiveSet();
     const { keyMaterial } = await derivePassphraseKey(services, passphrase, key.kdf);
     if (keyMaterial !== key.keyMaterial) return false;
     await dispatch(updateSet({ passphraseTypedAtMs: services.clock.getCurrentTime().timeMs }));

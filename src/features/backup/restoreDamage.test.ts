@@ -42,7 +42,7 @@ describe('a backup of 20 jobs', () => {
 
   const EXPECTED_LINES = [
     'Added.',
-    'Damaged: Before photo, 2027-03-01 15:00:00 UTC (small copy only)',
+    'Damaged: Before photo, Mar 1, 2027, 10:00 AM (small copy only)',
     ...range(19).map(() => 'Added.'),
   ];
 
@@ -128,7 +128,7 @@ describe('a missing part', () => {
 
     expect(listLines(report)).toEqual([
       'Added.',
-      'In a missing part: Before photo, 2027-03-01 15:00:00 UTC',
+      'In a missing part: Before photo, Mar 1, 2027, 10:00 AM',
     ]);
   });
 

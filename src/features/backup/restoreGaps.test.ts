@@ -14,6 +14,7 @@ import {
 } from '../../../test/scenarios/backups';
 import { saveFirstJob, saveJob } from '../../../test/scenarios/JobScenario';
 import { describeRestoredJobs, isRestoreIncomplete } from '../../domain/backup/restoreReport';
+import { MS_PER_DAY } from '../../domain/time';
 import { CancelledError } from '../../services/TaskMonitor';
 import { updateJob } from '../../store/jobThunks';
 import { selectLoadedJob } from '../../store/loadedJobsSlice';
@@ -125,4 +126,22 @@ it('reports the text that an interrupted restore replaced', async () => {
   const { jobs } = await job.store.dispatch(applyBackup(backup, jobIds));
 
   expect(jobs).toMatchObject([{ changes: [{ replacedText: 'Gate code 4411' }] }]);
+});
+
+it('notices a missing part of the second phone that writes to a set', async () => {
+  const services = createFakeServices();
+  const job = await saveFirstJob(services);
+  const firstPart = await createPartBytes(job);
+  const phone = await launchPhone();
+  await restoreBackupBytes(phone, firstPart);
+  await saveJob(phone.services, phone.store);
+  await backUpJobs(phone);
+  await saveJob(phone.services, phone.store);
+  const laterPart = await createPartBytes(phone);
+  services.clock.advanceTime(MS_PER_DAY);
+  await job.addPhoto();
+
+  const backup = await openBackupBytes(job, firstPart, laterPart, await createPartBytes(job));
+
+  expect(backup.missingPartNumbers).toEqual([2]);
 });

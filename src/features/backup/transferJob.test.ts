@@ -1,13 +1,16 @@
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import {
   createBackupBytes,
+  createPartBytes,
   createTransferParts,
+  launchPhone,
   openBackupBytes,
   restoreBackupBytes,
   sendToSecondPhone,
 } from '../../../test/scenarios/backups';
 import { saveFirstJob, saveJob } from '../../../test/scenarios/JobScenario';
 import { getById } from '../../domain/job/jobRecord';
+import { loadJobRecord } from '../../store/jobRecordThunks';
 import { deleteJob, updateJob } from '../../store/jobThunks';
 import { checkPhotoSeal, deletePhoto } from '../../store/photoThunks';
 import { selectKeyFingerprint } from '../../store/sessionSlice';
@@ -83,4 +86,22 @@ it('reports a photo that the other phone deleted', async () => {
   const { jobs } = await restoreBackupBytes(job, ...(await createTransferParts(copy)));
 
   expect(jobs).toMatchObject([{ changes: [{ type: 'deletedPhoto', photo: { id: photo.id } }] }]);
+});
+
+it('restores a Before that the other phone deleted and this phone went on with', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  const before = await job.addPhoto({ kind: 'before' });
+  const { copy } = await sendToSecondPhone(job);
+  await copy.store.dispatch(deletePhoto(job.id, before.id));
+  const after = await job.addPhoto({ kind: 'after', pairId: before.stamp.pairId });
+  await restoreBackupBytes(job, ...(await createTransferParts(copy)));
+  const firstPart = await createPartBytes(job);
+  await job.store.dispatch(deletePhoto(job.id, after.id));
+  const phone = await launchPhone();
+
+  await restoreBackupBytes(phone, firstPart, await createPartBytes(job));
+
+  expect((await phone.store.dispatch(loadJobRecord(job.id))).photos).toMatchObject([
+    { id: before.id },
+  ]);
 });

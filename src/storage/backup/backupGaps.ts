@@ -21,6 +21,19 @@ export interface BackupGaps {
   otherPassphrasePartCount: number;
 }
 
+/** Keeps the manifests that no other one lists: one for each phone that wrote to each set. */
+export class LatestManifests {
+  manifests: PartManifest[] = [];
+  private readonly listedPartIds = new Set<string>();
+
+  addManifest(manifest: PartManifest): void {
+    for (const partId of Object.keys(manifest.earlierParts)) this.listedPartIds.add(partId);
+    this.manifests = [...this.manifests, manifest].filter(
+      ({ partId }) => !this.listedPartIds.has(partId),
+    );
+  }
+}
+
 /** True for the remains of an interrupted copy: a later part exists, and does not depend on it. */
 function isPartSuperseded(
   uri: string,
@@ -32,7 +45,7 @@ function isPartSuperseded(
   return parts.some((part) => (parsePartName(part.uri)?.sortKey ?? '') >= name.sortKey);
 }
 
-/** `manifests` has the newest manifest of each set. */
+/** `manifests` are those of `LatestManifests`. */
 export function findBackupGaps(
   parts: readonly OpenedPart[],
   manifests: readonly PartManifest[],

@@ -4,7 +4,7 @@ import type { PickedFile } from '../../services/pickers';
 import type { Services } from '../../services/Services';
 import { createStageMonitor, reportProgress, type TaskMonitor } from '../../services/TaskMonitor';
 import type { ManifestJob } from './backupFormat';
-import { type BackupGaps, type FailedFile, findBackupGaps } from './backupGaps';
+import { type BackupGaps, type FailedFile, findBackupGaps, LatestManifests } from './backupGaps';
 import { type KeyDeriver, type OpenedPart, openPart, type PartMetadata } from './openPart';
 import { PART_NAME_PATTERN } from './partFile';
 
@@ -67,7 +67,8 @@ export async function openBackup(
 ): Promise<OpenedBackup> {
   const getKey = memoize(deriveKey, { getCacheKey: (kdf) => `${kdf.salt}/${kdf.iterationCount}` });
   const unsortedParts: OpenedPart[] = [];
-  const metadataBySalt = new Map<string, PartMetadata>();
+  let combinedMetadata: PartMetadata | null = null;
+  const latestManifests = new LatestManifests();
   const failedFiles: FailedFile[] = [];
   for (const [index, file] of files.entries()) {
     const fileMonitor = createStageMonitor(
@@ -78,26 +79,24 @@ export async function openBackup(
     await reportProgress(fileMonitor, 0);
     try {
       const { part, metadata } = await openPart(services, file, getKey, fileMonitor);
-      const { salt } = part.key.kdf;
       unsortedParts.push(part);
-      metadataBySalt.set(salt, combineMetadata(metadataBySalt.get(salt) ?? metadata, metadata));
+      combinedMetadata = combineMetadata(combinedMetadata ?? metadata, metadata);
+      if (metadata.manifest) latestManifests.addManifest(metadata.manifest);
     } catch (error) {
       failedFiles.push({ uri: file.uri, reason: getFailureReason(error, file) });
     }
   }
-  if (unsortedParts.length === 0) {
+  if (!combinedMetadata) {
     const reasons = failedFiles.map(({ reason }) => reason);
     const reason = REASONS_BY_PRIORITY.find((candidate) => reasons.includes(candidate));
     throw new InvalidBackupError(reason ?? 'notBackup', `None of ${files.length} files opened`);
   }
 
   const parts = orderBy(unsortedParts, ['logicalTimeMs'], ['desc']);
-  const setMetadata = [...metadataBySalt.values()];
-  const manifests = setMetadata.flatMap(({ manifest }) => manifest ?? []);
   return {
-    ...setMetadata.reduce(combineMetadata),
+    ...combinedMetadata,
     parts,
     jobs: listBackupJobs(parts),
-    ...findBackupGaps(parts, manifests, failedFiles),
+    ...findBackupGaps(parts, latestManifests.manifests, failedFiles),
   };
 }

@@ -74,8 +74,10 @@ function classifyOutcome(
   mergedRecord: JobRecord,
 ): JobOutcome {
   if (foundJob === 'absent') return 'added';
-  if (foundJob === 'unreadable' || foundJob.isFallback) return 'repaired';
-  return isEqual(foundJob.record, mergedRecord) ? 'unchanged' : 'merged';
+  if (foundJob === 'unreadable') return 'repaired';
+  const isUnchanged = isEqual(foundJob.record, mergedRecord);
+  if (foundJob.isFallback) return isUnchanged ? 'unrepaired' : 'repaired';
+  return isUnchanged ? 'unchanged' : 'merged';
 }
 
 /** Prefers `backupRecord` to an equal merge, because the ledger knows it by the hash of its JSON. */
