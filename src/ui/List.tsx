@@ -1,8 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ItemCountContext, ListCell } from './ListCell';
 import { Row } from './Stacks';
 import { spacing } from './theme';
 import { ToolButton } from './ToolButton';
@@ -49,6 +50,10 @@ export function List<Item>({
   const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<Item>>(null);
   const scrollOffsetRef = useRef(0);
+  const itemCountRef = useRef(items.length);
+  useLayoutEffect(() => {
+    itemCountRef.current = items.length;
+  }, [items.length]);
 
   // Those zero sizes also scroll the list to its top. It has its full height again a frame later.
   useEffect(() => {
@@ -67,7 +72,7 @@ export function List<Item>({
   }
 
   return (
-    <>
+    <ItemCountContext value={itemCountRef}>
       <FlashList
         ref={listRef}
         data={items}
@@ -79,6 +84,7 @@ export function List<Item>({
         extraData={isFocused}
         keyExtractor={getKey}
         getItemType={getItemType}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => (
           <View style={{ paddingBottom: spacing[gap] }}>{renderItem(item)}</View>
         )}
@@ -100,7 +106,7 @@ export function List<Item>({
           />
         </Row>
       )}
-    </>
+    </ItemCountContext>
   );
 }
 

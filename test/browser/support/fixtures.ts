@@ -1,4 +1,4 @@
-import { test as baseTest, type Locator } from '@playwright/test';
+import { expect, test as baseTest, type Locator } from '@playwright/test';
 
 import { JobSteps } from './JobSteps';
 import { PreviewControls } from './PreviewControls';
@@ -29,7 +29,14 @@ function separateClickTimestamps() {
 export const test = baseTest.extend<PreviewFixtures>({
   context: async ({ context }, provideFixture) => {
     await context.addInitScript(separateClickTimestamps);
+    // A browser survives these, and a phone shows an error screen or ends the app.
+    const errorMessages: string[] = [];
+    context.on('weberror', (webError) => errorMessages.push(webError.error().message));
+    context.on('console', (message) => {
+      if (message.type() === 'error') errorMessages.push(message.text());
+    });
     await provideFixture(context);
+    expect(errorMessages).toEqual([]);
   },
   phone: ({ page }, provideFixture) =>
     provideFixture(page.getByRole('region', { name: 'Phone screen' }).or(page.getByRole('dialog'))),
