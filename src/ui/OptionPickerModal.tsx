@@ -31,7 +31,11 @@ export function OptionPickerModal<Value extends string>({
 }: OptionPickerModalProps<Value>): ReactNode {
   const t = useTranslator();
   const [query, setQuery] = useState('');
-  const searchText = deburr(query).trim().toLowerCase();
+  // People name money in the plural: "pesos", "quetzales".
+  const searchText = deburr(query)
+    .trim()
+    .toLowerCase()
+    .replace(/(?<=...)e?s$/, '');
   const matchingOptions = options.filter(({ label }) =>
     deburr(label).toLowerCase().includes(searchText),
   );

@@ -31,6 +31,11 @@ it.each([
   ['Pat Doe <pat@example.com>', 'pat@example.com'],
   ['"Doe, Pat" <pat@example.com>; Lee <lee@example.com>', 'pat@example.com, lee@example.com'],
   ['a@example.com, Doe, Pat <pat@example.com>', 'a@example.com, pat@example.com'],
+  ["'pat@example.com'; 'al@example.com'", 'pat@example.com, al@example.com'],
+  ['“pat@example.com”.', 'pat@example.com'],
+  ["o'brien@example.com", "o'brien@example.com"],
+  ['pat@example.com<mailto:pat@example.com>', 'pat@example.com'],
+  ['mailto:pat%40example.com', 'pat@example.com'],
   ['<pat@example.com>', 'pat@example.com'],
   ['mailto:pat@example.com?subject=Roof', 'pat@example.com'],
 ])('reads the pasted e-mail text %p as %p', (text, expectedText) => {
@@ -69,3 +74,16 @@ it.each(['\u200b', '\u200e\u200f', '\u3164', '\u00ad'])(
     expect(createTextSchema(80).validateSync(text)).toBe('');
   },
 );
+
+it.each([
+  ['Cell: 303-555-0142', '303-555-0142'],
+  ['303-555-0142 (home)', '303-555-0142'],
+  ['303•555•0142', '303 555 0142'],
+  ['tel:%2B13035550142', '+13035550142'],
+])('reads the pasted phone text %p as %p', (text, expectedText) => {
+  expect(phoneSchema.validateSync(text)).toBe(expectedText);
+});
+
+it('refuses a phone number with a second ending', () => {
+  expect(phoneSchema.isValidSync('+1 303-555-0142/43')).toBe(false);
+});

@@ -36,6 +36,22 @@ it('suggests a client whose name is longer once normalized', () => {
   expect(suggestClients(summaries, 'Li')).toHaveLength(1);
 });
 
+it.each([
+  ['Pat Van Kirk', 'vankirk'],
+  ["Pat O'Brien", 'obri'],
+])('suggests %p for %p', (clientName, typedName) => {
+  expect(suggestClients(buildSummaries([{ clientName }]), typedName)).toHaveLength(1);
+});
+
+it('suggests the phone number of an earlier job when the latest has none', () => {
+  const summaries = buildSummaries([{ clientPhone: '' }, { clientPhone: '303-555-0142' }]);
+
+  expect(suggestClients(summaries, 'whit')).toMatchObject([
+    { clientPhone: '' },
+    { clientPhone: '303-555-0142' },
+  ]);
+});
+
 it('gives a first job the language of the app', () => {
   expect(getUsualClientLanguage([], 'es')).toBe('es');
 });

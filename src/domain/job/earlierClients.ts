@@ -6,23 +6,26 @@ import type { JobSummary } from './jobSummary';
 const MIN_QUERY_LENGTH = 2;
 const MAX_SUGGESTION_COUNT = 3;
 
-/** Whether a word of the client's name starts with `query`, which is normalized. */
-function hasNameWord({ clientName, searchText }: JobSummary, query: string): boolean {
+/** Whether `pattern` matches from the start of a word of the client's name. */
+function matchesName({ clientName, searchText }: JobSummary, pattern: RegExp): boolean {
   // Normalizing every name is too slow for a keystroke. `searchText` starts with the name, in which
   // a letter such as "ß" has become two.
-  const wordIndex = searchText.indexOf(` ${query}`);
-  if (wordIndex === -1 || wordIndex > 2 * clientName.length) return false;
-  return wordIndex + query.length <= normalizeForSearch(clientName).length;
+  const match = pattern.exec(searchText.slice(0, 2 * clientName.length + 1));
+  return (
+    match !== null && match.index + match[0].length <= normalizeForSearch(clientName).length + 1
+  );
 }
 
-/** Returns the latest job of each client and address whose name has a word starting with `typedName`. */
+/** Returns the latest job of each client, address and phone whose name has a word starting with `typedName`. */
 export function suggestClients(summaries: readonly JobSummary[], typedName: string): JobSummary[] {
   const query = normalizeForSearch(typedName);
   if (query.length < MIN_QUERY_LENGTH) return [];
+  const pattern = new RegExp(` ${Array.from(query.replaceAll(' ', '')).join(' ?')}`);
   const suggestions = new Map<string, JobSummary>();
   for (const summary of summaries) {
-    if (!hasNameWord(summary, query)) continue;
-    const key = `${normalizeForSearch(summary.clientName)}/${normalizeForSearch(summary.address)}`;
+    if (!matchesName(summary, pattern)) continue;
+    const { clientName, address, clientPhone } = summary;
+    const key = normalizeForSearch(clientName + address + clientPhone).replaceAll(' ', '');
     if (!suggestions.has(key)) suggestions.set(key, summary);
     if (suggestions.size === MAX_SUGGESTION_COUNT) break;
   }

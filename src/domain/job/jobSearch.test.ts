@@ -53,6 +53,9 @@ it.each<[Partial<Job>, string]>([
   [{ reference: 'CLM-0042' }, 'clm0042'],
   [{ reference: 'CLM-0042' }, '42'],
   [{ address: '9 Elm St' }, '9 Elm Street'],
+  [{ address: '9 Elm St' }, '9 Elm Stre'],
+  [{ address: 'Apt 4B, Saint Paul' }, 'unit 4b st paul'],
+  [{ clientName: 'Smith & Sons' }, 'smith and sons'],
   [{ address: '14 North Ridge Road' }, '14 n. ridge rd'],
   [{ clientPhone: '(303) 555-0142' }, '303.555.0142'],
   [{ clientPhone: '3035550142' }, '+1 (303) 555-0142'],
@@ -97,4 +100,10 @@ it.each<[JobCategory, Partial<JobRecord>]>([
   const summary = createJobSummary(buildJobRecord(overrides), 1);
 
   expect(filterJobs([garageJob, summary], { query: '', status })).toEqual([summary]);
+});
+
+it('lists an archived job under its balance due', () => {
+  const summary = buildSummary({ isArchived: true, originalPriceMinor: 500_000 });
+
+  expect(filterJobs([summary], { query: '', status: 'balanceDue' })).toEqual([summary]);
 });

@@ -4,7 +4,7 @@ import { defineMessage } from '../text/translation';
 import type { JobStatus } from './job';
 import type { JobSummary } from './jobSummary';
 
-/** Street words and their postal abbreviations. */
+/** Street words, each before its postal abbreviations. */
 const SYNONYM_GROUPS = [
   ['street', 'st'],
   ['avenue', 'ave', 'av'],
@@ -19,13 +19,20 @@ const SYNONYM_GROUPS = [
   ['parkway', 'pkwy'],
   ['highway', 'hwy'],
   ['trail', 'trl'],
-  ['apartment', 'apt'],
+  ['apartment', 'apt', 'unit'],
   ['suite', 'ste'],
+  ['saint', 'st'],
+  ['mount', 'mt'],
   ['north', 'n'],
   ['south', 's'],
   ['east', 'e'],
   ['west', 'w'],
 ];
+
+/** From this length, the start of a street word finds its abbreviations too. */
+const MIN_PREFIX_LENGTH = 3;
+/** A name may have "&" in their place, which is not indexed. */
+const CONJUNCTIONS = ['and', 'y'];
 
 /** Shorter numbers occur inside nearly every phone number, so they match only the start of a word. */
 const MIN_INNER_DIGIT_COUNT = 3;
@@ -63,7 +70,8 @@ function listQueryWords(query: string): string[] {
   );
   const joinedWords = words.join('');
   const isPhoneNumber = /^\d+$/.test(joinedWords) && joinedWords.length > SUBSCRIBER_DIGIT_COUNT;
-  return isPhoneNumber ? [joinedWords.slice(-SUBSCRIBER_DIGIT_COUNT)] : words;
+  if (isPhoneNumber) return [joinedWords.slice(-SUBSCRIBER_DIGIT_COUNT)];
+  return words.filter((word, index) => index === 0 || !CONJUNCTIONS.includes(word));
 }
 
 /** Matches `word` inside one word of a search text, across several ("vankirk"), or as a synonym. */
@@ -72,7 +80,10 @@ function createWordPattern(word: string): RegExp {
   if (/^\d+$/.test(word)) {
     return new RegExp(word.length < MIN_INNER_DIGIT_COUNT ? `(?<!\\d)0*${word}` : spacedWord);
   }
-  const synonyms = SYNONYM_GROUPS.find((group) => group.includes(word)) ?? [];
+  const synonyms = SYNONYM_GROUPS.filter(
+    (group) =>
+      group.includes(word) || (word.length >= MIN_PREFIX_LENGTH && group[0]?.startsWith(word)),
+  ).flat();
   return new RegExp(
     [word, ` ${spacedWord}`, ...synonyms.map((synonym) => ` ${synonym} `)].join('|'),
   );
@@ -83,10 +94,10 @@ export function createQueryPatterns(query: string): RegExp[] {
   return listQueryWords(query).map(createWordPattern);
 }
 
-/** Returns a test for the jobs that a filter shows. Archived jobs need a query or their own category. */
+/** Returns a test for the jobs that a filter shows. Archived jobs need a query, their own category or a balance. */
 export function createJobPredicate({ query, status }: JobFilter): (summary: JobSummary) => boolean {
   const patterns = createQueryPatterns(query);
-  const includesArchived = patterns.length > 0 || status === 'archived';
+  const includesArchived = patterns.length > 0 || status === 'archived' || status === 'balanceDue';
   const isInCategory = CATEGORY_PREDICATES[status];
   return (summary) =>
     (includesArchived || !summary.isArchived) &&

@@ -1,7 +1,7 @@
 import { compact, uniq } from 'es-toolkit';
 import { normalizeTypedText } from './typedText';
 
-const PHONE_EXTENSION_PATTERN = /[\s,;]*(?:x|ext[.=]?|#)\s*\d+$/i;
+const PHONE_EXTENSION_PATTERN = /[\s,;]*(?:x|ext[.=:]?|#)\s*\d+$/i;
 /** At least five digits among the usual punctuation. */
 const PHONE_PATTERN = /^(?:[\s+()./-]*\d){5,}[\s).,]*$/;
 const MIN_LOCAL_DIGIT_COUNT = 7;
@@ -9,15 +9,23 @@ const MIN_LOCAL_DIGIT_COUNT = 7;
 const MAX_INTERNATIONAL_DIGIT_COUNT = 15;
 const INTERNATIONAL_PREFIX_PATTERN = /^\(?(?:\+|00|011)/;
 
-const EMAIL_PATTERN = /^[^\s@,;:()<>]+@[^\s@,;:()<>.]+(?:\.[^\s@,;:()<>.]+)+$/;
+/** A whole number, then the last digits of a second one: "303-555-0142/43". */
+const SECOND_NUMBER_PATTERN = /^(?:[^\d/]*\d){10,}\s*\/\s*\d/;
+/** A contact card's label, before or after the number: "Cell: …", "… (home)". */
+const PHONE_LABEL_PATTERN = /^\p{L}+[.:]+\/*\s*|\s*\(\p{L}+\)$/gu;
+
+const EMAIL_PATTERN = /^[^\s@,;:()<>[\]"]+@[\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)+$/u;
+/** The quotes, brackets and sentence punctuation that a copied address brings along. */
+const EMAIL_DELIMITER_PATTERN = /^['"‘“«[(]+|['"’”»\]).!]+$/g;
 /** A name and its address, as in `"Doe, Pat" <pat@example.com>`. */
 const NAMED_ADDRESS_PATTERN = /(?:^|[\s,;])(?:"[^"]*"|[^<>@"])*<([^<>]*)>/g;
 
-/** Removes what pasting adds to a phone number: invisible characters and a "tel:" prefix. */
+/** Removes what pasting adds to a phone number: invisible characters, a label or "tel:", and URL escapes. */
 export function normalizePhoneNumber(text: string): string {
   return normalizeTypedText(text)
-    .replace(/^(?:tel|sms):\/*\s*/i, '')
-    .replaceAll('%20', ' ');
+    .replace(PHONE_LABEL_PATTERN, '')
+    .replace(/%20|[•·]/g, ' ')
+    .replace(/%2B/i, '+');
 }
 
 export function removePhoneExtension(phoneNumber: string): string {
@@ -29,6 +37,7 @@ export function isPhoneNumber(text: string): boolean {
 }
 
 export function hasSeveralPhoneNumbers(text: string): boolean {
+  if (SECOND_NUMBER_PATTERN.test(text)) return true;
   const digits = removePhoneExtension(text)
     .replace(INTERNATIONAL_PREFIX_PATTERN, '')
     .replace(/\D/g, '');
@@ -40,9 +49,12 @@ export function hasSeveralPhoneNumbers(text: string): boolean {
 /** Splits a typed or pasted list, and removes names and "mailto:". The parts are not validated. */
 export function splitEmailAddresses(text: string): string[] {
   const parts = normalizeTypedText(text)
+    .replace(/(@[^\s<]+)<mailto:[^>]*>/gi, '$1')
     .replace(NAMED_ADDRESS_PATTERN, ' $1')
     .replace(/mailto:([^\s?]*)\S*/gi, '$1')
-    .split(/[\s,;]+/);
+    .replaceAll('%40', '@')
+    .split(/[\s,;]+/)
+    .map((part) => part.replace(EMAIL_DELIMITER_PATTERN, ''));
   return uniq(compact(parts));
 }
 

@@ -93,7 +93,7 @@ export const JobCard = memo(function JobCard({ summary }: { summary: JobSummary 
             </Text>
           )}
           {!!address && (
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            <Text variant="caption" color="textSecondary">
               {address}
             </Text>
           )}

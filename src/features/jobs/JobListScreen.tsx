@@ -1,4 +1,6 @@
+import { isEqual } from 'es-toolkit';
 import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -26,12 +28,26 @@ import { JobListNotices } from './JobListNotices';
 
 const EMPTY_FILTER: JobFilter = { query: '', status: 'all' };
 
-function EmptyJobList({ hasJobs }: { hasJobs: boolean }): ReactNode {
+interface EmptyJobListProps {
+  hasJobs: boolean;
+  filter: JobFilter;
+}
+
+function EmptyJobList({ hasJobs, filter }: EmptyJobListProps): ReactNode {
   const t = useTranslator();
   const indexRepair = useAppSelector(selectIndexRepair);
   const hasUnreadableJobs = useAppSelector(selectUnreadableJobIds).length > 0;
   if (indexRepair.status === 'running') {
     return <LoadingState message={t('Looking for your jobs…')} />;
+  }
+  if (hasJobs && isEqual(filter, EMPTY_FILTER)) {
+    return (
+      <EmptyState
+        icon={Archive}
+        title={t('All your jobs are archived')}
+        message={t('Search finds them, and so does the Archived filter.')}
+      />
+    );
   }
   if (hasJobs) {
     return (
@@ -81,12 +97,14 @@ export function JobListScreen(): ReactNode {
   const summaries = useAppSelector(selectJobSummaries);
   const t = useTranslator();
   const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [listKey, setListKey] = useState(0);
   const matchingSummaries = useMemo(() => filterJobs(summaries, filter), [summaries, filter]);
   const hasJobs = summaries.length > 0;
 
   function openNewJob(): void {
-    // The filter could hide the new job.
+    // The filter or the scroll position could hide the new job.
     setFilter(EMPTY_FILTER);
+    setListKey(listKey + 1);
     router.navigate('/jobs/new');
   }
 
@@ -111,11 +129,12 @@ export function JobListScreen(): ReactNode {
       footer={<Button variant="primary" icon={Plus} label={t('New Job')} onPress={openNewJob} />}
     >
       <List
+        key={listKey}
         items={matchingSummaries}
         getKey={({ id }) => id}
         renderItem={(summary) => <JobCard summary={summary} />}
         header={listHeader}
-        emptyState={<EmptyJobList hasJobs={hasJobs} />}
+        emptyState={<EmptyJobList hasJobs={hasJobs} filter={filter} />}
       />
     </Screen>
   );
