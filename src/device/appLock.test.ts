@@ -1,7 +1,7 @@
 import { delay, noop } from 'es-toolkit';
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { mockAppState } from '../../test/mockAppState';
 import { appLock } from './appLock';
@@ -35,6 +35,24 @@ it('resolves false for a cancelled prompt', async () => {
   jest.mocked(authenticateAsync).mockResolvedValue({ success: false, error: 'user_cancel' });
 
   await expect(appLock.authenticate('Unlock')).resolves.toBe(false);
+});
+
+it('rejects when the phone cannot show the prompt', async () => {
+  jest.mocked(authenticateAsync).mockResolvedValue({ success: false, error: 'not_available' });
+
+  await expect(appLock.authenticate('Unlock')).rejects.toThrow('not_available');
+});
+
+it('shows no prompt while the app is in the background', async () => {
+  mockAppState();
+  const currentState = jest.replaceProperty(AppState, 'currentState', 'background');
+  jest.mocked(authenticateAsync).mockClear();
+
+  void appLock.authenticate('Unlock');
+  await delay(0);
+  currentState.restore();
+
+  expect(authenticateAsync).not.toHaveBeenCalled();
 });
 
 it.each([

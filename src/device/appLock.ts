@@ -1,4 +1,9 @@
-import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import {
+  authenticateAsync,
+  getEnrolledLevelAsync,
+  type LocalAuthenticationError,
+  SecurityLevel,
+} from 'expo-local-authentication';
 import {
   allowScreenCaptureAsync,
   disableAppSwitcherProtectionAsync,
@@ -12,6 +17,27 @@ import { consumeExpectedPause, trackSystemScreen, watchSystemScreenClose } from 
 
 const MAX_BLUR_INTENSITY = 1;
 
+/** The prompt was shown, and ended without the owner's confirmation. */
+const REFUSAL_ERRORS: LocalAuthenticationError[] = [
+  'user_cancel',
+  'system_cancel',
+  'user_fallback',
+  'authentication_failed',
+  'timeout',
+];
+
+/** On Android, a prompt that starts in the background never settles, and blocks each later one. */
+function waitUntilForeground(): Promise<void> {
+  if (NativeAppState.currentState !== 'background') return Promise.resolve();
+  return new Promise((resolve) => {
+    const subscription = NativeAppState.addEventListener('change', (status) => {
+      if (status !== 'active') return;
+      subscription.remove();
+      resolve();
+    });
+  });
+}
+
 function convertAppState(status: AppStateStatus): AppState {
   if (status === 'active') return 'active';
   if (status !== 'background') return 'inactive';
@@ -23,8 +49,10 @@ export const appLock: AppLock = {
   hasPasscode: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
 
   async authenticate(promptMessage) {
-    const { success } = await trackSystemScreen(authenticateAsync({ promptMessage }));
-    return success;
+    await waitUntilForeground();
+    const result = await trackSystemScreen(authenticateAsync({ promptMessage }));
+    if (result.success || REFUSAL_ERRORS.includes(result.error)) return result.success;
+    throw new Error(`authenticateAsync failed with error ${result.error}`);
   },
 
   setAppSwitcherProtection(isEnabled) {

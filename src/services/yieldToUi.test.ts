@@ -29,9 +29,9 @@ it('sets a timer again once the app is in the foreground', async () => {
   skipYieldsInBackground(system);
   await system.foregroundChanges.emitEvent(false);
   await system.foregroundChanges.emitEvent(true);
-  jest.clearAllTimers();
+  const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
 
   void yieldToUi();
 
-  expect(jest.getTimerCount()).toBe(1);
+  expect(setTimeoutSpy).toHaveBeenCalledTimes(1);
 });
