@@ -1,7 +1,7 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Photo, PHOTO_NAMES } from '../../domain/photo/photo';
+import { hasMarkup, type Photo, PHOTO_NAMES } from '../../domain/photo/photo';
 import { calculateOverlayAspectRatio } from '../../domain/photo/photoGeometry';
 import { useAppDispatch } from '../../store/hooks';
 import { LabeledSwitch } from '../../ui/LabeledSwitch';
@@ -45,7 +45,8 @@ function AligningSlider(props: CompareSliderProps): ReactNode {
   const dispatch = useAppDispatch();
   // Equal photos in new objects must not be drawn again.
   const [{ before, after }] = useState(props);
-  const [isAsShot, setIsAsShot] = useState(false);
+  // Aligning crops the photos, which could cut their markup.
+  const [isAsShot, setIsAsShot] = useState([before, after].some(hasMarkup));
   const rendering = useAsyncValue(
     useCallback(() => dispatch(renderAlignedImages(before, after)), [dispatch, before, after]),
   );

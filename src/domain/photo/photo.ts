@@ -112,3 +112,7 @@ export function createPhotoSnapshot({ stamp, seal, caption, markup }: Photo): Ph
 export function applyPhotoSnapshot(photo: Photo, { caption, markup = [] }: PhotoSnapshot): Photo {
   return { ...photo, caption, markup };
 }
+
+export function hasMarkup({ markup }: Pick<Photo, 'markup'>): boolean {
+  return markup.length > 0;
+}

@@ -46,7 +46,7 @@ export function useCaptureSession(request: CaptureRequest, saveQueue: SaveQueue)
   function enqueuePhoto(unsavedPhoto: UnsavedPhoto): void {
     releaseReview();
     saveQueue.addPhoto(unsavedPhoto);
-    shots.selectNextPair();
+    shots.completePair();
   }
 
   async function takePhoto(camera: CameraHandle, shutterValues: ShutterValues): Promise<void> {

@@ -1,3 +1,4 @@
+import { compact, union } from 'es-toolkit';
 import { useState } from 'react';
 import type { PhotoKind } from '../../domain/photo/photo';
 import type { PhotoPair } from '../../domain/photo/photoPair';
@@ -15,33 +16,43 @@ export interface ShotSequence {
   hasNextShot: boolean;
   isFinished: boolean;
   selectKind: (kind: PhotoKind) => void;
-  /** Has no effect for a pair that is not in the sequence. */
-  selectPair: (pairId: string | null) => void;
-  selectNextPair: () => void;
+  /** Returns to a pair whose After was undone. Has no effect for one that is not in the sequence. */
+  reopenPair: (pairId: string | null) => void;
+  /** Moves on to the next open pair. The current one comes up again after the last. */
+  skipPair: () => void;
+  completePair: () => void;
 }
 
 export function useShotSequence(request: CaptureRequest): ShotSequence {
   const { pairs } = request;
-  const findPairIndex = (pairId?: string | null): number =>
-    pairs.findIndex(({ id }) => id === pairId);
   const [kind, selectKind] = useState(request.kind);
-  const [pairIndex, setPairIndex] = useState(() => Math.max(0, findPairIndex(request.pairId)));
-  const pair = pairs[pairIndex] ?? null;
+  const [queuedPairs, setQueuedPairs] = useState(() => {
+    const startIndex = Math.max(
+      0,
+      pairs.findIndex(({ id }) => id === request.pairId),
+    );
+    return [...pairs.slice(startIndex), ...pairs.slice(0, startIndex)];
+  });
+  const [pair = null, ...laterPairs] = queuedPairs;
   const isSingleShot = kind === 'unexpected' || request.photoId !== undefined;
 
   return {
     kind,
     pair,
-    pairIndex,
+    pairIndex: pairs.findIndex(({ id }) => id === pair?.id),
     pairCount: pairs.length,
     isSingleShot,
-    hasNextShot: !isSingleShot && (kind !== 'after' || pairIndex + 1 < pairs.length),
+    hasNextShot: !isSingleShot && (kind !== 'after' || laterPairs.length > 0),
     isFinished: kind === 'after' && !pair,
     selectKind,
-    selectPair(pairId) {
-      const index = findPairIndex(pairId);
-      if (index !== -1) setPairIndex(index);
-    },
-    selectNextPair: () => setPairIndex(Math.min(pairIndex + 1, pairs.length)),
+    reopenPair: (pairId) =>
+      setQueuedPairs(
+        union(
+          pairs.filter(({ id }) => id === pairId),
+          queuedPairs,
+        ),
+      ),
+    skipPair: () => setQueuedPairs(compact([...laterPairs, pair])),
+    completePair: () => setQueuedPairs(laterPairs),
   };
 }

@@ -38,7 +38,7 @@ function ForwardButton({
         label={t('Skip')}
         accessibilityLabel={t('Skip this pair')}
         isRepeatable
-        onPress={shots.selectNextPair}
+        onPress={shots.skipPair}
       />
     );
   }
@@ -55,7 +55,7 @@ export function ShutterBar({ session, children }: ShutterBarProps): ReactNode {
   const rapidToggle = useAsyncAction(() => dispatch(updateSettings({ isRapidModeOn: !isRapid })));
   const undo = useAsyncAction(async ({ id, stamp }: Photo) => {
     await dispatch(deletePhoto(stamp.jobId, id));
-    shots.selectPair(stamp.pairId);
+    shots.reopenPair(stamp.pairId);
   }, t('The photo was not removed. Try again.'));
 
   return (

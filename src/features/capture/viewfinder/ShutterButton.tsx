@@ -17,7 +17,7 @@ interface ShutterButtonProps {
   zoom: number;
   lens: Lens;
   /** Accepts presses in quick succession. */
-  isRapid: boolean;
+  isRepeatable: boolean;
   /** The camera is starting or capturing. */
   isBusy: boolean;
   isDisabled: boolean;
@@ -28,7 +28,7 @@ interface ShutterButtonProps {
 export function ShutterButton({
   zoom,
   lens,
-  isRapid,
+  isRepeatable,
   isBusy,
   isDisabled,
   onPress,
@@ -43,7 +43,7 @@ export function ShutterButton({
       accessibilityLabel={t('Take photo')}
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}
-      isRepeatable={isRapid}
+      isRepeatable={isRepeatable}
       onPress={() =>
         onPress(
           createShutterValues({

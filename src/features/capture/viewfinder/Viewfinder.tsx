@@ -82,7 +82,8 @@ export function Viewfinder({ session, ...settingsProps }: ViewfinderProps): Reac
         <ShutterButton
           zoom={settings.zoom}
           lens={lens}
-          isRapid={session.isRapid}
+          // A double tap would seal one scene as the After of two pairs.
+          isRepeatable={session.isRapid && shots.kind !== 'after'}
           isBusy={status === 'starting' || capture.isPending}
           isDisabled={shots.isFinished || !saveQueue.canAddPhoto}
           onPress={takePhoto}

@@ -13,6 +13,7 @@ import {
   resolveSnapshots,
 } from '../../../domain/certificate/certificatePhotos';
 import { indexById } from '../../../domain/job/recordEntries';
+import { hasMarkup } from '../../../domain/photo/photo';
 import { useTranslator } from '../../../ui/LocaleContext';
 import { Section } from '../../../ui/Section';
 import { spacing } from '../../../ui/theme';
@@ -20,12 +21,13 @@ import { spacing } from '../../../ui/theme';
 /** A drag on the slider does not scroll, so it must leave room for one beside it. */
 const SLIDER_HEIGHT_FRACTION = 0.48;
 
-/** The main pair as a slider that reaches the screen's edges, or the photos of a work sign-off. */
+/** The main pair as a slider that reaches the screen's edges, or else whole photos. */
 export function WorkPhotos({ content }: { content: CertificateContent }): ReactNode {
   const { height } = useWindowDimensions();
   const photos = resolveSnapshots(indexById(useJobRecord().photos), listFrontPagePhotos(content));
   const [before, after] = getCertificateKind(content) === 'certificate' ? photos : [];
-  if (!before || !after) return <CaptionedPhotoRow photos={photos} />;
+  // The signature covers markup, which the slider would crop or hide.
+  if (!before || !after || photos.some(hasMarkup)) return <CaptionedPhotoRow photos={photos} />;
 
   return (
     <View style={[styles.slider, { height: height * SLIDER_HEIGHT_FRACTION }]}>

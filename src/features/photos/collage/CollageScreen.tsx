@@ -8,6 +8,7 @@ import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { useClientLocale } from '../../../common/locale/localeHooks';
 import { navigateBack } from '../../../common/navigation/routes';
 import { COLLAGE_FORMAT_LABELS, type CollageFormat } from '../../../domain/photo/collageLayout';
+import { hasMarkup } from '../../../domain/photo/photo';
 import type { CompletePhotoPair } from '../../../domain/photo/photoPair';
 import { loadAlignedFraming } from '../../../store/alignmentThunks';
 import { useAppDispatch } from '../../../store/hooks';
@@ -90,14 +91,17 @@ function PairCollageScreen({ pair }: { pair: CompletePhotoPair }): ReactNode {
   const dispatch = useAppDispatch();
   const locale = useClientLocale(useJobRecord().job);
   const [format, setFormat] = useState<CollageFormat>('sideBySide');
-  const [isAsShot, setIsAsShot] = useState(false);
+  const isMarkedUp = [pair.before, pair.after].some(hasMarkup);
+  const [showsMarkup, setShowsMarkup] = useState(true);
+  // Aligning crops the photos, which could cut their markup.
+  const [isAsShot, setIsAsShot] = useState(isMarkedUp);
   const framing = useAsyncValue(
     useCallback(() => dispatch(loadAlignedFraming(pair.before, pair.after)), [dispatch, pair]),
   );
   const collage = useAsyncValue(
     useCallback(
-      () => dispatch(createCollage(pair, { format, isAsShot, locale })),
-      [dispatch, pair, format, isAsShot, locale],
+      () => dispatch(createCollage(pair, { format, isAsShot, showsMarkup, locale })),
+      [dispatch, pair, format, isAsShot, showsMarkup, locale],
     ),
   );
   return (
@@ -114,6 +118,9 @@ function PairCollageScreen({ pair }: { pair: CompletePhotoPair }): ReactNode {
       <CollagePreview collage={collage} />
       {framing.status === 'loaded' && framing.value && (
         <LabeledSwitch label={t('As shot')} isOn={isAsShot} onChange={setIsAsShot} />
+      )}
+      {isMarkedUp && (
+        <LabeledSwitch label={t('Show markup')} isOn={showsMarkup} onChange={setShowsMarkup} />
       )}
       <Text variant="caption" color="textSecondary">
         {t(

@@ -1,7 +1,7 @@
 import type { Bytes } from '../../../domain/bytes';
 import { calculateCollageLayout, type CollageFormat } from '../../../domain/photo/collageLayout';
 import { type CroppedView, framePhotoAsShot } from '../../../domain/photo/pairAlignment';
-import { type Photo, PHOTO_KIND_LABELS } from '../../../domain/photo/photo';
+import { hasMarkup, type Photo, PHOTO_KIND_LABELS } from '../../../domain/photo/photo';
 import type { CompletePhotoPair } from '../../../domain/photo/photoPair';
 import { formatCaptureDate } from '../../../domain/photo/photoText';
 import { ACCENTS } from '../../../domain/profile/branding';
@@ -24,6 +24,8 @@ import { selectProfile, selectSettings } from '../../../store/sessionSlice';
 export interface CollageOptions {
   format: CollageFormat;
   isAsShot: boolean;
+  /** True by default. */
+  showsMarkup?: boolean;
   /** Of the text in the image. */
   locale: string;
 }
@@ -53,12 +55,12 @@ function createBranding(
 function loadPanel(
   { stamp, markup, displayFilePath }: Photo,
   alignedView: CroppedView | undefined,
-  locale: string,
+  { showsMarkup = true, locale }: CollageOptions,
 ): AppThunk<Promise<CollagePanel>> {
   const t = getTranslator(locale);
   return async (dispatch) => ({
     jpegBytes: await dispatch(readPhotoCopy(displayFilePath)),
-    markup,
+    markup: showsMarkup ? markup : [],
     framing: alignedView ?? framePhotoAsShot(stamp),
     label: t(PHOTO_KIND_LABELS[stamp.kind]),
     detail: stamp.importedFile ? t('Imported') : formatCaptureDate(stamp, locale),
@@ -68,18 +70,19 @@ function loadPanel(
 /** Draws the before/after image. It shows nothing of the client, the job or the position. */
 export function createCollage(
   pair: CompletePhotoPair,
-  { format, isAsShot, locale }: CollageOptions,
+  options: CollageOptions,
 ): AppThunk<Promise<Collage>> {
+  const { format, isAsShot, locale } = options;
   return async (dispatch, getState, { services }) => {
     // A pair whose thumbnails are unreadable can still be shared as shot.
     const framing = isAsShot
       ? null
       : await dispatch(loadAlignedFraming(pair.before, pair.after)).catch(() => null);
-    const before = await dispatch(loadPanel(pair.before, framing?.before, locale));
-    const after = await dispatch(loadPanel(pair.after, framing?.after, locale));
+    const before = await dispatch(loadPanel(pair.before, framing?.before, options));
+    const after = await dispatch(loadPanel(pair.after, framing?.after, options));
     const branding = createBranding(selectSettings(getState()), services.codecs, locale);
     // A crop could remove markup, and cropping only the other photo would misalign the pair.
-    const mustShowWhole = before.markup.length > 0 || after.markup.length > 0;
+    const mustShowWhole = [before, after].some(hasMarkup);
     const layout = calculateCollageLayout(
       format,
       { ...before.framing.crop, mustShowWhole },

@@ -8,7 +8,7 @@ import { useTaskMonitor } from '../../../common/async/useTaskMonitor';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { useClientLocale } from '../../../common/locale/localeHooks';
 import { navigateBack } from '../../../common/navigation/routes';
-import type { Photo } from '../../../domain/photo/photo';
+import { hasMarkup, type Photo } from '../../../domain/photo/photo';
 import {
   DEFAULT_SHARE_CHOICES,
   type ShareChoices,
@@ -100,7 +100,7 @@ export function SharePhotosScreen(): ReactNode {
   const [firstPhoto] = photos;
   if (!firstPhoto) return <PhotoNotFoundScreen />;
 
-  const isAnyMarkedUp = photos.some(({ markup }) => markup.length > 0);
+  const isAnyMarkedUp = photos.some(hasMarkup);
   const choiceRows = CHOICE_ROWS.filter(({ name }) => name !== 'hasMarkup' || isAnyMarkedUp);
   return (
     <Screen
