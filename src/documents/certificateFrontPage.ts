@@ -21,9 +21,9 @@ import type { CertificateDocument, DocumentOptions } from './documentInputs';
 import {
   calculateFrontPageLayout,
   type FrontPageLayout,
-  type FrontPageText,
   MAX_FRONT_PHOTO_HEIGHT_PX,
 } from './frontPageLayout';
+import type { FrontPageText } from './frontPageTexts';
 import { renderJobDetails } from './parts/jobDetails';
 import { renderLetterhead, renderTitle } from './parts/letterhead';
 import { renderPhotoRow, renderShortPhotoRow } from './parts/photoRow';
@@ -79,6 +79,24 @@ function renderPrice(
   </dl>`;
 }
 
+function renderBody(content: CertificateContent, options: DocumentOptions): SafeHtml {
+  const t = getTranslator(options.locale);
+  const layout = calculateFrontPageLayout(content, options);
+  const photos = html`<div>${renderPhotos(content, layout, options)}</div>`;
+  const texts = html`<dl class="certificate-texts">
+    ${layout.texts.map((text) => renderText(text, t))}
+  </dl>`;
+  const price = renderPrice(content, layout, options.locale);
+  return layout.hasSideColumn
+    ? html`<div class="side-by-side">
+        ${photos}
+        <div>${price} ${texts}</div>
+      </div>`
+    : html`${photos}
+        <div class="spacer"></div>
+        <div class="outcome">${texts} ${price}</div>`;
+}
+
 /** Renders page 1: the photos, the work, the price and the warranty, then the signatures and the QR. */
 export function renderFrontPage(document: CertificateDocument, options: DocumentOptions): SafeHtml {
   const { content, issue } = document;
@@ -91,20 +109,14 @@ export function renderFrontPage(document: CertificateDocument, options: Document
     { label: t('[date] Completed'), date: content.completedOn },
     { label: t('[date] Issued'), date: issue && getIssueDate(issue) },
   ];
-  const layout = calculateFrontPageLayout(content, options);
-  const photos = renderPhotos(content, layout, options);
+  const hasPhotos = listFrontPagePhotos(content).length > 0;
   return html`
-    <div class="evidence ${photos && 'full-height'}">
+    <div class="evidence ${hasPhotos ? 'full-height' : ''}">
       ${renderLetterhead(content.business, options)}
       ${renderTitle(formatCertificateTitle(content, locale), formatCertificateReference(content, locale), sealText)}
       ${renderJobDetails(content.job, dates, locale)}
       <div class="spacer"></div>
-      <div>${photos}</div>
-      <div class="spacer"></div>
-      <div class="outcome">
-        <dl class="certificate-texts">${layout.texts.map((text) => renderText(text, t))}</dl>
-        ${renderPrice(content, layout, locale)}
-      </div>
+      ${renderBody(content, options)}
     </div>
     ${renderAttestation(document, locale)}
   `;

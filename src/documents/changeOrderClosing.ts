@@ -1,48 +1,15 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
-import { type ChangeOrder, filterByStatus } from '../domain/changeOrder/changeOrder';
-import { sumTotalsMinor } from '../domain/changeOrder/changeOrderCosts';
-import { listSummaryRows } from '../domain/changeOrder/changeOrderText';
-import type { CurrencyCode } from '../domain/money/currency';
-import { formatMoney } from '../domain/money/money';
+import type { ChangeOrderSummaryContent } from '../domain/changeOrder/changeOrderContent';
 import { getTranslator, type Translator } from '../domain/text/translation';
-import { formatDate, getLocalDate } from '../domain/time';
-import { formatPaperConsent, getGroupPurpose, getNumberValues } from './changeOrderWording';
-import type { ChangeOrderGroup, CurrentTotals } from './documentInputs';
+import { formatDate, type IsoDate } from '../domain/time';
+import { renderCurrentTotals, renderGroupTotals, renderOtherSentNotice } from './changeOrderTotals';
+import { formatPaperConsent, getGroupPurpose } from './changeOrderWording';
+import type { ChangeOrderDocument, ChangeOrderGroup } from './documentInputs';
 import { renderSectionHeading } from './parts/blockFlow';
 import { renderUnchangedEffects } from './parts/changeOrderTerms';
 import { renderSealNote } from './parts/sealNote';
 import { renderSignatureBlock } from './parts/signatureBlock';
-import { listJobTotalRows, renderTotals } from './parts/totals';
-import { renderParagraphs } from './parts/userText';
-
-function renderOmissionNotice(
-  { summary, entries }: ChangeOrderGroup,
-  t: Translator,
-): SafeHtml | null {
-  if (entries.length === summary.changeOrderNumbers.length) return null;
-  const shownValues = getNumberValues(entries.map(({ content }) => content.number));
-  return html`<p class="notice prose">
-    <b
-      >${t('This copy shows only {count, plural, one {change order} other {change orders}} {numbers}.', shownValues)}</b
-    >
-    ${t('The totals and the signature cover change orders {numbers}.', getNumberValues(summary.changeOrderNumbers))}
-  </p>`;
-}
-
-function renderVoidNotice({ summary, entries }: ChangeOrderGroup, locale: string): SafeHtml | null {
-  const t = getTranslator(locale);
-  const changeOrders = entries.map(({ changeOrder }) => changeOrder);
-  const voidedChangeOrders = filterByStatus(changeOrders, 'voided');
-  if (voidedChangeOrders.length === 0) return null;
-  const numberValues = getNumberValues(voidedChangeOrders.map(({ number }) => number));
-  const amount = formatMoney(sumTotalsMinor(voidedChangeOrders), summary.job.currency, locale);
-  return html`<p class="notice prose">
-    <b class="warning"
-      >${t('Voided since signing: {count, plural, one {change order} other {change orders}} {numbers}.', numberValues)}</b
-    >
-    ${t('The totals are as signed, and still include the voided {amount}.', { amount })}
-  </p>`;
-}
+import { renderInlineList, renderParagraphs, splitLines } from './parts/userText';
 
 function renderConsent({ summary, clientSignature }: ChangeOrderGroup, t: Translator): SafeHtml {
   if (!clientSignature) return html`<p class="paragraph prose">${formatPaperConsent(summary)}</p>`;
@@ -69,64 +36,35 @@ function renderSignatures(
   </div>`;
 }
 
-function renderVoidedChangeOrder(
-  { number, totalMinor, cancellation }: ChangeOrder,
-  currency: CurrencyCode,
-  locale: string,
-): SafeHtml | null {
-  if (!cancellation) return null;
-  const t = getTranslator(locale);
-  const text = t('Change order {number} ({amount}) was voided on {date}, and is not included.', {
-    number,
-    amount: formatMoney(totalMinor, currency, locale),
-    date: formatDate(
-      getLocalDate(cancellation.cancelledAtUtc, cancellation.utcOffsetMinutes),
-      locale,
-    ),
-  });
-  return html`<p class="paragraph prose warning">${text}</p>`;
-}
-
-export function renderCurrentTotals(
-  { job, authorizedMinor, voidedChangeOrders }: CurrentTotals,
+/** The page with the signature can come back on its own, so it must identify the job. */
+function renderReference(
+  { business, job }: ChangeOrderSummaryContent,
+  createdOn: IsoDate,
   locale: string,
 ): SafeHtml {
-  const t = getTranslator(locale);
-  return html`
-    ${renderSectionHeading(t('Current totals'))}
-    ${voidedChangeOrders.map((changeOrder) => renderVoidedChangeOrder(changeOrder, job.currency, locale))}
-    ${renderTotals(listJobTotalRows(job, authorizedMinor, locale, t('Current total')))}
-  `;
-}
-
-/** Renders the totals that the client signs or has signed, with what limits their meaning. */
-export function renderGroupTotals(
-  group: ChangeOrderGroup,
-  currentTotals: CurrentTotals | undefined,
-  locale: string,
-): SafeHtml {
-  const t = getTranslator(locale);
-  const isOutdated = group.clientSignature !== null && currentTotals !== undefined;
-  return html`<div class="${isOutdated ? 'outdated' : ''}">
-      ${isOutdated ? renderSectionHeading(t('Totals at signing')) : null}
-      ${renderTotals(listSummaryRows(group.summary, locale))}
-    </div>
-    ${renderOmissionNotice(group, t)} ${renderVoidNotice(group, locale)}`;
+  const site = splitLines(job.address).join(', ') || job.siteLabel;
+  const texts = [business.businessName, job.clientName, site, formatDate(createdOn, locale)];
+  return html`<p class="secondary">${renderInlineList(texts)}</p>`;
 }
 
 /** Renders what follows the change orders of `group`: totals, consent, signatures and key fingerprint. */
 export function renderGroupClosing(
   group: ChangeOrderGroup,
-  currentTotals: CurrentTotals | undefined,
+  { createdOn, currentTotals, otherSentChangeOrders = [] }: ChangeOrderDocument,
   locale: string,
 ): SafeHtml {
   const t = getTranslator(locale);
-  const shownTotals = group.clientSignature && currentTotals;
+  const { summary, entries, clientSignature } = group;
+  const purpose = getGroupPurpose(group);
+  const sealNote = renderSealNote([summary.keyFingerprint], locale);
+  if (purpose === 'voidNotice' && !clientSignature) return sealNote;
   return html`
-    ${renderUnchangedEffects(group.entries, locale)}
-    ${renderGroupTotals(group, currentTotals, locale)} ${renderSectionHeading(t('Authorization'))}
+    ${renderUnchangedEffects(entries, locale)} ${renderGroupTotals(group, currentTotals, locale)}
+    ${purpose === 'approval' ? renderOtherSentNotice(summary, otherSentChangeOrders, locale) : null}
+    ${renderSectionHeading(t('Authorization'))}
+    ${purpose === 'approval' ? renderReference(summary, createdOn, locale) : null}
     ${renderConsent(group, t)} ${renderSignatures(group, locale)}
-    ${shownTotals && getGroupPurpose(group) === 'copy' ? renderCurrentTotals(shownTotals, locale) : null}
-    ${renderSealNote([group.summary.keyFingerprint], locale)}
+    ${currentTotals && purpose === 'copy' ? renderCurrentTotals(currentTotals, locale) : null}
+    ${sealNote}
   `;
 }

@@ -2,10 +2,17 @@ import { html, type SafeHtml } from '@remix-run/html-template';
 import { chunk } from 'es-toolkit';
 
 import { getReviewLocale } from '../domain/changeOrder/changeOrderContent';
+import type { Signature } from '../domain/signature/signature';
 import { getLanguage, replaceLanguage } from '../domain/text/language';
 import { getTranslator, type Translator } from '../domain/text/translation';
-import { renderCurrentTotals, renderGroupClosing, renderGroupTotals } from './changeOrderClosing';
-import { getGroupPurpose, getNumberValues, GROUP_PURPOSE_LABELS } from './changeOrderWording';
+import { renderGroupClosing } from './changeOrderClosing';
+import { renderCurrentTotals, renderGroupTotals } from './changeOrderTotals';
+import {
+  getGroupPurpose,
+  getNumberValues,
+  GROUP_PURPOSE_LABELS,
+  listReplacementSentences,
+} from './changeOrderWording';
 import type {
   ChangeOrderDocument,
   ChangeOrderGroup,
@@ -32,12 +39,17 @@ function formatTitle(numbers: readonly number[], t: Translator): string {
 }
 
 function formatInstruction(group: ChangeOrderGroup, t: Translator): string {
+  const isVoidNotice = getGroupPurpose(group) === 'voidNotice';
   if (!group.clientSignature) {
-    return t(
-      "This change is not authorized until you sign. To approve it, sign on the contractor's phone, or sign the line under the total and return this document to the contractor.",
-    );
+    return isVoidNotice
+      ? t(
+          'The contractor has withdrawn this change, so do not sign it. It does not count toward the price.',
+        )
+      : t(
+          "This change is not authorized until you sign. To approve it, sign on the contractor's phone, or sign the line under the total and return this document to the contractor.",
+        );
   }
-  if (getGroupPurpose(group) === 'voidNotice') {
+  if (isVoidNotice) {
     return t(
       'The contractor has voided what you signed here, so it no longer counts toward the price. Keep this for your records.',
     );
@@ -48,15 +60,18 @@ function formatInstruction(group: ChangeOrderGroup, t: Translator): string {
     : t('Signed by {name}. Keep it for your records.', { name });
 }
 
-function renderPurpose(group: ChangeOrderGroup, t: Translator): SafeHtml {
+function renderPurpose(group: ChangeOrderGroup, locale: string): SafeHtml {
+  const t = getTranslator(locale);
   return html`<p class="notice prose">
     <b>${t(GROUP_PURPOSE_LABELS[getGroupPurpose(group)])}.</b> ${formatInstruction(group, t)}
+    <b>${listReplacementSentences(group.entries, locale).join(' ')}</b>
   </p>`;
 }
 
 /** The first photo is beside the terms, and the others are in rows under them. */
 function renderItem(
   { content, changeOrder }: ChangeOrderGroupEntry,
+  clientSignature: Signature | null,
   isPhotoLarge: boolean,
   options: DocumentOptions,
 ): SafeHtml {
@@ -67,7 +82,7 @@ function renderItem(
     (thumbnails) => html`<div class="columns paragraph unbroken">${thumbnails}</div>`,
   );
   return html`<article class="item">
-    ${renderStatusHeading(content, changeOrder, options.locale)}
+    ${renderStatusHeading(content, changeOrder, clientSignature, options.locale)}
     ${renderCancellation(changeOrder, options.locale)}
     <div class="columns ${isPhotoLarge ? 'large-photo' : ''}">
       ${firstThumbnail} ${renderChangeOrderTerms(content, options.locale)}
@@ -78,9 +93,10 @@ function renderItem(
 
 function renderGroup(
   group: ChangeOrderGroup,
-  { createdOn, currentTotals }: ChangeOrderDocument,
+  document: ChangeOrderDocument,
   documentOptions: DocumentOptions,
 ): SafeHtml {
+  const { createdOn, currentTotals } = document;
   const locale = getReviewLocale(group.summary, documentOptions.locale);
   const options = { ...documentOptions, locale };
   const t = getTranslator(locale);
@@ -95,12 +111,14 @@ function renderGroup(
       : null;
   const isOnlyEntry = group.entries.length === 1;
   const isPhotoLarge = isOnlyEntry && !leadingTotals;
-  const items = group.entries.map((entry) => renderItem(entry, isPhotoLarge, options));
+  const items = group.entries.map((entry) =>
+    renderItem(entry, group.clientSignature, isPhotoLarge, options),
+  );
   return html`<div lang="${getLanguage(locale)}">
-    ${renderLetterhead(business, options)} ${title} ${jobDetails} ${renderPurpose(group, t)}
+    ${renderLetterhead(business, options)} ${title} ${jobDetails} ${renderPurpose(group, locale)}
     ${leadingTotals ?? (isOnlyEntry ? null : renderGroupTotals(group, currentTotals, locale))}
     ${renderSummaryTable(group.entries, locale)}
-    ${renderBlockFlow(null, items, renderGroupClosing(group, currentTotals, locale))}
+    ${renderBlockFlow(null, items, renderGroupClosing(group, document, locale))}
   </div>`;
 }
 

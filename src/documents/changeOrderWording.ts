@@ -1,6 +1,9 @@
+import { getSentDate } from '../domain/approval/delivery';
+import { formatSentAmount } from '../domain/changeOrder/approvalText';
 import type { ChangeOrderSummaryContent } from '../domain/changeOrder/changeOrderContent';
 import { defineMessage, getTranslator, type MessageValues } from '../domain/text/translation';
-import type { ChangeOrderGroup } from './documentInputs';
+import { formatDate } from '../domain/time';
+import type { ChangeOrderGroup, ChangeOrderGroupEntry } from './documentInputs';
 import { formatNumberRanges } from './referenceText';
 
 /** The values of a message with "{count, plural, one {change order} other {change orders}} {numbers}". */
@@ -30,8 +33,23 @@ export function getGroupPurpose({
   clientSignature,
   entries,
 }: ChangeOrderGroup): keyof typeof GROUP_PURPOSE_LABELS {
-  if (!clientSignature) return 'approval';
-  return entries.every(({ changeOrder }) => changeOrder.status === 'voided')
-    ? 'voidNotice'
-    : 'copy';
+  if (entries.every(({ changeOrder }) => changeOrder.status === 'voided')) return 'voidNotice';
+  return clientSignature ? 'copy' : 'approval';
+}
+
+/** Lists one sentence for each of `entries` that replaces a version sent earlier. */
+export function listReplacementSentences(
+  entries: readonly ChangeOrderGroupEntry[],
+  locale: string,
+): string[] {
+  const t = getTranslator(locale);
+  return entries
+    .flatMap(({ replacedVersion }) => replacedVersion ?? [])
+    .map(({ content, delivery }) =>
+      t('Change order {number} replaces the version of {date} ({amount}).', {
+        number: content.number,
+        date: formatDate(getSentDate(delivery), locale),
+        amount: formatSentAmount(content, locale),
+      }),
+    );
 }

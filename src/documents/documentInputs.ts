@@ -4,6 +4,7 @@ import type {
   ChangeOrderContent,
   ChangeOrderSummaryContent,
 } from '../domain/changeOrder/changeOrderContent';
+import type { SentVersion } from '../domain/changeOrder/sentContent';
 import type { JobSnapshot } from '../domain/job/job';
 import type { JobRecord } from '../domain/job/jobRecord';
 import type { PaperSize } from '../domain/pdf/paperSize';
@@ -46,6 +47,8 @@ export interface ChangeOrderGroupEntry {
   content: ChangeOrderContent;
   /** The current record, for its status. */
   changeOrder: ChangeOrder;
+  /** Other terms that the client was sent earlier, which a request for approval replaces. */
+  replacedVersion?: SentVersion;
 }
 
 /** Change orders that one client signature covers, or will cover. */
@@ -53,7 +56,7 @@ export interface ChangeOrderGroup {
   summary: ChangeOrderSummaryContent;
   /** May be a subset of `summary.changeOrderNumbers`. */
   entries: ChangeOrderGroupEntry[];
-  /** Null prints the group for approval; otherwise it is the client's copy. */
+  /** Null in a request for approval, and in the void notice of one. */
   clientSignature: Signature | null;
   contractorSignature: Signature | null;
 }
@@ -62,13 +65,15 @@ export interface ChangeOrderGroup {
 export interface CurrentTotals {
   job: JobSnapshot;
   authorizedMinor: number;
-  /** Those that the client had signed. */
+  /** Those that the client had signed or received. */
   voidedChangeOrders: ChangeOrder[];
 }
 
 export interface ChangeOrderDocument {
   /** Printed after each signed group. Absent while the signed totals are still current. */
   currentTotals?: CurrentTotals;
+  /** Sent earlier and still pending. A request for approval says that its totals omit them. */
+  otherSentChangeOrders?: ChangeOrder[];
   /** At least one. */
   groups: ChangeOrderGroup[];
   createdOn: IsoDate;

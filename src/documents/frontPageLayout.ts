@@ -1,38 +1,36 @@
-import { sum } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import type { CertificateContent } from '../domain/certificate/certificate';
 import { listFrontPagePhotos } from '../domain/certificate/certificatePhotos';
-import type { CertificateTextName } from '../domain/certificate/certificateText';
-import type { PhotoSnapshot } from '../domain/photo/photo';
+import { hasAmounts } from '../domain/certificate/certificateTotals';
 import { listStampRows } from '../domain/photo/stampText';
 import type { DocumentOptions } from './documentInputs';
+import { fitFrontPageTexts, type FrontPageText } from './frontPageTexts';
 import { calculatePageLayout } from './pageLayout';
 import { listBusinessDetails } from './parts/letterhead';
 import { calculateFrameHeightPx } from './parts/photoRow';
-import { estimateLineCount, type TextBox, truncateToLines } from './textFit';
+import { estimateLineCount } from './textFit';
 
 export const MAX_FRONT_PHOTO_HEIGHT_PX = 296;
 
-const TEXT_NAMES = ['workSummary', 'warranty', 'outstandingItems'] as const;
-
 /** The heights and widths that the style sheets give to the parts of page 1. */
-const FIXED_HEIGHT_PX = 292;
+const FIXED_HEIGHT_PX = 296;
 const PHOTO_LABELS_HEIGHT_PX = 37;
-const TEXT_LABEL_HEIGHT_PX = 21;
 const SMALL_LINE_HEIGHT_PX = 15;
-const TEXT_LINE_HEIGHT_PX = 17;
 const HEADLINE_TOTAL_HEIGHT_PX = 60;
 const PRICE_ROW_HEIGHT_PX = 18;
-const SHORT_STAMP_LINE_COUNT = 2;
+const MAX_PRICE_ROW_COUNT = 4;
+const SHORT_STAMP_HEIGHT_PX = 2 * SMALL_LINE_HEIGHT_PX;
 const PRICE_COLUMN_WIDTH_PX = 244;
+const STAMP_WIDTH_PX = 310;
+const SIDE_TEXT_WIDTH_PX = 210;
+const SIDE_STAMP_WIDTH_PX = 170;
 
-export interface FrontPageText {
-  name: CertificateTextName;
-  text: string;
-  /** Whether `text` is an excerpt of what a later sheet prints in full. */
-  isContinued: boolean;
-}
+/** A little over 3:4, the widest photo that keeps its size beside the side column. */
+const MAX_PORTRAIT_ASPECT_RATIO = 0.76;
 
 export interface FrontPageLayout {
+  /** True puts the price and the texts beside the photos, and false under them. */
+  hasSideColumn: boolean;
   /** False moves the captions and full stamps to a later sheet. Page 1 keeps each time and position. */
   hasFullStamps: boolean;
   /** How many rows fit under the headline total. */
@@ -40,88 +38,108 @@ export interface FrontPageLayout {
   texts: FrontPageText[];
 }
 
-function formatStampText({ stamp }: PhotoSnapshot, options: DocumentOptions): string {
-  return listStampRows(stamp, options)
-    .map(({ label, value }) => `${label} ${value}`)
-    .join(' ');
+function estimateSmallTextHeightPx(text: string, widthPx: number, minLineCount = 0): number {
+  const lineCount = estimateLineCount(text, { widthPx, fontSizePx: 12 });
+  return Math.max(minLineCount, lineCount) * SMALL_LINE_HEIGHT_PX;
 }
 
-function estimateFreeHeightPx(
+/** Estimates the height between the job details and the attestation. */
+function estimateBodyHeightPx(
+  { business, job }: CertificateContent,
+  options: DocumentOptions,
+): number {
+  const { clientName, siteLabel, address, title, reference } = job;
+  const businessLines = listBusinessDetails(business, options.locale).map((line) => line.join(' '));
+  return (
+    calculatePageLayout(options.paperSize).contentHeightPx -
+    FIXED_HEIGHT_PX -
+    estimateSmallTextHeightPx(businessLines.join('\n'), 420, 3) -
+    estimateSmallTextHeightPx([clientName, siteLabel, address, title, reference].join(' '), 400, 2)
+  );
+}
+
+/** Estimates the height of the body that the photos leave, before their stamps. */
+function estimateFreeHeightPx(content: CertificateContent, options: DocumentOptions): number {
+  const photos = listFrontPagePhotos(content);
+  const bodyHeightPx = estimateBodyHeightPx(content, options);
+  if (photos.length === 0) return bodyHeightPx;
+  const frameHeightPx = calculateFrameHeightPx(
+    photos,
+    MAX_FRONT_PHOTO_HEIGHT_PX,
+    options.paperSize,
+  );
+  return bodyHeightPx - PHOTO_LABELS_HEIGHT_PX - frameHeightPx;
+}
+
+/** Estimates the height of the captions and the full stamps, each in a column of `widthPx`. */
+function estimateStampsHeightPx(
+  content: CertificateContent,
+  widthPx: number,
+  options: DocumentOptions,
+): number {
+  const photos = listFrontPagePhotos(content);
+  const stampTexts = photos.map(({ stamp }) =>
+    listStampRows(stamp, options)
+      .map(({ label, value }) => `${label} ${value}`)
+      .join(' '),
+  );
+  return sumBy([photos.map(({ caption }) => caption), stampTexts], (texts) =>
+    Math.max(0, ...texts.map((text) => estimateSmallTextHeightPx(text, widthPx))),
+  );
+}
+
+function createStackedLayout(
   content: CertificateContent,
   hasFullStamps: boolean,
   options: DocumentOptions,
-): number {
-  const countLines = (text: string, widthPx: number): number =>
-    estimateLineCount(text, { widthPx, fontSizePx: 12 });
-  const countMaxLines = (texts: string[]): number =>
-    Math.max(0, ...texts.map((text) => countLines(text, 310)));
-  const { clientName, siteLabel, address, title, reference } = content.job;
-  const photos = listFrontPagePhotos(content);
-  const businessLines = listBusinessDetails(content.business, options.locale);
-  const lineCounts = [
-    Math.max(3, countLines(businessLines.map((line) => line.join(' ')).join('\n'), 420)),
-    Math.max(2, countLines([clientName, siteLabel, address, title, reference].join(' '), 400)),
-    hasFullStamps
-      ? countMaxLines(photos.map(({ caption }) => caption)) +
-        countMaxLines(photos.map((photo) => formatStampText(photo, options)))
-      : SHORT_STAMP_LINE_COUNT,
-  ];
-  const photosHeightPx =
-    photos.length > 0
-      ? PHOTO_LABELS_HEIGHT_PX +
-        calculateFrameHeightPx(photos, MAX_FRONT_PHOTO_HEIGHT_PX, options.paperSize)
-      : 0;
-  const { contentHeightPx } = calculatePageLayout(options.paperSize);
-  return (
-    contentHeightPx - FIXED_HEIGHT_PX - photosHeightPx - sum(lineCounts) * SMALL_LINE_HEIGHT_PX
-  );
+): FrontPageLayout {
+  const stampsHeightPx = hasFullStamps
+    ? estimateStampsHeightPx(content, STAMP_WIDTH_PX, options)
+    : SHORT_STAMP_HEIGHT_PX;
+  const heightPx = estimateFreeHeightPx(content, options) - stampsHeightPx;
+  const widthPx = calculatePageLayout(options.paperSize).contentWidthPx - PRICE_COLUMN_WIDTH_PX;
+  return {
+    hasSideColumn: false,
+    hasFullStamps,
+    priceRowCount: Math.floor((heightPx - HEADLINE_TOTAL_HEIGHT_PX) / PRICE_ROW_HEIGHT_PX),
+    texts: fitFrontPageTexts(content, widthPx, heightPx),
+  };
 }
 
-/** Returns the highest limit for each text at which `lineCounts` fit in `freeLineCount`. */
-function calculateLineLimit(lineCounts: number[], freeLineCount: number): number {
-  for (let limit = Math.max(...lineCounts); limit > 0; limit -= 1) {
-    if (sum(lineCounts.map((count) => Math.min(count, limit))) <= freeLineCount) return limit;
-  }
-  return 0;
-}
-
-/** Fits the texts `names` into `heightPx`, cutting the longest first. */
-function fitTexts(
+function createSideColumnLayout(
   content: CertificateContent,
-  names: (typeof TEXT_NAMES)[number][],
-  box: TextBox,
-  heightPx: number,
-): FrontPageText[] {
-  const lineLimit = calculateLineLimit(
-    names.map((name) => estimateLineCount(content[name], box)),
-    (heightPx - names.length * TEXT_LABEL_HEIGHT_PX) / TEXT_LINE_HEIGHT_PX,
-  );
-  return names.map((name) => {
-    const text = content[name];
-    if (lineLimit === 0) return { name, text: '', isContinued: true };
-    if (estimateLineCount(text, box) <= lineLimit) return { name, text, isContinued: false };
-    const excerpt = truncateToLines(text, box, lineLimit);
-    return { name, text: excerpt, isContinued: excerpt.endsWith('…') };
-  });
+  options: DocumentOptions,
+): FrontPageLayout {
+  const stampsHeightPx = estimateStampsHeightPx(content, SIDE_STAMP_WIDTH_PX, options);
+  const priceHeightPx = hasAmounts(content)
+    ? HEADLINE_TOTAL_HEIGHT_PX + MAX_PRICE_ROW_COUNT * PRICE_ROW_HEIGHT_PX
+    : 0;
+  return {
+    hasSideColumn: true,
+    hasFullStamps: stampsHeightPx <= estimateFreeHeightPx(content, options),
+    priceRowCount: MAX_PRICE_ROW_COUNT,
+    texts: fitFrontPageTexts(
+      content,
+      SIDE_TEXT_WIDTH_PX,
+      estimateBodyHeightPx(content, options) - priceHeightPx,
+    ),
+  };
 }
 
-/** Decides what fits on page 1 beside the photos, whose size never depends on any text. */
+/**
+ * Decides what fits on page 1 with the photos, whose size never depends on any text. Texts that do
+ * not fit under the full stamps move into the width that portrait photos leave, or shorten the stamps.
+ */
 export function calculateFrontPageLayout(
   content: CertificateContent,
   options: DocumentOptions,
 ): FrontPageLayout {
-  const { contentWidthPx } = calculatePageLayout(options.paperSize);
-  const box = { widthPx: contentWidthPx - PRICE_COLUMN_WIDTH_PX, fontSizePx: 13 };
-  const names = TEXT_NAMES.filter((name) => content[name].trim() !== '');
-  const minHeightPx = Math.max(
-    HEADLINE_TOTAL_HEIGHT_PX,
-    names.length * (TEXT_LABEL_HEIGHT_PX + TEXT_LINE_HEIGHT_PX),
-  );
-  const hasFullStamps = estimateFreeHeightPx(content, true, options) >= minHeightPx;
-  const freeHeightPx = estimateFreeHeightPx(content, hasFullStamps, options);
-  return {
-    hasFullStamps,
-    priceRowCount: Math.floor((freeHeightPx - HEADLINE_TOTAL_HEIGHT_PX) / PRICE_ROW_HEIGHT_PX),
-    texts: fitTexts(content, names, box, freeHeightPx),
-  };
+  const photos = listFrontPagePhotos(content);
+  const layout = createStackedLayout(content, true, options);
+  const isComplete =
+    layout.priceRowCount >= 0 && !layout.texts.some(({ isContinued }) => isContinued);
+  if (isComplete || photos.length === 0) return layout;
+  return photos.every(({ stamp }) => stamp.widthPx / stamp.heightPx <= MAX_PORTRAIT_ASPECT_RATIO)
+    ? createSideColumnLayout(content, options)
+    : createStackedLayout(content, false, options);
 }

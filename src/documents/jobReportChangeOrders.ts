@@ -52,8 +52,8 @@ function renderChangeOrderBlocks(
     renderReportPhotoRow(row, options),
   );
   const article = html`<article class="item">
-    ${renderStatusHeading(content, changeOrder, locale)} ${renderCancellation(changeOrder, locale)}
-    ${renderApprovalNote(record, changeOrder, locale)}
+    ${renderStatusHeading(content, changeOrder, signature, locale)}
+    ${renderCancellation(changeOrder, locale)} ${renderApprovalNote(record, changeOrder, locale)}
     <div lang="${getLanguage(termsLocale)}">${renderChangeOrderTerms(content, termsLocale)}</div>
     ${firstRow}
   </article>`;

@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 
 import { renderCertificateHtml } from '../../src/documents/certificateHtml';
 import type { CertificateDocument } from '../../src/documents/documentInputs';
+import type { CertificateTexts } from '../../src/domain/certificate/certificate';
 import { listWorkPhotos } from '../../src/domain/certificate/certificatePhotos';
 import { createPhotoSnapshot } from '../../src/domain/photo/photo';
 import { buildTerms } from '../builders/buildChangeOrder';
@@ -82,6 +83,39 @@ for (const { name, beforeSize, afterSize } of [
     expect(pages.length).toBe(2);
   });
 }
+
+test.describe('a portrait pair', () => {
+  function buildPortraitCertificate(texts: CertificateTexts) {
+    return buildCertificateDocument({
+      beforePhoto: createPhotoSnapshot(buildPhoto(PORTRAIT)),
+      afterPhoto: createPhotoSnapshot(buildPhoto(PORTRAIT)),
+      ...texts,
+    });
+  }
+
+  test('leaves room on page 1 for three texts of a usual length', async ({ browser }) => {
+    const document = buildPortraitCertificate({
+      workSummary: ENGLISH_TEXT.repeat(3),
+      warranty: ENGLISH_TEXT.repeat(5),
+      outstandingItems: ENGLISH_TEXT,
+    });
+
+    const pages = await printCertificate(browser, document);
+
+    expect(pages[0]?.text.match(/north chimney/g)).toHaveLength(9);
+  });
+
+  for (const setup of PRINT_SETUPS) {
+    test(`fits page 1 with the longest texts on ${setup.name}`, async ({ browser }) => {
+      const { workSummary, warranty, outstandingItems } = buildLongestTexts(ENGLISH_TEXT);
+      const document = buildPortraitCertificate({ workSummary, warranty, outstandingItems });
+
+      const pages = await printCertificate(browser, document, setup);
+
+      expect(pages[1]?.text).toContain('Continuation sheet');
+    });
+  }
+});
 
 for (const changeOrderCount of [1, 2, 3, 4]) {
   test(`${changeOrderCount} change orders with portrait photos fit on page 2`, async ({

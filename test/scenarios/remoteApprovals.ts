@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { randomUUID } from 'node:crypto';
 import type { UnsealedFile } from '../../src/common/attachment/attachmentSources';
 import { recordDelivery } from '../../src/common/sharing/recordDelivery';
@@ -68,5 +69,9 @@ export async function signOnPaper(
   const [sentReview] = listSignableReviews(await job.loadRecord());
   if (!sentReview) throw new Error(`Job ${job.id} has no signable review`);
   const values = { signerName: 'Dana Whitfield', signedOn: getToday(job.services.clock), pages };
-  return job.store.dispatch(signChangeOrdersOnPaper(sentReview, values, shouldKeepEdits));
+  const [signature] = await job.store.dispatch(
+    signChangeOrdersOnPaper(job.id, [sentReview], values, shouldKeepEdits),
+  );
+  assert(signature);
+  return signature;
 }

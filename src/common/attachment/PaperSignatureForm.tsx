@@ -20,27 +20,27 @@ interface FormValues extends Omit<PaperSignatureValues, 'pages'> {
   pageCount: number;
 }
 
-function createFormSchema(sentOn: IsoDate, locale: string): ObjectSchema<FormValues> {
+function createFormSchema(sentOn: IsoDate | null, locale: string): ObjectSchema<FormValues> {
   const t = getTranslator(locale);
   return object({
     pageCount: number().defined().min(1, t('Add the page that the client signed.')),
     signerName: createTextSchema(MAX_TEXT_LENGTHS.name).required(t('Enter who signed it.')),
     signedOn: string()
       .defined()
-      .test(
-        'isAfterSending',
-        t('This was sent on {date}. Choose that day or a later one.', {
-          date: formatDate(sentOn, locale),
-        }),
-        (signedOn) => signedOn >= sentOn,
-      ),
+      .test('isAfterSending', (signedOn, { createError }) => {
+        if (sentOn === null || signedOn >= sentOn) return true;
+        const date = formatDate(sentOn, locale);
+        return createError({
+          message: t('This was sent on {date}. Choose that day or a later one.', { date }),
+        });
+      }),
   });
 }
 
 interface PaperSignatureFormProps<Result> {
   defaultSignerName: string;
-  /** The day on which the content was first sent. */
-  sentOn: IsoDate;
+  /** The day on which the content was first sent. Null until that content is chosen. */
+  sentOn: IsoDate | null;
   saveLabel: string;
   onSave: (values: PaperSignatureValues) => Promise<Result>;
   onSaved: (result: Result) => void;
@@ -65,7 +65,7 @@ export function PaperSignatureForm<Result>({
   };
   // A clock that was wrong at the time of sending must not rule out every date.
   const form = useSchemaForm(
-    createFormSchema(sentOn < today ? sentOn : today, useLocale()),
+    createFormSchema(sentOn !== null && sentOn > today ? today : sentOn, useLocale()),
     defaultValues,
   );
   const { control } = form;

@@ -22,6 +22,7 @@ export interface PaperSignatureValues {
   pages: UnsealedFile[];
 }
 
+type PaperSignatureInput = Omit<SignatureInput, 'consentText'>;
 type AttachmentBinding = Pick<AttachmentPayload, 'jobId' | 'kind' | 'contentHashes'>;
 
 /** Seals each file together with the hashes of the content that it answers. It stores nothing. */
@@ -54,24 +55,23 @@ export function sealAttachments(
 
 /**
  * Seals the returned pages, and returns the client's signature that names them, ready for
- * `sealSignature`. `consentText` is the sentence that was printed above the signature line.
+ * `sealSignature` once it has the consent text that was printed above its line.
  */
 export function sealSignedPages(
   { signerName, signedOn, pages }: PaperSignatureValues,
-  { consentText, ...binding }: Omit<AttachmentBinding, 'kind'> & { consentText: string },
-): AppThunk<Promise<SealedFiles & { signatureInput: SignatureInput }>> {
+  binding: Omit<AttachmentBinding, 'kind'>,
+): AppThunk<Promise<SealedFiles & { signatureInput: PaperSignatureInput }>> {
   return async (dispatch, _getState, { services }) => {
     if (pages.length === 0) throw new RangeError('pages must not be empty');
     const sealedFiles = await dispatch(sealAttachments(pages, { ...binding, kind: 'signedPage' }));
     const attachmentSealHashes = sealedFiles.attachments.map(({ seal }) => seal.sealHash);
     const { timeUtc: signedAtUtc, utcOffsetMinutes } = services.clock.getCurrentTime();
-    const signatureInput: SignatureInput = {
+    const signatureInput: PaperSignatureInput = {
       signerName,
       role: 'client',
       method: 'paper',
       paper: { signedOn, attachmentSealHashes },
       strokesSvg: '',
-      consentText,
       signedAtUtc,
       utcOffsetMinutes,
     };

@@ -19,6 +19,7 @@ const PART_CHANGES: Record<CertificatePart, Message> = {
   photos: defineMessage('A photo was replaced, captioned or marked up.'),
   changeOrders: defineMessage('A change order was signed or voided.'),
   readings: defineMessage('A reading was marked as entered in error.'),
+  payments: defineMessage('A payment that it shows was lowered or removed.'),
 };
 
 interface JobChangedNoticeProps {

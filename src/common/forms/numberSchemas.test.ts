@@ -1,4 +1,10 @@
-import { createMoneySchema, createNumberSchema, formatMoneyInput } from './numberSchemas';
+import {
+  createHourlyRateSchema,
+  createLumpSumSchema,
+  createMoneySchema,
+  createNumberSchema,
+  formatMoneyInput,
+} from './numberSchemas';
 
 describe.each(['en-US', 'de-DE'])('a quantity in %s', (locale) => {
   const schema = createNumberSchema({ locale, maxDecimalCount: 4 });
@@ -164,3 +170,21 @@ it.each([
     );
   },
 );
+
+describe('createHourlyRateSchema', () => {
+  it.each(['85', '$85/hr', '85 an hour', '85 la hora'])('accepts "%s"', (text) => {
+    expect(createHourlyRateSchema('USD', 'en-US').validateSync(text)).toBe(8500);
+  });
+
+  it.each(['$600/day', '85 per half hour', '2/min'])('refuses "%s"', (text) => {
+    expect(() => createHourlyRateSchema('USD', 'en-US').validateSync(text)).toThrow(
+      'Enter the rate for one hour.',
+    );
+  });
+});
+
+it('refuses a lump sum per unit', () => {
+  expect(() => createLumpSumSchema('USD', 'en-US').validateSync('$5/sq ft')).toThrow(
+    'This is a rate. Enter the whole amount.',
+  );
+});

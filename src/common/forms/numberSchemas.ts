@@ -1,7 +1,11 @@
 import { number, type NumberSchema } from 'yup';
 import { MAX_AMOUNT_MINOR, MAX_LABOR_HOURS } from '../../domain/limits';
 import { type CurrencyCode, getMinorDigitCount } from '../../domain/money/currency';
-import { createCurrencyPattern } from '../../domain/money/currencyPattern';
+import {
+  createCurrencyPattern,
+  PER_HOUR_PATTERN,
+  PER_UNIT_PATTERN,
+} from '../../domain/money/currencyPattern';
 import { formatDecimalAmount, formatMoney } from '../../domain/money/money';
 import { MAX_QUANTITY_DECIMALS } from '../../domain/money/quantity';
 import { translateMessage } from '../../domain/text/appTranslation';
@@ -102,6 +106,33 @@ export function createMoneySchema(
         max: formatMoney(MAX_AMOUNT_MINOR, currencyCode, locale),
       }),
     );
+}
+
+/** As `createMoneySchema`, but refuses an amount per unit, such as "$5/sq ft". */
+export function createLumpSumSchema(
+  currencyCode: CurrencyCode,
+  locale: string,
+): OptionalNumberSchema {
+  return createMoneySchema(currencyCode, locale).test(
+    'isNotPerUnit',
+    () => translateMessage('This is a rate. Enter the whole amount.'),
+    (_amountMinor, { originalValue }) => !PER_UNIT_PATTERN.test(String(originalValue).trim()),
+  );
+}
+
+/** As `createMoneySchema`, but refuses any unit other than the hour, such as "$600/day". */
+export function createHourlyRateSchema(
+  currencyCode: CurrencyCode,
+  locale: string,
+): OptionalNumberSchema {
+  return createMoneySchema(currencyCode, locale).test(
+    'isPerHour',
+    () => translateMessage('Enter the rate for one hour.'),
+    (_rateMinor, { originalValue }) => {
+      const text = String(originalValue).trim();
+      return PER_HOUR_PATTERN.test(text) || !PER_UNIT_PATTERN.test(text);
+    },
+  );
 }
 
 /** Requires a number, but ignores its hidden field while the field `choiceName` is "none". */

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { isDeliveryRemovable } from '../../domain/approval/delivery';
 import { filterByIds } from '../../domain/changeOrder/changeOrder';
 import { useAppDispatch } from '../../store/hooks';
 import { useTranslator } from '../../ui/LocaleContext';
@@ -6,23 +7,23 @@ import { ConfirmActionButton } from '../async/ConfirmActionButton';
 import { useJobRecord } from '../job/JobRecordContext';
 import { deleteDeliveries } from './recordDelivery';
 
-/** Removes the unconfirmed ones of `deliveryIds` from the open job. Renders nothing without any. */
+/** Removes the removable ones of `deliveryIds` from the open job. Renders nothing without any. */
 export function NotSentButton({ deliveryIds }: { deliveryIds: readonly string[] }): ReactNode {
   const dispatch = useAppDispatch();
   const t = useTranslator();
-  const { job, deliveries } = useJobRecord();
-  const unconfirmedIds = filterByIds(deliveries, deliveryIds)
-    .filter(({ isConfirmed }) => !isConfirmed)
+  const record = useJobRecord();
+  const removableIds = filterByIds(record.deliveries, deliveryIds)
+    .filter((delivery) => isDeliveryRemovable(record, delivery))
     .map(({ id }) => id);
 
-  if (unconfirmedIds.length === 0) return null;
+  if (removableIds.length === 0) return null;
   return (
     <ConfirmActionButton
       label={t('I did not send it')}
       title={t('Remove this send?')}
       message={t('The job will no longer show that the client got this document.')}
       confirmLabel={t('Remove')}
-      onConfirm={() => dispatch(deleteDeliveries(job.id, unconfirmedIds))}
+      onConfirm={() => dispatch(deleteDeliveries(record.job.id, removableIds))}
     />
   );
 }

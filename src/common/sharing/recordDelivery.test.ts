@@ -20,9 +20,9 @@ it('binds a yes to the earlier send after an unconfirmed one is deleted', async 
 
   const record = await job.store.dispatch(deleteDeliveries(job.id, deliveryIds));
 
-  expect(listApprovalScopes(record, record.changeOrders, '2027-03-01')).toMatchObject([
-    { totalMinor: 50_000 },
-  ]);
+  expect(
+    listApprovalScopes(record, record.changeOrders, { approvedOn: '2027-03-01' }),
+  ).toMatchObject([{ totalMinor: 50_000 }]);
 });
 
 it('keeps a delivery deleted after a merge with a copy that has it', async () => {

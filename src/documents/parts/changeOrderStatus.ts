@@ -3,6 +3,8 @@ import { formatApprovalNote, formatCancellationTime } from '../../domain/changeO
 import { CHANGE_ORDER_STATUS_LABELS, type ChangeOrder } from '../../domain/changeOrder/changeOrder';
 import type { ChangeOrderContent } from '../../domain/changeOrder/changeOrderContent';
 import type { JobRecord } from '../../domain/job/jobRecord';
+import type { Signature } from '../../domain/signature/signature';
+import { formatSignatureMethod } from '../../domain/signature/signatureText';
 import { getTranslator } from '../../domain/text/translation';
 import { formatChangeOrderTotal } from './changeOrderTerms';
 import { renderInlineList, splitLines } from './userText';
@@ -11,9 +13,11 @@ import { renderInlineList, splitLines } from './userText';
 export function renderStatusHeading(
   content: ChangeOrderContent,
   { status, cancellation }: ChangeOrder,
+  clientSignature: Signature | null,
   locale: string,
 ): SafeHtml {
   const t = getTranslator(locale);
+  const methodText = clientSignature && formatSignatureMethod(clientSignature.payload, locale);
   const total = formatChangeOrderTotal(content, locale);
   return html`<div class="item-heading split">
     <h3>
@@ -21,6 +25,7 @@ export function renderStatusHeading(
       <span class="status ${cancellation && 'warning'}"
         >${t(CHANGE_ORDER_STATUS_LABELS[status])}</span
       >
+      ${methodText && html`<span class="status">${methodText}</span>`}
     </h3>
     <p class="amount">${cancellation ? html`<s>${total}</s>` : total}</p>
   </div>`;

@@ -3,10 +3,10 @@
  * that flex column, because WebKit would then break a page through the QR. frontPageLayout.ts
  * depends on these sizes. 30 px stay free, for a long signer's name or statement.
  *
- * The QR's 3 mm margin is a quiet zone of four modules or more for any text over 213 bytes.
+ * The QR's 3 mm margin is a quiet zone of four modules or more for any text over 251 bytes.
  */
 export const CERTIFICATE_STYLES = `
-  body { --attestation-height: 196px; }
+  body { --attestation-height: 202px; }
 
   .evidence { display: flex; flex-direction: column; padding-bottom: 8px; }
   .full-height { min-height: calc(var(--page-height) - var(--attestation-height) - 30px); }
@@ -17,10 +17,12 @@ export const CERTIFICATE_STYLES = `
   .certificate-texts b { color: var(--text); }
   .price { flex: 0 0 220px; background: var(--tint); }
   .price > .split { gap: 6px; margin: 3px 12px; }
+  .side-by-side { display: grid; grid: none / 460px minmax(0, 1fr); gap: 18px; }
+  .side-by-side .price { display: flow-root; margin: 10px 0 4px; }
 
   .attestation { display: flex; gap: 24px; min-height: var(--attestation-height); border-top: 1px solid var(--text); }
   .attestation-text { flex: 1; min-width: 0; display: grid; align-content: space-between; gap: 4px; padding-top: 9px; }
-  .qr-code { display: flex; width: 45mm; height: 45mm; margin: 3mm 0; }
+  .qr-code { display: flex; width: 47mm; height: 47mm; margin: 3mm 0; }
 
   .certificate-item { margin-top: 7px; padding-top: 7px; border-top: 1px solid var(--text); }
   .certificate-item .item-heading { margin: 0; padding: 0 0 2px; border: 0; }

@@ -45,6 +45,19 @@ export function addDelivery(
   };
 }
 
+/** False for a send that the phone confirmed, or that a noted yes answers. */
+export function isDeliveryRemovable(
+  { changeOrders }: JobRecord,
+  { purpose, isConfirmed, contentHashes }: Delivery,
+): boolean {
+  const isAnswered =
+    purpose === 'approval' &&
+    changeOrders.some(({ approvalNote }) =>
+      contentHashes.includes(approvalNote?.contentHash ?? ''),
+    );
+  return !isConfirmed && !isAnswered;
+}
+
 /** Removes sends that the user abandoned in the other app. */
 export function removeDeliveries(record: JobRecord, deliveryIds: readonly string[]): JobRecord {
   return { ...record, deliveries: record.deliveries.filter(({ id }) => !deliveryIds.includes(id)) };

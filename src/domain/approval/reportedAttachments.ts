@@ -1,4 +1,5 @@
-import { findStoredReview } from '../changeOrder/changeOrderReview';
+import { uniq } from 'es-toolkit';
+
 import type { JobRecord } from '../job/jobRecord';
 import type { SealedAttachment } from './sealedAttachment';
 
@@ -13,8 +14,10 @@ export function listReportedAttachments(record: JobRecord): ReportedAttachment[]
   return record.attachments.flatMap((attachment) => {
     const { kind, contentHashes } = attachment.payload;
     if (kind === 'signedPage') {
-      const summary = findStoredReview(record, contentHashes)?.summary;
-      return { attachment, changeOrderNumbers: summary?.changeOrderNumbers ?? [] };
+      const numbers = contentHashes
+        .map((hash) => record.signedContents[hash])
+        .flatMap((content) => (content?.type === 'changeOrder' ? content.number : []));
+      return { attachment, changeOrderNumbers: uniq(numbers) };
     }
     const changeOrderNumbers = record.changeOrders
       .filter(({ approvalNote }) => approvalNote?.attachmentIds.includes(attachment.id))

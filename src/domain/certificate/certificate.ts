@@ -99,6 +99,8 @@ export interface Certificate {
   /** The exact text of the printed QR. */
   qrText: string;
   printFormat: PrintFormat;
+  /** Identifies the logo and accent of the stored PDFs. Version 1 had neither. */
+  brandingChecksum?: number;
   pdf: StoredPdf;
   /** The same content with smaller photos, for a text message. */
   textPdf: StoredPdf;

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { buildContentOf } from '../../../test/builders/buildContentOf';
 import { buildJobRecord } from '../../../test/builders/buildJob';
+import { buildPayment } from '../../../test/builders/buildPayment';
 import { buildProfile } from '../../../test/builders/buildProfile';
 import { buildReading } from '../../../test/builders/buildReading';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
@@ -110,3 +111,17 @@ it('finds an untouched job of format version 1 unchanged', () => {
   expect(record.certificates).toHaveLength(1);
   expect(hasChangedSinceIssue(record)).toBe(false);
 });
+
+it.each([
+  { amountMinor: 30_000, expectedParts: ['payments'] },
+  { amountMinor: 400_000, expectedParts: [] },
+])(
+  'lists $expectedParts when payments of 300000 have become $amountMinor',
+  async ({ amountMinor, expectedParts }) => {
+    const { job, content } = await saveCertifiedJob();
+    const record = { ...(await job.loadRecord()), payments: [buildPayment({ amountMinor })] };
+    const balance = { paidMinor: 300_000, dueMinor: 100_000, paymentInstructions: '' };
+
+    expect(listChangedParts(record, { ...content, balance })).toEqual(expectedParts);
+  },
+);

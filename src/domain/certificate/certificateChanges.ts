@@ -3,6 +3,7 @@ import { sumAuthorizedMinor } from '../changeOrder/changeOrderCosts';
 import { createJobSnapshot } from '../job/job';
 import type { JobRecord } from '../job/jobRecord';
 import { indexById } from '../job/recordEntries';
+import { calculateBalance } from '../payment/balance';
 import { createPhotoSnapshot } from '../photo/photo';
 import { collectInvalidReadingIds } from '../reading/reading';
 import { type CertificateContent, getCertificateKind } from './certificate';
@@ -10,7 +11,7 @@ import { listCertifiedChangeOrders } from './certificateContent';
 import { listCompletePairs, listWorkPhotos } from './certificatePhotos';
 import { findLatestCertificate } from './certificateVersions';
 
-const CERTIFICATE_PARTS = ['jobDetails', 'photos', 'changeOrders', 'readings'] as const;
+const CERTIFICATE_PARTS = ['jobDetails', 'photos', 'changeOrders', 'readings', 'payments'] as const;
 export type CertificatePart = (typeof CERTIFICATE_PARTS)[number];
 
 type PartCheck = (record: JobRecord, content: CertificateContent) => boolean;
@@ -40,6 +41,8 @@ const PART_CHECKS: Record<CertificatePart, PartCheck> = {
     totalMinor === sumAuthorizedMinor(record.changeOrders) &&
     isEqual(listCertifiedChangeOrders(record), items),
   readings: areReadingsCurrent,
+  payments: (record, { balance }) =>
+    !balance || calculateBalance(record).paidMinor >= balance.paidMinor,
 };
 
 /**

@@ -1,8 +1,10 @@
 import { buildPhotoPair } from '../../../test/builders/buildContentOf';
 import { buildJob, buildJobRecord } from '../../../test/builders/buildJob';
+import { saveJobWithSigningCopy } from '../../../test/scenarios/saveJobWithSigningCopy';
 import type { JobRecord } from '../job/jobRecord';
 import { type CertificateDraft, getInitialChoices, resolveChoices } from './certificateChoices';
 import type { CertificateOptions } from './certificateContent';
+import { markSigningCopyCancelled } from './signingCopies';
 
 const SAVED_TEXTS = {
   defaultWarranty: 'Two years',
@@ -77,3 +79,25 @@ it.each([
     expect(resolveDraft(record, { hasBalance: true }).balance).toEqual(expectedBalance);
   },
 );
+
+it.each([
+  { warranty: '', expectedWarranty: 'Two years' },
+  { warranty: 'Typed', expectedWarranty: 'Typed' },
+])(
+  'turns the warranty "$warranty" of a draft that predates the saved one into "$expectedWarranty"',
+  ({ warranty, expectedWarranty }) => {
+    const draft = { warranty, savedTexts: { ...SAVED_TEXTS, defaultWarranty: '' } };
+
+    expect(getInitialChoices(buildJobRecord(), SAVED_TEXTS, draft).warranty).toBe(expectedWarranty);
+  },
+);
+
+it('starts from the texts and the date of a cancelled signing copy', async () => {
+  const { job, signingCopy } = await saveJobWithSigningCopy();
+  const record = markSigningCopyCancelled(await job.loadRecord(), signingCopy);
+
+  expect(getInitialChoices(record, SAVED_TEXTS, null)).toMatchObject({
+    warranty: signingCopy.content.warranty,
+    completedOn: '2027-03-01',
+  });
+});

@@ -1,3 +1,6 @@
+import { pick } from 'es-toolkit';
+
+import type { Job } from '../job/job';
 import type { JobRecord } from '../job/jobRecord';
 import { calculateBalance } from '../payment/balance';
 import type { Settings } from '../profile/settings';
@@ -7,7 +10,7 @@ import type { CertificateOptions } from './certificateContent';
 import { listCertifiedPairs, listCompletePairs } from './certificatePhotos';
 import { type CertificateTextName, getCertificateTexts } from './certificateText';
 import { findLatestCertificate } from './certificateVersions';
-import { listSigningCopies } from './signingCopies';
+import { listAllSigningCopies } from './signingCopies';
 
 /** What the contractor decides. The rest of a certificate's content follows from the job. */
 export interface CertificateChoices extends Record<CertificateTextName, string> {
@@ -19,6 +22,8 @@ export interface CertificateChoices extends Record<CertificateTextName, string> 
   completedOn: IsoDate;
   /** The job's own completion date when these choices were made. */
   jobCompletedOn: IsoDate | null;
+  /** The saved texts when these choices were made. */
+  savedTexts: SavedTexts;
   hasReadingsLog: boolean;
   hasBalance: boolean;
 }
@@ -43,6 +48,7 @@ function getDefaultChoices({ job }: JobRecord, savedTexts: SavedTexts): Certific
     signOffPhotoIds: [],
     completedOn: '',
     jobCompletedOn: job.completedOn,
+    savedTexts: pick(savedTexts, Object.values(SAVED_TEXT_SETTINGS)),
     workSummary: '',
     warranty: savedTexts.defaultWarranty,
     outstandingItems: '',
@@ -69,22 +75,45 @@ function extractChoices(content: CertificateContent): CertificateDraft {
   };
 }
 
+/** A copy for a paper signature does not complete the job, so it supplies its date too. */
+function findSignedChoices(record: JobRecord): CertificateDraft {
+  const copyContent = listAllSigningCopies(record).at(-1)?.content;
+  if (copyContent && record.job.completedOn === null) {
+    return { ...extractChoices(copyContent), completedOn: copyContent.completedOn };
+  }
+  const content = copyContent ?? findLatestCertificate(record)?.payload.content;
+  return content ? extractChoices(content) : {};
+}
+
 /**
- * Returns the saved texts, under the choices of what was last signed, under `draft`. The draft's
- * date is dropped when the job has since been marked complete or reopened.
+ * Drops the date of `draft` when the job has since been marked complete or reopened, and replaces
+ * each saved text that it left unedited.
  */
+function refreshDraft(
+  { completedOn = '', jobCompletedOn = null, savedTexts: draftTexts, ...choices }: CertificateDraft,
+  job: Job,
+  savedTexts: SavedTexts,
+): CertificateDraft {
+  const refreshedChoices: CertificateDraft = { ...choices };
+  if (jobCompletedOn === job.completedOn) refreshedChoices.completedOn = completedOn;
+  for (const name of Object.keys(SAVED_TEXT_SETTINGS) as SavedTextName[]) {
+    const settingName = SAVED_TEXT_SETTINGS[name];
+    if (draftTexts && choices[name] === draftTexts[settingName])
+      refreshedChoices[name] = savedTexts[settingName];
+  }
+  return refreshedChoices;
+}
+
+/** Returns the saved texts, under the choices of what was last signed, under `draft`. */
 export function getInitialChoices(
   record: JobRecord,
   savedTexts: SavedTexts,
   draft: CertificateDraft | null,
 ): CertificateChoices {
-  const lastSigned = listSigningCopies(record).at(-1) ?? findLatestCertificate(record)?.payload;
-  const { completedOn = '', jobCompletedOn = null, ...draftChoices } = draft ?? {};
   return {
     ...getDefaultChoices(record, savedTexts),
-    ...(lastSigned && extractChoices(lastSigned.content)),
-    ...draftChoices,
-    ...(jobCompletedOn === record.job.completedOn && { completedOn }),
+    ...findSignedChoices(record),
+    ...(draft && refreshDraft(draft, record.job, savedTexts)),
   };
 }
 

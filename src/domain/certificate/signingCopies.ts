@@ -36,11 +36,8 @@ export function markSigningCopyCancelled(
   };
 }
 
-/**
- * Lists the copies that can still become the job's next version, oldest first. The client may
- * return any of them, so a corrected copy does not hide an earlier one.
- */
-export function listSigningCopies(record: JobRecord): SigningCopy[] {
+/** Lists the copies of the job's next version, oldest first, cancelled ones included. */
+export function listAllSigningCopies(record: JobRecord): SigningCopy[] {
   const nextVersion = getHighestVersion(record) + 1;
   const copiesByHash = new Map<string, SigningCopy>();
   for (const contractorSignature of record.signatures) {
@@ -51,7 +48,15 @@ export function listSigningCopies(record: JobRecord): SigningCopy[] {
       copiesByHash.set(contentHash, { contentHash, content, contractorSignature });
     }
   }
-  return [...copiesByHash.values()].filter(
+  return [...copiesByHash.values()];
+}
+
+/**
+ * Lists the copies that can still become the job's next version, oldest first. The client may
+ * return any of them, so a corrected copy does not hide an earlier one.
+ */
+export function listSigningCopies(record: JobRecord): SigningCopy[] {
+  return listAllSigningCopies(record).filter(
     ({ contractorSignature }) => !record.cancelledSignatureIds.includes(contractorSignature.id),
   );
 }

@@ -1,8 +1,7 @@
-import { sumBy } from 'es-toolkit';
+import { omit, sumBy } from 'es-toolkit';
 import { getSentDate } from '../approval/delivery';
 import { addAttachments, type SealedAttachment } from '../approval/sealedAttachment';
 import { getById, type JobRecord } from '../job/jobRecord';
-import type { IsoDate } from '../time';
 import { type ApprovalNote, type ChangeOrder, filterByIds, filterByStatus } from './changeOrder';
 import { sumTotalsMinor } from './changeOrderCosts';
 import { assertStatus, replaceChangeOrders } from './changeOrderTransitions';
@@ -15,6 +14,11 @@ import {
 
 /** What the contractor enters about a yes that came without a signature. */
 export type ApprovalDetails = Pick<ApprovalNote, 'approverName' | 'method' | 'approvedOn'>;
+
+export interface ApprovalInput extends ApprovalDetails {
+  /** The hash of the sent content that the user chose, by change order id. */
+  chosenHashes?: Record<string, string>;
+}
 
 /** What a yes covers of one change order. */
 export interface ApprovalScope extends Pick<ApprovalNote, 'contentHash' | 'totalMinor'> {
@@ -31,19 +35,22 @@ export interface PendingTotals {
 }
 
 /**
- * A yes covers the last version that was sent by `approvedOn`, or else the first that was sent.
+ * A yes covers the chosen version, else the last that was sent by `approvedOn`, else the first.
  * For a change order that was never sent, it covers the current terms.
  */
 export function listApprovalScopes(
   record: JobRecord,
   changeOrders: readonly ChangeOrder[],
-  approvedOn: IsoDate,
+  { approvedOn, chosenHashes = {} }: Pick<ApprovalInput, 'approvedOn' | 'chosenHashes'>,
 ): ApprovalScope[] {
   const sentVersions = groupSentVersions(record);
   const isSentInTime = ({ delivery }: SentVersion): boolean => getSentDate(delivery) <= approvedOn;
   return changeOrders.map((changeOrder) => {
     const versions = sentVersions[changeOrder.id] ?? [];
-    const version = versions.findLast(isSentInTime) ?? versions[0];
+    const version =
+      versions.find(({ contentHash }) => contentHash === chosenHashes[changeOrder.id]) ??
+      versions.findLast(isSentInTime) ??
+      versions[0];
     return {
       changeOrder,
       contentHash: version?.contentHash ?? null,
@@ -56,11 +63,12 @@ export function listApprovalScopes(
 export function addApprovalNotes(
   record: JobRecord,
   changeOrderIds: readonly string[],
-  details: ApprovalDetails,
+  input: ApprovalInput,
   attachments: readonly SealedAttachment[],
 ): JobRecord {
   const changeOrders = filterByIds(record.changeOrders, changeOrderIds);
-  const notedChangeOrders = listApprovalScopes(record, changeOrders, details.approvedOn).map(
+  const details = omit(input, ['chosenHashes']);
+  const notedChangeOrders = listApprovalScopes(record, changeOrders, input).map(
     ({ changeOrder, ...scope }) => {
       assertStatus(changeOrder, ['pending']);
       const sentContent = record.signedContents[scope.contentHash ?? ''];

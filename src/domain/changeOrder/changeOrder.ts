@@ -53,6 +53,8 @@ export interface ChangeOrder {
   contractorSignatureId: string | null;
   approvalNote: ApprovalNote | null;
   cancellation: Cancellation | null;
+  /** Set on one that holds only the difference from a price that was signed on paper. */
+  isRevision?: boolean;
   createdAt: string;
 }
 

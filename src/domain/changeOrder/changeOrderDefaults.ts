@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit';
 import type { Job } from '../job/job';
 import type { JobRecord } from '../job/jobRecord';
 import type { Profile } from '../profile/profile';
@@ -26,10 +25,4 @@ export function findInitialRateMinor(record: JobRecord, profile: Profile): numbe
 /** A job keeps the tax that it last charged. An untaxed change order does not turn tax off. */
 export function findInitialTax(record: JobRecord, defaultTax: Tax | null): Tax | null {
   return listUnvoidedTerms(record).findLast(({ tax }) => tax !== null)?.tax ?? defaultTax;
-}
-
-/** Whether `tax` was entered by the user, and not prefilled from the job or the default. */
-export function isNewTax(tax: Tax | null, record: JobRecord, defaultTax: Tax | null): boolean {
-  const knownTaxes = [null, defaultTax, ...record.changeOrders.map(({ terms }) => terms.tax)];
-  return !knownTaxes.some((knownTax) => isEqual(knownTax, tax));
 }

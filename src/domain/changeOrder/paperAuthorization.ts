@@ -3,24 +3,16 @@ import { addAttachments, type SealedAttachment } from '../approval/sealedAttachm
 import type { JobRecord } from '../job/jobRecord';
 import { indexById } from '../job/recordEntries';
 import type { Signature } from '../signature/signature';
-import type { Language } from '../text/language';
-import { getTranslator } from '../text/translation';
 import { authorizeChangeOrders } from './authorization';
 import { type ChangeOrder, filterByStatus } from './changeOrder';
-import type { ChangeOrderContent, ChangeOrderReview } from './changeOrderContent';
-import { addChangeOrder, type ChangeOrderEdit } from './changeOrderTransitions';
+import type { ChangeOrderReview } from './changeOrderContent';
+import { addChangeOrder } from './changeOrderTransitions';
+import { buildRevision, needsRevision, type SentChangeOrder } from './revision';
 import { assertJobCurrency, isEditedSince } from './sentContent';
 
-/** A pending change order, and the content with which it was sent. */
-export interface SentChangeOrder {
-  changeOrder: ChangeOrder;
-  sentContent: ChangeOrderContent;
-}
-
 export interface PaperAuthorization {
-  /** Exactly as it was sent. */
-  review: ChangeOrderReview;
-  signature: Signature;
+  /** Each exactly as it was sent. No two share a pending change order. */
+  signedReviews: { review: ChangeOrderReview; signature: Signature }[];
   attachments: SealedAttachment[];
   /** Identifies the new change order that keeps each later edit. Null drops those edits. */
   createRevisionIdentity: (() => Pick<ChangeOrder, 'id' | 'createdAt'>) | null;
@@ -55,49 +47,22 @@ export function listChangeOrdersWithLaterPhotos(
   });
 }
 
-/** Prices only the difference, tax included, so that the signed part is never charged twice. */
-function buildRevision(
-  { changeOrder, sentContent }: SentChangeOrder,
-  language: Language,
-): ChangeOrderEdit {
-  const t = getTranslator(language);
-  const { number, terms, photoIds } = changeOrder;
-  const totalMinor = changeOrder.totalMinor - sentContent.costs.totalMinor;
-  return {
-    photoIds,
-    totalMinor,
-    terms: {
-      description: t('Revision of change order {number}: {description}', {
-        number,
-        description: terms.description,
-      }),
-      kind: totalMinor < 0 ? 'credit' : 'charge',
-      ...(totalMinor !== 0 && { flatPriceMinor: Math.abs(totalMinor) }),
-      laborHours: 0,
-      rateMinor: terms.rateMinor,
-      materials: [],
-      tax: null,
-      scheduleChangeDays: terms.scheduleChangeDays - sentContent.terms.scheduleChangeDays,
-      paymentChange:
-        terms.paymentChange === sentContent.terms.paymentChange ? '' : terms.paymentChange,
-    },
-  };
-}
-
 /** Authorizes what was sent, which replaces any later edit, and stores the returned pages. */
 export function authorizeOnPaper(
   record: JobRecord,
-  { review, signature, attachments, createRevisionIdentity }: PaperAuthorization,
+  { signedReviews, attachments, createRevisionIdentity }: PaperAuthorization,
 ): JobRecord {
-  for (const content of review.changeOrderContents) assertJobCurrency(record, content);
-  const authorizedRecord = addAttachments(
-    authorizeChangeOrders(record, review, signature),
-    attachments,
-  );
+  let authorizedRecord = addAttachments(record, attachments);
+  for (const { review, signature } of signedReviews) {
+    for (const content of review.changeOrderContents) assertJobCurrency(record, content);
+    authorizedRecord = authorizeChangeOrders(authorizedRecord, review, signature);
+  }
   if (!createRevisionIdentity) return authorizedRecord;
-  return listLaterEdits(record, review)
+  return signedReviews
+    .flatMap(({ review }) => listLaterEdits(record, review))
+    .filter(needsRevision)
     .map((laterEdit) => ({
-      ...buildRevision(laterEdit, record.job.clientLanguage),
+      ...buildRevision(laterEdit, record.job),
       ...createRevisionIdentity(),
     }))
     .reduce(addChangeOrder, authorizedRecord);

@@ -1,11 +1,15 @@
-import { groupBy, isEqual, uniqBy } from 'es-toolkit';
+import { groupBy, intersection, isEqual, uniqBy } from 'es-toolkit';
 import type { Delivery } from '../approval/delivery';
 import { UserFacingError } from '../errors';
 import type { JobRecord } from '../job/jobRecord';
 import { indexById } from '../job/recordEntries';
 import { translateMessage } from '../text/appTranslation';
-import { type ChangeOrder, filterByStatus } from './changeOrder';
-import type { ChangeOrderContent, ChangeOrderReview } from './changeOrderContent';
+import { type ChangeOrder, type ChangeOrderStatus, filterByStatus } from './changeOrder';
+import type {
+  ChangeOrderContent,
+  ChangeOrderReview,
+  ChangeOrderSummaryContent,
+} from './changeOrderContent';
 import { findStoredReview } from './changeOrderReview';
 
 /** One change order as one delivery showed it. */
@@ -63,6 +67,22 @@ export function listSignableReviews(record: JobRecord): SentReview[] {
     .toReversed();
 }
 
+export function listSentIds({ review }: SentReview): string[] {
+  return review.changeOrderContents.map(({ changeOrderId }) => changeOrderId);
+}
+
+/** Adds or removes `sentReview`. Adding it removes each other send of any of its change orders. */
+export function toggleSentReview(
+  selectedReviews: readonly SentReview[],
+  sentReview: SentReview,
+): SentReview[] {
+  const otherReviews = selectedReviews.filter(
+    (selectedReview) =>
+      intersection(listSentIds(selectedReview), listSentIds(sentReview)).length === 0,
+  );
+  return selectedReviews.includes(sentReview) ? otherReviews : [...otherReviews, sentReview];
+}
+
 /** A job's currency can change until something is signed, so sent content can have another. */
 export function assertJobCurrency(
   { job }: JobRecord,
@@ -75,4 +95,35 @@ export function assertJobCurrency(
       { number, sentCurrency: currency, currency: job.currency },
     ),
   });
+}
+
+/** An unsigned change order as the client last received it for approval. */
+export interface SentOffer {
+  /** Its `totalMinor` is the sent one, whatever was edited since. */
+  changeOrder: ChangeOrder;
+  content: ChangeOrderContent;
+  summary: ChangeOrderSummaryContent;
+}
+
+/** Lists the change orders of `status` that were sent for approval and not signed. */
+export function listSentOffers(record: JobRecord, status: ChangeOrderStatus): SentOffer[] {
+  const sentVersions = groupSentVersions(record);
+  return filterByStatus(record.changeOrders, status).flatMap((changeOrder) => {
+    const version = sentVersions[changeOrder.id]?.findLast(
+      ({ delivery }) => delivery.purpose === 'approval',
+    );
+    const summary = version && findStoredReview(record, version.delivery.contentHashes)?.summary;
+    if (!summary || changeOrder.signatureId !== null) return [];
+    const { content } = version;
+    return {
+      changeOrder: { ...changeOrder, totalMinor: content.costs.totalMinor },
+      content,
+      summary,
+    };
+  });
+}
+
+/** Whether the client has signed `changeOrder` or was sent it, and so must be told of its void. */
+export function isKnownToClient(record: JobRecord, { id, signatureId }: ChangeOrder): boolean {
+  return signatureId !== null || findLastSentVersion(record, id) !== undefined;
 }

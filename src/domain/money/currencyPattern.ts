@@ -28,6 +28,9 @@ const WHOLE_AMOUNT_DASH = '(?<=[.,])--?|[:/]-';
 export const PER_UNIT_PATTERN =
   /(?:(?:\/ ?|\b(?:per|an?|por|la) )\p{L}[\p{L} .]*[23]?|each|ea\.?|c\/u)$/iu;
 
+/** Matches those ends that mean "per hour". */
+export const PER_HOUR_PATTERN = /(?:\/ ?|\b(?:per|an?|por|la) )(?:h|hrs?|hours?|hora|std)\.?$/i;
+
 /**
  * Matches what may be typed around an amount: "CAD", "CA$" or "$", and a unit such as "/hr".
  * Another currency's symbol does not match, so "€85" is never read as 85 dollars.

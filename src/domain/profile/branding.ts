@@ -1,3 +1,5 @@
+import CRC32 from 'crc-32';
+
 import { defineMessage } from '../text/translation';
 
 const DARK = '#14171A';
@@ -33,4 +35,8 @@ export const DEFAULT_BRANDING: Branding = { accentName: 'yellow', logoPngBase64:
 
 export function createLogoUri(logoPngBase64: string): string {
   return `data:image/png;base64,${logoPngBase64}`;
+}
+
+export function calculateBrandingChecksum({ accentName, logoPngBase64 }: Branding): number {
+  return CRC32.bstr(accentName + (logoPngBase64 ?? ''));
 }

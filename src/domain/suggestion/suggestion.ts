@@ -47,7 +47,7 @@ function createSearchText(text: string): string {
 /** Lists a job's descriptions and materials, newest first. A voided price may have been wrong. */
 export function listJobSuggestions({ job, changeOrders }: JobRecord): Suggestion[] {
   return changeOrders
-    .filter(({ status }) => status !== 'voided')
+    .filter(({ status, isRevision }) => status !== 'voided' && !isRevision)
     .reverse()
     .flatMap(({ terms, createdAt }) => {
       const source = {

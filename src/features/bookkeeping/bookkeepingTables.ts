@@ -88,6 +88,7 @@ export function createChangeOrdersTable(t: Translator): BookkeepingTable {
       [t('Tax')]: ({ job, costs }) => formatAmount(costs.taxMinor, job),
       [t('Total')]: ({ job, totalMinor }) => formatAmount(totalMinor, job),
       [t('Signed')]: ({ signed }) => signed && getSigningDate(signed),
+      [t('Signed on paper')]: ({ signed }) => signed && signed.method === 'paper',
     },
   );
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { IssuedCertificateNotices } from '../../common/certificate/CertificateNotices';
 import { useJobRecord } from '../../common/job/JobRecordContext';
@@ -19,8 +19,10 @@ import {
 } from '../../domain/certificate/certificate';
 import { getHeadlineTotal } from '../../domain/certificate/certificateTotals';
 import { getHighestVersion, isSuperseded } from '../../domain/certificate/certificateVersions';
+import { calculateBrandingChecksum } from '../../domain/profile/branding';
 import { formatDate } from '../../domain/time';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSettings } from '../../store/sessionSlice';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { useLocale, useTranslator } from '../../ui/LocaleContext';
@@ -50,6 +52,22 @@ function CertificateSendControls({ certificate }: { certificate: Certificate }):
   };
 
   return <SendControls outgoing={outgoing} />;
+}
+
+/** The preview is drawn with today's branding, and the stored PDFs never change. */
+function EarlierBrandingNotice({ certificate }: { certificate: Certificate }): ReactNode {
+  const t = useTranslator();
+  const { branding } = useAppSelector(selectSettings);
+  const checksum = useMemo(() => calculateBrandingChecksum(branding), [branding]);
+  if (checksum === certificate.brandingChecksum) return null;
+  return (
+    <Notice
+      tone="info"
+      message={t(
+        'The PDF that you send keeps its earlier look. Re-issue it for the look shown here.',
+      )}
+    />
+  );
 }
 
 function IssuedCertificate({ certificate }: { certificate: Certificate }): ReactNode {
@@ -100,6 +118,7 @@ function IssuedCertificate({ certificate }: { certificate: Certificate }): React
         />
       )}
       <IssuedCertificateNotices record={record} certificate={certificate} />
+      <EarlierBrandingNotice certificate={certificate} />
       <DocumentView task={preview} accessibilityLabel={t('Issued certificate')} />
       {isQrOpen && (
         <CertificateQrModal certificate={certificate} onClose={() => setIsQrOpen(false)} />

@@ -20,3 +20,13 @@ it('states no amount for a job without a price or a change order', async () => {
 
   expect(createSigningCopyMessage(content, 'en-US').body).not.toContain('$');
 });
+
+it('states the balance that the certificate shows', async () => {
+  const job = await saveFirstJob(createFakeServices(), { originalPriceMinor: 480_000 });
+  const { content } = (await job.issueCertificate()).payload;
+  const balance = { paidMinor: 300_000, dueMinor: 180_000, paymentInstructions: '' };
+
+  expect(createSigningCopyMessage({ ...content, balance }, 'en-US').body).toContain(
+    'Balance due: $1,800.00',
+  );
+});

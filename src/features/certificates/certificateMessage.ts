@@ -11,8 +11,12 @@ import {
   formatCertificateTitle,
   getCertificateLocale,
 } from '../../domain/certificate/certificateText';
-import { getHeadlineTotal, hasAmounts } from '../../domain/certificate/certificateTotals';
-import { formatTotalRow } from '../../domain/pdf/documentSummary';
+import {
+  getHeadlineTotal,
+  hasAmounts,
+  listBalanceTotals,
+} from '../../domain/certificate/certificateTotals';
+import { formatTotalRows } from '../../domain/pdf/documentSummary';
 import { getTranslator, type MessageValues, type Translator } from '../../domain/text/translation';
 
 function getMessageValues(
@@ -32,11 +36,12 @@ function formatDocumentName(content: CertificateContent, t: Translator): string 
   return version === 1 ? name : t('{name} version {version}', { name, version });
 }
 
-/** Adds a line with the total of page 1, unless `content` states no amount. */
-function appendTotal(introduction: string, content: CertificateContent, locale: string): string {
+/** Adds lines with the total of page 1 and any balance, unless `content` states no amount. */
+function appendTotals(introduction: string, content: CertificateContent, locale: string): string {
   if (!hasAmounts(content)) return introduction;
-  const { label, amount } = formatTotalRow(getHeadlineTotal(content), content.job.currency, locale);
-  return `${introduction}\n${label}: ${amount}`;
+  const totals = [getHeadlineTotal(content), ...listBalanceTotals(content).slice(-1)];
+  const rows = formatTotalRows(totals, content.job.currency, locale);
+  return [introduction, ...rows.map(({ label, amount }) => `${label}: ${amount}`)].join('\n');
 }
 
 /** The message is in the language of the certificate, with the formats of `phoneLocale`. */
@@ -55,7 +60,7 @@ export function createCertificateMessage(
     locale,
     documentName: formatDocumentName(content, t),
     documentNumber: content.certificateNumber,
-    introduction: appendTotal(introduction, content, locale),
+    introduction: appendTotals(introduction, content, locale),
     business: content.business,
     job: content.job,
     date: getIssueDate(payload),
@@ -77,7 +82,7 @@ export function createSigningCopyMessage(
     locale,
     documentName: t('{name} to sign', { name: formatDocumentName(content, t) }),
     documentNumber: content.certificateNumber,
-    introduction: appendTotal(introduction, content, locale),
+    introduction: appendTotals(introduction, content, locale),
     business: content.business,
     job: content.job,
     date: content.completedOn,

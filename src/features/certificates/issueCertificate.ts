@@ -6,11 +6,13 @@ import type { Bytes } from '../../domain/bytes';
 import type { Certificate, StoredPdf } from '../../domain/certificate/certificate';
 import { assertContentIsCurrent, certifyJob } from '../../domain/certificate/jobCompletion';
 import type { JobRecord } from '../../domain/job/jobRecord';
+import { calculateBrandingChecksum } from '../../domain/profile/branding';
 import type { Services } from '../../services/Services';
 import type { TaskMonitor } from '../../services/TaskMonitor';
 import { getFilePath } from '../../storage/paths';
 import type { AppThunk } from '../../store/createAppStore';
 import { loadJobRecord, updateJobRecord } from '../../store/jobRecordThunks';
+import { selectSettings } from '../../store/sessionSlice';
 import { assertPhotosAreIntact, assertPhotosArePrinted } from './issueChecks';
 import { buildIssuedDocument, createPrintableCertificate } from './printableCertificate';
 import {
@@ -44,12 +46,13 @@ function storeCertificate(
   { pdfBytes }: PrintedDocument,
   signed: SignedCertificateContent,
 ): AppThunk<Promise<Certificate>> {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch, getState, { services }) => {
     const jobId = signed.content.job.id;
     const { attachments = [], newFiles = [] } = signed.signedPages ?? {};
     const certificate: Certificate = {
       ...sealed.certificate,
       printFormat: dispatch(getPrintFormat()),
+      brandingChecksum: calculateBrandingChecksum(selectSettings(getState()).branding),
       pdf: await createStoredPdf(services, jobId, pdfBytes.email),
       textPdf: await createStoredPdf(services, jobId, pdfBytes.text),
     };

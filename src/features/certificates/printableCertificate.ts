@@ -14,7 +14,7 @@ import {
 } from '../../domain/certificate/certificate';
 import { listFrontPagePhotos, listWorkPhotos } from '../../domain/certificate/certificatePhotos';
 import { getCertificateLocale } from '../../domain/certificate/certificateText';
-import { listCertificateTotals } from '../../domain/certificate/certificateTotals';
+import { hasAmounts, listCertificateTotals } from '../../domain/certificate/certificateTotals';
 import type { JobRecord } from '../../domain/job/jobRecord';
 import { type DocumentSummary, summarizeParties } from '../../domain/pdf/documentSummary';
 import type { Signature, SignatureInput } from '../../domain/signature/signature';
@@ -41,7 +41,7 @@ function summarizeCertificate({ content, issue }: CertificateDocument): Document
   const summary = {
     ...summarizeParties(content.business, content.job),
     number: content.certificateNumber,
-    totals: listCertificateTotals(content),
+    totals: hasAmounts(content) ? listCertificateTotals(content) : [],
   };
   if (!issue) return { ...summary, kind: 'signingCopy', date: content.completedOn };
   return {

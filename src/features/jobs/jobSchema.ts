@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import { number, object, type ObjectSchema, string } from 'yup';
 
-import { createMoneySchema, formatMoneyInput } from '../../common/forms/numberSchemas';
+import { createLumpSumSchema, formatMoneyInput } from '../../common/forms/numberSchemas';
 import { createTextSchema, emailSchema, phoneSchema } from '../../common/forms/textSchemas';
 import { currencySchema, tradeSchema } from '../../common/profile/profileFields';
 import { type Job, JOB_TEXT_FIELDS, type JobDetails } from '../../domain/job/job';
@@ -36,7 +36,7 @@ export function createJobSchema(locale: string): ObjectSchema<JobFormOutput> {
     originalPrice: number()
       .nullable()
       .defined()
-      .when('currency', ([currency]) => createMoneySchema(currency as CurrencyCode, locale)),
+      .when('currency', ([currency]) => createLumpSumSchema(currency as CurrencyCode, locale)),
     notes: createTextSchema(MAX_TEXT_LENGTHS.notes),
   });
 }

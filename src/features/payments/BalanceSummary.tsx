@@ -5,8 +5,8 @@ import { AmountTable } from '../../common/job/AmountTable';
 import { useJobRecord } from '../../common/job/JobRecordContext';
 import { useAmountFormatter } from '../../common/job/useAmountFormatter';
 import { getJobUrl } from '../../common/navigation/routes';
-import { filterByStatus } from '../../domain/changeOrder/changeOrder';
-import { sumTotalsMinor } from '../../domain/changeOrder/changeOrderCosts';
+import { calculatePendingTotals } from '../../domain/changeOrder/approvalNotes';
+import { formatApprovedTotal } from '../../domain/changeOrder/approvalText';
 import { calculateBalance } from '../../domain/payment/balance';
 import { listBalanceRows } from '../../domain/payment/balanceText';
 import { Button } from '../../ui/Button';
@@ -21,20 +21,26 @@ export function BalanceSummary(): ReactNode {
   const record = useJobRecord();
   const formatAmount = useAmountFormatter();
   const balance = calculateBalance(record);
-  const pendingChangeOrders = filterByStatus(record.changeOrders, 'pending');
+  const { pendingCount, pendingMinor } = calculatePendingTotals(record.changeOrders);
+  const approvedText = formatApprovedTotal(record, locale);
 
   return (
     <>
       <AmountTable rows={listBalanceRows(balance, record.job.currency, locale)} />
-      {pendingChangeOrders.length > 0 && (
+      {pendingCount > 0 && (
         <Text variant="caption" color="textSecondary">
           {t(
             'Not included: {count, plural, one {# pending change order} other {# pending change orders}}, {amount}.',
             {
-              count: pendingChangeOrders.length,
-              amount: formatAmount(sumTotalsMinor(pendingChangeOrders)),
+              count: pendingCount,
+              amount: formatAmount(pendingMinor),
             },
           )}
+        </Text>
+      )}
+      {approvedText !== null && (
+        <Text variant="caption" color="textSecondary">
+          {approvedText}
         </Text>
       )}
       {balance.balanceMinor === null && (

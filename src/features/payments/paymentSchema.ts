@@ -1,5 +1,5 @@
 import { object, type ObjectSchema, string } from 'yup';
-import { createMoneySchema } from '../../common/forms/numberSchemas';
+import { createLumpSumSchema } from '../../common/forms/numberSchemas';
 import { createTextSchema } from '../../common/forms/textSchemas';
 import { MAX_TEXT_LENGTHS } from '../../domain/limits';
 import type { CurrencyCode } from '../../domain/money/currency';
@@ -17,7 +17,7 @@ export function createPaymentSchema(
 ): ObjectSchema<PaymentFormOutput> {
   const formatAmountMessage = (): string => translateMessage('Enter an amount above zero.');
   return object({
-    amount: createMoneySchema(currencyCode, locale)
+    amount: createLumpSumSchema(currencyCode, locale)
       .required(formatAmountMessage)
       .min(1, formatAmountMessage),
     paidOn: string().required(),

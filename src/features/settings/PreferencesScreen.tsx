@@ -4,7 +4,7 @@ import { number, object, type ObjectSchema, string } from 'yup';
 
 import { FormChoiceField, FormSelectField, FormTextField } from '../../common/forms/FormFields';
 import { FormScreen } from '../../common/forms/FormScreen';
-import { createMoneySchema, formatMoneyInput } from '../../common/forms/numberSchemas';
+import { createHourlyRateSchema, formatMoneyInput } from '../../common/forms/numberSchemas';
 import { useSchemaForm } from '../../common/forms/useSchemaForm';
 import { useLocaleInfo } from '../../common/locale/localeHooks';
 import { currencySchema, listCurrencyOptions } from '../../common/profile/profileFields';
@@ -37,7 +37,7 @@ function createPreferencesSchema(locale: string): ObjectSchema<Preferences> {
     defaultRate: number()
       .nullable()
       .defined()
-      .when('currency', ([currency]) => createMoneySchema(currency as CurrencyCode, locale)),
+      .when('currency', ([currency]) => createHourlyRateSchema(currency as CurrencyCode, locale)),
     ...createTaxFieldSchemas(locale),
     tempUnit: string<TempUnit>().required(),
     paperSize: string<PaperSize>().required(),

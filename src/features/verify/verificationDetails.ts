@@ -5,7 +5,7 @@ import {
   formatCertificateReference,
   formatCertificateTitle,
 } from '../../domain/certificate/certificateText';
-import { listCertificateTotals } from '../../domain/certificate/certificateTotals';
+import { hasAmounts, listCertificateTotals } from '../../domain/certificate/certificateTotals';
 import { formatMoney } from '../../domain/money/money';
 import { DOCUMENT_KIND_LABELS } from '../../domain/pdf/documentSummary';
 import type { PdfSealPayload } from '../../domain/pdf/pdfSealPayload';
@@ -44,7 +44,9 @@ function listQrDetails(qr: CertificateQr, locale: string): Detail[] {
     },
     {
       label: isVersion1 ? t('Authorized changes') : t('Total on page 1'),
-      value: formatMoney(qr.totalMinor, qr.currency, locale),
+      // Page 1 of a job with no price and no change order shows no amount.
+      value:
+        isVersion1 || qr.totalMinor !== 0 ? formatMoney(qr.totalMinor, qr.currency, locale) : '',
     },
     { label: t('Certificate seal'), value: formatShortHash(qr.payloadHash), isCode: true },
   ]);
@@ -72,6 +74,7 @@ export function listClaimDetails(claim: SignedClaim, locale: string): Detail[] {
 export function listSummaryDetails({ payload }: Certificate, locale: string): Detail[] {
   const t = getTranslator(locale);
   const { content, issuedAtUtc, utcOffsetMinutes } = payload;
+  const totals = hasAmounts(content) ? listCertificateTotals(content) : [];
   return [
     {
       label: formatCertificateTitle(content, locale),
@@ -79,7 +82,7 @@ export function listSummaryDetails({ payload }: Certificate, locale: string): De
     },
     { label: t('Client'), value: content.job.clientName },
     { label: t('Issued'), value: formatLocalTime(issuedAtUtc, utcOffsetMinutes, locale) },
-    ...listTotalDetails(listCertificateTotals(content), content.job.currency, locale),
+    ...listTotalDetails(totals, content.job.currency, locale),
   ];
 }
 

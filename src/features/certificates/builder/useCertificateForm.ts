@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
-import { array, boolean, object, type ObjectSchema, string } from 'yup';
+import { array, boolean, mixed, object, type ObjectSchema, string } from 'yup';
 import { createTextSchema } from '../../../common/forms/textSchemas';
 import { useSchemaForm } from '../../../common/forms/useSchemaForm';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
@@ -11,6 +11,7 @@ import {
   type CertificateDraft,
   getInitialChoices,
   resolveChoices,
+  type SavedTexts,
 } from '../../../domain/certificate/certificateChoices';
 import { buildCertificateContent } from '../../../domain/certificate/certificateContent';
 import { MAX_TEXT_LENGTHS } from '../../../domain/limits';
@@ -27,6 +28,7 @@ const choicesSchema: ObjectSchema<CertificateChoices> = object({
   signOffPhotoIds: idsSchema,
   completedOn: string().defined(),
   jobCompletedOn: string().nullable().defined(),
+  savedTexts: mixed<SavedTexts>().defined(),
   workSummary: createTextSchema(MAX_TEXT_LENGTHS.workSummary),
   warranty: createTextSchema(MAX_TEXT_LENGTHS.warranty),
   outstandingItems: createTextSchema(MAX_TEXT_LENGTHS.outstandingItems),

@@ -51,8 +51,8 @@ export function useCertificateSignatures({
     setSignatures(newSignatures);
     setSignedContent(content);
     saving.runAction(newSignatures);
-    // The default date is today's, which would clear the client's signature overnight.
-    if (signature.role === 'client') form.setValue('completedOn', content.completedOn);
+    // The default date is today's, which would clear the signature overnight.
+    form.setValue('completedOn', content.completedOn);
   }
 
   const loadErrorMessage =

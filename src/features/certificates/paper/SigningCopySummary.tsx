@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { JobChangedNotice } from '../../../common/certificate/CertificateNotices';
+import { listTotalDetails } from '../../../common/certificate/totalDetails';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { findLastDelivery } from '../../../domain/approval/delivery';
 import { formatCertificateTitle } from '../../../domain/certificate/certificateText';
-import { getHeadlineTotal } from '../../../domain/certificate/certificateTotals';
+import { getHeadlineTotal, hasAmounts } from '../../../domain/certificate/certificateTotals';
 import type { SigningCopy } from '../../../domain/certificate/signingCopies';
-import { formatTotalRow } from '../../../domain/pdf/documentSummary';
 import { formatSigningTime } from '../../../domain/signature/signatureText';
 import { formatLocalTime } from '../../../domain/time';
 import { DetailList } from '../../../ui/DetailList';
@@ -17,7 +17,7 @@ export function SigningCopySummary({ signingCopy }: { signingCopy: SigningCopy }
   const locale = useLocale();
   const record = useJobRecord();
   const { contentHash, content, contractorSignature } = signingCopy;
-  const total = formatTotalRow(getHeadlineTotal(content), content.job.currency, locale);
+  const totals = hasAmounts(content) ? [getHeadlineTotal(content)] : [];
   const delivery = findLastDelivery(record, contentHash);
 
   return (
@@ -25,7 +25,7 @@ export function SigningCopySummary({ signingCopy }: { signingCopy: SigningCopy }
       <DetailList
         details={[
           { label: t('Document'), value: formatCertificateTitle(content, locale) },
-          { label: total.label, value: total.amount },
+          ...listTotalDetails(totals, content.job.currency, locale),
           { label: t('You signed'), value: formatSigningTime(contractorSignature.payload, locale) },
           {
             label: t('Sent'),

@@ -53,14 +53,10 @@ export function issueSignedCopy(
   values: PaperSignatureValues,
 ): AppThunk<Promise<Certificate>> {
   return async (dispatch) => {
-    const binding = {
-      jobId: content.job.id,
-      contentHashes: [contentHash],
-      consentText: content.completionStatement,
-    };
-    const { signatureInput: clientSignature, ...signedPages } = await dispatch(
-      sealSignedPages(values, binding),
+    const { signatureInput, ...signedPages } = await dispatch(
+      sealSignedPages(values, { jobId: content.job.id, contentHashes: [contentHash] }),
     );
+    const clientSignature = { ...signatureInput, consentText: content.completionStatement };
     return dispatch(
       issueCertificate({ content, contractorSignature, clientSignature, signedPages }),
     );

@@ -6,10 +6,12 @@ import { createTextSchema } from '../../../common/forms/textSchemas';
 import { useSchemaForm } from '../../../common/forms/useSchemaForm';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
+import { sumAuthorizedMinor } from '../../../domain/changeOrder/changeOrderCosts';
 import {
   type CancelledStatus,
   VOID_REASON_MESSAGE,
 } from '../../../domain/changeOrder/changeOrderTransitions';
+import { isKnownToClient } from '../../../domain/changeOrder/sentContent';
 import { MAX_TEXT_LENGTHS } from '../../../domain/limits';
 import { translateMessage } from '../../../domain/text/appTranslation';
 import { defineMessage, type Message } from '../../../domain/text/translation';
@@ -47,18 +49,18 @@ interface CancellationFormProps extends ChangeOrderProps {
 function CancellationForm({ changeOrder, status }: CancellationFormProps): ReactNode {
   const dispatch = useAppDispatch();
   const t = useTranslator();
-  const { job } = useJobRecord();
+  const record = useJobRecord();
   const formatAmount = useAmountFormatter();
   const { saveLabel, reasonLabel, schema } = CANCELLATION_FORMS[status];
   const form = useSchemaForm(schema, { reason: '' });
-  const { id, number, terms, totalMinor, signatureId } = changeOrder;
+  const { id, number, terms, totalMinor } = changeOrder;
 
   return (
     <FormScreen
       title={t(TITLES[status], { number })}
       form={form}
       saveLabel={t(saveLabel)}
-      onSave={({ reason }) => dispatch(cancelChangeOrder(job.id, id, status, reason))}
+      onSave={({ reason }) => dispatch(cancelChangeOrder(record.job.id, id, status, reason))}
     >
       <Text variant="bodyStrong" numberOfLines={3}>
         {terms.description}
@@ -70,8 +72,17 @@ function CancellationForm({ changeOrder, status }: CancellationFormProps): React
           amount: formatAmount(totalMinor),
         })}
       />
+      {changeOrder.status === 'authorized' && record.job.originalPriceMinor !== null && (
+        <Text variant="bodyStrong">
+          {t('The job total will be {amount}.', {
+            amount: formatAmount(
+              record.job.originalPriceMinor + sumAuthorizedMinor(record.changeOrders) - totalMinor,
+            ),
+          })}
+        </Text>
+      )}
       <Text>
-        {signatureId === null
+        {status === 'declined' || !isKnownToClient(record, changeOrder)
           ? t('Anyone who gets the job report or the evidence ZIP can read the reason.')
           : t(
               'Your client will read the reason. It prints on the void notice, and on the copy of anything signed together with it. It is also in the job report and the evidence ZIP.',

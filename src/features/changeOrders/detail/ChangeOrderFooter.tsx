@@ -8,16 +8,19 @@ import {
   getSendUrl,
   getSignUrl,
 } from '../../../common/navigation/changeOrderUrls';
+import { isKnownToClient } from '../../../domain/changeOrder/sentContent';
 import { Button } from '../../../ui/Button';
 import { useTranslator } from '../../../ui/LocaleContext';
 import { Row } from '../../../ui/Stacks';
 import type { ChangeOrderProps } from '../withChangeOrder';
 
-export function ChangeOrderFooter({
-  changeOrder: { id, status, signatureId, cancellation },
-}: ChangeOrderProps): ReactNode {
+export function ChangeOrderFooter({ changeOrder }: ChangeOrderProps): ReactNode {
   const t = useTranslator();
-  const { job } = useJobRecord();
+  const record = useJobRecord();
+  const { job } = record;
+  const { id, status, cancellation } = changeOrder;
+  const canSend =
+    status === 'authorized' || (status === 'voided' && isKnownToClient(record, changeOrder));
   return (
     <Row canWrap>
       <Button
@@ -35,7 +38,7 @@ export function ChangeOrderFooter({
           onPress={() => router.navigate(getSignUrl(job.id, [id]))}
         />
       )}
-      {signatureId !== null && (
+      {canSend && (
         <Button
           variant="primary"
           label={status === 'voided' ? t('Send void notice') : t('Send copy')}

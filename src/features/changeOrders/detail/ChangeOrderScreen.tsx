@@ -32,6 +32,8 @@ function LoadedChangeOrderScreen({ changeOrder }: ChangeOrderProps): ReactNode {
 
   return (
     <Screen
+      // A new key scrolls to the top, where the status and the note are.
+      key={`${changeOrder.status}/${changeOrder.approvalNote !== null}`}
       header={
         <Header
           title={t('Change order {number}', { number: changeOrder.number })}

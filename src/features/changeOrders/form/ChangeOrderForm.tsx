@@ -3,10 +3,8 @@ import { type ReactNode, useState } from 'react';
 
 import { useDraftAutosave } from '../../../common/drafts/useDraftAutosave';
 import { useDraftGuard } from '../../../common/drafts/useDraftGuard';
-import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { getSignUrl } from '../../../common/navigation/changeOrderUrls';
 import { navigateBack } from '../../../common/navigation/routes';
-import { isNewTax } from '../../../domain/changeOrder/changeOrderDefaults';
 import type { ChangeOrderInput } from '../../../domain/changeOrder/changeOrderEdit';
 import { useServices } from '../../../services/ServicesContext';
 import type { DraftId } from '../../../storage/drafts';
@@ -56,7 +54,6 @@ export function ChangeOrderForm({
 }: ChangeOrderFormProps): ReactNode {
   const dispatch = useAppDispatch();
   const services = useServices();
-  const record = useJobRecord();
   const { defaultTax } = useAppSelector(selectSettings);
   const form = useChangeOrderForm(initialInput);
   const autosave = useDraftAutosave(draftId, form);
@@ -70,7 +67,8 @@ export function ChangeOrderForm({
     // The save has succeeded, and a remaining draft has the change order's id, so it cannot add another.
     const logCleanupError = createCleanupErrorHandler(services);
     await autosave.deleteDraft().catch(logCleanupError);
-    if (isNewTax(terms.tax, record, defaultTax)) {
+    // A later, different tax is that of one job, which keeps its own.
+    if (terms.tax && !defaultTax) {
       await dispatch(updateSettings({ defaultTax: terms.tax })).catch(logCleanupError);
     }
     allowLeaving();

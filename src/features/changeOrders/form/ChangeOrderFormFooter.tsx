@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -6,6 +7,7 @@ import { AmountTable } from '../../../common/job/AmountTable';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
 import { useLocaleInfo } from '../../../common/locale/localeHooks';
+import { findDefaultRateMinor } from '../../../domain/changeOrder/changeOrderDefaults';
 import { formatTotalLimitMessage } from '../../../domain/changeOrder/changeOrderLimits';
 import { type AmountRow, buildPriceTable } from '../../../domain/changeOrder/changeOrderText';
 import { useAppSelector } from '../../../store/hooks';
@@ -24,25 +26,31 @@ interface ChangeOrderFormFooterProps extends ChangeOrderFieldsProps {
   onGetSignature: () => void;
 }
 
-/** States the tax, or its absence where the user normally charges it. */
+/** Points out what may be scrolled out of sight: the tax or its absence, and an unusual rate. */
 function useTotalRow(liveCosts: LiveCosts): AmountRow {
   const t = useTranslator();
   const locale = useLocale();
-  const { currency } = useJobRecord().job;
-  const { defaultTax } = useAppSelector(selectSettings);
+  const { job } = useJobRecord();
+  const { profile, defaultTax } = useAppSelector(selectSettings);
   const formatAmount = useAmountFormatter();
   if (liveCosts.status !== 'valid') return { label: t('Total'), amount: '—' };
 
   const { terms, costs } = liveCosts;
-  const { totalRow } = buildPriceTable({ terms, costs, currency }, locale);
-  if (costs.taxMinor !== 0) {
-    return {
-      ...totalRow,
-      detail: t('Includes {amount} tax', { amount: formatAmount(costs.taxMinor) }),
-    };
-  }
+  const { totalRow } = buildPriceTable({ terms, costs, currency: job.currency }, locale);
   const isTaxExpected = costs.totalMinor !== 0 && (terms.tax ?? defaultTax) !== null;
-  return isTaxExpected ? { ...totalRow, detail: t('Includes no tax') } : totalRow;
+  const defaultRateMinor = findDefaultRateMinor(job, profile) ?? terms.rateMinor;
+  const details = compact([
+    costs.taxMinor === 0
+      ? isTaxExpected && t('Includes no tax')
+      : t('Includes {amount} tax', { amount: formatAmount(costs.taxMinor) }),
+    terms.laborHours > 0 &&
+      terms.rateMinor !== defaultRateMinor &&
+      t('Labor at {rate}, not your default {defaultRate}', {
+        rate: formatAmount(terms.rateMinor),
+        defaultRate: formatAmount(defaultRateMinor),
+      }),
+  ]);
+  return details.length > 0 ? { ...totalRow, detail: details.join(' · ') } : totalRow;
 }
 
 /** The live total and the two ways to save. It shrinks to one row while the keyboard is visible. */

@@ -4,6 +4,8 @@ import { FormChoiceField, FormTextField } from '../../../common/forms/FormFields
 import { TaxFields } from '../../../common/tax/TaxFields';
 import type { TaxBase } from '../../../common/tax/taxInput';
 import { defineMessage, type Message } from '../../../domain/text/translation';
+import { useAppSelector } from '../../../store/hooks';
+import { selectSettings } from '../../../store/sessionSlice';
 import { listOptions } from '../../../ui/ChoiceGroup';
 import { CollapsibleSection } from '../../../ui/CollapsibleSection';
 import { useTranslator } from '../../../ui/LocaleContext';
@@ -47,6 +49,7 @@ export function OptionalFields({
   ...sectionProps
 }: OptionalFieldsProps): ReactNode {
   const t = useTranslator();
+  const { defaultTax } = useAppSelector(selectSettings);
   const [taxBase, taxRatePct, scheduleDirection] = useWatch({
     control,
     name: ['taxBase', 'taxRatePct', 'scheduleDirection'],
@@ -59,7 +62,11 @@ export function OptionalFields({
         baseName="taxBase"
         rateName="taxRatePct"
         label={t('Tax')}
-        hint={t('Remembered for your next change order.')}
+        hint={
+          defaultTax
+            ? t('Remembered for this job. Settings has your usual tax.')
+            : t('Remembered for your next change order.')
+        }
       />
       <FormChoiceField
         control={control}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { FormTextField } from '../../../common/forms/FormFields';
-import { createMoneySchema, formatMoneyInput } from '../../../common/forms/numberSchemas';
+import { createHourlyRateSchema, formatMoneyInput } from '../../../common/forms/numberSchemas';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { useAmountFormatter } from '../../../common/job/useAmountFormatter';
 import { useLocaleInfo } from '../../../common/locale/localeHooks';
@@ -41,7 +41,7 @@ function HoursField({ form }: ChangeOrderFieldsProps): ReactNode {
   const text = useWatch({ control: form.control, name: 'laborHours' });
 
   function appendColon(): void {
-    if (!text.includes(':')) form.setValue('laborHours', `${text.trim() || '0'}:`);
+    if (/^\d*$/.test(text.trim())) form.setValue('laborHours', `${text.trim() || '0'}:`);
     form.setFocus('laborHours');
   }
 
@@ -74,7 +74,7 @@ function DefaultRateNotice({ form }: ChangeOrderFieldsProps): ReactNode {
   const rateText = useWatch({ control: form.control, name: 'hourlyRate' });
   const { currency } = record.job;
   const defaultRateMinor = findDefaultRateMinor(record.job, profile);
-  const schema = createMoneySchema(currency, locale).required();
+  const schema = createHourlyRateSchema(currency, locale).required();
   const rateMinor = schema.isValidSync(rateText) ? schema.cast(rateText) : null;
 
   if (defaultRateMinor === null || rateMinor === null || rateMinor === defaultRateMinor) {

@@ -6,11 +6,12 @@ import { Button } from '../../../ui/Button';
 import { Dialog } from '../../../ui/Dialog';
 import { useTranslator } from '../../../ui/LocaleContext';
 import { Text } from '../../../ui/Text';
+import type { PricedDescription } from './trailingPrice';
 
 interface PriceWarningDialogProps {
   warning: PriceWarning;
-  hasFlatPrice: boolean;
-  onUseRateAsFlatPrice: (rateMinor: number) => void;
+  flatPriceOffer: PricedDescription | null;
+  onUseFlatPrice: (offer: PricedDescription) => void;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -59,8 +60,8 @@ function useWarningText(
 
 export function PriceWarningDialog({
   warning,
-  hasFlatPrice,
-  onUseRateAsFlatPrice,
+  flatPriceOffer,
+  onUseFlatPrice,
   onConfirm,
   onCancel,
 }: PriceWarningDialogProps): ReactNode {
@@ -70,10 +71,12 @@ export function PriceWarningDialog({
   return (
     <Dialog title={title} onClose={onCancel}>
       <Text>{message}</Text>
-      {warning.type === 'rateWithoutHours' && !hasFlatPrice && (
+      {flatPriceOffer && (
         <Button
-          label={t('Use {amount} as the flat price', { amount: formatAmount(warning.rateMinor) })}
-          onPress={() => onUseRateAsFlatPrice(warning.rateMinor)}
+          label={t('Use {amount} as the flat price', {
+            amount: formatAmount(flatPriceOffer.priceMinor),
+          })}
+          onPress={() => onUseFlatPrice(flatPriceOffer)}
         />
       )}
       <Button label={confirmLabel} onPress={onConfirm} />

@@ -1,5 +1,7 @@
 import {
+  createHourlyRateSchema,
   createHoursSchema,
+  createLumpSumSchema,
   createMoneySchema,
   createNumberSchema,
   type OptionalNumberSchema,
@@ -7,12 +9,11 @@ import {
 import { createTaxRateSchema } from '../../../common/tax/taxInput';
 import { MAX_MATERIAL_QUANTITY, MAX_SCHEDULE_CHANGE_DAYS } from '../../../domain/limits';
 import type { CurrencyCode } from '../../../domain/money/currency';
-import { PER_UNIT_PATTERN } from '../../../domain/money/currencyPattern';
 import { MAX_QUANTITY_DECIMALS } from '../../../domain/money/quantity';
 import { translateMessage } from '../../../domain/text/appTranslation';
 
 export type ChangeOrderNumberSchemas = Record<
-  'flatPrice' | 'hours' | 'money' | 'quantity' | 'taxRate' | 'days',
+  'flatPrice' | 'hours' | 'hourlyRate' | 'unitCost' | 'quantity' | 'taxRate' | 'days',
   OptionalNumberSchema
 >;
 
@@ -21,17 +22,15 @@ export function createChangeOrderNumberSchemas(
   currencyCode: CurrencyCode,
   locale: string,
 ): ChangeOrderNumberSchemas {
-  const money = createMoneySchema(currencyCode, locale);
   const formatDaysMessage = (): string =>
     translateMessage('Enter 1 to {max} days.', { max: MAX_SCHEDULE_CHANGE_DAYS });
   return {
-    flatPrice: money.test(
-      'isNotPerUnit',
-      () => translateMessage('This is a rate. Enter the whole price, or use the fields below.'),
-      (_amountMinor, { originalValue }) => !PER_UNIT_PATTERN.test(String(originalValue).trim()),
+    flatPrice: createLumpSumSchema(currencyCode, locale).min(0, () =>
+      translateMessage('For a credit, leave out the minus and choose Credit under More options.'),
     ),
     hours: createHoursSchema(locale),
-    money,
+    hourlyRate: createHourlyRateSchema(currencyCode, locale),
+    unitCost: createMoneySchema(currencyCode, locale),
     quantity: createNumberSchema({
       locale,
       maxDecimalCount: MAX_QUANTITY_DECIMALS,

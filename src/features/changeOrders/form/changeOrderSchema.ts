@@ -41,7 +41,7 @@ export function createChangeOrderSchema(
   locale: string,
 ): ObjectSchema<ChangeOrderFormOutput> {
   const numberSchemas = createChangeOrderNumberSchemas(currencyCode, locale);
-  const { flatPrice, hours, money, days } = numberSchemas;
+  const { flatPrice, hours, hourlyRate, days } = numberSchemas;
   return object({
     id: string().required(),
     photoIds: array(string().required()).required(),
@@ -51,7 +51,7 @@ export function createChangeOrderSchema(
     kind: string<ChangeOrderTerms['kind']>().required(),
     flatPrice,
     laborHours: hours,
-    hourlyRate: money.when('laborHours', {
+    hourlyRate: hourlyRate.when('laborHours', {
       is: (laborHours: number | null) => laborHours !== null && laborHours > 0,
       then: (schema) => schema.required(() => translateMessage('Enter the hourly rate.')),
     }),

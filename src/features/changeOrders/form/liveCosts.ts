@@ -17,17 +17,17 @@ export type LiveCosts =
 /** Requires no field, and throws a `ValidationError` for an invalid number. */
 function parsePriceFields(
   input: ChangeOrderFormInput,
-  { flatPrice, hours, money, quantity, taxRate }: ChangeOrderNumberSchemas,
+  { flatPrice, hours, hourlyRate, unitCost, quantity, taxRate }: ChangeOrderNumberSchemas,
 ): PriceOutput {
   return {
     kind: input.kind,
     flatPrice: flatPrice.validateSync(input.flatPrice),
     laborHours: hours.validateSync(input.laborHours),
-    hourlyRate: money.validateSync(input.hourlyRate),
+    hourlyRate: hourlyRate.validateSync(input.hourlyRate),
     materials: input.materials.map(separateUnit).map((line) => ({
       ...line,
       qty: quantity.validateSync(line.qty),
-      unitCost: money.validateSync(line.unitCost),
+      unitCost: unitCost.validateSync(line.unitCost),
     })),
     taxBase: input.taxBase,
     taxRatePct: input.taxBase === 'none' ? null : taxRate.validateSync(input.taxRatePct),

@@ -1,4 +1,6 @@
+import { attempt } from 'es-toolkit';
 import { boolean, object, type ObjectSchema, type TestConfig } from 'yup';
+import type { OptionalNumberSchema } from '../../../common/forms/numberSchemas';
 import { createTextSchema } from '../../../common/forms/textSchemas';
 import type { MaterialLine } from '../../../domain/changeOrder/changeOrderTerms';
 import { MAX_TEXT_LENGTHS } from '../../../domain/limits';
@@ -43,17 +45,26 @@ function createRequiredTest(message: Message): TestConfig {
   };
 }
 
+/** yup reports `text` as it was typed, before `separateUnit`. The fault is in its number, or else its unit. */
+function formatQuantityError(quantity: OptionalNumberSchema, text: string): string {
+  const numberText = QUANTITY_WITH_UNIT_PATTERN.exec(text.trim())?.[1] ?? text;
+  const [error] = attempt<unknown, Error>(() => quantity.validateSync(numberText));
+  return error?.message ?? translateMessage('Type only the number. The unit has its own field.');
+}
+
 export function createMaterialLineSchema({
   quantity,
-  money,
+  unitCost,
 }: ChangeOrderNumberSchemas): ObjectSchema<MaterialLineOutput> {
   return object({
     name: createTextSchema(MAX_TEXT_LENGTHS.materialName).test(
       createRequiredTest(defineMessage('Name this material.')),
     ),
-    qty: quantity,
+    qty: quantity.typeError(({ originalValue }: { originalValue: string }) =>
+      formatQuantityError(quantity, originalValue),
+    ),
     unit: createTextSchema(MAX_TEXT_LENGTHS.unit),
-    unitCost: money.test(createRequiredTest(defineMessage('Enter the unit cost.'))),
+    unitCost: unitCost.test(createRequiredTest(defineMessage('Enter the unit cost.'))),
     isUntaxed: boolean().required(),
   }).transform(separateUnit);
 }

@@ -11,9 +11,14 @@ it.each([
   });
 });
 
-it.each(['Replace stud 2', '$350', 'Anti-slip, €350', 'Add $350 of tile', 'Anti-slip 1 250 $'])(
-  'returns null for %p in USD',
-  (text) => {
-    expect(splitTrailingPrice(text, 'USD', 'en-US')).toBeNull();
-  },
-);
+it.each([
+  'Replace stud 2',
+  '$350',
+  'Anti-slip, €350',
+  'Add $350 of tile',
+  'Anti-slip 1 250 $',
+  '3 sheets at $45',
+  '3 sheets x $45',
+])('returns null for %p in USD', (text) => {
+  expect(splitTrailingPrice(text, 'USD', 'en-US')).toBeNull();
+});

@@ -5,6 +5,9 @@ import type { CurrencyCode } from '../../../domain/money/currency';
 const TRAILING_PRICE_PATTERN =
   /[,:;]?\s+(?:[-–—=] )?(\p{Sc} ?\d[\d.,]*|(?<!\d\s)\d[\d.,]* ?\p{Sc})$/u;
 
+/** The end of a description before a price for each unit: "3 sheets at". */
+const MULTIPLIER_PATTERN = /(?:\s(?:at|a|x)|[×@])$/;
+
 export interface PricedDescription {
   description: string;
   priceMinor: number;
@@ -17,7 +20,7 @@ export function splitTrailingPrice(
   locale: string,
 ): PricedDescription | null {
   const [description = '', priceText] = text.trim().split(TRAILING_PRICE_PATTERN);
-  if (priceText === undefined) return null;
+  if (priceText === undefined || MULTIPLIER_PATTERN.test(description)) return null;
   const schema = createMoneySchema(currencyCode, locale).required();
   return schema.isValidSync(priceText) ? { description, priceMinor: schema.cast(priceText) } : null;
 }

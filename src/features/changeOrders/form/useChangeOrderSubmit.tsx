@@ -13,12 +13,18 @@ import { selectProfile } from '../../../store/sessionSlice';
 import type { ChangeOrderFormInput } from './changeOrderFormInput';
 import { convertOutputToTerms } from './changeOrderSchema';
 import { PriceWarningDialog } from './PriceWarningDialog';
+import { type PricedDescription, splitTrailingPrice } from './trailingPrice';
 import type { ChangeOrderFormMethods } from './useChangeOrderForm';
 
 /** Navigates away from the form after a save. */
 export type LeaveForm = (changeOrderId: string) => void;
 
 export interface Submission extends Pick<ChangeOrder, 'id' | 'terms' | 'photoIds'> {
+  leaveForm: LeaveForm;
+}
+
+interface Prompt {
+  warning: PriceWarning;
   leaveForm: LeaveForm;
 }
 
@@ -37,9 +43,7 @@ export function useChangeOrderSubmit(
   const record = useJobRecord();
   const { locale } = useLocaleInfo();
   const profile = useAppSelector(selectProfile);
-  const [prompt, setPrompt] = useState<{ warning: PriceWarning; leaveForm: LeaveForm } | null>(
-    null,
-  );
+  const [prompt, setPrompt] = useState<Prompt | null>(null);
 
   const submit = useAsyncAction((leaveForm: LeaveForm, options?: { isConfirmed: boolean }) => {
     setPrompt(null);
@@ -58,17 +62,31 @@ export function useChangeOrderSubmit(
     }, onInvalid)();
   });
 
-  function submitRateAsFlatPrice(rateMinor: number, leaveForm: LeaveForm): void {
-    form.setValue('flatPrice', formatMoneyInput(rateMinor, record.job.currency, locale));
-    form.setValue('hourlyRate', '');
+  /** Returns an amount that was typed in another field, and may be meant as the flat price. */
+  function findFlatPriceOffer(warning: PriceWarning): PricedDescription | null {
+    const { description, flatPrice } = form.getValues();
+    if (hasVisibleCharacter(flatPrice)) return null;
+    if (warning.type === 'rateWithoutHours') return { description, priceMinor: warning.rateMinor };
+    return warning.type === 'zeroTotal'
+      ? splitTrailingPrice(description, record.job.currency, locale)
+      : null;
+  }
+
+  function submitWithFlatPrice(
+    { description, priceMinor }: PricedDescription,
+    { warning, leaveForm }: Prompt,
+  ): void {
+    form.setValue('description', description);
+    form.setValue('flatPrice', formatMoneyInput(priceMinor, record.job.currency, locale));
+    if (warning.type === 'rateWithoutHours') form.setValue('hourlyRate', '');
     submit.runAction(leaveForm);
   }
 
   const warningDialog = prompt && (
     <PriceWarningDialog
       warning={prompt.warning}
-      hasFlatPrice={hasVisibleCharacter(form.getValues('flatPrice'))}
-      onUseRateAsFlatPrice={(rateMinor) => submitRateAsFlatPrice(rateMinor, prompt.leaveForm)}
+      flatPriceOffer={findFlatPriceOffer(prompt.warning)}
+      onUseFlatPrice={(offer) => submitWithFlatPrice(offer, prompt)}
       onConfirm={() => submit.runAction(prompt.leaveForm, { isConfirmed: true })}
       onCancel={() => setPrompt(null)}
     />

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import FileX from 'lucide-react-native/icons/file-x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { number, object, type ObjectSchema, string } from 'yup';
 import { AttachmentField } from '../../../common/attachment/AttachmentField';
@@ -39,6 +39,7 @@ import { MessageScreen } from '../../../ui/MessageScreen';
 import { Notice } from '../../../ui/Notice';
 import { useChangeOrderIds } from '../useChangeOrderIds';
 import { saveApprovalNotes } from './remoteApprovalThunks';
+import { SentVersionField } from './SentVersionField';
 
 interface FormValues extends ApprovalDetails {
   screenshotCount: number;
@@ -115,6 +116,11 @@ function ApprovalNoteForm({ changeOrders }: { changeOrders: readonly ChangeOrder
   const { field: dateField } = useController({ control, name: 'approvedOn' });
   const { field: countField } = useController({ control, name: 'screenshotCount' });
   const screenshots = useAttachmentFiles(countField.onChange);
+  const [chosenHashes, setChosenHashes] = useState<Record<string, string>>({});
+  const scopes = listApprovalScopes(record, changeOrders, {
+    approvedOn: dateField.value,
+    chosenHashes,
+  });
 
   function saveNotes({ approverName, method, approvedOn }: FormValues): Promise<void> {
     const ids = changeOrders.map(({ id }) => id);
@@ -122,7 +128,7 @@ function ApprovalNoteForm({ changeOrders }: { changeOrders: readonly ChangeOrder
       saveApprovalNotes(
         record.job.id,
         ids,
-        { approverName, method, approvedOn },
+        { approverName, method, approvedOn, chosenHashes },
         screenshots.files,
       ),
     );
@@ -135,7 +141,14 @@ function ApprovalNoteForm({ changeOrders }: { changeOrders: readonly ChangeOrder
       saveLabel={t('Save note')}
       onSave={saveNotes}
     >
-      <ScopeNotices scopes={listApprovalScopes(record, changeOrders, dateField.value)} />
+      {scopes.map((scope) => (
+        <SentVersionField
+          key={scope.changeOrder.id}
+          scope={scope}
+          onChange={(hash) => setChosenHashes({ ...chosenHashes, [scope.changeOrder.id]: hash })}
+        />
+      ))}
+      <ScopeNotices scopes={scopes} />
       <FormTextField
         control={control}
         name="approverName"

@@ -6,7 +6,11 @@ import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { navigateBack } from '../../../common/navigation/routes';
 import { getSentDate } from '../../../domain/approval/delivery';
 import { filterPendingByIds } from '../../../domain/changeOrder/changeOrder';
-import { listSignableReviews, type SentReview } from '../../../domain/changeOrder/sentContent';
+import {
+  listSentIds,
+  listSignableReviews,
+  type SentReview,
+} from '../../../domain/changeOrder/sentContent';
 import { findSignedReview } from '../../../domain/changeOrder/signedReview';
 import type { Signature } from '../../../domain/signature/signature';
 import { useAppDispatch } from '../../../store/hooks';
@@ -18,36 +22,44 @@ import { LaterChangeNotices } from './LaterChangeNotices';
 import { signChangeOrdersOnPaper } from './remoteApprovalThunks';
 import { SentReviewField } from './SentReviewField';
 
-function listSentIds({ review }: SentReview): string[] {
-  return review.changeOrderContents.map(({ changeOrderId }) => changeOrderId);
-}
-
 interface SentReviewFormProps {
   sentReviews: readonly SentReview[];
-  initialReview: SentReview;
-  onSigned: (signature: Signature) => void;
+  onSigned: (signatures: Signature[]) => void;
 }
 
-function SentReviewForm({ sentReviews, initialReview, onSigned }: SentReviewFormProps): ReactNode {
+function SentReviewForm({ sentReviews, onSigned }: SentReviewFormProps): ReactNode {
   const dispatch = useAppDispatch();
   const t = useTranslator();
   const { job, changeOrders } = useJobRecord();
-  const [sentReview, setSentReview] = useState(initialReview);
+  // A page is sealed to what is ticked, so the app never guesses among several sends.
+  const [selectedReviews, setSelectedReviews] = useState(
+    sentReviews.length === 1 ? sentReviews : [],
+  );
   const [shouldKeepEdits, setShouldKeepEdits] = useState(true);
-  const count = filterPendingByIds(changeOrders, listSentIds(sentReview)).length;
+  const count = filterPendingByIds(changeOrders, selectedReviews.flatMap(listSentIds)).length;
+  const sentDates = selectedReviews.map(({ delivery }) => getSentDate(delivery));
   return (
     <PaperSignatureForm
       defaultSignerName={job.clientName}
-      sentOn={getSentDate(sentReview.delivery)}
-      saveLabel={t('Authorize {count, plural, one {# change order} other {# change orders}}', {
-        count,
-      })}
-      onSave={(values) => dispatch(signChangeOrdersOnPaper(sentReview, values, shouldKeepEdits))}
+      sentOn={sentDates.sort().at(-1) ?? null}
+      saveLabel={t(
+        '{count, plural, =0 {Authorize} one {Authorize # change order} other {Authorize # change orders}}',
+        {
+          count,
+        },
+      )}
+      onSave={(values) =>
+        dispatch(signChangeOrdersOnPaper(job.id, selectedReviews, values, shouldKeepEdits))
+      }
       onSaved={onSigned}
     >
-      <SentReviewField sentReviews={sentReviews} value={sentReview} onChange={setSentReview} />
+      <SentReviewField
+        sentReviews={sentReviews}
+        value={selectedReviews}
+        onChange={setSelectedReviews}
+      />
       <LaterChangeNotices
-        review={sentReview.review}
+        reviews={selectedReviews.map(({ review }) => review)}
         shouldKeepEdits={shouldKeepEdits}
         onKeepEditsChange={setShouldKeepEdits}
       />
@@ -66,13 +78,12 @@ export function PaperSignatureScreen(): ReactNode {
       (sentReview) => !changeOrderId || listSentIds(sentReview).includes(changeOrderId),
     ),
   );
-  const [signatureId, setSignatureId] = useState<string | null>(null);
+  const [signatures, setSignatures] = useState<Signature[]>([]);
 
-  const signedReview = signatureId === null ? null : findSignedReview(record, signatureId);
-  if (signedReview) return <SignedScreen signedReview={signedReview} />;
+  const signedReviews = signatures.flatMap(({ id }) => findSignedReview(record, id) ?? []);
+  if (signedReviews.length > 0) return <SignedScreen signedReviews={signedReviews} />;
 
-  const [newestReview] = sentReviews;
-  if (!newestReview) {
+  if (sentReviews.length === 0) {
     return (
       <MessageScreen
         headerTitle={t('Signed on paper')}
@@ -87,11 +98,7 @@ export function PaperSignatureScreen(): ReactNode {
   }
   return (
     <UnsavedEditGate changeOrderIds={sentReviews.flatMap(listSentIds)}>
-      <SentReviewForm
-        sentReviews={sentReviews}
-        initialReview={newestReview}
-        onSigned={({ id }) => setSignatureId(id)}
-      />
+      <SentReviewForm sentReviews={sentReviews} onSigned={setSignatures} />
     </UnsavedEditGate>
   );
 }

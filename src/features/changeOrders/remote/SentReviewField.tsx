@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { getNumberValues } from '../../../documents/changeOrderWording';
 import { formatDelivery } from '../../../domain/approval/deliveryText';
-import type { SentReview } from '../../../domain/changeOrder/sentContent';
+import { type SentReview, toggleSentReview } from '../../../domain/changeOrder/sentContent';
 import { formatMoney } from '../../../domain/money/money';
 import { Field } from '../../../ui/Field';
 import { useLocale, useTranslator } from '../../../ui/LocaleContext';
 import { SelectionRow } from '../../../ui/SelectionRow';
 interface SentReviewFieldProps {
   sentReviews: readonly SentReview[];
-  value: SentReview;
-  onChange: (sentReview: SentReview) => void;
+  value: readonly SentReview[];
+  onChange: (selectedReviews: SentReview[]) => void;
 }
 
 /** Chooses which of the sent documents came back. */
@@ -23,7 +23,7 @@ export function SentReviewField({ sentReviews, value, onChange }: SentReviewFiel
         return (
           <SelectionRow
             key={sentReview.delivery.id}
-            role="radio"
+            role="checkbox"
             label={t(
               '{count, plural, one {Change order} other {Change orders}} {numbers}: {amount}',
               {
@@ -32,8 +32,8 @@ export function SentReviewField({ sentReviews, value, onChange }: SentReviewFiel
               },
             )}
             detail={formatDelivery(sentReview.delivery, locale)}
-            isSelected={sentReview === value}
-            onPress={() => onChange(sentReview)}
+            isSelected={value.includes(sentReview)}
+            onPress={() => onChange(toggleSentReview(value, sentReview))}
           />
         );
       })}

@@ -8,10 +8,12 @@ import {
 } from '../../../../test/scenarios/remoteApprovals';
 import { saveJobWithSentChangeOrder } from '../../../../test/scenarios/saveJobWithSentChangeOrder';
 import type { UnsealedFile } from '../../../common/attachment/attachmentSources';
+import { isDeliveryRemovable } from '../../../domain/approval/delivery';
 import { listReportedAttachments } from '../../../domain/approval/reportedAttachments';
 import { calculatePendingTotals } from '../../../domain/changeOrder/approvalNotes';
 import { formatApprovalNote } from '../../../domain/changeOrder/approvalText';
 import type { ChangeOrder } from '../../../domain/changeOrder/changeOrder';
+import { findLastSentVersion } from '../../../domain/changeOrder/sentContent';
 import { getById } from '../../../domain/job/jobRecord';
 import { MS_PER_DAY } from '../../../domain/time';
 import { deleteApprovalNote, saveApprovalNotes } from './remoteApprovalThunks';
@@ -122,4 +124,33 @@ it('leaves the screenshot of a removed note out of the job report', async () => 
   await job.store.dispatch(deleteApprovalNote(job.id, changeOrder.id));
 
   expect(listReportedAttachments(await job.loadRecord())).toEqual([]);
+});
+
+it('covers the chosen one of two versions that were sent on one day', async () => {
+  const { job, changeOrder } = await saveJobWithSentChangeOrder();
+  const firstVersion = findLastSentVersion(await job.loadRecord(), changeOrder.id);
+  await repriceChangeOrder(job, changeOrder, 90_000);
+  await sendChangeOrders(job, [changeOrder]);
+  const chosenHashes = { [changeOrder.id]: String(firstVersion?.contentHash) };
+
+  await job.store.dispatch(
+    saveApprovalNotes(job.id, [changeOrder.id], { ...PHONE_APPROVAL, chosenHashes }),
+  );
+
+  expect((await job.loadRecord()).changeOrders).toMatchObject([
+    { approvalNote: { totalMinor: 50_000 } },
+  ]);
+});
+
+it('keeps the send that a yes answers from being removed', async () => {
+  const { job, changeOrder } = await saveJobWithSentChangeOrder();
+
+  await noteApproval(job, [changeOrder]);
+
+  const record = await job.loadRecord();
+  expect(
+    record.deliveries.map((delivery) =>
+      isDeliveryRemovable(record, { ...delivery, isConfirmed: false }),
+    ),
+  ).toEqual([false]);
 });

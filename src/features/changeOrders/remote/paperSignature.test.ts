@@ -14,6 +14,7 @@ import { buildChangeOrderReview } from '../../../domain/changeOrder/changeOrderR
 import { listSignableReviews } from '../../../domain/changeOrder/sentContent';
 import { findSignedReview } from '../../../domain/changeOrder/signedReview';
 import { collectSignedPhotoIds } from '../../../domain/job/signedPhotoIds';
+import { listJobSuggestions } from '../../../domain/suggestion/suggestion';
 import { jobRecordSchema } from '../../../storage/backup/schemas/jobRecordSchema';
 import { updateJobRecord } from '../../../store/jobRecordThunks';
 import { updateJob } from '../../../store/jobThunks';
@@ -168,6 +169,17 @@ describe('after a later edit', () => {
       ]);
     },
   );
+
+  it('does not suggest the difference as work', async () => {
+    const { job, changeOrder } = await saveJobWithSentChangeOrder();
+    await repriceChangeOrder(job, changeOrder, 90_000);
+
+    await signOnPaper(job);
+
+    expect(listJobSuggestions(await job.loadRecord())).toMatchObject([
+      { terms: { flatPriceMinor: 50_000 } },
+    ]);
+  });
 
   it('adds no change order when shouldKeepEdits is false', async () => {
     const { job, changeOrder } = await saveJobWithSentChangeOrder();

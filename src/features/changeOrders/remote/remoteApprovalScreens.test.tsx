@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { openChangeOrder, openUnexpectedTab } from '../../../../test/flows/changeOrders';
@@ -47,6 +47,41 @@ it('sends three change orders and authorizes them with one photographed page', a
   expect(
     await screen.findAllByRole('button', { name: /Authorized, Signed on paper/ }),
   ).toHaveLength(3);
+});
+
+describe('two separate sends', () => {
+  async function attachPage() {
+    const { job } = await saveJobWithSentChangeOrder();
+    await sendChangeOrders(job, [await job.addChangeOrder()]);
+    await openUnexpectedTab(job);
+    await pressButton('Signed on paper');
+    await pressButton('Camera');
+    await pressButton('Take photo');
+    await screen.findByText('Image 1');
+    return job;
+  }
+
+  it('are authorized with one attached page', async () => {
+    const job = await attachPage();
+    await userEvent.press(screen.getByRole('checkbox', { name: /^Change order 1/ }));
+    await userEvent.press(screen.getByRole('checkbox', { name: /^Change order 2/ }));
+
+    await pressButton('Authorize 2 change orders');
+    await screen.findByText('The signed page is on record');
+
+    expect(await readStoredRecord(job.services, job.id)).toMatchObject({
+      changeOrders: [{ status: 'authorized' }, { status: 'authorized' }],
+      attachments: [{ payload: { kind: 'signedPage' } }],
+    });
+  });
+
+  it('start with neither ticked', async () => {
+    await attachPage();
+
+    await pressButton('Authorize');
+
+    expect(await screen.findByText('Tick what the client signed.')).toBeOnTheScreen();
+  });
 });
 
 it('records no send when the composer is cancelled', async () => {

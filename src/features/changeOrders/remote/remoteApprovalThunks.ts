@@ -8,14 +8,16 @@ import { sealSignature } from '../../../crypto/signatureSeal';
 import { formatPaperConsent } from '../../../documents/changeOrderWording';
 import {
   addApprovalNotes,
-  type ApprovalDetails,
+  type ApprovalInput,
   listApprovalScopes,
   removeApprovalNote,
 } from '../../../domain/changeOrder/approvalNotes';
 import { filterByIds } from '../../../domain/changeOrder/changeOrder';
 import { authorizeOnPaper } from '../../../domain/changeOrder/paperAuthorization';
 import type { SentReview } from '../../../domain/changeOrder/sentContent';
+import { UserFacingError } from '../../../domain/errors';
 import type { Signature } from '../../../domain/signature/signature';
+import { translateMessage } from '../../../domain/text/appTranslation';
 import type { AppThunk } from '../../../store/createAppStore';
 import { loadJobRecord, updateJobRecord } from '../../../store/jobRecordThunks';
 
@@ -24,29 +26,40 @@ import { loadJobRecord, updateJobRecord } from '../../../store/jobRecordThunks';
  * `shouldKeepEdits`, the difference that each later edit made becomes a new pending change order.
  */
 export function signChangeOrdersOnPaper(
-  { delivery, review }: SentReview,
+  jobId: string,
+  sentReviews: readonly SentReview[],
   values: PaperSignatureValues,
   shouldKeepEdits: boolean,
-): AppThunk<Promise<Signature>> {
+): AppThunk<Promise<Signature[]>> {
   return async (dispatch, _getState, { services, storage }) => {
-    const jobId = review.summary.job.id;
-    const { contentHashes } = delivery;
-    const consentText = formatPaperConsent(review.summary);
+    if (sentReviews.length === 0) {
+      throw new UserFacingError('sentReviews must not be empty', {
+        userMessage: translateMessage('Tick what the client signed.'),
+      });
+    }
+    const contentHashes = sentReviews.flatMap(({ delivery }) => delivery.contentHashes);
     const { signatureInput, attachments, newFiles } = await dispatch(
-      sealSignedPages(values, { jobId, contentHashes, consentText }),
+      sealSignedPages(values, { jobId, contentHashes }),
     );
-    const signature = await sealSignature(services, storage.unlocked.signingKey, signatureInput, {
-      jobId,
-      signedContentHashes: contentHashes,
-    });
+    const signedReviews = await Promise.all(
+      sentReviews.map(async ({ delivery, review }) => ({
+        review,
+        signature: await sealSignature(
+          services,
+          storage.unlocked.signingKey,
+          { ...signatureInput, consentText: formatPaperConsent(review.summary) },
+          { jobId, signedContentHashes: delivery.contentHashes },
+        ),
+      })),
+    );
     const createRevisionIdentity = shouldKeepEdits
       ? () => ({ id: services.crypto.randomUUID(), createdAt: signatureInput.signedAtUtc })
       : null;
-    const authorization = { review, signature, attachments, createRevisionIdentity };
+    const authorization = { signedReviews, attachments, createRevisionIdentity };
     await dispatch(
       updateJobRecord(jobId, (record) => authorizeOnPaper(record, authorization), newFiles),
     );
-    return signature;
+    return signedReviews.map(({ signature }) => signature);
   };
 }
 
@@ -54,24 +67,22 @@ export function signChangeOrdersOnPaper(
 export function saveApprovalNotes(
   jobId: string,
   changeOrderIds: readonly string[],
-  details: ApprovalDetails,
+  input: ApprovalInput,
   screenshots: readonly UnsealedFile[] = [],
 ): AppThunk {
   return async (dispatch) => {
     const currentRecord = await dispatch(loadJobRecord(jobId));
     const changeOrders = filterByIds(currentRecord.changeOrders, changeOrderIds);
-    const contentHashes = listApprovalScopes(
-      currentRecord,
-      changeOrders,
-      details.approvedOn,
-    ).flatMap(({ contentHash }) => contentHash ?? []);
+    const contentHashes = listApprovalScopes(currentRecord, changeOrders, input).flatMap(
+      ({ contentHash }) => contentHash ?? [],
+    );
     const { attachments, newFiles } = await dispatch(
       sealAttachments(screenshots, { jobId, kind: 'approvalScreenshot', contentHashes }),
     );
     await dispatch(
       updateJobRecord(
         jobId,
-        (record) => addApprovalNotes(record, changeOrderIds, details, attachments),
+        (record) => addApprovalNotes(record, changeOrderIds, input, attachments),
         newFiles,
       ),
     );

@@ -7,6 +7,11 @@ import {
   filterByStatus,
 } from '../../../domain/changeOrder/changeOrder';
 import { buildChangeOrderReview } from '../../../domain/changeOrder/changeOrderReview';
+import {
+  groupSentVersions,
+  isEditedSince,
+  listSentOffers,
+} from '../../../domain/changeOrder/sentContent';
 import { getSignedChangeOrder } from '../../../domain/changeOrder/signedChangeOrder';
 import { getById, type JobRecord } from '../../../domain/job/jobRecord';
 import type { Profile } from '../../../domain/profile/profile';
@@ -30,9 +35,24 @@ function listSignedGroups(
   return [...groupsBySignatureId.values()];
 }
 
+function listVoidedOfferGroups(
+  record: JobRecord,
+  changeOrderIds: readonly string[],
+): ChangeOrderGroup[] {
+  return listSentOffers(record, 'voided')
+    .filter(({ changeOrder }) => changeOrderIds.includes(changeOrder.id))
+    .map(({ summary, ...entry }) => ({
+      summary,
+      entries: [entry],
+      clientSignature: null,
+      contractorSignature: null,
+    }));
+}
+
 /**
  * Groups the change orders that `changeOrderIds` names: the pending ones for approval, then the signed
- * ones by signature, exactly as they were signed. A change order that was closed unsigned is left out.
+ * ones by signature, exactly as they were signed, then each one that was sent and voided unsigned.
+ * Any other closed change order is left out.
  */
 export function listChangeOrderGroups(
   record: JobRecord,
@@ -48,9 +68,12 @@ export function listChangeOrderGroups(
       changeOrderIds.includes(id) ||
       (status === 'voided' && signatureIds.includes(signatureId ?? '')),
   );
-  const signedGroups = listSignedGroups(record, changeOrders);
+  const closedGroups = [
+    ...listSignedGroups(record, changeOrders),
+    ...listVoidedOfferGroups(record, changeOrderIds),
+  ];
   const pendingChangeOrders = filterByStatus(changeOrders, 'pending');
-  if (pendingChangeOrders.length === 0) return signedGroups;
+  if (pendingChangeOrders.length === 0) return closedGroups;
 
   const { summary, changeOrderContents } = buildChangeOrderReview(
     record,
@@ -58,14 +81,18 @@ export function listChangeOrderGroups(
     profile,
     keyFingerprint,
   );
+  const sentVersions = groupSentVersions(record);
   const pendingGroup: ChangeOrderGroup = {
     summary,
-    entries: changeOrderContents.map((content) => ({
-      content,
-      changeOrder: getById(pendingChangeOrders, content.changeOrderId),
-    })),
+    entries: changeOrderContents.map((content) => {
+      const changeOrder = getById(pendingChangeOrders, content.changeOrderId);
+      const replacedVersion = sentVersions[changeOrder.id]?.findLast((version) =>
+        isEditedSince(changeOrder, version.content),
+      );
+      return { content, changeOrder, replacedVersion };
+    }),
     clientSignature: null,
     contractorSignature: null,
   };
-  return [pendingGroup, ...signedGroups];
+  return [pendingGroup, ...closedGroups];
 }

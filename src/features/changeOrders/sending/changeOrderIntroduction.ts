@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 
-import { getNumberValues } from '../../../documents/changeOrderWording';
+import { getNumberValues, listReplacementSentences } from '../../../documents/changeOrderWording';
 import type { ChangeOrderDocument, CurrentTotals } from '../../../documents/documentInputs';
 import { formatPriceChange } from '../../../domain/changeOrder/approvalText';
 import { type ChangeOrderStatus, filterByStatus } from '../../../domain/changeOrder/changeOrder';
@@ -46,9 +46,8 @@ export function formatIntroduction(
   locale: string,
 ): string {
   const t = getTranslator(locale);
-  const shownChangeOrders = groups.flatMap(({ entries }) =>
-    entries.map(({ changeOrder }) => changeOrder),
-  );
+  const entries = groups.flatMap((group) => group.entries);
+  const shownChangeOrders = entries.map(({ changeOrder }) => changeOrder);
   const sentences = SENTENCES.map(({ status, message }) => {
     const changeOrders =
       status === 'voided'
@@ -60,7 +59,9 @@ export function formatIntroduction(
       amount: formatPriceChange(sumTotalsMinor(changeOrders), currency, locale),
     });
   });
-  return compact([...sentences, currentTotals && formatCurrentTotal(currentTotals, locale)]).join(
-    ' ',
-  );
+  return compact([
+    ...sentences,
+    ...listReplacementSentences(entries, locale),
+    currentTotals && formatCurrentTotal(currentTotals, locale),
+  ]).join(' ');
 }

@@ -4,6 +4,8 @@ import { type JobScenario, saveFirstJob } from '../../../../test/scenarios/JobSc
 import {
   buildFlatTerms,
   createReportToSend,
+  repriceChangeOrder,
+  sendChangeOrders,
   signOnPaper,
 } from '../../../../test/scenarios/remoteApprovals';
 import { saveJobWithSentChangeOrder } from '../../../../test/scenarios/saveJobWithSentChangeOrder';
@@ -101,5 +103,69 @@ describe('a copy that was signed on paper', () => {
     await signOnPaper(job);
 
     expect(await readPrintedText(job, [changeOrder])).not.toContain('Current totals');
+  });
+});
+
+describe('the void notice of a change order that was sent and not signed', () => {
+  async function saveJobWithVoidedOffer() {
+    const { job, changeOrder } = await saveJobWithSentChangeOrder();
+    await repriceChangeOrder(job, changeOrder, 90_000);
+    await job.store.dispatch(cancelChangeOrder(job.id, changeOrder.id, 'voided', 'Not needed'));
+    return { job, changeOrder };
+  }
+
+  it.each([
+    'The contractor has withdrawn this change',
+    'Change order 1 ($500.00) was voided',
+    'Current total $10,000.00',
+  ])('prints "%s"', async (expectedText) => {
+    const { job, changeOrder } = await saveJobWithVoidedOffer();
+
+    expect(await readPrintedText(job, [changeOrder])).toContain(expectedText);
+  });
+
+  it('has no signature line', async () => {
+    const { job, changeOrder } = await saveJobWithVoidedOffer();
+
+    expect(await readPrintedText(job, [changeOrder])).not.toContain('By signing');
+  });
+});
+
+it('names a void in the copy of a page that was signed before the void was known', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  const voided = await job.addChangeOrder(buildFlatTerms(35_000));
+  const authorized = await job.addChangeOrder();
+  await sendChangeOrders(job, [voided, authorized]);
+  await job.store.dispatch(cancelChangeOrder(job.id, voided.id, 'voided', 'Not needed'));
+  await signOnPaper(job);
+
+  expect(await readPrintedText(job, [authorized])).toContain('Change order 1 ($350.00) was voided');
+});
+
+describe('a request for approval', () => {
+  it('states the total with the change orders that were sent earlier', async () => {
+    const { job } = await saveJobWithSentChangeOrder();
+    const changeOrder = await job.addChangeOrder(buildFlatTerms(70_000));
+
+    expect(await readPrintedText(job, [changeOrder])).toContain(
+      'Not included: change order 1 (+$500.00), sent earlier and not yet signed. If you approve everything, the total is $11,200.00.',
+    );
+  });
+
+  it('names the price that it replaces', async () => {
+    const { job, changeOrder } = await saveJobWithSentChangeOrder();
+    await repriceChangeOrder(job, changeOrder, 90_000);
+
+    expect(await readPrintedText(job, [changeOrder])).toContain(
+      'Change order 1 replaces the version of Mar 1, 2027 ($500.00).',
+    );
+  });
+
+  it('names both parties above the signature line', async () => {
+    const { job, changeOrder } = await saveJobWithSentChangeOrder();
+
+    expect(await readPrintedText(job, [changeOrder])).toContain(
+      'Authorization Ridgeline Roofing · Dana Whitfield',
+    );
   });
 });

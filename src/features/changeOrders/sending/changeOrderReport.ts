@@ -1,9 +1,9 @@
-import { sumBy } from 'es-toolkit';
+import { differenceBy, sortBy, sumBy } from 'es-toolkit';
 import { listWeightedPhotos, PHOTO_WEIGHTS } from '../../../common/printing/PrintableDocument';
 import { createDocumentMessage } from '../../../common/sharing/documentMessage';
 import type { Report } from '../../../common/sharing/Report';
 import { renderChangeOrderHtml } from '../../../documents/changeOrderHtml';
-import { getNumberValues } from '../../../documents/changeOrderWording';
+import { getGroupPurpose, getNumberValues } from '../../../documents/changeOrderWording';
 import type {
   ChangeOrderDocument,
   ChangeOrderGroup,
@@ -14,6 +14,7 @@ import type { DeliverySubject } from '../../../domain/approval/delivery';
 import { filterByStatus } from '../../../domain/changeOrder/changeOrder';
 import { listReviewContents } from '../../../domain/changeOrder/changeOrderContent';
 import { sumAuthorizedMinor } from '../../../domain/changeOrder/changeOrderCosts';
+import { listSentOffers } from '../../../domain/changeOrder/sentContent';
 import { createJobSnapshot } from '../../../domain/job/job';
 import type { JobRecord } from '../../../domain/job/jobRecord';
 import { summarizeParties } from '../../../domain/pdf/documentSummary';
@@ -22,31 +23,35 @@ import type { Business } from '../../../domain/profile/profile';
 import { getTranslator } from '../../../domain/text/translation';
 import { formatIntroduction } from './changeOrderIntroduction';
 
-/** Returns nothing unless a signed group's totals could be mistaken for the job's current ones. */
+/** Returns nothing unless the totals of a copy or void notice could be mistaken for the current ones. */
 function findCurrentTotals(
-  { job, changeOrders }: JobRecord,
+  record: JobRecord,
   groups: readonly ChangeOrderGroup[],
 ): CurrentTotals | undefined {
+  const { job, changeOrders } = record;
   const authorizedMinor = sumAuthorizedMinor(changeOrders);
-  const voidedChangeOrders = filterByStatus(changeOrders, 'voided').filter(
-    ({ signatureId }) => signatureId !== null,
-  );
+  const voidedChangeOrders = [
+    ...filterByStatus(changeOrders, 'voided').filter(({ signatureId }) => signatureId !== null),
+    ...listSentOffers(record, 'voided').map(({ changeOrder }) => changeOrder),
+  ];
   const isOutdated = ({ summary }: ChangeOrderGroup): boolean =>
     voidedChangeOrders.length > 0 ||
     summary.job.originalPriceMinor !== job.originalPriceMinor ||
     summary.earlierChangesMinor + summary.thisChangeMinor !== authorizedMinor;
-  if (!groups.some((group) => group.clientSignature && isOutdated(group))) return undefined;
-  return { job: createJobSnapshot(job), authorizedMinor, voidedChangeOrders };
+  if (!groups.some((group) => getGroupPurpose(group) !== 'approval' && isOutdated(group)))
+    return undefined;
+  return {
+    job: createJobSnapshot(job),
+    authorizedMinor,
+    voidedChangeOrders: sortBy(voidedChangeOrders, ['number']),
+  };
 }
 
-function createDeliverySubject({
-  summary,
-  entries,
-  clientSignature,
-}: ChangeOrderGroup): DeliverySubject {
+function createDeliverySubject(group: ChangeOrderGroup): DeliverySubject {
+  const { summary, entries } = group;
   const changeOrderContents = entries.map(({ content }) => content);
   return {
-    purpose: clientSignature ? 'copy' : 'approval',
+    purpose: getGroupPurpose(group) === 'approval' ? 'approval' : 'copy',
     contents: listReviewContents({ summary, changeOrderContents }),
     totalMinor: sumBy(changeOrderContents, ({ costs }) => costs.totalMinor),
   };
@@ -56,19 +61,21 @@ function createDeliverySubject({
 export function createChangeOrderReport(
   record: JobRecord,
   business: Business,
-  { groups, createdOn }: Omit<ChangeOrderDocument, 'currentTotals'>,
+  { groups, createdOn }: Pick<ChangeOrderDocument, 'groups' | 'createdOn'>,
   clientLocale: string,
 ): Report {
   const t = getTranslator(clientLocale);
-  const changeOrderDocument = {
-    groups,
-    createdOn,
-    currentTotals: findCurrentTotals(record, groups),
-  };
   const contents = groups.flatMap(({ entries }) => entries.map(({ content }) => content));
   const changeOrders = groups.flatMap(({ entries }) =>
     entries.map(({ changeOrder }) => changeOrder),
   );
+  const sentChangeOrders = listSentOffers(record, 'pending').map(({ changeOrder }) => changeOrder);
+  const changeOrderDocument: ChangeOrderDocument = {
+    groups,
+    createdOn,
+    currentTotals: findCurrentTotals(record, groups),
+    otherSentChangeOrders: differenceBy(sentChangeOrders, changeOrders, ({ id }) => id),
+  };
   const numbers = changeOrders.map(({ number }) => number);
   return {
     summary: {

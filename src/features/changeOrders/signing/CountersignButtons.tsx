@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { type ReactNode, useState } from 'react';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
@@ -13,26 +14,29 @@ import { useLocale, useTranslator } from '../../../ui/LocaleContext';
 import { countersignChangeOrders } from './signingThunks';
 
 interface CountersignButtonsProps {
-  signedReview: SignedReview;
+  signedReviews: readonly SignedReview[];
   variant: 'primary' | 'secondary';
 }
 
-/** Takes the contractor's saved or drawn signature, and stores it. */
-export function CountersignButtons({
-  signedReview: { review, clientSignature },
-  variant,
-}: CountersignButtonsProps): ReactNode {
+/** Takes the contractor's saved or drawn signature, and stores it for each of `signedReviews`. */
+export function CountersignButtons({ signedReviews, variant }: CountersignButtonsProps): ReactNode {
   const dispatch = useAppDispatch();
   const t = useTranslator();
   const { job, signatures } = useJobRecord();
   const [isPadOpen, setIsPadOpen] = useState(false);
   const summary = t('Countersign {count, plural, one {# change} other {# changes}}, {amount}', {
-    count: review.changeOrderContents.length,
-    amount: formatPriceChange(review.summary.thisChangeMinor, job.currency, useLocale()),
+    count: sumBy(signedReviews, ({ review }) => review.changeOrderContents.length),
+    amount: formatPriceChange(
+      sumBy(signedReviews, ({ review }) => review.summary.thisChangeMinor),
+      job.currency,
+      useLocale(),
+    ),
   });
 
   async function saveSignature(input: SignatureInput): Promise<void> {
-    await dispatch(countersignChangeOrders(job.id, clientSignature.id, input));
+    for (const { clientSignature } of signedReviews) {
+      await dispatch(countersignChangeOrders(job.id, clientSignature.id, input));
+    }
     setIsPadOpen(false);
   }
 

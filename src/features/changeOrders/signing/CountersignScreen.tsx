@@ -23,7 +23,7 @@ export function CountersignScreen(): ReactNode {
   const locale = useLocale();
   const { signatureId = '' } = useLocalSearchParams<{ signatureId?: string }>();
   const signedReview = findSignedReview(useJobRecord(), signatureId);
-  if (signedReview?.contractorSignature) return <SignedScreen signedReview={signedReview} />;
+  if (signedReview?.contractorSignature) return <SignedScreen signedReviews={[signedReview]} />;
   if (!signedReview || !canCountersign(signedReview)) return <NothingToSignScreen />;
 
   const { review, changeOrders, clientSignature } = signedReview;
@@ -46,7 +46,7 @@ export function CountersignScreen(): ReactNode {
     <Screen
       isScrollable={false}
       header={<Header title={t('What the client signed')} onBack={navigateBack} />}
-      footer={<CountersignButtons variant="primary" signedReview={signedReview} />}
+      footer={<CountersignButtons variant="primary" signedReviews={[signedReview]} />}
     >
       <LocaleContext value={getReviewLocale(review.summary, locale)}>
         <ReviewList

@@ -30,7 +30,10 @@ function NextSteps({ signedReview }: Pick<ThankYouScreenProps, 'signedReview'>):
           label={t('Countersign')}
           onExit={() => router.replace(getCountersignUrl(payload.jobId, id))}
         />
-        <ExitButton label={t('Send copy')} onExit={() => openSignedCopy(signedReview)} />
+        <ExitButton
+          label={t('Send copy')}
+          onExit={() => openSignedCopy(payload.jobId, signedReview.changeOrders)}
+        />
       </Row>
       <ExitButton isPrimary label={t('Done')} onExit={navigateBack} />
     </>

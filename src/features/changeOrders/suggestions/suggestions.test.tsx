@@ -5,6 +5,8 @@ import { openNewChangeOrderForm, openUnexpectedTab } from '../../../../test/flow
 import { saveFirstJob, saveJob } from '../../../../test/scenarios/JobScenario';
 import { readStoredRecord } from '../../../../test/scenarios/readStoredRecord';
 import { enterText, pressButton } from '../../../../test/userActions';
+import { selectProfile } from '../../../store/sessionSlice';
+import { updateSettings } from '../../../store/settingsThunks';
 
 const PLYWOOD = { name: 'Plywood', qty: 3, unit: 'sheet', unitCostMinor: 1250 };
 
@@ -71,4 +73,15 @@ it('restores a removed suggestion on Undo', async () => {
   await pressButton('Undo');
 
   expect(await screen.findByText('Rotten sheet')).toBeOnTheScreen();
+});
+
+it('says beside the total that a suggestion has another rate than the default', async () => {
+  const job = await saveSecondJob();
+  const profile = { ...selectProfile(job.store.getState()), defaultRate: 9500 };
+  await job.store.dispatch(updateSettings({ profile }));
+  await openNewChangeOrderForm(job);
+
+  await pressButton('Use Rotten sheet, $207.50');
+
+  expect(screen.getByText('Labor at $85.00, not your default $95.00')).toBeOnTheScreen();
 });

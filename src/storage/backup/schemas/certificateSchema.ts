@@ -77,6 +77,7 @@ export const certificateSchema: ObjectSchema<Certificate> = object({
   }).defined(),
   seal: sealSchema,
   qrText: textSchema,
+  brandingChecksum: integerSchema.optional(),
   printFormat: object({
     locale: textSchema,
     tempUnit: tempUnitSchema,

@@ -10,6 +10,7 @@ import type {
   ChangeOrderSummaryContent,
 } from '../../../domain/changeOrder/changeOrderContent';
 import {
+  booleanSchema,
   createEnumSchema,
   createKeySchema,
   createListSchema,
@@ -30,6 +31,7 @@ export const changeOrderSchema: ObjectSchema<ChangeOrder> = object({
   number: integerSchema,
   terms: termsSchema,
   photoIds: createListSchema(textSchema),
+  isRevision: booleanSchema.optional(),
   totalMinor: integerSchema,
   status: createKeySchema(CHANGE_ORDER_STATUS_LABELS),
   signatureId: textSchema.nullable(),
