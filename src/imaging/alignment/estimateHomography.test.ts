@@ -2,6 +2,7 @@ import { createErrorHomography } from '../../../dev/scenes/cameraError';
 import { createGrayImage, photographScene } from '../../../dev/scenes/grayScene';
 import { SeededRandom } from '../../../dev/scenes/SeededRandom';
 import { drawBoards, drawPlainFloor } from '../../../dev/scenes/surfaces';
+import { drawTileWall } from '../../../dev/scenes/tileWall';
 import {
   createSceneImage,
   SCENE_PHOTO_SIZE,
@@ -90,6 +91,21 @@ it.each([
 
   expect(calculateCornerErrorPx(homography, TRUE_HOMOGRAPHY)).toBeLessThan(3.2);
 });
+
+it.each([-5, -3, 3, 5])(
+  'never aligns a tile wall a row off after a turn of %d°',
+  async (yawDeg) => {
+    const wall = await drawTileWall('subway', new SeededRandom(1));
+    const trueHomography = createErrorHomography({ yawDeg, pitchDeg: 3 }, SCENE_PHOTO_SIZE);
+
+    const homography = await estimateHomography(
+      photographScene(wall, SCENE_PHOTO_SIZE),
+      photographScene(wall, SCENE_PHOTO_SIZE, trueHomography),
+    );
+
+    expect(calculateCornerErrorPx(homography ?? trueHomography, trueHomography)).toBeLessThan(3.2);
+  },
+);
 
 it('aligns a plain floor through sensor noise', async () => {
   const homography = await estimateHomography(

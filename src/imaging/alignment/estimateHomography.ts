@@ -6,10 +6,10 @@
  * 1. Reduce both photos to edge directions, at three levels of detail (`levels`, `edgeMap`).
  * 2. Cut the Before photo into blocks, which vote for where they fit (`edgeBlocks`, `blockVotes`).
  * 3. At the coarse level, try every camera movement against the votes (`roughSearch`).
- * 4. Improve the best few, keeping fewer at each finer level (`refineEstimate`).
+ * 4. Improve the best few (`refineEstimate`), and go on only with a clear best (`chooseEstimate`).
  * 5. Accept the last one only if it has clearly more support than chance or a nearby position.
  */
-import { maxBy, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 
 import { hasVisibleDistortion } from '../../domain/photo/pairAlignment';
 import type { ImageSize } from '../../domain/photo/photoGeometry';
@@ -21,6 +21,7 @@ import {
   type Matrix3,
 } from '../../domain/photo/planeGeometry';
 import { collectVotes } from './blockVotes';
+import { chooseEstimate } from './chooseEstimate';
 import { type Estimate, pickBestEstimates } from './estimates';
 import type { GrayImage } from './grayImage';
 import { createLevels, type Level } from './levels';
@@ -69,18 +70,6 @@ function doubleResolution([a, b, c, d, e, f, g, h, i]: Matrix3): Matrix3 {
   return [a, b, 2 * c, d, e, 2 * f, g / 2, h / 2, i];
 }
 
-/** Searches `level` around each guess, and resolves the best result. */
-async function refineAtLevel(
-  level: Level,
-  guesses: readonly Matrix3[],
-): Promise<Estimate | undefined> {
-  const estimates: Estimate[] = [];
-  for (const guess of guesses) {
-    estimates.push(await refineEstimate(level, await collectVotes(level, guess), guess));
-  }
-  return maxBy(estimates, ({ support }) => support);
-}
-
 /**
  * Resolves the matrix that maps a Before pixel to its After pixel. Resolves null when the photos have
  * too little in common, or when the best fit would visibly distort one. Both images must be
@@ -93,7 +82,7 @@ export async function estimateHomography(
   const levels = await createLevels(before, after);
   const coarseEstimates = await searchCoarseLevel(levels.coarse);
   const guesses = coarseEstimates.map(({ homography }) => doubleResolution(homography));
-  const middle = await refineAtLevel(levels.middle, guesses);
+  const middle = await chooseEstimate(levels.middle, guesses);
   if (!middle) return null;
   const fineVotes = await collectVotes(levels.fine, middle.homography);
   const fine = await refineEstimate(levels.fine, fineVotes, middle.homography);

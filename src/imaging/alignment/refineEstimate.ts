@@ -59,11 +59,12 @@ function matchBlock(block: BlockVotes, homography: Matrix3, tolerancePx: number)
   };
 }
 
+export function calculateBlockSupport(block: BlockVotes, homography: Matrix3): number {
+  return matchBlock(block, homography, SUPPORT_TOLERANCE_PX).support;
+}
+
 async function sumSupport(blockVotes: readonly BlockVotes[], homography: Matrix3): Promise<number> {
-  const support = sumBy(
-    blockVotes,
-    (block) => matchBlock(block, homography, SUPPORT_TOLERANCE_PX).support,
-  );
+  const support = sumBy(blockVotes, (block) => calculateBlockSupport(block, homography));
   await yieldToUi();
   return support;
 }
