@@ -15,7 +15,7 @@ const VISIBLE_POSITION_OPTIONS = { disabled: true };
 export interface ScrollTarget {
   index: number;
   buttonLabel: string;
-  /** Called while the item is in or above the viewport, when the button is no longer needed. */
+  /** Called once the button is no longer needed: the item is in or above the viewport, or the user scrolls. */
   onReached: () => void;
 }
 
@@ -80,6 +80,7 @@ export function List<Item>({
           if (isFocused) scrollOffsetRef.current = nativeEvent.contentOffset.y;
           reportReachedTarget();
         }}
+        onScrollBeginDrag={scrollTarget?.onReached}
         onCommitLayoutEffect={reportReachedTarget}
         extraData={isFocused}
         keyExtractor={getKey}
@@ -89,7 +90,13 @@ export function List<Item>({
           <View style={{ paddingBottom: spacing[gap] }}>{renderItem(item)}</View>
         )}
         ListHeaderComponent={header ? <View style={styles.headerOrFooter}>{header}</View> : null}
-        ListFooterComponent={footer ? <View style={styles.headerOrFooter}>{footer}</View> : null}
+        ListFooterComponent={
+          footer ? (
+            <View style={[styles.headerOrFooter, items.length === 0 && styles.afterEmptyState]}>
+              {footer}
+            </View>
+          ) : null
+        }
         ListEmptyComponent={emptyState}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
@@ -113,5 +120,6 @@ export function List<Item>({
 const styles = StyleSheet.create({
   content: { padding: spacing.lg },
   targetButtonRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  afterEmptyState: { paddingTop: spacing.lg },
   headerOrFooter: { gap: spacing.md, paddingBottom: spacing.lg },
 });

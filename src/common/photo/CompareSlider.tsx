@@ -29,13 +29,23 @@ function ComparedImage({ photo, alignedUri }: { photo: Photo; alignedUri?: strin
     accessibilityLabel: t(PHOTO_NAMES[photo.stamp.kind]),
     style: StyleSheet.absoluteFill,
   };
+  // The Before covers the left of the After.
+  const labelSide = photo.stamp.kind === 'after' ? 'right' : 'left';
   if (!alignedUri) {
-    return <PhotoImage photo={photo} size="display" contentFit="contain" {...imageProps} />;
+    return (
+      <PhotoImage
+        photo={photo}
+        size="display"
+        contentFit="contain"
+        labelSide={labelSide}
+        {...imageProps}
+      />
+    );
   }
   return (
     <>
       <UncachedImage uri={alignedUri} {...imageProps} />
-      {photo.stamp.importedFile && <ImportedLabel />}
+      {photo.stamp.importedFile && <ImportedLabel side={labelSide} />}
     </>
   );
 }

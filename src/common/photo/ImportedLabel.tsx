@@ -5,8 +5,8 @@ import { useTranslator } from '../../ui/LocaleContext';
 import { Text } from '../../ui/Text';
 import { colors, MAX_BAR_FONT_SCALE, spacing, typography } from '../../ui/theme';
 
-/** Covers the bottom left corner of a photo that came from the library. */
-export function ImportedLabel(): ReactNode {
+/** Covers a bottom corner of a photo that came from the library. */
+export function ImportedLabel({ side = 'left' }: { side?: 'left' | 'right' }): ReactNode {
   const t = useTranslator();
   return (
     <Text
@@ -16,7 +16,7 @@ export function ImportedLabel(): ReactNode {
       adjustsFontSizeToFit
       maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       selectable={false}
-      style={styles.label}
+      style={[styles.label, { [side]: 0 }]}
     >
       {t('Imported')}
     </Text>
@@ -27,7 +27,6 @@ const styles = StyleSheet.create({
   label: {
     position: 'absolute',
     bottom: 0,
-    left: 0,
     maxWidth: '100%',
     paddingHorizontal: spacing.xs,
     fontSize: typography.overline.fontSize,

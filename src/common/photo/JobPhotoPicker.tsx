@@ -80,6 +80,15 @@ export function JobPhotoPicker({
           getKey={({ key }) => key}
           renderItem={(row) => <PhotoGridRow photos={row.photos} renderTile={renderTile} />}
           gap="sm"
+          header={
+            photos.length > 1 &&
+            photos.length <= maxPhotoCount && (
+              <Button
+                label={photoIds.length > 0 ? t('Select none') : t('Select all')}
+                onPress={() => setPhotoIds(photoIds.length > 0 ? [] : photos.map(({ id }) => id))}
+              />
+            )
+          }
           emptyState={
             <EmptyState
               icon={Images}

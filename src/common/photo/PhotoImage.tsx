@@ -16,6 +16,7 @@ interface PhotoImageProps extends Pick<
   /** "thumbnail" is 560 px and "display" 2048 px. */
   size: 'thumbnail' | 'display';
   contentFit?: 'cover' | 'contain';
+  labelSide?: 'left' | 'right';
   /** Must give the photo its size. */
   style: StyleProp<ViewStyle>;
 }
@@ -25,6 +26,7 @@ export const PhotoImage = memo(function PhotoImage({
   photo,
   size,
   contentFit = 'cover',
+  labelSide,
   style,
   ...imageProps
 }: PhotoImageProps): ReactNode {
@@ -40,7 +42,7 @@ export const PhotoImage = memo(function PhotoImage({
       {markup.length > 0 && (
         <MarkupLayer markup={markup} imageSize={stamp} contentFit={contentFit} />
       )}
-      {stamp.importedFile && <ImportedLabel />}
+      {stamp.importedFile && <ImportedLabel side={labelSide} />}
     </View>
   );
 });

@@ -46,6 +46,18 @@ it('names the next open pair after Keep and next', async () => {
   await screen.findByRole('button', { name: '1 photo saved', busy: false });
 });
 
+it('returns to a skipped pair after the last one', async () => {
+  await openShootAfters();
+  await pressButton('Skip this pair');
+  await pressButton('Skip this pair');
+  await takePhoto();
+
+  await pressButton('Keep and next');
+
+  expect(await screen.findByRole('heading', { name: 'After 1 of 3' })).toBeOnTheScreen();
+  await screen.findByRole('button', { name: '1 photo saved', busy: false });
+});
+
 it("restores the next Before photo's zoom and lens, and holds the torch", async () => {
   await openShootAfters();
   await pressControl('switch', 'Torch');
@@ -95,4 +107,14 @@ it('returns to the pair whose After photo was undone', async () => {
   await pressButton('Undo last photo');
 
   expect(await screen.findByRole('heading', { name: 'After 1 of 3' })).toBeOnTheScreen();
+});
+
+it('asks before it undoes a photo that was reviewed', async () => {
+  await openShootAfters();
+  await takePhoto();
+  await pressButton('Keep and next');
+
+  await pressButton('Undo last photo');
+
+  expect(await screen.findByText('Delete the last photo?')).toBeOnTheScreen();
 });

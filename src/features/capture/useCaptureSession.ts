@@ -38,7 +38,8 @@ export function useCaptureSession(request: CaptureRequest, saveQueue: SaveQueue)
   const services = useServices();
   const { job, photos } = useJobRecord();
   const [initialPhotoIds] = useState(() => new Set(photos.map(({ id }) => id)));
-  const shots = useShotSequence(request);
+  const savedPhotos = photos.filter(({ id }) => !initialPhotoIds.has(id));
+  const shots = useShotSequence(request, [...savedPhotos, ...saveQueue.unsavedPhotos]);
   const isRapid = useAppSelector(selectSettings).isRapidModeOn && !shots.isSingleShot;
   const { reviewedPhoto, openReview, closeReview, releaseReview } = useReviewedPhoto();
   const [captureFailureCount, setCaptureFailureCount] = useState(0);
@@ -46,7 +47,6 @@ export function useCaptureSession(request: CaptureRequest, saveQueue: SaveQueue)
   function enqueuePhoto(unsavedPhoto: UnsavedPhoto): void {
     releaseReview();
     saveQueue.addPhoto(unsavedPhoto);
-    shots.completePair();
   }
 
   async function takePhoto(camera: CameraHandle, shutterValues: ShutterValues): Promise<void> {
@@ -72,7 +72,7 @@ export function useCaptureSession(request: CaptureRequest, saveQueue: SaveQueue)
   return {
     shots,
     saveQueue,
-    savedPhotos: photos.filter(({ id }) => !initialPhotoIds.has(id)),
+    savedPhotos,
     isRapid,
     capture,
     captureFailureCount,

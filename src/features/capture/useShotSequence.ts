@@ -1,7 +1,7 @@
-import { compact, union } from 'es-toolkit';
+import { without } from 'es-toolkit';
 import { useState } from 'react';
-import type { PhotoKind } from '../../domain/photo/photo';
-import type { PhotoPair } from '../../domain/photo/photoPair';
+import type { Photo, PhotoKind } from '../../domain/photo/photo';
+import { isPairComplete, type PhotoPair } from '../../domain/photo/photoPair';
 import type { CaptureRequest } from './captureRequest';
 
 /** What the next shutter press takes. */
@@ -11,30 +11,33 @@ export interface ShotSequence {
   pair: PhotoPair | null;
   pairIndex: number;
   pairCount: number;
-  /** An unexpected item's form waits for exactly one reviewed photo. */
+  /** A change order's form and a retake each need exactly one reviewed photo. */
   isSingleShot: boolean;
   hasNextShot: boolean;
   isFinished: boolean;
   selectKind: (kind: PhotoKind) => void;
-  /** Returns to a pair whose After was undone. Has no effect for one that is not in the sequence. */
-  reopenPair: (pairId: string | null) => void;
   /** Moves on to the next open pair. The current one comes up again after the last. */
   skipPair: () => void;
-  completePair: () => void;
 }
 
-export function useShotSequence(request: CaptureRequest): ShotSequence {
+/** `keptPhotos` are those of this visit, saved or not. Deleting one opens its pair again. */
+export function useShotSequence(
+  request: CaptureRequest,
+  keptPhotos: readonly Photo[],
+): ShotSequence {
   const { pairs } = request;
   const [kind, selectKind] = useState(request.kind);
-  const [queuedPairs, setQueuedPairs] = useState(() => {
+  const [orderedPairs, setOrderedPairs] = useState(() => {
     const startIndex = Math.max(
       0,
       pairs.findIndex(({ id }) => id === request.pairId),
     );
     return [...pairs.slice(startIndex), ...pairs.slice(0, startIndex)];
   });
-  const [pair = null, ...laterPairs] = queuedPairs;
-  const isSingleShot = kind === 'unexpected' || request.photoId !== undefined;
+  const shotPairIds = new Set(keptPhotos.map(({ stamp }) => stamp.pairId));
+  const [pair = null, ...laterPairs] = orderedPairs.filter(({ id }) => !shotPairIds.has(id));
+  const isRetake = pairs.some(isPairComplete);
+  const isSingleShot = kind === 'unexpected' || request.photoId !== undefined || isRetake;
 
   return {
     kind,
@@ -45,14 +48,8 @@ export function useShotSequence(request: CaptureRequest): ShotSequence {
     hasNextShot: !isSingleShot && (kind !== 'after' || laterPairs.length > 0),
     isFinished: kind === 'after' && !pair,
     selectKind,
-    reopenPair: (pairId) =>
-      setQueuedPairs(
-        union(
-          pairs.filter(({ id }) => id === pairId),
-          queuedPairs,
-        ),
-      ),
-    skipPair: () => setQueuedPairs(compact([...laterPairs, pair])),
-    completePair: () => setQueuedPairs(laterPairs),
+    skipPair() {
+      if (pair) setOrderedPairs([...without(orderedPairs, pair), pair]);
+    },
   };
 }

@@ -19,7 +19,7 @@ import { Text } from '../../ui/Text';
 
 interface DeletePhotosDialogProps {
   photoIds: readonly string[];
-  onDeleted: () => void;
+  onDeleted: (deletedCount: number) => void;
   onCancel: () => void;
 }
 
@@ -61,7 +61,7 @@ export function DeletePhotosDialog({
   const reasons = uniq([...restrictions.values()]).join(' ');
   const deletion = useAsyncAction(async () => {
     await dispatch(deletePhotos(record.job.id, deletableIds));
-    onDeleted();
+    onDeleted(deletableIds.length);
   }, t('Nothing was deleted. Try again.'));
 
   if (deletableIds.length === 0) {

@@ -55,6 +55,13 @@ export function PhotosTab(): ReactNode {
   const photoCounts = useMemo(() => countPhotosByFilter(photos), [photos]);
   const rows = useMemo(() => listPhotoRows(photos, filter), [photos, filter]);
   if (filter !== 'all' && photoCounts[filter] === 0) setFilter('all');
+
+  /** A selection must not hold photos that the filter hides. */
+  function changeFilter(newFilter: PhotoFilter): void {
+    endSelection();
+    setFilter(newFilter);
+  }
+
   return (
     <Screen
       isScrollable={false}
@@ -71,7 +78,7 @@ export function PhotosTab(): ReactNode {
           filter={filter}
           photoCounts={photoCounts}
           isSelecting={selectedIds !== null}
-          onChangeFilter={setFilter}
+          onChangeFilter={changeFilter}
           onStartSelection={() => selectPhotos([])}
           onSelectAll={() => selectPhotos(listRowPhotos(rows).map(({ id }) => id))}
         />
@@ -80,7 +87,7 @@ export function PhotosTab(): ReactNode {
       <PhotoList
         key={filter}
         rows={rows}
-        missingAfterCount={photoCounts.missingAfter}
+        missingAfterCount={rows.some(({ type }) => type === 'pair') ? photoCounts.missingAfter : 0}
         selection={selection}
       />
     </Screen>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { getUserMessage } from '../../../domain/errors';
+import type { Photo } from '../../../domain/photo/photo';
 import { useServices } from '../../../services/ServicesContext';
 import { logError } from '../../../storage/errorLog';
 import { deleteTemporaryFile } from '../../../storage/temporaryFiles';
@@ -12,6 +13,7 @@ import { type SaverState, SerialSaver } from './SerialSaver';
 const MAX_UNSAVED_PHOTO_COUNT = 3;
 
 export interface SaveQueue {
+  unsavedPhotos: Photo[];
   unsavedCount: number;
   /** False while the queue is full, or paused by a failure. */
   canAddPhoto: boolean;
@@ -46,6 +48,7 @@ export function useSaveQueue(): SaveQueue {
   const [saver] = useState(() => new SerialSaver(savePhoto, setState));
 
   return {
+    unsavedPhotos: items.map(({ photo }) => photo),
     unsavedCount: items.length,
     canAddPhoto: !failure && items.length < MAX_UNSAVED_PHOTO_COUNT,
     errorMessage:

@@ -1,12 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import Layers from 'lucide-react-native/icons/layers';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAsyncAction } from '../../../common/async/useAsyncAction';
 import { navigateBack } from '../../../common/navigation/routes';
-import type { Photo } from '../../../domain/photo/photo';
+import { hasMarkup } from '../../../domain/photo/photo';
 import { useAppDispatch } from '../../../store/hooks';
 import { deletePhoto } from '../../../store/photoThunks';
 import { updateSettings } from '../../../store/settingsThunks';
@@ -17,6 +16,7 @@ import { spacing } from '../../../ui/theme';
 import type { CaptureSession } from '../useCaptureSession';
 import { CameraButton } from './CameraButton';
 import { LastPhotoButton } from './LastPhotoButton';
+import { UndoButton } from './UndoButton';
 
 interface ShutterBarProps {
   session: CaptureSession;
@@ -53,9 +53,8 @@ export function ShutterBar({ session, children }: ShutterBarProps): ReactNode {
   const { shots, saveQueue, savedPhotos, capture, isRapid } = session;
   const lastPhoto = savedPhotos.at(-1);
   const rapidToggle = useAsyncAction(() => dispatch(updateSettings({ isRapidModeOn: !isRapid })));
-  const undo = useAsyncAction(async ({ id, stamp }: Photo) => {
-    await dispatch(deletePhoto(stamp.jobId, id));
-    shots.reopenPair(stamp.pairId);
+  const undo = useAsyncAction(async () => {
+    if (lastPhoto) await dispatch(deletePhoto(lastPhoto.stamp.jobId, lastPhoto.id));
   }, t('The photo was not removed. Try again.'));
 
   return (
@@ -65,12 +64,11 @@ export function ShutterBar({ session, children }: ShutterBarProps): ReactNode {
       <Row gap="xs" style={styles.bar}>
         <Row gap="xs" isFlexible>
           {lastPhoto && (
-            <CameraButton
-              icon={Undo2}
-              label={t('Undo')}
-              accessibilityLabel={t('Undo last photo')}
-              isDisabled={undo.isPending || capture.isPending || saveQueue.unsavedCount > 0}
-              onPress={() => undo.runAction(lastPhoto)}
+            <UndoButton
+              key={lastPhoto.id}
+              undo={undo}
+              needsConfirmation={!isRapid || lastPhoto.caption !== '' || hasMarkup(lastPhoto)}
+              isDisabled={capture.isPending || saveQueue.unsavedCount > 0}
             />
           )}
           {lastPhoto && (

@@ -6,10 +6,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useClockSelector } from '../../../common/async/useClockSelector';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { navigateBack } from '../../../common/navigation/routes';
 import { PhotoImage } from '../../../common/photo/PhotoImage';
 import { usePhotoImport } from '../../../common/photo/usePhotoImport';
+import { findClockWarning } from '../../../domain/photo/clockWarning';
 import { PHOTO_NAMES } from '../../../domain/photo/photo';
 import { isPairComplete, listPhotoPairs, type PhotoPair } from '../../../domain/photo/photoPair';
 import { formatPairTitle } from '../../../domain/photo/photoText';
@@ -61,7 +63,12 @@ function AfterTargetRow({ pair, onPress }: { pair: PhotoPair; onPress: () => voi
 /** Asks what the photos are, then opens the library. It stays open for the next kind. */
 export function ImportPhotosScreen(): ReactNode {
   const t = useTranslator();
-  const { job, photos } = useJobRecord();
+  const locale = useLocale();
+  const record = useJobRecord();
+  const { job, photos } = record;
+  const clockWarning = useClockSelector((timeMs) =>
+    findClockWarning(record, { timeMs, fixedAtMs: null }, locale),
+  );
   const [importedCount, setImportedCount] = useState(0);
   const { startImport, importDialog } = usePhotoImport((photoIds) =>
     setImportedCount((count) => count + photoIds.length),
@@ -70,6 +77,7 @@ export function ImportPhotosScreen(): ReactNode {
   const pairs = [...openPairs, ...completePairs];
   const listHeader = (
     <>
+      {clockWarning !== null && <Notice tone="warning" message={clockWarning} />}
       <Text color="textSecondary">
         {t(
           'Photos from your library are labeled Imported. Their seal does not show when or where they were taken.',

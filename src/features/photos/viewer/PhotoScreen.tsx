@@ -53,9 +53,23 @@ export function PhotoScreen(): ReactNode {
   const { photos } = useJobRecord();
   const sortedPhotos = useMemo(() => sortForViewing(photos), [photos]);
   const [photoId, setPhotoId] = useState(useLocalSearchParams<{ photoId: string }>().photoId);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const photo = sortedPhotos.find(({ id }) => id === photoId);
+  const [pendingDeletionId, setPendingDeletionId] = useState<string | null>(null);
+  // After a deletion, the photo that has taken its index is shown.
+  const [deletedIndex, setDeletedIndex] = useState(-1);
+  const photo =
+    sortedPhotos.find(({ id }) => id === photoId) ??
+    sortedPhotos[Math.min(deletedIndex, sortedPhotos.length - 1)];
   if (!photo) return <PhotoNotFoundScreen />;
+
+  function requestDeletion(target: Photo): void {
+    setDeletedIndex(sortedPhotos.indexOf(target));
+    setPendingDeletionId(target.id);
+  }
+
+  function finishDeletion(deletedCount: number): void {
+    setPendingDeletionId(null);
+    if (deletedCount === photos.length) navigateBack();
+  }
 
   const pair = findPhotoPair(photos, photo.stamp.pairId);
   const pairName = pair && t('Pair {number}', { number: pair.numberText });
@@ -67,7 +81,7 @@ export function PhotoScreen(): ReactNode {
         onChangePhoto={({ id }) => setPhotoId(id)}
         onBack={navigateBack}
         title={compact([t(PHOTO_KIND_LABELS[photo.stamp.kind]), pairName]).join(' · ')}
-        footer={<PhotoActions photo={photo} onDelete={() => setIsConfirmingDeletion(true)} />}
+        footer={<PhotoActions photo={photo} onDelete={() => requestDeletion(photo)} />}
       >
         {!!photo.caption && <Text variant="bodyStrong">{photo.caption}</Text>}
         {pair?.earlierAfters.includes(photo) && (
@@ -76,11 +90,11 @@ export function PhotoScreen(): ReactNode {
           </Notice>
         )}
       </PhotoViewer>
-      {isConfirmingDeletion && (
+      {pendingDeletionId !== null && (
         <DeletePhotosDialog
-          photoIds={[photo.id]}
-          onDeleted={navigateBack}
-          onCancel={() => setIsConfirmingDeletion(false)}
+          photoIds={[pendingDeletionId]}
+          onDeleted={finishDeletion}
+          onCancel={() => setPendingDeletionId(null)}
         />
       )}
     </>
