@@ -23,13 +23,25 @@ const MAX_PHOTO_HEIGHT_PX = 300;
 function renderFrontPageStamps(content: CertificateContent, options: DocumentOptions): SafeHtml {
   const t = getTranslator(options.locale);
   const stamps = listFrontPagePhotos(content).map(
-    ({ stamp, caption }) =>
+    (photo) =>
       html`<div>
-        <h3>${t(PHOTO_KIND_LABELS[stamp.kind])}</h3>
-        ${renderCaption(caption)} ${renderFullStamp(stamp, options)}
+        <h3>${t(PHOTO_KIND_LABELS[photo.stamp.kind])}</h3>
+        ${renderCaption(photo.caption)} ${renderFullStamp(photo, options)}
       </div>`,
   );
   return html`<div class="columns half-columns">${stamps}</div>`;
+}
+
+/** Returns one block for each line, so that a page can break between any two. */
+function renderLongText(text: string): SafeHtml[] {
+  return text.split(/\n\s*\n/).flatMap((passage, passageIndex) =>
+    renderParagraphs(passage).map((paragraph, index) => {
+      const isAfterBlankLine = passageIndex > 0 && index === 0;
+      return html`<div class="long-text prose ${isAfterBlankLine ? 'after-blank-line' : ''}">
+        ${paragraph}
+      </div>`;
+    }),
+  );
 }
 
 /** Renders the long texts, further pairs and readings, or nothing when `content` has none. */
@@ -41,12 +53,7 @@ export function renderAppendix(
   const { furtherPairs = [], readings = [] } = content;
   const texts = getCertificateTexts(content);
   const renderText = (name: CertificateTextName): SafeHtml | null =>
-    renderSection(
-      t(CERTIFICATE_TEXT_LABELS[name]),
-      renderParagraphs(texts[name]).map(
-        (paragraph) => html`<div class="long-text prose">${paragraph}</div>`,
-      ),
-    );
+    renderSection(t(CERTIFICATE_TEXT_LABELS[name]), renderLongText(texts[name]));
   const pairRows = furtherPairs.map(({ beforePhoto, afterPhoto }) => {
     const photos = [
       { title: t('Before'), photo: beforePhoto },

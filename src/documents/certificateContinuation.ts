@@ -1,11 +1,11 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
 import { groupBy, keyBy } from 'es-toolkit';
-import type { CertificateContent } from '../domain/certificate/certificate';
+import { type CertificateContent, getCertificateKind } from '../domain/certificate/certificate';
+import { listPrintedPhotos } from '../domain/certificate/certificatePhotos';
 import { formatCertificateReference } from '../domain/certificate/certificateText';
 import { hasAmounts, listCertificateTotals } from '../domain/certificate/certificateTotals';
 import { formatTotalRows } from '../domain/pdf/documentSummary';
 import type { PhotoSnapshot } from '../domain/photo/photo';
-import { calculateAspectRatio } from '../domain/photo/photoGeometry';
 import type { Signature } from '../domain/signature/signature';
 import { getTranslator } from '../domain/text/translation';
 import { renderAppendix } from './certificateAppendix';
@@ -17,14 +17,15 @@ import {
   renderUnchangedEffects,
 } from './parts/changeOrderTerms';
 import { renderSheetHeader } from './parts/letterhead';
-import { renderCaption, renderPhotoFrame } from './parts/photoFrame';
+import { renderCaption } from './parts/photoFrame';
 import { renderSealNote } from './parts/sealNote';
 import { renderCoveringSignature } from './parts/signatureBlock';
 import { renderShortStamp } from './parts/stamp';
 import { renderSummaryTable } from './parts/summaryTable';
+import { renderFigure, renderThumbnailRows } from './parts/thumbnail';
 import { renderTotals } from './parts/totals';
 
-/** The largest frames with which one, two and three change orders fit on one sheet. */
+/** The largest frames with which one, two and three rows of photos fit on one sheet. */
 const LARGE_FRAME_SIZES = [
   { widthPx: 330, heightPx: 440 },
   { widthPx: 280, heightPx: 256 },
@@ -32,37 +33,35 @@ const LARGE_FRAME_SIZES = [
 ];
 const SMALL_FRAME_SIZE = { widthPx: 124, heightPx: 104 };
 
-function renderPhoto(
+function renderPhotoNote(
   photo: PhotoSnapshot,
-  changeOrderCount: number,
+  printedCount: number,
+  count: number,
   options: DocumentOptions,
 ): SafeHtml {
-  const maxSize = LARGE_FRAME_SIZES[changeOrderCount - 1] ?? SMALL_FRAME_SIZE;
-  const aspectRatio = Math.max(calculateAspectRatio(photo.stamp), calculateAspectRatio(maxSize));
-  return html`<div
-    class="thumbnail"
-    style="--photo-width: ${maxSize.widthPx}px; --aspect-ratio: ${aspectRatio}"
-  >
-    ${renderPhotoFrame(photo, options)}
-  </div>`;
-}
-
-function renderPhotoNote(photo: PhotoSnapshot, count: number, options: DocumentOptions): SafeHtml {
   const t = getTranslator(options.locale);
+  const countText = t('{printedCount, plural, one {Photo 1} other {Photos 1–#}} of {count}', {
+    printedCount,
+    count,
+  });
   return html`<div class="photo-note">
-    ${count > 1 ? html`<p><b>${t('Photo 1 of {count}', { count })}</b></p>` : null}
+    ${count > printedCount ? html`<p><b>${countText}</b></p>` : null}
     ${renderCaption(photo.caption)} ${renderShortStamp(photo.stamp, options)}
   </div>`;
 }
 
 function renderChangeOrders(
-  { items, certificateNumber }: CertificateContent,
+  certificateContent: CertificateContent,
   options: DocumentOptions,
 ): SafeHtml[] {
+  const { items, certificateNumber } = certificateContent;
   const { locale } = options;
   const t = getTranslator(locale);
   return items.map(({ content }, index) => {
-    const [photo] = content.photos;
+    const [photo, ...otherPhotos] = listPrintedPhotos(certificateContent, content);
+    const thumbnailRows = renderThumbnailRows(otherPhotos, options);
+    const frameSize =
+      LARGE_FRAME_SIZES[items.length + thumbnailRows.length - 1] ?? SMALL_FRAME_SIZE;
     // The certificate's number repeats here, because iOS prints no running footer.
     const reference = t('Item {number} of {count} · No. {certificateNumber}', {
       number: index + 1,
@@ -70,19 +69,20 @@ function renderChangeOrders(
       certificateNumber,
     });
     return html`<article class="certificate-item columns">
-      ${photo && renderPhoto(photo, items.length, options)}
-      <div>
-        <div class="item-heading split">
-          <h3>
-            ${t('Change order {number}', { number: content.number })}
-            <small class="secondary">${reference}</small>
-          </h3>
-          <p class="amount">${formatChangeOrderTotal(content, locale)}</p>
+        ${photo && renderFigure(photo, frameSize, null, options)}
+        <div>
+          <div class="item-heading split">
+            <h3>
+              ${t('Change order {number}', { number: content.number })}
+              <small class="secondary">${reference}</small>
+            </h3>
+            <p class="amount">${formatChangeOrderTotal(content, locale)}</p>
+          </div>
+          ${renderChangeOrderTerms(content, locale)}
+          ${photo && renderPhotoNote(photo, 1 + otherPhotos.length, content.photos.length, options)}
         </div>
-        ${renderChangeOrderTerms(content, locale)}
-        ${photo && renderPhotoNote(photo, content.photos.length, options)}
-      </div>
-    </article>`;
+      </article>
+      ${thumbnailRows}`;
   });
 }
 
@@ -109,19 +109,32 @@ function renderSignatures(
   });
 }
 
-/** Renders page 2 onwards: the totals and their summary, then each authorized change order. */
+/**
+ * Renders page 2 onwards: the totals and their summary, then each authorized change order.
+ * Returns null for a work sign-off that page 1 holds whole.
+ */
 export function renderContinuation(
   document: CertificateDocument,
   options: DocumentOptions,
-): SafeHtml {
+): SafeHtml | null {
   const { content } = document;
   const { business, job, items } = content;
   const { locale } = options;
   const t = getTranslator(locale);
+  const appendix = renderAppendix(content, options);
+  if (
+    getCertificateKind(content) === 'workSignOff' &&
+    items.length === 0 &&
+    !content.balance &&
+    !appendix
+  )
+    return null;
+
+  const sealNote = renderSealNote([], locale);
   const totalRows = formatTotalRows(listCertificateTotals(content), job.currency, locale);
   const closing = html`${items.length > 0 ? renderUnchangedEffects(items, locale) : null}
     <div class="signatures">${renderSignatures(document, locale)}</div>
-    ${renderSealNote([], locale)}`;
+    ${appendix ? null : sealNote}`;
   const blocks =
     items.length > 0
       ? renderChangeOrders(content, options)
@@ -130,6 +143,6 @@ export function renderContinuation(
     ${renderSheetHeader([t('Continuation sheet'), business.businessName, job.clientName, formatCertificateReference(content, locale)])}
     <h2 class="sheet-title">${t('Authorized Change Orders')}</h2>
     ${hasAmounts(content) ? renderTotals(totalRows) : null} ${renderSummaryTable(items, locale)}
-    ${renderBlockFlow(null, blocks, closing)} ${renderAppendix(content, options)}
+    ${renderBlockFlow(null, blocks, closing)} ${appendix} ${appendix && sealNote}
   `;
 }

@@ -10,9 +10,9 @@ import {
   getHeadlineTotal,
   hasAmounts,
   listBalanceTotals,
-  listPriceTotals,
+  listSupportingTotals,
 } from '../domain/certificate/certificateTotals';
-import { formatTotalRow, formatTotalRows } from '../domain/pdf/documentSummary';
+import { formatTotalRow } from '../domain/pdf/documentSummary';
 import { PHOTO_KIND_LABELS } from '../domain/photo/photo';
 import { formatShortHash } from '../domain/seal';
 import { getTranslator, type Translator } from '../domain/text/translation';
@@ -59,17 +59,17 @@ function renderPrice(
   if (!hasAmounts(content)) return null;
   const { currency } = content.job;
   const headline = formatTotalRow(getHeadlineTotal(content), currency, locale);
-  const balanceTotals = listBalanceTotals(content);
-  const allTotals = [...listPriceTotals(content).slice(0, -1), ...balanceTotals];
+  const allTotals = listSupportingTotals(content);
   // Page 2 has every total, so a full page keeps only the balance.
-  const totals = allTotals.length <= priceRowCount ? allTotals : balanceTotals.slice(-1);
-  const rows = formatTotalRows(totals, currency, locale).map(
-    ({ label, amount }) =>
-      html`<div class="split">
-        <dt>${label}</dt>
-        <dd class="amount">${amount}</dd>
-      </div>`,
-  );
+  const totals =
+    allTotals.length <= priceRowCount ? allTotals : listBalanceTotals(content).slice(-1);
+  const rows = totals.map((total) => {
+    const { label, amount } = formatTotalRow(total, currency, locale);
+    return html`<div class="split ${total.name}">
+      <dt>${label}</dt>
+      <dd class="amount">${amount}</dd>
+    </div>`;
+  });
   return html`<dl class="price">
     <div class="headline-total">
       <dt>${headline.label}</dt>
@@ -90,11 +90,11 @@ function renderBody(content: CertificateContent, options: DocumentOptions): Safe
   return layout.hasSideColumn
     ? html`<div class="side-by-side">
         ${photos}
-        <div>${price} ${texts}</div>
+        ${price || layout.texts.length > 0 ? html`<div class="side-column">${price} ${texts}</div>` : null}
       </div>`
     : html`${photos}
         <div class="spacer"></div>
-        <div class="outcome">${texts} ${price}</div>`;
+        <div class="texts-and-price">${texts} ${price}</div>`;
 }
 
 /** Renders page 1: the photos, the work, the price and the warranty, then the signatures and the QR. */
@@ -111,7 +111,7 @@ export function renderFrontPage(document: CertificateDocument, options: Document
   ];
   const hasPhotos = listFrontPagePhotos(content).length > 0;
   return html`
-    <div class="evidence ${hasPhotos ? 'full-height' : ''}">
+    <div class="front-content ${hasPhotos ? 'full-height' : ''}">
       ${renderLetterhead(content.business, options)}
       ${renderTitle(formatCertificateTitle(content, locale), formatCertificateReference(content, locale), sealText)}
       ${renderJobDetails(content.job, dates, locale)}

@@ -66,8 +66,11 @@ describe('page 1', () => {
     expect(renderText(buildCertificateDocument({ warranty: '' }))).not.toContain('Warranty');
   });
 
-  it('keeps the line breaks of a text of four lines', () => {
-    const document = buildCertificateDocument({ outstandingItems: 'Vent\nGutter\n\nTrim\nPaint' });
+  it('keeps the line breaks of a text that fits', () => {
+    const document = buildCertificateDocument({
+      workSummary: '',
+      outstandingItems: 'Vent\nGutter\n\nTrim\nPaint',
+    });
 
     expect(renderHtml(document)).toContain('<p dir="auto">Gutter</p><p dir="auto">Trim</p>');
   });

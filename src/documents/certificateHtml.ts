@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import {
   formatCertificateReference,
   formatCertificateTitle,
@@ -8,8 +9,7 @@ import type { CertificateDocument, DocumentOptions } from './documentInputs';
 import { renderDocumentShell } from './parts/documentShell';
 
 /**
- * Renders the completion certificate, for printing and for the builder's preview alike. It shows
- * the Before and After photos and the first photo of each change order.
+ * Renders the completion certificate, for printing and for the builder's preview alike.
  *
  * @throws RangeError when `document.changeOrderSignatures` lacks the signature of a change order.
  */
@@ -22,7 +22,7 @@ export function renderCertificateHtml(
   return renderDocumentShell(
     {
       title: `${formatCertificateTitle(content, locale)} ${formatCertificateReference(content, locale)}`,
-      sheets: [renderFrontPage(document, options), renderContinuation(document, options)],
+      sheets: compact([renderFrontPage(document, options), renderContinuation(document, options)]),
     },
     options,
   );

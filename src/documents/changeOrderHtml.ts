@@ -1,5 +1,4 @@
 import { html, type SafeHtml } from '@remix-run/html-template';
-import { chunk } from 'es-toolkit';
 
 import { getReviewLocale } from '../domain/changeOrder/changeOrderContent';
 import type { Signature } from '../domain/signature/signature';
@@ -26,9 +25,9 @@ import { renderDocumentShell } from './parts/documentShell';
 import { renderJobDetails } from './parts/jobDetails';
 import { renderLetterhead, renderTitle } from './parts/letterhead';
 import { renderSummaryTable } from './parts/summaryTable';
-import { renderThumbnail } from './parts/thumbnail';
+import { renderThumbnail, renderThumbnailRows } from './parts/thumbnail';
 
-const THUMBNAILS_PER_ROW = 3;
+const LARGE_PHOTO_SIZE = { widthPx: 320, heightPx: 250 };
 
 function listChangeOrderNumbers({ entries }: ChangeOrderGroup): number[] {
   return entries.map(({ content }) => content.number);
@@ -69,25 +68,21 @@ function renderPurpose(group: ChangeOrderGroup, locale: string): SafeHtml {
 }
 
 /** The first photo is beside the terms, and the others are in rows under them. */
-function renderItem(
+function renderEntry(
   { content, changeOrder }: ChangeOrderGroupEntry,
   clientSignature: Signature | null,
   isPhotoLarge: boolean,
   options: DocumentOptions,
 ): SafeHtml {
-  const [firstThumbnail, ...otherThumbnails] = content.photos.map((photo) =>
-    renderThumbnail(photo, options),
-  );
-  const thumbnailRows = chunk(otherThumbnails, THUMBNAILS_PER_ROW).map(
-    (thumbnails) => html`<div class="columns paragraph unbroken">${thumbnails}</div>`,
-  );
-  return html`<article class="item">
+  const [firstPhoto, ...otherPhotos] = content.photos;
+  return html`<article class="item ${changeOrder.cancellation && 'cancelled'}">
     ${renderStatusHeading(content, changeOrder, clientSignature, options.locale)}
     ${renderCancellation(changeOrder, options.locale)}
-    <div class="columns ${isPhotoLarge ? 'large-photo' : ''}">
-      ${firstThumbnail} ${renderChangeOrderTerms(content, options.locale)}
+    <div class="columns">
+      ${firstPhoto && renderThumbnail(firstPhoto, options, isPhotoLarge ? LARGE_PHOTO_SIZE : undefined)}
+      ${renderChangeOrderTerms(content, options.locale)}
     </div>
-    ${thumbnailRows}
+    ${renderThumbnailRows(otherPhotos, options)}
   </article>`;
 }
 
@@ -110,9 +105,10 @@ function renderGroup(
       ? renderCurrentTotals(currentTotals, locale)
       : null;
   const isOnlyEntry = group.entries.length === 1;
-  const isPhotoLarge = isOnlyEntry && !leadingTotals;
+  // A signed copy needs the room for its consent and signatures.
+  const isPhotoLarge = isOnlyEntry && getGroupPurpose(group) === 'approval';
   const items = group.entries.map((entry) =>
-    renderItem(entry, group.clientSignature, isPhotoLarge, options),
+    renderEntry(entry, group.clientSignature, isPhotoLarge, options),
   );
   return html`<div lang="${getLanguage(locale)}">
     ${renderLetterhead(business, options)} ${title} ${jobDetails} ${renderPurpose(group, locale)}

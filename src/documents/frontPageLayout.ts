@@ -1,26 +1,29 @@
 import { sumBy } from 'es-toolkit';
 import type { CertificateContent } from '../domain/certificate/certificate';
 import { listFrontPagePhotos } from '../domain/certificate/certificatePhotos';
-import { hasAmounts } from '../domain/certificate/certificateTotals';
+import { hasAmounts, listSupportingTotals } from '../domain/certificate/certificateTotals';
+import { calculateAspectRatio } from '../domain/photo/photoGeometry';
 import { listStampRows } from '../domain/photo/stampText';
+import { formatShortHash } from '../domain/seal';
 import type { DocumentOptions } from './documentInputs';
 import { fitFrontPageTexts, type FrontPageText } from './frontPageTexts';
 import { calculatePageLayout } from './pageLayout';
 import { listBusinessDetails } from './parts/letterhead';
-import { calculateFrameHeightPx } from './parts/photoRow';
+import { calculateFrameHeightPx, PHOTOS_PER_ROW } from './parts/photoRow';
 import { estimateLineCount } from './textFit';
 
 export const MAX_FRONT_PHOTO_HEIGHT_PX = 296;
 
 /** The heights and widths that the style sheets give to the parts of page 1. */
-const FIXED_HEIGHT_PX = 296;
+const FIXED_HEIGHT_PX = 312;
 const PHOTO_LABELS_HEIGHT_PX = 37;
 const SMALL_LINE_HEIGHT_PX = 15;
 const HEADLINE_TOTAL_HEIGHT_PX = 60;
 const PRICE_ROW_HEIGHT_PX = 18;
-const MAX_PRICE_ROW_COUNT = 4;
 const SHORT_STAMP_HEIGHT_PX = 2 * SMALL_LINE_HEIGHT_PX;
 const PRICE_COLUMN_WIDTH_PX = 244;
+const BUSINESS_DETAILS_BOX = { widthPx: 420, minLineCount: 3 };
+const JOB_DETAILS_BOX = { widthPx: 400, minLineCount: 2 };
 const STAMP_WIDTH_PX = 310;
 const SIDE_TEXT_WIDTH_PX = 210;
 const SIDE_STAMP_WIDTH_PX = 170;
@@ -38,7 +41,10 @@ export interface FrontPageLayout {
   texts: FrontPageText[];
 }
 
-function estimateSmallTextHeightPx(text: string, widthPx: number, minLineCount = 0): number {
+function estimateSmallTextHeightPx(
+  text: string,
+  { widthPx, minLineCount = 0 }: { widthPx: number; minLineCount?: number },
+): number {
   const lineCount = estimateLineCount(text, { widthPx, fontSizePx: 12 });
   return Math.max(minLineCount, lineCount) * SMALL_LINE_HEIGHT_PX;
 }
@@ -53,8 +59,11 @@ function estimateBodyHeightPx(
   return (
     calculatePageLayout(options.paperSize).contentHeightPx -
     FIXED_HEIGHT_PX -
-    estimateSmallTextHeightPx(businessLines.join('\n'), 420, 3) -
-    estimateSmallTextHeightPx([clientName, siteLabel, address, title, reference].join(' '), 400, 2)
+    estimateSmallTextHeightPx(businessLines.join('\n'), BUSINESS_DETAILS_BOX) -
+    estimateSmallTextHeightPx(
+      [clientName, siteLabel, address, title, reference].join(' '),
+      JOB_DETAILS_BOX,
+    )
   );
 }
 
@@ -78,13 +87,12 @@ function estimateStampsHeightPx(
   options: DocumentOptions,
 ): number {
   const photos = listFrontPagePhotos(content);
-  const stampTexts = photos.map(({ stamp }) =>
-    listStampRows(stamp, options)
-      .map(({ label, value }) => `${label} ${value}`)
-      .join(' '),
-  );
+  const stampTexts = photos.map(({ stamp, sealHash }) => {
+    const rowTexts = listStampRows(stamp, options).map(({ label, value }) => `${label} ${value}`);
+    return [...rowTexts, formatShortHash(sealHash)].join(' ');
+  });
   return sumBy([photos.map(({ caption }) => caption), stampTexts], (texts) =>
-    Math.max(0, ...texts.map((text) => estimateSmallTextHeightPx(text, widthPx))),
+    Math.max(0, ...texts.map((text) => estimateSmallTextHeightPx(text, { widthPx }))),
   );
 }
 
@@ -111,13 +119,14 @@ function createSideColumnLayout(
   options: DocumentOptions,
 ): FrontPageLayout {
   const stampsHeightPx = estimateStampsHeightPx(content, SIDE_STAMP_WIDTH_PX, options);
+  const priceRowCount = listSupportingTotals(content).length;
   const priceHeightPx = hasAmounts(content)
-    ? HEADLINE_TOTAL_HEIGHT_PX + MAX_PRICE_ROW_COUNT * PRICE_ROW_HEIGHT_PX
+    ? HEADLINE_TOTAL_HEIGHT_PX + priceRowCount * PRICE_ROW_HEIGHT_PX
     : 0;
   return {
     hasSideColumn: true,
     hasFullStamps: stampsHeightPx <= estimateFreeHeightPx(content, options),
-    priceRowCount: MAX_PRICE_ROW_COUNT,
+    priceRowCount,
     texts: fitFrontPageTexts(
       content,
       SIDE_TEXT_WIDTH_PX,
@@ -127,19 +136,20 @@ function createSideColumnLayout(
 }
 
 /**
- * Decides what fits on page 1 with the photos, whose size never depends on any text. Texts that do
- * not fit under the full stamps move into the width that portrait photos leave, or shorten the stamps.
+ * Decides what fits on page 1 with the photos, whose size never depends on any text. Two portrait
+ * photos leave a column beside them. Under any others, the stamps are shortened before a text is.
  */
 export function calculateFrontPageLayout(
   content: CertificateContent,
   options: DocumentOptions,
 ): FrontPageLayout {
   const photos = listFrontPagePhotos(content);
+  const portraitPhotos = photos.filter(
+    ({ stamp }) => calculateAspectRatio(stamp) <= MAX_PORTRAIT_ASPECT_RATIO,
+  );
+  if (portraitPhotos.length === PHOTOS_PER_ROW) return createSideColumnLayout(content, options);
   const layout = createStackedLayout(content, true, options);
   const isComplete =
     layout.priceRowCount >= 0 && !layout.texts.some(({ isContinued }) => isContinued);
-  if (isComplete || photos.length === 0) return layout;
-  return photos.every(({ stamp }) => stamp.widthPx / stamp.heightPx <= MAX_PORTRAIT_ASPECT_RATIO)
-    ? createSideColumnLayout(content, options)
-    : createStackedLayout(content, false, options);
+  return isComplete || photos.length === 0 ? layout : createStackedLayout(content, false, options);
 }

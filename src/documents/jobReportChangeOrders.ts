@@ -51,7 +51,7 @@ function renderChangeOrderBlocks(
   const [firstRow, ...otherRows] = chunk(photos, PHOTOS_PER_ROW).map((row) =>
     renderReportPhotoRow(row, options),
   );
-  const article = html`<article class="item">
+  const article = html`<article class="item ${changeOrder.cancellation && 'cancelled'}">
     ${renderStatusHeading(content, changeOrder, signature, locale)}
     ${renderCancellation(changeOrder, locale)} ${renderApprovalNote(record, changeOrder, locale)}
     <div lang="${getLanguage(termsLocale)}">${renderChangeOrderTerms(content, termsLocale)}</div>
@@ -127,9 +127,11 @@ export function renderChangeOrderSection(
     renderSectionHeading(t('Change orders')),
     changeOrders.flatMap((changeOrder) => renderChangeOrderBlocks(changeOrder, document, options)),
     html`${renderUnchangedEffects(
-        changeOrders.map((changeOrder) => ({
-          content: buildChangeOrderContent(document.record, changeOrder, document.keyFingerprint),
-        })),
+        changeOrders
+          .filter(({ cancellation }) => !cancellation)
+          .map((changeOrder) => ({
+            content: buildChangeOrderContent(document.record, changeOrder, document.keyFingerprint),
+          })),
         locale,
       )}
       ${signatures.length > 0 ? renderSectionHeading(t('Signatures')) : null}

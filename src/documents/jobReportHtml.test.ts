@@ -37,7 +37,7 @@ describe('photos', () => {
     const selection = { sections: REPORT_SECTIONS, photoIds: new Set(photos.map(({ id }) => id)) };
 
     expect(renderText({ photos }, selection)).toMatch(
-      /Pair 1: Before .* Pair 1: After .* Second attempt .* Pair 1: Earlier After .* First attempt/,
+      /Pair 1: Before Pair 1: After .*Second attempt .* Pair 1: Earlier After .*First attempt/,
     );
   });
 

@@ -16,14 +16,14 @@ import { renderChangeOrderSection, renderReportTotals } from './jobReportChangeO
 import { renderPhotoSection } from './jobReportPhotos';
 import { renderReadingsSection } from './jobReportReadings';
 import { renderDocumentShell } from './parts/documentShell';
-import { type LabelledDate, renderJobDetails } from './parts/jobDetails';
+import { type LabeledDate, renderJobDetails } from './parts/jobDetails';
 import { renderLetterhead, renderTitle } from './parts/letterhead';
 import { renderSealNote } from './parts/sealNote';
 
 function listDates(
   { record, createdAtUtc, utcOffsetMinutes }: JobReportDocument,
   t: Translator,
-): LabelledDate[] {
+): LabeledDate[] {
   return [
     { label: t('[date] Started'), date: findStartDate(record, record.job.completedOn) },
     { label: t('[date] Completed'), date: record.job.completedOn },

@@ -13,7 +13,9 @@ const MAX_PHOTO_HEIGHT_PX = 310;
 
 function formatPhotoTitle(entry: ReportEntry, photo: Photo, t: Translator): string {
   if (entry.section !== 'pairs') {
-    return compact([t(PHOTO_KIND_LABELS[photo.stamp.kind]), photo.stamp.reading?.label]).join(': ');
+    const { kind, reading } = photo.stamp;
+    // A reading's label names a stage of the work, which says nothing about damage.
+    return compact([t(PHOTO_KIND_LABELS[kind]), kind === 'progress' && reading?.label]).join(': ');
   }
   const { numberText: number, before, after } = entry.pair;
   if (photo === after) return t('Pair {number}: After', { number });

@@ -7,6 +7,7 @@ export interface TextBox {
   fontSizePx: number;
 }
 
+/** The widest letters and all scripts from Devanagari on; then capitals, digits, Greek and Cyrillic. */
 function estimateWidthEm(character: string): number {
   if (/[MW@%]/.test(character) || character >= '\u0900') return 1.05;
   return /[A-Z0-9mw\u0370-\u052F]/.test(character) ? 0.74 : 0.5;

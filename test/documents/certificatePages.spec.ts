@@ -73,7 +73,7 @@ for (const { name, options, printHtml } of PRINT_SETUPS) {
     });
   }
 
-  test(`a 47 mm QR code of 550 bytes decodes at 100 dpi on ${name}`, async ({ browser }) => {
+  test(`a 48 mm QR code of 550 bytes decodes at 100 dpi on ${name}`, async ({ browser }) => {
     const pdfBytes = await printHtml(
       browser,
       renderCertificateHtml(buildCertificateDocument(), options),
@@ -82,6 +82,6 @@ for (const { name, options, printHtml } of PRINT_SETUPS) {
     const qrCode = await decodePdfQrCode(pdfBytes);
 
     expect(qrCode.text).toBe(LARGEST_QR_TEXT);
-    expect(qrCode.widthMm).toBeCloseTo(47, 0);
+    expect(qrCode.widthMm).toBeCloseTo(48, 0);
   });
 }

@@ -7,14 +7,14 @@ import { getTranslator } from '../../domain/text/translation';
 import { formatDate, type IsoDate } from '../../domain/time';
 import { renderInlineList, splitLines } from './userText';
 
-export interface LabelledDate {
+export interface LabeledDate {
   label: string;
   /** Null leaves the row out. */
   date: IsoDate | null;
 }
 
 /** Renders the first non-empty text in bold and the others under it, or nothing without any. */
-function renderFact(label: string, texts: string[]): SafeHtml | null {
+function renderDetail(label: string, texts: string[]): SafeHtml | null {
   const [mainText, ...otherTexts] = compact(texts);
   if (mainText === undefined) return null;
   // Widths in proportion to the length of the texts keep the columns about equally tall.
@@ -27,25 +27,21 @@ function renderFact(label: string, texts: string[]): SafeHtml | null {
   </div>`;
 }
 
-function renderDateFact({ label, date }: LabelledDate, locale: string): SafeHtml | null {
+function renderDateRow({ label, date }: LabeledDate, locale: string): SafeHtml | null {
   if (date === null) return null;
   return html`<dt>${label}</dt>
     <dd>${formatDate(date, locale)}</dd>`;
 }
 
 /** Renders the client, site, job and `dates` side by side. */
-export function renderJobDetails(
-  job: JobSnapshot,
-  dates: LabelledDate[],
-  locale: string,
-): SafeHtml {
+export function renderJobDetails(job: JobSnapshot, dates: LabeledDate[], locale: string): SafeHtml {
   const t = getTranslator(locale);
   const tradeLabel = job.trade === 'other' ? '' : t(TRADE_LABELS[job.trade]);
   const reference = job.reference && t('Ref. {reference}', { reference: job.reference });
   return html`<dl class="details">
-    ${renderFact(t('Client'), [job.clientName])}
-    ${renderFact(t('Site'), [job.siteLabel, ...splitLines(job.address)])}
-    ${renderFact(t('Job'), [job.title || tradeLabel, reference])}
-    <div class="dates">${dates.map((dateFact) => renderDateFact(dateFact, locale))}</div>
+    ${renderDetail(t('Client'), [job.clientName])}
+    ${renderDetail(t('Site'), [job.siteLabel, ...splitLines(job.address)])}
+    ${renderDetail(t('Job'), [job.title || tradeLabel, reference])}
+    <div class="dates">${dates.map((labeledDate) => renderDateRow(labeledDate, locale))}</div>
   </dl>`;
 }

@@ -2,8 +2,6 @@ import { html, type SafeHtml } from '@remix-run/html-template';
 
 import type { PaperSize } from '../../domain/pdf/paperSize';
 import type { PhotoSnapshot } from '../../domain/photo/photo';
-import { formatShortHash } from '../../domain/seal';
-import { getTranslator } from '../../domain/text/translation';
 import type { DocumentOptions } from '../documentInputs';
 import { calculatePageLayout, COLUMN_GAP_PX } from '../pageLayout';
 import { renderCaption, renderPhotoFrame } from './photoFrame';
@@ -16,12 +14,8 @@ export interface TitledPhoto {
   photo: PhotoSnapshot;
 }
 
-function renderHeading({ title, photo }: TitledPhoto, locale: string): SafeHtml {
-  const t = getTranslator(locale);
-  return html`<div class="photo-heading split ${photo.stamp.kind}">
-    <h3>${title}</h3>
-    <p>${t('Seal')} <span class="hash">${formatShortHash(photo.sealHash)}</span></p>
-  </div>`;
+function renderHeading({ title, photo }: TitledPhoto): SafeHtml {
+  return html`<h3 class="photo-heading ${photo.stamp.kind}">${title}</h3>`;
 }
 
 /** Returns the height at which the taller of `photos` fills half a row, up to `maxHeightPx`. */
@@ -41,17 +35,13 @@ function renderSinglePhotoRow(
   maxFrameHeightPx: number,
   options: DocumentOptions,
 ): SafeHtml {
-  const { stamp, caption } = titledPhoto.photo;
-  const frameHeightPx = calculateFrameHeightPx(
-    [titledPhoto.photo],
-    maxFrameHeightPx,
-    options.paperSize,
-  );
+  const { photo } = titledPhoto;
+  const frameHeightPx = calculateFrameHeightPx([photo], maxFrameHeightPx, options.paperSize);
   return html`
-    <div class="columns half-columns">${renderHeading(titledPhoto, options.locale)}</div>
+    <div class="columns half-columns">${renderHeading(titledPhoto)}</div>
     <div class="columns photo-frames single-photo" style="--frame-height: ${frameHeightPx}px">
-      ${renderPhotoFrame(titledPhoto.photo, options)}
-      <div>${renderCaption(caption)} ${renderFullStamp(stamp, options)}</div>
+      ${renderPhotoFrame(photo, options)}
+      <div>${renderCaption(photo.caption)} ${renderFullStamp(photo, options)}</div>
     </div>
   `;
 }
@@ -68,9 +58,7 @@ function renderFrames(
     options.paperSize,
   );
   return html`
-    <div class="columns half-columns">
-      ${photos.map((photo) => renderHeading(photo, options.locale))}
-    </div>
+    <div class="columns half-columns">${photos.map(renderHeading)}</div>
     <div class="columns half-columns photo-frames" style="--frame-height: ${frameHeightPx}px">
       ${photos.map(({ photo }) => renderPhotoFrame(photo, options))}
     </div>
@@ -93,7 +81,7 @@ export function renderPhotoRow(
       ${photos.map(({ photo }) => html`<div>${renderCaption(photo.caption)}</div>`)}
     </div>
     <div class="columns half-columns">
-      ${photos.map(({ photo }) => renderFullStamp(photo.stamp, options))}
+      ${photos.map(({ photo }) => renderFullStamp(photo, options))}
     </div>
   `;
 }

@@ -9,6 +9,7 @@ export const PART_STYLES = `
   .title h1 { flex: none; font-size: 30px; line-height: 34px; letter-spacing: -0.8px; }
   .title > div { padding-bottom: 3px; text-align: right; }
   .sheet-header { padding-bottom: 6px; border-bottom: 4px solid var(--accent); }
+  .sheet-header bdi, .business-details bdi { display: inline-block; }
   .sheet-title { padding-top: 10px; font-size: 21px; line-height: 24px; letter-spacing: -0.4px; }
 
   .details { display: flex; gap: var(--column-gap); padding-top: 8px; }
@@ -19,11 +20,11 @@ export const PART_STYLES = `
   .section-heading { margin-top: 22px; padding-bottom: 4px; font-size: 18px; line-height: 22px; letter-spacing: -0.3px; }
   .paragraph { padding-top: 8px; }
   .notice { margin-top: 10px; padding: 2px 0 2px 12px; border-left: 4px solid var(--accent); }
-  .long-text { max-width: 600px; padding-top: 4px; }
+  .long-text { max-width: 600px; padding-top: 3px; }
+  .long-text.after-blank-line { padding-top: 11px; }
 
   .photo-heading { margin-top: 10px; padding: 3px 8px; background: var(--text); color: #fff; }
   .photo-heading.after { background: var(--accent); color: var(--accent-text); }
-  .photo-heading > p { flex: none; }
   .photo-frames > .photo-frame { height: var(--frame-height); }
   .photo-captions { padding-top: 4px; }
   .photo-frame { position: relative; background: var(--tint); }
@@ -44,10 +45,9 @@ export const PART_STYLES = `
   .stamp .utcTime dt { display: none; }
   .stamp dt { color: var(--label); }
   .single-photo .stamp { flex-direction: column; gap: 2px; }
-  .columns > .thumbnail { flex: 0 0 var(--photo-width, calc((100% - 2 * var(--column-gap)) / 3)); }
-  .thumbnail .photo-frame { aspect-ratio: var(--aspect-ratio, 4 / 3); }
+  .columns > .thumbnail { flex: 0 0 var(--frame-width); }
+  .thumbnail .photo-frame { height: var(--frame-height); }
   .thumbnail figcaption { padding-top: 3px; }
-  .large-photo { --photo-width: 46%; }
 
   .item { padding-top: 14px; }
   .item-heading { margin-bottom: 6px; padding-top: 7px; border-top: 1px solid var(--text); }
@@ -56,6 +56,7 @@ export const PART_STYLES = `
   .item-heading .amount { font-size: 14px; font-weight: 700; }
   .item-description { padding-bottom: 3px; }
   .item-effects { font-weight: 700; }
+  .cancelled .item-effects { font-weight: 400; text-decoration: line-through; }
   .item-note { padding-bottom: 6px; }
   .status { margin-left: 8px; padding: 0 6px; border: 1px solid; background: #fff; font-size: 12px; }
   .cost-row { padding: 1px 0; border-top: 1px solid var(--border); gap: 10px; }

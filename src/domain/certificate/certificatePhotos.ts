@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import type { ChangeOrderContent } from '../changeOrder/changeOrderContent';
 import type { JobRecord } from '../job/jobRecord';
 import {
   applyPhotoSnapshot,
@@ -52,4 +53,15 @@ export function resolveSnapshots(
     const photo = photosById.get(snapshot.stamp.photoId);
     return photo ? applyPhotoSnapshot(photo, snapshot) : [];
   });
+}
+
+/** The only change order of a certificate has room for a row of photos under its first. */
+const MAX_PRINTED_PHOTO_COUNT = 4;
+
+/** Lists the photos of a change order that a certificate with `items` prints. */
+export function listPrintedPhotos(
+  { items }: CertificateContent,
+  { photos }: ChangeOrderContent,
+): PhotoSnapshot[] {
+  return photos.slice(0, items.length === 1 ? MAX_PRINTED_PHOTO_COUNT : 1);
 }

@@ -3,7 +3,7 @@ import type { IsoDate } from '../time';
 
 export const QR_FORMAT_VERSION = 2;
 
-/** The largest text that scans reliably when printed at 47 mm. */
+/** The largest text that scans reliably when printed at 48 mm. */
 export const MAX_QR_BYTE_COUNT = 550;
 const SIGNATURE_BASE64_LENGTH = 88;
 

@@ -47,3 +47,8 @@ export function listBalanceTotals({ balance }: CertificateContent): NamedTotal[]
 export function listCertificateTotals(content: CertificateContent): NamedTotal[] {
   return [...listPriceTotals(content), ...listBalanceTotals(content)];
 }
+
+/** Lists every total except the headline one. */
+export function listSupportingTotals(content: CertificateContent): NamedTotal[] {
+  return [...listPriceTotals(content).slice(0, -1), ...listBalanceTotals(content)];
+}

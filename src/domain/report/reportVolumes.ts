@@ -34,7 +34,7 @@ function listEntries(record: JobRecord, { sections, photoIds }: ReportSelection)
   const selectedPhotos = record.photos.filter(({ id }) => photoIds.has(id));
   const photosById = new Map(selectedPhotos.map((photo) => [photo.id, photo]));
   const changeOrders = sections.includes('changeOrders') ? record.changeOrders : [];
-  const attachedIds = new Set(changeOrders.flatMap((changeOrder) => changeOrder.photoIds));
+  const attachedIds = new Set(record.changeOrders.flatMap((changeOrder) => changeOrder.photoIds));
   const otherPhotos = selectedPhotos.filter(
     ({ id, stamp }) =>
       stamp.kind === 'progress' || (stamp.kind === 'unexpected' && !attachedIds.has(id)),

@@ -12,7 +12,11 @@ import {
   getCertificateKind,
   getIssueDate,
 } from '../../domain/certificate/certificate';
-import { listFrontPagePhotos, listWorkPhotos } from '../../domain/certificate/certificatePhotos';
+import {
+  listFrontPagePhotos,
+  listPrintedPhotos,
+  listWorkPhotos,
+} from '../../domain/certificate/certificatePhotos';
 import { getCertificateLocale } from '../../domain/certificate/certificateText';
 import { hasAmounts, listCertificateTotals } from '../../domain/certificate/certificateTotals';
 import type { JobRecord } from '../../domain/job/jobRecord';
@@ -57,11 +61,13 @@ export function createPrintableCertificate(
   certificateDocument: CertificateDocument,
 ): PrintableDocument {
   const { content } = certificateDocument;
-  const firstChangeOrderPhotos = content.items.flatMap((item) => item.content.photos.slice(0, 1));
+  const changeOrderPhotos = content.items.flatMap((item) =>
+    listPrintedPhotos(content, item.content),
+  );
   const photos = [
     ...listWeightedPhotos(record, listFrontPagePhotos(content), PHOTO_WEIGHTS.certificatePair),
     ...listWeightedPhotos(record, listWorkPhotos(content), PHOTO_WEIGHTS.jobReport),
-    ...listWeightedPhotos(record, firstChangeOrderPhotos, PHOTO_WEIGHTS.certifiedChangeOrder),
+    ...listWeightedPhotos(record, changeOrderPhotos, PHOTO_WEIGHTS.certifiedChangeOrder),
   ];
   return {
     summary: summarizeCertificate(certificateDocument),
