@@ -1,9 +1,12 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { flushEffects } from './flushEffects';
 
 type Role = 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
 
 /** Waits until the control is on screen and enabled, then presses it. */
 export async function pressControl(role: Role, name: string | RegExp) {
+  // The previous action may still be about to replace the control, which would swallow the press.
+  await flushEffects();
   await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 

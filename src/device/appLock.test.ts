@@ -14,6 +14,10 @@ jest.mock('expo-local-authentication', () => ({
 }));
 jest.mock('expo-screen-capture');
 
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
+
 function watchAppStates() {
   const { emitState } = mockAppState();
   const onChange = jest.fn();
@@ -45,12 +49,11 @@ it('rejects when the phone cannot show the prompt', async () => {
 
 it('shows no prompt while the app is in the background', async () => {
   mockAppState();
-  const currentState = jest.replaceProperty(AppState, 'currentState', 'background');
   jest.mocked(authenticateAsync).mockClear();
+  AppState.currentState = 'background';
 
   void appLock.authenticate('Unlock');
   await delay(0);
-  currentState.restore();
 
   expect(authenticateAsync).not.toHaveBeenCalled();
 });

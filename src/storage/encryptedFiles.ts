@@ -2,6 +2,7 @@ import { retry } from 'es-toolkit';
 
 import { decryptBytes, encryptToParts } from '../crypto/encryption';
 import type { Bytes } from '../domain/bytes';
+import { logError } from './errorLog';
 import { writeCompleteFile } from './freeSpace';
 import { getDocumentUri } from './paths';
 import type { StorageContext } from './StorageContext';
@@ -26,13 +27,18 @@ export async function writeEncryptedFile(
   await writeCompleteFile(fileSystem, getDocumentUri(fileSystem, outputPath), ...parts);
 }
 
-/** Rejects when the file is absent, unreadable or altered. */
+/** Rejects when the file is absent, unreadable or altered. It logs the cause, so callers need not. */
 export async function readEncryptedFile(
   { services, encryptionKey }: StorageContext,
   path: string,
 ): Promise<Bytes> {
   const { fileSystem } = services;
   const uri = getDocumentUri(fileSystem, path);
-  const ciphertext = await retry(() => fileSystem.readFile(uri), READ_RETRY_COUNT);
-  return decryptBytes(services, encryptionKey, path, ciphertext);
+  try {
+    const ciphertext = await retry(() => fileSystem.readFile(uri), READ_RETRY_COUNT);
+    return await decryptBytes(services, encryptionKey, path, ciphertext);
+  } catch (error) {
+    await logError(services, 'read', error);
+    throw error;
+  }
 }

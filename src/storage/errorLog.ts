@@ -10,7 +10,8 @@ const MAX_ENTRY_COUNT = 30;
 
 type LogServices = Pick<Services, 'keyValueStore' | 'clock'>;
 
-export type ErrorSource = 'action' | 'cleanup' | 'launch' | 'load' | 'lock' | 'render' | 'uncaught';
+export type ErrorSource =
+  'action' | 'cleanup' | 'launch' | 'load' | 'lock' | 'read' | 'render' | 'uncaught';
 
 export interface ErrorLogEntry {
   source: ErrorSource;

@@ -16,7 +16,7 @@ const ENGLISH = {
   consent: /^I agree to what I have just reviewed/,
   subject: 'Change order 1 from Ridgeline Roofing',
   bodyStart: 'Please review change order 1',
-  fileName: 'Change-order-1_Dana-Whitfield_2027-03-01.pdf',
+  fileNamePattern: /^Change-order-1_2027-\w{8}_Dana-Whitfield_2027-03-01\.pdf$/,
   scheduleEffect: 'No change to the completion date.',
   reportTitle: 'Job Report',
   signOffSubject: 'Work sign-off from Ridgeline Roofing',
@@ -29,7 +29,7 @@ const SPANISH = {
   consent: /^Acepto lo que acabo de revisar/,
   subject: 'Orden de cambio 1, de Ridgeline Roofing',
   bodyStart: 'Adjuntamos la orden de cambio 1',
-  fileName: 'Orden-de-cambio-1_Dana-Whitfield_2027-03-01.pdf',
+  fileNamePattern: /^Orden-de-cambio-1_2027-\w{8}_Dana-Whitfield_2027-03-01\.pdf$/,
   scheduleEffect: 'La fecha de terminación no cambia.',
   reportTitle: 'Reporte del trabajo',
   signOffSubject: 'Acta de entrega, de Ridgeline Roofing',
@@ -74,7 +74,7 @@ describe.each([
     expect(await sendEmail(services)).toMatchObject({
       subject: client.subject,
       body: expect.stringContaining(client.bodyStart),
-      attachment: { fileName: client.fileName },
+      attachment: { fileName: expect.stringMatching(client.fileNamePattern) },
     });
   });
 

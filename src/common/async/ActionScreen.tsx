@@ -13,6 +13,7 @@ interface ActionScreenProps {
   action: AsyncAction;
   /** A button below the main one. */
   secondaryAction?: ReactNode;
+  headerActions?: ReactNode;
   canGoBack?: boolean;
   isScrollable?: boolean;
   children: ReactNode;
@@ -24,6 +25,7 @@ export function ActionScreen({
   actionLabel,
   action: { errorMessage, isPending, runAction },
   secondaryAction,
+  headerActions,
   canGoBack = true,
   ...screenProps
 }: ActionScreenProps): ReactNode {
@@ -36,7 +38,13 @@ export function ActionScreen({
   );
   return (
     <Screen
-      header={<Header title={title} onBack={canGoBack ? navigateBack : undefined} />}
+      header={
+        <Header
+          title={title}
+          onBack={canGoBack ? navigateBack : undefined}
+          actions={headerActions}
+        />
+      }
       footer={footer}
       {...screenProps}
     />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { AmountRow } from '../../domain/changeOrder/changeOrderText';
 import { Column, Row } from '../../ui/Stacks';
@@ -19,16 +19,20 @@ interface AmountLineProps {
   isTotal?: boolean;
 }
 
+/** Fits the longest word of a label at the normal text size. */
+const MIN_LABEL_WIDTH = 130;
+
 const TEXT_VARIANTS = {
   regular: { line: 'body', detail: 'caption', totalLabel: 'heading', totalAmount: 'title' },
   large: { line: 'bodyLarge', detail: 'body', totalLabel: 'title', totalAmount: 'display' },
 } as const;
 
 function AmountLine({ row, isLarge, isTotal = false }: AmountLineProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const variants = TEXT_VARIANTS[isLarge ? 'large' : 'regular'];
   return (
     <Row accessible canWrap gap="md" style={[styles.line, isTotal && styles.totalLine]}>
-      <Column style={styles.label}>
+      <Column style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
         <Text variant={isTotal ? variants.totalLabel : variants.line}>{row.label}</Text>
         {!!row.detail && (
           <Text variant={variants.detail} color="textSecondary">
@@ -70,5 +74,5 @@ const styles = StyleSheet.create({
   },
   line: { alignItems: 'flex-start', justifyContent: 'flex-end', rowGap: 0 },
   totalLine: { alignItems: 'center' },
-  label: { flexGrow: 1, flexBasis: '40%' },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

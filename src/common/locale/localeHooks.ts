@@ -1,17 +1,18 @@
-import { useMemo } from 'react';
+import { use, useMemo } from 'react';
 
 import type { Job } from '../../domain/job/job';
 import type { DisplayFormat } from '../../domain/photo/stampText';
 import { replaceLanguage } from '../../domain/text/language';
-import { useServices } from '../../services/ServicesContext';
 import type { LocaleInfo } from '../../services/system';
 import { useAppSelector } from '../../store/hooks';
 import { selectSession } from '../../store/sessionSlice';
 import { useLocale } from '../../ui/LocaleContext';
+import { LocaleInfoContext } from './LocaleInfoContext';
 
 export function useLocaleInfo(): LocaleInfo {
-  const { system } = useServices();
-  return useMemo(() => system.getLocaleInfo(), [system]);
+  const localeInfo = use(LocaleInfoContext);
+  if (!localeInfo) throw new Error('useLocaleInfo must be called inside AppLocaleProvider');
+  return localeInfo;
 }
 
 /** Before Setup, the temperature unit is the phone's. */

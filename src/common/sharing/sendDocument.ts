@@ -3,6 +3,7 @@ import type { Bytes } from '../../domain/bytes';
 import type { Channel } from '../../domain/pdf/pdfBudget';
 import { removePhoneExtension } from '../../domain/text/contactText';
 import type { Attachment, Composer, ComposeResult, Message } from '../../services/sharing';
+import { logError } from '../../storage/errorLog';
 import { writeAttachment } from '../../store/attachmentThunks';
 import type { AppThunk } from '../../store/createAppStore';
 
@@ -49,7 +50,8 @@ export function sendDocument(
   channel: Channel,
   recipient: string,
 ): AppThunk<Promise<SendResult>> {
-  return async (dispatch, _getState, { services: { sharing } }) => {
+  return async (dispatch, _getState, { services }) => {
+    const { sharing } = services;
     const attachment = await dispatch(attachPdf(outgoing, channel));
     const composer = channel === 'text' ? sharing.textComposer : sharing.emailComposer;
     const message = {
@@ -58,7 +60,9 @@ export function sendDocument(
       body: outgoing.body,
       attachment,
     };
-    const result = await composeIfAvailable(composer, message).catch(() => null);
+    const result = await composeIfAvailable(composer, message).catch((error: unknown) =>
+      logError(services, 'action', error),
+    );
     if (result) return result;
     await sharing.openShareSheet(attachment);
     return 'shareSheet';

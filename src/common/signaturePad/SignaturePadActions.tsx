@@ -9,7 +9,7 @@ import { Row } from '../../ui/Stacks';
 import { Text } from '../../ui/Text';
 import type { AsyncAction } from '../async/useAsyncAction';
 
-const MAX_TEXT_HEIGHT = 90;
+const MAX_TEXT_HEIGHT = 116;
 
 interface SignaturePadActionsProps {
   consentText: string;

@@ -5,7 +5,6 @@ import { changeJobCurrency } from './jobCurrency';
 
 it.each([
   ['CAD', 20_750],
-  ['JPY', 209],
   ['KWD', 207_500],
 ] as const)('keeps the typed prices of a change order in %s', (currency, expectedTotalMinor) => {
   const record = buildJobRecord({ changeOrders: [buildChangeOrder()] });
@@ -21,6 +20,12 @@ it('keeps the typed amount of a payment', () => {
   });
 
   expect(changeJobCurrency(record, 'JPY').payments).toMatchObject([{ amountMinor: 8500 }]);
+});
+
+it('throws when a price would be rounded', () => {
+  const record = buildJobRecord({ changeOrders: [buildChangeOrder()] });
+
+  expect(() => changeJobCurrency(record, 'JPY')).toThrow('more decimals than JPY');
 });
 
 it('throws once the job has a signature', () => {

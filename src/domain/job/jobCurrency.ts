@@ -1,4 +1,5 @@
-import type { ChangeOrder } from '../changeOrder/changeOrder';
+import { isEqual } from 'es-toolkit';
+import { type ChangeOrder, filterByStatus } from '../changeOrder/changeOrder';
 import { calculateCosts } from '../changeOrder/changeOrderCosts';
 import type { ChangeOrderTerms } from '../changeOrder/changeOrderTerms';
 import { UserFacingError } from '../errors';
@@ -55,13 +56,31 @@ export function rescaleAmounts(record: JobRecord, currency: CurrencyCode): JobRe
   };
 }
 
-/** Corrects the job's currency. Throws once anything is signed. */
+/** Whether `currency` has too few decimals for an amount that the user can still edit. */
+function hasRoundedAmounts(record: JobRecord, currency: CurrencyCode): boolean {
+  const listEditableValues = ({ changeOrders, payments }: JobRecord): unknown[] => [
+    ...filterByStatus(changeOrders, 'pending').map(({ terms }) => terms),
+    ...payments,
+  ];
+  const roundedRecord = rescaleAmounts(rescaleAmounts(record, currency), record.job.currency);
+  return !isEqual(listEditableValues(record), listEditableValues(roundedRecord));
+}
+
+/** Corrects the job's currency. Throws once anything is signed, and when an amount would be rounded. */
 export function changeJobCurrency(record: JobRecord, currency: CurrencyCode): JobRecord {
   const { job } = record;
   if (currency !== job.currency && !canChangeCurrency(record)) {
     throw new UserFacingError(`Job ${job.id} has signatures in ${job.currency}`, {
       userMessage: translateMessage(
         'Something in this job is signed, so its currency cannot change.',
+      ),
+    });
+  }
+  if (currency !== job.currency && hasRoundedAmounts(record, currency)) {
+    throw new UserFacingError(`Job ${job.id} has amounts with more decimals than ${currency}`, {
+      userMessage: translateMessage(
+        '{currency} has fewer decimals than a price or payment in this job. Edit that amount first.',
+        { currency },
       ),
     });
   }

@@ -56,6 +56,7 @@ it.each<[Partial<Job>, string]>([
   [{ address: '9 Elm St' }, '9 Elm Stre'],
   [{ address: 'Apt 4B, Saint Paul' }, 'unit 4b st paul'],
   [{ clientName: 'Smith & Sons' }, 'smith and sons'],
+  [{ id: 'd52b04b7-0000-4000-8000-000000000000' }, '2027-D52B04B7'],
   [{ address: '14 North Ridge Road' }, '14 n. ridge rd'],
   [{ clientPhone: '(303) 555-0142' }, '303.555.0142'],
   [{ clientPhone: '3035550142' }, '+1 (303) 555-0142'],

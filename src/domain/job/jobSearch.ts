@@ -39,6 +39,9 @@ const MIN_INNER_DIGIT_COUNT = 3;
 /** The digits at the end of a phone number, which no country or trunk prefix changes. */
 const SUBSCRIBER_DIGIT_COUNT = 9;
 
+/** Captures the start of a job's id from the number that its documents print. */
+const JOB_NUMBER_PATTERN = /^(?:\d{4}-?)?([0-9a-f]{8})$/;
+
 export const ATTENTION_LABELS = {
   aftersMissing: defineMessage('Afters missing'),
   signaturesPending: defineMessage('Signatures pending'),
@@ -99,10 +102,12 @@ export function createJobPredicate({ query, status }: JobFilter): (summary: JobS
   const patterns = createQueryPatterns(query);
   const includesArchived = patterns.length > 0 || status === 'archived' || status === 'balanceDue';
   const isInCategory = CATEGORY_PREDICATES[status];
+  const idPrefix = JOB_NUMBER_PATTERN.exec(query.trim().toLowerCase())?.[1];
   return (summary) =>
     (includesArchived || !summary.isArchived) &&
     isInCategory(summary) &&
-    patterns.every((pattern) => pattern.test(summary.searchText));
+    (patterns.every((pattern) => pattern.test(summary.searchText)) ||
+      (idPrefix !== undefined && summary.id.startsWith(idPrefix)));
 }
 
 /** Keeps the jobs of the category `status` that contain every word of `query`, in any order. */

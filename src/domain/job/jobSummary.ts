@@ -1,5 +1,6 @@
 import { pick } from 'es-toolkit';
 
+import { listSigningCopies } from '../certificate/signingCopies';
 import { filterByStatus } from '../changeOrder/changeOrder';
 import { sumAuthorizedMinor } from '../changeOrder/changeOrderCosts';
 import { calculateBalance } from '../payment/balance';
@@ -31,6 +32,7 @@ export interface JobSummary extends Pick<Job, (typeof SUMMARY_JOB_FIELDS)[number
   photoCount: number;
   missingAfterCount: number;
   changeOrderCount: number;
+  /** Pending change orders, and a certificate that is out for a signature on paper. */
   pendingCount: number;
   /** 0 when the job has no price, or is paid. */
   balanceDueMinor: number;
@@ -76,7 +78,9 @@ export function createJobSummary(record: JobRecord, revision: number): JobSummar
     balanceDueMinor: Math.max(calculateBalance(record).balanceMinor ?? 0, 0),
     searchText: createSearchText(record),
     changeOrderCount: record.changeOrders.length,
-    pendingCount: filterByStatus(record.changeOrders, 'pending').length,
+    pendingCount:
+      filterByStatus(record.changeOrders, 'pending').length +
+      Math.min(listSigningCopies(record).length, 1),
     authorizedTotalMinor: sumAuthorizedMinor(record.changeOrders),
     coverFilePath: record.photos.at(-1)?.thumbnailFilePath ?? null,
     isCoverImported: record.photos.at(-1)?.stamp.importedFile !== undefined,

@@ -1,5 +1,7 @@
+import { sumAuthorizedMinor } from '../changeOrder/changeOrderCosts';
 import type { AmountRow } from '../changeOrder/changeOrderText';
 import type { JobSnapshot } from '../job/job';
+import type { JobRecord } from '../job/jobRecord';
 import type { CurrencyCode } from '../money/currency';
 import { formatMoney } from '../money/money';
 import type { Business } from '../profile/profile';
@@ -43,6 +45,8 @@ export interface DocumentSummary {
   date: IsoDate;
   currency: CurrencyCode;
   totals: NamedTotal[];
+  /** The job's authorized total at printing. A change order and a job report have it. */
+  job?: { id: string; authorizedMinor: number };
   /** Only an issued certificate or work sign-off has it. */
   issue?: { certId: string; version: number; payloadHash: string };
 }
@@ -52,6 +56,10 @@ export function summarizeParties(
   { clientName, currency }: JobSnapshot,
 ): Pick<DocumentSummary, 'businessName' | 'clientName' | 'currency'> {
   return { businessName, clientName, currency };
+}
+
+export function summarizeJob({ job, changeOrders }: JobRecord): DocumentSummary['job'] {
+  return { id: job.id, authorizedMinor: sumAuthorizedMinor(changeOrders) };
 }
 
 export function formatTotalRow(

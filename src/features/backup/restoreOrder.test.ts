@@ -12,6 +12,7 @@ import { deleteJob } from '../../store/jobThunks';
 import { replaceInvalidSigningKey } from '../../store/launchThunks';
 import { selectKeyFingerprint, selectSession, selectSettings } from '../../store/sessionSlice';
 import { updateSettings } from '../../store/settingsThunks';
+import { pickBackup } from './restoreThunks';
 
 async function createPhoneBackup(paymentInstructions: string, elapsedDayCount: number) {
   const services = createFakeServices();
@@ -104,4 +105,14 @@ it('keeps the key of a phone whose jobs were backed up and deleted', async () =>
   await restoreBackupBytes(job, (await createPhoneBackup('', 1)).bytes);
 
   expect(selectKeyFingerprint(job.store.getState())).toBe(keyFingerprint);
+});
+
+it('opens no picker for someone who fails the prompt on a phone that lost its settings', async () => {
+  const { services } = await createPhoneBackup('', 0);
+  await services.keyValueStore.clear();
+  services.appLock.hasPasscode.mockResolvedValue(true);
+  services.appLock.authenticate.mockResolvedValue(false);
+  const { store } = await launchPhone(services);
+
+  expect(await store.dispatch(pickBackup('directory'))).toBeNull();
 });

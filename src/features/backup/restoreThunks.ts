@@ -13,6 +13,7 @@ import { readDeletedJobIds } from '../../storage/deletedJobs';
 import { deleteTemporaryFile } from '../../storage/temporaryFiles';
 import type { AppThunk } from '../../store/createAppStore';
 import { selectJobSummaries, selectUnreadableJobIds } from '../../store/jobListSlice';
+import { confirmOwnerBeforeSetup } from '../../store/lockThunks';
 import { applyBackup, listDefaultJobIds, type RestorableBackup } from './applyBackup';
 
 /** Files that may be the parts of a backup. */
@@ -64,7 +65,8 @@ async function assertHasPart(services: Services, files: readonly PickedFile[]): 
  * Otherwise the caller must call `deletePickedCopies`.
  */
 export function pickBackup(kind: PickerKind): AppThunk<Promise<PickedBackup | null>> {
-  return async (_dispatch, _getState, { services }) => {
+  return async (dispatch, _getState, { services }) => {
+    if (!(await dispatch(confirmOwnerBeforeSetup()))) return null;
     const pickedBackup = await showPicker(services.filePicker, kind);
     if (!pickedBackup) return null;
     try {

@@ -87,6 +87,8 @@ export function createChangeOrdersTable(t: Translator): BookkeepingTable {
       [t('Materials')]: ({ job, costs }) => formatAmount(sum(costs.materialLinesMinor), job),
       [t('Tax')]: ({ job, costs }) => formatAmount(costs.taxMinor, job),
       [t('Total')]: ({ job, totalMinor }) => formatAmount(totalMinor, job),
+      [t('Authorized changes')]: ({ job, status, totalMinor }) =>
+        formatAmount(status === 'authorized' ? totalMinor : 0, job),
       [t('Signed')]: ({ signed }) => signed && getSigningDate(signed),
       [t('Signed on paper')]: ({ signed }) => signed && signed.method === 'paper',
     },

@@ -9,7 +9,7 @@ import { pressButton } from '../../../test/userActions';
 import { getJobUrl } from '../../common/navigation/routes';
 import { deleteAllSharedFiles } from '../../storage/sharedFiles';
 
-const FILE_NAME = 'Evidence_Dana-Whitfield_2027-03-01.zip';
+const FILE_NAME_PATTERN = /^Evidence_2027-\w{8}_Dana-Whitfield_2027-03-01\.zip$/;
 
 async function openEvidence() {
   const services = createFakeServices();
@@ -41,7 +41,7 @@ it('opens the share sheet with the ZIP', async () => {
   await pressButton('Share');
 
   expect(services.sharing.openShareSheet).toHaveBeenCalledWith(
-    expect.objectContaining({ fileName: FILE_NAME }),
+    expect.objectContaining({ fileName: expect.stringMatching(FILE_NAME_PATTERN) }),
   );
 });
 
@@ -52,7 +52,9 @@ it('saves the ZIP to the picked directory', async () => {
   await pressButton('Save to a folder');
   await screen.findByText('Saved to the folder you chose.');
 
-  expect(services.fileSystem.files.has(PICKED_DIRECTORY_URI + FILE_NAME)).toBe(true);
+  expect(await services.fileSystem.listDirectory(PICKED_DIRECTORY_URI)).toEqual([
+    expect.stringMatching(FILE_NAME_PATTERN),
+  ]);
 });
 
 it('does not claim a save when the directory picker is cancelled', async () => {

@@ -20,7 +20,7 @@ describe('exportEvidence', () => {
     const { store, jobId } = await saveJobWithPhoto('../José Muñoz');
 
     expect(await store.dispatch(exportEvidence(jobId))).toMatchObject({
-      fileName: 'Evidence_Jose-Munoz_2027-03-01.zip',
+      fileName: expect.stringMatching(/^Evidence_2027-\w{8}_Jose-Munoz_2027-03-01\.zip$/),
       mimeType: 'application/zip',
     });
   });

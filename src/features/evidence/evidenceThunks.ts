@@ -1,3 +1,4 @@
+import { formatJobNumber } from '../../domain/certificate/certificateVersions';
 import { translateMessage } from '../../domain/text/appTranslation';
 import { createFileName } from '../../domain/text/fileName';
 import type { Services } from '../../services/Services';
@@ -56,7 +57,12 @@ export function exportEvidence(
     const faults: FileFault[] = isFallback ? [{ path: 'records/', reason: 'olderRevision' }] : [];
     const files = generateArchiveFiles(storage.unlocked, subject, faults);
     const fileName = createFileName(
-      [translateMessage('Evidence'), record.job.clientName, getToday(clock)],
+      [
+        translateMessage('Evidence'),
+        formatJobNumber(record.job),
+        record.job.clientName,
+        getToday(clock),
+      ],
       'zip',
     );
 

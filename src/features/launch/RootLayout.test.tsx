@@ -81,13 +81,10 @@ describe('a render error', () => {
     const services = createFakeServices();
     await saveFirstJob(services);
     await renderApp({ services });
-    await pressButton('Settings');
-    const localeInfo = services.system.getLocaleInfo();
-    services.system.getLocaleInfo.mockImplementation(() => {
-      throw new RangeError('No locale');
+    jest.spyOn(services.camera, 'QrScannerView').mockImplementation(() => {
+      throw new RangeError('No scanner');
     });
-    await pressButton('Rate, tax and units');
-    services.system.getLocaleInfo.mockReturnValue(localeInfo);
+    await pressButton('Verify a certificate');
   }
 
   it('reopens the app from the recovery screen', async () => {

@@ -19,7 +19,7 @@ export function UnreadableSettingsScreen(): ReactNode {
     <LaunchErrorScreen
       title={t('Your settings could not be read')}
       message={t(
-        'If trying again does not help, reset them. You keep every job, and lose only your business details and drafts.',
+        'If trying again does not help, reset them. You keep every job, and lose your business details, preferences and drafts. The app lock turns off.',
       )}
     >
       <ErrorNotice message={reset.errorMessage} />

@@ -7,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { appLocked, selectLockReason } from '../../store/lockSlice';
 import { selectIsLockOn } from '../../store/sessionSlice';
 import { CoverContext } from '../../ui/Coverable';
+import { LocaleContext, useLocale } from '../../ui/LocaleContext';
 import { Screen } from '../../ui/Screen';
 import { AbsenceTimer, GRACE_PERIOD_MINUTES } from './AbsenceTimer';
 import { LockScreen } from './LockScreen';
@@ -52,6 +53,7 @@ function useAppSwitcherProtection(isEnabled: boolean): void {
 
 /** While the lock is on, covers the app whenever it is locked or not in front. */
 export function AppLockProvider({ children }: { children: ReactNode }): ReactNode {
+  const locale = useLocale();
   const isLockOn = useAppSelector(selectIsLockOn);
   const reason = useAppSelector(selectLockReason);
   const isActive = useLockTimeout();
@@ -60,7 +62,14 @@ export function AppLockProvider({ children }: { children: ReactNode }): ReactNod
 
   function renderCover(): ReactElement | null {
     if (!isLockOn) return null;
-    if (reason) return <LockScreen reason={reason} unlock={unlock} />;
+    if (reason) {
+      // A modal of a client's screen would otherwise show it in the client's language.
+      return (
+        <LocaleContext value={locale}>
+          <LockScreen reason={reason} unlock={unlock} />
+        </LocaleContext>
+      );
+    }
     // The native blur on iOS covers only the root view, and not a modal above it.
     return isActive ? null : (
       <Screen isDark isScrollable={false}>

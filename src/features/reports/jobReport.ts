@@ -8,7 +8,7 @@ import { listPriceTotals } from '../../domain/certificate/certificateTotals';
 import { formatJobNumber } from '../../domain/certificate/certificateVersions';
 import { sumAuthorizedMinor } from '../../domain/changeOrder/changeOrderCosts';
 import type { JobRecord } from '../../domain/job/jobRecord';
-import { summarizeParties } from '../../domain/pdf/documentSummary';
+import { summarizeJob, summarizeParties } from '../../domain/pdf/documentSummary';
 import type { Business } from '../../domain/profile/profile';
 import {
   formatVolumeLabel,
@@ -59,15 +59,14 @@ export function createJobReport(
     utcOffsetMinutes,
   };
   const date = getLocalDate(createdAtUtc, utcOffsetMinutes);
-  const number = compact([formatJobNumber(record.job), formatVolumeLabel(volume, locale)]).join(
-    ', ',
-  );
+  const jobNumber = formatJobNumber(record.job);
+  const volumeLabel = formatVolumeLabel(volume, locale);
   const hasTotals = volume.number === 1 && volume.selection.sections.includes('changeOrders');
   return {
     summary: {
       ...summarizeParties(business, record.job),
       kind: 'jobReport',
-      number,
+      number: compact([jobNumber, volumeLabel]).join(', '),
       date,
       totals: hasTotals
         ? listPriceTotals({
@@ -75,6 +74,7 @@ export function createJobReport(
             totalMinor: sumAuthorizedMinor(record.changeOrders),
           })
         : [],
+      job: summarizeJob(record),
     },
     photos: [
       ...listVolumePhotos(volume).map((photo) => ({
@@ -93,8 +93,8 @@ export function createJobReport(
       }),
     message: createDocumentMessage({
       locale,
-      documentName: t('Job report'),
-      documentNumber: number,
+      documentName: compact([t('Job report'), volumeLabel]).join(', '),
+      documentNumber: jobNumber,
       introduction: t('The report of this job is attached.'),
       business,
       job: record.job,

@@ -22,9 +22,10 @@ import { getRegionPaperSize } from '../../domain/pdf/paperSize';
 import { TRADE_LABELS } from '../../domain/profile/trade';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectJobSummaries } from '../../store/jobListSlice';
-import { confirmOwner } from '../../store/lockThunks';
+import { confirmOwnerBeforeSetup } from '../../store/lockThunks';
 import { completeSetup } from '../../store/setupThunks';
 import { listOptions } from '../../ui/ChoiceGroup';
+import { IconButton } from '../../ui/IconButton';
 import { useLocale, useTranslator } from '../../ui/LocaleContext';
 import { NavigationRow } from '../../ui/NavigationRow';
 import { Notice } from '../../ui/Notice';
@@ -79,8 +80,7 @@ export function SetupScreen(): ReactNode {
   });
   const setup = useAsyncAction(
     handleSubmit(async (values) => {
-      // The lost settings may have had the app lock on.
-      if (hasJobs && !(await dispatch(confirmOwner(t('Unlock your jobs'))))) return;
+      if (!(await dispatch(confirmOwnerBeforeSetup()))) return;
       const paperSize = getRegionPaperSize(regionCode);
       await dispatch(
         completeSetup({ ...OPTIONAL_PROFILE_DEFAULTS, ...values, tempUnit, paperSize }),
@@ -94,6 +94,14 @@ export function SetupScreen(): ReactNode {
       actionLabel={t('Continue')}
       action={setup}
       canGoBack={false}
+      headerActions={
+        <IconButton
+          icon={ScanQrCode}
+          color="textOnDark"
+          accessibilityLabel={t('Verify')}
+          onPress={() => router.navigate('/verify')}
+        />
+      }
     >
       {hasJobs ? (
         <Notice

@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import type { Certificate } from '../../domain/certificate/certificate';
+import { formatMoney } from '../../domain/money/money';
+import type { PdfSealPayload } from '../../domain/pdf/pdfSealPayload';
 import { formatFingerprintLines } from '../../domain/seal';
+import { useAppSelector } from '../../store/hooks';
+import { selectJobSummaries } from '../../store/jobListSlice';
 import { DetailList } from '../../ui/DetailList';
 import { useLocale, useTranslator } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
@@ -25,6 +29,22 @@ function OriginalSection({ original }: { original: Certificate }): ReactNode {
         details={[...listSummaryDetails(original, locale), ...listSealDetails(original, locale)]}
       />
     </Section>
+  );
+}
+
+/** Renders nothing while the job's authorized total is the one that `pdf` was printed with. */
+function ChangedTotalNotice({ pdf: { job } }: { pdf: PdfSealPayload }): ReactNode {
+  const t = useTranslator();
+  const locale = useLocale();
+  const summary = useAppSelector(selectJobSummaries).find(({ id }) => id === job?.id);
+  if (!summary || summary.authorizedTotalMinor === job?.authorizedMinor) return null;
+  const amount = formatMoney(summary.authorizedTotalMinor, summary.currency, locale);
+  return (
+    <Notice
+      tone="warning"
+      title={t('Changed since issue')}
+      message={`${t('A change order was signed or voided.')} ${t('Authorized changes now total {amount}.', { amount })}`}
+    />
   );
 }
 
@@ -83,6 +103,7 @@ export function UnmatchedResult({ verification, sourceKind }: UnmatchedResultPro
   return (
     <>
       <VerdictBanner verification={verification} sourceKind={sourceKind} />
+      {verification.status === 'ownPdf' && <ChangedTotalNotice pdf={verification.pdf} />}
       {('qr' in verification || 'pdf' in verification) && (
         <Section title={t('What was sealed')}>
           <DetailList details={listClaimDetails(verification, locale)} />

@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { ClientSession } from '../../../common/clientScreen/ClientSession';
+import { ExitButton } from '../../../common/clientScreen/ExitButton';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { useClientLocale } from '../../../common/locale/localeHooks';
 import type { CertificateContent } from '../../../domain/certificate/certificate';
 import type { SignatureInput } from '../../../domain/signature/signature';
-import { useTranslator } from '../../../ui/LocaleContext';
+import { LocaleContext, useLocale, useTranslator } from '../../../ui/LocaleContext';
 import type { SignaturesByRole } from '../sealCertificate';
 import { ThankYouScreen } from './ThankYouScreen';
 import { WorkReviewScreen } from './WorkReviewScreen';
@@ -27,6 +28,7 @@ export function Handover({
   onGenerate,
 }: HandoverProps): ReactNode {
   const t = useTranslator();
+  const contractorLocale = useLocale();
   const clientLocale = useClientLocale(useJobRecord().job);
   const [hasSigned, setHasSigned] = useState(false);
 
@@ -40,14 +42,19 @@ export function Handover({
     if (signatures.contractor) onGenerate();
   }
 
+  const exitButton = (
+    <LocaleContext value={contractorLocale}>
+      <ExitButton
+        isPrimary
+        label={signatures.contractor ? t('Contractor: generate') : t('Contractor: continue')}
+        onExit={finishHandover}
+      />
+    </LocaleContext>
+  );
   return (
     <ClientSession locale={clientLocale} onExit={onExit}>
       {hasSigned ? (
-        <ThankYouScreen
-          content={content}
-          exitLabel={signatures.contractor ? t('Contractor: generate') : t('Contractor: continue')}
-          onExit={finishHandover}
-        />
+        <ThankYouScreen content={content} exitButton={exitButton} />
       ) : (
         <WorkReviewScreen content={content} signatures={signatures} onSign={acceptSignature} />
       )}

@@ -2,7 +2,6 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
 import { CaptionedPhotoRow } from '../../../common/certificate/CaptionedPhotoRow';
 import { ClientScreen } from '../../../common/clientScreen/ClientScreen';
-import { ExitButton } from '../../../common/clientScreen/ExitButton';
 import { useJobRecord } from '../../../common/job/JobRecordContext';
 import type { CertificateContent } from '../../../domain/certificate/certificate';
 import {
@@ -16,20 +15,16 @@ import { useTranslator } from '../../../ui/LocaleContext';
 interface ThankYouScreenProps {
   content: CertificateContent;
   /** In the contractor's language. */
-  exitLabel: string;
-  onExit: () => void;
+  exitButton: ReactNode;
 }
 
-export function ThankYouScreen({ content, exitLabel, onExit }: ThankYouScreenProps): ReactNode {
+export function ThankYouScreen({ content, exitButton }: ThankYouScreenProps): ReactNode {
   const t = useTranslator();
   const photos = resolveSnapshots(indexById(useJobRecord().photos), listFrontPagePhotos(content));
   const { businessName } = content.business;
 
   return (
-    <ClientScreen
-      title={businessName}
-      footer={<ExitButton isPrimary label={exitLabel} onExit={onExit} />}
-    >
+    <ClientScreen title={businessName} footer={exitButton}>
       <EmptyState
         icon={BadgeCheck}
         title={t('Signed. Thank you.')}

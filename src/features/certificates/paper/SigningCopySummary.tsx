@@ -7,9 +7,10 @@ import { formatCertificateTitle } from '../../../domain/certificate/certificateT
 import { getHeadlineTotal, hasAmounts } from '../../../domain/certificate/certificateTotals';
 import type { SigningCopy } from '../../../domain/certificate/signingCopies';
 import { formatSigningTime } from '../../../domain/signature/signatureText';
-import { formatLocalTime } from '../../../domain/time';
+import { formatDate, formatLocalTime } from '../../../domain/time';
 import { DetailList } from '../../../ui/DetailList';
 import { useLocale, useTranslator } from '../../../ui/LocaleContext';
+import { Notice } from '../../../ui/Notice';
 
 /** What tells one copy from another, when it was sent, and whether the job still agrees with it. */
 export function SigningCopySummary({ signingCopy }: { signingCopy: SigningCopy }): ReactNode {
@@ -18,6 +19,7 @@ export function SigningCopySummary({ signingCopy }: { signingCopy: SigningCopy }
   const record = useJobRecord();
   const { contentHash, content, contractorSignature } = signingCopy;
   const totals = hasAmounts(content) ? [getHeadlineTotal(content)] : [];
+  const jobCompletedOn = record.job.completedOn;
   const delivery = findLastDelivery(record, contentHash);
 
   return (
@@ -26,6 +28,7 @@ export function SigningCopySummary({ signingCopy }: { signingCopy: SigningCopy }
         details={[
           { label: t('Document'), value: formatCertificateTitle(content, locale) },
           ...listTotalDetails(totals, content.job.currency, locale),
+          { label: t('Completed'), value: formatDate(content.completedOn, locale) },
           { label: t('You signed'), value: formatSigningTime(contractorSignature.payload, locale) },
           {
             label: t('Sent'),
@@ -35,6 +38,17 @@ export function SigningCopySummary({ signingCopy }: { signingCopy: SigningCopy }
           },
         ]}
       />
+      {jobCompletedOn !== null && jobCompletedOn !== content.completedOn && (
+        <Notice
+          tone="warning"
+          message={t(
+            'The job is marked complete on {date}. Once this copy is signed, its date counts instead.',
+            {
+              date: formatDate(jobCompletedOn, locale),
+            },
+          )}
+        />
+      )}
       <JobChangedNotice title={t('This copy is out of date')} record={record} content={content} />
     </>
   );

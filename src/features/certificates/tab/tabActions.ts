@@ -10,6 +10,7 @@ import {
   getCertificateUrl,
   getSigningCopyUrl,
 } from '../../../common/navigation/certificateUrls';
+import { findLastDelivery } from '../../../domain/approval/delivery';
 import { type CertificateKind, getCertificateKind } from '../../../domain/certificate/certificate';
 import { hasChangedSinceIssue } from '../../../domain/certificate/certificateChanges';
 import { findLatestCertificate } from '../../../domain/certificate/certificateVersions';
@@ -95,6 +96,12 @@ export function listTabActions(
     ? undefined
     : findLatestCertificate(record);
   return compact([
+    currentCopy &&
+      !findLastDelivery(record, currentCopy.contentHash) && {
+        icon: Send,
+        label: defineMessage('Send to the client'),
+        url: getSigningCopyUrl(jobId, currentCopy.contentHash, 'send'),
+      },
     currentCopy && {
       icon: Paperclip,
       label: defineMessage('Attach signed page'),

@@ -85,7 +85,7 @@ it.each<[string, Partial<ChangeOrderFormInput>]>([
   ['This is not a number.', { materials: [{ ...LINE, qty: '1O' }] }],
   ['This is not a number.', { materials: [{ ...LINE, qty: '5k' }] }],
   ['This is not a number.', { materials: [{ ...LINE, qty: '1e3' }] }],
-  ['This is not a number.', { materials: [{ ...LINE, qty: '3 rolls', unit: 'sheet' }] }],
+  ['Type only the number.', { materials: [{ ...LINE, qty: '3 rolls', unit: 'sheet' }] }],
   ['What do the small digits mean?', { materials: [{ ...LINE, qty: '10² ft' }] }],
   ['This is a rate.', { flatPrice: '$85/hr' }],
   ['Type it like 1.5, 1:30 or 45 min.', { laborHours: '1:5' }],

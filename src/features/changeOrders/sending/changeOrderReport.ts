@@ -11,13 +11,14 @@ import type {
 } from '../../../documents/documentInputs';
 import { formatNumberRanges } from '../../../documents/referenceText';
 import type { DeliverySubject } from '../../../domain/approval/delivery';
+import { formatJobNumber } from '../../../domain/certificate/certificateVersions';
 import { filterByStatus } from '../../../domain/changeOrder/changeOrder';
 import { listReviewContents } from '../../../domain/changeOrder/changeOrderContent';
 import { sumAuthorizedMinor } from '../../../domain/changeOrder/changeOrderCosts';
 import { listSentOffers } from '../../../domain/changeOrder/sentContent';
 import { createJobSnapshot } from '../../../domain/job/job';
 import type { JobRecord } from '../../../domain/job/jobRecord';
-import { summarizeParties } from '../../../domain/pdf/documentSummary';
+import { summarizeJob, summarizeParties } from '../../../domain/pdf/documentSummary';
 import { listStatusTotals } from '../../../domain/pdf/statusTotals';
 import type { Business } from '../../../domain/profile/profile';
 import { getTranslator } from '../../../domain/text/translation';
@@ -84,6 +85,7 @@ export function createChangeOrderReport(
       number: formatNumberRanges(numbers),
       date: createdOn,
       totals: listStatusTotals(changeOrders),
+      job: summarizeJob(record),
     },
     photos: listWeightedPhotos(
       record,
@@ -99,6 +101,7 @@ export function createChangeOrderReport(
         '{count, plural, one {Change order} other {Change orders}} {numbers}',
         getNumberValues(numbers),
       ),
+      documentNumber: formatJobNumber(record.job),
       introduction: formatIntroduction(changeOrderDocument, record.job.currency, clientLocale),
       business,
       job: record.job,

@@ -10,6 +10,7 @@ import { FullScreenModal } from '../../../ui/FullScreenModal';
 import { List } from '../../../ui/List';
 import { useTranslator } from '../../../ui/LocaleContext';
 import { Section } from '../../../ui/Section';
+import { Text } from '../../../ui/Text';
 import { ReviewParties } from './ReviewParties';
 import { ReviewPhoto } from './ReviewPhoto';
 import { ReviewSummary } from './ReviewSummary';
@@ -55,7 +56,11 @@ export function ReviewList({
   function renderRow(row: ReviewRow): ReactNode {
     switch (row.type) {
       case 'heading':
-        return <Section title={t('Change order {number}', { number: row.content.number })} />;
+        return (
+          <Section title={t('Change order {number}', { number: row.content.number })}>
+            <Text variant="heading">{row.content.terms.description}</Text>
+          </Section>
+        );
       case 'photo':
         return <ReviewPhoto snapshot={row.snapshot} onOpen={setOpenPhoto} />;
       case 'terms':

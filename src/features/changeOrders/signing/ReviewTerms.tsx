@@ -16,7 +16,7 @@ import { Column, Row } from '../../../ui/Stacks';
 import { Text } from '../../../ui/Text';
 import { colors, radii, spacing } from '../../../ui/theme';
 
-/** The scope, prices and effects of one change order. */
+/** The prices and effects of one change order. */
 export function ReviewTerms({ content }: { content: ChangeOrderContent }): ReactNode {
   const locale = useLocale();
   const { terms } = content;
@@ -24,9 +24,6 @@ export function ReviewTerms({ content }: { content: ChangeOrderContent }): React
 
   return (
     <Column gap="lg">
-      <Text variant="bodyLarge" style={styles.description}>
-        {terms.description}
-      </Text>
       <AmountTable isLarge rows={[...costRows, totalRow]} />
       <Column gap="sm" style={styles.effects}>
         <Row gap="md">
@@ -43,6 +40,5 @@ export function ReviewTerms({ content }: { content: ChangeOrderContent }): React
 }
 
 const styles = StyleSheet.create({
-  description: { fontWeight: '700' },
   effects: { padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.surfaceMuted },
 });

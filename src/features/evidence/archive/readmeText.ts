@@ -59,8 +59,9 @@ const NOT_SHOWN_TEXT = `
 - That anything sent was received.
 - That nothing is missing. A photo or record that no other file refers to could
   have been left out.
-- That this file, the tables or the PDFs are unchanged. They carry no seal.
-  Where they differ from photos/, records/ or content/, rely on those.`;
+- That this file or the tables are unchanged. They carry no seal. Where they
+  differ from photos/, records/ or content/, rely on those.
+- That the PDFs in documents/ are unchanged. Verify in the app checks those.`;
 
 const CHECKING_TEXT = `
 You need sha256sum and OpenSSL 3.0 or later, but not the app. Use a terminal on
