@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 
 import { printPdf } from '../../dev/node/printPdf';
-import { appendPages, extractPages } from '../../src/common/printing/pdfPages';
 import type { Bytes } from '../../src/domain/bytes';
+import { appendPages, extractPages } from '../../src/features/reports/pdfPages';
 import { buildPdf } from '../builders/buildPdf';
 import { readPdfPages } from './support/readPdfPages';
 

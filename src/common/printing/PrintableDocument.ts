@@ -1,10 +1,11 @@
 import type { DocumentOptions } from '../../documents/documentInputs';
-import type { SealedAttachment } from '../../domain/approval/sealedAttachment';
+import type { Bytes } from '../../domain/bytes';
 import type { PrintFormat } from '../../domain/certificate/certificate';
 import type { JobRecord } from '../../domain/job/jobRecord';
 import type { DocumentSummary } from '../../domain/pdf/documentSummary';
 import type { Photo, PhotoSnapshot } from '../../domain/photo/photo';
 import type { LoggedReading } from '../../domain/reading/reading';
+import type { StorageContext } from '../../storage/StorageContext';
 
 /** Roughly the printed area of each kind of photo. Bytes are shared in this proportion. */
 export const PHOTO_WEIGHTS = {
@@ -26,14 +27,20 @@ export interface WeightedPhoto {
   minSidePx?: number;
 }
 
+/** The pages of stored PDFs that follow the printed ones. */
+export interface AppendedPages {
+  /** By attachment id. */
+  pageCounts: ReadonlyMap<string, number>;
+  appendToPdf: (printedBytes: Bytes) => Promise<Bytes>;
+}
+
 /** What printing and previewing need to know about any of the three documents. */
 export interface PrintableDocument {
   /** What the PDF's seal states. It must agree with the pages. */
   summary: DocumentSummary;
   /** Exactly the photos that `renderHtml` shows, each once. */
   photos: WeightedPhoto[];
-  /** Stored PDFs whose pages follow the printed ones, in this order. */
-  appendedPdfs?: readonly Pick<SealedAttachment, 'id' | 'filePath'>[];
+  loadAppendedPages?: (context: StorageContext) => Promise<AppendedPages | null>;
   /** The job's log, which says whether a stamp's reading was entered in error. */
   readings: readonly LoggedReading[];
   /** By default the current settings. An issued certificate keeps its own. */

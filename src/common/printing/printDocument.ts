@@ -15,7 +15,6 @@ import type { Printer } from '../../services/printer';
 import { createStageMonitor, reportProgress, type TaskMonitor } from '../../services/TaskMonitor';
 import type { AppThunk } from '../../store/createAppStore';
 import { selectProfile } from '../../store/sessionSlice';
-import { appendPdfs } from './appendedPdfs';
 import { shrinkDocumentPhotos, sumWeights } from './documentPhotos';
 import type { PrintableDocument } from './PrintableDocument';
 import { type DocumentFiles, loadDocumentFiles, renderDocument } from './renderDocument';
@@ -60,7 +59,7 @@ function printCopy(
     const html = dispatch(renderDocument(printable, files));
     const { paperSize } = printable.printFormat ?? selectProfile(getState());
     const printedBytes = await printHtml(services.printer, html, paperSize);
-    const unsealedBytes = await appendPdfs(printedBytes, files.appendedPdfs);
+    const unsealedBytes = (await files.appendedPages?.appendToPdf(printedBytes)) ?? printedBytes;
     const { signingKey } = storage.unlocked;
     const pdfBytes = await sealPdf(services, signingKey, unsealedBytes, printable.summary);
     return { files, html, pdfBytes, appendedByteCount: unsealedBytes.length - printedBytes.length };

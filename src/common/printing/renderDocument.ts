@@ -5,9 +5,8 @@ import type { TaskMonitor } from '../../services/TaskMonitor';
 import type { StorageContext } from '../../storage/StorageContext';
 import type { AppThunk } from '../../store/createAppStore';
 import { selectProfile, selectSettings } from '../../store/sessionSlice';
-import { loadAppendedPdfs, type LoadedPdf } from './appendedPdfs';
 import { loadDocumentPhotos, type LoadedPhoto } from './documentPhotos';
-import type { PrintableDocument } from './PrintableDocument';
+import type { AppendedPages, PrintableDocument } from './PrintableDocument';
 
 /** Returns the phone's locale with the profile's units and paper size. */
 export function getPrintFormat(): AppThunk<PrintFormat> {
@@ -20,7 +19,7 @@ export function getPrintFormat(): AppThunk<PrintFormat> {
 /** The readable ones among a document's stored files. */
 export interface DocumentFiles {
   photos: LoadedPhoto[];
-  appendedPdfs: LoadedPdf[];
+  appendedPages?: AppendedPages | null;
 }
 
 export async function loadDocumentFiles(
@@ -30,13 +29,13 @@ export async function loadDocumentFiles(
 ): Promise<DocumentFiles> {
   return {
     photos: await loadDocumentPhotos(context, printable.photos, monitor),
-    appendedPdfs: await loadAppendedPdfs(context, printable),
+    appendedPages: await printable.loadAppendedPages?.(context),
   };
 }
 
 export function renderDocument(
   printable: PrintableDocument,
-  { photos, appendedPdfs }: DocumentFiles,
+  { photos, appendedPages }: DocumentFiles,
 ): AppThunk<string> {
   return (dispatch, getState, { services }) => {
     const { branding } = selectSettings(getState());
@@ -52,7 +51,7 @@ export function renderDocument(
       branding,
       photoUris,
       invalidReadingIds: collectInvalidReadingIds(printable.readings),
-      appendedPageCounts: new Map(appendedPdfs.map(({ id, pageCount }) => [id, pageCount])),
+      appendedPageCounts: appendedPages?.pageCounts ?? new Map(),
     });
   };
 }

@@ -23,7 +23,7 @@ async function renderReport(isInvalid: boolean) {
     services.clock.getCurrentTime(),
     planReportVolumes(record)[0],
   );
-  return store.dispatch(renderDocument(report, { photos: [], appendedPdfs: [] }));
+  return store.dispatch(renderDocument(report, { photos: [] }));
 }
 
 it("prints a reading's warning in the stamp and in the log", async () => {

@@ -19,6 +19,7 @@ import { replaceLanguage } from '../../domain/text/language';
 import { getTranslator } from '../../domain/text/translation';
 import { getLocalDate } from '../../domain/time';
 import type { CurrentTime } from '../../services/system';
+import { loadReturnedPages } from './loadReturnedPages';
 
 /** The long sides below which a half-page photo, and the text of a returned page, are unreadable. */
 const MIN_PHOTO_SIDE_PX = 720;
@@ -84,7 +85,8 @@ export function createJobReport(
       })),
       ...listAttachedImages(volume),
     ],
-    appendedPdfs: listAttachments(volume, 'application/pdf'),
+    loadAppendedPages: (context) =>
+      loadReturnedPages(context, listAttachments(volume, 'application/pdf')),
     readings: record.readings,
     renderHtml: (options) =>
       renderJobReportHtml(reportDocument, {
