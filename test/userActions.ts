@@ -25,3 +25,7 @@ export async function pickDate(label: string, isoDate: string) {
   fireEvent(screen.getByTestId('date-picker'), 'select', isoDate);
   fireEvent(screen.getByTestId('date-picker'), 'dismiss');
 }
+
+export function findHeading(name: string) {
+  return screen.findByRole('heading', { name });
+}

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import type { GrayImage } from '../../src/imaging/alignment/grayImage';
 import { loadGrayScene } from './grayScene';
-import { SeededRandom } from './SeededRandom';
+import { type SeededRandom } from './SeededRandom';
 
 const WALL_SIZE = { widthPx: 900, heightPx: 1200 };
 const JOINT_WIDTH_PX = 6;

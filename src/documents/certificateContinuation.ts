@@ -127,8 +127,9 @@ export function renderContinuation(
     items.length === 0 &&
     !content.balance &&
     !appendix
-  )
+  ) {
     return null;
+  }
 
   const sealNote = renderSealNote([], locale);
   const totalRows = formatTotalRows(listCertificateTotals(content), job.currency, locale);

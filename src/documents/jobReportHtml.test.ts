@@ -41,6 +41,14 @@ describe('photos', () => {
     );
   });
 
+  it('omits the photos of change orders together with their section', () => {
+    const photo = buildPhoto({ kind: 'unexpected', caption: 'Rot' });
+    const changeOrders = [buildChangeOrder({ photoIds: [photo.id] })];
+    const selection = { sections: ['otherPhotos' as const], photoIds: new Set([photo.id]) };
+
+    expect(renderText({ photos: [photo], changeOrders }, selection)).not.toContain('Rot');
+  });
+
   it('marks a Before photo that has no After', () => {
     const photos = [buildPhoto({ kind: 'before', pairId: 'pair' })];
 

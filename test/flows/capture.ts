@@ -7,7 +7,7 @@ import type { PositionFix } from '../../src/domain/pose/sensorSamples';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { flushEffects } from '../flushEffects';
 import { renderApp } from '../renderApp';
-import { type PhotoOptions, saveFirstJob } from '../scenarios/JobScenario';
+import { type JobScenario, type PhotoOptions, saveFirstJob } from '../scenarios/JobScenario';
 import { pressButton, pressControl } from '../userActions';
 
 /** Two seconds of samples, after which the smoothed pose equals the reported one. */
@@ -97,4 +97,8 @@ export async function keepReviewedPhoto() {
 export async function takeAndKeepPhoto() {
   await takePhoto();
   await keepReviewedPhoto();
+}
+
+export function openPhotosTab({ services, id }: JobScenario) {
+  return renderApp({ services, url: getJobUrl(id) });
 }

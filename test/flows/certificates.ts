@@ -36,3 +36,9 @@ export async function signAndGenerate() {
 export async function findPreviewHtml(): Promise<string> {
   return String((await screen.findByTestId('html-preview')).props.html);
 }
+
+export async function openBuilder(job: JobScenario) {
+  await openCertificateTab(job);
+  await pressButton(/^(Generate|Re-issue) certificate$/);
+  await screen.findByRole('button', { name: 'Preview' });
+}

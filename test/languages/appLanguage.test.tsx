@@ -77,3 +77,17 @@ it('deletes all data after the Spanish confirmation word', async () => {
 
   expect(await screen.findByText('Configure su negocio')).toBeOnTheScreen();
 });
+
+it('follows a language that the phone got while the app was in the background', async () => {
+  const services = createServicesInLocale('en-US');
+  await renderApp({ services });
+  services.system.getLocaleInfo.mockReturnValue({
+    locale: 'es-US',
+    regionCode: 'US',
+    tempUnit: 'F',
+  });
+
+  await services.system.foregroundChanges.emitEvent(true);
+
+  expect(await screen.findByText('Configure su negocio')).toBeOnTheScreen();
+});

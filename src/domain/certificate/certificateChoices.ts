@@ -98,8 +98,9 @@ function refreshDraft(
   if (jobCompletedOn === job.completedOn) refreshedChoices.completedOn = completedOn;
   for (const name of Object.keys(SAVED_TEXT_SETTINGS) as SavedTextName[]) {
     const settingName = SAVED_TEXT_SETTINGS[name];
-    if (draftTexts && choices[name] === draftTexts[settingName])
+    if (draftTexts && choices[name] === draftTexts[settingName]) {
       refreshedChoices[name] = savedTexts[settingName];
+    }
   }
   return refreshedChoices;
 }

@@ -164,3 +164,17 @@ it('shares one job for another phone', async () => {
 
   expect(await screen.findByText('Job shared')).toBeOnTheScreen();
 });
+
+it("refuses the backup's passphrase for a job that goes to another phone", async () => {
+  const { services, job } = await setUpJobWithPhoto();
+  await job.store.dispatch(startBackupSet(await getBackupKey(), PICKED_DESTINATION));
+  await renderApp({ services, url: getJobUrl(job.id, 'details') });
+  await pressButton('Send job to another phone');
+  await enterNewPassphrase();
+
+  await pressButton('Share job');
+
+  expect(
+    await screen.findByText('This one opens your whole backup. Choose another.'),
+  ).toBeOnTheScreen();
+});

@@ -13,6 +13,7 @@ import { saveFirstJob, saveJob } from '../../../test/scenarios/JobScenario';
 import { launchStore, setUpStore } from '../../../test/scenarios/launchStore';
 import { readStoredRecord } from '../../../test/scenarios/readStoredRecord';
 import { saveSealedJob } from '../../../test/scenarios/saveSealedJob';
+import { MS_PER_DAY } from '../../domain/time';
 import { selectJobSummaries } from '../../store/jobListSlice';
 import { selectKeyFingerprint, selectSession } from '../../store/sessionSlice';
 import { verifyQrText } from '../verify/verifyQrText';
@@ -160,6 +161,17 @@ describe('after an interruption', () => {
     await relaunchedPhone.store.dispatch(applyBackup(backup, listDefaultJobIds(backup)));
 
     expect(openReader).toHaveBeenCalledTimes(1);
+  });
+
+  it('reads both parts when run again a day later', async () => {
+    const { relaunchedPhone } = await interruptRestore();
+    relaunchedPhone.services.clock.advanceTime(MS_PER_DAY);
+    const backup = await openPickedDirectory(relaunchedPhone);
+    const openReader = relaunchedPhone.services.filePicker.openReader.mockClear();
+
+    await relaunchedPhone.store.dispatch(applyBackup(backup, listDefaultJobIds(backup)));
+
+    expect(openReader).toHaveBeenCalledTimes(2);
   });
 
   it("ends with the backup's signing key when run again", async () => {

@@ -12,7 +12,8 @@ import {
   restorePickedDirectory,
   sendToSecondPhone,
 } from '../../../test/scenarios/backups';
-import { saveFirstJob, saveJob } from '../../../test/scenarios/JobScenario';
+import { corruptRevision } from '../../../test/scenarios/corruptRevisions';
+import { JobScenario, saveFirstJob, saveJob } from '../../../test/scenarios/JobScenario';
 import { describeRestoredJobs, isRestoreIncomplete } from '../../domain/backup/restoreReport';
 import { MS_PER_DAY } from '../../domain/time';
 import { CancelledError } from '../../services/TaskMonitor';
@@ -105,6 +106,12 @@ it.each([
   },
 );
 
+function abortOnNotes({ store, id }: JobScenario, notes: string, controller: AbortController) {
+  store.subscribe(() => {
+    if (selectLoadedJob(store.getState(), id)?.record.job.notes === notes) controller.abort();
+  });
+}
+
 it('reports the text that an interrupted restore replaced', async () => {
   const job = await saveFirstJob(createFakeServices(), { notes: 'Gate code 4411' });
   const { copy } = await sendToSecondPhone(job);
@@ -112,10 +119,7 @@ it('reports the text that an interrupted restore replaced', async () => {
   await copy.store.dispatch(updateJob(job.id, { notes: 'Dog in yard' }));
   const backup = await openBackupBytes(job, olderPart, await createPartBytes(copy));
   const controller = new AbortController();
-  job.store.subscribe(() => {
-    if (selectLoadedJob(job.store.getState(), job.id)?.record.job.notes === 'Dog in yard')
-      controller.abort();
-  });
+  abortOnNotes(job, 'Dog in yard', controller);
   const jobIds = listDefaultJobIds(backup);
   await expect(
     job.store.dispatch(
@@ -144,4 +148,16 @@ it('notices a missing part of the second phone that writes to a set', async () =
   const backup = await openBackupBytes(job, firstPart, laterPart, await createPartBytes(job));
 
   expect(backup.missingPartNumbers).toEqual([2]);
+});
+
+it('reports a job as unrepaired when the backup predates its unreadable change', async () => {
+  const services = createFakeServices();
+  const job = await saveFirstJob(services);
+  const partBytes = await createPartBytes(job);
+  await job.addPhoto();
+  await corruptRevision(services, job);
+
+  const { jobs } = await restoreBackupBytes(await launchPhone(services), partBytes);
+
+  expect(jobs).toMatchObject([{ outcome: 'unrepaired' }]);
 });

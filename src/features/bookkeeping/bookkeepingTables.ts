@@ -90,7 +90,7 @@ export function createChangeOrdersTable(t: Translator): BookkeepingTable {
       [t('Authorized changes')]: ({ job, status, totalMinor }) =>
         formatAmount(status === 'authorized' ? totalMinor : 0, job),
       [t('Signed')]: ({ signed }) => signed && getSigningDate(signed),
-      [t('Signed on paper')]: ({ signed }) => signed && signed.method === 'paper',
+      [t('Signed on paper')]: ({ signed }) => signed?.method === 'paper',
     },
   );
 }

@@ -131,3 +131,14 @@ it('shows "Changed since issue" after a change order is signed', async () => {
 
   expect(screen.getByText('Changed since issue')).toBeOnTheScreen();
 });
+
+it('says that the stored PDF lacks a later accent color', async () => {
+  const { job, certificate } = await saveCertificate();
+  await job.store.dispatch(
+    updateSettings({ branding: { accentName: 'teal', logoPngBase64: null } }),
+  );
+
+  await openVersion(job, certificate);
+
+  expect(screen.getByText(/^The PDF that you send keeps its earlier look/)).toBeOnTheScreen();
+});

@@ -1,23 +1,15 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildPhoto } from '../../../test/builders/buildPhoto';
 import { buildReading } from '../../../test/builders/buildReading';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { createImagingServices } from '../../../test/fakes/createImagingServices';
-import { takeAndKeepPhoto } from '../../../test/flows/capture';
-import { createSolidJpeg } from '../../../test/images/pixels';
-import { renderApp } from '../../../test/renderApp';
-import { type JobScenario, saveFirstJob } from '../../../test/scenarios/JobScenario';
+import { openPhotosTab, takeAndKeepPhoto } from '../../../test/flows/capture';
+import { saveFirstJob } from '../../../test/scenarios/JobScenario';
 import { pressButton, pressControl } from '../../../test/userActions';
-import { getJobUrl } from '../../common/navigation/routes';
 import { getDocumentUri } from '../../storage/paths';
 import { updateJobRecord } from '../../store/jobRecordThunks';
 
 const PRIMARY_STYLE = { backgroundColor: '#FFD000' };
-
-function openPhotosTab({ services, id }: JobScenario) {
-  return renderApp({ services, url: getJobUrl(id) });
-}
 
 it.each([
   ['Add Before', /^Before photo/],
@@ -146,7 +138,7 @@ it('counts the missing Afters beside Shoot Afters', async () => {
   expect(screen.getByRole('button', { name: 'Shoot Afters' })).toHaveStyle(PRIMARY_STYLE);
 });
 
-it('opens the item form through + UNEXPECTED', async () => {
+it('opens the change order form through + UNEXPECTED', async () => {
   await openPhotosTab(await saveFirstJob(createFakeServices()));
 
   await pressButton('+ UNEXPECTED');
@@ -165,55 +157,6 @@ it('shows an earlier After in its pair once it is chosen', async () => {
   await screen.findByRole('button', { name: 'Retake' });
 
   expect(screen.getByRole('button', { name: /^After photo, Mar 1/ })).toBeOnTheScreen();
-});
-
-describe('selection', () => {
-  it('starts with the photo that is long-pressed', async () => {
-    const job = await saveFirstJob(createFakeServices());
-    await job.addPhotoPair();
-    await openPhotosTab(job);
-
-    await userEvent.longPress(await screen.findByRole('button', { name: /^After photo/ }));
-
-    expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName(/^After photo/);
-  });
-
-  it('deletes every selected photo that is not signed', async () => {
-    const job = await saveFirstJob(createFakeServices());
-    await job.addPhotoPair();
-    const signedPhoto = await job.addPhoto({ kind: 'unexpected' });
-    await job.addChangeOrder({}, [signedPhoto.id]);
-    await job.signPendingChangeOrders();
-    await openPhotosTab(job);
-
-    await pressButton('Select');
-    await pressButton('Select all');
-    await pressButton('Delete (3)');
-    await screen.findByText('1 other photo stays');
-    await pressButton('Delete permanently');
-
-    expect(await screen.findByRole('button', { name: / photo, / })).toHaveAccessibleName(
-      /^Unexpected/,
-    );
-  });
-
-  it('shares the selected photos with no position by default', async () => {
-    const services = createImagingServices();
-    const job = await saveFirstJob(services);
-    const size = { widthPx: 80, heightPx: 60 };
-    const image = { bytes: await createSolidJpeg('blue', size), ...size };
-    await job.addPhoto({ image });
-    await job.addPhoto({ image });
-    await openPhotosTab(job);
-
-    await pressButton('Select');
-    await pressButton('Select all');
-    await pressButton('Share (2)');
-    await pressButton('Share 2 photos');
-
-    await waitFor(() => expect(services.sharing.shareImages.mock.lastCall?.[0]).toHaveLength(2));
-    expect(screen.getByRole('checkbox', { name: 'Include the GPS position' })).not.toBeChecked();
-  });
 });
 
 describe('import', () => {

@@ -1,28 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../../../test/builders/buildProfile';
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { scanQr } from '../../../test/flows/verify';
-import { renderApp } from '../../../test/renderApp';
+import { openVerify, scanQr } from '../../../test/flows/verify';
 import { replaceSigningKey } from '../../../test/scenarios/replaceSigningKey';
 import { saveSealedJob } from '../../../test/scenarios/saveSealedJob';
-import { setPickedFile } from '../../../test/scenarios/setPickedFile';
-import { pressButton } from '../../../test/userActions';
+import { findHeading, pressButton } from '../../../test/userActions';
 import { formatFingerprint } from '../../domain/seal';
-import type { Services } from '../../services/Services';
 import { updateJobRecord } from '../../store/jobRecordThunks';
 import { deleteJob, updateJob } from '../../store/jobThunks';
 import { updateSettings } from '../../store/settingsThunks';
-import { readIssuedPdf } from '../certificates/certificateThunks';
-
-async function openVerify(services: Services = createFakeServices()) {
-  await renderApp({ services });
-  await pressButton('Verify a certificate');
-}
-
-function findHeading(name: string) {
-  return screen.findByRole('heading', { name });
-}
 
 it('verifies a certificate of this phone', async () => {
   const { services, certificate } = await saveSealedJob();
@@ -160,68 +146,6 @@ it('finishes a failed check on Try again', async () => {
   expect(await findHeading('Job no longer on this phone')).toBeOnTheScreen();
 });
 
-it('reports a chosen file that is not the issued PDF', async () => {
-  const { services, certificate } = await saveSealedJob();
-  await services.fileSystem.writeFile('file:///inbox/copy', new Uint8Array(5));
-  services.filePicker.pickFile.mockResolvedValue('file:///inbox/copy');
-  await openVerify(services);
-  await scanQr(certificate.qrText);
-
-  await pressButton('Compare a PDF');
-
-  expect(await screen.findByRole('alert')).toHaveTextContent(/This is not the issued PDF/);
-});
-
-it('keeps the first of two codes that arrive before a render', async () => {
-  await openVerify();
-  const scanner = await screen.findByTestId('qr-scanner');
-
-  act(() => {
-    fireEvent(scanner, 'scan', 'Lot 14');
-    fireEvent(scanner, 'scan', '{"certId":"1","payloadHash":"2"}');
-  });
-
-  expect(await findHeading('Not a certificate code')).toBeOnTheScreen();
-});
-
-it('stops the camera on a result', async () => {
-  await openVerify();
-
-  await scanQr('Lot 14');
-  await findHeading('Not a certificate code');
-
-  expect(screen.queryByTestId('qr-scanner')).not.toBeOnTheScreen();
-});
-
-it('checks a second code after Check another', async () => {
-  await openVerify();
-  await scanQr('Lot 14');
-
-  await pressButton('Check another');
-  await scanQr('{"formatVersion":3,"certId":"1","payloadHash":"2"}');
-
-  expect(await findHeading('Update the app to check this')).toBeOnTheScreen();
-});
-
-it('mounts the scanner again on Try again after a mount error', async () => {
-  await openVerify();
-  fireEvent(await screen.findByTestId('qr-scanner'), 'mountError');
-
-  await pressButton('Try again');
-
-  expect(screen.getByTestId('qr-scanner')).toBeOnTheScreen();
-});
-
-it('starts the scanner once camera permission is granted', async () => {
-  const services = createFakeServices();
-  services.camera.setPermission('undetermined', 'granted');
-  await openVerify(services);
-
-  await pressButton('Continue');
-
-  expect(await screen.findByTestId('qr-scanner')).toBeOnTheScreen();
-});
-
 it('shows "Changed since issue" and the current total after a further signed change order', async () => {
   const { services, job, certificate } = await saveSealedJob({ originalPriceMinor: 480_000 });
   await job.addChangeOrder();
@@ -253,29 +177,3 @@ it.each(['Main house', '27 Orchard Lane', 'CLM-88', 'HIC-204718', '2 h × $85.00
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   },
 );
-
-it("names the business of another phone's PDF before Setup, with no camera permission", async () => {
-  const { store, certificate } = await saveSealedJob();
-  const services = createFakeServices();
-  services.camera.setPermission('blocked');
-  await openVerify(services);
-  await setPickedFile(services, await store.dispatch(readIssuedPdf(certificate.pdf)));
-
-  await pressButton('Open a PDF');
-
-  expect(await findHeading('Not from this device')).toBeOnTheScreen();
-  expect(
-    screen.getByText(/^Every page and photo .* in the name of "Ridgeline Roofing"/),
-  ).toBeOnTheScreen();
-});
-
-it('verifies the code in a screenshot', async () => {
-  const { services, certificate } = await saveSealedJob();
-  services.photoLibrary.selectFiles([{}]);
-  services.qrReader.readQrTexts.mockResolvedValue([certificate.qrText]);
-  await openVerify(services);
-
-  await pressButton('Open a screenshot');
-
-  expect(await findHeading('Verified — matches record on this device')).toBeOnTheScreen();
-});

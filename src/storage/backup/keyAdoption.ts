@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import type { JobRecord } from '../../domain/job/jobRecord';
 import { yieldToUi } from '../../services/yieldToUi';
-import { AppStorage, type UnlockedStorage } from '../AppStorage';
+import { type AppStorage, type UnlockedStorage } from '../AppStorage';
 import { readDeletedJobIds } from '../deletedJobs';
 import { readEncryptedValue, writeEncryptedValue } from '../encryptedValues';
 import { createCleanupErrorHandler } from '../errorLog';

@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { buildMarkupShape } from '../../../../test/builders/buildMarkup';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import {
   findPreviewHtml,
+  openBuilder,
   openCertificateTab,
   signAsClient,
   signAsContractor,
@@ -11,6 +13,7 @@ import { saveFirstJob } from '../../../../test/scenarios/JobScenario';
 import { saveJobWithSigningCopy } from '../../../../test/scenarios/saveJobWithSigningCopy';
 import { enterText, pressButton } from '../../../../test/userActions';
 import { MS_PER_DAY } from '../../../domain/time';
+import { saveMarkup } from '../../../store/photoThunks';
 
 async function openSignedBuilder() {
   const services = createFakeServices();
@@ -108,4 +111,16 @@ it('shows the client the Before and After slider', async () => {
   await pressButton('Hand to client');
 
   expect(await screen.findByLabelText('Before and After divider')).toBeOnTheScreen();
+});
+
+it('shows a pair with markup whole, and not in the slider', async () => {
+  const job = await saveFirstJob(createFakeServices());
+  const { before } = await job.addPhotoPair();
+  await job.store.dispatch(saveMarkup(job.id, before.id, [buildMarkupShape()]));
+  await openBuilder(job);
+
+  await pressButton('Hand to client');
+
+  await screen.findByRole('button', { name: 'Sign' });
+  expect(screen.queryByRole('adjustable')).toBeNull();
 });

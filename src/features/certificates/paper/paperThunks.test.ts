@@ -9,6 +9,7 @@ import { calculateFinalPriceMinor } from '../../../domain/certificate/certificat
 import { listSigningCopies } from '../../../domain/certificate/signingCopies';
 import { mergeJobRecords } from '../../../domain/job/mergeJobRecords';
 import { jobRecordSchema } from '../../../storage/backup/schemas/jobRecordSchema';
+import { selectJobSummaries } from '../../../store/jobListSlice';
 import { updateJob } from '../../../store/jobThunks';
 import { deletePhotos } from '../../../store/photoThunks';
 import { verifyQrText } from '../../verify/verifyQrText';
@@ -133,4 +134,10 @@ describe('a cancelled copy', () => {
 
     expect(listSigningCopies(await job.loadRecord())).toEqual([newCopy]);
   });
+});
+
+it('counts the waiting copy as a pending signature in the job list', async () => {
+  const { job } = await saveJobWithSigningCopy();
+
+  expect(selectJobSummaries(job.store.getState())).toMatchObject([{ pendingCount: 1 }]);
 });

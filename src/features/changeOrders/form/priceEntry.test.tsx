@@ -3,7 +3,9 @@ import { buildProfile } from '../../../../test/builders/buildProfile';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { fillChangeOrderForm, openNewChangeOrderForm } from '../../../../test/flows/changeOrders';
 import { type JobScenario, saveFirstJob, saveJob } from '../../../../test/scenarios/JobScenario';
+import { launchStore } from '../../../../test/scenarios/launchStore';
 import { enterText, pressButton, pressControl } from '../../../../test/userActions';
+import { selectSettings } from '../../../store/sessionSlice';
 import { updateSettings } from '../../../store/settingsThunks';
 
 async function openDescribedForm(job: JobScenario) {
@@ -87,6 +89,21 @@ it('shows the remembered tax on another job without expanding More options', asy
   await openNewChangeOrderForm(otherJob);
 
   expect(screen.getByText(/^6\.625% tax on everything/)).toBeOnTheScreen();
+});
+
+it("keeps the default tax after one job's different rate", async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.store.dispatch(updateSettings({ defaultTax: { base: 'all', ratePct: 10 } }));
+  await openDescribedForm(job);
+  await enterText('Flat price (USD)', '100');
+  await pressButton('More options');
+  await enterText('Tax rate (%)', '5');
+
+  await pressButton('Save as pending');
+  await findSavedChangeOrder('105.00');
+
+  const store = await launchStore(job.services);
+  expect(selectSettings(store.getState()).defaultTax).toEqual({ base: 'all', ratePct: 10 });
 });
 
 it('takes an untaxed line out of the tax', async () => {

@@ -39,8 +39,9 @@ function findCurrentTotals(
     voidedChangeOrders.length > 0 ||
     summary.job.originalPriceMinor !== job.originalPriceMinor ||
     summary.earlierChangesMinor + summary.thisChangeMinor !== authorizedMinor;
-  if (!groups.some((group) => getGroupPurpose(group) !== 'approval' && isOutdated(group)))
+  if (!groups.some((group) => getGroupPurpose(group) !== 'approval' && isOutdated(group))) {
     return undefined;
+  }
   return {
     job: createJobSnapshot(job),
     authorizedMinor,

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { renderApp } from '../../../../test/renderApp';
 import { type JobScenario, saveFirstJob } from '../../../../test/scenarios/JobScenario';
-import { enterText, pressButton } from '../../../../test/userActions';
+import { enterText, findHeading, pressButton } from '../../../../test/userActions';
 import { getJobUrl } from '../../../common/navigation/routes';
 
 async function saveJobWithProgressPhoto() {
@@ -112,4 +112,15 @@ it('claims only the import for the seal of an imported photo', async () => {
   await openProgressPhoto(job);
 
   expect(await screen.findByText('Unchanged since its import')).toBeOnTheScreen();
+});
+
+it('shows the remaining photo after a deletion', async () => {
+  const { job } = await saveJobWithProgressPhoto();
+  await job.addPhoto({ kind: 'before' });
+  await openProgressPhoto(job);
+
+  await pressButton('Delete');
+  await pressButton('Delete permanently');
+
+  expect(await findHeading('Before · Pair 1')).toBeOnTheScreen();
 });
