@@ -63,10 +63,11 @@ export function renderJobReportHtml(document: JobReportDocument, options: Docume
     count: listVolumePhotos(volume).length,
     totalCount: record.photos.length,
   });
+  const statusSuffix = record.photos.length > 0 ? ` · ${photoCountText}` : '';
   const sheet = html`
     ${renderLetterhead(business, options)} ${renderTitle(t('Job Report'), reference.join(' · '))}
     ${renderJobDetails(createJobSnapshot(record.job), listDates(document, t), locale)}
-    <p class="notice prose"><b>${formatStatus(record, locale)}</b> · ${photoCountText}</p>
+    <p class="notice prose"><b>${formatStatus(record, locale)}</b>${statusSuffix}</p>
     ${isInFirstVolume('changeOrders') ? renderReportTotals(document, locale) : null}
     ${renderPhotoSection(volume, 'pairs', options)}
     ${isInFirstVolume('readings') ? renderReadingsSection(record.readings, options) : null}

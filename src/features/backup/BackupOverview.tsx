@@ -10,9 +10,9 @@ import type { Translator } from '../../domain/text/translation';
 import { DetailList } from '../../ui/DetailList';
 import { useTranslator } from '../../ui/LocaleContext';
 import { NavigationRow } from '../../ui/NavigationRow';
+import { Notice } from '../../ui/Notice';
 import { Column } from '../../ui/Stacks';
 import { DestinationDialog } from './DestinationDialog';
-import { PhoneLossNotice } from './DestinationOptions';
 import { PassphraseReminder } from './PassphraseReminder';
 
 interface BackupOverviewProps {
@@ -37,7 +37,12 @@ export function BackupOverview(props: BackupOverviewProps): ReactNode {
     <ActionScreen title={t('Back up')} actionLabel={t('Back up now')} action={backup}>
       <DetailList details={details} />
       <PassphraseReminder backupSet={backupSet} onForgotten={onReplaceSet} />
-      <PhoneLossNotice />
+      <Notice
+        tone="info"
+        message={t(
+          'A folder on this phone is lost with the phone. Keep all the backup files together, somewhere else.',
+        )}
+      />
       <Column>
         <NavigationRow
           icon={Folder}

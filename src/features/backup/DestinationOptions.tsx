@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import type { BackupDestination } from '../../domain/backup/backupSet';
 import { useTranslator } from '../../ui/LocaleContext';
-import { Notice } from '../../ui/Notice';
 import { SelectionRow } from '../../ui/SelectionRow';
 import { Column } from '../../ui/Stacks';
 
@@ -20,7 +19,7 @@ export function DestinationOptions({ value, onChange }: DestinationOptionsProps)
         role="radio"
         label={t('A folder')}
         detail={t(
-          'On a USB or cloud drive. Make a new folder there: the top level and Downloads may be refused.',
+          'On a USB or cloud drive: a folder on this phone is lost with the phone. Make a new folder, because the top level and Downloads may be refused.',
         )}
         isSelected={value === 'directory'}
         onPress={() => onChange('directory')}
@@ -33,17 +32,5 @@ export function DestinationOptions({ value, onChange }: DestinationOptionsProps)
         onPress={() => onChange('share')}
       />
     </Column>
-  );
-}
-
-export function PhoneLossNotice(): ReactNode {
-  const t = useTranslator();
-  return (
-    <Notice
-      tone="info"
-      message={t(
-        'A folder on this phone is lost with the phone. Keep all the backup files together, somewhere else.',
-      )}
-    />
   );
 }

@@ -13,7 +13,7 @@ import { Notice } from '../../ui/Notice';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { pickDestination, startBackupSet } from './backupThunks';
-import { DestinationOptions, PhoneLossNotice } from './DestinationOptions';
+import { DestinationOptions } from './DestinationOptions';
 import { NewPassphraseFields } from './NewPassphraseFields';
 import { newPassphraseSchema } from './passphraseSchemas';
 
@@ -62,7 +62,6 @@ export function NewSetStep({ isReplacing, onStarted }: NewSetStepProps): ReactNo
       )}
       <NewPassphraseFields control={form.control} />
       <Section title={t('Save to')} gap="md">
-        <PhoneLossNotice />
         <DestinationOptions value={destinationType} onChange={setDestinationType} />
       </Section>
       {discardDialog}

@@ -27,7 +27,10 @@ export function WorkPhotos({ content }: { content: CertificateContent }): ReactN
   const photos = resolveSnapshots(indexById(useJobRecord().photos), listFrontPagePhotos(content));
   const [before, after] = getCertificateKind(content) === 'certificate' ? photos : [];
   // The signature covers markup, which the slider would crop or hide.
-  if (!before || !after || photos.some(hasMarkup)) return <CaptionedPhotoRow photos={photos} />;
+  if (photos.some(hasMarkup)) {
+    return photos.map((photo) => <CaptionedPhotoRow key={photo.id} photos={[photo]} />);
+  }
+  if (!before || !after) return <CaptionedPhotoRow photos={photos} />;
 
   return (
     <View style={[styles.slider, { height: height * SLIDER_HEIGHT_FRACTION }]}>

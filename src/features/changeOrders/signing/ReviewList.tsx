@@ -57,7 +57,7 @@ export function ReviewList({
     switch (row.type) {
       case 'heading':
         return (
-          <Section title={t('Change order {number}', { number: row.content.number })}>
+          <Section title={t('Change order {number}', { number: row.content.number })} gap="md">
             <Text variant="heading">{row.content.terms.description}</Text>
           </Section>
         );
