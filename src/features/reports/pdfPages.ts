@@ -39,7 +39,11 @@ export async function extractPages(pdfBytes: Bytes): Promise<{ bytes: Bytes; pag
 
 /** Returns `pdfBytes` followed by the pages of each result of `extractPages`. */
 export async function appendPages(pdfBytes: Bytes, appendedPdfs: readonly Bytes[]): Promise<Bytes> {
-  const destination = await PDFDocument.load(pdfBytes, { updateMetadata: false });
+  // An incremental update keeps `pdfBytes` as is. A rewrite would copy each photo byte by byte.
+  const destination = await PDFDocument.load(pdfBytes, {
+    forIncrementalUpdate: true,
+    updateMetadata: false,
+  });
   for (const bytes of appendedPdfs) await copyAllPages(await PDFDocument.load(bytes), destination);
   return serializePdf(destination);
 }
