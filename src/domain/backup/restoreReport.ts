@@ -82,9 +82,10 @@ export function createRestoredJob(
 export function combineRestoredJobs(earlier: RestoredJob, later: RestoredJob): RestoredJob {
   if (later.outcome === 'damaged') return earlier;
   if (earlier.outcome === 'damaged') return { ...later, isNewestCopyDamaged: true };
+  const hadNoEffect = earlier.outcome === 'unchanged' || earlier.outcome === 'unrepaired';
   return {
     ...later,
-    outcome: earlier.outcome === 'unchanged' ? later.outcome : earlier.outcome,
+    outcome: hadNoEffect ? later.outcome : earlier.outcome,
     isNewestCopyDamaged: earlier.isNewestCopyDamaged,
     // The files that an added or merged record brings from older parts are not repairs.
     repairedFileCount:

@@ -18,7 +18,7 @@ function describeIdentity(
   if (keyOutcome === 'adopted') {
     return hasAdoptedSettings
       ? t("This phone now has the backup's signing key, business details and preferences.")
-      : t("This phone now has the backup's signing key. Its business details were damaged.");
+      : t("This phone now has the backup's signing key, but not its business details.");
   }
   if (keyOutcome === 'absent' && !hasAdoptedSettings) return null;
   return hasAdoptedSettings

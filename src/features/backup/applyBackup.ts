@@ -89,16 +89,22 @@ function prepareLedger(
     });
 }
 
-/** Leaves out deleted jobs, and those that the phone has from a part which it wrote or restored before. */
+/**
+ * Leaves out deleted jobs, and those that the phone has from a part which it wrote or restored before.
+ * The ledger knows only the parts of its own set, so for another set any stored job is left out.
+ */
 function listMissingJobs(
-  backup: RestorableBackup,
-  ledger: BackupLedger,
+  { missingJobs, deletedJobIds, parts }: RestorableBackup,
+  { backupSet, coverageIndex }: BackupLedger,
+  storedJobIds: ReadonlySet<string>,
 ): RestorableBackup['missingJobs'] {
-  return backup.missingJobs.filter(
-    ({ id, partId }) =>
-      !backup.deletedJobIds.has(id) &&
-      !ledger.coverageIndex.getCoverage(id)?.partIds.includes(partId),
-  );
+  const isLedgerSet = parts.some(({ key }) => key.kdf.salt === backupSet?.salt);
+  return missingJobs.filter(({ id, partId }) => {
+    const isStored = isLedgerSet
+      ? coverageIndex.getCoverage(id)?.partIds.includes(partId)
+      : storedJobIds.has(id);
+    return !isStored && !deletedJobIds.has(id);
+  });
 }
 
 /**
@@ -113,6 +119,7 @@ export function applyBackup(
   return (dispatch, getState, { services, storage }) =>
     storage.enqueueBackupTask(async () => {
       const jobs = backup.jobs.filter(({ id }) => jobIds.has(id));
+      const storedJobIds = new Set(selectJobSummaries(getState()).map(({ id }) => id));
       await assertJobsFit(services.fileSystem, jobs);
       const { initialSettings, ...identity } = await dispatch(restoreIdentity(backup));
       const ledger = await dispatch(prepareLedger(backup, jobIds, identity.keyOutcome));
@@ -137,7 +144,7 @@ export function applyBackup(
         ...identity,
         backupCreatedAtUtc: backup.createdAtUtc,
         jobs: [
-          ...addMissingJobs(result.jobs, listMissingJobs(backup, ledger)),
+          ...addMissingJobs(result.jobs, listMissingJobs(backup, ledger, storedJobIds)),
           ...deletedJobs.map((job) => createRestoredJob(job, 'deleted')),
         ],
         missingPartNumbers: backup.missingPartNumbers,

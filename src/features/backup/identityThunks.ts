@@ -7,8 +7,12 @@ import {
 } from '../../domain/backup/restoreReport';
 import type { Settings } from '../../domain/profile/settings';
 import type { AppStorage, UnlockedStorage } from '../../storage/AppStorage';
-import { areSettingsSuperseded, recordAdoptedSettings } from '../../storage/backup/adoptedSettings';
-import { canAdoptKey, readKeyAdoption, recordKeyAdoption } from '../../storage/backup/keyAdoption';
+import {
+  areSettingsSuperseded,
+  recordAdoptedSettings,
+  wereSettingsAdopted,
+} from '../../storage/backup/adoptedSettings';
+import { canAdoptKey } from '../../storage/backup/keyAdoption';
 import type { OpenedBackup } from '../../storage/backup/openBackup';
 import { readDeletedJobIds } from '../../storage/deletedJobs';
 import { writeSettings } from '../../storage/settings';
@@ -23,12 +27,12 @@ export type IdentityOutcome = Pick<RestoreReport, 'keyOutcome' | 'hasAdoptedSett
 
 async function decideKeyOutcome(
   storage: AppStorage,
-  { signingKey, logicalTimeMs }: OpenedBackup,
+  { signingKey }: OpenedBackup,
 ): Promise<KeyOutcome> {
   if (!signingKey) return 'absent';
   if (!storage.isUnlocked) return 'adopted';
   if (signingKey.publicKey === storage.unlocked.signingKey.publicKey) return 'same';
-  return (await canAdoptKey(storage, logicalTimeMs)) ? 'adopted' : 'kept';
+  return (await canAdoptKey(storage)) ? 'adopted' : 'kept';
 }
 
 /** Resolves the fingerprint that the phone will seal with, and those that it will list as earlier. */
@@ -44,7 +48,7 @@ async function classifyFingerprints(
   if (keyOutcome !== 'adopted') return { current: phoneFingerprint, earlier };
   // The replaced key may have sealed a job that was deleted since, or one on an earlier phone.
   const mayHaveSealed =
-    (await readDeletedJobIds(storage)).length > 0 || (await readKeyAdoption(storage)) !== null;
+    (await readDeletedJobIds(storage)).length > 0 || (await wereSettingsAdopted(storage));
   return {
     current: backupFingerprint,
     earlier: mayHaveSealed ? [...earlier, phoneFingerprint] : earlier,
@@ -67,9 +71,7 @@ export function restoreIdentity(backup: OpenedBackup): AppThunk<Promise<Identity
         earlierKeyFingerprints: without(union(known, earlier), current),
       });
       const adoptKey = async (): Promise<void> => {
-        if (!signingKey || keyOutcome !== 'adopted') return;
-        await storage.replaceSigningKey(signingKey);
-        await recordKeyAdoption(storage.unlocked, logicalTimeMs);
+        if (signingKey && keyOutcome === 'adopted') await storage.replaceSigningKey(signingKey);
       };
 
       const session = selectSession(getState());

@@ -13,10 +13,12 @@ import {
   sendToSecondPhone,
 } from '../../../test/scenarios/backups';
 import { corruptRevision } from '../../../test/scenarios/corruptRevisions';
-import { JobScenario, saveFirstJob, saveJob } from '../../../test/scenarios/JobScenario';
+import { type JobScenario, saveFirstJob, saveJob } from '../../../test/scenarios/JobScenario';
+import { getUnlockedStorage } from '../../../test/scenarios/launchStore';
 import { describeRestoredJobs, isRestoreIncomplete } from '../../domain/backup/restoreReport';
 import { MS_PER_DAY } from '../../domain/time';
 import { CancelledError } from '../../services/TaskMonitor';
+import { listExistingPaths } from '../../storage/backup/restoreJob';
 import { updateJob } from '../../store/jobThunks';
 import { selectLoadedJob } from '../../store/loadedJobsSlice';
 import { applyBackup, listDefaultJobIds } from './applyBackup';
@@ -58,6 +60,17 @@ describe('a missing middle part', () => {
 
     expect(isRestoreIncomplete(report)).toBe(false);
   });
+
+  it('is not reported once a phone with another key has restored it', async () => {
+    const { firstPart, secondPart, thirdPart } = await createThreeParts();
+    const phone = await saveFirstJob(createFakeServices());
+    await phone.addPhoto();
+    await restoreBackupBytes(phone, secondPart);
+
+    const report = await restoreBackupBytes(phone, firstPart, thirdPart);
+
+    expect(isRestoreIncomplete(report)).toBe(false);
+  });
 });
 
 describe('a part whose headers are destroyed', () => {
@@ -92,15 +105,19 @@ describe('a part whose headers are destroyed', () => {
 });
 
 it.each([
-  { partNumber: '0001', expectedCount: 0 },
-  { partNumber: '0002', expectedCount: 1 },
+  { partNumber: '0001', byteCount: 0, expectedCount: 0 },
+  { partNumber: '0001', byteCount: 4096, expectedCount: 1 },
+  { partNumber: '0002', byteCount: 0, expectedCount: 1 },
 ])(
-  'counts $expectedCount unreadable parts for an empty part $partNumber beside part 1',
-  async ({ partNumber, expectedCount }) => {
+  'counts $expectedCount unreadable parts for a part $partNumber of $byteCount zeros beside part 1',
+  async ({ partNumber, byteCount, expectedCount }) => {
     const job = await saveFirstJob(createFakeServices());
     await backUpJobs(job);
     const fileName = `Before-After-Backup_2027-03-01_part-${partNumber}_0123456789abcdef.tar`;
-    await job.services.fileSystem.writeFile(PICKED_DIRECTORY_URI + fileName, new Uint8Array());
+    await job.services.fileSystem.writeFile(
+      PICKED_DIRECTORY_URI + fileName,
+      new Uint8Array(byteCount),
+    );
 
     expect((await openPickedDirectory(job)).unreadablePartCount).toBe(expectedCount);
   },
@@ -150,14 +167,34 @@ it('notices a missing part of the second phone that writes to a set', async () =
   expect(backup.missingPartNumbers).toEqual([2]);
 });
 
-it('reports a job as unrepaired when the backup predates its unreadable change', async () => {
-  const services = createFakeServices();
-  const job = await saveFirstJob(services);
-  const partBytes = await createPartBytes(job);
-  await job.addPhoto();
-  await corruptRevision(services, job);
+describe('a backup that predates an unreadable change', () => {
+  async function restoreStaleBackup() {
+    const services = createFakeServices();
+    const job = await saveFirstJob(services);
+    const partBytes = await createPartBytes(job);
+    await job.addPhoto();
+    await corruptRevision(services, job);
+    const phone = await launchPhone(services);
+    return { phone, jobId: job.id, report: await restoreBackupBytes(phone, partBytes) };
+  }
 
-  const { jobs } = await restoreBackupBytes(await launchPhone(services), partBytes);
+  it('reports the job as unrepaired', async () => {
+    const { report } = await restoreStaleBackup();
 
-  expect(jobs).toMatchObject([{ outcome: 'unrepaired' }]);
+    expect(report.jobs).toMatchObject([{ outcome: 'unrepaired' }]);
+  });
+
+  it('leaves the job marked as a fallback', async () => {
+    const { phone, jobId } = await restoreStaleBackup();
+
+    expect(await getUnlockedStorage(phone.store).jobs.readJob(jobId)).toMatchObject({
+      isFallback: true,
+    });
+  });
+
+  it("keeps that change's files", async () => {
+    const { phone, jobId } = await restoreStaleBackup();
+
+    expect((await listExistingPaths(phone.services.fileSystem, jobId)).size).toBe(3);
+  });
 });

@@ -128,10 +128,10 @@ describe('a corrupt newest revision', () => {
     expect(await relaunchedJob.loadRecord()).toMatchObject({ signatures: [{}], photos: [{}] });
   });
 
-  it('is no longer a fallback in the open job, even when the backup adds nothing', async () => {
+  it('is no longer a fallback in the open job after the repair', async () => {
     const { job, renameJob, relaunchWithCorruptRevision } = await setUpJob();
-    const backup = await createBackupBytes(job);
     await renameJob('Second');
+    const backup = await createBackupBytes(job);
     const relaunchedJob = await relaunchWithCorruptRevision();
     await relaunchedJob.loadRecord();
 

@@ -27,6 +27,10 @@ export async function recordAdoptedSettings(
   );
 }
 
+export async function wereSettingsAdopted(context: StorageContext): Promise<boolean> {
+  return (await readEncryptedValue(context, ADOPTED_SETTINGS_KEY)) !== null;
+}
+
 /** Whether `settings` came from a part older than `logicalTimeMs`, and are unedited since. */
 export async function areSettingsSuperseded(
   context: StorageContext,

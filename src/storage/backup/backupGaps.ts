@@ -7,6 +7,7 @@ import { parsePartName } from './partFile';
 /** A picked file that did not open. */
 export interface FailedFile {
   uri: string;
+  byteCount: number | null;
   reason: InvalidBackupReason;
 }
 
@@ -34,15 +35,15 @@ export class LatestManifests {
   }
 }
 
-/** True for the remains of an interrupted copy: a later part exists, and does not depend on it. */
-function isPartSuperseded(
-  uri: string,
+/** True for the empty file of an interrupted copy that was then written again. */
+function isAbandonedCopy(
+  { uri, byteCount }: FailedFile,
   parts: readonly OpenedPart[],
   missingNumbersById: ReadonlyMap<string, number>,
 ): boolean {
   const name = parsePartName(uri);
-  if (!name || missingNumbersById.has(name.partId)) return false;
-  return parts.some((part) => (parsePartName(part.uri)?.sortKey ?? '') >= name.sortKey);
+  if (byteCount !== 0 || !name || missingNumbersById.has(name.partId)) return false;
+  return parts.some(({ number }) => number === name.partNumber);
 }
 
 /** `manifests` are those of `LatestManifests`. */
@@ -57,8 +58,7 @@ export function findBackupGaps(
   for (const { id } of parts) missingNumbersById.delete(id);
   const unreadableFiles = failedFiles.filter(({ reason }) => reason !== 'wrongPassphrase');
   const unreadableParts = unreadableFiles.filter(
-    ({ uri, reason }) =>
-      reason !== 'notBackup' && !isPartSuperseded(uri, parts, missingNumbersById),
+    (file) => file.reason !== 'notBackup' && !isAbandonedCopy(file, parts, missingNumbersById),
   );
   return {
     missingPartNumbers: uniq([...missingNumbersById.values()]).sort((left, right) => left - right),

@@ -83,7 +83,7 @@ export async function openBackup(
       combinedMetadata = combineMetadata(combinedMetadata ?? metadata, metadata);
       if (metadata.manifest) latestManifests.addManifest(metadata.manifest);
     } catch (error) {
-      failedFiles.push({ uri: file.uri, reason: getFailureReason(error, file) });
+      failedFiles.push({ ...file, reason: getFailureReason(error, file) });
     }
   }
   if (!combinedMetadata) {

@@ -12,12 +12,12 @@ const NAME_PREFIXES = { set: 'Before After Backup', transfer: 'Before After Job'
 /** Matches a URI that ends in the name of a part or of a version 1 backup. */
 export const PART_NAME_PATTERN = /(?:\/|%2F)Before-After-(?:Backup|Job)_[\w-]+\.tar$/;
 
-const SET_PART_NAME_PATTERN = /Before-After-Backup_([\d-]+_part-\d+)_([0-9a-f]+)\.tar$/;
+const SET_PART_NAME_PATTERN = /Before-After-Backup_[\d-]+_part-(\d+)_([0-9a-f]+)\.tar$/;
 
-/** Returns null unless `uri` ends in the name of a set's part. `sortKey` is its date and number. */
-export function parsePartName(uri: string): { sortKey: string; partId: string } | null {
-  const [, sortKey, partId] = SET_PART_NAME_PATTERN.exec(uri) ?? [];
-  return sortKey && partId ? { sortKey, partId } : null;
+/** Returns null unless `uri` ends in the name of a set's part. */
+export function parsePartName(uri: string): { partNumber: number; partId: string } | null {
+  const [, numberText, partId] = SET_PART_NAME_PATTERN.exec(uri) ?? [];
+  return numberText && partId ? { partNumber: Number(numberText), partId } : null;
 }
 
 export function createPartId({ crypto, codecs }: Services): string {

@@ -107,6 +107,8 @@ export async function restoreJob(
   const record = await mergeWithBackup(base, partJob.record);
   await yieldToUi();
   const outcome = classifyOutcome(foundJob, record);
+  // Saving an unrepaired job would clear its notice, and delete the files of its unreadable change.
+  const isUnchanged = outcome === 'unchanged' || outcome === 'unrepaired';
   const neededPaths = new Set(listFilePaths(record));
   const basePaths = new Set(base && listFilePaths(base.record));
   const existingPaths = await listExistingPaths(services.fileSystem, jobId);
@@ -131,7 +133,7 @@ export async function restoreJob(
   }
 
   async function storeJob(): Promise<StoredJob> {
-    if (base && outcome === 'unchanged') {
+    if (base && isUnchanged) {
       for await (const file of partJob.files) await repairKnownFile(file);
       return base;
     }
@@ -140,14 +142,14 @@ export async function restoreJob(
   }
 
   const storedJob = await storeJob();
-  if (outcome !== 'added') {
+  if (outcome !== 'added' && outcome !== 'unrepaired') {
     await jobs.deleteCorruptRevisions(jobId).catch(createCleanupErrorHandler(services));
   }
   return {
     ...tally,
     storedJob,
     outcome,
-    changes: base && outcome !== 'unchanged' ? listMergeChanges(base.record, record) : [],
+    changes: base && !isUnchanged ? listMergeChanges(base.record, record) : [],
     absentPaths: [...neededPaths].filter((path) => !existingPaths.has(path)),
   };
 }
