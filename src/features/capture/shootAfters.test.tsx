@@ -109,10 +109,22 @@ it('returns to the pair whose After photo was undone', async () => {
   expect(await screen.findByRole('heading', { name: 'After 1 of 3' })).toBeOnTheScreen();
 });
 
-it('asks before it undoes a photo that was reviewed', async () => {
+it('offers Done at the last pair, although an earlier one was skipped', async () => {
   await openShootAfters();
   await takePhoto();
   await pressButton('Keep and next');
+
+  await pressButton('Skip this pair');
+
+  expect(await screen.findByRole('button', { name: 'Done' })).toBeOnTheScreen();
+  await screen.findByRole('button', { name: '1 photo saved', busy: false });
+});
+
+it('asks before it undoes a photo that was reviewed, even in Rapid mode', async () => {
+  await openShootAfters();
+  await takePhoto();
+  await pressButton('Keep and next');
+  await turnOnRapidMode();
 
   await pressButton('Undo last photo');
 

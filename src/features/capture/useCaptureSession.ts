@@ -22,6 +22,8 @@ export interface CaptureSession {
   savedPhotos: Photo[];
   /** Whether the shutter keeps a photo without its review. */
   isRapid: boolean;
+  /** The photos that were kept without their review. */
+  rapidPhotoIds: string[];
   capture: AsyncAction<[camera: CameraHandle, shutterValues: ShutterValues]>;
   captureFailureCount: number;
   reviewedPhoto: UnsavedPhoto | null;
@@ -43,6 +45,7 @@ export function useCaptureSession(request: CaptureRequest, saveQueue: SaveQueue)
   const isRapid = useAppSelector(selectSettings).isRapidModeOn && !shots.isSingleShot;
   const { reviewedPhoto, openReview, closeReview, releaseReview } = useReviewedPhoto();
   const [captureFailureCount, setCaptureFailureCount] = useState(0);
+  const [rapidPhotoIds, setRapidPhotoIds] = useState<string[]>([]);
 
   function enqueuePhoto(unsavedPhoto: UnsavedPhoto): void {
     releaseReview();
@@ -58,6 +61,7 @@ export function useCaptureSession(request: CaptureRequest, saveQueue: SaveQueue)
       if (isRapid) {
         // After the exposure, which a vibration could blur.
         services.haptics.playTick().catch(noop);
+        setRapidPhotoIds((ids) => [...ids, unsavedPhoto.photo.id]);
         enqueuePhoto(unsavedPhoto);
       } else {
         openReview(unsavedPhoto);
@@ -74,6 +78,7 @@ export function useCaptureSession(request: CaptureRequest, saveQueue: SaveQueue)
     saveQueue,
     savedPhotos,
     isRapid,
+    rapidPhotoIds,
     capture,
     captureFailureCount,
     reviewedPhoto,

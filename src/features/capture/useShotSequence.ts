@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit';
+import { difference, without } from 'es-toolkit';
 import { useState } from 'react';
 import type { Photo, PhotoKind } from '../../domain/photo/photo';
 import { isPairComplete, type PhotoPair } from '../../domain/photo/photoPair';
@@ -14,6 +14,8 @@ export interface ShotSequence {
   /** A change order's form and a retake each need exactly one reviewed photo. */
   isSingleShot: boolean;
   hasNextShot: boolean;
+  /** Whether an open pair has not come up yet. */
+  hasUnvisitedPair: boolean;
   isFinished: boolean;
   selectKind: (kind: PhotoKind) => void;
   /** Moves on to the next open pair. The current one comes up again after the last. */
@@ -27,13 +29,13 @@ export function useShotSequence(
 ): ShotSequence {
   const { pairs } = request;
   const [kind, selectKind] = useState(request.kind);
-  const [orderedPairs, setOrderedPairs] = useState(() => {
-    const startIndex = Math.max(
-      0,
-      pairs.findIndex(({ id }) => id === request.pairId),
-    );
-    return [...pairs.slice(startIndex), ...pairs.slice(0, startIndex)];
-  });
+  const [skippedPairs, setSkippedPairs] = useState<PhotoPair[]>([]);
+  const startIndex = Math.max(
+    0,
+    pairs.findIndex(({ id }) => id === request.pairId),
+  );
+  const rotatedPairs = [...pairs.slice(startIndex), ...pairs.slice(0, startIndex)];
+  const orderedPairs = [...difference(rotatedPairs, skippedPairs), ...skippedPairs];
   const shotPairIds = new Set(keptPhotos.map(({ stamp }) => stamp.pairId));
   const [pair = null, ...laterPairs] = orderedPairs.filter(({ id }) => !shotPairIds.has(id));
   const isRetake = pairs.some(isPairComplete);
@@ -46,10 +48,11 @@ export function useShotSequence(
     pairCount: pairs.length,
     isSingleShot,
     hasNextShot: !isSingleShot && (kind !== 'after' || laterPairs.length > 0),
+    hasUnvisitedPair: difference(laterPairs, skippedPairs).length > 0,
     isFinished: kind === 'after' && !pair,
     selectKind,
     skipPair() {
-      if (pair) setOrderedPairs([...without(orderedPairs, pair), pair]);
+      if (pair) setSkippedPairs([...without(skippedPairs, pair), pair]);
     },
   };
 }

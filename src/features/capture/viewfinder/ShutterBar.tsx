@@ -24,14 +24,15 @@ interface ShutterBarProps {
   children: ReactNode;
 }
 
-/** Skip between pairs, or Done once there is a photo. */
+/** Skip between pairs, or Done once there is a photo and every pair has come up. */
 function ForwardButton({
   session: { shots, savedPhotos },
 }: {
   session: CaptureSession;
 }): ReactNode {
   const t = useTranslator();
-  if (shots.pair && shots.hasNextShot) {
+  const hasPhoto = savedPhotos.length > 0;
+  if (shots.pair && shots.hasNextShot && (shots.hasUnvisitedPair || !hasPhoto)) {
     return (
       <CameraButton
         icon={SkipForward}
@@ -42,7 +43,7 @@ function ForwardButton({
       />
     );
   }
-  if (shots.isFinished || savedPhotos.length === 0) return null;
+  if (shots.isFinished || !hasPhoto) return null;
   return <CameraButton icon={Check} label={t('Done')} onPress={navigateBack} />;
 }
 
@@ -67,7 +68,11 @@ export function ShutterBar({ session, children }: ShutterBarProps): ReactNode {
             <UndoButton
               key={lastPhoto.id}
               undo={undo}
-              needsConfirmation={!isRapid || lastPhoto.caption !== '' || hasMarkup(lastPhoto)}
+              needsConfirmation={
+                !session.rapidPhotoIds.includes(lastPhoto.id) ||
+                lastPhoto.caption !== '' ||
+                hasMarkup(lastPhoto)
+              }
               isDisabled={capture.isPending || saveQueue.unsavedCount > 0}
             />
           )}
