@@ -80,6 +80,7 @@ it.each([
   ['303-555-0142 (home)', '303-555-0142'],
   ['303•555•0142', '303 555 0142'],
   ['tel:%2B13035550142', '+13035550142'],
+  ['0049 30 1234/5678', '0049 30 1234/5678'],
 ])('reads the pasted phone text %p as %p', (text, expectedText) => {
   expect(phoneSchema.validateSync(text)).toBe(expectedText);
 });

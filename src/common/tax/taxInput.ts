@@ -59,5 +59,5 @@ export function convertTaxToInput(tax: Tax | null, locale: string): TaxInput {
 }
 
 export function convertOutputToTax({ taxBase, taxRatePct }: TaxOutput): Tax | null {
-  return taxBase === 'none' || !taxRatePct ? null : { base: taxBase, ratePct: taxRatePct };
+  return taxBase === 'none' ? null : { base: taxBase, ratePct: taxRatePct ?? 0 };
 }

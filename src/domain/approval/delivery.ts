@@ -1,4 +1,4 @@
-import { zipObject } from 'es-toolkit';
+import { compact, zipObject } from 'es-toolkit';
 import type { JobRecord } from '../job/jobRecord';
 import { getLocalDate, type IsoDate } from '../time';
 
@@ -45,16 +45,15 @@ export function addDelivery(
   };
 }
 
-/** False for a send that the phone confirmed, or that a noted yes answers. */
+/** False for a send that the phone confirmed, or the first one of content that has a noted yes. */
 export function isDeliveryRemovable(
-  { changeOrders }: JobRecord,
-  { purpose, isConfirmed, contentHashes }: Delivery,
+  { changeOrders, deliveries }: JobRecord,
+  { id, isConfirmed }: Delivery,
 ): boolean {
-  const isAnswered =
-    purpose === 'approval' &&
-    changeOrders.some(({ approvalNote }) =>
-      contentHashes.includes(approvalNote?.contentHash ?? ''),
-    );
+  const requests = deliveries.filter(({ purpose }) => purpose === 'approval');
+  const isAnswered = compact(
+    changeOrders.map(({ approvalNote }) => approvalNote?.contentHash),
+  ).some((hash) => requests.find(({ contentHashes }) => contentHashes.includes(hash))?.id === id);
   return !isConfirmed && !isAnswered;
 }
 

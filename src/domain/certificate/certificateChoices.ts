@@ -22,8 +22,8 @@ export interface CertificateChoices extends Record<CertificateTextName, string> 
   completedOn: IsoDate;
   /** The job's own completion date when these choices were made. */
   jobCompletedOn: IsoDate | null;
-  /** The saved texts when these choices were made. */
-  savedTexts: SavedTexts;
+  /** The saved texts when these choices were made. Null once someone has signed the choices. */
+  savedTexts: SavedTexts | null;
   hasReadingsLog: boolean;
   hasBalance: boolean;
 }
@@ -96,6 +96,7 @@ function refreshDraft(
 ): CertificateDraft {
   const refreshedChoices: CertificateDraft = { ...choices };
   if (jobCompletedOn === job.completedOn) refreshedChoices.completedOn = completedOn;
+  if (draftTexts === null) return { ...refreshedChoices, savedTexts: null };
   for (const name of Object.keys(SAVED_TEXT_SETTINGS) as SavedTextName[]) {
     const settingName = SAVED_TEXT_SETTINGS[name];
     if (draftTexts && choices[name] === draftTexts[settingName]) {

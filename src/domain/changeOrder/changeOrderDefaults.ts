@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit';
+
 import type { Job } from '../job/job';
 import type { JobRecord } from '../job/jobRecord';
 import type { Profile } from '../profile/profile';
@@ -25,4 +27,11 @@ export function findInitialRateMinor(record: JobRecord, profile: Profile): numbe
 /** A job keeps the tax that it last charged. An untaxed change order does not turn tax off. */
 export function findInitialTax(record: JobRecord, defaultTax: Tax | null): Tax | null {
   return listUnvoidedTerms(record).findLast(({ tax }) => tax !== null)?.tax ?? defaultTax;
+}
+
+/** Whether the user entered `tax` as a rate to charge, and it was not prefilled from the job. */
+export function isNewTax(tax: Tax | null, { changeOrders }: JobRecord): boolean {
+  return (
+    tax !== null && tax.ratePct > 0 && !changeOrders.some(({ terms }) => isEqual(terms.tax, tax))
+  );
 }

@@ -76,11 +76,12 @@ function formatTaxDetail(
 export function buildPriceTable(content: PricedContent, locale: string): PriceTable {
   const t = getTranslator(locale);
   const { terms, costs, currency } = content;
-  const taxRow = terms.tax && {
-    label: t('Tax'),
-    detail: formatTaxDetail(content, terms.tax, locale),
-    amount: formatMoney(costs.taxMinor, currency, locale),
-  };
+  const taxRow = terms.tax &&
+    terms.tax.ratePct > 0 && {
+      label: t('Tax'),
+      detail: formatTaxDetail(content, terms.tax, locale),
+      amount: formatMoney(costs.taxMinor, currency, locale),
+    };
   return {
     costRows: compact([
       ...listWorkRows(content, locale),

@@ -99,7 +99,7 @@ export function assertJobCurrency(
 
 /** An unsigned change order as the client last received it for approval. */
 export interface SentOffer {
-  /** Its `totalMinor` is the sent one, whatever was edited since. */
+  /** Its `totalMinor` is the sent one, unless the job's currency has changed since. */
   changeOrder: ChangeOrder;
   content: ChangeOrderContent;
   summary: ChangeOrderSummaryContent;
@@ -115,11 +115,8 @@ export function listSentOffers(record: JobRecord, status: ChangeOrderStatus): Se
     const summary = version && findStoredReview(record, version.delivery.contentHashes)?.summary;
     if (!summary || changeOrder.signatureId !== null) return [];
     const { content } = version;
-    return {
-      changeOrder: { ...changeOrder, totalMinor: content.costs.totalMinor },
-      content,
-      summary,
-    };
+    const { totalMinor } = content.currency === record.job.currency ? content.costs : changeOrder;
+    return { changeOrder: { ...changeOrder, totalMinor }, content, summary };
   });
 }
 

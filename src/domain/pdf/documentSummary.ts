@@ -34,6 +34,14 @@ export interface NamedTotal {
   amountMinor: number;
 }
 
+/** What tells whether a job has changed since a PDF of it was printed. */
+interface PrintedJob {
+  id: string;
+  authorizedMinor: number;
+  /** The pending and authorized ones in a PDF of change orders. */
+  changeOrderIds?: string[];
+}
+
 /** What the seal of a PDF says about its document, in no language. */
 export interface DocumentSummary {
   kind: DocumentKind;
@@ -45,8 +53,8 @@ export interface DocumentSummary {
   date: IsoDate;
   currency: CurrencyCode;
   totals: NamedTotal[];
-  /** The job's authorized total at printing. A change order and a job report have it. */
-  job?: { id: string; authorizedMinor: number };
+  /** A change order and a job report have it. */
+  job?: PrintedJob;
   /** Only an issued certificate or work sign-off has it. */
   issue?: { certId: string; version: number; payloadHash: string };
 }
@@ -58,7 +66,7 @@ export function summarizeParties(
   return { businessName, clientName, currency };
 }
 
-export function summarizeJob({ job, changeOrders }: JobRecord): DocumentSummary['job'] {
+export function summarizeJob({ job, changeOrders }: JobRecord): PrintedJob {
   return { id: job.id, authorizedMinor: sumAuthorizedMinor(changeOrders) };
 }
 

@@ -55,7 +55,13 @@ const payloadSchema: ObjectSchema<PdfSealPayload> = object({
   date: string().required().test(isIsoDate),
   currency: string().required().oneOf(CURRENCY_CODES),
   totals: array(totalSchema).required(),
-  job: object({ id: string().required(), authorizedMinor: integerSchema }).noUnknown().optional(),
+  job: object({
+    id: string().required(),
+    authorizedMinor: integerSchema,
+    changeOrderIds: array(string().required()).optional(),
+  })
+    .noUnknown()
+    .optional(),
   issue: object({
     certId: string().required().matches(UUID_PATTERN),
     version: integerSchema,

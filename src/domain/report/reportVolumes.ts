@@ -83,7 +83,8 @@ export function planReportVolumes(
   let photoCount = 0;
   for (const entry of entries) {
     const entryCount = countPhotoEquivalents(entry);
-    if (entryCount > 0 && photoCount >= targetCount) {
+    const needsOwnVolume = entryCount > MAX_VOLUME_PHOTO_COUNT;
+    if (needsOwnVolume || (entryCount > 0 && photoCount >= targetCount)) {
       laterEntryLists.push([]);
       photoCount = 0;
     }

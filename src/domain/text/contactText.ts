@@ -9,8 +9,8 @@ const MIN_LOCAL_DIGIT_COUNT = 7;
 const MAX_INTERNATIONAL_DIGIT_COUNT = 15;
 const INTERNATIONAL_PREFIX_PATTERN = /^\(?(?:\+|00|011)/;
 
-/** A whole number, then the last digits of a second one: "303-555-0142/43". */
-const SECOND_NUMBER_PATTERN = /^(?:[^\d/]*\d){10,}\s*\/\s*\d/;
+/** A whole number, then the last digits of a second one: "303-555-0142/43". Abroad, a slash can group digits. */
+const SECOND_NUMBER_PATTERN = /^(?!\+[^1]|00)(?:[^\d/]*\d){10,}\s*\/\s*\d/;
 /** A contact card's label, before or after the number: "Cell: …", "… (home)". */
 const PHONE_LABEL_PATTERN = /^\p{L}+[.:]+\/*\s*|\s*\(\p{L}+\)$/gu;
 

@@ -11,6 +11,7 @@ import {
 import { saveJobWithSentChangeOrder } from '../../../test/scenarios/saveJobWithSentChangeOrder';
 import { checkPdfSeal } from '../../crypto/pdfSeal';
 import type { Bytes } from '../../domain/bytes';
+import { planReportVolumes } from '../../domain/report/reportVolumes';
 import { saveApprovalNotes } from '../changeOrders/remote/remoteApprovalThunks';
 
 async function renderReportHtml(job: JobScenario) {
@@ -50,6 +51,17 @@ describe('a returned PDF', () => {
     const { services, pdfBytes } = await printReportWithPdf(await buildPdf(['Signature']));
 
     expect(await checkPdfSeal(services, pdfBytes.email)).toMatchObject({ status: 'intact' });
+  });
+
+  it('gets its own volume when it is larger than one', async () => {
+    const { job } = await saveJobWithSentChangeOrder();
+    const file = buildImageFile(new Uint8Array(5_000_000));
+    await signOnPaper(job, { pages: [{ ...file, mimeType: 'application/pdf' }] });
+
+    expect(planReportVolumes(await job.loadRecord())).toMatchObject([
+      { entries: [{ section: 'changeOrders' }] },
+      { entries: [{ section: 'attachments' }] },
+    ]);
   });
 
   it('is replaced by a notice when it is malformed', async () => {

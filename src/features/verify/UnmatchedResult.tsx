@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import type { Certificate } from '../../domain/certificate/certificate';
+import { sumAuthorizedMinor } from '../../domain/changeOrder/changeOrderCosts';
+import type { JobRecord } from '../../domain/job/jobRecord';
 import { formatMoney } from '../../domain/money/money';
 import type { PdfSealPayload } from '../../domain/pdf/pdfSealPayload';
 import { formatFingerprintLines } from '../../domain/seal';
-import { useAppSelector } from '../../store/hooks';
-import { selectJobSummaries } from '../../store/jobListSlice';
 import { DetailList } from '../../ui/DetailList';
 import { useLocale, useTranslator } from '../../ui/LocaleContext';
 import { Notice } from '../../ui/Notice';
@@ -32,18 +32,25 @@ function OriginalSection({ original }: { original: Certificate }): ReactNode {
   );
 }
 
-/** Renders nothing while the job's authorized total is the one that `pdf` was printed with. */
-function ChangedTotalNotice({ pdf: { job } }: { pdf: PdfSealPayload }): ReactNode {
+function ChangedTotalNotice({
+  pdf,
+  record,
+}: {
+  pdf: PdfSealPayload;
+  record: JobRecord;
+}): ReactNode {
   const t = useTranslator();
   const locale = useLocale();
-  const summary = useAppSelector(selectJobSummaries).find(({ id }) => id === job?.id);
-  if (!summary || summary.authorizedTotalMinor === job?.authorizedMinor) return null;
-  const amount = formatMoney(summary.authorizedTotalMinor, summary.currency, locale);
+  const amount = formatMoney(sumAuthorizedMinor(record.changeOrders), record.job.currency, locale);
+  const cause =
+    pdf.kind === 'changeOrder'
+      ? t('A change order in this PDF was voided, declined or given a new price.')
+      : t('A change order was signed or voided.');
   return (
     <Notice
       tone="warning"
       title={t('Changed since issue')}
-      message={`${t('A change order was signed or voided.')} ${t('Authorized changes now total {amount}.', { amount })}`}
+      message={`${cause} ${t('Authorized changes now total {amount}.', { amount })}`}
     />
   );
 }
@@ -103,7 +110,9 @@ export function UnmatchedResult({ verification, sourceKind }: UnmatchedResultPro
   return (
     <>
       <VerdictBanner verification={verification} sourceKind={sourceKind} />
-      {verification.status === 'ownPdf' && <ChangedTotalNotice pdf={verification.pdf} />}
+      {verification.status === 'ownPdf' && verification.changedRecord && (
+        <ChangedTotalNotice pdf={verification.pdf} record={verification.changedRecord} />
+      )}
       {('qr' in verification || 'pdf' in verification) && (
         <Section title={t('What was sealed')}>
           <DetailList details={listClaimDetails(verification, locale)} />

@@ -48,7 +48,7 @@ export type Verification =
   /** This phone's key sealed a certificate that no job holds. */
   | ({ status: 'deleted' } & SignedClaim)
   /** This phone's key sealed a PDF of a kind that is never stored, such as a job report. */
-  | { status: 'ownPdf'; pdf: PdfSealPayload }
+  | { status: 'ownPdf'; pdf: PdfSealPayload; changedRecord: JobRecord | null }
   /** `original` is the intact certificate that the source was derived from, when this phone has it. */
   | { status: 'altered'; original: Certificate | null }
   | { status: 'newerFormat' }

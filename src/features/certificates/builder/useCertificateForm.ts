@@ -28,7 +28,7 @@ const choicesSchema: ObjectSchema<CertificateChoices> = object({
   signOffPhotoIds: idsSchema,
   completedOn: string().defined(),
   jobCompletedOn: string().nullable().defined(),
-  savedTexts: mixed<SavedTexts>().defined(),
+  savedTexts: mixed<SavedTexts>().nullable().defined(),
   workSummary: createTextSchema(MAX_TEXT_LENGTHS.workSummary),
   warranty: createTextSchema(MAX_TEXT_LENGTHS.warranty),
   outstandingItems: createTextSchema(MAX_TEXT_LENGTHS.outstandingItems),

@@ -53,6 +53,8 @@ export function useCertificateSignatures({
     saving.runAction(newSignatures);
     // The default date is today's, which would clear the signature overnight.
     form.setValue('completedOn', content.completedOn);
+    // An edit to the saved texts would clear it too.
+    form.setValue('savedTexts', null);
   }
 
   const loadErrorMessage =

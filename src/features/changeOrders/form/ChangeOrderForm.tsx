@@ -3,8 +3,10 @@ import { type ReactNode, useState } from 'react';
 
 import { useDraftAutosave } from '../../../common/drafts/useDraftAutosave';
 import { useDraftGuard } from '../../../common/drafts/useDraftGuard';
+import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { getSignUrl } from '../../../common/navigation/changeOrderUrls';
 import { navigateBack } from '../../../common/navigation/routes';
+import { isNewTax } from '../../../domain/changeOrder/changeOrderDefaults';
 import type { ChangeOrderInput } from '../../../domain/changeOrder/changeOrderEdit';
 import { useServices } from '../../../services/ServicesContext';
 import type { DraftId } from '../../../storage/drafts';
@@ -54,6 +56,7 @@ export function ChangeOrderForm({
 }: ChangeOrderFormProps): ReactNode {
   const dispatch = useAppDispatch();
   const services = useServices();
+  const record = useJobRecord();
   const { defaultTax } = useAppSelector(selectSettings);
   const form = useChangeOrderForm(initialInput);
   const autosave = useDraftAutosave(draftId, form);
@@ -68,7 +71,7 @@ export function ChangeOrderForm({
     const logCleanupError = createCleanupErrorHandler(services);
     await autosave.deleteDraft().catch(logCleanupError);
     // A later, different tax is that of one job, which keeps its own.
-    if (terms.tax && !defaultTax) {
+    if (!defaultTax && isNewTax(terms.tax, record)) {
       await dispatch(updateSettings({ defaultTax: terms.tax })).catch(logCleanupError);
     }
     allowLeaving();

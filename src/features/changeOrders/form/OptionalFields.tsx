@@ -64,7 +64,9 @@ export function OptionalFields({
         label={t('Tax')}
         hint={
           defaultTax
-            ? t('Remembered for this job. Settings has your usual tax.')
+            ? t(
+                'The rate is remembered for this job: use 0 for an exempt client. Settings has your usual tax.',
+              )
             : t('Remembered for your next change order.')
         }
       />

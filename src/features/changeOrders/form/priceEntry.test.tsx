@@ -106,6 +106,35 @@ it("keeps the default tax after one job's different rate", async () => {
   expect(selectSettings(store.getState()).defaultTax).toEqual({ base: 'all', ratePct: 10 });
 });
 
+it("keeps an exempt job's rate of 0", async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.store.dispatch(updateSettings({ defaultTax: { base: 'all', ratePct: 10 } }));
+  await openDescribedForm(job);
+  await enterText('Flat price (USD)', '100');
+  await pressButton('More options');
+  await enterText('Tax rate (%)', '0');
+  await pressButton('Save as pending');
+  await findSavedChangeOrder('100.00');
+  screen.unmount();
+
+  await openNewChangeOrderForm(job);
+
+  expect(screen.getByText(/^0% tax on everything/)).toBeOnTheScreen();
+});
+
+it("does not make a running job's tax the default again", async () => {
+  const job = await saveFirstJob(createFakeServices());
+  await job.addChangeOrder({ tax: { base: 'all', ratePct: 10 } });
+  await openDescribedForm(job);
+  await enterText('Flat price (USD)', '100');
+
+  await pressButton('Save as pending');
+  await screen.findByRole('button', { name: /^Change order 2,/ });
+
+  const store = await launchStore(job.services);
+  expect(selectSettings(store.getState()).defaultTax).toBeNull();
+});
+
 it('takes an untaxed line out of the tax', async () => {
   const job = await saveFirstJob(createFakeServices());
   await job.store.dispatch(updateSettings({ defaultTax: { base: 'all', ratePct: 10 } }));

@@ -39,6 +39,8 @@ function describeLaterEdit(
         amount: formatMoney(changeOrder.totalMinor, record.job.currency, locale),
       },
     ),
+    !needsRevision({ changeOrder, sentContent }) &&
+      t('Your later wording is discarded. If it changed the work, add a new change order.'),
     !isEditedSince(changeOrder, lastSentContent) &&
       t('You sent that one too. If the client will sign it, wait for that page instead.'),
   ]).join(' ');

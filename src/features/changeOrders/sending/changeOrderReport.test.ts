@@ -12,6 +12,7 @@ import { saveJobWithSentChangeOrder } from '../../../../test/scenarios/saveJobWi
 import { previewDocument } from '../../../common/printing/renderDocument';
 import type { ChangeOrder } from '../../../domain/changeOrder/changeOrder';
 import { listSignableReviews } from '../../../domain/changeOrder/sentContent';
+import { updateJob } from '../../../store/jobThunks';
 import { cancelChangeOrder } from '../changeOrderThunks';
 
 async function readPrintedText(job: JobScenario, changeOrders: ChangeOrder[]) {
@@ -168,4 +169,13 @@ describe('a request for approval', () => {
       'Authorization Ridgeline Roofing · Dana Whitfield',
     );
   });
+});
+
+it("states an earlier request in the job's corrected currency", async () => {
+  const { job } = await saveJobWithSentChangeOrder();
+  await job.store.dispatch(updateJob(job.id, { currency: 'JPY' }));
+
+  const changeOrder = await job.addChangeOrder(buildFlatTerms(700));
+
+  expect(await readPrintedText(job, [changeOrder])).toContain('change order 1 (+¥500)');
 });

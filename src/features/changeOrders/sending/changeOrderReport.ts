@@ -19,7 +19,7 @@ import { listSentOffers } from '../../../domain/changeOrder/sentContent';
 import { createJobSnapshot } from '../../../domain/job/job';
 import type { JobRecord } from '../../../domain/job/jobRecord';
 import { summarizeJob, summarizeParties } from '../../../domain/pdf/documentSummary';
-import { listStatusTotals } from '../../../domain/pdf/statusTotals';
+import { listStatusTotals, listUncancelledChangeOrders } from '../../../domain/pdf/statusTotals';
 import type { Business } from '../../../domain/profile/profile';
 import { getTranslator } from '../../../domain/text/translation';
 import { formatIntroduction } from './changeOrderIntroduction';
@@ -86,7 +86,10 @@ export function createChangeOrderReport(
       number: formatNumberRanges(numbers),
       date: createdOn,
       totals: listStatusTotals(changeOrders),
-      job: summarizeJob(record),
+      job: {
+        ...summarizeJob(record),
+        changeOrderIds: listUncancelledChangeOrders(changeOrders).map(({ id }) => id),
+      },
     },
     photos: listWeightedPhotos(
       record,
