@@ -172,15 +172,27 @@ it.each([
 );
 
 describe('createHourlyRateSchema', () => {
-  it.each(['85', '$85/hr', '85 an hour', '85 la hora'])('accepts "%s"', (text) => {
+  it.each([
+    '85',
+    '$85/hr',
+    '85 an hour',
+    '85 la hora',
+    '85/man hour',
+    '$85 per man-hour',
+    '85/labor hr',
+    '85 por hora hombre',
+  ])('accepts "%s"', (text) => {
     expect(createHourlyRateSchema('USD', 'en-US').validateSync(text)).toBe(8500);
   });
 
-  it.each(['$600/day', '85 per half hour', '2/min'])('refuses "%s"', (text) => {
-    expect(() => createHourlyRateSchema('USD', 'en-US').validateSync(text)).toThrow(
-      'Enter the rate for one hour.',
-    );
-  });
+  it.each(['$600/day', '85 per half hour', '85 per half-hour', '600/man-day', '2/min'])(
+    'refuses "%s"',
+    (text) => {
+      expect(() => createHourlyRateSchema('USD', 'en-US').validateSync(text)).toThrow(
+        'Enter the rate for one hour.',
+      );
+    },
+  );
 });
 
 it('refuses a lump sum per unit', () => {

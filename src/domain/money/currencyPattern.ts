@@ -26,10 +26,11 @@ const WHOLE_AMOUNT_DASH = '(?<=[.,])--?|[:/]-';
 
 /** Matches the end of a price per unit: "/hr", "per sq ft", "each". */
 export const PER_UNIT_PATTERN =
-  /(?:(?:\/ ?|\b(?:per|an?|por|la) )\p{L}[\p{L} .]*[23]?|each|ea\.?|c\/u)$/iu;
+  /(?:(?:\/ ?|\b(?:per|an?|por|la) )\p{L}[\p{L} .-]*[23]?|each|ea\.?|c\/u)$/iu;
 
-/** Matches those ends that mean "per hour". */
-export const PER_HOUR_PATTERN = /(?:\/ ?|\b(?:per|an?|por|la) )(?:h|hrs?|hours?|hora|std)\.?$/i;
+/** Matches those ends that mean "per hour" or "per man-hour". */
+export const PER_HOUR_PATTERN =
+  /(?:\/ ?|\b(?:per|an?|por|la) )(?:(?:man|labou?r)[ -]?)?(?:h|hrs?|hours?|hora(?:[ -]hombre)?|std)\.?$/i;
 
 /**
  * Matches what may be typed around an amount: "CAD", "CA$" or "$", and a unit such as "/hr".
