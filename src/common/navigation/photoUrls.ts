@@ -10,13 +10,17 @@ export function getPhotoUrl({ id, stamp }: Photo, subpath?: 'caption' | 'markup'
   };
 }
 
-export function getPairUrl(
-  { id, before }: PhotoPair,
-  subpath: 'compare' | 'share' | 'earlier',
-): Href {
+export function getPairUrl({ id, before }: PhotoPair, subpath: 'compare' | 'earlier'): Href {
   return {
     pathname: `/jobs/[jobId]/pairs/[pairId]/${subpath}`,
     params: { jobId: before.stamp.jobId, pairId: id },
+  };
+}
+
+export function getCollageUrl({ id, before }: PhotoPair, isAsShot: boolean): Href {
+  return {
+    pathname: '/jobs/[jobId]/pairs/[pairId]/share',
+    params: { jobId: before.stamp.jobId, pairId: id, isAsShot: String(isAsShot) },
   };
 }
 

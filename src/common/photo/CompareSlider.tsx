@@ -1,7 +1,7 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { hasMarkup, type Photo, PHOTO_NAMES } from '../../domain/photo/photo';
+import { type Photo, PHOTO_NAMES } from '../../domain/photo/photo';
 import { calculateOverlayAspectRatio } from '../../domain/photo/photoGeometry';
 import { useAppDispatch } from '../../store/hooks';
 import { LabeledSwitch } from '../../ui/LabeledSwitch';
@@ -20,6 +20,8 @@ import { PhotoImage } from './PhotoImage';
 interface CompareSliderProps {
   before: Photo;
   after: Photo;
+  isAsShot: boolean;
+  onAsShotChange: (isAsShot: boolean) => void;
 }
 
 /** Shows `alignedUri`, which has the markup drawn in, or without one the photo as shot. */
@@ -50,13 +52,11 @@ function ComparedImage({ photo, alignedUri }: { photo: Photo; alignedUri?: strin
   );
 }
 
-function AligningSlider(props: CompareSliderProps): ReactNode {
+function AligningSlider({ isAsShot, onAsShotChange, ...photos }: CompareSliderProps): ReactNode {
   const t = useTranslator();
   const dispatch = useAppDispatch();
   // Equal photos in new objects must not be drawn again.
-  const [{ before, after }] = useState(props);
-  // Aligning crops the photos, which could cut their markup.
-  const [isAsShot, setIsAsShot] = useState([before, after].some(hasMarkup));
+  const [{ before, after }] = useState(photos);
   const rendering = useAsyncValue(
     useCallback(() => dispatch(renderAlignedImages(before, after)), [dispatch, before, after]),
   );
@@ -79,7 +79,7 @@ function AligningSlider(props: CompareSliderProps): ReactNode {
               (shownImages ? t('Lined up. Drag to compare.') : t('As shot. Drag to compare.'))}
           </Text>
           {alignedImages && (
-            <LabeledSwitch isDark label={t('As shot')} isOn={isAsShot} onChange={setIsAsShot} />
+            <LabeledSwitch isDark label={t('As shot')} isOn={isAsShot} onChange={onAsShotChange} />
           )}
         </Row>
       </MaxFontScaleContext>
@@ -91,9 +91,10 @@ function AligningSlider(props: CompareSliderProps): ReactNode {
  * Fills its parent with a stored pair: as shot at once, then aligned and cropped to the common area
  * if the photos have enough in common.
  */
-export function CompareSlider({ before, after }: CompareSliderProps): ReactNode {
+export function CompareSlider(props: CompareSliderProps): ReactNode {
+  const { before, after } = props;
   const contentKey = JSON.stringify([before.id, before.markup, after.id, after.markup]);
-  return <AligningSlider key={contentKey} before={before} after={after} />;
+  return <AligningSlider key={contentKey} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { groupBy, without } from 'es-toolkit';
 
-import type { Photo } from './photo';
+import { hasMarkup, type Photo } from './photo';
 
 export interface PhotoPair {
   /** The `pairId` of its photos. */
@@ -47,6 +47,11 @@ export function findPhotoPair(
 
 export function isPairComplete(pair: PhotoPair): pair is CompletePhotoPair {
   return pair.after !== null;
+}
+
+/** Such a pair opens as shot, because aligning crops the photos and could cut their markup. */
+export function hasPairMarkup({ before, after }: CompletePhotoPair): boolean {
+  return hasMarkup(before) || hasMarkup(after);
 }
 
 /** Lists the pairs that have no After photo. */

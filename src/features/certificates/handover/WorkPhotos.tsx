@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CaptionedPhotoRow } from '../../../common/certificate/CaptionedPhotoRow';
@@ -24,6 +24,7 @@ const SLIDER_HEIGHT_FRACTION = 0.48;
 /** The main pair as a slider that reaches the screen's edges, or else whole photos. */
 export function WorkPhotos({ content }: { content: CertificateContent }): ReactNode {
   const { height } = useWindowDimensions();
+  const [isAsShot, setIsAsShot] = useState(false);
   const photos = resolveSnapshots(indexById(useJobRecord().photos), listFrontPagePhotos(content));
   const [before, after] = getCertificateKind(content) === 'certificate' ? photos : [];
   // The signature covers markup, which the slider would crop or hide.
@@ -34,7 +35,12 @@ export function WorkPhotos({ content }: { content: CertificateContent }): ReactN
 
   return (
     <View style={[styles.slider, { height: height * SLIDER_HEIGHT_FRACTION }]}>
-      <CompareSlider before={before} after={after} />
+      <CompareSlider
+        before={before}
+        after={after}
+        isAsShot={isAsShot}
+        onAsShotChange={setIsAsShot}
+      />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -8,8 +9,7 @@ import { useJobRecord } from '../../../common/job/JobRecordContext';
 import { useClientLocale } from '../../../common/locale/localeHooks';
 import { navigateBack } from '../../../common/navigation/routes';
 import { COLLAGE_FORMAT_LABELS, type CollageFormat } from '../../../domain/photo/collageLayout';
-import { hasMarkup } from '../../../domain/photo/photo';
-import type { CompletePhotoPair } from '../../../domain/photo/photoPair';
+import { type CompletePhotoPair, hasPairMarkup } from '../../../domain/photo/photoPair';
 import { loadAlignedFraming } from '../../../store/alignmentThunks';
 import { useAppDispatch } from '../../../store/hooks';
 import { Button } from '../../../ui/Button';
@@ -91,10 +91,9 @@ function PairCollageScreen({ pair }: { pair: CompletePhotoPair }): ReactNode {
   const dispatch = useAppDispatch();
   const locale = useClientLocale(useJobRecord().job);
   const [format, setFormat] = useState<CollageFormat>('sideBySide');
-  const isMarkedUp = [pair.before, pair.after].some(hasMarkup);
   const [showsMarkup, setShowsMarkup] = useState(true);
-  // Aligning crops the photos, which could cut their markup.
-  const [isAsShot, setIsAsShot] = useState(isMarkedUp);
+  const params = useLocalSearchParams<{ isAsShot?: string }>();
+  const [isAsShot, setIsAsShot] = useState(params.isAsShot === 'true');
   const framing = useAsyncValue(
     useCallback(() => dispatch(loadAlignedFraming(pair.before, pair.after)), [dispatch, pair]),
   );
@@ -119,7 +118,7 @@ function PairCollageScreen({ pair }: { pair: CompletePhotoPair }): ReactNode {
       {framing.status === 'loaded' && framing.value && (
         <LabeledSwitch label={t('As shot')} isOn={isAsShot} onChange={setIsAsShot} />
       )}
-      {isMarkedUp && (
+      {hasPairMarkup(pair) && (
         <LabeledSwitch label={t('Show markup')} isOn={showsMarkup} onChange={setShowsMarkup} />
       )}
       <Text variant="caption" color="textSecondary">

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import Share2 from 'lucide-react-native/icons/share-2';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { getPairUrl } from '../../../common/navigation/photoUrls';
+import { getCollageUrl } from '../../../common/navigation/photoUrls';
 import { navigateBack } from '../../../common/navigation/routes';
 import { CompareSlider } from '../../../common/photo/CompareSlider';
-import type { CompletePhotoPair } from '../../../domain/photo/photoPair';
+import { type CompletePhotoPair, hasPairMarkup } from '../../../domain/photo/photoPair';
 import { formatCaptureDate } from '../../../domain/photo/photoText';
 import { getTranslator } from '../../../domain/text/translation';
 import { Button } from '../../../ui/Button';
@@ -24,12 +24,10 @@ function formatDateRange({ before, after }: CompletePhotoPair, locale: string): 
   return startDate === endDate ? startDate : t('{startDate} to {endDate}', { startDate, endDate });
 }
 
-export function CompareScreen(): ReactNode {
+function PairCompareScreen({ pair }: { pair: CompletePhotoPair }): ReactNode {
   const t = useTranslator();
-  const pair = useRoutePair();
   const locale = useLocale();
-  if (!pair) return <PhotoNotFoundScreen />;
-
+  const [isAsShot, setIsAsShot] = useState(hasPairMarkup(pair));
   const { before, after } = pair;
   return (
     <Screen
@@ -47,11 +45,21 @@ export function CompareScreen(): ReactNode {
           variant="primary"
           icon={Share2}
           label={t('Share before/after')}
-          onPress={() => router.navigate(getPairUrl(pair, 'share'))}
+          onPress={() => router.navigate(getCollageUrl(pair, isAsShot))}
         />
       }
     >
-      <CompareSlider before={before} after={after} />
+      <CompareSlider
+        before={before}
+        after={after}
+        isAsShot={isAsShot}
+        onAsShotChange={setIsAsShot}
+      />
     </Screen>
   );
+}
+
+export function CompareScreen(): ReactNode {
+  const pair = useRoutePair();
+  return pair ? <PairCompareScreen pair={pair} /> : <PhotoNotFoundScreen />;
 }

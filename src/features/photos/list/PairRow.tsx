@@ -5,8 +5,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getAfterCaptureUrl } from '../../../common/navigation/captureUrls';
-import { getPairUrl } from '../../../common/navigation/photoUrls';
-import type { PhotoPair } from '../../../domain/photo/photoPair';
+import { getCollageUrl, getPairUrl } from '../../../common/navigation/photoUrls';
+import {
+  type CompletePhotoPair,
+  hasPairMarkup,
+  isPairComplete,
+  type PhotoPair,
+} from '../../../domain/photo/photoPair';
 import { formatPairTitle } from '../../../domain/photo/photoText';
 import { IconButton } from '../../../ui/IconButton';
 import { useLocale, useTranslator } from '../../../ui/LocaleContext';
@@ -31,7 +36,7 @@ function openAfterCamera({ id, before }: PhotoPair): void {
   router.navigate(getAfterCaptureUrl(before.stamp.jobId, id));
 }
 
-function CompletePairActions({ pair }: { pair: PhotoPair }): ReactNode {
+function CompletePairActions({ pair }: { pair: CompletePhotoPair }): ReactNode {
   const t = useTranslator();
   return (
     <>
@@ -44,7 +49,7 @@ function CompletePairActions({ pair }: { pair: PhotoPair }): ReactNode {
         <IconButton
           icon={Share2}
           accessibilityLabel={t('Share before/after')}
-          onPress={() => router.navigate(getPairUrl(pair, 'share'))}
+          onPress={() => router.navigate(getCollageUrl(pair, hasPairMarkup(pair)))}
         />
       </Row>
     </>
@@ -65,7 +70,7 @@ export function PairRow({ pair, selection, isOnlyOpenPair }: PairRowProps): Reac
         <SelectablePhotoTile photo={before} selection={selection} />
         {after && <SelectablePhotoTile photo={after} selection={selection} />}
         <Column gap="xs" style={after ? styles.actions : styles.missingAfter}>
-          {hasActions && after && <CompletePairActions pair={pair} />}
+          {hasActions && isPairComplete(pair) && <CompletePairActions pair={pair} />}
           {hasActions && !after && (
             <ToolButton
               variant={isOnlyOpenPair ? 'primary' : 'tertiary'}
