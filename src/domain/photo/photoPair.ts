@@ -49,7 +49,7 @@ export function isPairComplete(pair: PhotoPair): pair is CompletePhotoPair {
   return pair.after !== null;
 }
 
-/** Such a pair opens as shot, because aligning crops the photos and could cut their markup. */
+/** A pair with markup opens as shot, because the alignment crop could exclude the markup. */
 export function hasPairMarkup({ before, after }: CompletePhotoPair): boolean {
   return hasMarkup(before) || hasMarkup(after);
 }
