@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { openCertificateTab } from '../../../test/flows/certificates';
 import { saveFirstJob } from '../../../test/scenarios/JobScenario';
@@ -17,5 +17,7 @@ it('disappears after it is declined', async () => {
 
   await pressButton('No thanks');
 
-  expect(screen.queryByRole('button', { name: 'Add details' })).not.toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Add details' })).not.toBeOnTheScreen(),
+  );
 });

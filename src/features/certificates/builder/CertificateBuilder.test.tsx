@@ -64,6 +64,7 @@ it('re-issues with a corrected completion date', async () => {
   await pressButton('Sign as contractor');
   await pressButton('Keep Feb 26, 2027');
   await signOnPad('Sam Ortega');
+  await screen.findByRole('img', { name: 'Signature of Sam Ortega' });
   await signAsClient();
   await holdExitButton('Contractor: generate');
   await screen.findByLabelText('Issued certificate');
